@@ -1,0 +1,5 @@
+title: |
+  Fractions : sens et comparaison
+theme: numbers
+order: 7
+tools: [fractions]
