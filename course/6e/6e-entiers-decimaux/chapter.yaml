@@ -1,0 +1,5 @@
+title: |
+  Nombres entiers et décimaux
+theme: numbers
+order: 1
+tools: []
