@@ -1,0 +1,5 @@
+title: |
+  Addition, soustraction et multiplication
+theme: numbers
+order: 3
+tools: []
