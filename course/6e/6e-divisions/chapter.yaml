@@ -1,0 +1,5 @@
+title: |
+  Divisions
+theme: numbers
+order: 5
+tools: []
