@@ -1,0 +1,41 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+import { toSvg } from './core/figure.js';
+import { kit } from './kit.js';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const imagesDir = (chapterId) => join(ROOT, 'assets', 'figures', chapterId);
+
+export function readManifest(dir) {
+  const file = join(dir, 'figures.json');
+  return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : {};
+}
+
+function causeOf(error) {
+  const line = error.stack?.match(/figures\.js:(\d+)/)?.[1];
+  return line ? `${error.message} (line ${line})` : error.message;
+}
+
+/** Draws a chapter's figures as SVG. `names` includes those that fail; `loaded` is false if the whole file does. */
+export async function drawChapter(chapterDir) {
+  const file = resolve(chapterDir, 'figures.js');
+  const result = { loaded: true, names: [], figures: new Map(), problems: [] };
+  if (!existsSync(file)) return result;
+  let sources;
+  try {
+    sources = Object.entries((await import(pathToFileURL(file))).default(kit));
+  } catch (error) {
+    return { ...result, loaded: false, problems: [{ item: 'figures.js', cause: causeOf(error) }] };
+  }
+  for (const [name, source] of sources) {
+    result.names.push(name);
+    try {
+      if (!/^[a-z0-9-]+$/.test(name)) throw new Error('a name holds only a-z, digits and -');
+      result.figures.set(name, toSvg(source));
+    } catch (error) {
+      result.problems.push({ item: name, cause: causeOf(error) });
+    }
+  }
+  return result;
+}
