@@ -1,0 +1,5 @@
+title: |
+  Équations du premier degré
+theme: algebra
+order: 9
+tools: [equations]
