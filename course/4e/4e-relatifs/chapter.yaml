@@ -1,0 +1,5 @@
+title: |
+  Calculs avec les nombres relatifs
+theme: numbers
+order: 1
+tools: []
