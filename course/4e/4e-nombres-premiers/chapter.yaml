@@ -1,0 +1,5 @@
+title: |
+  Nombres premiers
+theme: numbers
+order: 3
+tools: [prime-factors, fractions]
