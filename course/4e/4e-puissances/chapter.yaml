@@ -1,0 +1,5 @@
+title: |
+  Puissances et notation scientifique
+theme: numbers
+order: 8
+tools: []
