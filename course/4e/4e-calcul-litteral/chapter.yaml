@@ -1,0 +1,5 @@
+title: |
+  Calcul littéral
+theme: algebra
+order: 6
+tools: []
