@@ -1,0 +1,5 @@
+title: |
+  Proportionnalité
+theme: measures
+order: 11
+tools: []
