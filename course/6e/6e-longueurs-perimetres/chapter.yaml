@@ -1,0 +1,5 @@
+title: |
+  Longueurs et périmètres
+theme: measures
+order: 6
+tools: [units]
