@@ -1,0 +1,5 @@
+title: |
+  Aires, volumes et solides
+theme: measures
+order: 12
+tools: [units]

@@ -1,0 +1,190 @@
+export default ({ plane, space, panels, polar, range }) => {
+  /** Outlines a shape and redraws the unit squares of its frame over the fill. */
+  const onGrid = (g, corners, fill, [width, height]) => {
+    g.polygon(corners, { fill, stroke: false });
+    range(0, width).forEach((x) => g.segment([x, 0], [x, height], { color: 'grey', thin: true }));
+    range(0, height).forEach((y) => g.segment([0, y], [width, y], { color: 'grey', thin: true }));
+    g.polygon(corners, { color: fill, bold: true });
+  };
+  const gridPanel = (corners, fill, frame) => plane((g) => onGrid(g, corners, fill, frame));
+  const box = (x, y, width, height) => [[x, y], [x + width, y], [x + width, y + height], [x, y + height]];
+
+  /** A flat view, top row first; `#` is a square. */
+  const view = (...rows) =>
+    plane((g) =>
+      rows.forEach((row, y) =>
+        [...row].forEach((cell, x) => cell === '#' && g.rect([x, -y], 1, 1, { fill: 'blue' })),
+      ),
+    );
+  const block = (width, depth, height) => Array.from({ length: depth }, () => Array(width).fill(height));
+  const stackPanel = (piles) => space((g) => g.cubes(piles));
+  const stack = (alt, piles) => space(alt, { height: 190 }, (g) => g.cubes(piles));
+  const squarePyramid = () => space((g) => g.pyramid(box(0, 0, 3, 3), 3.5, { fill: 'amber' }));
+  const cube = () => space((g) => g.cuboid(3, 3, 3, { fill: 'teal' }));
+  const halfCircle = (center, from, to) => range(0, 20).map((i) => polar(center, 1, from + ((to - from) * i) / 20));
+
+  return {
+    bateau: plane('Sur un quadrillage, une figure faite de 8 carreaux entiers et de 4 demi-carreaux.', (g) =>
+      onGrid(g, [[2, 1], [6, 1], [7, 2], [6, 3], [2, 3], [1, 2]], 'teal', [8, 4]),
+    ),
+    decoupage: panels(
+      'La figure 1 est un quadrilatère penché, avec un triangle orange à droite. La figure 2 est un rectangle de 4 carreaux sur 2, avec ce triangle à gauche.',
+      {
+        'Figure 1': plane((g) => {
+          onGrid(g, [[0, 0], [4, 0], [4, 2], [2, 2]], 'teal', [6, 2]);
+          g.polygon([[4, 0], [6, 2], [4, 2]], { fill: 'orange', color: 'orange', bold: true });
+        }),
+        'Figure 2': plane((g) => {
+          onGrid(g, [[0, 0], [4, 0], [4, 2], [2, 2]], 'teal', [6, 2]);
+          g.polygon([[0, 0], [2, 2], [0, 2]], { fill: 'orange', color: 'orange', bold: true });
+        }),
+      },
+      { columns: 1, sameScale: true },
+    ),
+    'meme-perimetre': plane('Un carré de 3 carreaux de côté et un rectangle de 5 carreaux sur 1.', (g) => {
+      g.rect([5, 2], 5, 1, { fill: 'orange', color: 'orange', bold: true });
+      onGrid(g, box(1, 1, 3, 3), 'teal', [11, 5]);
+    }),
+    'rectangle-pave': plane('Un rectangle de 5 cm sur 3 cm, recouvert de 3 rangées de 5 carrés de 1 cm².', (g) => {
+      onGrid(g, box(0, 0, 5, 3), 'teal', [5, 3]);
+      g.rect([0, 2], 1, 1, { fill: 'orange', label: '1 cm²' });
+      g.dimension([0, 0], [5, 0], '5 cm');
+      g.dimension([5, 0], [5, 3], '3 cm');
+    }),
+    'metre-carre': plane('Un carré de 1 m de côté, partagé en 10 rangées de 10 carrés de 1 dm².', (g) => {
+      onGrid(g, box(0, 0, 10, 10), 'teal', [10, 10]);
+      g.rect([9, 0], 1, 1, { fill: 'orange', color: 'orange', bold: true });
+      g.text([10.1, 0.5], '1 dm²', { at: 'e', color: 'orange' });
+      g.dimension([0, 0], [10, 0], '1 m = 10 dm');
+      g.dimension([0, 10], [0, 0], '1 m');
+    }),
+    terrasse: plane("Un rectangle de 7 m sur 2 m, surmonté à gauche d'un carré de 3 m de côté.", (g) => {
+      g.rect([0, 0], 7, 2, { fill: 'teal', labels: ['7 m', '2 m', null, null] });
+      g.rect([0, 2], 3, 3, { fill: 'orange', labels: [null, null, '3 m', '3 m'] });
+    }),
+    solides: panels(
+      'Un cube, un pavé droit, un prisme droit, une pyramide, un cylindre, un cône et une boule.',
+      {
+        Cube: cube(),
+        'Pavé droit': space((g) => g.cuboid(4.5, 3, 2, { fill: 'teal' })),
+        'Prisme droit': space((g) => g.prism([[0, 0], [3, 0], [1, 3]], 3, { fill: 'blue' })),
+        Pyramide: squarePyramid(),
+        Cylindre: space((g) => g.cylinder(1.5, 3.5, { fill: 'purple' })),
+        Cône: space((g) => g.cone(1.5, 3.5, { fill: 'orange' })),
+        Boule: space((g) => g.sphere(2, { fill: 'green' })),
+      },
+      { columns: 3, sameScale: true },
+    ),
+    vues: panels(
+      "Un assemblage : à l'arrière, des piles de 2, 1 et 1 cubes ; à l'avant, un cube à gauche. Puis ses vues de face, de dessus et de droite.",
+      {
+        Assemblage: stackPanel([[2, 1, 1], [1, 0, 0]]),
+        'Vue de face': view('#..', '###'),
+        'Vue de dessus': view('###', '#..'),
+        'Vue de droite': view('.#', '##'),
+      },
+      { sameScale: true },
+    ),
+    'meme-volume': panels(
+      'Une barre de 4 cubes, et un assemblage de 3 cubes surmontés du quatrième.',
+      [stackPanel([[1, 1, 1, 1]]), stackPanel([[1, 2, 1]])],
+      { sameScale: true },
+    ),
+    empilement: stack(
+      "Neuf piles de cubes : 3, 2 et 1 à l'arrière ; 2, 2 et 1 au milieu ; 1, 1 et 1 à l'avant.",
+      [[3, 2, 1], [2, 2, 1], [1, 1, 1]],
+    ),
+    'trois-figures': panels(
+      'Trois figures sur quadrillage : un L de 7 carreaux ; un carré posé sur la pointe, de 4 carreaux et 8 demi-carreaux ; une figure de 5 carreaux et 2 demi-carreaux.',
+      {
+        'Figure 1': gridPanel([[0, 0], [4, 0], [4, 1], [1, 1], [1, 4], [0, 4]], 'teal', [4, 4]),
+        'Figure 2': gridPanel([[2, 0], [4, 2], [2, 4], [0, 2]], 'orange', [4, 4]),
+        'Figure 3': gridPanel([[0, 1], [4, 1], [2, 3], [0, 3]], 'purple', [4, 4]),
+      },
+      { sameScale: true },
+    ),
+    'lettre-t': plane('Une lettre T haute de 9 cm. Sa barre mesure 8 cm sur 2 cm et son pied est large de 3 cm.', (g) => {
+      g.polygon([[2.5, 0], [5.5, 0], [5.5, 7], [8, 7], [8, 9], [0, 9], [0, 7], [2.5, 7]], {
+        fill: 'purple',
+        labels: ['3 cm', null, null, '2 cm', '8 cm', null, null, null],
+      });
+      g.dimension([-0.7, 0], [-0.7, 9], { label: '9 cm', offset: 0, at: 'w' });
+    }),
+    gradins: stack("Cinq piles de cubes : 3, 3 et 1 à l'arrière ; 2 et 2 à l'avant, à gauche.", [[3, 3, 1], [2, 2, 0]]),
+    'gradins-vues': panels(
+      'De face : des colonnes de 3, 3 et 1 carrés. De dessus : une rangée de 3 carrés derrière une rangée de 2.',
+      { 'Vue de face': view('##.', '##.', '###'), 'Vue de dessus': view('###', '##.') },
+      { sameScale: true },
+    ),
+    'grand-cube': stack('Un grand cube qui compte 4 petits cubes le long de chaque arête.', block(4, 4, 4)),
+    tente: space('Un solide qui a deux faces triangulaires et trois faces rectangulaires.', { height: 170 }, (g) =>
+      g.prism([[0, 0, 0], [0, 3, 0], [0, 1.5, 2.6]], [5, 0, 0], { fill: 'green' }),
+    ),
+    maison: plane(
+      "Sur un quadrillage, un rectangle de 4 carreaux sur 2, surmonté d'un toit fait de 2 carreaux entiers et de 4 demi-carreaux.",
+      { height: 210 },
+      (g) => onGrid(g, [[1, 1], [5, 1], [5, 3], [3, 5], [1, 3]], 'orange', [6, 6]),
+    ),
+    pave: stack('Un pavé de 4 cubes de long, 3 cubes de large et 2 cubes de haut.', block(4, 3, 2)),
+    'carre-coupe': plane('Un carré coupé selon une diagonale, puis ses deux moitiés réunies en un grand triangle.', (g) => {
+      g.polygon([[0, 0], [3, 0], [3, 3]], { fill: 'teal' });
+      g.polygon([[0, 0], [3, 3], [0, 3]], { fill: 'orange' });
+      g.vector([3.5, 1.5], [5, 1.5]);
+      g.polygon([[5, 0], [8, 0], [8, 3]], { fill: 'teal' });
+      g.polygon([[8, 0], [11, 0], [8, 3]], { fill: 'orange' });
+    }),
+    'choisir-vue': panels(
+      "Un assemblage : piles de 3, 2 et 1 cubes à l'arrière, de 1 et 1 à l'avant. Dessin 1 : 3 carrés au-dessus de 2. Dessin 2 : colonnes de 1, 2, 3. Dessin 3 : colonnes de 3, 2, 1. Dessin 4 : colonnes de 1 et 3.",
+      {
+        Assemblage: stackPanel([[3, 2, 1], [1, 1, 0]]),
+        'Dessin 1': view('###', '##.'),
+        'Dessin 2': view('..#', '.##', '###'),
+        'Dessin 3': view('#..', '##.', '###'),
+        'Dessin 4': view('.#', '.#', '##'),
+      },
+      { columns: 3, sameScale: true },
+    ),
+    coin: stack("Six piles de cubes : 3, 2 et 1 à l'arrière ; 2 et 1 au milieu ; 1 à l'avant.", [[3, 2, 1], [2, 1, 0], [1, 0, 0]]),
+    carton: plane("Un rectangle de 10 cm sur 7 cm, percé d'un trou carré de 3 cm de côté.", { height: 200 }, (g) => {
+      g.rect([0, 0], 10, 7, { fill: 'amber', labels: ['10 cm', '7 cm', null, null] });
+      g.rect([2, 2.5], 3, 3, { fill: 'white', labels: ['3 cm', null, null, null] });
+    }),
+    squelettes: panels('Une pyramide à base carrée et un cube.', [squarePyramid(), cube()], { sameScale: true }),
+    encoche: panels(
+      'La figure 1 est un rectangle de 4 carreaux sur 3. La figure 2 est ce rectangle, creusé au milieu du haut par un carré de 2 carreaux de côté.',
+      {
+        'Figure 1': gridPanel(box(0, 0, 4, 3), 'teal', [4, 3]),
+        'Figure 2': gridPanel([[0, 0], [4, 0], [4, 3], [3, 3], [3, 1], [1, 1], [1, 3], [0, 3]], 'orange', [4, 3]),
+      },
+      { sameScale: true },
+    ),
+    puzzle: plane(
+      "Un rectangle de 5 carreaux sur 4, creusé à gauche d'un demi-disque et prolongé à droite par un demi-disque identique.",
+      (g) =>
+        onGrid(
+          g,
+          [[1, 1], [6, 1], ...halfCircle([6, 3], -90, 90), [6, 5], [1, 5], ...halfCircle([1, 3], 90, -90)],
+          'purple',
+          [8, 6],
+        ),
+    ),
+    salon: plane('Un salon en L : 8 m en bas, 3 m à droite, 5 m en haut et 6 m à gauche.', (g) => {
+      g.polygon([[0, 0], [8, 0], [8, 3], [5, 3], [5, 6], [0, 6]], {
+        fill: 'amber',
+        labels: ['8 m', '3 m', null, null, '5 m', '6 m'],
+      });
+    }),
+    'plan-piles': plane('Six cases. Rangée arrière : 4, 1, 3. Rangée avant : 2, 2, 1.', { height: 180 }, (g) => {
+      [[2, 2, 1], [4, 1, 3]].forEach((row, y) =>
+        row.forEach((height, x) => g.rect([x, y], 1, 1, { fill: 'blue', label: String(height) })),
+      );
+      g.vector([1.5, -0.9], [1.5, -0.15], { label: 'de face', at: 'e' });
+    }),
+    'deux-solides': panels(
+      'Le solide 1 est un pavé de 5 cubes de long, 2 de large et 2 de haut. Le solide 2 compte 3 cubes le long de chaque arête.',
+      { 'Solide 1': stackPanel(block(5, 2, 2)), 'Solide 2': stackPanel(block(3, 3, 3)) },
+      { sameScale: true },
+    ),
+    'a-completer': stack("Huit piles de cubes : 3, 3, 2 et 2 à l'arrière ; 2, 1, 1 et 1 à l'avant.", [[3, 3, 2, 2], [2, 1, 1, 1]]),
+  };
+};
