@@ -1,0 +1,5 @@
+title: |
+  Données et probabilités
+theme: data_probability
+order: 14
+tools: []
