@@ -1,0 +1,5 @@
+title: |
+  Schémas, motifs et programmes
+theme: algebra
+order: 15
+tools: []
