@@ -15,7 +15,7 @@ async function rasterise(svg) {
     .removeAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return sharp(quantise(data), { raw: info }).webp({ lossless: true, effort: 5 }).toBuffer();
+  return sharp(quantise(data), { raw: info }).webp({ lossless: true, effort: 4 }).toBuffer();
 }
 
 /** Brings a folder of images in line with the figures and returns how many were redrawn. A failing figure keeps its image. */

@@ -9,18 +9,28 @@ const TOLERANCE = 46;
 
 const gap = (a, b) => Math.hypot((a >> 16) - (b >> 16), ((a >> 8) & 255) - ((b >> 8) & 255), (a & 255) - (b & 255));
 
+function runsOf(pixels) {
+  const colorAt = (i) => (pixels[i] << 16) | (pixels[i + 1] << 8) | pixels[i + 2];
+  const runs = [];
+  for (let start = 0; start < pixels.length;) {
+    const color = colorAt(start);
+    let end = start + 3;
+    while (end < pixels.length && colorAt(end) === color) end += 3;
+    runs.push({ color, start, end });
+    start = end;
+  }
+  return runs;
+}
+
 /** Reduces RGB pixels to a small palette, in place. */
 export function quantise(pixels) {
+  const runs = runsOf(pixels);
   const counts = new Map();
   const flat = new Map();
-  for (let start = 0; start < pixels.length;) {
-    const color = pixels.readUIntBE(start, 3);
-    let end = start + 3;
-    while (end < pixels.length && pixels.readUIntBE(end, 3) === color) end += 3;
+  for (const { color, start, end } of runs) {
     const run = (end - start) / 3;
     counts.set(color, (counts.get(color) ?? 0) + run);
     if (run >= FLAT_RUN) flat.set(color, (flat.get(color) ?? 0) + run);
-    start = end;
   }
 
   const palette = [];
@@ -36,6 +46,10 @@ export function quantise(pixels) {
   }
 
   const replacements = new Map([...counts.keys()].map((color) => [color, nearest(color)]));
-  for (let i = 0; i < pixels.length; i += 3) pixels.writeUIntBE(replacements.get(pixels.readUIntBE(i, 3)), i, 3);
+  for (const { color, start, end } of runs) {
+    const replacement = replacements.get(color);
+    if (replacement === color) continue;
+    for (let i = start; i < end; i += 3) pixels.writeUIntBE(replacement, i, 3);
+  }
   return pixels;
 }

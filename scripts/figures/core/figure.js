@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { round } from './canvas.js';
 
 const MAX_WIDTH = 320;
+/** Part of every hash: raise it to redraw all images after a change to how they are rasterised. */
+const RASTER_VERSION = '2';
 const ROOM = { width: 304, height: 250 };
 
 /**
@@ -28,6 +30,6 @@ export function toSvg(figure) {
     `<rect width="${width}" height="${height}" fill="#fff"/><g transform="scale(${zoom.toFixed(4)})">${drawing.svg}</g></svg>`;
   const warnings = [...drawing.warnings];
   if (zoom < 0.8) warnings.push(`too wide, so reduced to ${Math.round(zoom * 100)} %: shorten or split it`);
-  const hash = createHash('sha256').update(svg).update(alt).digest('hex').slice(0, 16);
+  const hash = createHash('sha256').update(RASTER_VERSION).update(svg).update(alt).digest('hex').slice(0, 16);
   return { svg, alt, width, height, hash, warnings };
 }

@@ -9,7 +9,7 @@ const COLORS = {
   amber: '#FFC107',
   grey: '#6C757D',
   white: '#FFFFFF',
-  grid: '#D5DCE2',
+  grid: '#C2CBD3',
 };
 
 // Brighter than the strokes, since a thin wash of a dark colour looks muddy.

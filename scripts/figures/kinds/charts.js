@@ -261,7 +261,7 @@ export const pieChart = kind((room, options) => {
     const outside = [names[i], !fitsInside && detail].filter(hasText).join('\n');
     canvas.label(outside, SMALL, (text) =>
       [0, 4, -4, 8, -8, 14, -14].map((shift) => ({
-        center: beside(polar([0, 0], radius, middle + shift), polar([0, 0], 1, middle + shift), text, 7),
+        center: beside(polar([0, 0], radius, middle + shift), polar([0, 0], 1, middle + shift), text, 9),
         cost: Math.abs(shift),
       })),
     );

@@ -16,7 +16,7 @@ const COLORS = {
   events: ['#FFD966', '#CC9900'],
   control: ['#FFBE4C', '#CF8B17'],
   sensing: ['#85C4E0', '#2E8EB8'],
-  operators: ['#7ECE7E', '#389438'],
+  operators: ['#7ECE7E', '#1F6B1F'],
   variables: ['#FFA54C', '#DB6E00'],
   list: ['#FF9966', '#E64D00'],
   custom: ['#FF99AA', '#E6004D'],
@@ -101,7 +101,7 @@ function inline(node, colors) {
     content,
     own,
     node.isOutline ? 'dropdown' : 'round',
-    pieces[0]?.isCapsule && pieces.at(-1).isCapsule ? 3 : 7,
+    pieces[0]?.isCapsule && pieces.at(-1).isCapsule ? 4 : 7,
   );
 }
 

@@ -2,6 +2,13 @@ import { add, arcPoints, direction, distance, heading, leftOf, polar, step, time
 import { beside, side, spotsAround } from '../core/labels.js';
 import { clamp, range } from '../core/numbers.js';
 
+/** Two tints on top of each other turn muddy, so the one below is washed out first. */
+function shade(canvas, outline, fill, color) {
+  if (!fill) return;
+  canvas.fill(outline, '#FFFFFF', 0.7);
+  canvas.fill(outline, fill === true ? color : fill, 0.26);
+}
+
 function paintAngle(view, [a, vertex, c], style) {
   const { canvas } = view;
   const from = heading(vertex, a);
@@ -24,12 +31,7 @@ function paintAngle(view, [a, vertex, c], style) {
   const arc = (r) => arcPoints(vertex, r, from, from + sweep);
   const bisector = polar([0, 0], 1, from + sweep / 2);
   const pen = { color, width: 1.5, layer: 'mark', dashed: style.dashed };
-  if (style.fill !== false && !style.arrow) {
-    const wedge = [vertex, ...arc(radius)];
-    // Two tints on top of each other turn muddy, so the one below is washed out first.
-    canvas.fill(wedge, '#FFFFFF', 0.7);
-    canvas.fill(wedge, typeof style.fill === 'string' ? style.fill : color, 0.28);
-  }
+  if (!style.arrow) shade(canvas, [vertex, ...arc(radius)], style.fill ?? true, color);
   if (style.arrow) canvas.arrow(arc(radius), { ...pen, head: 7 });
   else range(1, style.arcs ?? 1).forEach((i) => canvas.stroke(arc(radius - 3.5 * (i - 1)), pen));
   for (const i of range(1, style.ticks ?? 0)) {
@@ -56,7 +58,7 @@ function paintRightAngle({ canvas }, [a, vertex, c], style) {
   const [u, v] = [a, c].map((end) => times(direction(vertex, end), size));
   const corner = [add(vertex, u), add(add(vertex, u), v), add(vertex, v)];
   const color = style.color ?? 'red';
-  if (style.fill !== false) canvas.fill([vertex, ...corner], style.fill ?? color);
+  shade(canvas, [vertex, ...corner], style.fill ?? true, color);
   canvas.stroke(corner, { color, width: 1.3, layer: 'mark' });
   canvas.label(style.label, { color }, spotsAround(corner[1], direction(vertex, corner[1]), 4));
 }

@@ -136,6 +136,13 @@ export function lineMethods(scene) {
         const sign = style.at ? Math.sign(dot(left, side(style.at))) || 1 : outwardSign(view, ...ends);
         const offset = style.offset ?? 14 * sign;
         const moved = ends.map((end) => step(end, left, offset));
+        if (Math.abs(offset) > 20) {
+          // An arrow that far from its segment needs witness lines to show what it measures.
+          const witness = { color: 'grey', width: 0.6, layer: 'fill', weight: 0.2 };
+          moved.forEach((end, i) =>
+            view.canvas.stroke([along(ends[i], end, 0.55), along(ends[i], end, 1.12)], witness),
+          );
+        }
         view.canvas.arrow(moved, { color: 'grey', width: 1.2, ...style, both: true, head: 7 });
         const sideCost = (_, normal) => -8 * dot(normal, left) * (Math.sign(offset) || sign);
         labelStroke(view, moved, style, { sideCost, gap: 4 });

@@ -31,7 +31,7 @@ export function drawMark(canvas, point, mark, color) {
 function paintPoint(scene, view, flat, style) {
   const { canvas } = view;
   const point = view.px(flat);
-  const leaving = branches(canvas, point);
+  const leaving = branches(canvas, point).filter((u, i, all) => all.findIndex((v) => distance(u, v) < 0.02) === i);
   const isVertex = leaving.some((u) => Math.abs(det(u, leaving[0])) > 0.15);
   const isCenter = scene.centers.some((center) => distance(view.px(center), point) < 0.7);
   const highlighted = style.color || !style.label;
@@ -42,8 +42,11 @@ function paintPoint(scene, view, flat, style) {
   else if (!isVertex) canvas.tick(point, leaving[0], 5, { color: style.color, width: 1.7 });
 
   const away = leaving.reduce((total, u) => minus(total, u), times(direction(view.center, point), 0.5));
-  const preferred = leaving.length || scene.mark ? unit(add(away, [0.05, -0.25])) : unit([0.4, -1]);
-  const gap = isVertex && !scene.mark ? 5.5 : 7.5;
+  const lean = leaving.length || scene.mark ? add(away, [0.05, -0.25]) : [0.4, -1];
+  // In the middle of a stroke, the name stands square to it.
+  const isMidway = leaving.length > 1 && !isVertex;
+  const preferred = unit(isMidway ? step(lean, leaving[0], -dot(lean, leaving[0])) : lean);
+  const gap = isVertex && !scene.mark ? 5.5 : 8.5;
   const spots = style.at
     ? (text) => [{ center: beside(point, side(style.at), text, gap), cost: 0 }]
     : spotsAround(point, preferred, gap);
@@ -55,6 +58,8 @@ const displayName = (name) =>
   name.replace(/^(\p{L})_?(\d+)/u, '$1$$_{$2}$$').replace(/^I(?!\p{L})/u, '$$\\mathrm{I}$$');
 
 export function pointMethods(scene) {
+  const styles = new Map();
+
   function point(...args) {
     const name = isCoordinates(args[0]) ? undefined : args.shift();
     const given = isCoordinates(args[0]) || scene.names.has(args[0]);
@@ -63,7 +68,10 @@ export function pointMethods(scene) {
     if (name) scene.names.set(name, coordinates);
     const label = style.label ?? (name && displayName(name));
     const flat = scene.flat(coordinates);
-    scene.add([flat], (view) => paintPoint(scene, view, flat, { ...style, label }), 'points');
+    // Naming a point again in the same place restyles it, rather than drawing it twice.
+    const key = name ? `${name} ${flat.map((value) => value.toFixed(6))}` : Symbol('unnamed');
+    if (!styles.has(key)) scene.add([flat], (view) => paintPoint(scene, view, flat, styles.get(key)), 'points');
+    styles.set(key, { ...style, label });
     return coordinates;
   }
 
