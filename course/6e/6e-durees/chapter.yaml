@@ -1,0 +1,5 @@
+title: |
+  Horaires et durées
+theme: measures
+order: 13
+tools: []
