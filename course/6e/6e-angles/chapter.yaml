@@ -1,0 +1,5 @@
+title: |
+  Angles et bissectrice
+theme: geometry
+order: 4
+tools: []
