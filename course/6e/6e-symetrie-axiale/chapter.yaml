@@ -1,0 +1,5 @@
+title: |
+  Médiatrice et symétrie axiale
+theme: geometry
+order: 8
+tools: []
