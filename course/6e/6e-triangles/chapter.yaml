@@ -1,0 +1,5 @@
+title: |
+  Triangles
+theme: geometry
+order: 10
+tools: []
