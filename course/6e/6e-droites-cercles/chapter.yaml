@@ -1,0 +1,5 @@
+title: |
+  Droites, distances et cercles
+theme: geometry
+order: 2
+tools: []
