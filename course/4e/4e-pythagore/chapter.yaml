@@ -1,0 +1,5 @@
+title: |
+  Théorème de Pythagore et racine carrée
+theme: geometry
+order: 2
+tools: [pythagoras]
