@@ -1,0 +1,5 @@
+title: |
+  Thalès, agrandissement et réduction
+theme: geometry
+order: 10
+tools: [cross-multiplication]
