@@ -1,0 +1,5 @@
+title: |
+  Translation et triangles égaux
+theme: geometry
+order: 5
+tools: []
