@@ -1,0 +1,148 @@
+- id: decrire-pyramide
+  stars: 1
+  statement: |
+    Observe cette pyramide.
+    a. Nomme son sommet et sa base. Quelle est la nature de la base ?
+    b. Combien a-t-elle de faces ? Et d'arêtes ?
+  figure: ex-pentagone
+  hint: |
+    Compte à part ce qui appartient à la base et ce qui monte vers la pointe, sans oublier les pointillés.
+  answer: |
+    a. Sommet $T$, base $IJKLM$ (un pentagone) ; b. 6 faces et 10 arêtes.
+  solution: |
+    a. Toutes les faces triangulaires contiennent $T$ : c'est le sommet. La base $IJKLM$ a cinq côtés : c'est un pentagone.
+    b. Il y a 5 faces latérales et la base, soit 6 faces.
+    Il y a 5 arêtes autour de la base et 5 arêtes latérales, soit 10 arêtes.
+- id: deux-volumes
+  stars: 1
+  calculator: true
+  statement: |
+    Calcule le volume de chaque solide.
+    a. Une pyramide de hauteur 9 cm, dont la base est un rectangle de 7 cm sur 4 cm.
+    b. Un cône de hauteur 6 cm et de rayon 4 cm. Donne la valeur exacte, puis l'arrondi au cm³.
+  hint: |
+    Commence par l'aire de la base. La suite du calcul est la même pour les deux solides.
+  answer: |
+    a. 84 cm³ ; b. $32\pi$ cm³, soit environ 101 cm³.
+  solution: |
+    a. L'aire de la base est $7 \times 4 = 28$ cm². Le volume est $\frac{28 \times 9}{3} = 84$ cm³.
+    b. L'aire de la base est $\pi \times 4^2 = 16\pi$ cm².
+    $$V = \frac{16\pi \times 6}{3} = 32\pi \approx 101$$
+    Le volume du cône est $32\pi$ cm³, soit environ 101 cm³.
+- id: sommets-du-pave
+  stars: 1
+  statement: |
+    Dans le repère de la figure, d'origine $A$, on a $B(4 ; 0 ; 0)$, $D(0 ; 3 ; 0)$ et $E(0 ; 0 ; 2)$.
+    Donne les coordonnées de $C$, de $H$ et du milieu $I$ de $[EF]$.
+  figure: ex-pave
+  hint: |
+    Pars de $A$ et suis les arêtes. Si tu ne te déplaces pas dans une direction, la coordonnée correspondante est nulle.
+  answer: |
+    $C(4 ; 3 ; 0)$, $H(0 ; 3 ; 2)$ et $I(2 ; 0 ; 2)$.
+  solution: |
+    Pour atteindre $C$, on avance de 4 selon l'axe $x$, puis de 3 selon l'axe $y$, sans monter : $C(4 ; 3 ; 0)$.
+    Le point $H$ est 2 unités au-dessus de $D$ : $H(0 ; 3 ; 2)$.
+    Le point $I$ est 2 unités au-dessus du milieu de $[AB]$ : $I(2 ; 0 ; 2)$.
+- id: chapeau-de-fete
+  stars: 2
+  statement: |
+    Célia fabrique un chapeau conique sans fond. Le rayon de sa base doit mesurer 9 cm et sa hauteur 12 cm.
+    a. Calcule la longueur d'une génératrice.
+    b. Donne le rayon et l'angle du secteur de disque qu'elle doit découper.
+  hint: |
+    La hauteur, un rayon et une génératrice forment un triangle rectangle. Compare ensuite l'arc du secteur à un cercle entier.
+  answer: |
+    a. 15 cm ; b. un rayon de 15 cm et un angle de $216°$.
+  solution: |
+    a. La génératrice est l'hypoténuse d'un triangle rectangle. D'après le théorème de Pythagore, elle mesure $\sqrt{9^2 + 12^2} = 15$ cm.
+    b. Le secteur a donc un rayon de 15 cm. Son arc a la longueur du cercle de base, soit $18\pi$ cm, alors que le cercle entier mesure $30\pi$ cm.
+    L'angle est proportionnel à la longueur de l'arc :
+    $$360 \times \frac{18\pi}{30\pi} = 216$$
+    Le secteur a un angle de $216°$.
+- id: silo
+  stars: 2
+  calculator: true
+  statement: |
+    Un silo à grains est formé d'un cylindre de 7 m de haut, posé sur un cône de 2,4 m de haut. Tous deux ont un diamètre de 4 m.
+    Calcule le volume du silo, arrondi au m³.
+  figure: silo
+  hint: |
+    Calcule séparément les deux volumes, en gardant $\pi$ jusqu'à la fin. Quel est le rayon ?
+  answer: |
+    Environ 98 m³.
+  solution: |
+    Le rayon mesure $4 \div 2 = 2$ m.
+    Le volume du cylindre est $\pi \times 2^2 \times 7 = 28\pi$ m³.
+    Celui du cône est $\frac{\pi \times 2^2 \times 2,4}{3} = 3,2\pi$ m³.
+    Au total, le silo a un volume de $31,2\pi \approx 98$ m³.
+- id: bougies
+  stars: 2
+  statement: |
+    Adam fait fondre un pavé de cire de 15 cm sur 10 cm sur 8 cm. Il coule des bougies en forme de pyramide, de 10 cm de haut, dont la base est un carré de 6 cm de côté.
+    a. Combien de bougies peut-il fabriquer ?
+    b. Avec la même base, quelle hauteur faudrait-il choisir pour en obtenir exactement 25 ?
+  hint: |
+    Compare le volume de cire à celui d'une bougie. Pour la question b, cherche d'abord le volume d'une nouvelle bougie.
+  answer: |
+    a. 10 bougies ; b. 4 cm.
+  solution: |
+    a. Le volume de cire est $15 \times 10 \times 8 = 1200$ cm³. Celui d'une bougie est $\frac{6^2 \times 10}{3} = 120$ cm³.
+    Adam peut fabriquer $1200 \div 120 = 10$ bougies.
+    b. Chaque bougie aurait un volume de $1200 \div 25 = 48$ cm³. Si $h$ est sa hauteur en cm :
+    $$\frac{36 \times h}{3} = 48$$
+    Donc $12h = 48$ et $h = 4$. Il faudrait une hauteur de 4 cm.
+- id: verriere
+  stars: 3
+  calculator: true
+  statement: |
+    Une verrière est une pyramide régulière $SABCD$. Sa base est un carré de centre $O$ et de 8 m de côté. Ses arêtes latérales mesurent 9 m.
+    a. Calcule $AC^2$, puis justifie que $OA^2 = 32$.
+    b. Calcule la hauteur $SO$, puis le volume de la verrière, arrondi au m³.
+  figure: verriere
+  hint: |
+    Dessine à plat le carré $ABCD$, puis le triangle $SOA$. Dans chacun, cherche l'angle droit.
+  answer: |
+    a. $AC^2 = 128$ ; b. $SO = 7$ m et $V \approx 149$ m³.
+  solution: |
+    a. Le triangle $ABC$ est rectangle en $B$. D'après le théorème de Pythagore, $AC^2 = 8^2 + 8^2 = 128$.
+    $O$ est le milieu de $[AC]$, donc $OA^2 = \frac{AC}{2} \times \frac{AC}{2} = \frac{128}{4} = 32$.
+    b. Le triangle $SOA$ est rectangle en $O$, donc $SO^2 = SA^2 - OA^2 = 81 - 32 = 49$. Ainsi $SO = 7$ m.
+    $$V = \frac{8^2 \times 7}{3} \approx 149$$
+    La verrière a un volume d'environ 149 m³.
+- id: verre-a-moitie
+  stars: 3
+  calculator: true
+  statement: |
+    Un verre est un cône de 8 cm de diamètre et de 12 cm de hauteur, pointe en bas. Yanis y verse du jus jusqu'à mi-hauteur et annonce : « Il est à moitié plein. »
+    a. Calcule la contenance du verre, arrondie au centilitre.
+    b. Quelle fraction du verre est réellement remplie ?
+  figure: verre
+  hint: |
+    Le jus forme un petit cône, qui est une réduction du verre. Son rayon a changé lui aussi.
+  answer: |
+    a. Environ 20 cL ; b. $\frac{1}{8}$ du verre.
+  solution: |
+    a. Le rayon mesure 4 cm.
+    $$V = \frac{\pi \times 4^2 \times 12}{3} = 64\pi \approx 201$$
+    Le verre contient environ 201 mL, soit 20 cL en arrondissant.
+    b. Le jus forme une réduction du verre de rapport $\frac{1}{2}$ : un cône de hauteur 6 cm et de rayon 2 cm.
+    Son volume est $\frac{\pi \times 2^2 \times 6}{3} = 8\pi$ cm³.
+    La fraction remplie est $\frac{8\pi}{64\pi} = \frac{1}{8}$. Yanis se trompe : il faudrait 8 fois cette quantité pour remplir le verre.
+- id: coin-de-cube
+  stars: 3
+  statement: |
+    $ABCDEFGH$ est un cube de 6 cm d'arête, placé dans un repère d'origine $A$ et d'unité 1 cm. On a $B(6 ; 0 ; 0)$, $D(0 ; 6 ; 0)$ et $E(0 ; 0 ; 6)$.
+    Les points $I$, $J$ et $K$ sont les milieux de $[FE]$, $[FG]$ et $[FB]$.
+    a. Donne les coordonnées de $I$, $J$ et $K$.
+    b. Calcule le volume de la pyramide $FIJK$.
+    c. On coupe de la même façon les huit coins du cube. Quelle fraction du cube reste-t-il ?
+  figure: coin
+  hint: |
+    Dans un tétraèdre, chaque face peut servir de base. Choisis-en une qui est posée sur une face du cube.
+  answer: |
+    a. $I(3 ; 0 ; 6)$, $J(6 ; 3 ; 6)$, $K(6 ; 0 ; 3)$ ; b. 4,5 cm³ ; c. $\frac{5}{6}$.
+  solution: |
+    a. On a $F(6 ; 0 ; 6)$. En se déplaçant de 3 cm le long de chaque arête, on obtient $I(3 ; 0 ; 6)$, $J(6 ; 3 ; 6)$ et $K(6 ; 0 ; 3)$.
+    b. On prend pour base le triangle $FIJ$, rectangle en $F$, d'aire $\frac{3 \times 3}{2} = 4,5$ cm². La hauteur est alors $FK = 3$ cm.
+    Le volume est $\frac{4,5 \times 3}{3} = 4,5$ cm³.
+    c. Le cube a un volume de $6^3 = 216$ cm³. Il reste $216 - 8 \times 4,5 = 180$ cm³, soit $\frac{180}{216} = \frac{5}{6}$ du cube.
