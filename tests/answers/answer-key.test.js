@@ -62,6 +62,8 @@ const SOUND = {
     [r`\frac{10!}{7!} + \binom{5}{2}`, '730 § 720'],
     [r`\ln(8) - \ln(2)`, r`$2\ln 2$ § $\ln 6$ § $\ln 2 \times 3$`],
     ['u_n + 0,05 u_n', '$u_{n+1} = 1,05u_n$ § $u_{n+1} = u_n + 0,05$'],
+    [r`\lim_{x \to -2^-} \frac{x}{x + 2}`, r`$+\infty$ § $-\infty$`],
+    [r`\lim_{x \to +\infty} (2 + \frac{3}{\ln x})`, '2 § 5'],
   ],
   options: [
     [{ value: "f'(2) + f(a)^2", let: ['f(x) = 2x^2 - 1', 'a = -1'] }, '9 § 8'],
@@ -134,8 +136,13 @@ const SOUND = {
     [{ solve: 'x^3 + x = 1', round: '2' }, r`$\alpha \approx 0,68$ § 0,69`],
     [{ solve: r`\frac{AM}{6} = \frac{2}{3}`, unit: 'cm' }, '40 mm § 4 mm'],
     [{ solve: r`\int_0^a 2x dx = 9`, in: '[0 ; 10]' }, '3 § 9'],
+    [{ solve: 'x^2 = 5' }, r`$\pm\sqrt{5}$ § $\sqrt{5}$`],
+    [{ solve: r`1 - 0,9^n \ge 0,99`, in: r`\N` }, 'À partir de $n = 44$ § À partir de $n = 45$'],
   ],
   conditions: [
+    [{ test: "X'(t) + 2X(t) = 6" }, r`$C\e^{-2t} + 3$, avec $C \in \R$ § $C\e^{2t} + 3$, avec $C \in \R$`],
+    [{ test: r`X_1(0) = 1 \land X_2'(t) = 2` }, '$(t + 1 ; 2t)$ § $(t + 1 ; t)$'],
+    [{ statement: 'true' }, r`$[1 ; 2] \subset [0 ; 3]$ § $[1 ; 2] \subset ]1 ; 3]$`],
     [{ test: r`2,7 < X \land X < 2,8` }, '2,75 § 2,8 § Aucun'],
     [{ test: r`\isprime(X)` }, '29 § 27 § 1'],
     [{ test: r`X \bmod 3 = 0 \land \lnot(X \bmod 2 = 0)` }, '27 § 24'],

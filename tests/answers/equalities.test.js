@@ -40,6 +40,9 @@ n = 0 : 2^0 = 1
 2 : 3 : 5 = 4 : 6 : 10
 e = 15 - 3 = 12
 f(2) = 5
+\ln \e^2 \times 3 = 6
+2 \text{ km} = 2 \times 1000 = 2000 \text{ m}
+\begin{vmatrix} 1 & 2 \\ 3 & 4 \end{vmatrix} = 1 \times 4 - 2 \times 3 = -2
 P(X = 2) = 0,3
 2 < x \leqslant 5
 x \in [0 ; 1] = I

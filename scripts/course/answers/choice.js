@@ -11,6 +11,7 @@ const BETWEEN_ITEMS =
 const NAME = String.raw`(?:\\(?:vec|overrightarrow|mathcal|widehat) *\{\w+\}|\\(?:Omega|Delta|alpha|ell)|[a-zA-Z]+)(?:_\w|_\{\w+\})?'*`;
 const MERE_NAME = new RegExp(String.raw`^(?:[[(]?${NAME}[\])]?|${NAME} *\([a-zA-Z]\))$`);
 const NAMED_POINT = new RegExp(String.raw`^${NAME} *(?=\(.*;.*\)$)`);
+const PARAMETER = /^[a-zA-Z] *\\in *\\[RZN]$/;
 const LABEL = new RegExp(String.raw`^\(?${NAME}\)? *:(?=.*(?:=|\\mapsto))`);
 
 const wordsOf = (separator) =>
@@ -40,6 +41,12 @@ function cut(text) {
   say(text.slice(position));
   return { opening: opening.words, items };
 }
+
+/** ±3 is two numbers. */
+const bothSigns = (item) =>
+  item.latex.includes('\\pm')
+    ? ['-', '+'].map((sign) => ({ ...item, latex: item.latex.replace('\\pm', sign) }))
+    : [item];
 
 /** Adds `member`, the part that carries the value, with its `unit` and the words left after that. */
 function describe(item) {
@@ -71,7 +78,13 @@ export function readChoice(markup) {
     .replace(/\s+/g, ' ')
     .trim();
   const { opening, items: found } = cut(text);
-  const all = completeDurations(found.map(describe));
+  // In « $C\e^x$ avec $C \in \R$ », the second formula only declares a letter.
+  const all = completeDurations(
+    found
+      .filter((item, index) => index === 0 || !PARAMETER.test(item.latex))
+      .flatMap(bothSigns)
+      .map(describe),
+  );
   const isName = (item) => MERE_NAME.test(item.latex) || !item.member;
   const dropsNames =
     all.some((item) => !isName(item)) && !all.slice(0, -1).every((item) => /^ *(et|ou|[;,]) *$/.test(item.words));
@@ -127,7 +140,7 @@ export function valueTreeOf(items, context) {
 /** The choice as one tidy formula, with its relations, for choices that state something. */
 export function statementOf({ text }) {
   const formulas = [...text.matchAll(/\$+([^$]+)\$+/g)].map(([, latex]) => tidy(latex).replace(LABEL, ''));
-  const stating = formulas.filter((latex) => RELATION.test(latex) || /\\(not)?in(?![a-z])/.test(latex));
+  const stating = formulas.filter((latex) => RELATION.test(latex) || /\\(in|notin|subset)(?![a-z])/.test(latex));
   if (!formulas.length && RELATION.test(tidy(text)))
     return tidy(text).replace(/(?<=\d )\p{L}+(\^[23])?/gu, '\\text{ $&}');
   if (!stating.length) throw new Unreadable('it holds no equality or inequality');

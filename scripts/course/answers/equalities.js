@@ -9,6 +9,7 @@ const CONTINUATION = new RegExp(String.raw`\\(?:newline|q?quad) *(?=${RELATION.s
 
 function chainsOf(latex) {
   const flat = tidy(latex)
+    .replace(/\\begin\{(\w*matrix)\}.*?\\end\{\1\}/g, ' \\dots ')
     .replace(/\\begin\{cases\}|\\end\{cases\}/g, ' ; ')
     .replace(/\\(begin|end)\{\w+\*?\}/g, ' ')
     .replace(/& *(?=\\text)/g, ' ; ')

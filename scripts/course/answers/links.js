@@ -10,6 +10,8 @@ import { splitClosingWords, unitNamed } from './units.js';
 const LITERAL = /^[-+]? *(\d+)(?:\.(\d+))? *(?:\\times *10 *\^ *\{? *(-?\d+) *\}?)? *([%°])?$/;
 const DURATION = /^(?:[\d.]+ *\\text *\{ *(?:j|h|min|s) *\} *){2,}$|^\d+ *\\text *\{ *h *\} *\d+$/;
 
+// A whole number beside a fraction may be a sum or a product.
+const MIXED_NUMBER = /(?<![\^_])\d *\\frac *\{\d+\} *\{\d+\}/;
 // Members that look numeric and are not: an angle modulo 2π, a ratio a : b : c, the letter e for a range.
 const MISLEADING = /[[(] *2 *\\pi *[\])]$(?<=[\d}i] *[[(][^[(]*)|:.*:|^[\d. ]*e$|\\infty|\\overline|\\[lc]?dots|\.\.|…/;
 
@@ -47,7 +49,8 @@ function readMember(latex) {
   if (DURATION.test(latex)) return readDuration(latex);
   const { formula, words } = splitClosingWords(latex);
   const unit = words ? unitNamed(words) : undefined;
-  if (!/\d|\\pi|\\e/.test(formula) || (words && !unit) || MISLEADING.test(formula)) return undefined;
+  if (!/\d|\\pi|\\e/.test(formula) || (words && !unit) || MISLEADING.test(formula) || MIXED_NUMBER.test(formula))
+    return undefined;
   return attempt(() => {
     const tree = parse(formula);
     if (lettersOf(tree).length || !Number.isFinite(evaluate(tree))) return undefined;
@@ -78,6 +81,8 @@ function holds(relation, a, b) {
 function judge(left, relation, right) {
   const converts = left.unit && right.unit;
   if (converts ? left.unit.dimension !== right.unit.dimension : left.needsUnit || right.needsUnit) return undefined;
+  // In 2 km = 2 × 1000 = 2000 m, the middle member is already in the next unit.
+  if (left.unit && !right.unit) return undefined;
   // An estimate such as 19,8 × 5,1 ≈ 20 × 5 is no rounding.
   if (relation === '\\approx' && left.step === undefined && right.step === undefined) return undefined;
   const measure = (member, reading) => {

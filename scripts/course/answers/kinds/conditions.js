@@ -45,6 +45,7 @@ function judgeCondition(latex, choice, context) {
   if (letters.length || /X *'/.test(latex)) {
     const parameter = ['x', 't', 'n'].find((letter) => letters.includes(letter)) ?? letters[0] ?? 'x';
     functions.set('X', { parameters: [parameter], body: tree });
+    listed.forEach((body, index) => functions.set(`X_${index + 1}`, { parameters: [parameter], body }));
   }
   const condition = parseCondition(latex, { ...scope, values, functions });
   const shown = needed ? ['Tuple', ...listed] : tree;

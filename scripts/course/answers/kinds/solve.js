@@ -3,7 +3,7 @@ import { Unreadable, attempt } from '../errors.js';
 import { evaluate } from '../maths/evaluate.js';
 import { partsOf } from '../maths/latex.js';
 import { parse, tidyCheck } from '../maths/parse.js';
-import { REALS, difference, finiteSet, intersection, isSet, sameSet, showSet, union } from '../maths/sets.js';
+import { REALS, difference, finiteSet, intersection, interval, isSet, sameSet, showSet, union } from '../maths/sets.js';
 import { solve as solutionsOf } from '../maths/solve.js';
 import { isCondition, lettersOf } from '../maths/tree.js';
 import { copiesChoice, roundedFor, sameWriting } from './agreement.js';
@@ -28,6 +28,9 @@ function readSet(choice, context) {
   if (lettersOf(...trees).length) return undefined;
   const values = trees.map(evaluate);
   if (values.some((value) => !isSet(value) && !Number.isFinite(value))) return undefined;
+  if (/à partir d/i.test(choice.words[0]) && context.domain?.discrete && values.length === 1 && !isSet(values[0])) {
+    return { set: interval(values[0], Infinity, true, false), isRelative: true };
+  }
   const set = union(...values.map((value) => (isSet(value) ? value : finiteSet([value]))));
   return /sauf|différent/.test(choice.words[0]) ? { set: difference(REALS, set), isRelative: true } : { set };
 }

@@ -136,7 +136,7 @@ const FOR_ENGINE = [
   [/\\(lcm|mean|median|isprime)(?![a-zA-Z])/g, (_, operator) => name(operator)],
   // Without brackets, the engine reads \ln 2 \times 3 as ln 6.
   [
-    /(\\(?:ln|log|sin|cos|tan)(?:\^\d)?) *([\d.]+°?|[a-z]|\\pi|\\e|\\frac\{[^{}]*\}\{[^{}]*\}) *(?=\\times|\\cdot|\\div|\/)/g,
+    /(\\(?:ln|log|sin|cos|tan)(?:\^\d)?) *([\d.]+°?|[a-z]|\\pi|\\e *(?:\^\w|\^\{[^{}]*\})?|\\(?:sqrt|frac\{[^{}]*\})\{[^{}]*\}) *(?=\\times|\\cdot|\\div|\\sqrt|[/(])/g,
     '$1($2)',
   ],
   // It also reads 2e-1 and 2 \times 10^{3} as single numbers, whatever comes before.
@@ -144,6 +144,7 @@ const FOR_ENGINE = [
   [/(?<=\\(?:times|cdot) *)10(?= *\^)/g, '(10)'],
   // And it takes any capital before a bracket for a function.
   [/(?<![a-zA-Z\\_^])([A-Z]) *(?=\()/g, '{$1}'],
+  [/\\to *(-[^^]+?) *\^ *(\{[+-]\}|[+-])/g, '\\to($1)^$2'],
   [/°/g, name('degree')],
   [/%/g, name('percent')],
   [/:/g, '\\div '],

@@ -6,6 +6,7 @@ import { headOf, lettersOf, nodesOf, substitute, uses } from './tree.js';
 
 const FAR = [20, 30, 40, 50].map((power) => ['Power', 10, power]);
 const FOR_EXPONENTIALS = [30, 300, 3000, 30000];
+const EVENLY_SPACED = [100, 200, 300, 400];
 const FOR_SUMS = [30, 120, 480, 1920];
 
 const agree = (a, b) => a === b || Math.abs(a - b) < 1e-12 * Math.min(Math.abs(a), Math.abs(b));
@@ -20,6 +21,14 @@ function trendOf(values) {
   return keepsGoing && Math.abs(last - c) > 0.1 ? Math.sign(last - c) * Infinity : NaN;
 }
 
+/** The limit of values that follow L + A / (k + B) for k = 1, 2, 3, 4, as 1 / ln x does along FAR, or NaN. */
+function extrapolate(values) {
+  const [first, second] = [values.slice(0, 3), values.slice(1)].map(([a, b, c]) => b + 2 / (1 / (c - b) - 1 / (b - a)));
+  const size = Math.abs(values[3]);
+  if (!(Math.abs(first - second) < 1e-11 * size)) return NaN;
+  return Math.abs(second) < 1e-11 * size ? 0 : Number(second.toPrecision(12));
+}
+
 /** The limit from one side, or NaN. Even and odd distances disagree when the function oscillates. */
 function oneSidedLimit([, body, letter, target], targetValue, side) {
   const valuesAlong = (ladder, shift = 0) =>
@@ -29,7 +38,11 @@ function oneSidedLimit([, body, letter, target], targetValue, side) {
       return precisely(substitute(body, new Map([[letter, point]])));
     });
   const along = (ladder) => {
-    const [even, odd] = [0, 1].map((shift) => trendOf(valuesAlong(ladder, shift)));
+    const [even, odd] = [0, 1].map((shift) => {
+      const values = valuesAlong(ladder, shift);
+      const trend = trendOf(values);
+      return Number.isNaN(trend) ? extrapolate(values) : trend;
+    });
     return agree(even, odd) ? even : NaN;
   };
   if (!side && uses(body, ['Sum', 'Product', 'Integrate', 'Factorial'])) return along(FOR_SUMS);
@@ -43,7 +56,7 @@ function oneSidedLimit([, body, letter, target], targetValue, side) {
   // Far away an exponential overflows, so that result only counts if the nearer values head for it.
   const far = along(FAR);
   const gaps = valuesAlong(FOR_EXPONENTIALS).map((value) => Math.abs(value - far));
-  return gaps[3] < gaps[1] / 2 ? far : NaN;
+  return gaps[3] < gaps[1] / 2 ? far : along(EVENLY_SPACED);
 }
 
 /** The value of a Limit node without free letters. `isDefinedAt` tells which sides of the target exist. */

@@ -66,6 +66,7 @@ function fromTwoLetters(name, scope) {
 
 function symbol(name, scope) {
   if (name.startsWith("'")) throw new Unreadable(`the words ${name} are not mathematics`);
+  if (name === 'RationalNumbers') throw new Unreadable('membership of \\Q cannot be computed');
   if (/^(Nothing|Continuation|True|False|NaN)/.test(name)) throw new Unreadable('a part of it is missing');
   const [, base, index] = /^([a-zA-Z]+)_(\d+|[a-z])$/.exec(name) ?? [];
   if (base) return indexed(base, /\d/.test(index) ? Number(index) : symbol(index, scope), scope);
@@ -157,6 +158,7 @@ const BUILDERS = {
   Sum: ranged,
   Product: ranged,
   Integrate: ranged,
+  Subset: (raw, scope) => build(['Equal', ['SetMinus', ...operandsOf(raw)], 'EmptySet'], scope),
   NotElement: (raw, scope) => ['Not', build(['Element', ...operandsOf(raw)], scope)],
 };
 
@@ -200,7 +202,7 @@ export const tidyCheck = (latex) => tidy(latex.replaceAll('$', '').replace(/\^(-
 export const parseCheck = (latex, scope) => parse(tidyCheck(latex), scope);
 
 function define(scope, line) {
-  const [, left, right] = /^([^=]+)=(.+)$/.exec(tidyCheck(line)) ?? [];
+  const [, left, right] = /^([^=]+)=(.+)$/.exec(tidyCheck(line)) ?? /^([^(]+)(\(.*;.*\))$/.exec(tidyCheck(line)) ?? [];
   if (!left) throw new Unreadable(`let needs "name = value", not "${line}"`);
   const target = rawTree(left);
   const [, sequence, index] = /^([a-zA-Z])_([nk])$/.exec(typeof target === 'string' ? target : '') ?? [];
