@@ -1,0 +1,79 @@
+import { use } from 'react';
+import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { flowUnits } from '../../domain/text/flow';
+import { speakSpans } from '../../domain/text/spokenText';
+import { faces, palette, tints, typeSizes } from '../../styles/theme';
+import { SideScroll } from '../ui/SideScroll';
+import { FormulaChunk } from './FormulaChunk';
+import { MathsSource } from './MathsSource';
+
+// Computer Modern looks smaller than Nunito at the same size.
+const FORMULA_SCALE = 1.1;
+// The narrowest column of the app. Anything wider might not fit, and so may scroll.
+const ALWAYS_FITS = 190;
+
+const widthOf = (parts, em) =>
+  parts.reduce((sum, { chunk, value }) => sum + (chunk ? (chunk[1] * em) / 1000 : value.length * em * 0.5), 0);
+
+/** One line of markup: words and formulas that wrap together. */
+export function FlowLine({ spans, size = 'prose', color = palette.ink, bold, centred }) {
+  const source = use(MathsSource);
+  const { fontScale } = useWindowDimensions();
+  const em = typeSizes[size].fontSize * fontScale * FORMULA_SCALE;
+  const textStyle = (part) => [
+    styles[size],
+    styles[part.kind],
+    (bold || part.bold) && styles.bold,
+    color !== palette.ink && { color },
+  ];
+
+  const draw = (part, key) =>
+    part.chunk ? (
+      <FormulaChunk key={key} {...part} em={em} color={color} />
+    ) : (
+      <Text key={key} style={textStyle(part)}>
+        {part.value}
+      </Text>
+    );
+
+  if (!spans.some(({ kind }) => kind === 'formula')) {
+    return <Text style={[styles[size], centred && styles.centredText]}>{spans.map(draw)}</Text>;
+  }
+
+  const drawUnit = ({ parts, spaceAfter }, key) => {
+    if (parts.length === 1 && !parts[0].chunk && !spaceAfter) return draw(parts[0], key);
+    const space = spaceAfter && { marginRight: em / 4 };
+    return widthOf(parts, em) > ALWAYS_FITS ? (
+      <SideScroll key={key} style={space} contentContainerStyle={styles.unit}>
+        {parts.map(draw)}
+      </SideScroll>
+    ) : (
+      <View key={key} style={[styles.unit, space]}>
+        {parts.map(draw)}
+      </View>
+    );
+  };
+
+  // A phone's screen reader would stop on each word box, so the line speaks as one. A browser's reads on by itself.
+  const spoken = Platform.OS !== 'web' && {
+    accessible: true,
+    accessibilityLanguage: 'fr',
+    'aria-label': speakSpans(spans, (latex) => source.formula(latex).spoken),
+  };
+  return (
+    <View style={[styles.line, centred && styles.centred]} {...spoken}>
+      {flowUnits(spans, source.formula).map(drawUnit)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeSizes,
+  text: { fontFamily: faces.regular, color: palette.ink, maxWidth: '100%' },
+  bold: { fontFamily: faces.bold },
+  code: { fontFamily: faces.code, fontSize: typeSizes.small.fontSize, color: tints.purple.ink, maxWidth: '100%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  centred: { justifyContent: 'center', rowGap: 4 },
+  centredText: { textAlign: 'center' },
+  unit: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,28 @@
+import { use } from 'react';
+import Svg, { Path } from 'react-native-svg';
+import { chunkPath } from '../../domain/maths/chunkPath';
+import { MathsSource } from './MathsSource';
+
+// The middle of a line of Nunito lies this far above its baseline, in thousandths of the formula's em.
+const MIDDLE = 300;
+const BLEED = 60;
+
+/**
+ * One unbreakable piece of a formula, `em` pixels to the em. Its box is symmetric about the middle of the text line,
+ * so centring it among words puts both on one baseline, on every platform.
+ */
+export function FormulaChunk({ chunk: [, width, ascent, depth, marks], spoken, gapAfter = 0, em, color }) {
+  const { shapes } = use(MathsSource);
+  const half = Math.max(ascent - MIDDLE, depth + MIDDLE) + BLEED;
+  const across = width + BLEED + Math.max(gapAfter - BLEED, BLEED / 2);
+  return (
+    <Svg
+      width={(across * em) / 1000}
+      height={(2 * half * em) / 1000}
+      viewBox={`${-BLEED} ${-MIDDLE - half} ${across} ${2 * half}`}
+      {...(spoken ? { role: 'img', 'aria-label': spoken } : { 'aria-hidden': true })}
+    >
+      <Path d={chunkPath(marks, shapes)} fill={color} stroke={color} strokeWidth={12} />
+    </Svg>
+  );
+}

@@ -1,0 +1,36 @@
+import { useEffect, useRef, useState } from 'react';
+import { BLINK_MS, blendPoses, blinking, POSES, talking, TRANSITION_MS } from '../../domain/robot/poses';
+import { drawRobot } from './drawRobot';
+
+const FRAME_MS = 33;
+
+/** Draws frames only while he changes expression, blinks or talks. He enters `from` another mood. */
+export function LiveRobot({ SkiaPicture, isStill, mood, from = mood, isTalking, size }) {
+  const [pose, setPose] = useState(POSES[from]);
+  const shown = useRef(pose);
+
+  useEffect(() => {
+    if (isStill) return undefined;
+    const origin = shown.current;
+    const startedAt = performance.now();
+    let blinkAt = startedAt + 1500;
+    let timer;
+
+    function frame() {
+      const now = performance.now();
+      const elapsed = now - startedAt;
+      shown.current = blendPoses(origin, POSES[mood], elapsed);
+      const next = now >= blinkAt ? blinking(shown.current, now - blinkAt) : shown.current;
+      setPose(isTalking ? talking(next, elapsed) : next);
+      if (now >= blinkAt + BLINK_MS) blinkAt = now + 2500 + 2500 * Math.random();
+      const isMoving = isTalking || elapsed < TRANSITION_MS || now >= blinkAt;
+      timer = setTimeout(frame, isMoving ? FRAME_MS : blinkAt - now);
+    }
+
+    timer = setTimeout(frame, FRAME_MS);
+    return () => clearTimeout(timer);
+  }, [mood, isTalking, isStill]);
+
+  const draw = (brush) => brush.at({ scale: size / 100 }, () => drawRobot(brush, isStill ? POSES[mood] : pose));
+  return <SkiaPicture width={size} height={size} draw={draw} />;
+}
