@@ -1,0 +1,44 @@
+import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { createProgress } from '../domain/progress/progress';
+import { settingOf } from '../domain/progress/selectors';
+import { deviceStorage } from '../services/storage';
+import { strings } from '../strings';
+import { useToast } from './ToastContext';
+
+const ProgressContext = createContext(null);
+
+export function ProgressProvider({ storage = deviceStorage, children }) {
+  const showToast = useToast();
+  const [progress] = useState(() =>
+    createProgress({
+      storage,
+      now: () => Date.now(),
+      random: Math.random,
+      onTrouble: (trouble) => showToast(strings.storage[trouble]),
+    }),
+  );
+
+  useEffect(() => {
+    progress.openHome();
+    const watcher = AppState.addEventListener('change', (state) =>
+      state === 'active' ? progress.refresh() : progress.save(),
+    );
+    return () => watcher.remove();
+  }, [progress]);
+
+  return <ProgressContext value={progress}>{children}</ProgressContext>;
+}
+
+export const useProgressActions = () => use(ProgressContext);
+
+/** `selector(state, ...args)`, kept up to date. It must return a plain value or a part of the state. */
+export function useProgress(selector, ...args) {
+  const progress = useProgressActions();
+  return useSyncExternalStore(progress.subscribe, () => selector(progress.getState(), ...args));
+}
+
+export function useSetting(name) {
+  const { setSetting } = useProgressActions();
+  return [useProgress(settingOf, name), (value) => setSetting(name, value)];
+}

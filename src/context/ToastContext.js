@@ -1,0 +1,28 @@
+import { createContext, use, useCallback, useEffect, useState } from 'react';
+import { Toast } from '../components/ui/Toast';
+import { announce } from '../services/announce';
+
+const SHOWN_MS = 5000;
+const ToastContext = createContext(null);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const show = useCallback((message) => setToast({ message }), []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    announce(toast.message);
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {toast && <Toast message={toast.message} />}
+    </ToastContext>
+  );
+}
+
+/** The function that shows a message for a few seconds. */
+export const useToast = () => use(ToastContext);

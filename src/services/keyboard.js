@@ -1,0 +1,2 @@
+/** A phone types on the app's keypad. */
+export const watchKeys = () => () => {};

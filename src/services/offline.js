@@ -1,0 +1,2 @@
+/** A phone's bundle is already on the phone. */
+export async function keepForOffline() {}
