@@ -17,13 +17,16 @@ const withFigure = (text, figure) => (figure ? `${text}\n[figure ${figure}]` : t
 if (answers) {
   const given = answers.toUpperCase().replace(/[^A-D?]/g, '');
   const disputed = questions.filter(({ key }, index) => given[index] !== key);
-  for (const question of disputed) console.log(`Disagreement on ${question.file} ${question.id}: the key is ${question.key}`);
+  for (const question of disputed)
+    console.log(`Disagreement on ${question.file} ${question.id}: the key is ${question.key}`);
   console.log(`${questions.length - disputed.length} of ${questions.length} agree`);
 } else {
   questions.forEach(({ prompt, figure, shuffled }, index) => {
     console.log(`Q${index + 1}. ${withFigure(prompt, figure)}`);
     console.log(`${shuffled.map((choice, rank) => `${LETTERS[rank]}) ${choice}`).join('  ')}\n`);
   });
-  source.exercises.forEach(({ statement, figure }, index) => console.log(`E${index + 1}. ${withFigure(statement, figure)}\n`));
+  source.exercises.forEach(({ statement, figure }, index) =>
+    console.log(`E${index + 1}. ${withFigure(statement, figure)}\n`),
+  );
   console.log(`To compare with the keys: npm run course:blind -- ${id} <one letter for each question>`);
 }

@@ -4,6 +4,9 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+export const GENERATED = join(ROOT, 'src/content/generated');
+export const PUBLIC = join(ROOT, 'public');
+
 export const gradeFolderOf = (chapterId) => chapterId.split('-')[0];
 
 /** Where a chapter's sources, figures and clips are, under a project root. */

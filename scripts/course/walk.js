@@ -3,7 +3,9 @@ import { parseMarkup, spansOf } from '../../src/domain/text/markup.js';
 export const choicesOf = (question) => [question.right, ...question.wrong.map(({ choice }) => choice)];
 
 export const questionsOf = (source) =>
-  ['practice', 'test'].flatMap((quiz) => source[quiz].questions.map((question) => ({ file: `${quiz}.yaml`, question })));
+  ['practice', 'test'].flatMap((quiz) =>
+    source[quiz].questions.map((question) => ({ file: `${quiz}.yaml`, question })),
+  );
 
 /** Every section, exercise and question, with its file and its texts by field. */
 export const entriesOf = (source) => [

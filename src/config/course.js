@@ -8,7 +8,16 @@ export const GRADES = [
   { code: 'Tle', label: 'Terminale', order: 7, hasAudio: false },
 ];
 
-export const THEMES = ['numbers', 'algebra', 'functions', 'sequences', 'analysis', 'geometry', 'measures', 'data_probability'];
+export const THEMES = [
+  'numbers',
+  'algebra',
+  'functions',
+  'sequences',
+  'analysis',
+  'geometry',
+  'measures',
+  'data_probability',
+];
 
 export const TOOL_IDS = [
   'gcd-lcm',
@@ -29,3 +38,9 @@ export const gradeOfChapter = (chapterId) => GRADES.find(({ code }) => chapterId
 
 /** Every content id is `<chapter id>.<file>.<the author's id>`. */
 export const chapterIdOf = (contentId) => contentId.split('.')[0];
+
+export const practiceQuizId = (chapterId) => `${chapterId}.practice`;
+
+export const chapterQuizId = (chapterId) => `${chapterId}.test`;
+
+export const findGrade = (gradeCode) => GRADES.find(({ code }) => code === gradeCode);

@@ -8,7 +8,9 @@ const ASSUMES_THE_RESULT = /\b(bravo|bien joué|dommage|félicitations)\b/i;
 /** About how many characters a pupil sees. */
 const shownLength = (text) =>
   spansOf(parseMarkup(text))
-    .map(({ kind, value }) => (kind === 'formula' ? value.replace(/\\[a-zA-Z]+/g, 'x').replace(/[{}\s^_\\]/g, '') : value))
+    .map(({ kind, value }) =>
+      kind === 'formula' ? value.replace(/\\[a-zA-Z]+/g, 'x').replace(/[{}\s^_\\]/g, '') : value,
+    )
     .join('').length;
 
 export function* choicesDiffer(source) {

@@ -34,7 +34,8 @@ export function* quizzesHaveTheirSize({ practice, test }) {
     yield { file: 'test.yaml', item: 'quiz', cause: `has ${test.questions.length} items, not at least 10` };
   }
   const total = test.questions.reduce((sum, { points }) => sum + points, 0);
-  if (total !== CHAPTER_QUIZ.points) yield { file: 'test.yaml', item: 'quiz', cause: `points add up to ${total}, not 20` };
+  if (total !== CHAPTER_QUIZ.points)
+    yield { file: 'test.yaml', item: 'quiz', cause: `points add up to ${total}, not 20` };
 }
 
 export function* idsAreUnique(source) {

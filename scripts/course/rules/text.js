@@ -6,7 +6,8 @@ import { ROOT } from '../paths.js';
 import { formulasOf, proseOf, textsOf } from '../walk.js';
 
 const font = opentype.parse(
-  new Uint8Array(readFileSync(join(ROOT, 'node_modules/@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf'))).buffer,
+  new Uint8Array(readFileSync(join(ROOT, 'node_modules/@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf')))
+    .buffer,
 );
 
 const PROSE_FAULTS = [
@@ -30,13 +31,23 @@ const faultsIn = (text, faults) =>
   });
 
 export function* proseIsClean(source) {
-  const titles = [source.chapter, ...source.lesson].map(({ title }) => ({ file: 'lesson.yaml', item: title, prose: title }));
+  const titles = [source.chapter, ...source.lesson].map(({ title }) => ({
+    file: 'lesson.yaml',
+    item: title,
+    prose: title,
+  }));
   const texts = textsOf(source).map((text) => ({ ...text, prose: proseOf(text.blocks) }));
   for (const { file, item, prose, text = '' } of [...titles, ...texts]) {
     for (const cause of faultsIn(prose, PROSE_FAULTS)) yield { file, item, cause };
     const missing = [...new Set(prose)].filter((letter) => !font.charToGlyphIndex(letter));
-    if (missing.length) yield { file, item, cause: `the font has no ${missing.join(' ')}: use a formula or words (1er, 6e)` };
-    if (text.replace(/```[^]*?```|`[^`]+`/g, '').split('\n').some((line) => line.split('**').length % 2 === 0)) {
+    if (missing.length)
+      yield { file, item, cause: `the font has no ${missing.join(' ')}: use a formula or words (1er, 6e)` };
+    if (
+      text
+        .replace(/```[^]*?```|`[^`]+`/g, '')
+        .split('\n')
+        .some((line) => line.split('**').length % 2 === 0)
+    ) {
       yield { file, item, cause: 'a ** is not closed' };
     }
   }
@@ -59,10 +70,14 @@ export function* blocksSuitTheirPlace(source) {
   for (const { file, item, field, blocks } of textsOf(source)) {
     const isHeard = source.grade.hasAudio && file === 'practice.yaml' && /prompt|explanation/.test(field);
     for (const { kind, rows } of blocks) {
-      if (isHeard && /table|listing/.test(kind)) yield { file, item, cause: `a ${kind} cannot be read aloud: draw it as a figure` };
-      if (field === 'choice' && /table|figure/.test(kind)) yield { file, item, cause: `a choice cannot hold a ${kind}` };
-      if (rows?.some((row) => row.length !== rows[0].length)) yield { file, item, cause: 'table rows differ in length' };
-      if (rows?.some(([first]) => /^:?-{2,}/.test(first?.[0]?.value))) yield { file, item, cause: 'a table has no rule line' };
+      if (isHeard && /table|listing/.test(kind))
+        yield { file, item, cause: `a ${kind} cannot be read aloud: draw it as a figure` };
+      if (field === 'choice' && /table|figure/.test(kind))
+        yield { file, item, cause: `a choice cannot hold a ${kind}` };
+      if (rows?.some((row) => row.length !== rows[0].length))
+        yield { file, item, cause: 'table rows differ in length' };
+      if (rows?.some(([first]) => /^:?-{2,}/.test(first?.[0]?.value)))
+        yield { file, item, cause: 'a table has no rule line' };
     }
   }
 }

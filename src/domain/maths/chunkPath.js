@@ -7,3 +7,6 @@ export const packChunk = ({ gap, width, ascent, depth, marks }) => [
 /** The marks of a packed chunk as one SVG path. */
 export const chunkPath = (marks, shapes) =>
   marks.replace(/([^ ,]+) ([^,]+),?/g, (_, name, position) => `M${position}${shapes[name]}`);
+
+/** The marks of a packed chunk as `[name, x, y]`. */
+export const marksOfChunk = (marks) => (marks ? marks.split(',').map((mark) => mark.split(' ')) : []);

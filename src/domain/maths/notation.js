@@ -42,7 +42,10 @@ export function toFrenchNotation(latex) {
     .replace(/\\;/g, '\\ ')
     .replace(/\\vec\s*\{([A-Z][^{}]+)\}/g, '\\overrightarrow{$1}')
     .replace(/\\vec\s*\{([ij])\}/g, '\\vec{\\$1math}')
-    .replace(COORDINATES, (_, ...rows) => `\\begin{pmatrix}${rows.slice(0, rows[2] ? 3 : 2).join('\\\\')}\\end{pmatrix}`)
+    .replace(
+      COORDINATES,
+      (_, ...rows) => `\\begin{pmatrix}${rows.slice(0, rows[2] ? 3 : 2).join('\\\\')}\\end{pmatrix}`,
+    )
     .replace(INTERVAL, interval)
     .replace(/(\\[, ]\s*)?;(\s*\\[, ])?/g, '\\,;\\,')
     .replace(/([\d}])\s*\\%/g, '$1\\,\\%');

@@ -33,7 +33,9 @@ const glyphName = ({ d, 'data-c': code }) =>
 function glyphMark(glyph, at) {
   const { d } = glyph;
   const size = Math.round(at.scaleX * 100);
-  return mark(glyphName(glyph) + (size === 100 ? '' : `@${size}`), at, () => svgpath(d).scale(at.scaleX, at.scaleY).abs());
+  return mark(glyphName(glyph) + (size === 100 ? '' : `@${size}`), at, () =>
+    svgpath(d).scale(at.scaleX, at.scaleY).abs(),
+  );
 }
 
 // Wound as the font's glyphs are, or the overlap with a radical or an arrow head would be left blank.

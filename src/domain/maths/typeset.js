@@ -23,6 +23,8 @@ export function typeset(latex) {
 
 /** A formula as one unbroken path, for figures: thousandths of an em from the start of the baseline, y down. */
 export function formulaOutline(latex) {
-  const [, width, ascent, depth, marks] = packChunk(joinPieces(outlinePieces(runMathJax(toFrenchNotation(latex)).pieces)));
+  const [, width, ascent, depth, marks] = packChunk(
+    joinPieces(outlinePieces(runMathJax(toFrenchNotation(latex)).pieces)),
+  );
   return { d: chunkPath(marks, shapes), width, ascent, depth };
 }

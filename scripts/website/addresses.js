@@ -1,0 +1,3 @@
+export const worksheetPath = (chapterId) => `/site/${chapterId}/fiche.html`;
+
+export const answerKeyPath = (chapterId, exerciseId) => `/site/${chapterId}/corrige-${exerciseId}.html`;
