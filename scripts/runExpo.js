@@ -1,0 +1,13 @@
+import { execFileSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { ROOT } from './course/paths.js';
+
+/** Runs Expo's command line without its account, its telemetry or its version look-ups. */
+export function runExpo(words, { env, ...options } = {}) {
+  return execFileSync(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...words], {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    ...options,
+  });
+}

@@ -1,0 +1,67 @@
+import { parseNumber } from '../numbers/parseNumber.js';
+import { secondsLeft } from '../quiz/attempt.js';
+import { drawQuestions } from './questions.js';
+
+export const SECONDS_A_QUESTION = 15;
+export const DOUBLING_STREAK = 5;
+const BASE_POINTS = 10;
+const MAX_TYPED = 8;
+
+export const startRun = (gradeCode, now, random) => ({
+  gradeCode,
+  questions: drawQuestions(gradeCode, random),
+  startedAt: now,
+  askedAt: now,
+  secondsLeft: SECONDS_A_QUESTION,
+  typed: '',
+  results: [],
+  points: 0,
+  streak: 0,
+  bestStreak: 0,
+});
+
+export const isOver = (run) => run.results.length === run.questions.length;
+
+export const canSubmit = (run) => !parseNumber(run.typed).error;
+
+function settle(run, isRight, at) {
+  const earned = isRight ? (BASE_POINTS + run.secondsLeft) * (run.streak >= DOUBLING_STREAK ? 2 : 1) : 0;
+  const streak = isRight ? run.streak + 1 : 0;
+  return {
+    ...run,
+    results: [...run.results, { isRight, earned, isLate: run.secondsLeft === 0 }],
+    points: run.points + earned,
+    streak,
+    bestStreak: Math.max(run.bestStreak, streak),
+    askedAt: at,
+    secondsLeft: SECONDS_A_QUESTION,
+    typed: '',
+  };
+}
+
+/** Lets the wall clock run: every question whose time has passed, in the background too, is lost. */
+function tick(run, now) {
+  if (isOver(run)) return run;
+  const left = Math.min(run.secondsLeft, secondsLeft(run.askedAt, SECONDS_A_QUESTION, now));
+  if (left > 0) return left === run.secondsLeft ? run : { ...run, secondsLeft: left };
+  return tick(settle({ ...run, secondsLeft: 0 }, false, run.askedAt + SECONDS_A_QUESTION * 1000), now);
+}
+
+/** The run after an event at time `now`: a `key` (a character, 'erase' or 'submit'), or only the clock. */
+export function advance(run, { key, now }) {
+  const timed = tick(run, now);
+  if (!key || isOver(run) || timed.results !== run.results) return timed;
+  if (key === 'erase') return { ...timed, typed: run.typed.slice(0, -1) };
+  if (key !== 'submit') return { ...timed, typed: (run.typed + key).slice(0, MAX_TYPED) };
+  if (!canSubmit(run)) return timed;
+  // Points count the seconds that the pupil saw.
+  return settle(run, parseNumber(run.typed).value.equals(run.questions[run.results.length].answer), now);
+}
+
+export const summaryOf = (run) => ({
+  gradeCode: run.gradeCode,
+  points: run.points,
+  correct: run.results.filter(({ isRight }) => isRight).length,
+  bestStreak: run.bestStreak,
+  durationMs: Math.max(0, run.askedAt - run.startedAt),
+});

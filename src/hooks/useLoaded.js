@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+
+/**
+ * A loader's value, or undefined while it loads. A failure goes to the nearest error boundary. Unlike Suspense, this
+ * shows no placeholder for a value that is already there, and holds none back for React's 300 ms.
+ */
+export function useLoaded(loader) {
+  const [outcome, setOutcome] = useState(null);
+  const value = loader?.value;
+  useEffect(() => {
+    if (!loader || value !== undefined) return;
+    loader.load().then(
+      () => setOutcome({ loader }),
+      (error) => setOutcome({ loader, error }),
+    );
+  }, [loader, value]);
+  if (outcome?.error && outcome.loader === loader) throw outcome.error;
+  return value;
+}

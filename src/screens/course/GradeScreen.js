@@ -1,0 +1,40 @@
+import { Fragment } from 'react';
+import { GroupTitle } from '../../components/lists/GroupTitle';
+import { Panel } from '../../components/ui/Panel';
+import { ProgressTrack } from '../../components/ui/ProgressTrack';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { Words } from '../../components/ui/Words';
+import { findGrade, THEMES } from '../../config/course';
+import { chaptersOfGrade } from '../../content/catalogue';
+import { chapterIdsOf } from '../../content/chapterIds';
+import { useProgress } from '../../context/ProgressContext';
+import { completedCount } from '../../domain/progress/selectors';
+import { strings } from '../../strings';
+import { MissingScreen } from '../MissingScreen';
+import { ChapterRow } from './ChapterRow';
+
+export function GradeScreen({ route }) {
+  const { gradeCode } = route.params;
+  const grade = findGrade(gradeCode);
+  const done = useProgress(completedCount, chapterIdsOf(grade?.code));
+  if (!grade) return <MissingScreen />;
+
+  const chapters = chaptersOfGrade(gradeCode);
+  const groups = THEMES.map((theme) => [theme, chapters.filter((chapter) => chapter.theme === theme)]);
+  return (
+    <ScreenFrame title={grade.label}>
+      <Panel>
+        <Words bold>{strings.grade.progress(done, chapters.length)}</Words>
+        <ProgressTrack value={done} total={chapters.length} />
+      </Panel>
+      {groups.map(([theme, group]) => (
+        <Fragment key={theme}>
+          {group.length > 0 && <GroupTitle>{strings.themes[theme]}</GroupTitle>}
+          {group.map((chapter) => (
+            <ChapterRow key={chapter.id} chapter={chapter} />
+          ))}
+        </Fragment>
+      ))}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GroupTitle } from '../../components/lists/GroupTitle';
+import { Words } from '../../components/ui/Words';
+import { findGrade, GRADES } from '../../config/course';
+import { useProgress, useSetting } from '../../context/ProgressContext';
+import { useLoaded } from '../../hooks/useLoaded';
+import { strings } from '../../strings';
+import { column, GUTTER, palette, radius, softShadow } from '../../styles/theme';
+import { innerLoader } from '../innerLoader';
+import { GradeTile } from './GradeTile';
+import { Greeting } from './Greeting';
+import { Shortcuts } from './Shortcuts';
+
+export function HomeScreen({ navigation }) {
+  const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [gradeCode, setGradeCode] = useSetting('preferredGrade');
+  const interruptedIds = useProgress((state) => state.interruptedIds);
+  const inner = useLoaded(interruptedIds?.length ? innerLoader : undefined);
+
+  function openGrade(code) {
+    navigation.navigate('Grade', { gradeCode: code });
+    if (code !== gradeCode) setGradeCode(code);
+  }
+
+  return (
+    <View role={isFocused ? 'main' : undefined} style={[styles.page, { paddingTop: top }]}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
+        <View style={styles.banner}>
+          <Words level={1} size="heading" color={palette.white}>
+            {strings.appName}
+          </Words>
+          <Words size="small" color={palette.homePage}>
+            {strings.home.tagline}
+          </Words>
+        </View>
+        {inner && interruptedIds.map((id) => <inner.InterruptedQuiz key={id} attemptId={id} />)}
+        <Greeting grade={findGrade(gradeCode)} onGoOn={() => openGrade(gradeCode)} />
+        <GroupTitle>{strings.home.grades}</GroupTitle>
+        <View style={styles.grades}>
+          {GRADES.map((grade) => (
+            <GradeTile
+              key={grade.code}
+              grade={grade}
+              isCurrent={grade.code === gradeCode}
+              onPress={() => openGrade(grade.code)}
+            />
+          ))}
+        </View>
+        <Shortcuts />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: palette.homePage },
+  content: { ...column, padding: GUTTER, gap: GUTTER },
+  banner: {
+    ...softShadow,
+    backgroundColor: palette.teal,
+    borderRadius: radius.home,
+    paddingVertical: 10,
+    paddingHorizontal: 16,
+  },
+  grades: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+});

@@ -1,0 +1,10 @@
+export { ChallengeScreen as Challenge } from './challenge/ChallengeScreen';
+export { ChapterScreen as Chapter } from './course/ChapterScreen';
+export { GradeScreen as Grade } from './course/GradeScreen';
+export { FavouritesScreen as Favourites } from './favourites/FavouritesScreen';
+export { InterruptedQuiz } from './home/InterruptedQuiz';
+export { MissingScreen as Missing } from './MissingScreen';
+export { ProfileScreen as Profile } from './profile/ProfileScreen';
+export { QuizScreen as Quiz } from './quiz/QuizScreen';
+export { ToolScreen as Tool } from './tools/ToolScreen';
+export { ToolsScreen as Tools } from './tools/ToolsScreen';

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { GroupTitle } from '../../components/lists/GroupTitle';
+import { Panel } from '../../components/ui/Panel';
+import { ScoreTile } from '../../components/ui/ScoreTile';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { GRADES } from '../../config/course';
+import { chapterIdsOf } from '../../content/chapterIds';
+import { useProgress } from '../../context/ProgressContext';
+import { formatCount } from '../../domain/numbers/figures';
+import { completedCount, recordOf } from '../../domain/progress/selectors';
+import { strings } from '../../strings';
+import { wrappingRow } from '../../styles/theme';
+import { BestScores } from './BestScores';
+import { GradeProgress } from './GradeProgress';
+import { SettingsPanel } from './SettingsPanel';
+
+const ALL_CHAPTER_IDS = GRADES.flatMap(({ code }) => chapterIdsOf(code));
+const totalPoints = (state) => GRADES.reduce((sum, { code }) => sum + (recordOf(state, code)?.totalPoints ?? 0), 0);
+
+export function ProfileScreen() {
+  const completed = useProgress(completedCount, ALL_CHAPTER_IDS);
+  const points = useProgress(totalPoints);
+  const words = strings.profile;
+  return (
+    <ScreenFrame title={words.title}>
+      <View style={wrappingRow}>
+        <ScoreTile icon="checkmark-done" tint="green" value={completed} label={words.chaptersCompleted} />
+        <ScoreTile icon="flash" tint="orange" value={formatCount(points)} label={words.challengePoints} />
+      </View>
+      <GroupTitle>{words.byGrade}</GroupTitle>
+      <Panel>
+        {GRADES.map((grade) => (
+          <GradeProgress key={grade.code} grade={grade} />
+        ))}
+      </Panel>
+      <GroupTitle>{words.bestScores}</GroupTitle>
+      <BestScores />
+      <GroupTitle>{words.settings}</GroupTitle>
+      <SettingsPanel />
+    </ScreenFrame>
+  );
+}

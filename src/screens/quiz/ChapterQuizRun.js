@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RobotSays } from '../../components/robot/RobotSays';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { ConfirmBox } from '../../components/ui/ConfirmBox';
+import { Pill } from '../../components/ui/Pill';
+import { ProgressTrack } from '../../components/ui/ProgressTrack';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { useProgressActions } from '../../context/ProgressContext';
+import { formatPoints } from '../../domain/numbers/figures';
+import { BLANK } from '../../domain/quiz/attempt';
+import { useSingleTap } from '../../hooks/useSingleTap';
+import { strings } from '../../strings';
+import { wrappingRow } from '../../styles/theme';
+import { ChoiceList } from './ChoiceList';
+import { Prompt } from './Prompt';
+import { QuestionPicker } from './QuestionPicker';
+import { QuizClock } from './QuizClock';
+
+export function ChapterQuizRun({ attempt, paper }) {
+  const { quiz, questions } = paper;
+  const progress = useProgressActions();
+  const once = useSingleTap();
+  const [index, setIndex] = useState(() => Math.max(0, attempt.answers.indexOf(BLANK)));
+  const [isLate, setLate] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+  const blanks = attempt.answers.filter((answer) => answer === BLANK).length;
+  const isLast = index === questions.length - 1;
+  const words = strings.quiz;
+
+  const finish = () => progress.finishQuiz(attempt.id, quiz, questions);
+  const submit = once(() => (blanks ? setAsking(true) : finish()));
+  const go = (step) => once(() => setIndex(index + step));
+
+  return (
+    <ScreenFrame
+      title={words.position(index + 1, questions.length)}
+      action={<QuizClock attempt={attempt} paper={paper} onLastMinutes={setLate} />}
+      pinned={<ProgressTrack value={questions.length - blanks} total={questions.length} />}
+      pageKey={index}
+      footer={
+        <View style={wrappingRow}>
+          <ActionButton
+            variant="outlined"
+            label={words.previous}
+            disabled={index === 0}
+            onPress={go(-1)}
+            style={styles.grow}
+          />
+          <ActionButton
+            label={isLast ? words.submit : words.next}
+            onPress={isLast ? submit : go(1)}
+            style={styles.grow}
+          />
+        </View>
+      }
+    >
+      <RobotSays
+        mood={isLate ? 'warning' : 'thinking'}
+        badge={
+          <>
+            {isLate && <Pill role="alert" tint="red" label={words.lastMinutes} />}
+            <Pill tint="blue" label={words.points(formatPoints(quiz.points[index]), quiz.points[index])} />
+            <Pill label={strings.calculator(quiz.calculator)} />
+          </>
+        }
+      >
+        <Prompt question={questions[index]} />
+      </RobotSays>
+      <ChoiceList
+        attempt={attempt}
+        index={index}
+        question={questions[index]}
+        onPick={(choice) => progress.answer(attempt.id, index, choice)}
+      />
+      <QuestionPicker answers={attempt.answers} current={index} onPick={setIndex} />
+      {!isLast && <ActionButton variant="soft" icon="send-outline" label={words.submit} onPress={submit} />}
+      {isAsking && (
+        <ConfirmBox
+          variant="filled"
+          wording={words.blanks(blanks)}
+          onConfirm={finish}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

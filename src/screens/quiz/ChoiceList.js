@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { choiceOrder } from '../../domain/quiz/attempt';
+import { strings } from '../../strings';
+import { Choice } from './Choice';
+
+/** The choices of question `index`, in this attempt's order. `isMarked` shows right and wrong, and locks them. */
+export function ChoiceList({ attempt, index, question, isMarked, onPick }) {
+  const answer = attempt.answers[index];
+  const stateOf = (choice) => {
+    if (isMarked && choice === question.correctIndex) return 'right';
+    if (choice !== answer) return 'open';
+    return isMarked ? 'wrong' : 'picked';
+  };
+  return (
+    <View role="radiogroup" aria-label={strings.quiz.choices} style={styles.list}>
+      {choiceOrder(attempt, index).map((choice) => (
+        <Choice
+          key={choice}
+          index={choice}
+          text={question.choices[choice]}
+          state={stateOf(choice)}
+          isPicked={choice === answer}
+          onPick={isMarked ? undefined : onPick}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+});
