@@ -144,7 +144,7 @@ questions:
         mistake: |
           Tu as prolongé le plus grand des deux nombres : 9,41 dépasse 9,4 d'un centième.
     explanation: |
-      On cherche 9 unités, avec entre 30 et 40 centièmes. Le nombre 9,36 convient.
+      Après les 9 unités, il faut plus de 30 centièmes, mais moins de 40 centièmes. Le nombre 9,36 convient.
     check:
       test: 9,3 < X \land X < 9,4
   - id: arrondi-dixieme
