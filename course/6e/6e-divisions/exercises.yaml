@@ -48,7 +48,7 @@
 - id: album
   stars: 2
   statement: |
-    Mathis range ses 500 cartes dans un album, en remplissant les pages une à une. Chaque page contient 18 cartes.
+    Mathis range ses 500 cartes dans un album, en remplissant les pages une à une. Chaque page peut contenir 18 cartes.
     a. Combien de pages sont complètes ?
     b. Combien de pages utilise-t-il ?
     c. Combien de cartes lui manque-t-il pour compléter la dernière page ?

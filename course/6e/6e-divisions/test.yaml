@@ -49,7 +49,7 @@ questions:
     wrong:
       - choice: Quotient 23, reste 19
         mistake: |
-          Un reste ne peut pas dépasser le diviseur, 17.
+          Le reste doit être plus petit que le diviseur, 17.
       - choice: Quotient 23, reste 2
         mistake: |
           Tu as enlevé 17 au reste sans ajouter 1 au quotient.
