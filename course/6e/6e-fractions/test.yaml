@@ -164,7 +164,7 @@ questions:
         mistake: |
           Tu l'as crue supérieure à $\frac{5}{6}$ parce que $8 > 6$. Les huitièmes sont plus petits que les sixièmes.
     explanation: |
-      On écrit tout en vingt-quatrièmes : $\frac{5}{6} = \frac{20}{24}$, $\frac{2}{3} = \frac{16}{24}$ et $\frac{5}{8} = \frac{15}{24}$. La quatrième fraction est $\frac{19}{24}$.
+      On écrit tout en vingt-quatrièmes : $\frac{5}{6} = \frac{20}{24}$, $\frac{2}{3} = \frac{16}{24}$ et $\frac{5}{8} = \frac{15}{24}$. La fraction $\frac{19}{24}$ a déjà ce dénominateur.
       Le plus grand numérateur est 20 : la plus grande fraction est $\frac{5}{6}$.
     check:
       pick: largest
