@@ -108,7 +108,8 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
   return {
     mediatrice: plane('La droite (d) est perpendiculaire au segment [AB] en son milieu I.', (g) => {
       g.points({ A: [-3, 0], B: [3, 0] });
-      g.point('I', O, { at: 'sw' });
+      g.point('I', O, { label: false });
+      g.text([-0.28, -0.36], '$I$');
       halves(g, 'A', 'B');
       axis(g, [0, -1.4], [0, 2]);
       g.rightAngle([[3, 0], O, [0, 1]]);

@@ -150,7 +150,7 @@ questions:
   - id: angle-ailes
     section: justifier
     prompt: |
-      Les points $B$ et $C$ sont symétriques par rapport à la droite $(d)$. Combien mesure l'angle $\widehat{BAC}$ ?
+      Les points $B$ et $C$ sont symétriques par rapport à la droite $(d)$, qui passe par $A$. Combien mesure l'angle $\widehat{BAC}$ ?
     figure: angle-ailes
     right: $68°$
     wrong:
@@ -169,7 +169,7 @@ questions:
   - id: quelle-mediatrice
     section: egale-distance
     prompt: |
-      Trois points distincts vérifient $RS = RT$. Quelle phrase est forcément vraie ?
+      Trois points distincts $R$, $S$ et $T$ vérifient $RS = RT$. Quelle phrase est forcément vraie ?
     right: $R$ est sur la médiatrice de $[ST]$.
     wrong:
       - choice: $R$ est le milieu de $[ST]$.

@@ -155,7 +155,7 @@ questions:
           Il faudrait $MA = MB$, donc deux cercles de même rayon.
       - choice: $(AM)$ est la médiatrice de $[BN]$.
         mistake: |
-          $[AM]$ est un rayon : cette droite ne passe pas par le milieu de $[BN]$.
+          Il faudrait $AB = AN$. Or $B$ n'est pas sur le cercle de centre $A$.
       - choice: $B$ est le milieu de $[MN]$.
         mistake: |
           On a bien $BM = BN$, mais $B$ n'est pas sur le segment $[MN]$.
