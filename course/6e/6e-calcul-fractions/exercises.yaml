@@ -134,7 +134,7 @@
     a. Combien coûte le jeu ? Et le ballon ?
     b. Quel pourcentage de ses 120 € lui reste-t-il à la fin ?
   hint: |
-    La fraction ne s'applique pas aux 120 €. Pour le pourcentage, divise d'abord le numérateur et le dénominateur par 6.
+    La fraction ne s'applique pas aux 120 €. Pour la seconde question, écris une fraction, puis divise son numérateur et son dénominateur par 6.
   answer: |
     a. 30 € et 36 € ; b. 45 %.
   solution: |
