@@ -40,9 +40,9 @@
 - id: toit
   stars: 2
   statement: |
-    La façade d'un toit est un triangle $TUV$ isocèle en $T$, avec $\widehat{UTV} = 116°$.
+    Vu de face, un toit forme un triangle $TUV$ isocèle en $T$, avec $\widehat{UTV} = 116°$.
     a. Calcule ses deux autres angles.
-    b. Construis une maquette de cette façade avec $TU = 5$ cm.
+    b. Construis un triangle de même forme, avec $TU = 5$ cm.
   hint: |
     Quels sont les deux angles égaux ? Quel autre côté mesure 5 cm ?
   answer: |
@@ -124,7 +124,7 @@
   hint: |
     Repère trois rayons. Utilise aussi l'angle plat de sommet $O$.
   answer: |
-    b. $35°$ et $55°$ ; c. il est rectangle en $C$.
+    a. $OA = OB = OC$ ; b. $35°$ et $55°$ ; c. il est rectangle en $C$.
   solution: |
     a. $[OA]$, $[OB]$ et $[OC]$ sont des rayons, donc $OA = OB = OC$. Les deux triangles sont isocèles en $O$.
     b. $\widehat{AOB}$ est plat, donc $\widehat{AOC} = 180° - 70° = 110°$. Dans chaque triangle, les angles à la base sont égaux.

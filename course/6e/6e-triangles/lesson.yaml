@@ -26,7 +26,7 @@
     Pour le prévoir, compare **la plus grande longueur** à **la somme des deux autres**.
     - Si elle est plus petite que cette somme, on peut construire le triangle.
     - Si elle est plus grande, c'est impossible. Ici, $8 > 3 + 4$.
-    - Si elle est égale à cette somme, les trois points sont alignés : on dit que le triangle est aplati.
+    - Si elle est égale à cette somme, les trois points sont alignés. Ce n'est pas un vrai triangle : on parle de triangle **aplati**.
   figure: triangle-impossible
   mood: thinking
   tutor: |
