@@ -43,5 +43,5 @@ export function parseNumber(typed, { rate = false } = {}) {
   if (terms.length > 2 || terms.includes(null)) return { error: causeOfRefusal(text) };
   const [numerator, denominator = new Fraction(1)] = terms;
   if (denominator.equals(0)) return { error: 'zeroDenominator' };
-  return { value: numerator.div(denominator), numerator, denominator };
+  return { value: terms.length > 1 ? numerator.div(denominator) : numerator, numerator, denominator };
 }

@@ -1,0 +1,32 @@
+import { findMode } from './descriptions.js';
+
+export { exampleInput, findMode, TOOL_MODES } from './descriptions.js';
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+/**
+ * Reads the text of each field, without solving. Gives the `mode`, the `readings` of the fields that are right, and
+ * `errors`, if there is any, as `{ [field]: { error, ...details } }`.
+ */
+export function readInput(toolId, input) {
+  const mode = findMode(toolId, input.mode);
+  const readings = {};
+  let errors;
+  for (const { name, read } of mode.fields) {
+    const reading = read(String(input[name] ?? ''));
+    if (reading.error) errors = { ...errors, [name]: reading };
+    else readings[name] = reading;
+  }
+  const values = mapValues(readings, ({ value }) => value);
+  return { mode, readings, values, errors: errors ?? mode.refuse?.(values, readings) };
+}
+
+/**
+ * From the text as typed to `{ errors }` or `{ values, steps }`. Values are exact: fractions, BigInts or surds. A step is
+ * `{ rule, ...numbers }`, which `explain` puts into words with the help of `mode` and `readings`.
+ */
+export function solve(toolId, input) {
+  const { mode, readings, values, errors } = readInput(toolId, input);
+  return errors ? { errors } : { ...mode.solve(values, readings), mode: mode.id, readings };
+}

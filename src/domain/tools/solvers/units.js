@@ -1,0 +1,33 @@
+import { isWhole } from '../../numbers/exact.js';
+import { conversionTable } from '../conversionTable.js';
+import { UNITS } from '../unitTable.js';
+
+export const refuseUnits = ({ from, to }) =>
+  from.quantity === to.quantity ? undefined : { to: { error: 'otherQuantity' } };
+
+/** A duration as a clock gives it, such as 1 h 40 min, from the unit `largest` down. Null unless that takes several units. */
+function clockParts(milliseconds, largest) {
+  if (!isWhole(milliseconds)) return null;
+  let rest = milliseconds.n;
+  const parts = [];
+  for (const unit of UNITS.time.filter(({ size }) => size.lte(largest.size))) {
+    if (rest >= unit.size.n) parts.push({ unit, count: rest / unit.size.n });
+    rest %= unit.size.n;
+  }
+  return parts.length > 1 ? parts : null;
+}
+
+export function convertUnits({ value, from, to }) {
+  const result = value.mul(from.size).div(to.size);
+  const isToSmaller = from.size.gt(to.size);
+  const [large, small] = isToSmaller ? [from, to] : [to, from];
+  const isTime = from.quantity === 'time';
+  const parts = isTime ? clockParts(value.mul(from.size), large) : null;
+  const table = isTime ? null : conversionTable(value, from, to);
+  const factor = large.size.div(small.size);
+
+  let rules = [isTime ? 'timeRelation' : 'relation', 'scale', table && 'table', parts && 'clock', 'check'];
+  if (factor.equals(1)) rules = [from === to ? 'sameUnit' : 'sameSize', parts && 'clock'];
+  const numbers = { value, result, from, to, large, small, isToSmaller, factor, parts, table };
+  return { values: { result, parts }, steps: rules.filter(Boolean).map((rule) => ({ rule, ...numbers })) };
+}

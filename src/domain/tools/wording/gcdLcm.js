@@ -1,0 +1,78 @@
+import { chain, integer, stacked, times, toPlain } from '../../numbers/latex.js';
+import { centred, sayInteger as say } from './phrases.js';
+
+const named = (name, a, b) => `\\text{${name}}(${a} ; ${b})`;
+const gcdOf = ({ a, b }) => named('PGCD', integer(a), integer(b));
+const lcmOf = ({ a, b }) => named('PPCM', integer(a), integer(b));
+const productOf = (...factors) => times(...factors.map(integer));
+const gcdLine = (step) => chain(gcdOf(step), integer(step.gcd));
+const lcmLine = (step, ...working) => chain(lcmOf(step), ...working, integer(step.lcm));
+
+export const problem = ({ a = 'a', b = 'b' }) => [named('PGCD', a, b), named('PPCM', a, b)].map(centred).join('\n');
+
+export const advice = {
+  hint: 'Donne-moi deux nombres entiers. Je cherche leur plus grand diviseur commun, le PGCD, et leur plus petit multiple commun non nul, le PPCM.',
+  idea: "J'utilise l'**algorithme d'Euclide** : on ne change pas le PGCD en remplaçant le plus grand nombre par le reste de sa division par l'autre.",
+  trap: 'Ne les échange pas ! Le PGCD **divise** tes deux nombres : il ne dépasse pas le plus petit. Le PPCM est un **multiple** des deux : il vaut au moins le plus grand.',
+};
+
+function whyDivide({ rank, dividend, divisor }) {
+  if (rank === 0)
+    return `On effectue la division euclidienne du plus grand nombre, ${say(dividend)}, par le plus petit, ${say(divisor)}.`;
+  if (rank === 1)
+    return `Le reste n'est pas nul : on divise l'ancien diviseur, ${say(dividend)}, par ce reste, ${say(divisor)}.`;
+  return `On recommence avec ${say(dividend)} et ${say(divisor)}.`;
+}
+
+export const rules = {
+  divide: (step) => ({
+    text: whyDivide(step),
+    lines: [`${integer(step.dividend)} = ${productOf(step.divisor, step.quotient)} + ${integer(step.remainder)}`],
+  }),
+  lastRemainder: (step) => ({
+    text: "Le reste est nul : on s'arrête. Le PGCD est le **dernier reste non nul**.",
+    lines: [gcdLine(step)],
+  }),
+  gcdIsSmaller: (step) => ({
+    text: `Le reste est nul, donc ${say(step.smaller)} divise ${say(step.larger)} : c'est le PGCD.`,
+    lines: [gcdLine(step)],
+  }),
+  gcdWithOne: (step) => ({
+    text: "Le nombre 1 n'a qu'un diviseur, lui-même, et il divise tous les entiers.",
+    lines: [gcdLine(step)],
+  }),
+  sameNumber: (step) => ({
+    text: 'Les deux nombres sont égaux. Un entier non nul est à la fois son plus grand diviseur et son plus petit multiple non nul.',
+    lines: [gcdLine(step), lcmLine(step)],
+  }),
+  coprime: ({ a, b, coprime }) => ({
+    text: coprime
+      ? `Leur PGCD est égal à 1, donc ${say(a)} et ${say(b)} sont **premiers entre eux**.`
+      : `Leur PGCD est différent de 1, donc ${say(a)} et ${say(b)} ne sont pas premiers entre eux.`,
+  }),
+  lcmIsLarger: (step) => ({
+    text: `Comme ${say(step.larger)} est un multiple de ${say(step.smaller)}, c'est le PPCM.`,
+    lines: [lcmLine(step)],
+  }),
+  lcmIsProduct: (step) => ({
+    text: 'Le PPCM de deux nombres premiers entre eux est leur produit.',
+    lines: [lcmLine(step, productOf(step.a, step.b))],
+  }),
+  lcm: (step) => ({
+    text: 'Le PPCM est le produit des deux nombres, divisé par leur PGCD.',
+    lines: [lcmLine(step, stacked(productOf(step.a, step.b), integer(step.gcd)))],
+  }),
+  check: ({ a, b, gcd, lcm }) => ({
+    text: `On vérifie que ${say(gcd)} divise les deux nombres et que ${say(lcm)} est un multiple de chacun.`,
+    lines: [
+      ...[a, b].map((number) => chain(integer(number), productOf(gcd, number / gcd))),
+      chain(integer(lcm), productOf(a, lcm / a), productOf(b, lcm / b)),
+    ],
+  }),
+};
+
+export const results = ({ values: { gcd, lcm, coprime } }) => [
+  { label: 'gcd', figure: toPlain(integer(gcd)) },
+  { label: 'lcm', figure: toPlain(integer(lcm)) },
+  { verdict: coprime ? 'coprime' : 'notCoprime' },
+];

@@ -1,0 +1,137 @@
+import { signOf } from '../../numbers/exact.js';
+import {
+  chain,
+  decimalTail,
+  exactly,
+  inProse,
+  isNegative,
+  minus,
+  opposite,
+  over,
+  signed,
+  sum,
+  times,
+  unsigned,
+} from '../../numbers/latex.js';
+import { BLANK, resultRow } from './phrases.js';
+
+const PERCENT = '\\,\\%';
+
+const sayRate = (latex) => `$${latex}${PERCENT}$`;
+const withSign = (latex) => (isNegative(latex) || latex === '0' ? latex : `+${latex}`);
+
+export function problem({ rate = BLANK, value = BLANK, from = BLANK, to = BLANK }, mode) {
+  if (mode === 'of') return `Combien font ${sayRate(rate)} de $${value}$ ?`;
+  if (mode === 'change') return `Quel est le taux d'évolution de $${from}$ à $${to}$ ?`;
+  if (rate === BLANK) return `Faire évoluer $${value}$ de ${sayRate(rate)}`;
+  return `${isNegative(rate) ? 'Diminuer' : 'Augmenter'} $${value}$ de ${sayRate(unsigned(rate))}`;
+}
+
+export const advice = {
+  of: {
+    hint: "Donne-moi un pourcentage et une quantité. Je calcule la part qu'il représente.",
+    idea: "« Pour cent » veut dire « sur 100 ». Prendre un pourcentage d'une quantité, c'est faire une **multiplication**.",
+    trap: 'Attention au zéro : 5 %, ça fait 0,05. Avec 0,5, tu prendrais 50 %, la moitié !',
+  },
+  change: {
+    hint: "Donne-moi la valeur de départ et la valeur d'arrivée. Je calcule l'évolution en pourcentage.",
+    idea: "Un taux d'évolution compare la variation à la valeur de **départ**.",
+    trap: "Divise toujours par la valeur de départ. De 80 à 100, c'est une hausse de 25 % ; de 100 à 80, une baisse de 20 % seulement.",
+  },
+  apply: {
+    hint: 'Écris un taux positif pour une hausse, négatif pour une baisse : $-30$ pour une remise de 30 %.',
+    idea: 'Une hausse ou une baisse se calcule en une seule multiplication, avec le **coefficient multiplicateur**.',
+    trap: 'Une baisse de 10 % ne compense pas une hausse de 10 % : $1,1 \\times 0,9 = 0,99$. Les taux ne s’additionnent pas.',
+  },
+};
+
+const NEGATIVE_START =
+  'Attention : la valeur de départ est négative, donc le signe du taux ne donne pas le sens de la variation.';
+
+function caution({ rate, value }) {
+  if (signOf(value) < 0) return NEGATIVE_START;
+  return rate.lt(-100) ? 'Attention : un prix ou un effectif ne peut pas baisser de plus de 100 %.' : undefined;
+}
+
+export const rules = {
+  share: ({ rate, multiplier }, write) => ({
+    text: 'On écrit le pourcentage comme un quotient par 100.',
+    lines: [chain(write(rate) + PERCENT, over(write(rate), '100'), write(multiplier))],
+  }),
+  whole: ({ value }, write) => ({
+    text: `Prendre 100 % d'une quantité, c'est la prendre en entier : on obtient ${inProse(write(value))}.`,
+  }),
+  takeShare: ({ rate, value, multiplier, result }, write) => ({
+    text: `Prendre ${sayRate(write(rate))} d'une quantité, c'est la multiplier par ${inProse(write(multiplier))}.`,
+    lines: [chain(times(write(value), write(multiplier)), exactly(result, write(result)))],
+  }),
+  checkShare: ({ rate, value, multiplier, result }, write) => ({
+    text: 'On vérifie : en divisant la part par le tout, on retrouve le pourcentage.',
+    lines: [chain(over(write(result), write(value)), write(multiplier), write(rate) + PERCENT)],
+  }),
+  zeroRate: ({ value }, write) => ({
+    text: `Le taux est nul, donc le coefficient multiplicateur vaut 1 : la valeur reste égale à ${inProse(write(value))}.`,
+  }),
+  multiplier: ({ rate, multiplier }, write) => ({
+    text: `On calcule le **coefficient multiplicateur** d'une ${signOf(rate) < 0 ? 'baisse' : 'hausse'} de ${sayRate(write(rate.abs()))}.`,
+    lines: [
+      chain(
+        sum('1', signed(signOf(rate), over(write(rate.abs()), '100'))),
+        sum('1', write(rate.div(100))),
+        write(multiplier),
+      ),
+    ],
+  }),
+  apply: (step, write) => ({
+    text: 'On multiplie la valeur de départ par ce coefficient.',
+    lines: [chain(times(write(step.value), write(step.multiplier)), exactly(step.result, write(step.result)))],
+    after: caution(step),
+  }),
+  checkByParts: ({ rate, value, result }, write) => {
+    const share = rate.abs().div(100);
+    const part = write(value.mul(share));
+    const falls = signOf(rate) < 0;
+    return {
+      text: `On vérifie autrement : on calcule ${sayRate(write(rate.abs()))} de ${inProse(write(value))}, puis on ${falls ? 'soustrait' : 'ajoute'} ce nombre à la valeur de départ.`,
+      lines: [
+        chain(times(write(value), write(share)), part),
+        chain(sum(write(value), falls ? opposite(part) : part), write(result)),
+      ],
+    };
+  },
+  difference: ({ from, to, difference }, write) => ({
+    text: "On calcule la variation : la valeur d'arrivée moins la valeur de départ.",
+    lines: [chain(minus(write(to), write(from)), write(difference))],
+  }),
+  noChange: () => ({
+    text: "La valeur n'a pas changé : le taux d'évolution est 0 % et le coefficient multiplicateur vaut 1.",
+  }),
+  relativeChange: ({ from, difference, share }, write) => ({
+    text: from.equals(1)
+      ? "La valeur de départ est 1, donc le taux d'évolution $t$ est égal à la variation."
+      : "Le taux d'évolution $t$ est le quotient de la variation par la valeur de **départ**.",
+    lines: [chain('t', over(write(difference), write(from)), write(share))],
+  }),
+  toPercent: ({ from, result }, write) => {
+    const size = write(result.abs());
+    const [, approximate] = decimalTail(result.abs(), size).split('\\approx ');
+    const amount = approximate ? `d'environ ${sayRate(approximate)}` : `de ${sayRate(size)}`;
+    return {
+      text: 'On écrit ce taux en pourcentage, c’est-à-dire en centièmes.',
+      lines: [chain('t', exactly(result, write(result), PERCENT))],
+      after: signOf(from) < 0 ? NEGATIVE_START : `C'est une **${signOf(result) < 0 ? 'baisse' : 'hausse'}** ${amount}.`,
+    };
+  },
+  checkChange: ({ from, to, share, multiplier }, write) => ({
+    text: "On vérifie avec le **coefficient multiplicateur** $1 + t$, qui fait passer de la valeur de départ à la valeur d'arrivée.",
+    lines: [chain(sum('1', write(share)), write(multiplier)), chain(times(write(from), write(multiplier)), write(to))],
+  }),
+};
+
+export function results({ values: { result, multiplier }, mode }, write) {
+  const main =
+    mode === 'change'
+      ? resultRow('change', withSign(write(result)) + PERCENT + decimalTail(result, write(result), PERCENT))
+      : resultRow(mode === 'apply' ? 'newValue' : 'result', exactly(result, write(result)));
+  return [main, resultRow('multiplier', exactly(multiplier, write(multiplier)))];
+}

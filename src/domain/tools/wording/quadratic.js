@@ -1,0 +1,165 @@
+import { isWhole, signOf } from '../../numbers/exact.js';
+import {
+  asSurd,
+  chain,
+  exactly,
+  inBrackets,
+  integer,
+  minus,
+  monomial,
+  operand,
+  opposite,
+  over,
+  plus,
+  radical,
+  squared,
+  stacked,
+  substituted,
+  sum,
+  surdTerms,
+  times,
+} from '../../numbers/latex.js';
+import { isSurd } from '../../numbers/surd.js';
+import { centred, resultRow, solutionSet } from './phrases.js';
+
+const trinomial = (a, b, c) => sum(monomial(a, 'x^2'), monomial(b, 'x'), c);
+const writeRoot = (root, write) => (isSurd(root) ? asSurd(root) : write(root));
+const namesOf = (roots) => (roots.length === 1 ? ['x_0'] : ['x_1', 'x_2']);
+
+/** « −b » with b replaced and not yet worked out: −(−5). */
+const minusB = (b) => (b === '0' ? b : `-${operand(b)}`);
+
+/** √Δ as it goes into the formulas: simplified, unless that would stack a fraction within a fraction. */
+function rootOfDelta({ delta, root }, write) {
+  if (!isSurd(root)) return write(root);
+  return isWhole(delta) ? asSurd(root) : radical(write(delta));
+}
+
+const rootRule = (index) => (step, write) => {
+  const { a, b, named } = step;
+  const [operate, operator] = index ? [plus, '+'] : [minus, '-'];
+  const root = rootOfDelta(step, write);
+  const twiceA = write(a.mul(2));
+  const top = isSurd(step.root)
+    ? sum(write(b.neg()), index ? root : opposite(root))
+    : write(named[index].mul(a).mul(2));
+  const quotient = isSurd(step.root) ? twiceA !== '1' && stacked(top, twiceA) : over(top, twiceA);
+  const exact = writeRoot(named[index], write);
+  const name = namesOf(named)[index];
+  return {
+    text: index ? 'On calcule la seconde solution.' : 'On calcule la première solution.',
+    lines: [
+      chain(
+        name,
+        stacked(`-b ${operator} \\sqrt{\\Delta}`, '2a'),
+        stacked(operate(minusB(write(b)), root), times('2', write(a))),
+      ),
+      chain(name, quotient !== exact && quotient, exactly(named[index], exact)),
+    ],
+  };
+};
+
+function factorOf(root, write) {
+  const factor = sum('x', ...(isSurd(root) ? surdTerms(root) : [write(root)]).map(opposite));
+  return factor === 'x' ? factor : inBrackets(factor);
+}
+
+export const problem = ({ a = 'a', b = 'b', c = 'c' }) => centred(`${trinomial(a, b, c)} = 0`);
+
+export const advice = {
+  hint: "Écris d'abord ton équation sous la forme $ax^2 + bx + c = 0$, puis donne-moi $a$, $b$ et $c$ avec leur signe. S'il manque un terme, écris 0.",
+  idea: 'Le signe du **discriminant** $\\Delta$ donne le nombre de solutions réelles : deux, une seule ou aucune.',
+  trap: 'Mets les nombres négatifs entre parenthèses : $(-5)^2 = 25$, alors que $-5^2 = -25$. Et divise tout le numérateur par $2a$, pas seulement par 2.',
+};
+
+export const rules = {
+  coefficients: ({ a, b, c }, write) => ({
+    text: `L'équation est de la forme $ax^2 + bx + c = 0$, avec $a = ${write(a)}$, $b = ${write(b)}$ et $c = ${write(c)}$.`,
+  }),
+  discriminant: ({ a, b, c, delta }, write) => ({
+    text: 'On calcule le **discriminant**.',
+    lines: [
+      '\\Delta = b^2 - 4ac',
+      chain('\\Delta', minus(squared(write(b)), times('4', write(a), write(c)))),
+      chain('\\Delta', sum(write(b.mul(b)), write(a.mul(c).mul(-4))), write(delta)),
+    ],
+  }),
+  noRoot: () => ({
+    text: "Comme $\\Delta < 0$, l'équation n'a **aucune solution réelle**, et le trinôme ne se factorise pas en produit de facteurs du premier degré.",
+  }),
+  doubleRoot: ({ a, b, named: [root] }, write) => ({
+    text: "Comme $\\Delta = 0$, l'équation a **une seule solution**, appelée racine double.",
+    lines: [
+      chain('x_0', stacked('-b', '2a'), stacked(minusB(write(b)), times('2', write(a))), exactly(root, write(root))),
+    ],
+  }),
+  twoRoots(step, write) {
+    const { delta, root } = step;
+    const simplifies = isSurd(root) && isWhole(delta) && !root.q.equals(1);
+    const split = simplifies && radical(times(write(root.q.mul(root.q)), integer(root.r)));
+    return {
+      text: "Comme $\\Delta > 0$, l'équation a **deux solutions réelles** distinctes. Elles s'écrivent à l'aide de $\\sqrt{\\Delta}$.",
+      lines: [chain('\\sqrt{\\Delta}', radical(write(delta)), split, writeRoot(root, write))],
+    };
+  },
+  firstRoot: rootRule(0),
+  secondRoot: rootRule(1),
+  check: ({ a, b, c, named }, write) => ({
+    text: `On vérifie en remplaçant $x$ par ${named.length > 1 ? 'chaque' : 'cette'} solution.`,
+    lines: named.map((x) => {
+      const replaced = sum(
+        a.equals(1) ? squared(write(x)) : times(write(a), squared(write(x))),
+        substituted(write(b), write(x)),
+        write(c),
+      );
+      return chain(replaced, sum(write(a.mul(x).mul(x)), write(b.mul(x)), write(c)), '0');
+    }),
+  }),
+  checkSumAndProduct({ a, b, c, named: [{ p, q, r }] }, write) {
+    const product = minus(write(p.mul(p)), write(q.mul(q).mul(r)));
+    return {
+      text: 'On vérifie avec la somme et le produit des racines.',
+      lines: [
+        chain('x_1 + x_2', write(b.div(a).neg()), '-\\frac{b}{a}'),
+        chain('x_1 \\times x_2', signOf(p) !== 0 && product, write(c.div(a)), '\\frac{c}{a}'),
+      ],
+    };
+  },
+  factorise({ a, b, c, named }, write) {
+    const factors = named.map((root) => factorOf(root, write));
+    if (factors[1] === 'x') factors.reverse();
+    const start = trinomial(write(a), write(b), write(c));
+    const form = monomial(write(a), factors.length > 1 ? factors.join('') : `${factors[0]}^2`);
+    if (form === start) return { text: `Le trinôme $${start}$ est déjà sous sa forme factorisée.` };
+    return {
+      text: `On en déduit la **forme factorisée**, $${named.length > 1 ? 'a(x - x_1)(x - x_2)' : 'a(x - x_0)^2'}$.`,
+      lines: [chain(start, form)],
+    };
+  },
+  parabola({ a, named, vertex }, write) {
+    const opensUp = signOf(a) > 0;
+    const direction = `tournée vers le ${opensUp ? 'haut' : 'bas'}`;
+    const meeting = [
+      'ne coupe pas l’axe des abscisses',
+      'touche l’axe des abscisses en un seul point',
+      'coupe l’axe des abscisses en deux points',
+    ][named.length];
+    const coordinates = `${write(vertex.x)} ; ${write(vertex.y)}`;
+    const marks = [[], ['0'], opensUp ? ['1', '2'] : ['2', '1']][named.length];
+    return {
+      text: `Comme $a ${opensUp ? '>' : '<'} 0$, la parabole qui représente le trinôme est ${direction}. Elle ${meeting}. Son sommet a pour coordonnées $${inBrackets(coordinates)}$.`,
+      drawing: { kind: 'parabola', opensUp, marks, alt: `Allure de la parabole : ${direction}, elle ${meeting}.` },
+    };
+  },
+  conclude: ({ roots }, write) => ({
+    text: "On conclut en donnant l'ensemble des solutions réelles.",
+    lines: [roots.length ? solutionSet(roots.map((root) => writeRoot(root, write))) : 'S = \\emptyset'],
+  }),
+};
+
+export function results({ values: { delta }, steps: [{ named }] }, write) {
+  const discriminant = resultRow('discriminant', chain('\\Delta', write(delta)));
+  if (!named.length) return [discriminant, { verdict: 'noRealRoot' }];
+  const roots = named.map((root, index) => chain(namesOf(named)[index], exactly(root, writeRoot(root, write))));
+  return [discriminant, resultRow(named.length > 1 ? 'twoRoots' : 'doubleRoot', ...roots)];
+}

@@ -1,0 +1,80 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { solve } from '../../src/domain/tools/index.js';
+import { explain } from '../../src/domain/tools/wording/index.js';
+
+const short = (latex) =>
+  latex
+    .replace(/\\text\{([^}]*)\}/g, '$1')
+    .replace(/\\left|\\right|\\mathbf|\$/g, '')
+    .replace(/\\,/g, ' ')
+    .replace(
+      /\\(times|div|approx|sqrt|frac|Delta)/g,
+      (_, name) => ({ times: '×', div: '÷', approx: '≈', sqrt: '√', frac: '', Delta: 'Δ' })[name],
+    )
+    .replace(/\}\{/g, '}/{')
+    .replace(/\{([^{} ]*)\}/g, '$1');
+
+// prettier-ignore
+const WORKING = [
+  ['gcd-lcm', { a: '36', b: '84' }, ['84 = 36 × 2 + 12', '36 = 12 × 3 + 0', 'PGCD(36 ; 84) = 12']],
+  ['gcd-lcm', { a: '999999937', b: '999999929' }, ['PPCM(999 999 937 ; 999 999 929) = 999 999 937 × 999 999 929 = 999 999 866 000 004 473']],
+  ['prime-factors', { n: '360' }, ['360 = 2^3 × 3^2 × 5']],
+  ['prime-factors', { n: '97' }, ['11^2 = 121 > 97']],
+  ['fractions', { mode: 'add', left: '3/4', right: '1/6' }, ['3/4 = {3 × 3}/{4 × 3} = 9/12', '9/12 + 2/12 = {9 + 2}/12 = 11/12']],
+  ['fractions', { mode: 'multiply', left: '14/15', right: '25/21' }, ['{2 × 7 × 5 × 5}/{3 × 5 × 3 × 7} = {2 × 5}/{3 × 3} = 10/9']],
+  ['fractions', { mode: 'divide', left: '3/4', right: '9/8' }, ['3/4 ÷ 9/8 = 3/4 × 8/9']],
+  ['percentages', { mode: 'apply', rate: '−30', value: '45' }, ['1 - 30/100 = 1 - 0,3 = 0,7', '45 × 0,7 = 31,5']],
+  ['pythagoras', { mode: 'leg', hypotenuse: '6', leg: '4' }, ['AC = √20 ≈ 4,47', '√20 = √{4 × 5} = 2√5']],
+  ['equations', { a: '5', b: '-3', c: '-2', d: '-17' }, ['5x - 3 + 2x = -2x - 17 + 2x', '7x = -14', 'x = -2']],
+  ['quadratic', { a: '1', b: '-5', c: '6' }, ['Δ = (-5)^2 - 4 × 1 × 6', 'x^2 - 5x + 6 = (x - 2)(x - 3)']],
+  ['quadratic', { a: '1', b: '-2', c: '-1' }, ['x_1 = {2 - 2√2}/2 = 1 - √2 ≈ -0,41']],
+  ['units', { value: '4,35', from: 'm', to: 'cm' }, ['4,35 m = 435 cm']],
+  ['units', { value: '100', from: 'min', to: 'h' }, ['100 min = 5/3 h ≈ 1,67 h', '100 min = 1 × 60 min + 40 min = 1 h\\ 40 min']],
+];
+
+for (const [toolId, input, expected] of WORKING) {
+  test(`the working of ${toolId} ${JSON.stringify(input)}`, () => {
+    const lines = explain(toolId, solve(toolId, input)).steps.flatMap((step) => step.lines.map(short));
+    assert.deepEqual(
+      lines.filter((line) => expected.includes(line)),
+      expected,
+      lines.join('\n'),
+    );
+  });
+}
+
+// prettier-ignore
+const RULES = [
+  ['equations', { a: '1', b: '3', c: '0', d: '5' }, 'gatherNumbers check conclude'],
+  ['equations', { a: '0', b: '6', c: '2', d: '0' }, 'swap isolate check conclude'],
+  ['equations', { a: '2', b: '1', c: '2', d: '1' }, 'gatherUnknowns gatherNumbers all'],
+  ['fractions', { mode: 'add', left: '2/4', right: '1/4' }, 'combine irreducible checkInverse'],
+  ['fractions', { mode: 'subtract', left: '3/7', right: '6/14' }, 'reduceFirst combine wholeQuotient checkInverse'],
+  ['cross-multiplication', { a: '1', b: '100', c: '1,15' }, 'table crossProducts check'],
+  ['units', { value: '3', from: 'L', to: 'dm3' }, 'sameSize'],
+];
+
+for (const [toolId, input, expected] of RULES) {
+  test(`no idle step in ${toolId} ${JSON.stringify(input)}`, () => {
+    assert.equal(
+      solve(toolId, input)
+        .steps.map(({ rule }) => rule)
+        .join(' '),
+      expected,
+    );
+  });
+}
+
+test('an irrational root is given as p + q√r', () => {
+  const { p, q, r } = solve('quadratic', { a: '2', b: '-2', c: '-9' }).values.roots[0];
+  assert.deepEqual([p.toFraction(), q.toFraction(), r], ['1/2', '-1/2', 19n]);
+});
+
+test('the conversion table puts each digit in its column', () => {
+  const { table } = solve('units', { value: '0,4', from: 'm3', to: 'L' }).steps[0];
+  const read = (row) => row.map(({ digit, hasComma }) => (digit || '_') + (hasComma ? ',' : '')).join('');
+  assert.deepEqual(table.groups, ['dam³', 'm³', 'dm³']);
+  assert.deepEqual(table.aliases.slice(5), ['kL', 'hL', 'daL', 'L']);
+  assert.deepEqual(table.rows.map(read), ['_____0,4__', '______400']);
+});
