@@ -107,7 +107,7 @@ questions:
         mistake: |
           C'est la distance entre A et B, pas le produit de leurs abscisses.
     explanation: |
-      A a pour abscisse $-4$ et B a pour abscisse 3. Les signes sont contraires, donc le produit vaut $-12$.
+      L'abscisse du point A est $-4$ et celle du point B est 3. Les signes sont contraires, donc le produit vaut $-12$.
     check: (-4) \times 3
   - id: trois-facteurs
     section: plusieurs-facteurs

@@ -205,3 +205,7 @@ questions:
           Être plus nombreux ne décide de rien. Ce qui compte, c'est que le nombre de facteurs négatifs soit pair ou impair.
     explanation: |
       Les 45 facteurs forment trois parts égales : une de positifs, deux de négatifs. Il y a donc $45 \div 3 \times 2 = 30$ facteurs négatifs. Comme 30 est pair, le produit est positif.
+    check:
+      claims:
+        Positif, car: (-1)^{45 \times 2 / 3} > 0
+        Négatif, car: (-1)^{45 \times 2 / 3} < 0
