@@ -82,7 +82,7 @@
   kind: method
   title: Calculer un côté de l'angle droit
   body: |
-    Le triangle $KLM$ est rectangle en $K$, avec $LM = 9$ cm et $KL = 7$ cm. On cherche $KM$, arrondie au millimètre.
+    Le triangle $KLM$ est rectangle en $K$, avec $LM = 9$ cm et $KL = 7$ cm. On cherche la longueur $KM$, arrondie au millimètre.
   figure: methode-cote
   steps:
     - |

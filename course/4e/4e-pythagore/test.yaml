@@ -44,7 +44,7 @@ questions:
     section: echelle
     points: 1.5
     prompt: |
-      Une rampe de chargement rectiligne de 2,65 m relie le sol horizontal au plancher d'un camion, situé à 96 cm de hauteur. À quelle distance horizontale du plancher la rampe touche-t-elle le sol ?
+      Une rampe de chargement rectiligne de 2,65 m relie le sol horizontal au plancher d'un camion, situé à 96 cm de hauteur. À quelle distance horizontale du bord du plancher la rampe touche-t-elle le sol ?
     right: 2,47 m
     wrong:
       - choice: 1,69 m
