@@ -121,7 +121,7 @@
     Trois cousins ont chacun entre 10 et 19 ans. Le produit de leurs âges, en années entières, est 2 730.
     Quel âge ont-ils ? Explique pourquoi il n'y a qu'une possibilité.
   hint: |
-    Décompose 2 730, puis répartis ses facteurs premiers entre les trois âges, en commençant par le plus grand.
+    Décompose 2 730, puis répartis ses facteurs premiers entre les trois âges, en commençant par le plus grand facteur.
   answer: |
     13 ans, 14 ans et 15 ans.
   solution: |

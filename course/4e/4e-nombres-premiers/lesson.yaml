@@ -133,7 +133,7 @@
       $$42 = 2 \times 3 \times 7$$
       $$70 = 2 \times 5 \times 7$$
     - |
-      À part 1, les diviseurs d'un nombre sont ses facteurs premiers et les produits que l'on peut former avec eux. Les diviseurs communs sont donc 1, 2, 7 et $2 \times 7 = 14$.
+      À part 1, les diviseurs d'un nombre sont ses facteurs premiers et les produits que l'on peut former avec eux, sans prendre un facteur plus de fois qu'il n'apparaît. Les diviseurs communs sont donc 1, 2, 7 et $2 \times 7 = 14$.
     - |
       Elle fera **14 bouquets**. Chacun aura $42 \div 14 = 3$ roses et $70 \div 14 = 5$ tulipes.
   tutor: |
