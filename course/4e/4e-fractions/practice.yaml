@@ -54,7 +54,7 @@ questions:
         mistake: |
           Tu as calculé la somme des fractions, et non leur produit.
     explanation: |
-      Les signes sont contraires, donc le produit est négatif. En haut, 3 fois 2 font 6. En bas, 7 fois 5 font 35.
+      Les signes sont contraires, donc le produit est négatif. En haut, 3 fois 2 font 6. En bas, 7 fois 5 font 35. On obtient $-\frac{6}{35}$.
     check: \frac{3}{7} \times (-\frac{2}{5})
   - id: plus-petit
     section: comparer
