@@ -58,7 +58,7 @@
   stars: 2
   statement: |
     Maya peint une frise avec un pochoir. Son motif mesure 12 cm de large. Elle passe d'un motif au suivant par une translation horizontale de 15 cm.
-    a. Quelle est la longueur de la translation qui transforme le premier motif en le neuvième ?
+    a. Quelle est la longueur de la translation qui mène du premier motif au neuvième ?
     b. Combien de motifs entiers peut-elle peindre sur un mur de 3,12 m, en commençant tout au bord ?
   hint: |
     Dessine trois motifs et compte les glissements. N'oublie pas la largeur du dernier motif.

@@ -134,7 +134,7 @@ export default ({ plane, graph, panels, translate, reflect, rotate, scale, polar
     reseau: plane('Six parallélogrammes dont les sommets forment trois rangées : A, B, C, D en haut ; E, F, G, H au milieu ; I, J, K, L en bas.', (g) => {
       [...'ABCDEFGHIJKL'].forEach((name, i) => {
         const row = Math.floor(i / 4);
-        g.point(name, [2 * (i % 4) - 0.5 * row, -1.5 * row], { mark: 'dot', at: 'nw' });
+        g.point(name, [2 * (i % 4) - 0.5 * row, -1.5 * row], { mark: 'dot', at: row === 2 ? 's' : 'nw' });
       });
       g.polygon('ADLI', { fill: 'teal' });
       for (const side of ['EH', 'BJ', 'CK']) g.segment(side);

@@ -83,7 +83,7 @@
   body: |
     Une **frise** est une bande dans laquelle un motif se répète, toujours par la même translation.
     Un **pavage** recouvre le plan sans trou ni chevauchement. On en obtient un, par exemple, en répétant un motif bien choisi par deux translations de directions différentes.
-    Dans le pavage ci-dessous, une flèche transforme le motif 1 en motif 2, et l'autre transforme le motif 1 en motif 3.
+    Dans le pavage ci-dessous, les flèches représentent deux translations : l'une transforme le motif 1 en motif 2, et l'autre transforme le motif 1 en motif 3.
   figure: frise-et-pavage
   mood: thinking
   tutor: |

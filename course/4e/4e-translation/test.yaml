@@ -154,7 +154,7 @@ questions:
         mistake: |
           Tu as retiré $3 \times 2$, mais la partie commune mesure 6 cm sur 7 cm.
     explanation: |
-      Une translation conserve les aires : chaque carré mesure 81 cm². Leur partie commune est un rectangle d'aire $(9 - 3) \times (9 - 2) = 42$ cm². L'aire coloriée vaut $81 + 81 - 42 = 120$ cm².
+      Une translation conserve les aires : chaque carré a une aire de 81 cm². Leur partie commune est un rectangle d'aire $(9 - 3) \times (9 - 2) = 42$ cm². L'aire coloriée vaut $81 + 81 - 42 = 120$ cm².
     check: 2 \times 9^2 - (9 - 3) \times (9 - 2)
   - id: etang
     section: demontrer
