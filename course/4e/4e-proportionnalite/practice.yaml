@@ -114,7 +114,7 @@ questions:
   - id: perles-ratio
     section: ratios
     prompt: |
-      Un collier compte 40 perles. Les blanches et les noires, ses seules couleurs, sont dans le ratio 3 pour 5. Combien de perles sont blanches ?
+      Un collier compte 40 perles, blanches ou noires. Les blanches et les noires sont dans le ratio 3 pour 5. Combien de perles sont blanches ?
     right: $15$
     wrong:
       - choice: $24$
