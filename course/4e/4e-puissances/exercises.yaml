@@ -76,7 +76,7 @@
   hint: |
     Remplace chaque préfixe par sa puissance de 10. Tu peux passer par l'écriture décimale.
   answer: |
-    Virus, bactérie, globule rouge, grain de pollen.
+    En mètres : $1,2 \times 10^{-7}$ (virus) ; $2 \times 10^{-6}$ (bactérie) ; $7,5 \times 10^{-6}$ (globule) ; $3 \times 10^{-5}$ (pollen).
   solution: |
     - Globule rouge : $7,5 \times 10^{-6}$ m.
     - Virus : $120 \times 10^{-9} = 1,2 \times 10^{-7}$ m.
