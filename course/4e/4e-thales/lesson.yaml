@@ -150,7 +150,7 @@
   kind: example
   title: Un aquarium en modèle réduit
   body: |
-    Un aquarium de 90 cm de long contient 216 L d'eau. Sa vitre avant a une aire de 5400 cm². On en fabrique une réduction de 30 cm de long. Quelle est l'aire de sa vitre avant ? Quelle est sa contenance ?
+    Un aquarium de 90 cm de long contient 216 L d'eau. Sa vitre avant a une aire de 5400 cm². On fabrique une réduction de cet aquarium, longue de 30 cm. Quelle est l'aire de la petite vitre avant ? Quelle est la contenance du petit aquarium ?
   steps:
     - |
       On calcule le rapport avec les longueurs :

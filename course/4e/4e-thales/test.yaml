@@ -63,7 +63,7 @@ questions:
     section: tester-paralleles
     points: 2
     prompt: |
-      Dans un triangle $ABC$, $E$ est sur $[AB]$ et $F$ est sur $[AC]$. On donne $AE = 5$ cm, $EB = 3$ cm, $AF = 8$ cm et $FC = 5$ cm. Les droites $(EF)$ et $(BC)$ sont-elles parallèles ?
+      Dans un triangle $ABC$, $E$ est sur $[AB]$ et $F$ est sur $[AC]$. On donne $AE = 5$ cm, $EB = 3$ cm, $AF = 8$ cm et $FC = 5$ cm. Les droites $(EF)$ et $(BC)$ sont-elles parallèles ? Choisis la réponse correctement justifiée.
     right: Non, car $\frac{5}{8} \ne \frac{8}{13}$
     wrong:
       - choice: Oui, car les quotients valent environ 0,6
@@ -103,7 +103,7 @@ questions:
     section: maquette
     points: 2
     prompt: |
-      La citerne d'un camion contient 24 000 L. On construit une maquette fidèle de ce camion à l'échelle $\frac{1}{20}$. Quelle est la contenance de sa citerne ?
+      La citerne d'un camion contient 24 000 L. On construit une maquette fidèle de ce camion à l'échelle $\frac{1}{20}$. Quelle est la contenance de la citerne de la maquette ?
     right: 3 L
     wrong:
       - choice: 1200 L
