@@ -78,10 +78,11 @@ export const rules = {
             !slope.equals(1) && sum(write(slope.mul(x)), write(number)),
             value,
           );
-    const told = (name, working) => `${name} : $${working}$`;
+    const lines = [side(a, b), side(c, d)].filter((line) => line.includes('='));
     return {
-      text: `On vérifie en remplaçant $x$ par ${inProse(write(x))} dans l'équation de départ.`,
-      after: [told('À gauche', side(a, b)), told('À droite', side(c, d)), 'Les deux membres sont égaux.'].join('\n'),
+      text: `On vérifie en remplaçant $x$ par ${inProse(write(x))} dans ${lines.length > 1 ? 'chaque membre de ' : ''}l'équation de départ.`,
+      lines,
+      after: `Les deux membres valent ${inProse(value)} : l'égalité est vraie.`,
     };
   },
   alreadySolved: () => ({ text: "L'inconnue est déjà isolée : il n'y a aucun calcul à faire." }),

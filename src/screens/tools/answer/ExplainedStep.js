@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Markup } from '../../../components/maths/Markup';
+import { NumberedStep } from '../../../components/ui/NumberedStep';
+import { useGradualCount } from '../../../hooks/useGradualCount';
+import { tints } from '../../../styles/theme';
+import { StepDrawing } from '../drawings/StepDrawing';
+
+const FIRST_LINES = 3;
+
+export const ExplainedStep = memo(function ExplainedStep({ number, step: { text, lines, after, drawing } }) {
+  const count = useGradualCount(lines.length, FIRST_LINES);
+  return (
+    <View role="listitem" style={styles.step}>
+      <NumberedStep number={number}>
+        <Markup text={text} size="body" />
+        {lines.length > 0 && (
+          <View style={styles.working}>
+            {lines.slice(0, count).map((latex, index) => (
+              <Markup key={index} text={`$${latex}$`} size="body" />
+            ))}
+          </View>
+        )}
+        {after && <Markup text={after} size="body" />}
+      </NumberedStep>
+      {drawing && <StepDrawing {...drawing} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  step: { gap: 12 },
+  working: { gap: 8, paddingLeft: 10, paddingVertical: 2, borderLeftWidth: 3, borderColor: tints.teal.edge },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+export const SKETCH_WIDTH = 300;
+
+/** A drawing `SKETCH_WIDTH` across in its own units, scaled to the column. */
+export function Sketch({ height, children }) {
+  return (
+    <View aria-hidden style={[styles.frame, { aspectRatio: SKETCH_WIDTH / height }]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${SKETCH_WIDTH} ${height}`}>
+        {children}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { width: '100%', maxWidth: 380, alignSelf: 'center' },
+});
