@@ -1,0 +1,5 @@
+title: |
+  Développer et factoriser
+theme: algebra
+order: 4
+tools: []
