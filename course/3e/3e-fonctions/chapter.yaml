@@ -1,0 +1,5 @@
+title: |
+  Notion de fonction
+theme: functions
+order: 5
+tools: [equations]
