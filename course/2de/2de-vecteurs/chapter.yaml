@@ -1,0 +1,5 @@
+title: |
+  Vecteurs du plan
+theme: geometry
+order: 5
+tools: [pythagoras]
