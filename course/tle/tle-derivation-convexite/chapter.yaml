@@ -1,0 +1,5 @@
+title: |
+  Dérivation et convexité
+theme: analysis
+order: 6
+tools: [quadratic]
