@@ -1,0 +1,5 @@
+title: |
+  Vecteurs et coordonnées
+theme: geometry
+order: 9
+tools: [pythagoras]
