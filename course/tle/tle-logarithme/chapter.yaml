@@ -1,0 +1,5 @@
+title: |
+  Logarithme népérien
+theme: analysis
+order: 10
+tools: [quadratic]
