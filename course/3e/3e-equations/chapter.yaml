@@ -1,0 +1,5 @@
+title: |
+  Équations
+theme: algebra
+order: 7
+tools: [equations]
