@@ -1,0 +1,5 @@
+title: |
+  Algorithmique et programmation
+theme: algebra
+order: 14
+tools: [equations]
