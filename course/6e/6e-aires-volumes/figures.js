@@ -95,7 +95,7 @@ export default ({ plane, space, panels, polar, range }) => {
       [[3, 2, 1], [2, 2, 1], [1, 1, 1]],
     ),
     'trois-figures': panels(
-      'Trois figures sur quadrillage : un L de 7 carreaux ; un carré posé sur la pointe, de 4 carreaux et 8 demi-carreaux ; une figure de 5 carreaux et 2 demi-carreaux.',
+      'Trois figures sur quadrillage : un L épais de 1 carreau, haut de 4 et long de 4 ; un carré posé sur la pointe, de 4 carreaux et 8 demi-carreaux ; une figure de 5 carreaux et 2 demi-carreaux.',
       {
         'Figure 1': gridPanel([[0, 0], [4, 0], [4, 1], [1, 1], [1, 4], [0, 4]], 'teal', [4, 4]),
         'Figure 2': gridPanel([[2, 0], [4, 2], [2, 4], [0, 2]], 'orange', [4, 4]),
