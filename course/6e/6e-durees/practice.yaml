@@ -109,7 +109,7 @@ questions:
         mistake: |
           Tu as changé 3,5 h en 350 min, comme si une heure durait 100 minutes.
     explanation: |
-      3,5 heures, ce sont trois heures et une demi-heure. Une demi-heure dure 30 minutes.
+      3,5 heures, ce sont trois heures et une demi-heure. Une demi-heure dure 30 minutes : la traversée dure 3 h 30 min.
     check:
       value: 3,5
       unit: h
@@ -129,7 +129,7 @@ questions:
         mistake: |
           Tu as ajouté l'heure, mais pas les 25 minutes.
     explanation: |
-      Une heure plus tard, il est 18 h 50. Dix minutes de plus mènent à 19 h. Il reste 15 minutes à ajouter.
+      Une heure plus tard, il est 18 h 50. Dix minutes de plus mènent à 19 h. Encore 15 minutes, et il est 19 h 15.
     check:
       value: 17 \times 60 + 50 + 60 + 25
       unit: min

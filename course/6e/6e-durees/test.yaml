@@ -108,7 +108,7 @@ questions:
     section: fractions-heure
     points: 2
     prompt: |
-      Elias joue du piano trois quarts d'heure par jour, pendant 5 jours. Combien de temps joue-t-il en tout ?
+      Élias joue du piano trois quarts d'heure par jour, pendant 5 jours. Combien de temps joue-t-il en tout ?
     right: 3 h 45 min
     wrong:
       - choice: 6 h 15 min
