@@ -144,7 +144,7 @@
 - id: deux-stands
   stars: 3
   statement: |
-    À la kermesse, on gagne en tirant au hasard un ticket doré.
+    À la kermesse, on tire un ticket au hasard dans une boîte. On gagne s'il est doré.
     - La boîte de Lise contient 3 tickets dorés et 2 tickets blancs.
     - La boîte d'Omar contient 8 tickets dorés et 12 tickets blancs.
     a. Quelle boîte vaut-il mieux choisir ?

@@ -153,7 +153,7 @@ questions:
   - id: sans-memoire
     section: repeter
     prompt: |
-      Avec un dé équilibré à six faces, Lina vient d'obtenir trois fois 6. Quelle est la probabilité d'obtenir 6 au lancer suivant ?
+      Avec un dé équilibré à six faces, Lina vient d'obtenir un 6 trois fois de suite. Quelle est la probabilité d'obtenir 6 au lancer suivant ?
     right: $\frac{1}{6}$
     wrong:
       - choice: $0$
