@@ -59,7 +59,7 @@
   stars: 2
   calculator: true
   statement: |
-    La notice d'une échelle de 5 m indique qu'elle doit faire avec le sol un angle compris entre $65°$ et $75°$. Gaspard l'appuie contre un mur vertical, son pied à 90 cm du mur, sur un sol horizontal.
+    La notice d'une échelle de 5 m indique qu'elle doit faire avec le sol un angle compris entre $65°$ et $75°$. Gaspard l'appuie contre un mur vertical, sur un sol horizontal. Le pied de l'échelle est à 90 cm du mur.
     Respecte-t-il la notice ? Sinon, doit-il rapprocher ou éloigner le pied du mur ?
   hint: |
     Fais un schéma et exprime les deux longueurs dans la même unité.
@@ -68,7 +68,7 @@
   solution: |
     Le mur, le sol et l'échelle forment un triangle rectangle dont l'échelle est l'hypoténuse. Le côté adjacent à l'angle cherché mesure 0,9 m.
     Le cosinus de cet angle vaut $\frac{0,9}{5} = 0,18$. La calculatrice donne un angle d'environ $80°$, supérieur à $75°$.
-    L'échelle est trop redressée. Pour diminuer l'angle, Gaspard doit éloigner son pied du mur.
+    L'échelle est trop redressée. Pour diminuer l'angle, Gaspard doit éloigner du mur le pied de l'échelle.
 - id: teleski
   stars: 2
   calculator: true

@@ -147,7 +147,7 @@ questions:
           C'est l'autre angle aigu. Le côté $[JA]$ est adjacent à l'angle de sommet $J$.
       - choice: $0,82°$
         mistake: |
-          Tu t'es arrêté au cosinus. Il reste à retrouver l'angle avec `arccos`.
+          Tu n'as calculé que le cosinus. Il reste à retrouver l'angle avec `arccos`.
       - choice: $74°$
         mistake: |
           Tu as multiplié le cosinus par $90°$, comme s'il y avait proportionnalité.

@@ -195,7 +195,7 @@ questions:
     section: calculer-hypotenuse
     points: 2
     prompt: |
-      Le câble rectiligne d'un téléphérique fait un angle de $36°$ avec l'horizontale. Sur la carte, la distance horizontale entre les deux gares est de 1,2 km. La cabine avance à 5 m/s. Combien dure la montée, à la seconde près ?
+      Le câble rectiligne d'un téléphérique fait un angle de $36°$ avec l'horizontale. D'après la carte, la distance horizontale entre les deux gares est de 1,2 km. La cabine avance à 5 m/s. Combien dure la montée, à la seconde près ?
     right: 297 s
     wrong:
       - choice: 240 s
