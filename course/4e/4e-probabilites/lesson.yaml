@@ -39,7 +39,7 @@
       Écris le quotient, puis simplifie-le.
       $$P(A) = \frac{4}{10} = \frac{2}{5}$$
   tutor: |
-    « Équilibré », « au hasard », « indiscernables au toucher » : ces mots sont mon feu vert. Ils annoncent que personne ne triche et qu'il suffit de compter.
+    « Équilibré », « au hasard », « indiscernables au toucher » : ces mots sont mon feu vert. Ils annoncent que personne ne triche. Mais pour une roue, vérifie aussi que les secteurs sont identiques avant de compter.
 - id: ecritures
   kind: example
   title: Fraction, nombre décimal ou pourcentage
