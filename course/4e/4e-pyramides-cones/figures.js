@@ -138,7 +138,7 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
       'Figure 4': plane((g) => coneNet(g, 1.1, 3.3)),
     }, { columns: 2 }),
     'q-pave': space("Un pavé ABCDEFGH. B est sur l'axe x, D sur l'axe y et E sur l'axe z. F est au-dessus de B, et G au-dessus de C.", (g) => cuboidWithAxes(g, 6, 3, 4)),
-    'q-arete': space('Une pyramide SABCD à base rectangulaire de centre O, avec AB = 8 cm, BC = 6 cm et SA = 13 cm. [SO] est perpendiculaire à la base.', (g) => {
+    'q-arete': space('Une pyramide SABCD à base rectangulaire de centre O, avec AB = 8 cm, BC = 6 cm et SA = 13 cm. [SO] est perpendiculaire à la base.', { height: 340 }, (g) => {
       uprightPyramid(g, 8, 6, 12);
       g.segment('AB', '8 cm');
       g.segment('BC', '6 cm');
@@ -160,7 +160,7 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
       g.segment(floor[0], eaves[0], { label: '2 m', at: 'w' });
       g.segment(tip, [2, 2, 0], { dashed: true, color: 'red' });
       g.point([2, 2, 0], { mark: 'dot', color: 'red' });
-      g.text([2, 2, 0.7], '3,5 m', { color: 'red', at: 'e' });
+      g.text([2, 2, 1], '3,5 m', { color: 'red', at: 'e' });
     }),
     't-tipi': space('Un cône de 4,2 m de diamètre. Une perche de 3,5 m va du bord de la base au sommet.', { height: 220 }, (g) => {
       g.cone(2.1, 2.8, { center: [0, 0, 0], fill: 'amber' });

@@ -109,7 +109,7 @@ questions:
         mistake: |
           Ce point a une altitude nulle : c'est $C$, sur la face du dessous.
     explanation: |
-      Depuis $A$, on avance de 6 selon l'axe $x$, on ne bouge pas selon l'axe $y$, puis on monte de 4.
+      Depuis $A$, on avance de 6 selon l'axe $x$, on ne bouge pas selon l'axe $y$, puis on monte de 4. Les coordonnées de $F$ sont $(6 ; 0 ; 4)$.
     unchecked: read on the figure
   - id: cone-diametre
     section: volume-cone
