@@ -130,7 +130,7 @@
 - id: spirale
   stars: 3
   statement: |
-    Ce script doit tracer la spirale ci-dessous, en partant de D vers la droite. Un carreau mesure 10 pas.
+    Ce script doit tracer la spirale ci-dessous, en partant de D vers la droite. Le côté d'un carreau mesure 10 pas.
     ![](spirale)
     a. Par quels nombres faut-il remplacer A, B et C ?
     b. Quelle est la longueur totale du tracé ?

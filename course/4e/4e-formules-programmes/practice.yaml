@@ -93,7 +93,8 @@ questions:
           Le graphique est une droite, mais le terme 1 l'empêche de passer par l'origine.
     explanation: |
       Il y a proportionnalité quand on multiplie toujours par un même nombre, sans rien ajouter. C'est le cas de $y = 1,5x$.
-    unchecked: asks for the form of a formula
+    check:
+      test: X(2) = 2 \times X(1) \land X(3) = 3 \times X(1)
   - id: boucle-simple
     section: boucles
     prompt: |
