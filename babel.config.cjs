@@ -1,4 +1,4 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
-};
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
+});

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { GENERATED } from '../../scripts/course/paths.js';
+import { generated } from '../support/generated.js';
 
-export { expect };
+export { expect, generated };
 
 /** Every test fails on an uncaught error in the page. */
 export const test = base.extend({
@@ -14,8 +13,6 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
-
-export const generated = (name) => JSON.parse(readFileSync(join(GENERATED, `${name}.json`), 'utf8'));
 
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
@@ -55,3 +52,40 @@ export async function answerItems(page, questions, count) {
     await choose(page, question);
   }
 }
+
+/** Stores the profile of format 1 that the project keeps as a fixture. */
+export async function restoreProfile(page) {
+  const documents = JSON.parse(readFileSync(new URL('../progress/format-1.json', import.meta.url)));
+  await page.goto('/site/site.css');
+  await page.evaluate(
+    (all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
+    documents,
+  );
+}
+
+/** Makes the browser's text size 200 %, as a pupil's setting would. */
+export async function doubleTextSize(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32, fixed: 26 } });
+}
+
+/** Whatever sticks out of the screen or of its card without being in something that scrolls, and images that failed. */
+export const cutOff = (page) =>
+  page.evaluate(() => {
+    const faults = [];
+    for (const element of document.querySelectorAll('[role=main] :is(svg, img, [dir]), main :is(svg, img, [dir])')) {
+      const box = element.getBoundingClientRect();
+      if (!box.width) continue;
+      const name = element.getAttribute('aria-label') ?? element.src ?? element.textContent;
+      if (element.src && element.complete && !element.naturalWidth) faults.push(`not loaded: ${name}`);
+      for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+        if (/auto|scroll/.test(getComputedStyle(parent).overflowX)) break;
+        const room = parent.getBoundingClientRect();
+        if (box.right > room.right + 9 || box.left < room.left - 9 || box.right > innerWidth) {
+          faults.push(`sticks out: ${name}`);
+          break;
+        }
+      }
+    }
+    return faults;
+  });

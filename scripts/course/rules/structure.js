@@ -1,4 +1,5 @@
 import { CHAPTER_QUIZ } from '../../../src/config/course.js';
+import { idsOf, releasedIds } from '../releasedIds.js';
 import { entriesOf, questionsOf } from '../walk.js';
 
 const AT_LEAST = { definition: 1, method: 2, example: 2, diagram: 1 };
@@ -57,5 +58,13 @@ export function* questionsLeadToTheLesson(source) {
 export function* premiereNeedsNoCalculator({ grade, exercises, practice, test }) {
   if (grade.code === '1re' && [...exercises, practice, test].some(({ calculator }) => calculator)) {
     yield { file: 'chapter.yaml', item: 'calculator', cause: '1re is done without a calculator' };
+  }
+}
+
+export function* releasedIdsRemain(source) {
+  const present = idsOf(source);
+  for (const id of releasedIds()[source.id] ?? []) {
+    const [file, item] = id.split('.');
+    if (!present.includes(id)) yield { file: `${file}.yaml`, item, cause: 'this id was released, so it must stay' };
   }
 }

@@ -1,0 +1,63 @@
+// Opens every tab, step, hint and question of a chapter at 360 wide. `npm test` takes one chapter of each grade, and
+// `npm run test:sweep` takes all of them.
+import { button, choose, cutOff, expect, generated, questionsOf, test } from './support.js';
+
+const { chapters } = generated('index');
+const isWhole = process.env.npm_lifecycle_event === 'test:sweep';
+const SAMPLE = [
+  '6e-fractions',
+  '5e-relatifs',
+  '4e-pythagore',
+  '3e-fonctions',
+  '2de-vecteurs',
+  '1re-second-degre',
+  'tle-integrales',
+];
+
+for (const { id, sections } of chapters.filter((chapter) => isWhole || SAMPLE.includes(chapter.id))) {
+  test(`${id} shows whole, without an error`, async ({ page }) => {
+    const errors = [];
+    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+    const expectWhole = async (place) => expect.soft(await cutOff(page), place).toEqual([]);
+    const pressAll = (name) => button(page, name).evaluateAll((all) => all.forEach((each) => each.click()));
+    const openTab = (name) => page.getByRole('tab', { name }).click();
+
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await page.goto(`/chapter/${id}`);
+    await button(page, 'Go on to the exercises').waitFor();
+    await pressAll('Show all');
+    await expect(button(page, 'Show all')).toHaveCount(0);
+    await expect(page.getByRole('main').getByTestId(/^robot-/)).toHaveCount(sections.length);
+    await expectWhole('lesson');
+
+    await openTab('Exercises');
+    await button(page, 'Go on to the quiz').waitFor();
+    await pressAll('Hint');
+    await pressAll('Answer');
+    await expect(page.getByTestId('robot-thinking')).toHaveCount(9);
+    await expectWhole('exercises');
+
+    await openTab('Quizzes');
+    await button(page, 'Start the quiz').click();
+    for (const [index, question] of questionsOf(id, 'practice').entries()) {
+      await choose(page, question, false);
+      await page.getByTestId('verdict').waitFor();
+      await expectWhole(question.id);
+      await button(page, index < 9 ? 'Next' : 'See my score').click();
+    }
+    await button(page, 'Back').first().click();
+
+    await openTab('Chapter quiz');
+    await button(page, 'Start the chapter quiz').click();
+    const items = questionsOf(id, 'test');
+    for (const [index, item] of items.entries()) {
+      await button(page, new RegExp(`^Question ${index + 1},`)).click();
+      await choose(page, item, false);
+      await expectWhole(item.id);
+    }
+    await button(page, 'Submit').click();
+    await expect(page.getByTestId('corrected-item')).toHaveCount(items.length);
+    await expectWhole('correction');
+    expect(errors).toEqual([]);
+  });
+}

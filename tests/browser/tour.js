@@ -1,0 +1,70 @@
+import { TOOL_IDS } from '../../src/config/course.js';
+import { button, choose, expect, restoreProfile, startQuiz } from './support.js';
+
+/** Visits every screen and dialog in the states that matter, and calls `inspect(name)` on each. */
+export async function tour(page, inspect) {
+  const visit = async (path, ready) => {
+    await page.goto(path);
+    await ready.waitFor();
+  };
+
+  await visit('/favourites', page.getByText('No favourites yet'));
+  await inspect('no favourites');
+  await restoreProfile(page);
+  for (const [path, ready] of [
+    ['/', button(page, 'Continue with 4e')],
+    ['/grade/4e', button(page, /Pythagore/)],
+    ['/favourites', button(page, /^Comparer/)],
+    ['/nowhere', button(page, 'Go to Home')],
+    ['/tools', button(page, /^Fractions/)],
+    ['/profile', button(page, 'Reset progress')],
+  ]) {
+    await visit(path, ready);
+    await inspect(path);
+  }
+  await button(page, 'Reset progress').click();
+  await inspect('confirmation');
+
+  await visit('/chapter/4e-statistiques', button(page, 'Go on to the exercises'));
+  await inspect('lesson');
+  await button(page, /Enlarge the figure/)
+    .first()
+    .click();
+  await inspect('enlarged figure');
+  await button(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Exercises' }).click();
+  await button(page, 'Go on to the quiz').waitFor();
+  for (const reveal of ['Hint', 'Answer']) await button(page, reveal).first().click();
+  await inspect('exercises');
+  await page.getByRole('tab', { name: 'Chapter quiz' }).click();
+  await inspect('chapter quiz tab');
+
+  const [question] = await startQuiz(page, '4e-fractions', 'practice');
+  await inspect('question');
+  await choose(page, question, false);
+  await inspect('verdict');
+
+  const items = await startQuiz(page, '4e-fractions', 'test');
+  await choose(page, items[0], false);
+  await inspect('chapter quiz');
+  await button(page, 'Submit').click();
+  await button(page, 'Submit anyway').click();
+  await expect(page.getByTestId('corrected-item')).toHaveCount(items.length);
+  await inspect('correction');
+
+  await visit('/challenge', button(page, 'Terminale'));
+  await inspect('levels');
+  await button(page, 'Terminale').click();
+  await inspect('challenge');
+  for (let count = 0; count < 10; count += 1) await page.keyboard.type('1\n');
+  await button(page, 'Change level').waitFor();
+  await inspect('challenge summary');
+
+  for (const toolId of TOOL_IDS) {
+    await page.goto(`/tools/${toolId}`);
+    await button(page, /example/i).click();
+    await button(page, 'Calculate').click();
+    await page.getByTestId('robot-explaining').first().waitFor();
+    await inspect(toolId);
+  }
+}

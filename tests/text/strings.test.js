@@ -1,0 +1,11 @@
+import assert from 'node:assert/strict';
+import test from 'node:test';
+import { en } from '../../src/strings/en.js';
+import { fr } from '../../src/strings/fr.js';
+
+const shapeOf = (value) =>
+  typeof value === 'object'
+    ? Object.fromEntries(Object.entries(value).map(([key, each]) => [key, shapeOf(each)]))
+    : typeof value;
+
+test('French and English have the same labels', () => assert.deepEqual(shapeOf(en), shapeOf(fr)));
