@@ -1,0 +1,5 @@
+title: |
+  Nombre dérivé et tangente
+theme: analysis
+order: 7
+tools: []
