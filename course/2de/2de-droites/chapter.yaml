@@ -1,0 +1,5 @@
+title: |
+  Droites du plan
+theme: geometry
+order: 13
+tools: [equations]
