@@ -8,6 +8,7 @@ import { typesetLoader } from '../../content/typesetLoader';
 import { WELCOME } from '../../domain/tools/wording/phrases';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { strings } from '../../strings';
+import { toolStrings } from '../../strings/tools';
 import { GUTTER } from '../../styles/theme';
 import { ToolTile } from './ToolTile';
 
@@ -19,7 +20,7 @@ export function ToolsScreen({ navigation }) {
 
   return (
     <ScreenFrame title={strings.tools.title}>
-      <RobotSays mood="greeting">
+      <RobotSays mood="greeting" title={toolStrings.robot.greeting}>
         <Markup text={WELCOME} size="body" />
       </RobotSays>
       <View style={styles.grid}>

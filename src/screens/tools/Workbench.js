@@ -14,12 +14,14 @@ import { useCaret } from './form/useCaret';
 import { useToolForm } from './form/useToolForm';
 import { LessonLinks } from './LessonLinks';
 import { LiveMarkup } from './LiveMarkup';
+import { useTypesetAhead } from './useTypesetAhead';
 
 export function Workbench({ toolId, preset }) {
   const scrollRef = useRef(null);
   const formHeight = useRef(0);
   const form = useToolForm(toolId, preset);
   const caret = useCaret(form, scrollRef);
+  useTypesetAhead(toolId, form.input);
   const { height } = useWindowDimensions();
   const isStill = useReducedMotion();
   const { answer } = form;

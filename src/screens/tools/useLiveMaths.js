@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { typesetLoader } from '../../content/typesetLoader';
+import { withBreakPoints } from '../../domain/numbers/latex';
 import { useLoaded } from '../../hooks/useLoaded';
 
 const MOST_REMEMBERED = 400;
@@ -7,7 +8,7 @@ const remembered = new Map();
 
 function sourceOf({ typeset, shapes }) {
   function formula(latex) {
-    const drawn = remembered.get(latex) ?? typeset(latex);
+    const drawn = remembered.get(latex) ?? typeset(withBreakPoints(latex));
     remembered.delete(latex);
     remembered.set(latex, drawn);
     if (remembered.size > MOST_REMEMBERED) remembered.delete(remembered.keys().next().value);

@@ -16,7 +16,7 @@ function tidy(reading, steps) {
   if (scale > 1n) steps.push({ rule: 'clearDecimals', reading, scale, after: whole });
   if (whole.bottom > 0n) return whole;
   const after = { top: -whole.top, bottom: -whole.bottom };
-  if (whole.top) steps.push({ rule: 'moveSign', before: whole, after });
+  steps.push({ rule: whole.top ? 'moveSign' : 'dropSign', before: whole, after });
   return after;
 }
 

@@ -12,6 +12,9 @@ import {
 } from '../../numbers/latex.js';
 import { centred, resultRow } from './phrases.js';
 
+// A longer number would spill out of the table, so its letter stands for it.
+const LONGEST_CELL = 10;
+
 export const problem = ({ a = 'a', b = 'b', c = 'c' }) => centred(`${stacked(a, b)} = ${stacked(c, 'x')}`);
 
 export const advice = {
@@ -22,12 +25,13 @@ export const advice = {
 
 export const rules = {
   table({ a, b, c }, write) {
+    const cell = (letter, value) => `$${toPlain(write(value)).length > LONGEST_CELL ? letter : write(value)}$`;
     const [first, second, third] = [a, b, c].map((value) => toPlain(write(value)));
     return {
       text: 'On place les nombres dans un tableau de proportionnalité et on repère la diagonale dont on connaît les deux nombres.',
       drawing: {
         kind: 'cross',
-        cells: [write(a), write(c), write(b), 'x'].map((latex) => `$${latex}$`),
+        cells: [cell('a', a), cell('c', c), cell('b', b), '$x$'],
         alt: `Tableau de proportionnalité. Première ligne : ${first} et ${third}. Deuxième ligne : ${second} et x. Une diagonale relie ${second} et ${third}.`,
       },
     };

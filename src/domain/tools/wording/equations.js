@@ -75,7 +75,7 @@ export const rules = {
         ? value
         : chain(
             sum(substituted(write(slope), write(x)), write(number)),
-            !slope.equals(1) && sum(write(slope.mul(x)), write(number)),
+            sum(write(slope.mul(x)), write(number)),
             value,
           );
     const lines = [side(a, b), side(c, d)].filter((line) => line.includes('='));

@@ -129,6 +129,10 @@ export const rules = {
         : 'Le quotient de deux nombres de signes contraires est négatif : on écrit le signe devant.',
     lines: [chain(show(before), show(after))],
   }),
+  dropSign: ({ before, after }) => ({
+    text: 'Le numérateur est nul, donc le signe du dénominateur ne change rien.',
+    lines: [chain(show(before), show(after))],
+  }),
   alreadyWhole: ({ after }) => ({
     text: `Le nombre ${inProse(show(after))} est un entier : il n'y a rien à simplifier.`,
   }),

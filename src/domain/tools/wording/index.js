@@ -36,12 +36,13 @@ const WORDINGS = {
 const numbersAmong = (readings) => Object.entries(readings).filter(([, { numerator }]) => numerator);
 const hasBar = ({ denominator }) => !denominator.equals(1);
 
-/** Working follows the pupil: in decimals, unless a fraction was typed. A typed decimal stays one. */
+/** Working follows the pupil: in fractions if only fractions were typed, else in decimals. A typed fraction stays one. */
 function writerFor(readings) {
   const typed = Object.values(readings).flatMap((reading) => reading.items ?? (reading.numerator ? [reading] : []));
-  if (!typed.some(hasBar)) return asDecimal;
-  const decimals = typed.filter((reading) => !hasBar(reading) && !isWhole(reading.value));
-  return (value) => (decimals.some((reading) => reading.value.equals(value)) ? asDecimal(value) : asFraction(value));
+  const fractions = typed.filter(hasBar);
+  if (!fractions.length) return asDecimal;
+  if (typed.every((reading) => hasBar(reading) || isWhole(reading.value))) return asFraction;
+  return (value) => (fractions.some((reading) => reading.value.equals(value)) ? asFraction(value) : asDecimal(value));
 }
 
 function rewriteTyped(readings, write) {

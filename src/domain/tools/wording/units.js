@@ -1,6 +1,6 @@
 import { isWhole } from '../../numbers/exact.js';
 import { asDecimal, chain, dividedBy, exactly, integer, plus, times, toPlain } from '../../numbers/latex.js';
-import { UNITS } from '../unitTable.js';
+import { findUnit, UNITS } from '../unitTable.js';
 import { BLANK, centred, resultRow, sayInteger } from './phrases.js';
 
 const unitOf = ({ stem, digits = 1 }) => `\\text{ ${stem}}${digits > 1 ? `^${digits}` : ''}`;
@@ -37,14 +37,19 @@ const OWN_NAMES = {
   a: 'Un are vaut 1 dam².',
 };
 
+function linkInWords(first, second) {
+  const [large, small] = first.size.gt(second.size) ? [first, second] : [second, first];
+  return large !== small && `1 ${large.symbol} vaut ${sayInteger(large.size.div(small.size).n)} ${small.symbol}`;
+}
+
 /** The facts that link two metric units. */
 function whyRelated({ large, small, factor }) {
   const own = [large, small].flatMap(({ id }) => OWN_NAMES[id] ?? []);
   const families = [...new Set([large, small].map(({ family }) => (family === 'land' ? 'area' : family)))];
   if (families.length > 1) {
     const [litres, cubes] = large.family === 'capacity' ? [large, small] : [small, large];
-    const ladders = [litres.id !== 'L' && NEIGHBOURS.capacity, cubes.id !== 'dm3' && NEIGHBOURS.volume];
-    return ['Un litre vaut 1 dm³.', ...ladders.filter(Boolean)].join(' ');
+    const links = [linkInWords(litres, findUnit('L')), linkInWords(cubes, findUnit('dm3'))].filter(Boolean);
+    return `Un litre vaut 1 dm³.${links.length ? ` De plus, ${links.join(' et ')}.` : ''}`;
   }
   const needsLadder = !factor.equals(1) && !(large.family === 'mass' && own.length && small.exponent >= 3);
   return [...own, ...(needsLadder ? [NEIGHBOURS[families[0]]] : [])].join(' ');

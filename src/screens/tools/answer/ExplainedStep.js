@@ -5,6 +5,7 @@ import { NumberedStep } from '../../../components/ui/NumberedStep';
 import { useGradualCount } from '../../../hooks/useGradualCount';
 import { tints } from '../../../styles/theme';
 import { StepDrawing } from '../drawings/StepDrawing';
+import { LiveMarkup } from '../LiveMarkup';
 
 const FIRST_LINES = 3;
 
@@ -17,7 +18,7 @@ export const ExplainedStep = memo(function ExplainedStep({ number, step: { text,
         {lines.length > 0 && (
           <View style={styles.working}>
             {lines.slice(0, count).map((latex, index) => (
-              <Markup key={index} text={`$${latex}$`} size="body" />
+              <LiveMarkup key={index} text={`$${latex}$`} />
             ))}
           </View>
         )}
@@ -30,5 +31,5 @@ export const ExplainedStep = memo(function ExplainedStep({ number, step: { text,
 
 const styles = StyleSheet.create({
   step: { gap: 12 },
-  working: { gap: 8, paddingLeft: 10, paddingVertical: 2, borderLeftWidth: 3, borderColor: tints.teal.edge },
+  working: { gap: 12, paddingLeft: 10, paddingVertical: 2, borderLeftWidth: 3, borderColor: tints.teal.edge },
 });

@@ -7,7 +7,7 @@ import { useTextScale } from '../useTextScale';
 /** See `conversionTable`. The units digit of each row is tinted, and the zeros that were added are coloured. */
 export function ConversionTable({ span, groups, aliases, rows }) {
   const cellCount = rows[0].length;
-  const width = cellCount * (span === 1 ? 29 : aliases ? 24 : 20) * useTextScale();
+  const width = cellCount * (span === 1 ? 29 : aliases ? 24 : 16.5) * useTextScale();
   const cellStyle = (index) => [
     styles.cell,
     { width: `${100 / cellCount}%` },

@@ -4,7 +4,7 @@ import { useGradualCount } from '../../../hooks/useGradualCount';
 import { toolStrings } from '../../../strings/tools';
 import { palette, tints } from '../../../styles/theme';
 
-const BATCH = 40;
+const BATCH = 25;
 
 function groundOf(index, middle) {
   if (!middle.length) return tints.grey.ground;

@@ -1,0 +1,39 @@
+import { use, useEffect } from 'react';
+import { MathsSource } from '../../components/maths/MathsSource';
+import { parseMarkup, spansOf } from '../../domain/text/markup';
+import { exampleInput, findMode, solve } from '../../domain/tools';
+import { explain } from '../../domain/tools/wording';
+
+const PAUSE_IN_TYPING = 250;
+const BETWEEN_FORMULAS = 20;
+const FIRST_STEPS = 2;
+
+function openingFormulas(toolId, input) {
+  const own = solve(toolId, input);
+  const solution = own.errors ? solve(toolId, exampleInput(findMode(toolId, input.mode), 0)) : own;
+  const { results, idea, steps } = explain(toolId, solution);
+  const opening = steps
+    .slice(0, FIRST_STEPS)
+    .flatMap(({ text, lines }) => [text, ...lines.slice(0, 3).map((latex) => `$${latex}$`)]);
+  const markup = [...results.map(({ text = '' }) => text), idea, ...opening].join('\n');
+  return spansOf(parseMarkup(markup)).flatMap(({ kind, value }) => (kind === 'formula' ? value : []));
+}
+
+/**
+ * In a pause of the typing, typesets what Calculate would show first, one formula at a time, and stops at the next key.
+ * Until the input is complete it works on the example, since MathJax's first formulas are by far its slowest.
+ */
+export function useTypesetAhead(toolId, input) {
+  const maths = use(MathsSource);
+  useEffect(() => {
+    if (!maths) return undefined;
+    let timer;
+    const typesetNext = ([latex, ...rest]) => {
+      if (!latex) return;
+      maths.formula(latex);
+      timer = setTimeout(() => typesetNext(rest), BETWEEN_FORMULAS);
+    };
+    timer = setTimeout(() => typesetNext(openingFormulas(toolId, input)), PAUSE_IN_TYPING);
+    return () => clearTimeout(timer);
+  }, [maths, toolId, input]);
+}
