@@ -1,0 +1,5 @@
+title: |
+  Fonctions dérivées
+theme: analysis
+order: 9
+tools: []
