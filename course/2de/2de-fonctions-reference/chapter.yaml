@@ -1,0 +1,5 @@
+title: |
+  Fonctions de référence
+theme: functions
+order: 12
+tools: []
