@@ -1,0 +1,5 @@
+title: |
+  Primitives et équations différentielles
+theme: analysis
+order: 12
+tools: []
