@@ -1,0 +1,5 @@
+title: |
+  Fonctions sinus et cosinus
+theme: analysis
+order: 13
+tools: []
