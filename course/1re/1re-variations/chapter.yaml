@@ -1,0 +1,5 @@
+title: |
+  Variations et optimisation
+theme: analysis
+order: 11
+tools: [quadratic]
