@@ -1,10 +1,10 @@
 import { createLoader } from '../domain/loader';
+import { createRecent } from '../domain/recent';
 import { findChapter } from './catalogue';
 import { chapterModules } from './generated/modules';
 import shapes from './generated/shapes.json';
 
-const KEPT_OPEN = 3;
-const loaders = new Map();
+const recent = createRecent(3);
 
 // A module holds its chapter as JSON text, which costs little to keep, and is parsed when the chapter is opened.
 async function openChapter(id) {
@@ -21,13 +21,7 @@ async function openChapter(id) {
 /** The loader of a chapter's content, or undefined for an unknown id. */
 export function chapterLoader(id) {
   if (findChapter(id)?.id !== id) return undefined;
-  if (!loaders.has(id))
-    loaders.set(
-      id,
-      createLoader(() => openChapter(id)),
-    );
-  if (loaders.size > KEPT_OPEN) loaders.delete(loaders.keys().next().value);
-  return loaders.get(id);
+  return recent(id, () => createLoader(() => openChapter(id)));
 }
 
 export function quizOf(content, quizId) {

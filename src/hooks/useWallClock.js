@@ -1,15 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
-/** Calls `onTime(now)` four times a second while `isRunning`, and at once on return from the background. */
-export function useWallClock(onTime, isRunning = true) {
-  const latest = useRef(onTime);
+/** Calls `onTime(now)` four times a second, and at once on return from the background. */
+export function useWallClock(onTime) {
+  const tell = useLatestCallback(() => onTime(Date.now()));
   useEffect(() => {
-    latest.current = onTime;
-  });
-  useEffect(() => {
-    if (!isRunning) return undefined;
-    const tell = () => latest.current(Date.now());
     tell();
     const timer = setInterval(tell, 250);
     const watcher = AppState.addEventListener('change', tell);
@@ -17,5 +13,5 @@ export function useWallClock(onTime, isRunning = true) {
       clearInterval(timer);
       watcher.remove();
     };
-  }, [isRunning]);
+  }, [tell]);
 }

@@ -5,7 +5,6 @@ import { SkiaContext } from '../components/robot/SkiaLayer';
 import { useProgress } from '../context/ProgressContext';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useFontsSettled } from '../services/fonts';
-import { strings } from '../strings';
 import { palette } from '../styles/theme';
 import { InnerScreen } from './InnerScreen';
 import { linking } from './linking';
@@ -15,7 +14,7 @@ import { useWarmUp } from './useWarmUp';
 const Stack = createStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } };
 const OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-const PAGE_TITLE = { formatter: (options) => [options?.title, strings.appName].filter(Boolean).join(' · ') };
+const PAGE_TITLE = { enabled: false };
 
 const shell = ({ children }) => <ScreenShell>{children}</ScreenShell>;
 

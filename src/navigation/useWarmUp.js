@@ -3,9 +3,10 @@ import { skiaLoader } from '../components/robot/skiaLoader';
 import { useProgressActions } from '../context/ProgressContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { innerLoader } from '../screens/innerLoader';
+import { afterPaint } from '../services/frames';
 import { keepForOffline } from '../services/offline';
 
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+const painted = () => new Promise(afterPaint);
 
 /** Once the first screen is drawn, loads the rest in the order it will be wanted. Returns the value of `SkiaContext`. */
 export function useWarmUp(isDrawn) {
@@ -15,9 +16,9 @@ export function useWarmUp(isDrawn) {
 
   useEffect(() => {
     if (!isDrawn) return;
-    afterPaint()
+    painted()
       .then(() => Promise.all([innerLoader.load(), progress.openAll()]))
-      .then(afterPaint)
+      .then(painted)
       .then(skiaLoader.load)
       .then((SkiaPicture) => setSkia(SkiaPicture && { SkiaPicture }))
       .then(keepForOffline)

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { button, cutOff, doubleTextSize, expect, questionsOf, test } from './support.js';
+import { button, choice, cutOff, doubleTextSize, expect, questionsOf, test } from './support.js';
 import { tour } from './tour.js';
 
 test.describe.configure({ timeout: 300_000 });
@@ -69,9 +69,9 @@ test('a pupil gets from Home to a marked answer by keyboard alone, and the verdi
   await press(button(page, 'Opérations sur les fractions'));
   await press(page.getByRole('tab', { name: 'Quizzes' }), 'Space');
   await press(button(page, 'Start the quiz'));
-  await press(page.getByTestId(`choice-${question.correctIndex}`), 'Space');
+  await press(choice(page, question.correctIndex), 'Space');
   await expect(page.getByRole('alert')).toHaveText('Right answer!');
-  await expect(page.getByTestId(`choice-${question.correctIndex}`)).toContainText('Right answer');
+  await expect(choice(page, question.correctIndex)).toContainText('Right answer');
   await press(button(page, 'Next'));
   await expect(page.getByRole('heading', { name: 'Question 2 of 10' })).toBeVisible();
 });

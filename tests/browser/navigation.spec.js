@@ -1,6 +1,7 @@
 import {
   answerItems,
   button,
+  choice,
   choose,
   expect,
   generated,
@@ -64,7 +65,7 @@ test('a reload in mid-quiz keeps the answers, their order and the time', async (
   await page.reload();
   await expect(page.getByRole('timer')).toHaveText(/19:\d\d/);
   await button(page, 'Question 3, answered').click();
-  await expect(page.getByTestId(`choice-${questions[2].correctIndex}`)).toBeChecked();
+  await expect(choice(page, questions[2].correctIndex)).toBeChecked();
   expect(await order()).toEqual(before);
 });
 

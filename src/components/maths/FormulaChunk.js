@@ -6,6 +6,7 @@ import { MathsSource } from './MathsSource';
 // The middle of a line of Nunito lies this far above its baseline, in thousandths of the formula's em.
 const MIDDLE = 300;
 const BLEED = 60;
+const LEADING = 110;
 
 /**
  * One unbreakable piece of a formula, `em` pixels to the em. Its box is symmetric about the middle of the text line,
@@ -13,7 +14,7 @@ const BLEED = 60;
  */
 export function FormulaChunk({ chunk: [, width, ascent, depth, marks], spoken, gapAfter = 0, em, color }) {
   const { shapes } = use(MathsSource);
-  const half = Math.max(ascent - MIDDLE, depth + MIDDLE) + BLEED;
+  const half = Math.max(ascent - MIDDLE, depth + MIDDLE) + LEADING;
   const across = width + BLEED + Math.max(gapAfter - BLEED, BLEED / 2);
   return (
     <Svg

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BUBBLE, drawBubble } from './drawBubble';
 import { SkiaLayer } from './SkiaLayer';
@@ -9,6 +9,10 @@ import { SkiaLayer } from './SkiaLayer';
  */
 export function Bubble({ tint, tailX, live, children }) {
   const [size, setSize] = useState(null);
+  const draw = useCallback(
+    (brush) => drawBubble(brush, { ...size, tailX: tailX ?? size.width / 2, tint }),
+    [size, tailX, tint],
+  );
   const colours = { backgroundColor: tint.ground, borderColor: tint.edge };
   return (
     <View style={styles.bubble} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
@@ -17,11 +21,7 @@ export function Bubble({ tint, tailX, live, children }) {
       <SkiaLayer wanted={live && size?.width > 0}>
         {({ SkiaPicture }) => (
           <View aria-hidden style={styles.drawing}>
-            <SkiaPicture
-              width={size.width}
-              height={size.height}
-              draw={(brush) => drawBubble(brush, { ...size, tailX: tailX ?? size.width / 2, tint })}
-            />
+            <SkiaPicture width={size.width} height={size.height} draw={draw} />
           </View>
         )}
       </SkiaLayer>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { BLINK_MS, blendPoses, blinking, POSES, talking, TRANSITION_MS } from '../../domain/robot/poses';
 import { drawRobot } from './drawRobot';
 
@@ -31,6 +31,7 @@ export function LiveRobot({ SkiaPicture, isStill, mood, from = mood, isTalking, 
     return () => clearTimeout(timer);
   }, [mood, isTalking, isStill]);
 
-  const draw = (brush) => brush.at({ scale: size / 100 }, () => drawRobot(brush, isStill ? POSES[mood] : pose));
+  const drawn = isStill ? POSES[mood] : pose;
+  const draw = useCallback((brush) => brush.at({ scale: size / 100 }, () => drawRobot(brush, drawn)), [size, drawn]);
   return <SkiaPicture width={size} height={size} draw={draw} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, View } from 'react-native';
 import { strings } from '../../strings';
 import { LiveRobot } from './LiveRobot';
@@ -14,13 +15,14 @@ const STILLS = {
 };
 
 /** Théo. Only one on a screen should be `live`; the others are stills of the same drawing. */
-export function Robot({ mood, size = 64, live = true, ...motion }) {
+export const Robot = memo(function Robot({ mood, size = 64, live = true, ...motion }) {
   const square = { width: size, height: size };
+  const still = (name) => <Image source={STILLS[name]} style={square} fadeDuration={0} />;
   return (
     <View accessible role="img" aria-label={strings.robot.looks[mood]} testID={`robot-${mood}`} style={square}>
-      <SkiaLayer wanted={live} still={<Image source={STILLS[mood]} style={square} fadeDuration={0} />}>
+      <SkiaLayer wanted={live} still={still(mood)} waiting={still(motion.from ?? mood)}>
         {(skia) => <LiveRobot {...skia} mood={mood} size={size} {...motion} />}
       </SkiaLayer>
     </View>
   );
-}
+});

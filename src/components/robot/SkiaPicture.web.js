@@ -22,7 +22,7 @@ export function SkiaPicture({ width, height, draw }) {
     brush.at({ scale }, () => draw(brush));
     surface.flush();
     surface.ref.dispose();
-  });
+  }, [draw, scale, width, height]);
 
   return (
     <canvas

@@ -1,24 +1,33 @@
+import { createRecent } from '../../domain/recent.js';
+
 // Skia's enums, by value: this file also runs in Node, where the package's entry point cannot be imported.
 const STROKE = 1;
 const ROUND = 1;
+
+// Most of a frame is the frame before it, and making Skia's objects costs more than drawing them.
+const [pathOf, inkOf] = [0, 1].map(() => createRecent(150, (object) => object.dispose()));
+
+function makeInk(Skia, color, alpha, width) {
+  const ink = Skia.Paint();
+  ink.setColor(Skia.Color(color));
+  ink.setAlphaf(alpha);
+  if (width) {
+    ink.setStyle(STROKE);
+    ink.setStrokeWidth(width);
+    ink.setStrokeCap(ROUND);
+    ink.setStrokeJoin(ROUND);
+  }
+  return ink;
+}
 
 /** Paints SVG path data on a Skia canvas. */
 export function createBrush(Skia, canvas) {
   function paint(data, color, alpha, width) {
     if (alpha <= 0) return;
-    const path = Skia.Path.MakeFromSVGString(data);
-    const ink = Skia.Paint();
-    ink.setColor(Skia.Color(color));
-    ink.setAlphaf(alpha);
-    if (width) {
-      ink.setStyle(STROKE);
-      ink.setStrokeWidth(width);
-      ink.setStrokeCap(ROUND);
-      ink.setStrokeJoin(ROUND);
-    }
-    canvas.drawPath(path, ink);
-    path.dispose();
-    ink.dispose();
+    canvas.drawPath(
+      pathOf(data, () => Skia.Path.MakeFromSVGString(data)),
+      inkOf(`${color} ${alpha} ${width}`, () => makeInk(Skia, color, alpha, width)),
+    );
   }
 
   return {

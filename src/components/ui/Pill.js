@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, row, tints } from '../../styles/theme';
 import { Glyph } from './Glyph';
 import { Words } from './Words';
 
-export function Pill({ label, icon, tint = 'grey', ...rest }) {
+export const Pill = memo(function Pill({ label, icon, tint = 'grey', ...rest }) {
   const { ground, ink } = tints[tint];
   return (
     <View style={[styles.pill, { backgroundColor: ground }]} {...rest}>
@@ -13,7 +14,7 @@ export function Pill({ label, icon, tint = 'grey', ...rest }) {
       </Words>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,7 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '../../hooks/usePageTitle';
+import { strings } from '../../strings';
 import { column, GUTTER, palette } from '../../styles/theme';
 import { TopBar } from './TopBar';
 
@@ -11,9 +13,11 @@ import { TopBar } from './TopBar';
  */
 export function ScreenFrame({ title, action, pinned, footer, pageKey, scrollRef, children, ...scrollProps }) {
   const { top, bottom } = useSafeAreaInsets();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  const scroller = useRef(null);
+  useImperativeHandle(scrollRef, () => scroller.current, []);
+  useEffect(() => () => scroller.current?.scrollTo({ y: 0, animated: false }), [pageKey]);
+  usePageTitle(`${title} · ${strings.appName}`, isFocused);
 
   return (
     <KeyboardAvoidingView behavior="padding" role={isFocused ? 'main' : undefined} style={styles.screen}>
@@ -22,8 +26,7 @@ export function ScreenFrame({ title, action, pinned, footer, pageKey, scrollRef,
         {pinned && <View style={styles.pinned}>{pinned}</View>}
       </View>
       <ScrollView
-        key={pageKey}
-        ref={scrollRef}
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: 24 + (footer ? 0 : bottom) }]}
         {...scrollProps}

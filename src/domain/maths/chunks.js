@@ -4,6 +4,8 @@ const WHOLE_GROUP = 11000;
 
 // MathJax's break sizes, as the space that each stands for. The fourth is the one before a relation.
 const GAPS = [0, 111, 167, 222, 278, 333];
+const THIN_SPACE = 300;
+const OPERATOR_GAP = GAPS[3];
 const RELATION_GAP = GAPS[4];
 const NESTING = { 28: 1, 29: -1 };
 
@@ -21,11 +23,18 @@ function join(pieces) {
 
 const widthOf = (pieces) => pieces.reduce((sum, piece) => sum + piece.gap + piece.width, -pieces[0].gap);
 
+// MathJax also offers a break at each thin space, as within 12 500, and between = and a minus sign.
+function clingsTo(previous, piece) {
+  const followsThinSpace = piece.gap === 0 && piece.marks[0].x > 0 && piece.marks[0].x < THIN_SPACE;
+  return followsThinSpace || (previous.gap >= OPERATOR_GAP && previous.marks.length === 1);
+}
+
 function splitBefore(pieces, mayBreak) {
   const groups = [];
   let nesting = 0;
   for (const piece of pieces) {
-    if (!groups.length || (piece.marks.length && mayBreak(piece, nesting))) groups.push([]);
+    const previous = groups.at(-1)?.at(-1);
+    if (!previous || (piece.marks.length && !clingsTo(previous, piece) && mayBreak(piece, nesting))) groups.push([]);
     groups.at(-1).push(piece);
     nesting += piece.marks.reduce((sum, { name }) => sum + (NESTING[name.split('.')[0]] ?? 0), 0);
   }

@@ -47,6 +47,7 @@ export function toFrenchNotation(latex) {
       (_, ...rows) => `\\begin{pmatrix}${rows.slice(0, rows[2] ? 3 : 2).join('\\\\')}\\end{pmatrix}`,
     )
     .replace(INTERVAL, interval)
+    .replace(/\\right\)\\left\(/g, '\\right)\\allowbreak\\left(')
     .replace(/(\\[, ]\s*)?;(\s*\\[, ])?/g, '\\,;\\,')
     .replace(/([\d}])\s*\\%/g, '$1\\,\\%');
 }

@@ -142,17 +142,3 @@ export const toPlain = (latex) =>
 
 /** A number within a sentence of markup: text when it is only digits, else a formula. */
 export const inProse = (latex) => (/^[\d,\\]+$/.test(latex) ? toPlain(latex) : `$${latex}$`);
-
-const GROUP = String.raw`\{(?:[^{}]|\{[^{}]*\})*\}`;
-const DIGITS = String.raw`[\d,]+(?:\\,[\d,]+)*`;
-const NEGATIVE_MEMBER = new RegExp(String.raw`(=|\\approx|\\le) (-(?:${DIGITS}|\\frac${GROUP}${GROUP}))`, 'g');
-
-/**
- * Where a long line may wrap, which MathJax would otherwise do at any thin space or sign: never within a number or
- * between a relation and a negative number, but between two large factors.
- */
-export const withBreakPoints = (latex) =>
-  latex
-    .replace(NEGATIVE_MEMBER, '$1 {$2}')
-    .replace(/[\d,]+(?:\\,[\d,]+)+/g, '{$&}')
-    .replace(/\\right\)\\left\(/g, '\\right)\\allowbreak\\left(');

@@ -6,6 +6,7 @@ import { Words } from '../../components/ui/Words';
 import { findGrade, GRADES } from '../../config/course';
 import { useProgress, useSetting } from '../../context/ProgressContext';
 import { useLoaded } from '../../hooks/useLoaded';
+import { usePageTitle } from '../../hooks/usePageTitle';
 import { strings } from '../../strings';
 import { column, GUTTER, palette, radius, softShadow } from '../../styles/theme';
 import { innerLoader } from '../innerLoader';
@@ -19,6 +20,8 @@ export function HomeScreen({ navigation }) {
   const [gradeCode, setGradeCode] = useSetting('preferredGrade');
   const interruptedIds = useProgress((state) => state.interruptedIds);
   const inner = useLoaded(interruptedIds?.length ? innerLoader : undefined);
+
+  usePageTitle(strings.appName, isFocused);
 
   function openGrade(code) {
     navigation.navigate('Grade', { gradeCode: code });

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { ConfirmBox } from '../../components/ui/ConfirmBox';
@@ -14,6 +15,7 @@ import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 import { ChoiceList } from './ChoiceList';
 import { Prompt } from './Prompt';
+import { QuestionPages } from './QuestionPages';
 import { QuestionPicker } from './QuestionPicker';
 import { QuizClock } from './QuizClock';
 
@@ -31,6 +33,15 @@ export function ChapterQuizRun({ attempt, paper }) {
   const finish = () => progress.finishQuiz(attempt.id, quiz, questions);
   const submit = once(() => (blanks ? setAsking(true) : finish()));
   const go = (step) => once(() => setIndex(index + step));
+  const pick = useLatestCallback((choice) => progress.answer(attempt.id, index, choice));
+
+  const badgesOf = (at) => (
+    <>
+      {isLate && <Pill role="alert" tint="red" label={words.lastMinutes} />}
+      <Pill tint="blue" label={words.points(formatPoints(quiz.points[at]), quiz.points[at])} />
+      <Pill label={strings.calculator(quiz.calculator)} />
+    </>
+  );
 
   return (
     <ScreenFrame
@@ -55,24 +66,16 @@ export function ChapterQuizRun({ attempt, paper }) {
         </View>
       }
     >
-      <RobotSays
-        mood={isLate ? 'warning' : 'thinking'}
-        badge={
+      <QuestionPages current={index} count={questions.length}>
+        {(at, isShown) => (
           <>
-            {isLate && <Pill role="alert" tint="red" label={words.lastMinutes} />}
-            <Pill tint="blue" label={words.points(formatPoints(quiz.points[index]), quiz.points[index])} />
-            <Pill label={strings.calculator(quiz.calculator)} />
+            <RobotSays mood={isLate ? 'warning' : 'thinking'} live={isShown} badge={badgesOf(at)}>
+              <Prompt question={questions[at]} />
+            </RobotSays>
+            <ChoiceList attempt={attempt} index={at} question={questions[at]} onPick={pick} />
           </>
-        }
-      >
-        <Prompt question={questions[index]} />
-      </RobotSays>
-      <ChoiceList
-        attempt={attempt}
-        index={index}
-        question={questions[index]}
-        onPick={(choice) => progress.answer(attempt.id, index, choice)}
-      />
+        )}
+      </QuestionPages>
       <QuestionPicker answers={attempt.answers} current={index} onPick={setIndex} />
       {!isLast && <ActionButton variant="soft" icon="send-outline" label={words.submit} onPress={submit} />}
       {isAsking && (

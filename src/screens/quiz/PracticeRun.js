@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { IconAction } from '../../components/ui/IconAction';
 import { Pill } from '../../components/ui/Pill';
+import { Prepared } from '../../components/ui/Prepared';
 import { ProgressTrack } from '../../components/ui/ProgressTrack';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { findGrade } from '../../config/course';
@@ -15,6 +17,7 @@ import { palette } from '../../styles/theme';
 import { ChoiceList } from './ChoiceList';
 import { MuteSwitch } from './MuteSwitch';
 import { Prompt } from './Prompt';
+import { QuestionPages } from './QuestionPages';
 import { Verdict } from './Verdict';
 
 // When the verdict scrolls into view, this much of the choices stays above it.
@@ -31,11 +34,11 @@ export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
   const isLast = index === questions.length - 1;
   const promptClip = content.assets[question.audioPromptAsset];
 
-  function pick(choice) {
+  const pick = useLatestCallback((choice) => {
     progress.answer(attempt.id, index, choice);
     voice.play(content.assets[question.audioExplanationAsset]);
     announce(choice === question.correctIndex ? strings.quiz.right : strings.quiz.wrong);
-  }
+  });
 
   function next() {
     voice.stop();
@@ -43,6 +46,10 @@ export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
     else setIndex(index + 1);
   }
 
+  const showVerdict = ({ nativeEvent: { layout } }) =>
+    layout.height && scrollRef.current.scrollTo({ y: layout.y - CHOICES_KEPT });
+
+  const badge = <Pill label={strings.calculator(quiz.calculator)} />;
   const speaker = voice.canPlay(promptClip) && (
     <IconAction
       icon={voice.isBusy ? 'stop-circle' : 'volume-high'}
@@ -67,27 +74,30 @@ export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
       pageKey={index}
       scrollRef={scrollRef}
     >
-      <RobotSays
-        mood="thinking"
-        from="explaining"
-        live={!isAnswered}
-        isTalking={voice.isTalking}
-        badge={<Pill label={strings.calculator(quiz.calculator)} />}
-        action={speaker}
-      >
-        <Prompt question={question} />
-      </RobotSays>
-      <ChoiceList attempt={attempt} index={index} question={question} isMarked={isAnswered} onPick={pick} />
-      {isAnswered && (
-        <Verdict
-          announced
-          from="thinking"
-          question={question}
-          answer={answer}
-          isTalking={voice.isTalking}
-          onLayout={({ nativeEvent }) => scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - CHOICES_KEPT })}
-        />
-      )}
+      <QuestionPages current={index} count={questions.length}>
+        {(at, isShown) => {
+          const isMarked = attempt.answers[at] !== BLANK;
+          return (
+            <>
+              <RobotSays
+                mood="thinking"
+                live={isShown && !isMarked}
+                isTalking={voice.isTalking}
+                badge={badge}
+                action={isShown && speaker}
+              >
+                <Prompt question={questions[at]} />
+              </RobotSays>
+              <ChoiceList attempt={attempt} index={at} question={questions[at]} isMarked={isMarked} onPick={pick} />
+              {isShown && (
+                <Prepared isShown={isMarked} onLayout={showVerdict}>
+                  <Verdict announced live={isMarked} question={question} answer={answer} isTalking={voice.isTalking} />
+                </Prepared>
+              )}
+            </>
+          );
+        }}
+      </QuestionPages>
     </ScreenFrame>
   );
 }

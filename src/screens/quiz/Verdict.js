@@ -11,7 +11,7 @@ export function Verdict({ question, answer, ...robot }) {
   const mood = answer === BLANK ? 'explaining' : mistake ? 'wrong' : 'right';
   const titles = { explaining: strings.quiz.blank, wrong: strings.quiz.wrong, right: strings.quiz.right };
   return (
-    <RobotSays testID="verdict" mood={mood} title={titles[mood]} {...robot}>
+    <RobotSays testID="verdict" mood={mood} from="thinking" title={titles[mood]} {...robot}>
       {mistake && (
         <>
           <Markup text={mistake} />

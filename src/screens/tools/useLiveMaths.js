@@ -1,21 +1,11 @@
 import { useMemo } from 'react';
 import { typesetLoader } from '../../content/typesetLoader';
-import { withBreakPoints } from '../../domain/numbers/latex';
+import { createRecent } from '../../domain/recent';
 import { useLoaded } from '../../hooks/useLoaded';
 
-const MOST_REMEMBERED = 400;
-const remembered = new Map();
+const recent = createRecent(400);
 
-function sourceOf({ typeset, shapes }) {
-  function formula(latex) {
-    const drawn = remembered.get(latex) ?? typeset(withBreakPoints(latex));
-    remembered.delete(latex);
-    remembered.set(latex, drawn);
-    if (remembered.size > MOST_REMEMBERED) remembered.delete(remembered.keys().next().value);
-    return drawn;
-  }
-  return { formula, shapes };
-}
+const sourceOf = ({ typeset, shapes }) => ({ shapes, formula: (latex) => recent(latex, () => typeset(latex)) });
 
 /** A value for `MathsSource` that typesets on demand and remembers the latest formulas. Null until MathJax has loaded. */
 export function useLiveMaths() {
