@@ -1,0 +1,34 @@
+/** The names of the letters, in IPA. espeak-ng would take some for words, and make liaisons with them. */
+// prettier-ignore
+const NAMES = {
+  a: 'ˈa', b: 'bˈe', c: 'sˈe', d: 'dˈe', e: 'ˈə', f: 'ˈɛf', g: 'ʒˈe', h: 'ˈaʃ', i: 'ˈi', j: 'ʒˈi', k: 'kˈa', l: 'ˈɛl',
+  m: 'ˈɛm', n: 'ˈɛn', o: 'ˈo', p: 'pˈe', q: 'kˈy', r: 'ˈɛʁ', s: 'ˈɛs', t: 'tˈe', u: 'ˈy', v: 'vˈe', w: 'dubləvˈe',
+  x: 'ˈiks', y: 'iɡʁˈɛk', z: 'zˈɛd',
+};
+
+/** Marks IPA that follows the word before it without a space. */
+export const JOINED = '‿';
+
+/** Whether a token is a letter or the letters of a name (« A B C »), and not a word such as « a », « y » or « l’ ». */
+export function areLetters(token, before, after) {
+  if (token === 'a') return !after || /^ ((plus|moins|fois) [a-z]\b|égale)/.test(after);
+  if (token === 't' && before.endsWith('-')) return false;
+  return /^([A-Z]( [A-Z])*|[b-xz])$/.test(token) && !after.startsWith('’');
+}
+
+// Run together, « O I » is heard as « oui », and the E of « R E » or « E B C » is swallowed.
+const NEEDS_GAPS = /[ABCDEGIJKOPQTUVW] [EI]|E(?! F)/;
+
+/**
+ * The voice slips a consonant into a space that comes before a vowel, so a name's letters are run together, and
+ * tied to a number or an « et » before them. Where that would lose a letter, quotation marks set each apart.
+ */
+export function pronounceLetters(token, before, after) {
+  const names = token.split(' ').map((letter) => NAMES[letter.toLowerCase()]);
+  const hasGaps = NEEDS_GAPS.test(token);
+  const ipa = hasGaps ? names.join('” “').replaceAll('ə', 'ø') : names.join('');
+  if (hasGaps && names.length > 1) return `“${ipa}${after ? '”' : ''}`;
+  if (!ipa.startsWith('ˈ')) return ipa;
+  if (/\ben $/.test(before)) return `n${ipa}`;
+  return /(\d|\bet) $/.test(before) ? JOINED + ipa : ipa;
+}

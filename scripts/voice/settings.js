@@ -1,0 +1,9 @@
+/** Everything but the phonemes that decides how a clip sounds. Changing a value records every clip again. */
+export const SETTINGS = {
+  model: 'onnx-community/Kokoro-82M-v1.0-ONNX',
+  precision: 'fp32',
+  voice: 'ff_siwis',
+  speed: 0.95,
+  loudness: -18, // LUFS
+  mp3Quality: 8, // LAME's variable rate, from 0 (largest) to 9
+};

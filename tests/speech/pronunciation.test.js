@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { test } from 'node:test';
+import { pronounce } from '../../scripts/voice/pronounce.js';
+
+const skip = spawnSync('espeak-ng', ['--version']).error && 'espeak-ng is not installed';
+
+const SOUNDS = [
+  ['6 plus 10', 'sis plys dis'],
+  ['le plus grand', 'lə ply ɡʁɑ̃'],
+  ['3 fois plus.', 'tʁwa fwa plys.'],
+  ['6 mètres', 'si mɛtʁ'],
+  ['6 euros', 'siz øʁo'],
+  ['100 ans', 'sɑ̃t ɑ̃'],
+  ['1 heure', 'yn œʁ'],
+  ['9 heures', 'nœv œʁ'],
+  ['21 cartes', 'vɛ̃teyn kaʁt'],
+  ['0,07', 'zeʁo viʁɡyl zeʁo sɛt'],
+  ['3 huitièmes', 'tʁwa yitjɛm'],
+  ['2 centièmes', 'dø sɑ̃tjɛm'],
+  ['3 x', 'tʁwaiks'],
+  ['C M', 'seɛm'],
+  ['2 degrés égale', 'dø dəɡʁe eɡal'],
+  ['Pythagore et Thalès', 'pitaɡɔʁ e talɛs'],
+];
+
+for (const [text, ipa] of SOUNDS) {
+  test(`« ${text} » sounds /${ipa}/`, { skip }, () => assert.equal(pronounce(text).replace(/[ˈˌ]/g, ''), ipa));
+}
+
+test('a word that would be read as English is refused', { skip }, () => {
+  assert.throws(() => pronounce('un match de football'), /read as English/);
+});
