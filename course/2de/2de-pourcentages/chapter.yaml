@@ -1,0 +1,4 @@
+title: Proportions et évolutions
+theme: data_probability
+order: 8
+tools: [percentages]
