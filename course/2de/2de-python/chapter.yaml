@@ -1,0 +1,4 @@
+title: Algorithmique et Python
+theme: algebra
+order: 4
+tools: []
