@@ -1,0 +1,4 @@
+title: Statistiques descriptives
+theme: data_probability
+order: 11
+tools: [mean-median]
