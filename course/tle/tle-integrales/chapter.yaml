@@ -1,0 +1,5 @@
+title: |
+  Calcul intégral
+theme: analysis
+order: 14
+tools: []
