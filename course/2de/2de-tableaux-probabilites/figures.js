@@ -1,0 +1,71 @@
+/** The running frequency of a repeatable simulation, every fifth trial. */
+function simulate(probability, trials, seed) {
+  let state = seed;
+  let successes = 0;
+  const points = [];
+  for (let trial = 1; trial <= trials; trial += 1) {
+    state = (state * 48271) % 2147483647;
+    if (state / 2147483647 < probability) successes += 1;
+    if (trial % 5 === 0) points.push([trial, successes / trial]);
+  }
+  return points;
+}
+
+const endingNear = (probability) => {
+  for (let seed = 123456; ; seed += 7919) {
+    const points = simulate(probability, 1000, seed);
+    if (Math.abs(points.at(-1)[1] - probability) < 0.004 && Math.abs(points[3][1] - probability) > 0.14) return points;
+  }
+};
+
+export default ({ venn, panels, graph }) => {
+  const sets = ['$A$', '$B$'];
+  const axes = { x: [0, 1000, 200], xTitle: 'Répétitions', yTitle: 'Fréquence', equal: false };
+  return {
+    'trois-operations': panels(
+      'Trois diagrammes. L’intersection est la zone commune à A et B ; la réunion couvre A et B ; le contraire de A est tout ce qui est hors de A.',
+      {
+        '$A \\cap B$': venn({ sets, shade: ['AB'] }),
+        '$A \\cup B$': venn({ sets, shade: ['A', 'AB', 'B'] }),
+        '$\\overline{A}$': venn({ sets, shade: ['B', 'out'] }),
+      },
+      { columns: 2 },
+    ),
+    'sport-musique': venn(
+      '13 élèves font seulement du sport, 5 font les deux activités et 7 font seulement de la musique.',
+      {
+        sets: ['$S$', '$M$'],
+        universe: '$\\Omega$',
+        regions: { A: 13, AB: 5, B: 7, out: '?' },
+      },
+    ),
+    stabilisation: graph(
+      'La fréquence varie fortement au début, puis reste proche de 0,3 jusqu’à 1 000 répétitions.',
+      { ...axes, y: [0, 0.7, 0.1] },
+      (g) => {
+        g.hline(0.3, { color: 'orange' });
+        g.path(endingNear(0.3), { color: 'teal' });
+      },
+    ),
+    zones: venn('9 issues sont seulement dans A, 4 dans A et dans B, 6 seulement dans B, et 11 hors des deux.', {
+      sets,
+      universe: '$\\Omega$',
+      regions: { A: 9, AB: 4, B: 6, out: 11 },
+    }),
+    'hors-des-deux': venn(
+      'Deux disques A et B se chevauchent dans un rectangle. Seul l’extérieur des disques est coloré.',
+      {
+        sets,
+        universe: '$\\Omega$',
+        shade: ['out'],
+      },
+    ),
+    'billes-vertes': graph(
+      'La fréquence varie fortement au début, puis reste proche de 0,6.',
+      { ...axes, y: [0, 1, 0.1] },
+      (g) => {
+        g.path(endingNear(0.6), { color: 'green' });
+      },
+    ),
+  };
+};
