@@ -1,0 +1,4 @@
+title: Probabilités conditionnelles et arbres
+theme: data_probability
+order: 15
+tools: [fractions, percentages]

@@ -1,0 +1,48 @@
+const not = (name) => `$\\overline{${name}}$`;
+const fork = (name, yes, no) => [
+  [`$${name}$`, yes],
+  [not(name), no],
+];
+const twoLevels = (first, second, [a, notA], [b, notB], [c, notC]) => [
+  [`$${first}$`, a, fork(second, b, notB)],
+  [not(first), notA, fork(second, c, notC)],
+];
+const over = (top, bottom) => `$\\frac{${top}}{${bottom}}$`;
+
+export default ({ tree }) => ({
+  'arbre-general': tree(
+    'Un arbre à deux niveaux : A ou son contraire, puis B ou son contraire. Les secondes branches portent les probabilités conditionnelles.',
+    twoLevels(
+      'A',
+      'B',
+      ['$P(A)$', '$P(\\overline{A})$'],
+      ['$P_A(B)$', '$P_A(\\overline{B})$'],
+      ['$P_{\\overline{A}}(B)$', '$P_{\\overline{A}}(\\overline{B})$'],
+    ),
+  ),
+  'pluie-bus': tree(
+    'A : 0,3, puis B : 0,8 ou son contraire : 0,2. Contraire de A : 0,7, puis B : 0,1 ou son contraire : 0,9.',
+    twoLevels('A', 'B', [0.3, 0.7], [0.8, 0.2], [0.1, 0.9]),
+  ),
+  chocolats: tree(
+    'Premier noir : 4 sur 10, puis noir : 3 sur 9. Premier au lait : 6 sur 10, puis noir : 4 sur 9.',
+    twoLevels('N_1', 'N_2', [over(4, 10), over(6, 10)], [over(3, 9), over(6, 9)], [over(4, 9), over(5, 9)]),
+  ),
+  'trois-inconnues': tree(
+    'A : 0,4, puis B : 0,15 ou son contraire : y. Contraire de A : x, puis B : z ou son contraire : 0,7.',
+    twoLevels('A', 'B', [0.4, '$x$'], [0.15, '$y$'], ['$z$', 0.7]),
+  ),
+  services: tree('Premier service réussi : 0,65. Manqué : 0,35, puis second réussi : 0,8 ou manqué : 0,2.', [
+    ['$R_1$', 0.65],
+    [not('R_1'), 0.35, fork('R_2', 0.8, 0.2)],
+  ]),
+  'arbre-partiel': tree(
+    'La branche de A porte 0,2. Après A, la branche de B porte 0,9. Après le contraire de A, la branche de B porte 0,4. Les autres sont vides.',
+    twoLevels('A', 'B', [0.2, null], [0.9, null], [0.4, null]),
+  ),
+  transports: tree('T : 0,45, puis R : 0,1. C : 0,2, puis R : 0,3. V, sans probabilité indiquée, puis R : 0,2.', [
+    ['$T$', 0.45, fork('R', 0.1, null)],
+    ['$C$', 0.2, fork('R', 0.3, null)],
+    ['$V$', null, fork('R', 0.2, null)],
+  ]),
+});
