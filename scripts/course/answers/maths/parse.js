@@ -82,6 +82,8 @@ function symbol(name, scope) {
 /** Factors side by side are a product, except a known function before its brackets. */
 function juxtaposition(factors, scope) {
   const [whole, fraction] = factors;
+  // The engine reads -f(x) as (-f)(x).
+  if (headOf(whole) === 'Negate') return ['Negate', juxtaposition([whole[1], ...factors.slice(1)], scope)];
   const isMixedNumber =
     factors.length === 2 && headOf(fraction) === 'Divide' && [whole, ...operandsOf(fraction)].every(Number.isInteger);
   if (isMixedNumber) return ['Add', whole, fraction];
