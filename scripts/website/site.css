@@ -134,6 +134,9 @@ tr:first-child {
 }
 
 @media print {
+  svg {
+    stroke: none;
+  }
   body {
     max-width: none;
     padding: 0;
