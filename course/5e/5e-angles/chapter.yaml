@@ -1,0 +1,5 @@
+title: |
+  Angles et parallélisme
+theme: geometry
+order: 5
+tools: []
