@@ -1,0 +1,5 @@
+title: |
+  Cercle trigonométrique
+theme: geometry
+order: 8
+tools: []
