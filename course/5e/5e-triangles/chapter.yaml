@@ -1,0 +1,5 @@
+title: |
+  Triangles : angles, droites et aire
+theme: geometry
+order: 7
+tools: []
