@@ -1,0 +1,5 @@
+title: |
+  Produit scalaire
+theme: geometry
+order: 12
+tools: []
