@@ -1,0 +1,5 @@
+title: |
+  Géométrie repérée : droites et cercles
+theme: geometry
+order: 14
+tools: [quadratic]
