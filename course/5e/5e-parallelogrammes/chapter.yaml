@@ -1,0 +1,5 @@
+title: |
+  Parallélogrammes
+theme: geometry
+order: 10
+tools: [units]
