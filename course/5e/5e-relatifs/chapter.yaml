@@ -1,0 +1,4 @@
+title: Nombres relatifs et repérage
+theme: numbers
+order: 4
+tools: []
