@@ -1,0 +1,5 @@
+title: |
+  Prismes, cylindres et volumes
+theme: measures
+order: 13
+tools: [units]
