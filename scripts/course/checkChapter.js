@@ -4,10 +4,11 @@ import * as choices from './rules/choices.js';
 import * as figures from './rules/figures.js';
 import * as structure from './rules/structure.js';
 import * as text from './rules/text.js';
+import * as voice from './rules/voice.js';
 import { questionsOf } from './walk.js';
 
 /** Each rule is a generator of `{ file, item, cause }`. */
-const RULES = [structure, text, choices, figures, answers].flatMap(Object.values);
+const RULES = [structure, text, choices, figures, answers, voice].flatMap(Object.values);
 
 export async function checkChapter(id, root) {
   const { source, problems } = readChapter(id, root);

@@ -22,11 +22,17 @@ function beforeNoun(ipa, noun) {
   return liaison ? ipa.replace(...liaison) : ipa;
 }
 
+/** Said lightly, the 2 of « moins 2 x » is heard as « de », and the 1 of « fois 1 demi » as « en ». */
+function sharpen(ipa, before, nextWord) {
+  if (ipa === 'dˈø' && nextWord && (/(moins|égale) $/.test(before) || nextWord === 'puissance')) return '“dˈøː”';
+  return ipa === 'ˈœ̃' && nextWord && before.endsWith('fois ') ? 'ˈɛ̃' : ipa;
+}
+
 /** A number such as 7,031 in IPA. Its ending changes only before a noun: « six mètres », but « six plus deux ». */
-export function pronounceNumber(number, nextWord = '') {
+export function pronounceNumber(number, before, nextWord = '') {
   const [whole, decimals] = number.split(',');
   const groups = decimals ? [whole, 'virgule', ...decimals.match(/0|[1-9]\d*/g)] : [whole];
   const ipa = groups.map((group) => espeak(group)).join(' ');
   const isNoun = [FEMININE, SINGULAR_NOUN, PLURAL_NOUN].some((pattern) => pattern.test(nextWord));
-  return isNoun ? beforeNoun(ipa, nextWord) : ipa;
+  return sharpen(isNoun ? beforeNoun(ipa, nextWord) : ipa, before, nextWord);
 }

@@ -33,7 +33,7 @@ function soundsItsS(before, after) {
 /** The IPA of a number or a word, or undefined where espeak-ng can be trusted. */
 function correct(token, before, after) {
   const word = token.toLowerCase();
-  if (/^\d/.test(token)) return pronounceNumber(token, after.match(/^ (\p{L}+)/u)?.[1]);
+  if (/^\d/.test(token)) return pronounceNumber(token, before, after.match(/^ (\p{L}+)/u)?.[1]);
   if (areLetters(token, before, after)) return pronounceLetters(token, before, after);
   if (word === 'plus') return soundsItsS(before, after) ? 'plˈys' : undefined;
   if (word === 'son' && /^ [aeioué]/.test(after)) return 'sɔ̃n';

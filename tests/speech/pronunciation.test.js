@@ -18,6 +18,7 @@ const SOUNDS = [
   ['0,07', 'zeʁo viʁɡyl zeʁo sɛt'],
   ['3 huitièmes', 'tʁwa yitjɛm'],
   ['2 centièmes', 'dø sɑ̃tjɛm'],
+  ['moins 2 cinquièmes', 'mwɛ̃ “døː” sɛ̃kjɛm'],
   ['3 x', 'tʁwaiks'],
   ['C M', 'seɛm'],
   ['2 degrés égale', 'dø dəɡʁe eɡal'],

@@ -21,7 +21,7 @@ const CASES = [
   ['nothing changed', () => {}, []],
   ['a change that is not heard', ({ question }) => (question.prompt = '**Calcule** $2+3$.'), []],
   ['a changed number', ({ question }) => (question.prompt = 'Calcule $2 + 4$.'), [/somme › prompt .* older/]],
-  ['a missing clip', ({ voice }) => rmSync(join(voice, 'somme.explanation.mp3')), [/somme › explanation has no clip/]],
+  ['a missing clip', ({ voice }) => rmSync(join(voice, 'somme.explanation.mp3')), [/somme › explanation .* missing/]],
   [
     'a clip left over',
     ({ voice }) => writeFileSync(join(voice, 'old.prompt.mp3'), ''),

@@ -18,8 +18,8 @@ export function* clipsFollowTheirTexts(source) {
   const problem = (item, cause) => ({ file: 'practice.yaml', item, cause: `${cause}: ${REMEDY}` });
 
   for (const clip of clips) {
-    if (!recorded.includes(clip.name)) yield problem(clip.item, 'has no clip');
-    else if (!isCurrent(clip, manifest)) yield problem(clip.item, 'has a clip that is older than its text');
+    if (!recorded.includes(clip.name)) yield problem(clip.item, 'its clip is missing');
+    else if (!isCurrent(clip, manifest)) yield problem(clip.item, 'its clip is older than its text');
   }
   for (const name of recorded) {
     if (!clips.some((clip) => clip.name === name)) yield problem(name, 'is the clip of no question');
