@@ -1,0 +1,4 @@
+title: Opérations et priorités
+theme: numbers
+order: 1
+tools: []
