@@ -1,0 +1,4 @@
+title: Additionner et soustraire des relatifs
+theme: numbers
+order: 8
+tools: []

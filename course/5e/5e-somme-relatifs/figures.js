@@ -1,0 +1,71 @@
+export default ({ numberLine, plane, graph }) => {
+  const square = (alt, rows) =>
+    plane(alt, { height: 150 }, (g) =>
+      rows.forEach((row, y) =>
+        row.forEach((label, x) => g.rect([x, -y], 1, 1, label === null ? {} : { label, fill: 'teal' })),
+      ),
+    );
+  return {
+    reculer: numberLine('Un saut de 5 unités vers la gauche mène de 2 à moins 3.', {
+      from: -4,
+      to: 3,
+      step: 1,
+      jumps: [[2, -3, '$+\\,(-5)$']],
+    }),
+    'traverser-zero': numberLine('De moins 4 à 0, il y a 4 unités ; de 0 à 3, il y en a 3.', {
+      from: -5,
+      to: 4,
+      step: 1,
+      jumps: [
+        [-4, 0, '4'],
+        [0, 3, '3'],
+      ],
+    }),
+    briques: plane('En bas : moins 8, 5 et b. Au milieu : a et moins 4. Au sommet : c.', { width: 230 }, (g) =>
+      [[-8, 5, '$b$'], ['$a$', -4], ['$c$']].forEach((row, y) =>
+        row.forEach((label, x) => g.rect([2 * x + y, y], 2, 1, { label, fill: 'orange' })),
+      ),
+    ),
+    magique: square(
+      'Un carré de neuf cases. La première ligne commence par 1 et moins 6. Le centre contient moins 2, et la case en bas à droite moins 5.',
+      [
+        [1, -6, null],
+        [null, -2, null],
+        [null, null, -5],
+      ],
+    ),
+    'magique-complet': square(
+      'Première ligne : 1, moins 6, moins 1. Deuxième : moins 4, moins 2, 0. Troisième : moins 3, 2, moins 5.',
+      [
+        [1, -6, -1],
+        [-4, -2, 0],
+        [-3, 2, -5],
+      ],
+    ),
+    saut: numberLine('Une flèche part de moins 1 et arrive à moins 5.', {
+      from: -6,
+      to: 1,
+      step: 1,
+      jumps: [[-1, -5]],
+    }),
+    'a-et-b': numberLine(
+      'Chaque unité est partagée en quatre. A est à trois graduations à gauche de moins 2, et B à deux graduations à droite de 1.',
+      {
+        from: -3,
+        to: 2,
+        step: 1,
+        sub: 4,
+        points: { A: -2.75, B: 1.5 },
+      },
+    ),
+    semaine: graph(
+      'Températures des jours 1 à 5 : 1, 3, moins 4, moins 8 et moins 2 degrés.',
+      { x: [0, 6], y: [-9, 4], yTicks: 2, xTitle: 'Jour', yTitle: 'Température (°C)', equal: false },
+      (g) =>
+        g.scatter(
+          [1, 3, -4, -8, -2].map((degrees, day) => [day + 1, degrees]),
+          { join: true },
+        ),
+    ),
+  };
+};
