@@ -42,7 +42,7 @@
 - id: equipes
   stars: 2
   statement: |
-    Un moniteur veut répartir 48 enfants en équipes de même taille, sans laisser personne. Une équipe doit compter de 5 à 15 enfants.
+    Un moniteur veut répartir 48 enfants en équipes de même taille, sans laisser personne de côté. Une équipe doit compter de 5 à 15 enfants.
     Écris tous les diviseurs de 48, puis donne toutes les tailles d'équipe possibles.
   hint: |
     Cherche les diviseurs deux par deux.

@@ -7,6 +7,7 @@
     - 84 est un **multiple** de 7.
     - 7 est un **diviseur** de 84.
     - 84 est **divisible** par 7.
+    Ces mots s'emploient pour des nombres **entiers**, quand le reste de la division euclidienne est nul.
   mood: warning
   tutor: |
     Ne confonds pas les deux mots. Le multiple est le résultat de la **multipli**cation : c'est le gâteau entier. Le diviseur, c'est le nombre de parts.

@@ -70,7 +70,7 @@ questions:
           C'est le carré de 4 : il manque un facteur.
       - choice: $81$
         mistake: |
-          Tu as multiplié quatre fois le nombre 3. C'est le grand nombre que l'on répète.
+          Tu as multiplié quatre fois le nombre 3. C'est 4 que l'on répète : l'exposant 3 compte les facteurs.
     explanation: |
       $4^3 = 4 \times 4 \times 4 = 16 \times 4 = 64$.
     check: 4 \times 4 \times 4
