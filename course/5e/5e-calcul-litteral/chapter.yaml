@@ -1,0 +1,4 @@
+title: Calcul littéral et premières équations
+theme: algebra
+order: 9
+tools: []
