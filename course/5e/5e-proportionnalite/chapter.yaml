@@ -1,0 +1,4 @@
+title: Proportionnalité et pourcentages
+theme: measures
+order: 11
+tools: [percentages, units]

@@ -1,0 +1,47 @@
+export default ({ plane, panels, graph, barModel }) => {
+  const sketch = (f) =>
+    graph({ x: [0, 4], y: [0, 4], xTicks: false, yTicks: false, grid: false }, (g) => {
+      g.plot(f, { from: 0, to: 3.8 });
+      g.scatter([1, 2, 3].map((x) => [x, f(x)]));
+    });
+  const sketches = (alt, functions, columns) =>
+    panels(alt, Object.fromEntries(functions.map((f, index) => [`Graphique ${index + 1}`, sketch(f)])), { columns });
+  return {
+    'trois-graphiques': sketches(
+      'Graphique 1 : une droite passant par l’origine. Graphique 2 : une droite qui ne passe pas par l’origine. Graphique 3 : une courbe partant de l’origine.',
+      [(x) => 0.9 * x, (x) => 1.4 + 0.5 * x, (x) => (x * x) / 4],
+      3,
+    ),
+    tablette: barModel('Une barre de 250 g en dix parts de 25 g. Sept parts sont du cacao.', {
+      total: '250 g',
+      rows: [{ parts: Array.from({ length: 10 }, (_, k) => [1, '25', k < 7 ? 'orange' : 'grey']) }],
+    }),
+    cire: graph(
+      'Les quatre points sont sur une droite qui passe par l’origine.',
+      { x: [0, 6], y: [0, 9], xTitle: 'Durée (h)', yTitle: 'Perte (cm)', equal: false },
+      (g) => {
+        g.plot((x) => 1.5 * x, { dashed: true });
+        g.scatter([1, 2, 4, 5].map((x) => [x, 1.5 * x]));
+      },
+    ),
+    'quatre-graphiques': sketches(
+      'Graphique 1 : une droite qui part au-dessus de l’origine. 2 : une courbe qui part de l’origine. 3 : une droite qui part de l’origine. 4 : une ligne brisée qui part de l’origine.',
+      [(x) => 1 + 0.7 * x, (x) => 1.8 * Math.sqrt(x), (x) => 0.6 * x, (x) => Math.min(1.3 * x, 2.2 + 0.2 * x)],
+      2,
+    ),
+    cable: graph(
+      'Une droite part de l’origine et passe par les points d’abscisses 4 et 8, d’ordonnées 3 et 6.',
+      { x: [0, 9], y: [0, 7], xTitle: 'Longueur (m)', yTitle: 'Masse (kg)' },
+      (g) => {
+        g.plot((x) => 0.75 * x);
+        g.scatter([
+          [4, 3],
+          [8, 6],
+        ]);
+      },
+    ),
+    plan: plane('Un rectangle de 8 cm sur 5 cm.', { height: 150 }, (g) =>
+      g.rect([0, 0], 8, 5, { fill: 'green', labels: ['8 cm', '5 cm', null, null] }),
+    ),
+  };
+};
