@@ -1,4 +1,5 @@
 import { espeak } from './espeak.js';
+import { JOINED } from './letters.js';
 import { FEMININE_NOUNS } from './lexicon.js';
 
 const FEMININE = new RegExp(`^(${FEMININE_NOUNS.join('|')})s?$`);
@@ -17,6 +18,8 @@ const LIAISONS = [
 function beforeNoun(ipa, noun) {
   if (FEMININE.test(noun) && ipa.endsWith('œ̃')) return ipa.replace(/œ̃$/, 'yn');
   if (/^(an|heure)s?$/.test(noun) && ipa.endsWith('œf')) return ipa.replace(/f$/, 'v');
+  // Unless it is set apart with its s, the 6 of « 6 cinquièmes » is heard as « si ».
+  if (/ièmes$/.test(noun) && /sˈ?is$/.test(ipa)) return `“${ipa}”`;
   if (!TAKES_LIAISON.test(noun)) return ipa.replace(/(?<=[sd]ˈ?i)s$|(?<=yˈ?i)t$/, '');
   const liaison = LIAISONS.find(([ending]) => ending.test(ipa));
   return liaison ? ipa.replace(...liaison) : ipa;
@@ -24,6 +27,7 @@ function beforeNoun(ipa, noun) {
 
 /** Said lightly, the 2 of « moins 2 x » is heard as « de », and the 1 of « fois 1 demi » as « en ». */
 function sharpen(ipa, before, nextWord) {
+  if (ipa === 'dˈø' && nextWord === 'moins' && before.endsWith('égale ')) return `${JOINED}, “dˈøː”`;
   if (ipa === 'dˈø' && nextWord && (/(moins|égale) $/.test(before) || nextWord === 'puissance')) return '“dˈøː”';
   return ipa === 'ˈœ̃' && nextWord && before.endsWith('fois ') ? 'ˈɛ̃' : ipa;
 }
