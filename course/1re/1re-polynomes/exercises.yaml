@@ -93,12 +93,12 @@
   hint: |
     Que valent la somme et le produit des deux dimensions ? Avec la forme canonique, l'équation se ramène à « un carré égale un nombre ».
   answer: |
-    $3 - \sqrt{2}$ m et $3 + \sqrt{2}$ m ; une aire de 10 m² est impossible.
+    $(3 - \sqrt{2})$ m et $(3 + \sqrt{2})$ m ; une aire de 10 m² est impossible.
   solution: |
     a. La somme des dimensions est le demi-périmètre, $6$, et leur produit est l'aire, $7$. Ce sont donc les racines de $x^2 - 6x + 7$.
     b. $f(x) = (x - 3)^2 - 9 + 7 = (x - 3)^2 - 2$.
     L'équation $f(x) = 0$ équivaut à $(x - 3)^2 = 2$, soit $x - 3 = -\sqrt{2}$ ou $x - 3 = \sqrt{2}$.
-    Le tapis mesure $3 - \sqrt{2}$ m sur $3 + \sqrt{2}$ m. Ces deux nombres sont bien positifs.
+    Le tapis mesure $(3 - \sqrt{2})$ m sur $(3 + \sqrt{2})$ m. Ces deux nombres sont bien positifs.
     c. Ses dimensions seraient les racines de $x^2 - 6x + 10 = (x - 3)^2 + 1$. Ce trinôme est toujours supérieur ou égal à $1$ : il n'a pas de racine. Un tel tapis n'existe pas.
 - id: savonnerie
   stars: 3

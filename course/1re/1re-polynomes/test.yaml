@@ -189,7 +189,7 @@ questions:
     section: choisir-forme
     points: 2.5
     prompt: |
-      L'entrée d'un tunnel est un arc de parabole, large de 8 m au sol et haut de 6 m en son milieu. Un convoi de section rectangulaire, large de 4 m, roule au centre. Pour quelle hauteur $h$ ses coins touchent-ils la voûte ?
+      L'entrée d'un tunnel est un arc de parabole, large de 8 m au sol et haut de 6 m en son milieu. Un convoi de section rectangulaire, large de 4 m, roule au centre. Pour quelle hauteur $h$ ses coins supérieurs touchent-ils la voûte ?
     figure: tunnel
     right: 4,5 m
     wrong:
