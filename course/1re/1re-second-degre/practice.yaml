@@ -90,7 +90,7 @@ questions:
           Tu as peut-être compté le point sur l'axe des ordonnées. Les racines se lisent sur l'axe des abscisses, que la courbe ne touche pas.
       - choice: $a < 0$ et $\Delta = 0$
         mistake: |
-          Aucune racine ne veut pas dire $\Delta = 0$ : dans ce cas, le sommet serait sur l'axe des abscisses.
+          « Aucune racine » ne veut pas dire $\Delta = 0$ : dans ce cas, le sommet serait sur l'axe des abscisses.
     explanation: |
       La parabole est tournée vers le bas, donc $a < 0$. Elle n'a aucun point commun avec l'axe des abscisses : le trinôme n'a pas de racine, donc $\Delta < 0$.
     unchecked: read on the figure
