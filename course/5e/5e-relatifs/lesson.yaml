@@ -6,6 +6,7 @@
     - Un nombre **positif** est supérieur ou égal à 0. On l'écrit avec le signe $+$ ou sans signe : $+4$, c'est 4.
     - Un nombre **négatif** est inférieur ou égal à 0. On l'écrit avec le signe $-$, comme $-3$ ou $-0,5$.
     Zéro est le seul nombre à la fois positif et négatif. Pour l'exclure, on dit **strictement positif** ou **strictement négatif**.
+    Les nombres entiers, positifs ou négatifs, comme $-3$, 0 et 4, sont les **entiers relatifs**.
     | Situation | Nombre |
     | 6 °C sous zéro | $-6$ |
     | 120 m sous le niveau de la mer | $-120$ |
