@@ -17,7 +17,7 @@
   hint: |
     Pour chaque sommet, compte les carreaux jusqu'au centre, à l'horizontale puis à la verticale.
   answer: |
-    Depuis $O$, vers la droite : $D'$ à 4 carreaux et 1 plus haut, $E'$ à 1 et 1 plus haut, $F'$ à 3 et 2 plus bas.
+    Depuis $O$, vers la droite : $D'$ à 4 carreaux et 1 plus haut, $E'$ à 1 carreau et 1 plus haut, $F'$ à 3 carreaux et 2 plus bas.
   solution: |
     On refait à partir de $O$ le trajet qui mène de chaque sommet à $O$.
     - Pour $D'$ : 4 carreaux à droite, 1 vers le haut.

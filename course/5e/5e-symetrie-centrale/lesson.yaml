@@ -82,13 +82,13 @@
   title: Justifier sans mesurer
   body: |
     Le triangle $RST$ est rectangle en $R$, avec $RS = 4$ cm et $RT = 3$ cm. Les points $R'$, $S'$ et $T'$ sont les symétriques de $R$, $S$ et $T$ par rapport à $O$.
-    Que peut-on dire de $R'S'$, de $\widehat{S'R}'T'$ et de la droite $(S'T')$ ?
+    Que peut-on dire de $R'S'$, de $\widehat{S'R'T'}$ et de la droite $(S'T')$ ?
   figure: justifier
   steps:
     - |
       **On sait que** $[R'S']$ est le symétrique de $[RS]$ par rapport à $O$. **Or** la symétrie centrale conserve les longueurs. **Donc** $R'S' = RS = 4$ cm.
     - |
-      L'angle $\widehat{S'R}'T'$ est le symétrique de $\widehat{SRT}$. Or la symétrie centrale conserve les angles. Donc $\widehat{S'R}'T' = 90°$.
+      L'angle $\widehat{S'R'T'}$ est le symétrique de $\widehat{SRT}$. Or la symétrie centrale conserve les angles. Donc $\widehat{S'R'T'} = 90°$.
     - |
       La droite $(S'T')$ est l'image de $(ST)$. Or une symétrie centrale transforme une droite en une droite parallèle. Donc $(S'T') \parallel (ST)$.
   tutor: |
