@@ -1,0 +1,5 @@
+title: |
+  Limites de suites
+theme: sequences
+order: 2
+tools: []
