@@ -68,7 +68,7 @@ questions:
     section: lire
     points: 2
     prompt: |
-      La droite $(AB)$ est tangente en $A$ à la courbe tracée. Quelle est son équation ?
+      La droite $(AB)$ est tangente en $A$ à la courbe tracée. Quelle est l'équation de cette tangente ?
     figure: equation-echelles
     right: $y = -20x + 70$
     wrong:
@@ -153,7 +153,7 @@ questions:
     section: nombre-derive
     points: 2
     prompt: |
-      Ce script affiche cinq nombres, de plus en plus proches d'un entier. Lequel ?
+      Ce script affiche cinq nombres, de plus en plus proches d'un entier. Quel est cet entier ?
       ```python
       def f(x):
           return x**3
