@@ -99,7 +99,7 @@
 - id: rampe
   stars: 3
   statement: |
-    Le profil d'une rampe de skate est la courbe de $f(x) = ax^3 + bx^2 + cx + d$ sur $[0 ; 4]$, l'unité étant le mètre. La rampe part de $A(0 ; 2)$ et arrive en $B(4 ; 0)$, avec une tangente horizontale en chacun de ces points.
+    Le profil d'une rampe de skate est la courbe de la fonction $f$ définie sur $[0 ; 4]$ par $f(x) = ax^3 + bx^2 + cx + d$, l'unité étant le mètre. La rampe part de $A(0 ; 2)$ et arrive en $B(4 ; 0)$, avec une tangente horizontale en chacun de ces points.
     a. Exprime $f'(x)$, puis détermine $c$ et $d$.
     b. Montre que $b = -6a$, puis calcule $a$ et $b$.
     c. Le club exige qu'en tout point, la pente soit comprise entre $-0,8$ et $0$. La rampe convient-elle ?

@@ -92,7 +92,7 @@ questions:
     wrong:
       - choice: $y = 4x - 13$
         mistake: |
-          Tu as mesuré la pente de la courbe tracée. C'est celle de $f'$ : le nombre $f'(3)$ s'y lit en ordonnée.
+          Tu as mesuré la pente de la courbe tracée. Or cette courbe est celle de $f'$ : le nombre $f'(3)$ s'y lit en ordonnée.
       - choice: $y = -x + 5$
         mistake: |
           Tu as échangé $f(3)$ et $f'(3)$. La valeur lue sur cette courbe est la pente.
