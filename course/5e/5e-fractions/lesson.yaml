@@ -62,7 +62,7 @@
     - |
       Calcule le numérateur, et simplifie si c'est possible : $A = \frac{11}{24}$.
   tutor: |
-    En panne de dénominateur commun ? Le produit des deux dénominateurs marche toujours. Tu auras juste un peu plus à simplifier à la fin.
+    En panne de dénominateur commun ? Le produit des deux dénominateurs marche toujours. Tu auras parfois un peu plus à simplifier à la fin.
 - id: avec-un-entier
   kind: example
   title: Un entier et une fraction
@@ -94,7 +94,7 @@
   kind: example
   title: Trouver la part qui reste
   body: |
-    Sur un trajet de 120 km, Élio roule pendant $\frac{2}{5}$ de la distance le matin, et $\frac{1}{3}$ de la distance l'après-midi. Combien de kilomètres lui reste-t-il ?
+    Sur un trajet de 120 km, Élio parcourt les $\frac{2}{5}$ de la distance le matin, et $\frac{1}{3}$ de la distance l'après-midi. Combien de kilomètres lui reste-t-il ?
   steps:
     - |
       Il a parcouru $\frac{2}{5} + \frac{1}{3} = \frac{6}{15} + \frac{5}{15} = \frac{11}{15}$ du trajet.

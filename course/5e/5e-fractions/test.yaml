@@ -4,7 +4,7 @@ questions:
     section: simplifier
     points: 1.5
     prompt: |
-      Quelle fraction d'une heure 48 minutes représentent-elles ? Simplifie-la le plus possible.
+      Un trajet dure 48 minutes. Quelle fraction d'une heure cela représente-t-il ? Simplifie-la le plus possible.
     right: $\frac{4}{5}$
     wrong:
       - choice: $\frac{12}{25}$
