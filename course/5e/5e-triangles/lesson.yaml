@@ -116,7 +116,7 @@
     **Démonstration.** Les triangles $ABM$ et $AMC$ ont des bases égales, car $BM = MC$. Ils ont la même hauteur associée, $AH$. La formule donne donc la même aire.
   figure: mediane
   tutor: |
-    Une part de tarte à partager à deux ? Coupe de la pointe au milieu du côté d'en face. Les formes diffèrent, mais personne n'est volé.
+    Un sandwich triangulaire à partager à deux ? Coupe de la pointe au milieu du côté d'en face. Les formes diffèrent, mais personne n'est volé.
 - id: distinguer
   kind: diagram
   title: Quatre droites à ne pas confondre

@@ -51,7 +51,7 @@ questions:
           Sans longueur, la taille n'est pas imposée.
       - choice: $AB = 5$ cm, $\widehat{A} = 110°$, $\widehat{B} = 80°$
         mistake: |
-          Ces deux angles dépassent déjà $180°$.
+          La somme de ces deux angles dépasse déjà $180°$.
       - choice: $AB = 9$ cm, $AC = 3$ cm, $BC = 4$ cm
         mistake: |
           $3 + 4 < 9$ : les arcs de cercle ne se coupent pas.
