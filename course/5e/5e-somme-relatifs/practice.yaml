@@ -106,7 +106,7 @@ questions:
           Les signes sont contraires : les valeurs absolues se soustraient.
       - choice: $3,7$
         mistake: |
-          Tu as pris le signe du premier nombre, au lieu de celui qui est le plus loin de zéro.
+          Tu as pris le signe du premier nombre, au lieu du signe du nombre le plus éloigné de zéro.
     explanation: |
       $6,1 - 2,4 = 3,7$, et le négatif l'emporte : la somme est $-3,7$.
     check: 2,4 + (-6,1)
