@@ -118,7 +118,7 @@
 - id: baie-vitree
   stars: 3
   statement: |
-    La façade d'un hangar est limitée par le sol et par la courbe de $f(x) = 12 - x^2$, l'unité étant le mètre. On y perce une baie rectangulaire $MNPQ$ : $M$ et $Q$ sont au sol, $N$ et $P$ sur la courbe. On note $x$ l'abscisse de $M$, avec $0 < x < 2\sqrt{3}$.
+    La façade d'un hangar est limitée par le sol et par la courbe de $f : x \mapsto 12 - x^2$, l'unité étant le mètre. On y perce une baie rectangulaire $MNPQ$ : $M$ et $Q$ sont au sol, $N$ et $P$ sur la courbe. On note $x$ l'abscisse de $M$, avec $0 < x < 2\sqrt{3}$.
     a. Étudie la parité de $f$ et justifie que $MQ = 2x$.
     b. Exprime l'aire $A(x)$ de la baie et étudie ses variations.
     c. Donne les dimensions de la baie d'aire maximale.

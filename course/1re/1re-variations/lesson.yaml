@@ -144,7 +144,7 @@
   title: Comparer deux courbes
   body: |
     La courbe de $f$ est au-dessus de celle de $g$ là où $f(x) - g(x) \ge 0$, et en dessous là où $f(x) - g(x) \le 0$. On obtient ce signe en factorisant ou, à défaut, grâce aux variations de la différence.
-    Comparons la courbe de $f(x) = x^3 - 2x^2 + x + 1$ à sa tangente $T$ au point d'abscisse $0$.
+    Comparons la courbe de $f : x \mapsto x^3 - 2x^2 + x + 1$ à sa tangente $T$ au point d'abscisse $0$.
   figure: courbe-et-tangente
   steps:
     - |

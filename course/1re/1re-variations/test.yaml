@@ -121,7 +121,7 @@ questions:
           Sur cet ensemble, $f(x) - g(x) < 0$ : la courbe de $f$ est en dessous.
       - choice: $]-2 ; 0[ \cup ]1 ; +\infty[$
         mistake: |
-          Les racines de $x^2 - x - 2$ sont $-1$ et $2$ : tu as pris leurs opposées.
+          Les racines de $x^2 - x - 2$ sont $-1$ et $2$ : tu as pris leurs opposés.
     explanation: |
       On a $f(x) - g(x) = x(x^2 - x - 2) = x(x + 1)(x - 2)$. Ce produit est négatif avant $-1$, positif entre $-1$ et $0$, négatif entre $0$ et $2$, puis positif après $2$.
     check:
