@@ -114,7 +114,7 @@
   figure: associes
   mood: warning
   tutor: |
-    Le signe moins ne sort pas d'un cosinus ! Les points de $x$ et de $-x$ sont sur la même verticale. Ils ont la même abscisse, donc $\cos(-x) = \cos x$.
+    Le signe moins ne sort pas d'un cosinus ! Les points images de $x$ et de $-x$ sont sur la même verticale. Ils ont la même abscisse, donc $\cos(-x) = \cos x$.
 - id: calculer
   kind: example
   title: Se ramener à une valeur connue

@@ -112,7 +112,7 @@ questions:
   - id: meme-point
     section: enroulement
     prompt: |
-      Quel réel a le même point image que $\frac{\pi}{5}$ ?
+      Lequel de ces réels a le même point image que $\frac{\pi}{5}$ ?
     right: $-\frac{9\pi}{5}$
     wrong:
       - choice: $\frac{6\pi}{5}$

@@ -43,7 +43,7 @@ questions:
     section: calculer
     points: 1.5
     prompt: |
-      Quel réel $x$ vérifie à la fois $\cos x = -\frac{\sqrt{3}}{2}$ et $\sin x = -\frac{1}{2}$ ?
+      Lequel de ces réels $x$ vérifie à la fois $\cos x = -\frac{\sqrt{3}}{2}$ et $\sin x = -\frac{1}{2}$ ?
     right: $-\frac{5\pi}{6}$
     wrong:
       - choice: $-\frac{\pi}{6}$
@@ -160,7 +160,7 @@ questions:
     section: triangle-rectangle
     points: 2.5
     prompt: |
-      Une roue de rayon 10 m a son centre $O$ à 12 m du sol. Elle fait un tour en 8 min, à vitesse constante, dans le sens direct. Une nacelle part de $D$, à la hauteur de $O$. Quelle est sa hauteur, en mètres, 13 min plus tard ?
+      Une roue de rayon 10 m a son centre $O$ à 12 m du sol. Elle fait un tour en 8 min, à vitesse constante, dans le sens direct. Une nacelle part de $D$, à la hauteur de $O$. À quelle hauteur, en mètres, se trouve-t-elle 13 min plus tard ?
     figure: roue
     right: $12 - 5\sqrt{2}$
     wrong:
