@@ -45,7 +45,7 @@
   kind: diagram
   title: Le cylindre et son patron
   body: |
-    Un **cylindre de révolution** a pour bases deux disques parallèles de même rayon $r$. Sa hauteur $h$ est la distance entre leurs centres. En perspective, les disques sont souvent dessinés ovales.
+    Un **cylindre de révolution** s'obtient en faisant tourner un rectangle autour d'un de ses côtés. Il a pour bases deux disques parallèles de même rayon $r$. Sa hauteur $h$ est la distance entre leurs centres. En perspective, les disques sont souvent dessinés ovales.
     Son patron est formé des deux disques et d'un rectangle. Un côté du rectangle est la hauteur. L'autre est le **périmètre** d'une base : $2 \times \pi \times r$.
   figure: cylindre
   tutor: |
