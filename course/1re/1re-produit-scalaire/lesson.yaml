@@ -18,8 +18,9 @@
   body: |
     Soit $A$ et $B$ deux points distincts, et $H$ le **projeté orthogonal** de $C$ sur $(AB)$. Alors $\vec{AB} \cdot \vec{AC} = \vec{AB} \cdot \vec{AH}$. Ce nombre vaut :
     - $AB \times AH$ si $\vec{AB}$ et $\vec{AH}$ sont de même sens ;
-    - $-AB \times AH$ s'ils sont de sens contraires.
-    Avec $AB = 7$ et $AH = 3$, on trouve $21$ dans le premier cas et $-21$ dans le second.
+    - $-AB \times AH$ s'ils sont de sens contraires ;
+    - $0$ si $H$ est en $A$.
+    Avec $AB = 7$ et $AH = 3$, on trouve $21$ dans le premier cas et $-21$ dans le deuxième.
   figure: projection
   mood: warning
   tutor: |

@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $18$
         mistake: |
-          Il manque le cosinus. Le produit des longueurs ne suffit que pour des vecteurs de même sens.
+          Il manque le cosinus. Le produit des longueurs ne suffit que pour des vecteurs colinéaires de même sens.
       - choice: $9\sqrt{3}$
         mistake: |
           Tu as pris le sinus de $60°$ à la place de son cosinus.

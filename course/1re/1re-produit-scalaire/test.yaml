@@ -202,7 +202,7 @@ questions:
         mistake: |
           Tu as supposé l'angle droit partagé en trois angles de $30°$, ce qui est faux.
     explanation: |
-      Dans le repère où $A(0 ; 0)$, $B(2 ; 0)$ et $D(0 ; 2)$, on a $\vec{DI}\coord{1}{-2}$ et $\vec{DJ}\coord{2}{-1}$. Leur produit scalaire vaut $4$ et $DI = DJ = \sqrt{5}$, donc le cosinus vaut $\frac{4}{5}$.
+      Dans le repère orthonormé où $A(0 ; 0)$, $B(2 ; 0)$ et $D(0 ; 2)$, on a $\vec{DI}\coord{1}{-2}$ et $\vec{DJ}\coord{2}{-1}$. Leur produit scalaire vaut $4$ et $DI = DJ = \sqrt{5}$, donc le cosinus vaut $\frac{4}{5}$.
     check:
       value: \frac{\vec{DI} \cdot \vec{DJ}}{DI \times DJ}
       let: ['D = (0 ; 2)', 'I = (1 ; 0)', 'J = (2 ; 1)']
