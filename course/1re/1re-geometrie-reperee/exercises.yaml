@@ -76,7 +76,7 @@
   stars: 3
   statement: |
     Dans un repère orthonormé, on donne $A(-1 ; 1)$, $B(5 ; 1)$ et $C(6 ; 8)$.
-    a. Détermine une équation des médiatrices de $[AB]$ et de $[AC]$.
+    a. Détermine une équation de la médiatrice de $[AB]$, puis de celle de $[AC]$.
     b. Déduis-en une équation du cercle circonscrit au triangle $ABC$.
     c. Montre que ce cercle est tangent à l'axe des abscisses.
   figure: villages

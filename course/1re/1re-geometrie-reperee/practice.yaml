@@ -156,7 +156,7 @@ questions:
   - id: axe
     section: intersection
     prompt: |
-      Le cercle d'équation $(x - 1)^2 + (y - 3)^2 = 25$ coupe l'axe des abscisses en deux points. Quelles sont leurs abscisses ?
+      Dans un repère orthonormé, le cercle d'équation $(x - 1)^2 + (y - 3)^2 = 25$ coupe l'axe des abscisses en deux points. Quelles sont leurs abscisses ?
     right: $-3$ et $5$
     wrong:
       - choice: $-4$ et $6$

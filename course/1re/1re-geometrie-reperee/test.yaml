@@ -185,7 +185,7 @@ questions:
     section: intersection
     points: 2.5
     prompt: |
-      Pour quels réels $p$ la droite d'équation $y = x + p$ a-t-elle un seul point commun avec le cercle d'équation $x^2 + y^2 = 8$ ?
+      Dans un repère orthonormé, pour quels réels $p$ la droite d'équation $y = x + p$ a-t-elle un seul point commun avec le cercle d'équation $x^2 + y^2 = 8$ ?
     right: $-4$ et $4$
     wrong:
       - choice: $-2\sqrt{2}$ et $2\sqrt{2}$
