@@ -1,0 +1,5 @@
+title: |
+  Généralités sur les suites
+theme: sequences
+order: 4
+tools: []
