@@ -1,0 +1,4 @@
+title: Statistiques
+theme: data_probability
+order: 12
+tools: [percentages]
