@@ -1,0 +1,5 @@
+title: |
+  Limites de fonctions
+theme: analysis
+order: 4
+tools: []
