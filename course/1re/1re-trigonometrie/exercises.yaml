@@ -40,7 +40,7 @@
 - id: grands-reels
   stars: 2
   statement: |
-    Calcule $\cos\frac{27\pi}{4}$ et $\sin(-\frac{25\pi}{6})$.
+    Calcule $\cos\frac{27\pi}{4}$ et $\sin\left(-\frac{25\pi}{6}\right)$.
   hint: |
     Commence par retirer ou ajouter des tours complets.
   answer: |
@@ -71,10 +71,10 @@
   hint: |
     Les sommets partagent un tour en six arcs égaux. La hauteur du triangle $OIA$ est une ordonnée.
   answer: |
-    $A(\frac{1}{2} ; \frac{\sqrt{3}}{2})$, $B(-\frac{1}{2} ; \frac{\sqrt{3}}{2})$, $IB = \sqrt{3}$, aire $\frac{3\sqrt{3}}{2}$.
+    $A\left(\frac{1}{2} ; \frac{\sqrt{3}}{2}\right)$, $B\left(-\frac{1}{2} ; \frac{\sqrt{3}}{2}\right)$, $IB = \sqrt{3}$, aire $\frac{3\sqrt{3}}{2}$.
   solution: |
-    a. $A$ et $B$ sont les images de $\frac{\pi}{3}$ et de $\pi - \frac{\pi}{3}$, donc $A(\frac{1}{2} ; \frac{\sqrt{3}}{2})$ et $B(-\frac{1}{2} ; \frac{\sqrt{3}}{2})$.
-    b. $IB^2 = (-\frac{1}{2} - 1)^2 + \frac{3}{4} = 3$, donc $IB = \sqrt{3}$.
+    a. $A$ et $B$ sont les images de $\frac{\pi}{3}$ et de $\pi - \frac{\pi}{3}$, donc $A\left(\frac{1}{2} ; \frac{\sqrt{3}}{2}\right)$ et $B\left(-\frac{1}{2} ; \frac{\sqrt{3}}{2}\right)$.
+    b. $IB^2 = \left(-\frac{1}{2} - 1\right)^2 + \frac{3}{4} = 3$, donc $IB = \sqrt{3}$.
     c. Le triangle $OIA$ a pour base $1$ et pour hauteur $\frac{\sqrt{3}}{2}$ : son aire est $\frac{\sqrt{3}}{4}$. L'hexagone est formé de six triangles identiques, donc son aire est $\frac{3\sqrt{3}}{2}$.
 - id: grande-roue
   stars: 3
@@ -120,8 +120,8 @@
   answer: |
     $\sin\frac{\pi}{12} = \frac{\sqrt{2 - \sqrt{3}}}{2}$, et $\cos\frac{7\pi}{12}$ est son opposé.
   solution: |
-    a. On a $I(1 ; 0)$ et $M(\frac{\sqrt{3}}{2} ; \frac{1}{2})$.
-    $$IM^2 = (\frac{\sqrt{3}}{2} - 1)^2 + \frac{1}{4} = 2 - \sqrt{3}$$
+    a. On a $I(1 ; 0)$ et $M\left(\frac{\sqrt{3}}{2} ; \frac{1}{2}\right)$.
+    $$IM^2 = \left(\frac{\sqrt{3}}{2} - 1\right)^2 + \frac{1}{4} = 2 - \sqrt{3}$$
     b. Le triangle $OIM$ est isocèle en $O$, donc sa médiane $(OK)$ est aussi hauteur et bissectrice. Le triangle $OKI$ est rectangle en $K$, d'hypoténuse $1$, et son angle en $O$ mesure $\frac{\pi}{12}$. Ainsi :
     $$\sin\frac{\pi}{12} = IK = \frac{\sqrt{2 - \sqrt{3}}}{2}$$
-    c. On a $\frac{7\pi}{12} = \frac{\pi}{2} + \frac{\pi}{12}$ et $\cos(\frac{\pi}{2} + x) = -\sin x$. Le cosinus cherché vaut $-\frac{\sqrt{2 - \sqrt{3}}}{2}$.
+    c. On a $\frac{7\pi}{12} = \frac{\pi}{2} + \frac{\pi}{12}$ et $\cos\left(\frac{\pi}{2} + x\right) = -\sin x$. Le cosinus cherché vaut $-\frac{\sqrt{2 - \sqrt{3}}}{2}$.

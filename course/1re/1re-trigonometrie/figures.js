@@ -95,7 +95,8 @@ export default ({ plane, polar, panels }) => {
       g.sector(O, 1, 0, 90, { color: 'grey' });
       g.points({ O, I: [1, 0], J: [0, 1], M: on(30) });
       g.polygon('OIM', { fill: 'teal' });
-      g.point('K', g.midpoint('I', 'M'), { at: 'sw', mark: 'dot' });
+      g.point('K', g.midpoint('I', 'M'), { label: false, mark: 'dot' });
+      g.text(on(15, 1.06), 'K');
       g.segment('OK', { dashed: true });
     }),
     roue: plane('Une roue de centre O. La nacelle N a tourné dans le sens direct depuis le point D, situé à droite de O et à la même hauteur.', { height: 220 }, (g) => {

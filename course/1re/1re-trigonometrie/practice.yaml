@@ -52,7 +52,7 @@ questions:
         mistake: |
           Tu as divisé $\cos\pi$ par 6. Le cosinus n'est pas proportionnel à l'angle.
     explanation: |
-      Le point image de $\frac{\pi}{6}$ est proche de $I$. Ses coordonnées sont $(\frac{\sqrt{3}}{2} ; \frac{1}{2})$, et le cosinus est la première.
+      Le point image de $\frac{\pi}{6}$ est proche de $I$. Ses coordonnées sont $\left(\frac{\sqrt{3}}{2} ; \frac{1}{2}\right)$, et le cosinus est la première.
     check: \cos(\frac{\pi}{6})
   - id: image-negative
     section: placer
@@ -95,15 +95,15 @@ questions:
     section: associes
     prompt: |
       Quelles sont les coordonnées du point image de $-\frac{\pi}{3}$ sur le cercle trigonométrique ?
-    right: $(\frac{1}{2} ; -\frac{\sqrt{3}}{2})$
+    right: $\left(\frac{1}{2} ; -\frac{\sqrt{3}}{2}\right)$
     wrong:
-      - choice: $(-\frac{1}{2} ; -\frac{\sqrt{3}}{2})$
+      - choice: $\left(-\frac{1}{2} ; -\frac{\sqrt{3}}{2}\right)$
         mistake: |
           Le cosinus ne change pas de signe : $\cos(-x) = \cos x$.
-      - choice: $(\frac{\sqrt{3}}{2} ; -\frac{1}{2})$
+      - choice: $\left(\frac{\sqrt{3}}{2} ; -\frac{1}{2}\right)$
         mistake: |
           Tu as utilisé les valeurs de $\frac{\pi}{6}$.
-      - choice: $(-\frac{1}{2} ; \frac{\sqrt{3}}{2})$
+      - choice: $\left(-\frac{1}{2} ; \frac{\sqrt{3}}{2}\right)$
         mistake: |
           Tu as pris le symétrique par rapport au mauvais axe : ce point est l'image de $\pi - \frac{\pi}{3}$.
     explanation: |

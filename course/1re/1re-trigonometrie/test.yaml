@@ -63,7 +63,7 @@ questions:
     section: calculer
     points: 2
     prompt: |
-      Calcule $\cos(-\frac{\pi}{3}) + 3\sin\frac{11\pi}{6} + \cos(5\pi)$.
+      Calcule $\cos\left(-\frac{\pi}{3}\right) + 3\sin\frac{11\pi}{6} + \cos(5\pi)$.
     right: $-2$
     wrong:
       - choice: $-3$
@@ -82,7 +82,7 @@ questions:
     section: associes
     points: 2
     prompt: |
-      Pour tout réel $x$, à quoi est égal $3\cos(-x) + \cos(\pi - x) + \sin(\frac{\pi}{2} - x)$ ?
+      Pour tout réel $x$, à quoi est égal $3\cos(-x) + \cos(\pi - x) + \sin\left(\frac{\pi}{2} - x\right)$ ?
     right: $3\cos(x)$
     wrong:
       - choice: $-3\cos(x)$
