@@ -63,7 +63,7 @@
   answer: |
     a. 7 km ; b. $\frac{13}{14}$.
   solution: |
-    a. On a $\cos(120°) = -\frac{1}{2}$. D'après la formule d'Al-Kashi, $BC^2 = 25 + 9 - 30 \times (-\frac{1}{2}) = 49$. Les bateaux sont à 7 km l'un de l'autre.
+    a. On a $\cos(120°) = -\frac{1}{2}$. D'après la formule d'Al-Kashi, $BC^2 = 25 + 9 - 30 \times \left(-\frac{1}{2}\right) = 49$. Les bateaux sont à 7 km l'un de l'autre.
     b. Le côté opposé à $\widehat{B}$ est $[AC]$, donc $9 = 25 + 49 - 70\cos\widehat{B}$. Ainsi $\cos\widehat{B} = \frac{65}{70} = \frac{13}{14}$.
 - id: angle-obtus
   stars: 2
