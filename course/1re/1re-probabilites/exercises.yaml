@@ -4,7 +4,7 @@
     Complète l'arbre, puis calcule $P(A \cap B)$ et $P(B)$.
   figure: a-completer
   hint: |
-    Les branches issues d'un même nœud ont pour somme 1.
+    Les probabilités des branches issues d'un même nœud ont pour somme 1.
   answer: |
     $P(A \cap B) = 0,18$ et $P(B) = 0,5$.
   solution: |
@@ -57,8 +57,8 @@
     $\frac{27}{64}$ et $\frac{27}{32}$.
   solution: |
     On répète trois fois, de façon indépendante, une épreuve dont le succès est « la graine germe ».
-    Les chemins SSE, SES et ESS donnent $3 \times (\frac{3}{4})^2 \times \frac{1}{4} = \frac{27}{64}$.
-    Pour « au moins deux », on ajoute SSS, de probabilité $(\frac{3}{4})^3 = \frac{27}{64}$. On obtient $\frac{54}{64} = \frac{27}{32}$.
+    Les chemins SSE, SES et ESS donnent $3 \times \left(\frac{3}{4}\right)^2 \times \frac{1}{4} = \frac{27}{64}$.
+    Pour « au moins deux », on ajoute SSS, de probabilité $\left(\frac{3}{4}\right)^3 = \frac{27}{64}$. On obtient $\frac{54}{64} = \frac{27}{32}$.
 - id: reunion
   stars: 2
   statement: |

@@ -5,7 +5,7 @@
     Si $P(A) \ne 0$, la probabilité de $B$ **sachant** $A$ est :
     $$P_A(B) = \frac{P(A \cap B)}{P(A)}$$
     Dans un lycée, 40 % des élèves viennent à vélo (évènement $V$). Le retard ($R$) touche 10 % des cyclistes et 30 % des autres. On choisit un élève au hasard.
-    - Les branches issues d'un même nœud ont pour somme $1$.
+    - Les probabilités des branches issues d'un même nœud ont pour somme $1$.
     - Le second niveau porte des probabilités conditionnelles : $P_V(R) = 0,1$.
     - On multiplie le long d'un chemin : $P(V \cap R) = 0,4 \times 0,1 = 0,04$.
     Dans un tableau d'effectifs, on obtient $P_V(R)$ en divisant l'effectif de $V \cap R$ par celui de $V$.
@@ -34,7 +34,7 @@
     - |
       Construis l'arbre et nomme la partition : « Les évènements $A$, $B$ et $C$ forment une partition de l'univers. »
     - |
-      Calcule chaque chemin qui mène à $T$ : $0,5 \times 0,1 = 0,05$, puis $0,3 \times 0,2 = 0,06$ et $0,2 \times 0,4 = 0,08$.
+      Calcule la probabilité de chaque chemin qui mène à $T$ : $0,5 \times 0,1 = 0,05$, puis $0,3 \times 0,2 = 0,06$ et $0,2 \times 0,4 = 0,08$.
     - |
       Additionne : « D'après la formule des probabilités totales, $P(T) = 0,05 + 0,06 + 0,08 = 0,19$. »
   mood: warning
@@ -128,9 +128,9 @@
     - |
       On liste les chemins à deux succès : SSEE, SESE, SEES, ESSE, ESES et EESS. Il y en a six.
     - |
-      Chacun a pour probabilité $(\frac{1}{3})^2 \times (\frac{2}{3})^2 = \frac{4}{81}$. Noé gagne exactement deux fois avec la probabilité $\frac{24}{81} = \frac{8}{27}$.
+      Chacun a pour probabilité $\left(\frac{1}{3}\right)^2 \times \left(\frac{2}{3}\right)^2 = \frac{4}{81}$. Noé gagne exactement deux fois avec la probabilité $\frac{24}{81} = \frac{8}{27}$.
     - |
-      Le contraire de « au moins un succès » est « aucun succès ». Un seul chemin convient, EEEE, de probabilité $(\frac{2}{3})^4 = \frac{16}{81}$.
+      Le contraire de « au moins un succès » est « aucun succès ». Un seul chemin convient, EEEE, de probabilité $\left(\frac{2}{3}\right)^4 = \frac{16}{81}$.
     - |
       Noé gagne au moins une fois avec la probabilité $1 - \frac{16}{81} = \frac{65}{81}$.
   mood: thinking

@@ -57,7 +57,7 @@ questions:
         mistake: |
           La moyenne simple de $0,6$ et $0,2$ supposerait $A$ et $\overline{A}$ aussi probables l'un que l'autre.
     explanation: |
-      On additionne les deux chemins : $0,3 \times 0,6 + 0,7 \times 0,2 = 0,32$.
+      On additionne les probabilités des deux chemins : $0,3 \times 0,6 + 0,7 \times 0,2 = 0,32$.
     check: 0,3 \times 0,6 + 0,7 \times 0,2
   - id: intersection
     section: independance
