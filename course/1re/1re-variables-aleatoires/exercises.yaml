@@ -93,7 +93,7 @@
 - id: surreservation
   stars: 3
   statement: |
-    Une navette a 3 places, mais vend 4 billets à 20 €, non remboursables. Chaque client se présente avec la probabilité $\frac{2}{3}$, indépendamment des autres. Si les quatre viennent, la compagnie verse 81 € à celui qui reste à quai. On note $R$ la recette, indemnité déduite.
+    Une navette a 3 places, mais la compagnie vend 4 billets à 20 €, non remboursables. Chaque client se présente avec la probabilité $\frac{2}{3}$, indépendamment des autres. Si les quatre viennent, la compagnie verse 81 € à celui qui reste à quai. On note $R$ la recette, indemnité déduite.
     a. Détermine la loi de $R$.
     b. Calcule $E(R)$. En moyenne, vaut-il mieux vendre 3 ou 4 billets ?
     c. Pour quelle indemnité les deux choix se vaudraient-ils ?
@@ -102,7 +102,7 @@
   answer: |
     b. $E(R) = 64$ : 4 billets ; c. 101,25 €.
   solution: |
-    a. Les quatre clients viennent avec la probabilité $(\frac{2}{3})^4 = \frac{16}{81}$. Alors $R = 80 - 81 = -1$. Sinon, $R = 80$, avec la probabilité $\frac{65}{81}$.
+    a. Les quatre clients viennent avec la probabilité $\left(\frac{2}{3}\right)^4 = \frac{16}{81}$. Alors $R = 80 - 81 = -1$. Sinon, $R = 80$, avec la probabilité $\frac{65}{81}$.
     b. $E(R) = \frac{-16 + 80 \times 65}{81} = 64$. Trois billets rapportent 60 € : en moyenne, il vaut mieux en vendre quatre.
     c. Avec une indemnité de $x$ euros, $E(R) = 80 - \frac{16}{81}x$. Cette espérance vaut $60$ pour $x = \frac{20 \times 81}{16} = 101,25$.
 - id: urne-variable

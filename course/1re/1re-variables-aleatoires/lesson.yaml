@@ -3,7 +3,7 @@
   title: Variable aléatoire et loi
   body: |
     Une **variable aléatoire** $X$ sur un univers fini est une fonction qui associe un nombre réel à chaque issue.
-    L'évènement $\{X = a\}$ réunit les issues auxquelles $X$ associe $a$. Donner la **loi** de $X$, c'est donner ses valeurs $x_1$, …, $x_r$ et les probabilités $p_i = P(X = x_i)$. Leur somme vaut $1$.
+    L'évènement $\{X = a\}$ réunit les issues auxquelles $X$ associe $a$. Donner la **loi** de $X$, c'est donner ses valeurs $x_1$, …, $x_r$ et les probabilités $p_i = P(X = x_i)$. La somme de ces probabilités vaut $1$.
     Cette roue a dix secteurs égaux. Si $X$ est le lot obtenu, en euros, sa loi est :
     | $x_i$ | $0$ | $2$ | $7$ |
     | $P(X = x_i)$ | $0,5$ | $0,4$ | $0,1$ |
@@ -90,7 +90,7 @@
     Notons $\mu = E(X)$. La **variance** de $X$ est la moyenne pondérée des carrés des écarts à $\mu$ :
     $$V(X) = p_1(x_1 - \mu)^2 + \dots + p_r(x_r - \mu)^2$$
     Elle est toujours positive. L'**écart type** est $\sigma(X) = \sqrt{V(X)}$. Il a la même unité que $X$ et mesure la dispersion autour de l'espérance.
-    **Formule de König-Huygens.**
+    **Formule de König-Huygens.** En notant $E(X^2)$ la somme des $p_i x_i^2$ :
     $$V(X) = E(X^2) - E(X)^2$$
     **Preuve.** On développe $p_i(x_i - \mu)^2 = p_i x_i^2 - 2\mu p_i x_i + \mu^2 p_i$. En additionnant, on obtient $E(X^2) - 2\mu^2 + \mu^2$.
   tutor: |
