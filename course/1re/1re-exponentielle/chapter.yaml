@@ -1,0 +1,5 @@
+title: |
+  Fonction exponentielle
+theme: analysis
+order: 13
+tools: []

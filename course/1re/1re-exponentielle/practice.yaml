@@ -1,0 +1,204 @@
+calculator: false
+questions:
+  - id: produit
+    section: regles
+    prompt: |
+      À quoi est égal $\e^3 \times \e^5$ ?
+    right: $\e^8$
+    wrong:
+      - choice: $\e^{15}$
+        mistake: |
+          Dans un produit, les exposants s'ajoutent.
+      - choice: $\e^3 + \e^5$
+        mistake: |
+          La somme se fait dans l'exposant, pas entre les exponentielles.
+      - choice: $2\e^8$
+        mistake: |
+          Deux facteurs ne font pas apparaître un coefficient $2$.
+    explanation: |
+      On ajoute les exposants : $\e^3 \times \e^5 = \e^{3+5} = \e^8$.
+    check:
+      value: |
+        \e^3 \times \e^5
+  - id: pente-deux
+    section: definition
+    prompt: |
+      Quel est le coefficient directeur de la tangente à la courbe de l'exponentielle au point d'abscisse $2$ ?
+    right: $\e^2$
+    wrong:
+      - choice: $2\e$
+        mistake: |
+          Tu as appliqué la formule de dérivation de $x^n$, qui ne convient pas ici.
+      - choice: $2$
+        mistake: |
+          La pente est égale à l'ordonnée du point, pas à son abscisse.
+      - choice: $1$
+        mistake: |
+          C'est la pente au point d'abscisse $0$ seulement.
+    explanation: |
+      L'exponentielle est sa propre dérivée : le nombre dérivé en $2$ est $\e^2$.
+    check:
+      let:
+        - f(x) = \e^x
+      value: |
+        f'(2)
+  - id: encadrer
+    section: signe
+    prompt: |
+      Quelle affirmation est vraie ?
+    right: $0 < \e^{-4} < 1$
+    wrong:
+      - choice: $\e^{-4} < 0$
+        mistake: |
+          Une exponentielle est strictement positive, même si l'exposant est négatif.
+      - choice: $\e^{-4} > 1$
+        mistake: |
+          Cela demanderait un exposant strictement positif.
+      - choice: $\e^{-4} > \e^{-3}$
+        mistake: |
+          Comme $-4 < -3$, les images sont rangées dans ce même ordre.
+    explanation: |
+      Une exponentielle est strictement positive. De plus $-4 < 0$, donc $\e^{-4} < \e^0$.
+    check:
+      statement: true
+  - id: deriver-simple
+    section: derivee
+    prompt: |
+      Quelle est la dérivée de $f(t) = 5\e^{-2t}$ ?
+    right: $-10\e^{-2t}$
+    wrong:
+      - choice: $5\e^{-2t}$
+        mistake: |
+          Tu as oublié le facteur $-2$ venu de l'exposant.
+      - choice: $10\e^{-2t}$
+        mistake: |
+          Le facteur est $-2$, avec son signe.
+      - choice: $-10t\e^{-2t-1}$
+        mistake: |
+          Ce n'est pas une fonction puissance : l'exposant ne diminue pas de $1$.
+    explanation: |
+      La dérivée de $\e^{-2t}$ est $-2\e^{-2t}$. On multiplie ensuite par $5$.
+    check:
+      value: |
+        \frac{d}{dt}(5\e^{-2t})
+  - id: quotient
+    section: simplifier
+    prompt: |
+      Pour tout réel $x$, à quoi est égal $\frac{\e^{5x}}{\e^{2x-3}}$ ?
+    right: $\e^{3x+3}$
+    wrong:
+      - choice: $\e^{3x-3}$
+        mistake: |
+          Il faut soustraire tout l'exposant $2x - 3$, entre parenthèses.
+      - choice: $\e^{7x-3}$
+        mistake: |
+          Tu as ajouté les exposants comme dans un produit.
+      - choice: $\e^{5x} - \e^{2x-3}$
+        mistake: |
+          Ce sont les exposants que l'on soustrait, pas les exponentielles.
+    explanation: |
+      L'exposant du quotient est $5x - (2x - 3) = 3x + 3$.
+    check:
+      value: |
+        \frac{\e^{5x}}{\e^{2x-3}}
+  - id: egal-un
+    section: resoudre
+    prompt: |
+      Résous dans $\R$ l'équation $\e^{3x+12} = 1$.
+    right: $\{-4\}$
+    wrong:
+      - choice: $\left\{-\frac{11}{3}\right\}$
+        mistake: |
+          L'exposant doit valoir $0$, et non $1$.
+      - choice: $\{4\}$
+        mistake: |
+          De $3x + 12 = 0$, on tire $3x = -12$.
+      - choice: $\{0\}$
+        mistake: |
+          C'est tout l'exposant qui doit être nul, pas $x$.
+    explanation: |
+      Comme $1 = \e^0$, l'équation équivaut à $3x + 12 = 0$, soit $x = -4$.
+    check:
+      solve: |
+        \e^{3x+12} = 1
+  - id: reconnaitre-courbe
+    section: allures
+    prompt: |
+      Quelle expression peut être celle de la fonction représentée ?
+    figure: decroissance
+    right: $3\e^{-0,5x}$
+    wrong:
+      - choice: $3\e^{0,5x}$
+        mistake: |
+          Avec un coefficient positif dans l'exposant, la courbe monterait.
+      - choice: $-3\e^{0,5x}$
+        mistake: |
+          Cette fonction décroît, mais elle est négative.
+      - choice: $\e^{-3x}$
+        mistake: |
+          Cette fonction vaut $1$ en $0$, alors qu'on lit $3$.
+    explanation: |
+      On lit $f(0) = 3$, ce qui donne le facteur devant l'exponentielle. La courbe descend : le coefficient de $x$ est négatif.
+    check:
+      test: |
+        X(0) = 3 \land X(1) < 3
+  - id: inequation
+    section: resoudre
+    prompt: |
+      Résous dans $\R$ l'inéquation $\e^{-2x} > \e^6$.
+    right: $]-\infty ; -3[$
+    wrong:
+      - choice: $]-3 ; +\infty[$
+        mistake: |
+          Diviser par $-2$ change le sens de l'inégalité.
+      - choice: $]-\infty ; 3[$
+        mistake: |
+          Le quotient de $6$ par $-2$ est négatif.
+      - choice: $\varnothing$
+        mistake: |
+          Le nombre $\e^{-2x}$ n'est pas négatif : il peut être très grand.
+    explanation: |
+      L'exponentielle est strictement croissante, donc l'inéquation équivaut à $-2x > 6$, soit $x < -3$.
+    check:
+      solve: |
+        \e^{-2x} > \e^6
+  - id: raison
+    section: suites
+    prompt: |
+      Pour tout $n \in \N$, $u_n = 4\e^{3n}$. Quelle est la raison de cette suite géométrique ?
+    right: $\e^3$
+    wrong:
+      - choice: $3$
+        mistake: |
+          Ajouter $3$ à l'exposant multiplie le terme par $\e^3$, pas par $3$.
+      - choice: $4$
+        mistake: |
+          C'est le premier terme.
+      - choice: $4\e^3$
+        mistake: |
+          C'est $u_1$ : il reste à diviser par $u_0$.
+    explanation: |
+      On écrit $u_n = 4 \times (\e^3)^n$ : la raison est $\e^3$.
+    check:
+      value: |
+        \frac{4\e^{3(n+1)}}{4\e^{3n}}
+  - id: deriver-produit
+    section: etude
+    prompt: |
+      Quelle est la dérivée de $f(x) = (2x + 5)\e^x$ ?
+    right: $(2x + 7)\e^x$
+    wrong:
+      - choice: $2\e^x$
+        mistake: |
+          La dérivée d'un produit n'est pas le produit des dérivées.
+      - choice: $(2x + 5)\e^x$
+        mistake: |
+          Il manque le terme $u'v$, ici $2\e^x$.
+      - choice: $(-2x - 3)\e^x$
+        mistake: |
+          Dans la dérivée d'un produit, on additionne $u'v$ et $uv'$.
+    explanation: |
+      On a $f'(x) = 2\e^x + (2x + 5)\e^x = (2x + 7)\e^x$.
+    check:
+      value: |
+        \frac{d}{dx}((2x+5)\e^x)
