@@ -1,0 +1,4 @@
+title: Formules, graphiques et programmes
+theme: functions
+order: 14
+tools: []
