@@ -1,0 +1,5 @@
+title: |
+  Automatismes de l'épreuve anticipée
+theme: numbers
+order: 1
+tools: [fractions, percentages, units]

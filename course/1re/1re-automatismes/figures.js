@@ -1,0 +1,95 @@
+export default ({ graph, signTable, barChart, boxPlot, tree }) => {
+  const twoLevels = (alt, first, second, [a, aThenB, aThenNotB], [notA, notAThenB, notAThenNotB]) => {
+    const leaves = (yes, no) => [
+      [`$${second}$`, yes],
+      [`$\\overline{${second}}$`, no],
+    ];
+    return tree(alt, [
+      [`$${first}$`, a, leaves(aThenB, aThenNotB)],
+      [`$\\overline{${first}}$`, notA, leaves(notAThenB, notAThenNotB)],
+    ]);
+  };
+
+  return {
+    'signes-produit': signTable('Le produit est positif entre −1 et 3, négatif ailleurs.', {
+      x: ['-\\infty', -1, 3, '+\\infty'],
+      rows: [
+        { label: 'x + 1', signs: '- 0 + | +' },
+        { label: '6 - 2x', signs: '+ | + 0 -' },
+        { label: '\\text{Produit}', signs: '- 0 + 0 -' },
+      ],
+    }),
+    'courbe-droite': graph(
+      'Une parabole de sommet (1 ; 4) et une droite se coupent en A(−1 ; 0) et B(2 ; 3).',
+      { x: [-3, 5], y: [-2, 5] },
+      (g) => {
+        g.plot((x) => 4 - (x - 1) ** 2, { label: '$\\mathcal{C}_f$' });
+        g.plot((x) => x + 1, { color: 'orange' });
+        g.point('A', [-1, 0], { at: 'nw' });
+        g.point('B', [2, 3], { at: 'e' });
+      },
+    ),
+    buts: barChart('Pour 0, 1, 2, 3 et 4 buts, on compte 2, 4, 1, 2 et 1 matchs.', {
+      labels: ['0', '1', '2', '3', '4'],
+      values: [2, 4, 1, 2, 1],
+      xTitle: 'Buts',
+      yTitle: 'Matchs',
+      step: 1,
+    }),
+    boite: boxPlot('Une boîte de 8 à 14, coupée en 10, avec des moustaches de 4 à 18.', {
+      from: 0,
+      to: 20,
+      step: 2,
+      series: [{ values: [4, 8, 10, 14, 18] }],
+    }),
+    'arbre-velo': twoLevels(
+      'F a pour probabilité 0,4. V a pour probabilité 0,3 après F et 0,5 après son contraire.',
+      'F',
+      'V',
+      [0.4, 0.3, 0.7],
+      [0.6, 0.5, 0.5],
+    ),
+    bus: boxPlot('Deux boîtes. Ligne A : 15, 20, 25, 30 et 40. Ligne B : 10, 15, 20, 35 et 45.', {
+      from: 5,
+      to: 50,
+      step: 5,
+      title: 'Durée (min)',
+      series: [
+        { label: 'A', values: [15, 20, 25, 30, 40] },
+        { label: 'B', values: [10, 15, 20, 35, 45] },
+      ],
+    }),
+    droite: graph('Une droite passant par A(0 ; 3) et B(4 ; 1).', { x: [-1, 7], y: [-1, 5] }, (g) => {
+      g.plot((x) => 3 - x / 2);
+      g.points({ A: [0, 3], B: [4, 1] });
+    }),
+    'boite-notes': boxPlot('Une boîte de 6 à 16, coupée en 12, avec des moustaches de 2 à 18.', {
+      from: 0,
+      to: 20,
+      step: 2,
+      series: [{ values: [2, 6, 12, 16, 18] }],
+    }),
+    'deux-courbes': graph(
+      'La parabole de f, tournée vers le haut, coupe la droite de g en (−2 ; 0) et (1 ; −3).',
+      { x: [-4, 4], y: [-6, 6], equal: false },
+      (g) => {
+        g.plot((x) => x * x - 4, { from: -3, to: 3, ends: true, label: '$\\mathcal{C}_f$' });
+        g.plot((x) => -x - 2, { from: -3, to: 3, ends: true, color: 'orange', label: '$\\mathcal{C}_g$' });
+      },
+    ),
+    livres: barChart('Pour 1, 2, 3 et 4 livres, on compte 8, 4, 4 et 4 élèves.', {
+      labels: ['1', '2', '3', '4'],
+      values: [8, 4, 4, 4],
+      xTitle: 'Livres lus',
+      yTitle: 'Élèves',
+      step: 2,
+    }),
+    'arbre-incomplet': twoLevels(
+      'A porte 0,2. Après A, B porte 0,7. Après non A, non B porte 0,6.',
+      'A',
+      'B',
+      [0.2, 0.7, null],
+      [null, null, 0.6],
+    ),
+  };
+};
