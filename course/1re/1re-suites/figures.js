@@ -7,7 +7,8 @@ export default ({ plane, graph, panels, range }) => {
   const pile = (n) =>
     plane((g) => {
       for (const row of range(1, n)) {
-        for (const k of range(1, row)) g.circle([k - row / 2, -0.9 * row], 0.45, { fill: row === n ? 'orange' : 'teal' });
+        for (const k of range(1, row))
+          g.circle([k - row / 2, -0.9 * row], 0.45, { fill: row === n ? 'orange' : 'teal' });
       }
     });
   const strip = (n) =>
@@ -32,13 +33,21 @@ export default ({ plane, graph, panels, range }) => {
       { '$n = 2$': pile(2), '$n = 3$': pile(3), '$n = 4$': pile(4) },
       { sameScale: true },
     ),
-    nuage: cloud('Six points non reliés, de hauteurs 5, 2, 1, 2, 5 et 10.', terms((n) => n * n - 4 * n + 5, 5), [0, 11]),
-    escalier: graph('Un escalier monte entre la courbe de f et la droite y = x.', { x: [0, 9], y: [0, 9], xTicks: false }, (g) => {
-      const f = (x) => 0.5 * x + 4;
-      g.plot(f, { label: '$\\mathcal{C}_f$' });
-      g.plot((x) => x, { color: 'grey', label: '$y = x$' });
-      g.cobweb(f, 1, 3, { labels: true });
-    }),
+    nuage: cloud(
+      'Six points non reliés, de hauteurs 5, 2, 1, 2, 5 et 10.',
+      terms((n) => n * n - 4 * n + 5, 5),
+      [0, 11],
+    ),
+    escalier: graph(
+      'Un escalier monte entre la courbe de f et la droite y = x.',
+      { x: [0, 9], y: [0, 9], xTicks: false },
+      (g) => {
+        const f = (x) => 0.5 * x + 4;
+        g.plot(f, { label: '$\\mathcal{C}_f$' });
+        g.plot((x) => x, { color: 'grey', label: '$y = x$' });
+        g.cobweb(f, 1, 3, { labels: true });
+      },
+    ),
     limites: panels(
       'La suite a se rapproche de 2, la suite b monte de plus en plus, la suite c alterne entre 5 et 1.',
       {
@@ -48,12 +57,42 @@ export default ({ plane, graph, panels, range }) => {
       },
       { columns: 2 },
     ),
-    oscillation: cloud('Neuf points qui montent et descendent tour à tour, de moins en moins.', terms((n) => 3 + 4 * (-0.5) ** n, 8), [0, 8]),
-    frise: panels('Des frises de un, deux et trois carrés en allumettes.', { '$n = 1$': strip(1), '$n = 2$': strip(2), '$n = 3$': strip(3) }, { sameScale: true }),
-    lecture: cloud('Six points de hauteurs 1, 3, 5, 6, 2 et 4, de gauche à droite.', terms((n) => [1, 3, 5, 6, 2, 4][n], 5), [0, 7]),
-    croix: panels('Trois croix de carreaux, aux branches de plus en plus longues.', { 'Motif 1': cross(1), 'Motif 2': cross(2), 'Motif 3': cross(3) }, { sameScale: true }),
-    'courbe-f': graph('Une courbe passant par (0 ; 1), (1 ; 4), (3 ; 6), (4 ; 5), (5 ; 2) et (6 ; 0).', { x: [0, 7], y: [0, 7] }, (g) => {
-      g.spline([[0, 1], [1, 4], [3, 6], [4, 5], [5, 2], [6, 0]], { dots: true, label: '$\\mathcal{C}_f$' });
-    }),
+    oscillation: cloud(
+      'Neuf points qui montent et descendent tour à tour, de moins en moins.',
+      terms((n) => 3 + 4 * (-0.5) ** n, 8),
+      [0, 8],
+    ),
+    frise: panels(
+      'Des frises de un, deux et trois carrés en allumettes.',
+      { '$n = 1$': strip(1), '$n = 2$': strip(2), '$n = 3$': strip(3) },
+      { sameScale: true },
+    ),
+    lecture: cloud(
+      'Six points de hauteurs 1, 3, 5, 6, 2 et 4, de gauche à droite.',
+      terms((n) => [1, 3, 5, 6, 2, 4][n], 5),
+      [0, 7],
+    ),
+    croix: panels(
+      'Trois croix de carreaux, aux branches de plus en plus longues.',
+      { 'Motif 1': cross(1), 'Motif 2': cross(2), 'Motif 3': cross(3) },
+      { sameScale: true },
+    ),
+    'courbe-f': graph(
+      'Une courbe passant par (0 ; 1), (1 ; 4), (3 ; 6), (4 ; 5), (5 ; 2) et (6 ; 0).',
+      { x: [0, 7], y: [0, 7] },
+      (g) => {
+        g.spline(
+          [
+            [0, 1],
+            [1, 4],
+            [3, 6],
+            [4, 5],
+            [5, 2],
+            [6, 0],
+          ],
+          { dots: true, label: '$\\mathcal{C}_f$' },
+        );
+      },
+    ),
   };
 };
