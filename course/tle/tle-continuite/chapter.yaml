@@ -1,0 +1,5 @@
+title: |
+  Continuité et valeurs intermédiaires
+theme: analysis
+order: 7
+tools: []
