@@ -1,0 +1,5 @@
+title: |
+  Combinatoire et dénombrement
+theme: data_probability
+order: 5
+tools: []
