@@ -3,7 +3,7 @@
   title: Variables et affectation
   body: |
     Une **variable** porte un nom et contient une valeur. L'**affectation** `a = 5` range la valeur 5 dans `a` ; en langage naturel, on l'écrit $a \leftarrow 5$.
-    Python exécute les lignes dans l'ordre. Il calcule d'abord ce qui est à droite du signe `=`, puis range le résultat à gauche : l'ancienne valeur est perdue.
+    Python exécute les lignes dans l'ordre. Il calcule d'abord ce qui est à droite du signe `=`, puis range le résultat à gauche : l'ancienne valeur est perdue. L'instruction `print` affiche des valeurs.
     ```python
     a = 5
     b = a + 2
@@ -40,7 +40,7 @@
   kind: definition
   title: Choisir avec if, elif et else
   body: |
-    Une comparaison (`==`, `!=`, `<`, `<=`, `>`, `>=`) donne un booléen. On combine des conditions avec `and`, `or` et `not`.
+    Une comparaison donne un booléen. Elle s'écrit avec `==` (égal), `!=` (différent), `<`, `>`, `<=` (inférieur ou égal) ou `>=` (supérieur ou égal). On combine des conditions avec `and` (et), `or` (ou) et `not` (non).
     Python exécute **seulement le premier bloc** dont la condition est vraie, ou le bloc `else` si aucune ne l'est. Un bloc est annoncé par deux-points, puis décalé vers la droite : c'est l'**indentation**.
     ```python
     age = 15

@@ -150,7 +150,7 @@ questions:
           Tu as multiplié par 2. Deux étoiles désignent une puissance.
       - choice: $-9$
         mistake: |
-          Tu as calculé $3 \times (2 - 5)$, alors que la puissance est prioritaire.
+          Tu as calculé $3 \times (2 - 5)$. Or deux étoiles désignent une puissance, qui passe avant la soustraction.
     explanation: |
       `a` reçoit 3 et `b` reçoit 5 : la fonction renvoie $3^2 - 5 = 4$.
     check:
