@@ -7,7 +7,7 @@
     On peut **supprimer le signe $\times$** devant une lettre ou une parenthèse : cette formule s'écrit $3n + 1$. De même, $1 \times n$ s'écrit $n$, et $n \times n$ s'écrit $n^2$.
   figure: allumettes
   tutor: |
-    La lettre est une case vide, où tu glisses le nombre que tu veux. Une seule formule, et te voilà dispensé de dessiner cent carrés.
+    La lettre est une case vide, où tu glisses le nombre que tu veux. Une seule formule, et tu n'as plus besoin de dessiner cent carrés.
 - id: substituer
   kind: method
   title: Remplacer la lettre et tester une égalité
