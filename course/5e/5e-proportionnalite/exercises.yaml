@@ -15,7 +15,7 @@
 - id: robinet
   stars: 1
   statement: |
-    Un robinet coule régulièrement et remplit 42 L en 6 min.
+    Un robinet coule régulièrement et verse 42 L en 6 min.
     a. Combien de litres verse-t-il en 11 min ?
     b. Combien de temps lui faut-il pour verser 175 L ?
   hint: |

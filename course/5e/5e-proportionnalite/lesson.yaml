@@ -67,7 +67,7 @@
       Convertis à la fin : 350 000 cm font 3 500 m, soit 3,5 km.
   mood: warning
   tutor: |
-    Une échelle ne change jamais d'unité toute seule. Si 1 cm représente 2 km, elle ne vaut pas un demi, sinon ta carte couvrirait la moitié de la ville !
+    Une échelle ne change jamais d'unité toute seule. Si 1 cm représente 2 km, elle ne vaut pas un demi, sinon ton plan serait large comme la moitié de la ville !
 - id: appliquer
   kind: definition
   title: Appliquer un pourcentage

@@ -44,7 +44,7 @@ questions:
     section: reconnaitre
     points: 2
     prompt: |
-      Voici les tarifs d'une piscine. Quel est le plus petit prix d'une entrée que l'on peut obtenir ?
+      Voici les tarifs d'une piscine. Avec le tarif le plus avantageux, à combien revient une entrée ?
       | Entrées | 1 | 5 | 12 | 20 |
       | Prix (€) | 4,50 | 21 | 45 | 78 |
     right: 3,75 €
@@ -169,7 +169,7 @@ questions:
           Tu as pris le milieu des deux pourcentages, mais le second collège est trois fois plus grand.
       - choice: 120 %
         mistake: |
-          Tu as additionné les pourcentages : il y aurait plus de mangeurs que d'élèves.
+          Tu as additionné les pourcentages : il y aurait plus d'élèves à la cantine que dans les deux collèges.
       - choice: 15 %
         mistake: |
           Tu as divisé $80 + 40$ par 800, comme si c'étaient des nombres d'élèves.
