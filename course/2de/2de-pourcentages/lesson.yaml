@@ -7,7 +7,7 @@
     Elle est comprise entre 0 et 1, et s'écrit sous forme de fraction, de décimal ou de pourcentage : $\frac{7}{20} = 0,35 = 35\%$.
     Dès que deux des trois nombres sont connus, on trouve le troisième : $n_A = p \times n_E$ et, si $p \ne 0$, $n_E = \frac{n_A}{p}$.
   tutor: |
-    Un pourcentage seul ne dit rien. Demande-toi toujours « de quoi ? » : ce qui suit le mot « de » est le tout, et c'est lui qui va au dénominateur.
+    Un pourcentage seul ne dit rien. Demande-toi toujours « de quoi ? » : dans « 35 % des élèves », le tout est l'ensemble des élèves. C'est son effectif qui va au dénominateur.
 - id: retrouver-le-tout
   kind: example
   title: Retrouver l'effectif total

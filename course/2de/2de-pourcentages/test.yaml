@@ -45,7 +45,7 @@ questions:
     section: proportion-de-proportion
     points: 1.5
     prompt: |
-      Les camionnettes forment 45 % des véhicules d'une entreprise. Les camionnettes électriques en forment 18 %. Quelle est la proportion de modèles électriques parmi les camionnettes ?
+      Les camionnettes forment 45 % des véhicules d'une entreprise. Les camionnettes électriques forment 18 % de tous ses véhicules. Quelle est la proportion de modèles électriques parmi les camionnettes ?
     right: 40 %
     wrong:
       - choice: 8,1 %
