@@ -40,7 +40,7 @@
   kind: method
   title: Construire un diagramme circulaire
   body: |
-    L'angle de chaque secteur est **proportionnel à l'effectif**, et le disque entier mesure 360°. Représentons les 24 desserts choisis à une table : 12 fruits, 6 yaourts, 4 gâteaux et 2 glaces.
+    L'angle de chaque secteur est **proportionnel à l'effectif**, et le disque entier mesure 360°. Représentons les 24 desserts choisis par une classe : 12 fruits, 6 yaourts, 4 gâteaux et 2 glaces.
   figure: desserts
   steps:
     - |
@@ -107,4 +107,4 @@
     - |
       Il lui faut $52 - 34 = 18$ points.
   tutor: |
-    Derrière chaque moyenne se cache un total. Dès que tu es bloqué, fais-le sortir de sa cachette avec une multiplication.
+    Derrière chaque moyenne se cache un total. Dès que tu bloques, fais-le sortir de sa cachette avec une multiplication.

@@ -79,7 +79,7 @@ questions:
   - id: frequence-manquante
     section: frequence
     prompt: |
-      Dans un parking, les fréquences des voitures blanches, grises et noires sont 0,3, puis 0,25 et 0,2. Quelle est la fréquence des autres couleurs ?
+      Dans un parking, les fréquences des voitures blanches, grises et noires sont, dans l'ordre : 0,3 ; 0,25 ; 0,2. Quelle est la fréquence des autres couleurs ?
     right: $0,25$
     wrong:
       - choice: $0,75$

@@ -43,13 +43,13 @@ questions:
     section: moyenne
     points: 2
     prompt: |
-      Le diagramme donne le nombre de visiteurs d'une exposition. Combien de jours sont strictement au-dessus de la moyenne ?
+      Le diagramme donne le nombre de visiteurs d'une exposition. Pendant combien de jours ce nombre est-il strictement supérieur à la moyenne ?
     figure: visiteurs
     right: $2$
     wrong:
       - choice: $3$
         mistake: |
-          Tu as compté le vendredi, qui est exactement égal à la moyenne.
+          Tu as compté le vendredi, où le nombre de visiteurs est exactement égal à la moyenne.
       - choice: $1$
         mistake: |
           Tu as sans doute divisé le total par 4, en oubliant le jour sans visiteur.
