@@ -52,7 +52,7 @@
   kind: example
   title: Raconter un trajet
   body: |
-    Ce graphique donne la distance entre Jules et sa maison pendant une promenade, sur une route toute plate. Que s'est-il passé ?
+    Ce graphique donne la distance entre Jules et sa maison pendant une promenade, sur une route droite et toute plate. Que s'est-il passé ?
   figure: promenade
   steps:
     - |

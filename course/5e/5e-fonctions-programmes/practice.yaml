@@ -43,7 +43,7 @@ questions:
   - id: quel-point
     section: tracer
     prompt: |
-      À 3 mois, un chaton pèse 2 kg. On représente sa masse en fonction de son âge. Quel point place-t-on ?
+      À 3 mois, un chiot pèse 2 kg. On représente sa masse en fonction de son âge. Quel point place-t-on ?
     right: $(3 ; 2)$
     wrong:
       - choice: $(2 ; 3)$

@@ -45,7 +45,7 @@ questions:
     section: lire
     points: 2
     prompt: |
-      Un voilier ne peut entrer au port que s'il y a au moins 4 m d'eau. Pendant combien de temps peut-il entrer ?
+      Un voilier ne peut entrer au port que s'il y a au moins 4 m d'eau. Entre 0 h et 12 h, pendant combien de temps peut-il entrer ?
     figure: port
     right: 6 h
     wrong:
@@ -59,7 +59,7 @@ questions:
         mistake: |
           Tu as lu la hauteur d'eau comme une durée.
     explanation: |
-      La courbe est au niveau de 4 m ou au-dessus de 3 h à 9 h, donc pendant $9 - 3 = 6$ h.
+      De 3 h à 9 h, il y a au moins 4 m d'eau. Cela dure $9 - 3 = 6$ h.
     check: 9 - 3
   - id: aller-retour
     section: interpreter
