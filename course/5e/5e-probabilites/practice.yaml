@@ -162,7 +162,7 @@ questions:
           Les échecs ne s'accumulent pas pour aider le lancer suivant.
       - choice: $0$
         mistake: |
-          C'est la fréquence du 6 jusqu'ici. Il reste pourtant sur une face du dé.
+          C'est la fréquence du 6 jusqu'ici. Le 6 figure pourtant toujours sur une face du dé.
     explanation: |
       Le dé n'a pas changé : il a toujours une face 6 parmi six faces équiprobables.
     check:

@@ -84,7 +84,7 @@ questions:
     section: roue
     points: 2
     prompt: |
-      Un sac ne contient que des billes rouges, jaunes et noires. La probabilité de tirer une rouge est $\frac{1}{2}$, celle de tirer une jaune est $\frac{1}{5}$. Quelle est celle de tirer une noire ?
+      Un sac ne contient que des billes rouges, jaunes et noires. On en tire une au hasard. La probabilité de tirer une rouge est $\frac{1}{2}$, celle de tirer une jaune est $\frac{1}{5}$. Quelle est celle de tirer une noire ?
     right: $\frac{3}{10}$
     wrong:
       - choice: $\frac{7}{10}$
@@ -104,7 +104,7 @@ questions:
     section: urne
     points: 2
     prompt: |
-      Un bocal contient 40 perles. La probabilité d'en tirer une dorée est $\frac{3}{8}$. Combien de perles ne sont pas dorées ?
+      Un bocal contient 40 perles. On en tire une au hasard. La probabilité qu'elle soit dorée est $\frac{3}{8}$. Combien de perles ne sont pas dorées ?
     right: $25$
     wrong:
       - choice: $15$
@@ -183,7 +183,7 @@ questions:
     section: comparer
     points: 2.5
     prompt: |
-      Le sac de Lou contient 2 jetons gagnants et 6 perdants. Celui de Max contient 5 jetons gagnants. Ils ont la même probabilité de gagner. Combien de jetons perdants Max a-t-il ?
+      Le sac de Lou contient 2 jetons gagnants et 6 perdants. Celui de Max contient 5 jetons gagnants. En tirant un jeton au hasard, ils ont la même probabilité de gagner. Combien de jetons perdants Max a-t-il ?
     right: $15$
     wrong:
       - choice: $9$
