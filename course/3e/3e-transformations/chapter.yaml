@@ -1,0 +1,5 @@
+title: |
+  Rotations et homothéties
+theme: geometry
+order: 10
+tools: []
