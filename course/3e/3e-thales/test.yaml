@@ -105,7 +105,7 @@ questions:
     section: semblables
     points: 2
     prompt: |
-      Nour voit le sommet $S$ d'une tour verticale dans un miroir $M$ posé sur le sol horizontal. Elle se tient droite, l'œil $O$ à 1,6 m du sol, les pieds $P$ à 2 m du miroir et à 27 m du pied $T$ de la tour. Les angles $\widehat{OMP}$ et $\widehat{SMT}$ sont égaux. Quelle est la hauteur de la tour ?
+      Nour voit le sommet $S$ d'une tour verticale dans un miroir $M$ posé sur le sol horizontal. Elle se tient droite, l'œil $O$ à 1,6 m du sol, les pieds $P$ à 2 m du miroir et à 27 m du pied $T$ de la tour. Les angles $\widehat{OMP}$ et $\widehat{SMT}$ sont égaux. Le dessin n'est pas à l'échelle. Quelle est la hauteur de la tour ?
     figure: t-miroir
     right: 20 m
     wrong:
