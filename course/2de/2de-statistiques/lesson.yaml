@@ -31,7 +31,7 @@
   kind: diagram
   title: Lire un diagramme en boîte
   body: |
-    Un **diagramme en boîte** résume une série par cinq nombres : le minimum, $Q_1$, la médiane, $Q_3$ et le maximum. La boîte va de $Q_1$ à $Q_3$ et contient environ la moitié des données.
+    Un **diagramme en boîte** résume une série par cinq nombres : le minimum, $Q_1$, la médiane, $Q_3$ et le maximum. La boîte va de $Q_1$ à $Q_3$ et contient environ la moitié des données. Deux traits, les **moustaches**, la relient au minimum et au maximum, dont l'écart est l'**étendue**.
     Voici celui des dix temps de trajet. Chacun des quatre morceaux regroupe environ un quart des valeurs.
   figure: boite-trajets
   mood: warning
