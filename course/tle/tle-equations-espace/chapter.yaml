@@ -1,0 +1,5 @@
+title: |
+  Représentations paramétriques et équations de plans
+theme: geometry
+order: 11
+tools: []
