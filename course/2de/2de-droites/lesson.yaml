@@ -51,7 +51,7 @@
   body: |
     Une droite **non parallèle à l'axe des ordonnées** a une unique **équation réduite** :
     $$y = mx + p$$
-    Le réel $m$ est sa **pente**, ou coefficient directeur, et $p$ son **ordonnée à l'origine**. Le vecteur $(1 ; m)$ la dirige. Si $m = 0$, la droite est horizontale.
+    Le réel $m$ est sa **pente**, ou coefficient directeur, et $p$ son **ordonnée à l'origine**. La droite coupe l'axe des ordonnées en $(0 ; p)$, et le vecteur $(1 ; m)$ la dirige : quand $x$ augmente de 1, $y$ varie de $m$. Si $m = 0$, la droite est horizontale.
     On obtient cette équation en isolant $y$. Ainsi $4x - 2y - 2 = 0$ s'écrit $2y = 4x - 2$, soit $y = 2x - 1$.
     Une droite **parallèle à l'axe des ordonnées** a une équation de la forme $x = k$. Elle est dirigée par $(0 ; 1)$ et n'a pas de pente.
   figure: trois-droites

@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: Elles sont confondues.
         mistake: |
-          Les pentes sont égales, mais pas les ordonnées à l'origine : il faut aussi diviser 10 par 4.
+          Les pentes sont égales, mais pas les ordonnées à l'origine : pour isoler $y$, on divise 10 par 4, et non par 2.
       - choice: Elles sont sécantes en $(0 ; 5)$.
         mistake: |
           Ce point est sur la seconde droite seulement : $-4 \times 5 + 10 \ne 0$.
