@@ -106,7 +106,7 @@ questions:
   - id: filtre-playlist
     section: filtrer
     prompt: |
-      Combien de titres le filtre « NON rap ET durée inférieure à 4 min » garde-t-il ?
+      Combien de titres le filtre « (NON rap) ET (durée inférieure à 4 min) » garde-t-il ?
       | Titre | Style | Durée (min) |
       | A | rap | 3 |
       | B | rock | 5 |

@@ -114,7 +114,7 @@ questions:
           C'est la probabilité que les deux soient en panne. Il reste à passer au contraire.
       - choice: $0,79$
         mistake: |
-          Tu as retiré 0,12 et 0,09, comme si une seule panne suffisait et qu'elles étaient incompatibles.
+          Tu as retiré 0,12 et 0,09, comme si les deux pannes étaient incompatibles et que l'on cherchait « aucune panne ».
       - choice: $0,17$
         mistake: |
           C'est la probabilité qu'au moins un ascenseur soit en panne.
