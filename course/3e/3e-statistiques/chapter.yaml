@@ -1,0 +1,4 @@
+title: Statistiques
+theme: data_probability
+order: 9
+tools: [mean-median, percentages]
