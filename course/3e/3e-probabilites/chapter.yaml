@@ -1,0 +1,4 @@
+title: Probabilités
+theme: data_probability
+order: 12
+tools: [fractions]
