@@ -24,6 +24,12 @@ export function chapterLoader(id) {
   return recent(id, () => createLoader(() => openChapter(id)));
 }
 
+/** Starts loading a chapter that is about to be opened. Its screen tries again, and reports, if this fails. */
+export const loadAhead = (id) =>
+  chapterLoader(id)
+    .load()
+    .catch((error) => console.warn(`${id} did not load ahead:`, error));
+
 export function quizOf(content, quizId) {
   const quiz = content?.quizzes.find(({ id }) => id === quizId);
   return (

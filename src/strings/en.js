@@ -4,7 +4,6 @@ export const en = {
   appName: 'Maths avec Théo',
   back: 'Back',
   close: 'Close',
-  cancel: 'Cancel',
   retry: 'Retry',
   toHome: 'Go to Home',
   loading: 'Loading',
@@ -59,7 +58,6 @@ export const en = {
   },
   grade: {
     progress: (done, total) => `${done} of ${total} chapters completed`,
-    number: (order) => `Chapter ${order}`,
     completed: 'Completed',
   },
   chapter: {
@@ -169,13 +167,11 @@ export const en = {
     points: 'Points',
     streak: 'Streak',
     bestStreak: 'Best streak',
-    correct: 'Right answers',
     seconds: (count) => `${count}\u00a0s`,
     go: 'Off we go!',
     earned: (points) => `Right! +${points}`,
     missed: (answer) => `Missed: it was ${answer}.`,
     late: (answer) => `Too late: it was ${answer}.`,
-    typed: 'Your answer',
     keys: { '−': 'Minus', ',': 'Comma', '/': 'Fraction bar', erase: 'Erase', submit: 'Confirm' },
     over: 'Challenge over!',
     outcome: (correct) => `${correct} of 10 right.`,
@@ -201,6 +197,7 @@ export const en = {
     preferredGrade: 'Preferred grade',
     audio: 'Théo’s voice (6e and 4e)',
     haptics: 'Vibration in the challenge',
+    voiceCredit: 'Synthetic voice: Kokoro-82M (Apache 2.0), trained on the SIWIS corpus (CC BY 4.0).',
     reset: 'Reset progress',
     confirmReset: {
       title: 'Reset progress?',

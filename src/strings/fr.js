@@ -4,7 +4,6 @@ export const fr = {
   appName: 'Maths avec Théo',
   back: 'Retour',
   close: 'Fermer',
-  cancel: 'Annuler',
   retry: 'Recommencer',
   toHome: 'Retour à l’accueil',
   loading: 'Chargement',
@@ -63,7 +62,6 @@ export const fr = {
   },
   grade: {
     progress: (done, total) => `${plural(done, 'chapitre')} sur ${total} terminé${done > 1 ? 's' : ''}`,
-    number: (order) => `Chapitre ${order}`,
     completed: 'Terminé',
   },
   chapter: {
@@ -174,13 +172,11 @@ export const fr = {
     points: 'Points',
     streak: 'Série',
     bestStreak: 'Meilleure série',
-    correct: 'Bonnes réponses',
     seconds: (count) => `${count}\u00a0s`,
     go: 'C’est parti\u00a0!',
     earned: (points) => `Juste\u00a0! +${points}`,
     missed: (answer) => `Raté\u00a0: c’était ${answer}.`,
     late: (answer) => `Trop tard\u00a0: c’était ${answer}.`,
-    typed: 'Ta réponse',
     keys: { '−': 'Moins', ',': 'Virgule', '/': 'Barre de fraction', erase: 'Effacer', submit: 'Valider' },
     over: 'Défi terminé\u00a0!',
     outcome: (correct) => `${plural(correct, 'calcul')} sur 10 juste${correct > 1 ? 's' : ''}.`,
@@ -206,6 +202,7 @@ export const fr = {
     preferredGrade: 'Ma classe',
     audio: 'Voix de Théo (6e et 4e)',
     haptics: 'Vibrations pendant le défi',
+    voiceCredit: 'Voix de synthèse\u00a0: Kokoro-82M (Apache 2.0), entraînée sur le corpus SIWIS (CC BY 4.0).',
     reset: 'Effacer la progression',
     confirmReset: {
       title: 'Effacer la progression\u00a0?',

@@ -42,6 +42,11 @@ test('formulas get French notation', () => {
   assert.equal(toFrenchNotation(']-1;2]'), '\\mathopen{]}-1\\,;\\,2\\mathclose{]}');
 });
 
+test('round brackets grow with a fraction, and only then', () => {
+  assert.equal(toFrenchNotation('f(x)(1 + \\frac{(a)}{2})'), 'f(x)\\left(1 + \\frac{(a)}{2}\\right)');
+  assert.equal(toFrenchNotation('\\big(\\frac12\\big) [AB)'), '\\big(\\frac12\\big) [AB)');
+});
+
 test('brackets of different sizes keep their own outlines', () => {
   const [small, large] = ['(', '\\Bigg('].map((latex) => formulaOutline(latex).d.replace(/^M[^m]+/, ''));
   assert.notEqual(small, large);

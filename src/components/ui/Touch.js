@@ -12,6 +12,7 @@ export function Touch({ style, role = 'button', ...rest }) {
   return (
     <Pressable
       role={role}
+      delayPressIn={0}
       onKeyDown={role === 'button' || role === 'link' ? undefined : pressOnSpace}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...rest}

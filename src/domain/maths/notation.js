@@ -26,6 +26,26 @@ function interval(whole, left, open, from, to, right, close) {
     : `\\mathopen{${open}}${from};${to}\\mathclose{${close}}`;
 }
 
+const TALL = /\\(d?frac|binom|int|sum)(?![a-z])/;
+const hasWholeGroups = (latex) => latex.split('{').length === latex.split('}').length;
+
+/** Round brackets grow with a fraction that they hold, unless the author has sized them. */
+function growBrackets(latex) {
+  const open = [];
+  const grown = [];
+  for (const { 0: bracket, index } of latex.matchAll(/(?<!\\(?:left|right|[bB]igg?[lr]?)\s*)[()]/g)) {
+    if (bracket === '(') open.push(index);
+    else if (open.length) {
+      const start = open.pop();
+      const inside = latex.slice(start, index);
+      if (TALL.test(inside) && !/&|\\\\/.test(inside) && hasWholeGroups(inside)) grown.push(start, index);
+    }
+  }
+  return latex.replace(/[()]/g, (bracket, index) =>
+    grown.includes(index) ? `\\${bracket === '(' ? 'left' : 'right'}${bracket}` : bracket,
+  );
+}
+
 const frenchNumbers = (latex) =>
   latex
     .replace(/(\d),(?=\d)/g, '$1{,}')
@@ -37,7 +57,7 @@ export function toFrenchNotation(latex) {
   return latex
     .replace(/^\s*\\false\b/, '')
     .split(TEXT)
-    .map((part, index) => (index % 2 ? part : frenchNumbers(part)))
+    .map((part, index) => (index % 2 ? part : growBrackets(frenchNumbers(part))))
     .join('')
     .replace(/\\;/g, '\\ ')
     .replace(/\\vec\s*\{([A-Z][^{}]+)\}/g, '\\overrightarrow{$1}')

@@ -13,8 +13,8 @@ const effectsOfAttempts = (finished) => ({
 });
 
 /** All that a pupil can do to their progress. An action shows at once; its promise settles once a save was tried. */
-export function createProgress({ storage, now, random, onTrouble }) {
-  const store = createStore(storage, onTrouble);
+export function createProgress({ storage, now, random, onTrouble, whenIdle }) {
+  const store = createStore(storage, onTrouble, whenIdle);
   const startedHere = new Set();
   const today = () => new Date(now()).toISOString();
 

@@ -10,9 +10,9 @@ const applyAll = (changes, items) => changes.reduce((current, change) => change(
  * been applied to a fresh read of the document and written. So neither a failed read nor another tab makes a write lose
  * anything. Changes must be safe to apply twice, since a write that reports failure may have landed.
  *
- * `onTrouble` hears 'unread', 'unsaved', 'corrupt' or 'newer'.
+ * `onTrouble` hears 'unread', 'unsaved', 'corrupt' or 'newer'. Each save first awaits `whenIdle`.
  */
-export function createStore(storage, onTrouble) {
+export function createStore(storage, onTrouble, whenIdle = async () => {}) {
   const slots = Object.fromEntries(COLLECTIONS.map((name) => [name, { text: null, items: [], pending: [] }]));
   const listeners = new Set();
   let state = Object.fromEntries(COLLECTIONS.map((name) => [name, []]));
@@ -83,6 +83,7 @@ export function createStore(storage, onTrouble) {
   /** Writes all that is pending, earlier failures included. */
   const save = () =>
     enqueue(async () => {
+      await whenIdle();
       for (const name of COLLECTIONS) {
         if (slots[name].pending.length) await write(name).catch(() => onTrouble('unsaved'));
       }

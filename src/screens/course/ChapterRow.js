@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LinkRow } from '../../components/lists/LinkRow';
 import { Pill } from '../../components/ui/Pill';
 import { chapterQuizId } from '../../config/course';
+import { loadAhead } from '../../content/chapters';
 import { useProgress } from '../../context/ProgressContext';
 import { formatScore } from '../../domain/numbers/figures';
 import { bestOf, isCompleted } from '../../domain/progress/selectors';
@@ -10,7 +12,7 @@ import { strings } from '../../strings';
 import { themeLooks } from '../../styles/looks';
 import { wrappingRow } from '../../styles/theme';
 
-export function ChapterRow({ chapter }) {
+export const ChapterRow = memo(function ChapterRow({ chapter }) {
   const navigation = useNavigation();
   const completed = useProgress(isCompleted, chapter.id);
   const score = useProgress(bestOf, chapterQuizId(chapter.id));
@@ -18,6 +20,7 @@ export function ChapterRow({ chapter }) {
     <LinkRow
       {...themeLooks[chapter.theme]}
       title={chapter.title}
+      onPressIn={() => loadAhead(chapter.id)}
       onPress={() => navigation.navigate('Chapter', { chapterId: chapter.id })}
     >
       {(completed || score) && (
@@ -28,4 +31,4 @@ export function ChapterRow({ chapter }) {
       )}
     </LinkRow>
   );
-}
+});

@@ -9,6 +9,7 @@ import { chaptersOfGrade } from '../../content/catalogue';
 import { chapterIdsOf } from '../../content/chapterIds';
 import { useProgress } from '../../context/ProgressContext';
 import { completedCount } from '../../domain/progress/selectors';
+import { useGradualCount } from '../../hooks/useGradualCount';
 import { strings } from '../../strings';
 import { MissingScreen } from '../MissingScreen';
 import { ChapterRow } from './ChapterRow';
@@ -17,19 +18,22 @@ export function GradeScreen({ route }) {
   const { gradeCode } = route.params;
   const grade = findGrade(gradeCode);
   const done = useProgress(completedCount, chapterIdsOf(grade?.code));
+  const chapters = chaptersOfGrade(gradeCode);
+  const groups = THEMES.map((theme) => [theme, chapters.filter((chapter) => chapter.theme === theme)]).filter(
+    ([, group]) => group.length,
+  );
+  const count = useGradualCount(groups.length, 2);
   if (!grade) return <MissingScreen />;
 
-  const chapters = chaptersOfGrade(gradeCode);
-  const groups = THEMES.map((theme) => [theme, chapters.filter((chapter) => chapter.theme === theme)]);
   return (
     <ScreenFrame title={grade.label}>
       <Panel>
         <Words bold>{strings.grade.progress(done, chapters.length)}</Words>
         <ProgressTrack value={done} total={chapters.length} />
       </Panel>
-      {groups.map(([theme, group]) => (
+      {groups.slice(0, count).map(([theme, group]) => (
         <Fragment key={theme}>
-          {group.length > 0 && <GroupTitle>{strings.themes[theme]}</GroupTitle>}
+          <GroupTitle>{strings.themes[theme]}</GroupTitle>
           {group.map((chapter) => (
             <ChapterRow key={chapter.id} chapter={chapter} />
           ))}

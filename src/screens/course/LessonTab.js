@@ -18,6 +18,7 @@ export function LessonTab({ content: { chapter, sections }, place, onDone }) {
           key={section.id}
           section={section}
           isLive={section.id === liveId}
+          isStaged={section === sections[0] && !place.targetId}
           onItemLayout={place.onItemLayout}
         />
       ))}

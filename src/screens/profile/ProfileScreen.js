@@ -3,6 +3,7 @@ import { GroupTitle } from '../../components/lists/GroupTitle';
 import { Panel } from '../../components/ui/Panel';
 import { ScoreTile } from '../../components/ui/ScoreTile';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { Words } from '../../components/ui/Words';
 import { GRADES } from '../../config/course';
 import { chapterIdsOf } from '../../content/chapterIds';
 import { useProgress } from '../../context/ProgressContext';
@@ -37,6 +38,9 @@ export function ProfileScreen() {
       <BestScores />
       <GroupTitle>{words.settings}</GroupTitle>
       <SettingsPanel />
+      <Words centred size="tiny">
+        {words.voiceCredit}
+      </Words>
     </ScreenFrame>
   );
 }
