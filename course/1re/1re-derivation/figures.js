@@ -34,16 +34,19 @@ export default ({ graph, plane, panels }) => {
         g.dimension([0, 0], [0, 3.5], '$v$');
       },
     ),
-    'racine-et-absolue': panels("La courbe de la racine carrée quitte l'origine à la verticale. Celle de la valeur absolue y forme un V.", {
-      'Racine carrée': graph({ x: [-1, 3], y: [-1, 3], width: 150, xTicks: [1], yTicks: [1] }, (g) => {
-        g.curve((t) => [t * t, t], { from: 0, to: Math.sqrt(3), ...teal });
-        g.vector([0, 0], [0, 1.7], { color: 'orange', bold: true });
-      }),
-      'Valeur absolue': graph({ x: [-2, 2], y: [-1, 3], width: 150, xTicks: [1], yTicks: [1] }, (g) => {
-        g.plot(Math.abs, teal);
-        g.point([0, 0], { mark: 'dot', color: 'orange' });
-      }),
-    }),
+    'racine-et-absolue': panels(
+      "La courbe de la racine carrée quitte l'origine à la verticale. Celle de la valeur absolue y forme un V.",
+      {
+        'Racine carrée': graph({ x: [-1, 3], y: [-1, 3], width: 150, xTicks: [1], yTicks: [1] }, (g) => {
+          g.curve((t) => [t * t, t], { from: 0, to: Math.sqrt(3), ...teal });
+          g.vector([0, 0], [0, 1.7], { color: 'orange', bold: true });
+        }),
+        'Valeur absolue': graph({ x: [-2, 2], y: [-1, 3], width: 150, xTicks: [1], yTicks: [1] }, (g) => {
+          g.plot(Math.abs, teal);
+          g.point([0, 0], { mark: 'dot', color: 'orange' });
+        }),
+      },
+    ),
     'tangentes-cubique': graph(
       'La courbe de f, ses tangentes horizontales en (−1 ; 3) et (1 ; −1), et sa tangente T en (0 ; 1).',
       { x: [-3, 3], y: [-3, 5], equal: false },
@@ -54,18 +57,30 @@ export default ({ graph, plane, panels }) => {
         for (const a of [-1, 1]) g.tangent(f, a, { arrows: true, color: 'purple' });
       },
     ),
-    rampe: graph('Une rampe descend en douceur de A(0 ; 2) à B(4 ; 0), à plat aux deux bouts.', { x: [-1, 5], y: [0, 3], equal: true }, (g) => {
-      const f = (x) => x ** 3 / 16 - (3 * x * x) / 8 + 2;
-      g.area(f, 0, 4, { fill: 'teal' });
-      g.plot(f, { from: 0, to: 4, ...teal });
-      g.point('A', [0, 2], dot('ne'));
-      g.point('B', [4, 0], dot('n'));
-    }),
-    'parabole-hyperbole': graph("La parabole de la fonction carré et l'hyperbole de la fonction inverse.", { x: [-4, 4], y: [-4, 6], equal: false }, (g) => {
-      g.plot(square, { ...teal, label: '$\\mathcal{P}$' });
-      g.plot((x) => 1 / x, { color: 'purple', label: '$\\mathcal{H}$' });
-    }),
-    'valeur-absolue': graph('La courbe de la fonction valeur absolue, en forme de V.', { x: [-3, 3], y: [-1, 3], height: 180 }, (g) => g.plot(Math.abs, teal)),
+    rampe: graph(
+      'Une rampe descend en douceur de A(0 ; 2) à B(4 ; 0), à plat aux deux bouts.',
+      { x: [-1, 5], y: [0, 3], equal: true },
+      (g) => {
+        const f = (x) => x ** 3 / 16 - (3 * x * x) / 8 + 2;
+        g.area(f, 0, 4, { fill: 'teal' });
+        g.plot(f, { from: 0, to: 4, ...teal });
+        g.point('A', [0, 2], dot('ne'));
+        g.point('B', [4, 0], dot('n'));
+      },
+    ),
+    'parabole-hyperbole': graph(
+      "La parabole de la fonction carré et l'hyperbole de la fonction inverse.",
+      { x: [-4, 4], y: [-4, 6], equal: false },
+      (g) => {
+        g.plot(square, { ...teal, label: '$\\mathcal{P}$' });
+        g.plot((x) => 1 / x, { color: 'purple', label: '$\\mathcal{H}$' });
+      },
+    ),
+    'valeur-absolue': graph(
+      'La courbe de la fonction valeur absolue, en forme de V.',
+      { x: [-3, 3], y: [-1, 3], height: 180 },
+      (g) => g.plot(Math.abs, teal),
+    ),
     'derivee-donnee': graph(
       'La courbe de la dérivée est une parabole qui passe par (−1 ; 2), (0 ; −1), (1 ; −2), (2 ; −1) et (3 ; 2).',
       { x: [-2, 5], y: [-3, 4] },
@@ -75,11 +90,15 @@ export default ({ graph, plane, panels }) => {
         for (const x of [-1, 0, 1, 2, 3]) g.point([x, slope(x)], { mark: 'dot' });
       },
     ),
-    'courbe-u': graph('La courbe de u et sa tangente en A(2 ; 3), qui passe par B(4 ; 2).', { x: [-1, 6], y: [-1, 5] }, (g) => {
-      g.plot((x) => 3 - 0.5 * (x - 2) - 0.4 * (x - 2) ** 2, { ...teal, label: '$\\mathcal{C}_u$' });
-      g.line([2, 3], [4, 2], { color: 'orange' });
-      g.point('A', [2, 3], dot('ne'));
-      g.point('B', [4, 2], dot('ne'));
-    }),
+    'courbe-u': graph(
+      'La courbe de u et sa tangente en A(2 ; 3), qui passe par B(4 ; 2).',
+      { x: [-1, 6], y: [-1, 5] },
+      (g) => {
+        g.plot((x) => 3 - 0.5 * (x - 2) - 0.4 * (x - 2) ** 2, { ...teal, label: '$\\mathcal{C}_u$' });
+        g.line([2, 3], [4, 2], { color: 'orange' });
+        g.point('A', [2, 3], dot('ne'));
+        g.point('B', [4, 2], dot('ne'));
+      },
+    ),
   };
 };

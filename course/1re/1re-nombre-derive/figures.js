@@ -20,16 +20,30 @@ export default ({ graph }) => {
   const outsideFrame = { x: [-4, 5], y: [-4, 12, 2] };
 
   return {
-    secante: graph('La courbe de la fonction carré et la sécante par A(1 ; 1) et B(3 ; 9) : on avance de 2 et on monte de 8.', { x: [-1, 4], y: [-1, 10], yTicks: 2, equal: false }, (g) => {
-      g.plot((x) => x * x, { color: 'teal' });
-      g.line([1, 1], [3, 9], orange);
-      stair(g, [1, 1], [3, 9], '+2', '+8');
-      g.point('A', [1, 1], dot('nw'));
-      g.point('B', [3, 9], dot('nw'));
-    }),
+    secante: graph(
+      'La courbe de la fonction carré et la sécante par A(1 ; 1) et B(3 ; 9) : on avance de 2 et on monte de 8.',
+      { x: [-1, 4], y: [-1, 10], yTicks: 2, equal: false },
+      (g) => {
+        g.plot((x) => x * x, { color: 'teal' });
+        g.line([1, 1], [3, 9], orange);
+        stair(g, [1, 1], [3, 9], '+2', '+8');
+        g.point('A', [1, 1], dot('nw'));
+        g.point('B', [3, 9], dot('nw'));
+      },
+    ),
     'secantes-tangente': graph(
       'Deux sécantes issues de A pivotent vers la tangente T quand leur second point se rapproche de A sur la courbe.',
-      { x: [-0.5, 5], y: [-0.5, 6], grid: false, equal: false, xTicks: [[1, '$a$'], [4, '$a + h$']], yTicks: false },
+      {
+        x: [-0.5, 5],
+        y: [-0.5, 6],
+        grid: false,
+        equal: false,
+        xTicks: [
+          [1, '$a$'],
+          [4, '$a + h$'],
+        ],
+        yTicks: false,
+      },
       (g) => {
         const f = (x) => 1 + 0.3 * (x - 1) + 0.35 * (x - 1) ** 2;
         for (const x of [4, 2.8]) g.line([1, 1], [x, f(x)], { color: 'grey', thin: true });
@@ -41,22 +55,32 @@ export default ({ graph }) => {
         g.point('M', [4, f(4)], dot('nw'));
       },
     ),
-    'lire-echelles': graph('La tangente T en A(2 ; 20) passe par B(4 ; 50). Un carreau vaut 1 en abscisse et 10 en ordonnée.', { x: [0, 6], y: [0, 70, 10] }, (g) => {
-      g.plot((x) => 3.75 * x * x + 5, curve);
-      g.line([2, 20], [4, 50], { color: 'orange', label: '$T$' });
-      stair(g, [2, 20], [4, 50], '+2', '+30');
-      g.point('A', [2, 20], dot('nw'));
-      g.point('B', [4, 50], dot('e'));
-    }),
-    tracer: graph('Depuis A(1 ; 3), on avance de 3 et on descend de 2 pour atteindre B(4 ; 1). La droite (AB) est la tangente en A.', { x: [-2, 6], y: [-1, 5] }, (g) => {
-      contact(g, (x) => 3 - (2 * (x - 1)) / 3 - 0.3 * (x - 1) ** 2, [1, 3], [4, 1], ['n', 's']);
-      stair(g, [1, 3], [4, 1], '+3', '−2');
-    }),
+    'lire-echelles': graph(
+      'La tangente T en A(2 ; 20) passe par B(4 ; 50). Un carreau vaut 1 en abscisse et 10 en ordonnée.',
+      { x: [0, 6], y: [0, 70, 10] },
+      (g) => {
+        g.plot((x) => 3.75 * x * x + 5, curve);
+        g.line([2, 20], [4, 50], { color: 'orange', label: '$T$' });
+        stair(g, [2, 20], [4, 50], '+2', '+30');
+        g.point('A', [2, 20], dot('nw'));
+        g.point('B', [4, 50], dot('e'));
+      },
+    ),
+    tracer: graph(
+      'Depuis A(1 ; 3), on avance de 3 et on descend de 2 pour atteindre B(4 ; 1). La droite (AB) est la tangente en A.',
+      { x: [-2, 6], y: [-1, 5] },
+      (g) => {
+        contact(g, (x) => 3 - (2 * (x - 1)) / 3 - 0.3 * (x - 1) ** 2, [1, 3], [4, 1], ['n', 's']);
+        stair(g, [1, 3], [4, 1], '+3', '−2');
+      },
+    ),
     'trois-tangentes': graph(
       'Une courbe passe par A(−3 ; 1), B(0 ; 4) et C(2 ; 2). La tangente en A passe par (−4 ; −1), celle en B est horizontale, celle en C passe par (4 ; −1).',
       { x: [-5, 5], y: [-3, 5] },
       (g) => {
-        g.plot((x) => (x < 0 ? 4 - (x * x) / 3 : 4 - 0.75 * x * x + x ** 3 / 8 - (x > 2 ? (x - 2) ** 3 / 2 : 0)), { color: 'teal' });
+        g.plot((x) => (x < 0 ? 4 - (x * x) / 3 : 4 - 0.75 * x * x + x ** 3 / 8 - (x > 2 ? (x - 2) ** 3 / 2 : 0)), {
+          color: 'teal',
+        });
         g.segment([-4.4, -1.8], [-1.6, 3.8], orange);
         g.segment([-1.5, 4], [1.5, 4], orange);
         g.segment([1, 3.5], [4.5, -1.75], orange);
@@ -66,19 +90,34 @@ export default ({ graph }) => {
         for (const x of [-4, 4]) g.point([x, -1], { mark: 'dot', ...orange });
       },
     ),
-    'point-exterieur': graph('Une parabole de sommet (0 ; 1), tournée vers le haut, et le point P(1 ; −2) situé en dessous.', outsideFrame, outside),
-    'deux-tangentes': graph('Deux droites issues de P touchent la parabole aux points (−1 ; 2) et (3 ; 10).', outsideFrame, (g) => {
-      outside(g);
-      for (const a of [-1, 3]) {
-        g.line([1, -2], [a, a * a + 1], orange);
-        g.point([a, a * a + 1], { mark: 'dot' });
-      }
-    }),
+    'point-exterieur': graph(
+      'Une parabole de sommet (0 ; 1), tournée vers le haut, et le point P(1 ; −2) situé en dessous.',
+      outsideFrame,
+      outside,
+    ),
+    'deux-tangentes': graph(
+      'Deux droites issues de P touchent la parabole aux points (−1 ; 2) et (3 ; 10).',
+      outsideFrame,
+      (g) => {
+        outside(g);
+        for (const a of [-1, 3]) {
+          g.line([1, -2], [a, a * a + 1], orange);
+          g.point([a, a * a + 1], { mark: 'dot' });
+        }
+      },
+    ),
     hyperbole: graph(
       "Une branche d'hyperbole et sa tangente en M, qui forme avec les axes le triangle OPQ.",
       { x: [-0.5, 5], y: [-0.5, 4], grid: false, xTicks: [[1.5, '$a$']], yTicks: false, origin: 'O' },
       (g) => {
-        g.polygon([[0, 0], [3, 0], [0, 8 / 3]], { fill: 'orange', stroke: false });
+        g.polygon(
+          [
+            [0, 0],
+            [3, 0],
+            [0, 8 / 3],
+          ],
+          { fill: 'orange', stroke: false },
+        );
         g.plot((x) => 2 / x, { ...curve, from: 0.3 });
         g.line([3, 0], [0, 8 / 3], orange);
         g.segment([1.5, 0], [1.5, 4 / 3], { dashed: true, thin: true });
@@ -87,9 +126,13 @@ export default ({ graph }) => {
         g.point('Q', [0, 8 / 3], dot('sw'));
       },
     ),
-    'pente-simple': graph('Une courbe et sa tangente en A(1 ; 3), qui passe par B(3 ; −1).', { x: [-3, 5], y: [-2, 6] }, (g) => {
-      contact(g, (x) => 4 - x * x, [1, 3], [3, -1], ['ne', 'e']);
-    }),
+    'pente-simple': graph(
+      'Une courbe et sa tangente en A(1 ; 3), qui passe par B(3 ; −1).',
+      { x: [-3, 5], y: [-2, 6] },
+      (g) => {
+        contact(g, (x) => 4 - x * x, [1, 3], [3, -1], ['ne', 'e']);
+      },
+    ),
     cuve: graph(
       'Une courbe croissante et sa tangente en A(4 ; 150), qui passe par B(8 ; 250).',
       { x: [0, 12, 2], y: [0, 300, 50], xTitle: '$t$ (min)', yTitle: '$V$ (L)' },
@@ -106,8 +149,12 @@ export default ({ graph }) => {
         g.point('C', [2, -1], dot('s'));
       },
     ),
-    'equation-echelles': graph('Une courbe et sa tangente en A(2 ; 30), qui passe par B(3 ; 10).', { x: [0, 4, 0.5], y: [0, 60, 10], xTicks: 1 }, (g) => {
-      contact(g, (x) => 30 - 20 * (x - 2) - 8 * (x - 2) ** 2, [2, 30], [3, 10], ['ne', 'ne']);
-    }),
+    'equation-echelles': graph(
+      'Une courbe et sa tangente en A(2 ; 30), qui passe par B(3 ; 10).',
+      { x: [0, 4, 0.5], y: [0, 60, 10], xTicks: 1 },
+      (g) => {
+        contact(g, (x) => 30 - 20 * (x - 2) - 8 * (x - 2) ** 2, [2, 30], [3, 10], ['ne', 'ne']);
+      },
+    ),
   };
 };

@@ -1,33 +1,82 @@
 export default ({ tree, plane }) => {
   const not = (name) => `$\\overline{${name}}$`;
-  const split = (name, yes = null, no = null) => [[`$${name}$`, yes], [not(name), no]];
+  const split = (name, yes = null, no = null) => [
+    [`$${name}$`, yes],
+    [not(name), no],
+  ];
   const twoLevels = (alt, [first, second], [yes, no], afterYes, afterNo) =>
-    tree(alt, [[`$${first}$`, yes, split(second, ...afterYes)], [not(first), no, split(second, ...afterNo)]]);
+    tree(alt, [
+      [`$${first}$`, yes, split(second, ...afterYes)],
+      [not(first), no, split(second, ...afterNo)],
+    ]);
   const trials = (left, path = '') =>
-    [['S', 0.2], ['E', 0.8]].map(([letter, weight]) => {
+    [
+      ['S', 0.2],
+      ['E', 0.8],
+    ].map(([letter, weight]) => {
       const word = path + letter;
       if (left > 1) return [`$${letter}$`, weight, trials(left - 1, word)];
       return word.replaceAll('E', '') === 'S' ? [`$${letter}$`, weight, word, 'orange'] : [`$${letter}$`, weight];
     });
   return {
-    velo: twoLevels('Arbre : V a pour probabilité 0,4. Sachant V, R a pour probabilité 0,1. Sachant non V, R a pour probabilité 0,3.', 'VR', [0.4, 0.6], [0.1, 0.9], [0.3, 0.7]),
-    partition: plane('L’univers est découpé en trois bandes A1, A2 et A3. L’évènement B, un ovale, a un morceau dans chaque bande.', { height: 180 }, (g) => {
-      g.ellipse([4.5, 1.8], 3.7, 1.2, { fill: 'orange', color: 'orange' });
-      [1, 2, 3].forEach((k) => {
-        g.rect([3 * k - 3, 0], 3, 4.5);
-        g.text([3 * k - 1.5, 3.8], `$A_${k}$`);
-      });
-      g.text([4.5, 1.8], '$B$');
-    }),
-    vergers: tree('Arbre : A, B et C ont pour probabilités 0,5, 0,3 et 0,2. Sachant chacun, T a pour probabilité 0,1, 0,2 et 0,4.', [
-      ['$A$', 0.5, split('T', 0.1, 0.9)],
-      ['$B$', 0.3, split('T', 0.2, 0.8)],
-      ['$C$', 0.2, split('T', 0.4, 0.6)],
-    ]),
-    feux: twoLevels('Arbre : A a pour probabilité 0,7. Après A comme après non A, B a pour probabilité 0,4.', 'AB', [0.7, 0.3], [0.4, 0.6], [0.4, 0.6]),
-    'trois-epreuves': tree('Arbre de trois épreuves, avec 0,2 pour S et 0,8 pour E. Trois chemins ont un seul succès : SEE, ESE et EES.', trials(3)),
-    'a-completer': twoLevels('Arbre incomplet : A a pour probabilité 0,2. Sachant A, B a pour probabilité 0,9. Sachant non A, non B a pour probabilité 0,6.', 'AB', [0.2, null], [0.9, null], [null, 0.6]),
-    lecture: twoLevels('Arbre : A a pour probabilité 0,3. Sachant A, B a pour probabilité 0,6. Sachant non A, B a pour probabilité 0,2.', 'AB', [0.3, 0.7], [0.6, 0.4], [0.2, 0.8]),
-    inconnue: twoLevels('Arbre incomplet : A a pour probabilité 0,4. Sachant A, B a pour probabilité 0,8. Sachant non A, B a pour probabilité x.', 'AB', [0.4, null], [0.8, null], ['$x$', null]),
+    velo: twoLevels(
+      'Arbre : V a pour probabilité 0,4. Sachant V, R a pour probabilité 0,1. Sachant non V, R a pour probabilité 0,3.',
+      'VR',
+      [0.4, 0.6],
+      [0.1, 0.9],
+      [0.3, 0.7],
+    ),
+    partition: plane(
+      'L’univers est découpé en trois bandes A1, A2 et A3. L’évènement B, un ovale, a un morceau dans chaque bande.',
+      { height: 180 },
+      (g) => {
+        g.ellipse([4.5, 1.8], 3.7, 1.2, { fill: 'orange', color: 'orange' });
+        [1, 2, 3].forEach((k) => {
+          g.rect([3 * k - 3, 0], 3, 4.5);
+          g.text([3 * k - 1.5, 3.8], `$A_${k}$`);
+        });
+        g.text([4.5, 1.8], '$B$');
+      },
+    ),
+    vergers: tree(
+      'Arbre : A, B et C ont pour probabilités 0,5, 0,3 et 0,2. Sachant chacun, T a pour probabilité 0,1, 0,2 et 0,4.',
+      [
+        ['$A$', 0.5, split('T', 0.1, 0.9)],
+        ['$B$', 0.3, split('T', 0.2, 0.8)],
+        ['$C$', 0.2, split('T', 0.4, 0.6)],
+      ],
+    ),
+    feux: twoLevels(
+      'Arbre : A a pour probabilité 0,7. Après A comme après non A, B a pour probabilité 0,4.',
+      'AB',
+      [0.7, 0.3],
+      [0.4, 0.6],
+      [0.4, 0.6],
+    ),
+    'trois-epreuves': tree(
+      'Arbre de trois épreuves, avec 0,2 pour S et 0,8 pour E. Trois chemins ont un seul succès : SEE, ESE et EES.',
+      trials(3),
+    ),
+    'a-completer': twoLevels(
+      'Arbre incomplet : A a pour probabilité 0,2. Sachant A, B a pour probabilité 0,9. Sachant non A, non B a pour probabilité 0,6.',
+      'AB',
+      [0.2, null],
+      [0.9, null],
+      [null, 0.6],
+    ),
+    lecture: twoLevels(
+      'Arbre : A a pour probabilité 0,3. Sachant A, B a pour probabilité 0,6. Sachant non A, B a pour probabilité 0,2.',
+      'AB',
+      [0.3, 0.7],
+      [0.6, 0.4],
+      [0.2, 0.8],
+    ),
+    inconnue: twoLevels(
+      'Arbre incomplet : A a pour probabilité 0,4. Sachant A, B a pour probabilité 0,8. Sachant non A, B a pour probabilité x.',
+      'AB',
+      [0.4, null],
+      [0.8, null],
+      ['$x$', null],
+    ),
   };
 };

@@ -31,64 +31,102 @@ export default ({ plane, panels, polar, triangle }) => {
     g.polygon('ABCD', { labels });
   };
   return {
-    signes: panels('Angle aigu : produit positif. Angle droit : produit nul. Angle obtus : produit négatif.', {
-      Positif: plane((g) => pair(g, 50)),
-      Nul: plane((g) => pair(g, 90)),
-      Négatif: plane((g) => pair(g, 125)),
-    }, { sameScale: true }),
-    projection: panels('H est le projeté orthogonal de C sur (AB). Il est du côté de B si l’angle est aigu, de l’autre côté si l’angle est obtus.', { 'Même sens': projected(1.7), 'Sens contraires': projected(-1.3) }, { sameScale: true }),
-    carre: plane('Un carré ABCD, avec I milieu de [AB] et J milieu de [BC]. Les segments [AJ] et [DI] sont tracés.', small, (g) => {
-      rectangle(g, 2, 2);
-      g.points({ I: [1, 0], J: [2, 1] });
-      g.segment('AJ', blue);
-      g.segment('DI', orange);
-    }),
-    'carre-angle': plane('Un carré ABCD, avec I milieu de [AB] et J milieu de [BC]. L’angle IDJ est marqué.', small, (g) => {
-      rectangle(g, 2, 2);
-      g.points({ I: [1, 0], J: [2, 1] });
-      g.path('IDJ', blue);
-      g.angle('IDJ');
-    }),
-    'angle-repere': plane('Sur un quadrillage, le triangle ABC et son angle en A.', { grid: true, height: 200 }, (g) => {
-      g.points({ A: [1, 1], B: [4, 2], C: [2, 3] });
-      g.polygon('ABC', { fill: 'teal' });
-      g.angle('BAC', '?');
-    }),
+    signes: panels(
+      'Angle aigu : produit positif. Angle droit : produit nul. Angle obtus : produit négatif.',
+      {
+        Positif: plane((g) => pair(g, 50)),
+        Nul: plane((g) => pair(g, 90)),
+        Négatif: plane((g) => pair(g, 125)),
+      },
+      { sameScale: true },
+    ),
+    projection: panels(
+      'H est le projeté orthogonal de C sur (AB). Il est du côté de B si l’angle est aigu, de l’autre côté si l’angle est obtus.',
+      { 'Même sens': projected(1.7), 'Sens contraires': projected(-1.3) },
+      { sameScale: true },
+    ),
+    carre: plane(
+      'Un carré ABCD, avec I milieu de [AB] et J milieu de [BC]. Les segments [AJ] et [DI] sont tracés.',
+      small,
+      (g) => {
+        rectangle(g, 2, 2);
+        g.points({ I: [1, 0], J: [2, 1] });
+        g.segment('AJ', blue);
+        g.segment('DI', orange);
+      },
+    ),
+    'carre-angle': plane(
+      'Un carré ABCD, avec I milieu de [AB] et J milieu de [BC]. L’angle IDJ est marqué.',
+      small,
+      (g) => {
+        rectangle(g, 2, 2);
+        g.points({ I: [1, 0], J: [2, 1] });
+        g.path('IDJ', blue);
+        g.angle('IDJ');
+      },
+    ),
+    'angle-repere': plane(
+      'Sur un quadrillage, le triangle ABC et son angle en A.',
+      { grid: true, height: 200 },
+      (g) => {
+        g.points({ A: [1, 1], B: [4, 2], C: [2, 3] });
+        g.polygon('ABC', { fill: 'teal' });
+        g.angle('BAC', '?');
+      },
+    ),
     'al-kashi': plane('Un triangle ABC. Les côtés a, b et c sont opposés aux sommets A, B et C.', small, (g) => {
       g.points('ABC', triangle(6, 4, 5.5));
       g.polygon('ABC', { fill: 'teal', labels: ['$c$', '$a$', '$b$'] });
       g.angle('BAC');
     }),
     'huit-cinq': twoSides('Un triangle ABC avec AB = 8, AC = 5 et un angle de 60 degrés en A.', 8, 5, 60),
-    diametre: plane('Un point M du cercle de diamètre [AB], de centre I. L’angle AMB est droit.', { height: 210 }, (g) => {
-      g.circle(O, 2, { color: 'teal' });
-      g.points({ A: [-2, 0], B: [2, 0], I: O, M: polar(O, 2, 115) });
-      g.segment('AI', { ticks: 1 });
-      g.segment('IB', { ticks: 1 });
-      g.vector('MA', blue);
-      g.vector('MB', orange);
-      g.rightAngle('AMB');
-    }),
+    diametre: plane(
+      'Un point M du cercle de diamètre [AB], de centre I. L’angle AMB est droit.',
+      { height: 210 },
+      (g) => {
+        g.circle(O, 2, { color: 'teal' });
+        g.points({ A: [-2, 0], B: [2, 0], I: O, M: polar(O, 2, 115) });
+        g.segment('AI', { ticks: 1 });
+        g.segment('IB', { ticks: 1 });
+        g.vector('MA', blue);
+        g.vector('MB', orange);
+        g.rightAngle('AMB');
+      },
+    ),
     rectangle: plane('Un rectangle ABCD de centre O, avec AB = 6 et AD = 4.', small, (g) => {
       rectangle(g, 6, 4, [6, null, null, 4]);
       g.segment('AC', { color: 'grey' });
       g.segment('BD', { color: 'grey' });
       g.point('O', [3, 2], { at: 'n' });
     }),
-    phare: twoSides('Le phare est en A et les bateaux en B et C. AB = 5 km, AC = 3 km et l’angle en A mesure 120 degrés.', 5, 3, 120, ['5 km', null, '3 km']),
-    'carre-mobile': plane('Un carré ABCD. M est sur la diagonale [AC]. P et Q sont ses projetés orthogonaux sur [AB] et [BC].', { height: 210 }, (g) => {
-      rectangle(g, 1, 1);
-      g.segment('AC', { color: 'grey' });
-      g.points({ M: [0.62, 0.62], P: [0.62, 0], Q: [1, 0.62] });
-      g.path('PMQ', { dashed: true });
-      g.segment('DM', blue);
-      g.segment('PQ', orange);
-    }),
-    quadrillage: plane('Depuis A, le point B est 4 carreaux à droite. Le point C est 2 carreaux à gauche et 3 carreaux plus haut.', { grid: true, height: 200 }, (g) => {
-      g.points({ A: O, B: [4, 0], C: [-2, 3] });
-      g.vector('AB', blue);
-      g.vector('AC', orange);
-    }),
+    phare: twoSides(
+      'Le phare est en A et les bateaux en B et C. AB = 5 km, AC = 3 km et l’angle en A mesure 120 degrés.',
+      5,
+      3,
+      120,
+      ['5 km', null, '3 km'],
+    ),
+    'carre-mobile': plane(
+      'Un carré ABCD. M est sur la diagonale [AC]. P et Q sont ses projetés orthogonaux sur [AB] et [BC].',
+      { height: 210 },
+      (g) => {
+        rectangle(g, 1, 1);
+        g.segment('AC', { color: 'grey' });
+        g.points({ M: [0.62, 0.62], P: [0.62, 0], Q: [1, 0.62] });
+        g.path('PMQ', { dashed: true });
+        g.segment('DM', blue);
+        g.segment('PQ', orange);
+      },
+    ),
+    quadrillage: plane(
+      'Depuis A, le point B est 4 carreaux à droite. Le point C est 2 carreaux à gauche et 3 carreaux plus haut.',
+      { grid: true, height: 200 },
+      (g) => {
+        g.points({ A: O, B: [4, 0], C: [-2, 3] });
+        g.vector('AB', blue);
+        g.vector('AC', orange);
+      },
+    ),
     isocele: plane('Un triangle ABC isocèle en C, avec AB = 6 et AC = BC = 5.', small, (g) => {
       g.points('ABC', triangle(6, 5, 5));
       g.polygon('ABC', { fill: 'teal', labels: [6, 5, 5] });

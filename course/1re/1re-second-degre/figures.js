@@ -24,9 +24,11 @@ export default ({ graph, plane, panels, signTable }) => {
       },
       { columns: 3 },
     ),
-    'signe-deux-racines': signs('Le trinôme est positif avant moins un tiers, négatif entre moins un tiers et 2, positif après 2.', ['-\\frac{1}{3}', 2], [
-      { label: 'f(x)', signs: '+ 0 - 0 +' },
-    ]),
+    'signe-deux-racines': signs(
+      'Le trinôme est positif avant moins un tiers, négatif entre moins un tiers et 2, positif après 2.',
+      ['-\\frac{1}{3}', 2],
+      [{ label: 'f(x)', signs: '+ 0 - 0 +' }],
+    ),
     'parabole-droite': graph(
       "Une parabole tournée vers le bas et une droite se coupent aux points d'abscisses −2 et 3. La parabole est sous la droite avant −2 et après 3.",
       { x: [-4, 5], y: [-6, 8, 2] },
@@ -37,42 +39,86 @@ export default ({ graph, plane, panels, signTable }) => {
         g.point([3, 2], { mark: 'dot' });
       },
     ),
-    'signe-difference': signs('Le trinôme d est négatif avant −2, positif entre −2 et 3, négatif après 3.', [-2, 3], [
-      { label: 'd(x)', signs: '- 0 + 0 -' },
-    ]),
+    'signe-difference': signs(
+      'Le trinôme d est négatif avant −2, positif entre −2 et 3, négatif après 3.',
+      [-2, 3],
+      [{ label: 'd(x)', signs: '- 0 + 0 -' }],
+    ),
     plaque: plane('Une plaque de x sur x + 3, avec un carré de côté 2 marqué à chaque coin.', { height: 210 }, (g) => {
       g.rect([0, 0], 12, 9);
       g.rect([2, 2], 8, 5, { dashed: true, fill: 'teal', label: 'fond' });
-      for (const corner of [[0, 0], [10, 0], [0, 7], [10, 7]]) g.rect(corner, 2, 2, { fill: 'grey' });
+      for (const corner of [
+        [0, 0],
+        [10, 0],
+        [0, 7],
+        [10, 7],
+      ])
+        g.rect(corner, 2, 2, { fill: 'grey' });
       g.dimension([0, 0], [12, 0], '$x + 3$');
       g.dimension([12, 0], [12, 9], '$x$');
       g.dimension([0, 9], [2, 9], '2');
     }),
-    'signe-quotient': signs('Le quotient est négatif avant −4, positif de −4 à 2, non défini en 2, négatif de 2 à 3, positif après 3.', [-4, 2, 3], [
-      { label: 'N(x)', signs: '+ 0 - | - 0 +' },
-      { label: 'x - 2', signs: '- | - 0 + | +' },
-      { label: 'Q(x)', signs: '- 0 + || - 0 +' },
-    ]),
-    drapeau: plane('Un drapeau de 8 dm sur 6 dm, traversé par une bande verticale et une bande horizontale de largeur x.', { height: 210 }, (g) => {
-      const [l, r, b, t] = [2.2, 3.6, 2.3, 3.7];
-      g.polygon([[l, 0], [r, 0], [r, b], [8, b], [8, t], [r, t], [r, 6], [l, 6], [l, t], [0, t], [0, b], [l, b]], { fill: 'orange' });
-      g.rect([0, 0], 8, 6);
-      g.dimension([0, 0], [8, 0], '8 dm');
-      g.dimension([0, 0], [0, 6], '6 dm');
-      g.dimension([l, 6], [r, 6], '$x$');
-      g.dimension([8, b], [8, t], '$x$');
-    }),
-    'droite-pivotante': graph('La parabole P et la droite obtenue pour m = 1, qui passe sous la parabole.', { x: [-4, 5], y: [-4, 12, 2] }, (g) => {
-      g.plot((x) => x * x - x + 3, parabola);
-      g.plot((x) => x - 1, { color: 'orange', label: '$d_1$' });
-    }),
-    'sous-axe': graph('Une parabole tournée vers le bas, dont le sommet a pour coordonnées (1 ; −1).', { x: [-3, 5], y: [-5, 1] }, (g) => {
-      g.plot((x) => -1 - 0.6 * (x - 1) ** 2, { color: 'teal' });
-    }),
-    'sous-la-droite': graph('La parabole P, tournée vers le haut, est coupée en deux points par la droite d.', { x: [-2, 5], y: [-4, 6], grid: false, xTicks: false, yTicks: false }, (g) => {
-      g.plot((x) => x * x - 2 * x - 1, parabola);
-      g.plot((x) => 2 * x - 3, { color: 'orange', label: '$d$' });
-    }),
+    'signe-quotient': signs(
+      'Le quotient est négatif avant −4, positif de −4 à 2, non défini en 2, négatif de 2 à 3, positif après 3.',
+      [-4, 2, 3],
+      [
+        { label: 'N(x)', signs: '+ 0 - | - 0 +' },
+        { label: 'x - 2', signs: '- | - 0 + | +' },
+        { label: 'Q(x)', signs: '- 0 + || - 0 +' },
+      ],
+    ),
+    drapeau: plane(
+      'Un drapeau de 8 dm sur 6 dm, traversé par une bande verticale et une bande horizontale de largeur x.',
+      { height: 210 },
+      (g) => {
+        const [l, r, b, t] = [2.2, 3.6, 2.3, 3.7];
+        g.polygon(
+          [
+            [l, 0],
+            [r, 0],
+            [r, b],
+            [8, b],
+            [8, t],
+            [r, t],
+            [r, 6],
+            [l, 6],
+            [l, t],
+            [0, t],
+            [0, b],
+            [l, b],
+          ],
+          { fill: 'orange' },
+        );
+        g.rect([0, 0], 8, 6);
+        g.dimension([0, 0], [8, 0], '8 dm');
+        g.dimension([0, 0], [0, 6], '6 dm');
+        g.dimension([l, 6], [r, 6], '$x$');
+        g.dimension([8, b], [8, t], '$x$');
+      },
+    ),
+    'droite-pivotante': graph(
+      'La parabole P et la droite obtenue pour m = 1, qui passe sous la parabole.',
+      { x: [-4, 5], y: [-4, 12, 2] },
+      (g) => {
+        g.plot((x) => x * x - x + 3, parabola);
+        g.plot((x) => x - 1, { color: 'orange', label: '$d_1$' });
+      },
+    ),
+    'sous-axe': graph(
+      'Une parabole tournée vers le bas, dont le sommet a pour coordonnées (1 ; −1).',
+      { x: [-3, 5], y: [-5, 1] },
+      (g) => {
+        g.plot((x) => -1 - 0.6 * (x - 1) ** 2, { color: 'teal' });
+      },
+    ),
+    'sous-la-droite': graph(
+      'La parabole P, tournée vers le haut, est coupée en deux points par la droite d.',
+      { x: [-2, 5], y: [-4, 6], grid: false, xTicks: false, yTicks: false },
+      (g) => {
+        g.plot((x) => x * x - 2 * x - 1, parabola);
+        g.plot((x) => 2 * x - 3, { color: 'orange', label: '$d$' });
+      },
+    ),
     bassin: plane("Un bassin de 8 m sur 6 m, entouré d'une allée de largeur x.", { height: 210 }, (g) => {
       g.rect([-1.4, -1.4], 10.8, 8.8);
       g.rect([0, 0], 8, 6, { fill: 'blue' });

@@ -6,7 +6,13 @@ export default ({ graph, plane, space, panels, signTable }) => {
   const stacked = { x: [-2, 4], y: [-3, 3], equal: false, width: 260, height: 170 };
   const [left, right] = ['-\\infty', '+\\infty'];
   const study = (alt, name, x, signs, variations) =>
-    signTable(alt, { x, rows: [{ label: `${name}'(x)`, signs }, { label: name, variations }] });
+    signTable(alt, {
+      x,
+      rows: [
+        { label: `${name}'(x)`, signs },
+        { label: name, variations },
+      ],
+    });
   const mirrored = (f, a) =>
     graph(small, (g) => {
       g.plot(f, teal);
@@ -20,10 +26,13 @@ export default ({ graph, plane, space, panels, signTable }) => {
     });
 
   return {
-    'paire-impaire': panels("Une courbe symétrique par rapport à l'axe des ordonnées, et une courbe symétrique par rapport à l'origine.", {
-      Paire: mirrored((x) => x ** 4 / 2 - x * x - 1, 1.8),
-      Impaire: mirrored((x) => x ** 3 - 2 * x, 1.7),
-    }),
+    'paire-impaire': panels(
+      "Une courbe symétrique par rapport à l'axe des ordonnées, et une courbe symétrique par rapport à l'origine.",
+      {
+        Paire: mirrored((x) => x ** 4 / 2 - x * x - 1, 1.8),
+        Impaire: mirrored((x) => x ** 3 - 2 * x, 1.7),
+      },
+    ),
     'f-et-derivee': panels(
       "La fonction f croît jusqu'en 0, décroît de 0 à 2, puis croît. Sa dérivée est positive avant 0, négative entre 0 et 2, positive après 2.",
       {
@@ -39,7 +48,13 @@ export default ({ graph, plane, space, panels, signTable }) => {
       },
       { columns: 1 },
     ),
-    'tableau-cubique': study("f croît jusqu'à 25, atteint en −3, décroît jusqu'à −7, atteint en 1, puis croît.", 'f', [left, -3, 1, right], '+ 0 - 0 +', ['-', '+ 25', '- -7', '+']),
+    'tableau-cubique': study(
+      "f croît jusqu'à 25, atteint en −3, décroît jusqu'à −7, atteint en 1, puis croît.",
+      'f',
+      [left, -3, 1, right],
+      '+ 0 - 0 +',
+      ['-', '+ 25', '- -7', '+'],
+    ),
     'tableau-quotient': study(
       "f croît jusqu'à −2, atteint en −1, puis décroît jusqu'à la valeur interdite 1. Ensuite, elle décroît jusqu'à 6, atteint en 3, puis croît.",
       'f',
@@ -47,30 +62,67 @@ export default ({ graph, plane, space, panels, signTable }) => {
       '+ 0 - || - 0 +',
       ['-', '+ -2', '- || +', '- 6', '+'],
     ),
-    'sommet-ou-palier': panels("Deux courbes ont une tangente horizontale. La première y atteint un maximum ; la seconde, celle de la fonction cube, continue de monter.", {
-      'Un maximum': flatAt((x) => 1.5 - (x - 0.8) ** 2, 0.8),
-      "Pas d'extremum": flatAt((x) => x ** 3, 0),
-    }),
-    carton: plane('Un carton carré de 12 cm de côté, avec un carré de côté x marqué à chaque coin.', { height: 210 }, (g) => {
-      g.rect([0, 0], 12, 12);
-      g.rect([2.6, 2.6], 6.8, 6.8, { dashed: true, fill: 'teal' });
-      for (const x of [0, 9.4]) for (const y of [0, 9.4]) g.rect([x, y], 2.6, 2.6, { fill: 'grey' });
-      g.text([6, 2.6], '$12 - 2x$', { at: 'n' });
-      g.dimension([0, 0], [12, 0], '12 cm');
-      g.dimension([12, 9.4], [12, 12], '$x$');
-    }),
-    'tableau-volume': study('V croît de 0 à 128 quand x va de 0 à 2, puis décroît de 128 à 0 quand x va de 2 à 6.', 'V', [0, 2, 6], '+ 0 - 0', ['- 0', '+ 128', '- 0']),
-    'tableau-difference': study('d décroît de 16 à 0 quand x va de 0 à 2, puis croît.', 'd', [0, 2, right], '- 0 +', ['+ 16', '- 0', '+']),
-    'courbe-et-tangente': graph('La courbe de f touche sa tangente T en (0 ; 1), reste en dessous, puis la traverse en (2 ; 3).', { x: [-2, 3], y: [-2, 5], equal: false }, (g) => {
-      g.plot((x) => x ** 3 - 2 * x * x + x + 1, curve);
-      g.plot((x) => x + 1, { color: 'orange', label: '$T$' });
-      for (const x of [0, 2]) g.point([x, x + 1], { mark: 'dot' });
-    }),
-    'derivee-exercice': graph("La courbe de la dérivée est au-dessus de l'axe de −4 à −2, en dessous de −2 à 3, au-dessus de 3 à 4.", { x: [-5, 5], y: [-3, 5] }, (g) => {
-      g.plot((x) => ((x + 2) * (x - 3)) / 3, { ...derivative, from: -4, to: 4, ends: true });
-    }),
-    'tableau-borne': study('f décroît de −8 à −15 entre −3 et −2, croît jusqu’à 17 en 2, puis décroît jusqu’à −64 en 5.', 'f', [-3, -2, 2, 5], '- 0 + 0 -', ['+ -8', '- -15', '+ 17', '- -64']),
-    'tableau-palier': study("f décroît en passant par 2 en 0, jusqu'à 1, atteint en 1, puis croît.", 'f', [left, 0, 1, right], '- 0 - 0 +', ['+', '= 2', '- 1', '+']),
+    'sommet-ou-palier': panels(
+      'Deux courbes ont une tangente horizontale. La première y atteint un maximum ; la seconde, celle de la fonction cube, continue de monter.',
+      {
+        'Un maximum': flatAt((x) => 1.5 - (x - 0.8) ** 2, 0.8),
+        "Pas d'extremum": flatAt((x) => x ** 3, 0),
+      },
+    ),
+    carton: plane(
+      'Un carton carré de 12 cm de côté, avec un carré de côté x marqué à chaque coin.',
+      { height: 210 },
+      (g) => {
+        g.rect([0, 0], 12, 12);
+        g.rect([2.6, 2.6], 6.8, 6.8, { dashed: true, fill: 'teal' });
+        for (const x of [0, 9.4]) for (const y of [0, 9.4]) g.rect([x, y], 2.6, 2.6, { fill: 'grey' });
+        g.text([6, 2.6], '$12 - 2x$', { at: 'n' });
+        g.dimension([0, 0], [12, 0], '12 cm');
+        g.dimension([12, 9.4], [12, 12], '$x$');
+      },
+    ),
+    'tableau-volume': study(
+      'V croît de 0 à 128 quand x va de 0 à 2, puis décroît de 128 à 0 quand x va de 2 à 6.',
+      'V',
+      [0, 2, 6],
+      '+ 0 - 0',
+      ['- 0', '+ 128', '- 0'],
+    ),
+    'tableau-difference': study('d décroît de 16 à 0 quand x va de 0 à 2, puis croît.', 'd', [0, 2, right], '- 0 +', [
+      '+ 16',
+      '- 0',
+      '+',
+    ]),
+    'courbe-et-tangente': graph(
+      'La courbe de f touche sa tangente T en (0 ; 1), reste en dessous, puis la traverse en (2 ; 3).',
+      { x: [-2, 3], y: [-2, 5], equal: false },
+      (g) => {
+        g.plot((x) => x ** 3 - 2 * x * x + x + 1, curve);
+        g.plot((x) => x + 1, { color: 'orange', label: '$T$' });
+        for (const x of [0, 2]) g.point([x, x + 1], { mark: 'dot' });
+      },
+    ),
+    'derivee-exercice': graph(
+      "La courbe de la dérivée est au-dessus de l'axe de −4 à −2, en dessous de −2 à 3, au-dessus de 3 à 4.",
+      { x: [-5, 5], y: [-3, 5] },
+      (g) => {
+        g.plot((x) => ((x + 2) * (x - 3)) / 3, { ...derivative, from: -4, to: 4, ends: true });
+      },
+    ),
+    'tableau-borne': study(
+      'f décroît de −8 à −15 entre −3 et −2, croît jusqu’à 17 en 2, puis décroît jusqu’à −64 en 5.',
+      'f',
+      [-3, -2, 2, 5],
+      '- 0 + 0 -',
+      ['+ -8', '- -15', '+ 17', '- -64'],
+    ),
+    'tableau-palier': study(
+      "f décroît en passant par 2 en 0, jusqu'à 1, atteint en 1, puis croît.",
+      'f',
+      [left, 0, 1, right],
+      '- 0 - 0 +',
+      ['+', '= 2', '- 1', '+'],
+    ),
     citerne: space('Un pavé droit à base carrée de côté x, de hauteur h.', { height: 180 }, (g) => {
       g.cuboid(4, 4, 2.8, { fill: 'blue' });
       g.segment([0, 0, 0], [4, 0, 0], { label: '$x$', at: 's' });
@@ -87,33 +139,66 @@ export default ({ graph, plane, space, panels, signTable }) => {
         for (const [name, [x, y, at]] of Object.entries(corners)) g.point(name, [x, y], { at });
       },
     ),
-    'tangente-entre': graph('La droite T passe entre la courbe de f, au-dessus, et celle de g, en dessous. Les trois se touchent en (1 ; 1).', { x: [0, 4], y: [-2, 5], equal: false }, (g) => {
-      g.plot((x) => x * x, curve);
-      g.plot((x) => 3 - 2 / x, { color: 'purple', label: '$\\mathcal{C}_g$', from: 0.2 });
-      g.plot((x) => 2 * x - 1, { color: 'orange', label: '$T$' });
-      g.point([1, 1], { mark: 'dot' });
-    }),
+    'tangente-entre': graph(
+      'La droite T passe entre la courbe de f, au-dessus, et celle de g, en dessous. Les trois se touchent en (1 ; 1).',
+      { x: [0, 4], y: [-2, 5], equal: false },
+      (g) => {
+        g.plot((x) => x * x, curve);
+        g.plot((x) => 3 - 2 / x, { color: 'purple', label: '$\\mathcal{C}_g$', from: 0.2 });
+        g.plot((x) => 2 * x - 1, { color: 'orange', label: '$T$' });
+        g.point([1, 1], { mark: 'dot' });
+      },
+    ),
     'courbe-f': graph(
       "La courbe part de (−3 ; 2), atteint un sommet en (−2 ; 3), coupe l'axe en 0, atteint un creux en (2 ; −1), recoupe l'axe en 3 et finit en (4 ; 2).",
       { x: [-4, 5], y: [-2, 4] },
       (g) => {
-        g.spline([[-3, 2, 2], [-2, 3, 0], [0, 0, -1.3], [2, -1, 0], [3, 0, 1.7], [4, 2, 2.2]], { ...curve, ends: true });
-        for (const point of [[-2, 3], [2, -1]]) g.point(point, { mark: 'dot' });
+        g.spline(
+          [
+            [-3, 2, 2],
+            [-2, 3, 0],
+            [0, 0, -1.3],
+            [2, -1, 0],
+            [3, 0, 1.7],
+            [4, 2, 2.2],
+          ],
+          { ...curve, ends: true },
+        );
+        for (const point of [
+          [-2, 3],
+          [2, -1],
+        ])
+          g.point(point, { mark: 'dot' });
       },
     ),
     'tableau-ecart': signTable("La fonction d décroît jusqu'à la valeur 2, atteinte en −1, puis croît.", {
       x: [left, -1, right],
       rows: [{ label: 'd', variations: ['+', '- 2', '+'] }],
     }),
-    'derivee-controle': graph("La courbe de la dérivée est une parabole de sommet (−1 ; 2), qui coupe l'axe des abscisses en −3 et en 1.", { x: [-5, 3], y: [-3, 3] }, (g) => {
-      g.plot((x) => ((x + 3) * (1 - x)) / 2, { ...derivative, from: -4, to: 2, ends: true });
-    }),
-    enclos: plane('Un terrain rectangulaire contre un mur. Le grillage suit le côté opposé au mur et trois segments de longueur x perpendiculaires au mur.', (g) => {
-      g.rect([0, 0], 8, 4, { fill: 'green', stroke: false });
-      g.rect([-1, 4], 10, 0.8, { fill: 'grey', label: 'mur' });
-      g.path([[0, 4], [0, 0], [8, 0], [8, 4]], { color: 'orange', bold: true });
-      g.segment([4, 0], [4, 4], { color: 'orange', bold: true });
-      g.dimension([0, 0], [0, 4], '$x$');
-    }),
+    'derivee-controle': graph(
+      "La courbe de la dérivée est une parabole de sommet (−1 ; 2), qui coupe l'axe des abscisses en −3 et en 1.",
+      { x: [-5, 3], y: [-3, 3] },
+      (g) => {
+        g.plot((x) => ((x + 3) * (1 - x)) / 2, { ...derivative, from: -4, to: 2, ends: true });
+      },
+    ),
+    enclos: plane(
+      'Un terrain rectangulaire contre un mur. Le grillage suit le côté opposé au mur et trois segments de longueur x perpendiculaires au mur.',
+      (g) => {
+        g.rect([0, 0], 8, 4, { fill: 'green', stroke: false });
+        g.rect([-1, 4], 10, 0.8, { fill: 'grey', label: 'mur' });
+        g.path(
+          [
+            [0, 4],
+            [0, 0],
+            [8, 0],
+            [8, 4],
+          ],
+          { color: 'orange', bold: true },
+        );
+        g.segment([4, 0], [4, 4], { color: 'orange', bold: true });
+        g.dimension([0, 0], [0, 4], '$x$');
+      },
+    ),
   };
 };

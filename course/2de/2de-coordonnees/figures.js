@@ -10,12 +10,16 @@ export default ({ plane, graph, apex }) => {
   };
 
   return {
-    base: graph('Les vecteurs de base i et j, et un vecteur u qui avance de 4 unités et descend de 3.', { x: [-1, 8], y: [-1, 6], equal: true, origin: 'O', xTicks: false, yTicks: false }, (g) => {
-      g.vector([0, 0], [1, 0], { label: '$\\vec{i}$', color: 'teal', bold: true, at: 's' });
-      g.vector([0, 0], [0, 1], { label: '$\\vec{j}$', color: 'teal', bold: true, at: 'w' });
-      arrow(g, [2, 5], [6, 2], 'u');
-      legs(g, [2, 5], [6, 2], '$4\\vec{i}$', '$-3\\vec{j}$');
-    }),
+    base: graph(
+      'Les vecteurs de base i et j, et un vecteur u qui avance de 4 unités et descend de 3.',
+      { x: [-1, 8], y: [-1, 6], equal: true, origin: 'O', xTicks: false, yTicks: false },
+      (g) => {
+        g.vector([0, 0], [1, 0], { label: '$\\vec{i}$', color: 'teal', bold: true, at: 's' });
+        g.vector([0, 0], [0, 1], { label: '$\\vec{j}$', color: 'teal', bold: true, at: 'w' });
+        arrow(g, [2, 5], [6, 2], 'u');
+        legs(g, [2, 5], [6, 2], '$4\\vec{i}$', '$-3\\vec{j}$');
+      },
+    ),
     'vecteur-ab': frame('De A(−2 ; 1) à B(3 ; 4), on avance de 5 et on monte de 3.', [-3, 5], [-1, 5], (g) => {
       g.points({ A: [-2, 1], B: [3, 4] }, { mark: 'dot' });
       g.vector('AB', { color: 'blue' });
@@ -33,25 +37,40 @@ export default ({ plane, graph, apex }) => {
       for (const ends of ['AM', 'MB']) g.segment(ends, { ticks: 2, color: 'blue' });
       g.guide([2, 3]);
     }),
-    distance: frame('Le segment [AB] est l’hypoténuse d’un triangle rectangle dont les autres côtés mesurent 4 et 2.', [-1, 7], [-1, 5], (g) => {
-      g.points({ A: [6, 2], B: [2, 4] }, { mark: 'dot' });
-      g.vector('AB', { color: 'blue', label: '$\\sqrt{20}$' });
-      g.rightAngle(['A', legs(g, [6, 2], [2, 4], '4', '2'), 'B']);
-    }),
+    distance: frame(
+      'Le segment [AB] est l’hypoténuse d’un triangle rectangle dont les autres côtés mesurent 4 et 2.',
+      [-1, 7],
+      [-1, 5],
+      (g) => {
+        g.points({ A: [6, 2], B: [2, 4] }, { mark: 'dot' });
+        g.vector('AB', { color: 'blue', label: '$\\sqrt{20}$' });
+        g.rightAngle(['A', legs(g, [6, 2], [2, 4], '4', '2'), 'B']);
+      },
+    ),
     rectangle: frame('Le quadrilatère EFGH et ses diagonales, dans un repère.', [-4, 6], [-4, 5], (g) => {
       g.point('E', [-3, 0], { at: 'nw' });
       g.points({ F: [-1, 4], G: [5, 1], H: [3, -3] });
       g.polygon('EFGH', { color: 'blue' });
       for (const ends of ['EG', 'FH']) g.segment(ends, { dashed: true, color: 'orange' });
     }),
-    'presque-alignes': frame('Les points A(−4 ; −1), B(−1 ; 1) et C(4 ; 4) semblent alignés.', [-5, 5], [-2, 5], (g) => {
-      g.points({ A: [-4, -1], B: [-1, 1], C: [4, 4] }, { color: 'blue', at: 'nw' });
-    }),
-    'e-lire': frame('Le vecteur u va de (−4 ; 1) à (−1 ; 3), v de (4 ; 1) à (2 ; 4), et w de (−3 ; −1) à (−3 ; −3).', [-5, 5], [-4, 5], (g) => {
-      arrow(g, [-4, 1], [-1, 3], 'u');
-      arrow(g, [4, 1], [2, 4], 'v', 'orange');
-      arrow(g, [-3, -1], [-3, -3], 'w', 'purple');
-    }),
+    'presque-alignes': frame(
+      'Les points A(−4 ; −1), B(−1 ; 1) et C(4 ; 4) semblent alignés.',
+      [-5, 5],
+      [-2, 5],
+      (g) => {
+        g.points({ A: [-4, -1], B: [-1, 1], C: [4, 4] }, { color: 'blue', at: 'nw' });
+      },
+    ),
+    'e-lire': frame(
+      'Le vecteur u va de (−4 ; 1) à (−1 ; 3), v de (4 ; 1) à (2 ; 4), et w de (−3 ; −1) à (−3 ; −3).',
+      [-5, 5],
+      [-4, 5],
+      (g) => {
+        arrow(g, [-4, 1], [-1, 3], 'u');
+        arrow(g, [4, 1], [2, 4], 'v', 'orange');
+        arrow(g, [-3, -1], [-3, -3], 'w', 'purple');
+      },
+    ),
     'e-triangle': frame('Le triangle RST dans un repère.', [-3, 6], [-2, 4], (g) => {
       g.points({ R: [-2, -1], S: [1, 3] });
       g.point('T', [5, 0], { at: 'ne' });
@@ -61,26 +80,41 @@ export default ({ plane, graph, apex }) => {
       g.points({ K: [-4, -2], L: [5, 1], M: [2, 4], N: [-1, 3] });
       g.polygon('KLMN', { color: 'blue' });
     }),
-    'e-antenne': frame('Les villages A(1 ; 2) et B(7 ; 4). La route suit l’axe des abscisses.', [-1, 9], [-1, 5], (g) => {
-      g.points({ A: [1, 2], B: [7, 4] }, { color: 'blue' });
-      g.segment([-1, 0], [8.5, 0], { color: 'orange', bold: true, label: 'route', at: 'n' });
-    }),
-    'e-carre': plane('Le carré ABCD, le triangle équilatéral ABE à l’intérieur et le triangle équilatéral BCF à l’extérieur.', (g) => {
-      g.points({ A: [0, 0], B: [1, 0], C: [1, 1], D: [0, 1], F: apex([1, 1], [1, 0], 1, 1) });
-      g.point('E', apex([0, 0], [1, 0], 1, 1), { at: 'e' });
-      g.polygon('ABE', { fill: 'teal' });
-      g.polygon('BCF', { fill: 'amber' });
-      g.polygon('ABCD');
-    }),
-    'p-lire': frame('Le vecteur u part du point (3 ; 1) et arrive au point (−2 ; 3).', [-3, 4], [-1, 4], (g) => arrow(g, [3, 1], [-2, 3], 'u')),
+    'e-antenne': frame(
+      'Les villages A(1 ; 2) et B(7 ; 4). La route suit l’axe des abscisses.',
+      [-1, 9],
+      [-1, 5],
+      (g) => {
+        g.points({ A: [1, 2], B: [7, 4] }, { color: 'blue' });
+        g.segment([-1, 0], [8.5, 0], { color: 'orange', bold: true, label: 'route', at: 'n' });
+      },
+    ),
+    'e-carre': plane(
+      'Le carré ABCD, le triangle équilatéral ABE à l’intérieur et le triangle équilatéral BCF à l’extérieur.',
+      (g) => {
+        g.points({ A: [0, 0], B: [1, 0], C: [1, 1], D: [0, 1], F: apex([1, 1], [1, 0], 1, 1) });
+        g.point('E', apex([0, 0], [1, 0], 1, 1), { at: 'e' });
+        g.polygon('ABE', { fill: 'teal' });
+        g.polygon('BCF', { fill: 'amber' });
+        g.polygon('ABCD');
+      },
+    ),
+    'p-lire': frame('Le vecteur u part du point (3 ; 1) et arrive au point (−2 ; 3).', [-3, 4], [-1, 4], (g) =>
+      arrow(g, [3, 1], [-2, 3], 'u'),
+    ),
     'p-distance': frame('Les points C(−2 ; 2) et D(4 ; −1).', [-3, 5], [-2, 3], (g) => {
       g.points({ C: [-2, 2], D: [4, -1] }, { mark: 'dot' });
       g.segment('CD', { color: 'blue' });
     }),
-    't-combiner': frame('Le vecteur u va de (−4 ; 3) à (−1 ; 2). Le vecteur v va de (3 ; 2) à (1 ; 1).', [-5, 4], [-1, 4], (g) => {
-      arrow(g, [-4, 3], [-1, 2], 'u');
-      arrow(g, [3, 2], [1, 1], 'v', 'orange');
-    }),
+    't-combiner': frame(
+      'Le vecteur u va de (−4 ; 3) à (−1 ; 2). Le vecteur v va de (3 ; 2) à (1 ; 1).',
+      [-5, 4],
+      [-1, 4],
+      (g) => {
+        arrow(g, [-4, 3], [-1, 2], 'u');
+        arrow(g, [3, 2], [1, 1], 'v', 'orange');
+      },
+    ),
     't-sommet': frame('Les points E(−2 ; 1), F(3 ; 3) et G(1 ; −2).', [-3, 5], [-3, 4], (g) => {
       g.points({ E: [-2, 1], F: [3, 3], G: [1, -2] }, { color: 'blue' });
     }),

@@ -14,98 +14,174 @@ export default ({ graph, panels, signTable }) => {
   const sketch = (f) => graph({ x: [-3, 3], y: [-3, 3], xTicks: [1], yTicks: [1] }, (g) => curve(g, f));
 
   return {
-    parabole: graph('La parabole passe par (−2 ; 4), (−1 ; 1), l’origine, (1 ; 1) et (2 ; 4).', { x: [-4, 4], y: [-1, 6] }, (g) => {
-      curve(g, square, '$y = x^2$');
-      dots(g, square, [-2, -1, 0, 1, 2]);
-    }),
+    parabole: graph(
+      'La parabole passe par (−2 ; 4), (−1 ; 1), l’origine, (1 ; 1) et (2 ; 4).',
+      { x: [-4, 4], y: [-1, 6] },
+      (g) => {
+        curve(g, square, '$y = x^2$');
+        dots(g, square, [-2, -1, 0, 1, 2]);
+      },
+    ),
     'variations-carre': signTable('La fonction carré décroît jusqu’en 0, où elle vaut 0, puis croît.', {
       x: REALS,
       rows: [{ label: 'x^2', variations: ['+ ', '- 0', '+ '] }],
     }),
-    'carre-neuf': graph('La parabole est sous la droite d’ordonnée 9 entre les abscisses −3 et 3.', { x: [-5, 5], y: [-1, 12], equal: false, yTicks: [3, 6, 9] }, (g) => {
-      curve(g, square);
-      g.hline(9, { color: 'purple' });
-      for (const x of [-3, 3]) drop(g, x, 9);
-      solutions(g, [[-3, 3]], [-3, 3]);
-    }),
-    hyperbole: graph('Les deux branches de l’hyperbole s’approchent des axes sans les toucher.', { x: [-4, 4], y: [-4, 4] }, (g) => {
-      curve(g, inverse, '$y = \\frac{1}{x}$');
-      dots(g, inverse, [-2, -1, -0.5, 0.5, 1, 2]);
-    }),
-    'variations-inverse': signTable('La fonction inverse décroît avant 0, n’est pas définie en 0, et décroît après 0.', {
-      x: REALS,
-      rows: [{ label: '\\frac{1}{x}', variations: ['+ ', '- || + ', '- '] }],
-    }),
-    'inverse-deux': graph('L’hyperbole est sous la droite d’ordonnée 2 pour x négatif, et pour x supérieur à un demi.', { x: [-3, 3], y: [-3, 4], equal: false }, (g) => {
-      curve(g, inverse);
-      g.hline(2, { color: 'purple' });
-      drop(g, 0.5, 2);
-      solutions(g, [[-3, 0], [0.5, 3]], [0, 0.5]);
-    }),
-    absolue: graph('La courbe de la valeur absolue forme un V dont la pointe est à l’origine.', { x: [-4, 4], y: [-1, 4] }, (g) => {
-      curve(g, Math.abs, '$y = |x|$');
-      for (const x of [-2, 2]) g.guide([x, 2]);
-    }),
-    racine: graph('La courbe de la racine carrée part de l’origine et passe par (1 ; 1), (4 ; 2) et (9 ; 3).', { x: [-1, 10], y: [-1, 4], equal: true }, (g) => {
-      curve(g, Math.sqrt, '$y = \\sqrt{x}$');
-      dots(g, Math.sqrt, [0, 1, 9]);
-      g.guide([4, 2]);
-    }),
-    cube: graph('La courbe du cube monte en passant par (−2 ; −8), l’origine et (2 ; 8).', { x: [-3, 3], y: [-10, 10, 2], equal: false, yTicks: 4 }, (g) => {
-      curve(g, cube, '$y = x^3$');
-      dots(g, cube, [-1, 1, 2]);
-      g.guide([-2, -8]);
-    }),
-    encadrer: graph('Entre les abscisses −3 et 2, la parabole descend de 9 à 0, puis remonte à 4.', { x: [-4, 4], y: [-1, 10], equal: false, yTicks: [4, 9] }, (g) => {
-      g.plot(square, { color: 'grey', thin: true });
-      g.plot(square, { from: -3, to: 2, color: 'blue', bold: true });
-      g.guide([-3, 9]);
-      g.guide([2, 4]);
-    }),
-    positions: graph('La parabole est sous la droite y = x entre 0 et 1, puis au-dessus après 1.', { x: [0, 2, 0.5], y: [0, 2, 0.5], equal: true }, (g) => {
-      curve(g, (x) => x, '$y = x$', 'purple');
-      curve(g, square, '$y = x^2$');
-      g.guide([1, 1]);
-    }),
-    'e-inverse': graph('L’hyperbole est sous la droite d’ordonnée −0,5 entre les abscisses −2 et 0.', { x: [-4, 3], y: [-3, 2] }, (g) => {
-      curve(g, inverse);
-      g.hline(-0.5, { color: 'purple' });
-      solutions(g, [[-2, 0]], [0]);
-      dots(g, inverse, [-2]);
-      g.point([-2, 0], { mark: 'dot', color: 'orange' });
-    }),
-    'e-hyperbole-droite': graph('L’hyperbole et la droite y = x se coupent en (−1 ; −1) et (1 ; 1).', { x: [-3, 3], y: [-3, 3] }, (g) => {
-      curve(g, inverse);
-      curve(g, (x) => x, '$y = x$', 'orange');
-    }),
-    'e-signes': signTable('Le quotient est négatif avant −1, positif entre −1 et 0, non défini en 0, négatif entre 0 et 1, positif après 1.', {
-      x: ['-\\infty', -1, 0, 1, '+\\infty'],
-      rows: [
-        { label: 'x - 1', signs: '- | - | - 0 +' },
-        { label: 'x + 1', signs: '- 0 + | + | +' },
-        { label: 'x', signs: '- | - 0 + | +' },
-        { label: 'q(x)', signs: '- 0 + || - 0 +' },
-      ],
-    }),
-    'p-courbes': panels('Courbe 1 : un V. Courbe 2 : un arc qui part de l’origine vers la droite. Courbe 3 : une courbe qui monte en traversant l’origine. Courbe 4 : un U.', {
-      'Courbe 1': sketch(Math.abs),
-      'Courbe 2': sketch(Math.sqrt),
-      'Courbe 3': sketch(cube),
-      'Courbe 4': sketch(square),
-    }),
-    'p-absolue': graph('La courbe de la fonction valeur absolue.', { x: [-5, 5], y: [-1, 5] }, (g) => curve(g, Math.abs)),
-    't-trois-courbes': graph('Trois courbes relient l’origine au point (1 ; 1). C1 est la plus haute, C3 la plus basse.', { x: [0, 1.1, 0.25], y: [0, 1.1, 0.25], equal: true, grid: false, xTicks: [1], yTicks: [1] }, (g) => {
-      for (const [n, f, color, place] of [[1, Math.sqrt, 'orange', [0.3, 0.64]], [2, square, 'blue', [0.55, 0.41]], [3, cube, 'purple', [0.77, 0.3]]]) {
-        g.plot(f, { from: 0, to: 1, color });
-        g.text(place, `$C_${n}$`, { color });
-      }
-    }),
-    't-hyperbole': graph('L’hyperbole qui représente la fonction inverse.', { x: [-5, 5], y: [-3, 3] }, (g) => curve(g, inverse)),
-    't-tunnel': graph('Une voûte symétrique par rapport à l’axe des ordonnées, et une ligne horizontale à 3,5 m du sol.', { x: [-6, 6], y: [-1, 9], equal: true, grid: false, xTicks: false, yTicks: false, height: 210 }, (g) => {
-      g.plot((x) => 8 - 0.5 * x * x, { from: -4, to: 4, color: 'blue' });
-      g.segment([-3, 3.5], [3, 3.5], { dashed: true, color: 'orange' });
-      g.segment([3, 3.5], [5, 3.5], { dashed: true, thin: true, color: 'grey' });
-      g.segment([5, 0], [5, 3.5], { ends: true, label: '3,5 m', at: 'e' });
-    }),
+    'carre-neuf': graph(
+      'La parabole est sous la droite d’ordonnée 9 entre les abscisses −3 et 3.',
+      { x: [-5, 5], y: [-1, 12], equal: false, yTicks: [3, 6, 9] },
+      (g) => {
+        curve(g, square);
+        g.hline(9, { color: 'purple' });
+        for (const x of [-3, 3]) drop(g, x, 9);
+        solutions(g, [[-3, 3]], [-3, 3]);
+      },
+    ),
+    hyperbole: graph(
+      'Les deux branches de l’hyperbole s’approchent des axes sans les toucher.',
+      { x: [-4, 4], y: [-4, 4] },
+      (g) => {
+        curve(g, inverse, '$y = \\frac{1}{x}$');
+        dots(g, inverse, [-2, -1, -0.5, 0.5, 1, 2]);
+      },
+    ),
+    'variations-inverse': signTable(
+      'La fonction inverse décroît avant 0, n’est pas définie en 0, et décroît après 0.',
+      {
+        x: REALS,
+        rows: [{ label: '\\frac{1}{x}', variations: ['+ ', '- || + ', '- '] }],
+      },
+    ),
+    'inverse-deux': graph(
+      'L’hyperbole est sous la droite d’ordonnée 2 pour x négatif, et pour x supérieur à un demi.',
+      { x: [-3, 3], y: [-3, 4], equal: false },
+      (g) => {
+        curve(g, inverse);
+        g.hline(2, { color: 'purple' });
+        drop(g, 0.5, 2);
+        solutions(
+          g,
+          [
+            [-3, 0],
+            [0.5, 3],
+          ],
+          [0, 0.5],
+        );
+      },
+    ),
+    absolue: graph(
+      'La courbe de la valeur absolue forme un V dont la pointe est à l’origine.',
+      { x: [-4, 4], y: [-1, 4] },
+      (g) => {
+        curve(g, Math.abs, '$y = |x|$');
+        for (const x of [-2, 2]) g.guide([x, 2]);
+      },
+    ),
+    racine: graph(
+      'La courbe de la racine carrée part de l’origine et passe par (1 ; 1), (4 ; 2) et (9 ; 3).',
+      { x: [-1, 10], y: [-1, 4], equal: true },
+      (g) => {
+        curve(g, Math.sqrt, '$y = \\sqrt{x}$');
+        dots(g, Math.sqrt, [0, 1, 9]);
+        g.guide([4, 2]);
+      },
+    ),
+    cube: graph(
+      'La courbe du cube monte en passant par (−2 ; −8), l’origine et (2 ; 8).',
+      { x: [-3, 3], y: [-10, 10, 2], equal: false, yTicks: 4 },
+      (g) => {
+        curve(g, cube, '$y = x^3$');
+        dots(g, cube, [-1, 1, 2]);
+        g.guide([-2, -8]);
+      },
+    ),
+    encadrer: graph(
+      'Entre les abscisses −3 et 2, la parabole descend de 9 à 0, puis remonte à 4.',
+      { x: [-4, 4], y: [-1, 10], equal: false, yTicks: [4, 9] },
+      (g) => {
+        g.plot(square, { color: 'grey', thin: true });
+        g.plot(square, { from: -3, to: 2, color: 'blue', bold: true });
+        g.guide([-3, 9]);
+        g.guide([2, 4]);
+      },
+    ),
+    positions: graph(
+      'La parabole est sous la droite y = x entre 0 et 1, puis au-dessus après 1.',
+      { x: [0, 2, 0.5], y: [0, 2, 0.5], equal: true },
+      (g) => {
+        curve(g, (x) => x, '$y = x$', 'purple');
+        curve(g, square, '$y = x^2$');
+        g.guide([1, 1]);
+      },
+    ),
+    'e-inverse': graph(
+      'L’hyperbole est sous la droite d’ordonnée −0,5 entre les abscisses −2 et 0.',
+      { x: [-4, 3], y: [-3, 2] },
+      (g) => {
+        curve(g, inverse);
+        g.hline(-0.5, { color: 'purple' });
+        solutions(g, [[-2, 0]], [0]);
+        dots(g, inverse, [-2]);
+        g.point([-2, 0], { mark: 'dot', color: 'orange' });
+      },
+    ),
+    'e-hyperbole-droite': graph(
+      'L’hyperbole et la droite y = x se coupent en (−1 ; −1) et (1 ; 1).',
+      { x: [-3, 3], y: [-3, 3] },
+      (g) => {
+        curve(g, inverse);
+        curve(g, (x) => x, '$y = x$', 'orange');
+      },
+    ),
+    'e-signes': signTable(
+      'Le quotient est négatif avant −1, positif entre −1 et 0, non défini en 0, négatif entre 0 et 1, positif après 1.',
+      {
+        x: ['-\\infty', -1, 0, 1, '+\\infty'],
+        rows: [
+          { label: 'x - 1', signs: '- | - | - 0 +' },
+          { label: 'x + 1', signs: '- 0 + | + | +' },
+          { label: 'x', signs: '- | - 0 + | +' },
+          { label: 'q(x)', signs: '- 0 + || - 0 +' },
+        ],
+      },
+    ),
+    'p-courbes': panels(
+      'Courbe 1 : un V. Courbe 2 : un arc qui part de l’origine vers la droite. Courbe 3 : une courbe qui monte en traversant l’origine. Courbe 4 : un U.',
+      {
+        'Courbe 1': sketch(Math.abs),
+        'Courbe 2': sketch(Math.sqrt),
+        'Courbe 3': sketch(cube),
+        'Courbe 4': sketch(square),
+      },
+    ),
+    'p-absolue': graph('La courbe de la fonction valeur absolue.', { x: [-5, 5], y: [-1, 5] }, (g) =>
+      curve(g, Math.abs),
+    ),
+    't-trois-courbes': graph(
+      'Trois courbes relient l’origine au point (1 ; 1). C1 est la plus haute, C3 la plus basse.',
+      { x: [0, 1.1, 0.25], y: [0, 1.1, 0.25], equal: true, grid: false, xTicks: [1], yTicks: [1] },
+      (g) => {
+        for (const [n, f, color, place] of [
+          [1, Math.sqrt, 'orange', [0.3, 0.64]],
+          [2, square, 'blue', [0.55, 0.41]],
+          [3, cube, 'purple', [0.77, 0.3]],
+        ]) {
+          g.plot(f, { from: 0, to: 1, color });
+          g.text(place, `$C_${n}$`, { color });
+        }
+      },
+    ),
+    't-hyperbole': graph('L’hyperbole qui représente la fonction inverse.', { x: [-5, 5], y: [-3, 3] }, (g) =>
+      curve(g, inverse),
+    ),
+    't-tunnel': graph(
+      'Une voûte symétrique par rapport à l’axe des ordonnées, et une ligne horizontale à 3,5 m du sol.',
+      { x: [-6, 6], y: [-1, 9], equal: true, grid: false, xTicks: false, yTicks: false, height: 210 },
+      (g) => {
+        g.plot((x) => 8 - 0.5 * x * x, { from: -4, to: 4, color: 'blue' });
+        g.segment([-3, 3.5], [3, 3.5], { dashed: true, color: 'orange' });
+        g.segment([3, 3.5], [5, 3.5], { dashed: true, thin: true, color: 'grey' });
+        g.segment([5, 0], [5, 3.5], { ends: true, label: '3,5 m', at: 'e' });
+      },
+    ),
   };
 };

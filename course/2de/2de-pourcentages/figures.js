@@ -15,17 +15,24 @@ export default ({ plane, barChart }) => {
         g.text([0, 1.5], 'Mangas :\n30 % des BD', { at: 'w', color: 'orange' });
       },
     ),
-    'deux-etapes': plane('Un prix de 100 devient 120, multiplié par 1,2, puis 84, multiplié par 0,7. En une seule étape, il est multiplié par 0,84.', (g) => {
-      boxes(g, ['100 €', '120 €', '84 €']);
-      g.vector([0.3, 0.7], [3.7, 0.7], { bend: 30, label: '× 1,2', at: 'n', color: 'blue' });
-      g.vector([4.3, 0.7], [7.7, 0.7], { bend: 30, label: '× 0,7', at: 'n', color: 'blue' });
-      g.vector([0.3, -0.7], [7.7, -0.7], { bend: -25, label: '× 0,84', at: 's', color: 'orange' });
-    }),
-    'aller-retour': plane('On passe de 100 à 125 en multipliant par 1,25, et on revient à 100 en multipliant par 0,8.', { width: 220 }, (g) => {
-      boxes(g, ['100', '125']);
-      g.vector([0.2, 0.5], [3.8, 0.5], { bend: 30, label: '× 1,25', at: 'n', color: 'blue' });
-      g.vector([3.8, -0.5], [0.2, -0.5], { bend: 30, label: '× 0,8', at: 's', color: 'orange' });
-    }),
+    'deux-etapes': plane(
+      'Un prix de 100 devient 120, multiplié par 1,2, puis 84, multiplié par 0,7. En une seule étape, il est multiplié par 0,84.',
+      (g) => {
+        boxes(g, ['100 €', '120 €', '84 €']);
+        g.vector([0.3, 0.7], [3.7, 0.7], { bend: 30, label: '× 1,2', at: 'n', color: 'blue' });
+        g.vector([4.3, 0.7], [7.7, 0.7], { bend: 30, label: '× 0,7', at: 'n', color: 'blue' });
+        g.vector([0.3, -0.7], [7.7, -0.7], { bend: -25, label: '× 0,84', at: 's', color: 'orange' });
+      },
+    ),
+    'aller-retour': plane(
+      'On passe de 100 à 125 en multipliant par 1,25, et on revient à 100 en multipliant par 0,8.',
+      { width: 220 },
+      (g) => {
+        boxes(g, ['100', '125']);
+        g.vector([0.2, 0.5], [3.8, 0.5], { bend: 30, label: '× 1,25', at: 'n', color: 'blue' });
+        g.vector([3.8, -0.5], [0.2, -0.5], { bend: 30, label: '× 0,8', at: 's', color: 'orange' });
+      },
+    ),
     cinema: barChart('Entrées en milliers : 80 l’année 1, 60 l’année 2 et 84 l’année 3.', {
       labels: ['Année 1', 'Année 2', 'Année 3'],
       values: [80, 60, 84],

@@ -11,53 +11,86 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
     g.polygon(a + b + c);
     g.segment(m + n, style);
     g.segment(b + c, style);
-    for (const [side, label] of Object.entries(labels)) g.segment(side, side.includes(a) || side === b + m ? label : { ...style, label });
+    for (const [side, label] of Object.entries(labels))
+      g.segment(side, side.includes(a) || side === b + m ? label : { ...style, label });
   };
 
-  const fromAngles = (base, left, right) => [O, [base, 0], intersection(O, polar(O, 1, left), [base, 0], polar([base, 0], 1, 180 - right))];
+  const fromAngles = (base, left, right) => [
+    O,
+    [base, 0],
+    intersection(O, polar(O, 1, left), [base, 0], polar([base, 0], 1, 180 - right)),
+  ];
 
   return {
-    configurations: panels('Les triangles AMN et ABC, emboîtés puis en papillon. Dans les deux cas, (MN) et (BC) sont parallèles.', {
-      Emboîtés: plane((g) => thales(g, 'ABCMN', [6, 7, 5], 0.55)),
-      Papillon: plane((g) => thales(g, 'ABCMN', [4, 5, 5], -0.55)),
-    }),
-    emboites: plane('Les triangles emboîtés RDE et RST, avec RD = 4 cm, DS = 3 cm et DE = 4,8 cm.', (g) => thales(g, 'RSTDE', [7, 8, 8.4], 4 / 7, { RD: '4 cm', SD: '3 cm', DE: '4,8 cm', ST: '?' })),
-    papillon: plane('Un papillon de sommet O, avec OE = 3 cm, OF = 4 cm, OG = 4,5 cm et GH = 6,6 cm.', (g) => thales(g, 'OHGFE', [6, 4.5, 6.6], -2 / 3, { OE: '3 cm', OF: '4 cm', OG: '4,5 cm', HG: '6,6 cm' })),
-    ordre: plane('M est entre A et B, mais A est entre N et C. Les droites (MN) et (BC) ne sont pas parallèles.', (g) => {
-      g.points({ A: O, B: [4.5, 3.9], C: [6, 0], M: [1.5, 1.3], N: [-2, 0] });
-      g.path('BAC');
-      g.segment('AN');
-      g.segment('MN', { color: 'red', bold: true });
-      g.segment('BC', { color: 'red', bold: true });
-    }),
-    prouver: plane('[KM] et [LN] se coupent en I, avec IK = 2,4 cm, IM = 4 cm, IL = 3,3 cm et IN = 5,5 cm.', (g) => thales(g, 'IMNKL', [4, 5.5, 5.5], -0.6, { IK: '2,4 cm', IM: '4 cm', IL: '3,3 cm', IN: '5,5 cm' }, {})),
-    presque: plane('Un triangle PQR, avec U sur [PQ] et V sur [PR]. (UV) et (QR) semblent parallèles.', { height: 190 }, (g) => {
-      const [Q, R, P] = triangle(12, 8, 11);
-      g.points({ P, Q, R, U: along(P, Q, 5 / 8), V: along(P, R, 7 / 11) });
-      g.polygon('PQR');
-      g.segment('UV', { color: 'blue' });
-    }),
-    semblables: plane('Le triangle ABC a des angles de 70° en A et de 45° en B. Le triangle DEF a des angles de 45° en E et de 65° en F.', (g) => {
-      g.points('ABC', fromAngles(4.5, 70, 45));
-      g.points('EFD', translate(fromAngles(6, 45, 65), [6, 0]));
-      g.polygon('ABC', { fill: 'teal' });
-      g.polygon('DEF', { fill: 'blue' });
-      g.angle('BAC', '70°');
-      g.angle('ABC', '45°');
-      g.angle('DEF', '45°');
-      g.angle('EFD', '65°');
-    }),
-    rapport: plane('Les triangles GHI et KLJ. Les angles en G et en K sont égaux, ainsi que les angles en H et en L.', (g) => {
-      const small = triangle(5, 3, 4.6);
-      g.points('GHI', small);
-      g.points('KLJ', translate(rotate(scale(small, O, 1.6), O, 180), [12.5, 4.5]));
-      g.polygon('GHI', { fill: 'teal', labels: ['5 cm', null, '3 cm'] });
-      g.polygon('KLJ', { fill: 'blue', labels: ['8 cm', null, '?'] });
-      for (const angle of ['HGI', 'LKJ']) g.angle(angle, { color: 'orange' });
-      for (const angle of ['GHI', 'KLJ']) g.angle(angle, { color: 'purple', arcs: 2 });
-    }),
-    'e-papillon': plane('Un papillon de sommet S, avec SA = 2 cm, SB = 3 cm, SC = 5 cm et CD = 8 cm.', (g) => thales(g, 'SCDAB', [5, 7.5, 8], -0.4, { SA: '2 cm', SB: '3 cm', SC: '5 cm', CD: '8 cm' })),
-    'e-tabouret': plane("Un tabouret : les pieds [AC] et [BD] se croisent en O, sous l'assise [AB].", { height: 210 }, (g) => thales(g, 'ODCBA', [32, 32, 40], -0.75, { BA: '30 cm' }, {})),
+    configurations: panels(
+      'Les triangles AMN et ABC, emboîtés puis en papillon. Dans les deux cas, (MN) et (BC) sont parallèles.',
+      {
+        Emboîtés: plane((g) => thales(g, 'ABCMN', [6, 7, 5], 0.55)),
+        Papillon: plane((g) => thales(g, 'ABCMN', [4, 5, 5], -0.55)),
+      },
+    ),
+    emboites: plane('Les triangles emboîtés RDE et RST, avec RD = 4 cm, DS = 3 cm et DE = 4,8 cm.', (g) =>
+      thales(g, 'RSTDE', [7, 8, 8.4], 4 / 7, { RD: '4 cm', SD: '3 cm', DE: '4,8 cm', ST: '?' }),
+    ),
+    papillon: plane('Un papillon de sommet O, avec OE = 3 cm, OF = 4 cm, OG = 4,5 cm et GH = 6,6 cm.', (g) =>
+      thales(g, 'OHGFE', [6, 4.5, 6.6], -2 / 3, { OE: '3 cm', OF: '4 cm', OG: '4,5 cm', HG: '6,6 cm' }),
+    ),
+    ordre: plane(
+      'M est entre A et B, mais A est entre N et C. Les droites (MN) et (BC) ne sont pas parallèles.',
+      (g) => {
+        g.points({ A: O, B: [4.5, 3.9], C: [6, 0], M: [1.5, 1.3], N: [-2, 0] });
+        g.path('BAC');
+        g.segment('AN');
+        g.segment('MN', { color: 'red', bold: true });
+        g.segment('BC', { color: 'red', bold: true });
+      },
+    ),
+    prouver: plane('[KM] et [LN] se coupent en I, avec IK = 2,4 cm, IM = 4 cm, IL = 3,3 cm et IN = 5,5 cm.', (g) =>
+      thales(g, 'IMNKL', [4, 5.5, 5.5], -0.6, { IK: '2,4 cm', IM: '4 cm', IL: '3,3 cm', IN: '5,5 cm' }, {}),
+    ),
+    presque: plane(
+      'Un triangle PQR, avec U sur [PQ] et V sur [PR]. (UV) et (QR) semblent parallèles.',
+      { height: 190 },
+      (g) => {
+        const [Q, R, P] = triangle(12, 8, 11);
+        g.points({ P, Q, R, U: along(P, Q, 5 / 8), V: along(P, R, 7 / 11) });
+        g.polygon('PQR');
+        g.segment('UV', { color: 'blue' });
+      },
+    ),
+    semblables: plane(
+      'Le triangle ABC a des angles de 70° en A et de 45° en B. Le triangle DEF a des angles de 45° en E et de 65° en F.',
+      (g) => {
+        g.points('ABC', fromAngles(4.5, 70, 45));
+        g.points('EFD', translate(fromAngles(6, 45, 65), [6, 0]));
+        g.polygon('ABC', { fill: 'teal' });
+        g.polygon('DEF', { fill: 'blue' });
+        g.angle('BAC', '70°');
+        g.angle('ABC', '45°');
+        g.angle('DEF', '45°');
+        g.angle('EFD', '65°');
+      },
+    ),
+    rapport: plane(
+      'Les triangles GHI et KLJ. Les angles en G et en K sont égaux, ainsi que les angles en H et en L.',
+      (g) => {
+        const small = triangle(5, 3, 4.6);
+        g.points('GHI', small);
+        g.points('KLJ', translate(rotate(scale(small, O, 1.6), O, 180), [12.5, 4.5]));
+        g.polygon('GHI', { fill: 'teal', labels: ['5 cm', null, '3 cm'] });
+        g.polygon('KLJ', { fill: 'blue', labels: ['8 cm', null, '?'] });
+        for (const angle of ['HGI', 'LKJ']) g.angle(angle, { color: 'orange' });
+        for (const angle of ['GHI', 'KLJ']) g.angle(angle, { color: 'purple', arcs: 2 });
+      },
+    ),
+    'e-papillon': plane('Un papillon de sommet S, avec SA = 2 cm, SB = 3 cm, SC = 5 cm et CD = 8 cm.', (g) =>
+      thales(g, 'SCDAB', [5, 7.5, 8], -0.4, { SA: '2 cm', SB: '3 cm', SC: '5 cm', CD: '8 cm' }),
+    ),
+    'e-tabouret': plane(
+      "Un tabouret : les pieds [AC] et [BD] se croisent en O, sous l'assise [AB].",
+      { height: 210 },
+      (g) => thales(g, 'ODCBA', [32, 32, 40], -0.75, { BA: '30 cm' }, {}),
+    ),
     'e-course': plane('Le trajet ABCDE. [AE] et [BD] se coupent en C ; les angles en A et en E sont droits.', (g) => {
       g.points({ A: O, B: [0, 2.4], C: [3.2, 0], E: [11.2, 0], D: [11.2, -6] });
       g.segment('AC', { dashed: true, label: '320 m', at: 's' });
@@ -74,28 +107,42 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
       g.rightAngle('BAC');
       g.rightAngle('AHC');
     }),
-    'e-puits': plane("Le puits vu en coupe. L'œil O, le bord B et le coin F du fond sont alignés ; P, B et C sont au niveau du sol. Le dessin n'est pas à l'échelle.", (g) => {
-      g.rect([0, -4], 3, 4, { fill: 'blue', stroke: false });
-      g.points({ O: [-1.5, 2], P: [-1.5, 0], B: O, C: [3, 0], F: [3, -4] });
-      g.path(['P', 'B', [0, -4], 'F', 'C']);
-      g.segment('BC', { dashed: true, label: '1,20 m', at: 'n' });
-      g.segment('OP', { label: '1,50 m', at: 'w' });
-      g.segment('OF', { color: 'orange' });
-      g.text([1, -4.8], "Le dessin n'est pas à l'échelle.", { size: 12 });
-    }),
-    'q-lettres': plane('[RT] et [SU] se coupent en P ; (RS) et (TU) sont parallèles.', { height: 190 }, (g) => thales(g, 'PTURS', [5, 4, 6], -0.6)),
-    'q-aile': plane('Un papillon de sommet K, avec KA = 4 cm, KB = 5 cm et KC = 10 cm.', (g) => thales(g, 'KCDAB', [10, 12.5, 14], -0.4, { KA: '4 cm', KB: '5 cm', KC: '10 cm', KD: '?' })),
-    'q-entier': plane('Les triangles emboîtés FMN et FGH, avec FM = 6 cm, MG = 3 cm et MN = 8 cm.', (g) => thales(g, 'FGHMN', [9, 11, 12], 2 / 3, { FM: '6 cm', GM: '3 cm', MN: '8 cm', GH: '?' })),
-    't-total': plane('Un papillon de sommet V, avec VJ = 3,6 cm, VK = 4,5 cm et VL = 6 cm.', (g) => thales(g, 'VMLKJ', [7.5, 6, 8], -0.6, { VJ: '3,6 cm', VK: '4,5 cm', VL: '6 cm' })),
-    't-chambre': plane("L'arbre et son image renversée forment un papillon de sommet T. Le dessin n'est pas à l'échelle.", (g) => {
-      g.point('T', O);
-      g.segment([-7, 3], [3.5, -1.5]);
-      g.segment([-7, 0], 'T', { label: '15 m', at: 's' });
-      g.segment('T', [3.5, 0], { label: '20 cm', at: 'n' });
-      g.vector([-7, 0], [-7, 3], { color: 'green', label: '6 m', at: 'w' });
-      g.vector([3.5, 0], [3.5, -1.5], { color: 'green', label: '?', at: 'e' });
-      g.text([-2, -2.2], "Le dessin n'est pas à l'échelle.", { size: 12 });
-    }),
+    'e-puits': plane(
+      "Le puits vu en coupe. L'œil O, le bord B et le coin F du fond sont alignés ; P, B et C sont au niveau du sol. Le dessin n'est pas à l'échelle.",
+      (g) => {
+        g.rect([0, -4], 3, 4, { fill: 'blue', stroke: false });
+        g.points({ O: [-1.5, 2], P: [-1.5, 0], B: O, C: [3, 0], F: [3, -4] });
+        g.path(['P', 'B', [0, -4], 'F', 'C']);
+        g.segment('BC', { dashed: true, label: '1,20 m', at: 'n' });
+        g.segment('OP', { label: '1,50 m', at: 'w' });
+        g.segment('OF', { color: 'orange' });
+        g.text([1, -4.8], "Le dessin n'est pas à l'échelle.", { size: 12 });
+      },
+    ),
+    'q-lettres': plane('[RT] et [SU] se coupent en P ; (RS) et (TU) sont parallèles.', { height: 190 }, (g) =>
+      thales(g, 'PTURS', [5, 4, 6], -0.6),
+    ),
+    'q-aile': plane('Un papillon de sommet K, avec KA = 4 cm, KB = 5 cm et KC = 10 cm.', (g) =>
+      thales(g, 'KCDAB', [10, 12.5, 14], -0.4, { KA: '4 cm', KB: '5 cm', KC: '10 cm', KD: '?' }),
+    ),
+    'q-entier': plane('Les triangles emboîtés FMN et FGH, avec FM = 6 cm, MG = 3 cm et MN = 8 cm.', (g) =>
+      thales(g, 'FGHMN', [9, 11, 12], 2 / 3, { FM: '6 cm', GM: '3 cm', MN: '8 cm', GH: '?' }),
+    ),
+    't-total': plane('Un papillon de sommet V, avec VJ = 3,6 cm, VK = 4,5 cm et VL = 6 cm.', (g) =>
+      thales(g, 'VMLKJ', [7.5, 6, 8], -0.6, { VJ: '3,6 cm', VK: '4,5 cm', VL: '6 cm' }),
+    ),
+    't-chambre': plane(
+      "L'arbre et son image renversée forment un papillon de sommet T. Le dessin n'est pas à l'échelle.",
+      (g) => {
+        g.point('T', O);
+        g.segment([-7, 3], [3.5, -1.5]);
+        g.segment([-7, 0], 'T', { label: '15 m', at: 's' });
+        g.segment('T', [3.5, 0], { label: '20 cm', at: 'n' });
+        g.vector([-7, 0], [-7, 3], { color: 'green', label: '6 m', at: 'w' });
+        g.vector([3.5, 0], [3.5, -1.5], { color: 'green', label: '?', at: 'e' });
+        g.text([-2, -2.2], "Le dessin n'est pas à l'échelle.", { size: 12 });
+      },
+    ),
     't-toboggan': plane('Le triangle SHP rectangle en H, et un renfort vertical à 1,5 m de [SH].', (g) => {
       g.points({ H: O, P: [4, 0], S: [0, 2.4] });
       g.polygon('HPS', { labels: [null, null, '2,4 m'] });
@@ -104,14 +151,17 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
       g.dimension('HP', { label: '4 m', offset: -32 });
       g.rightAngle('SHP');
     }),
-    't-miroir': plane("Les triangles OPM et STM, rectangles en P et en T, ont des angles égaux en M. Le dessin n'est pas à l'échelle.", (g) => {
-      g.points({ P: [-2.5, 0], O: [-2.5, 2], M: O, T: [6, 0], S: [6, 4.8] });
-      g.polygon('OPM', { fill: 'teal', labels: ['1,6 m', '2 m', null] });
-      g.polygon('STM', { fill: 'blue' });
-      for (const angle of ['OMP', 'SMT']) g.angle(angle, { color: 'orange' });
-      for (const angle of ['OPM', 'STM']) g.rightAngle(angle);
-      g.dimension('PT', { label: '27 m', offset: -32 });
-    }),
+    't-miroir': plane(
+      "Les triangles OPM et STM, rectangles en P et en T, ont des angles égaux en M. Le dessin n'est pas à l'échelle.",
+      (g) => {
+        g.points({ P: [-2.5, 0], O: [-2.5, 2], M: O, T: [6, 0], S: [6, 4.8] });
+        g.polygon('OPM', { fill: 'teal', labels: ['1,6 m', '2 m', null] });
+        g.polygon('STM', { fill: 'blue' });
+        for (const angle of ['OMP', 'SMT']) g.angle(angle, { color: 'orange' });
+        for (const angle of ['OPM', 'STM']) g.rightAngle(angle);
+        g.dimension('PT', { label: '27 m', offset: -32 });
+      },
+    ),
     't-commun': plane('Un triangle ABC, avec M sur [AB] et N sur [AC]. Les angles AMN et ACB sont égaux.', (g) => {
       const [A, B, C] = triangle(10, 8, 7);
       g.points({ A, B, C, M: along(A, B, 0.4), N: along(A, C, 5 / 8) });

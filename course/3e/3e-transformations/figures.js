@@ -1,6 +1,11 @@
 export default ({ plane, graph, panels, reflect, translate, scale, polar, range, midpoint }) => {
   const O = [0, 0];
-  const FLAG = [[1, 1], [1, 4], [3, 3], [1, 2]];
+  const FLAG = [
+    [1, 1],
+    [1, 4],
+    [3, 3],
+    [1, 2],
+  ];
   const mirrored = reflect(FLAG, O, [0, 1]);
   const guide = { dashed: true, thin: true, color: 'grey' };
   const flag = (g, points, color) => g.polygon(points, { fill: color, color });
@@ -26,7 +31,9 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
       for (const i of range(0, count - 1)) {
         const angle = 90 - (360 * i) / count;
         const half = 140 / count;
-        g.polygon([polar(O, 0.9, angle), polar(O, 3, angle - half), polar(O, 4, angle), polar(O, 3, angle + half)], { fill: 'teal' });
+        g.polygon([polar(O, 0.9, angle), polar(O, 3, angle - half), polar(O, 4, angle), polar(O, 3, angle + half)], {
+          fill: 'teal',
+        });
         g.text(polar(O, 2.8, angle), i + 1);
       }
       g.point('O', O, { mark: 'dot' });
@@ -42,42 +49,78 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
     });
 
   return {
-    rappels: panels('Un drapeau et son image par une symétrie axiale, par une symétrie centrale et par une translation.', {
-      'Symétrie axiale': plane((g) => {
-        pair(g, mirrored);
-        g.segment(O, [0, 5], { dashed: true });
-      }),
-      'Symétrie centrale': plane((g) => {
-        pair(g, reflect(FLAG, [0, 2.5]));
-        g.point('O', [0, 2.5]);
-      }),
-      Translation: plane((g) => {
-        pair(g, translate(FLAG, [4, 1]));
-        g.vector([1, 1], [5, 2]);
-      }),
-    }, { columns: 2 }),
-    rotation: plane('M tourne de 60° autour de O : vers la gauche dans le sens antihoraire, vers la droite dans le sens horaire.', (g) => {
-      g.points({ O, M: [0, 4] });
-      g.segment('OM', { ticks: 1 });
-      for (const [end, color, label] of [[150, 'blue', 'antihoraire'], [30, 'orange', 'horaire']]) {
-        g.segment('O', polar(O, 4, end), { ticks: 1, color });
-        g.arc('O', 4, 90, end, { arrow: true, color, label });
-        g.angle(['M', 'O', polar(O, 4, end)], { label: '60°', color });
-      }
-    }),
-    'construire-rotation': plane("Le segment [AB] et son image [A'B'] par la rotation de centre O et d'angle 80°, dans le sens antihoraire.", (g) => {
-      g.points({ O, A: [3, 0], B: [5, 1.5] });
-      g.points("A'B'", g.rotate('AB', 'O', 80));
-      g.path("AOA'", { ticks: 1 });
-      g.arc('O', 3, 0, 80, { ...guide, arrow: true });
-      g.arc('O', 5.22, 16.7, 96.7, { ...guide, arrow: true });
-      g.angle("AOA'", '80°');
-      g.segment('AB', { color: 'orange', bold: true });
-      g.segment("A'B'", { color: 'blue', bold: true });
-    }),
-    homothetie: homothety("Le triangle ABC et son image A'B'C', deux fois plus loin de O et deux fois plus grande.", 'ABC', [[2.5, -0.6], [4, 0.5], [2.5, 1.8]], 2),
-    negatif: homothety("Le triangle ABC et son image par l'homothétie de rapport −2 : elle est de l'autre côté de O, agrandie et tête en bas.", 'ABC', [[1.5, -0.7], [3, 0.2], [1.5, 1.4]], -2),
-    'construire-homothetie': homothety("Le segment [EF] et son image [E'F'], deux fois plus courte, de l'autre côté de O.", 'EF', [polar(O, 6, -15), polar(O, 5, 30)], -0.5),
+    rappels: panels(
+      'Un drapeau et son image par une symétrie axiale, par une symétrie centrale et par une translation.',
+      {
+        'Symétrie axiale': plane((g) => {
+          pair(g, mirrored);
+          g.segment(O, [0, 5], { dashed: true });
+        }),
+        'Symétrie centrale': plane((g) => {
+          pair(g, reflect(FLAG, [0, 2.5]));
+          g.point('O', [0, 2.5]);
+        }),
+        Translation: plane((g) => {
+          pair(g, translate(FLAG, [4, 1]));
+          g.vector([1, 1], [5, 2]);
+        }),
+      },
+      { columns: 2 },
+    ),
+    rotation: plane(
+      'M tourne de 60° autour de O : vers la gauche dans le sens antihoraire, vers la droite dans le sens horaire.',
+      (g) => {
+        g.points({ O, M: [0, 4] });
+        g.segment('OM', { ticks: 1 });
+        for (const [end, color, label] of [
+          [150, 'blue', 'antihoraire'],
+          [30, 'orange', 'horaire'],
+        ]) {
+          g.segment('O', polar(O, 4, end), { ticks: 1, color });
+          g.arc('O', 4, 90, end, { arrow: true, color, label });
+          g.angle(['M', 'O', polar(O, 4, end)], { label: '60°', color });
+        }
+      },
+    ),
+    'construire-rotation': plane(
+      "Le segment [AB] et son image [A'B'] par la rotation de centre O et d'angle 80°, dans le sens antihoraire.",
+      (g) => {
+        g.points({ O, A: [3, 0], B: [5, 1.5] });
+        g.points("A'B'", g.rotate('AB', 'O', 80));
+        g.path("AOA'", { ticks: 1 });
+        g.arc('O', 3, 0, 80, { ...guide, arrow: true });
+        g.arc('O', 5.22, 16.7, 96.7, { ...guide, arrow: true });
+        g.angle("AOA'", '80°');
+        g.segment('AB', { color: 'orange', bold: true });
+        g.segment("A'B'", { color: 'blue', bold: true });
+      },
+    ),
+    homothetie: homothety(
+      "Le triangle ABC et son image A'B'C', deux fois plus loin de O et deux fois plus grande.",
+      'ABC',
+      [
+        [2.5, -0.6],
+        [4, 0.5],
+        [2.5, 1.8],
+      ],
+      2,
+    ),
+    negatif: homothety(
+      "Le triangle ABC et son image par l'homothétie de rapport −2 : elle est de l'autre côté de O, agrandie et tête en bas.",
+      'ABC',
+      [
+        [1.5, -0.7],
+        [3, 0.2],
+        [1.5, 1.4],
+      ],
+      -2,
+    ),
+    'construire-homothetie': homothety(
+      "Le segment [EF] et son image [E'F'], deux fois plus courte, de l'autre côté de O.",
+      'EF',
+      [polar(O, 6, -15), polar(O, 5, 30)],
+      -0.5,
+    ),
     aires: plane('Un carré et son agrandissement de rapport 3, qui contient 9 petits carrés.', { height: 160 }, (g) => {
       g.rect([0, 1], 1, 1, { fill: 'orange' });
       g.vector([1.4, 1.5], [3.6, 1.5], '$k = 3$');
@@ -88,39 +131,92 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
       g.vector([1, 0.5], [4, 0.5]);
     }),
     rosace: rosette(5),
-    'e-drapeaux': plane('Le drapeau orange pointe à droite. Le 1 pointe à gauche, le 2 à droite, le 3 à gauche et tête en bas.', { grid: true }, (g) => {
-      flag(g, FLAG, 'orange');
-      [[mirrored, [-1.6, 3]], [translate(FLAG, [0, -4]), [1.6, -1]], [reflect(FLAG, [0, 0.5]), [-1.6, -2]]].forEach(([points, place], i) => {
-        flag(g, points, 'blue');
-        g.text(place, i + 1);
-      });
-    }),
-    'e-quart': quarterTurn('Sur un quadrillage, A est à 1 carreau à droite de O, B à 4 carreaux à droite de O, et C à 2 carreaux au-dessus de B.', false),
-    'e-quart-solution': quarterTurn("Le triangle ABC et son image A'B'C' après un quart de tour antihoraire autour de O.", true),
-    hexagone: plane('Un hexagone régulier ABCDEF de centre O, nommé dans le sens antihoraire.', { height: 200 }, (g) => {
-      g.points('ABCDEF', range(0, 5).map((i) => polar(O, 3, 60 * i)));
-      g.point('O', O);
-      g.polygon('ABCDEF', { fill: 'teal' });
-      for (const diagonal of ['AD', 'BE', 'CF']) g.segment(diagonal, { thin: true });
-    }),
-    carrelage: plane('Le carré ABCD de centre O, nommé dans le sens horaire, est partagé en 8 triangles de sommet O, numérotés dans ce sens à partir de A : 1 et 2 bordent [AB].', { height: 230 }, (g) => {
-      const rim = [[-2, 2], [0, 2], [2, 2], [2, 0], [2, -2], [0, -2], [-2, -2], [-2, 0]];
-      g.points('ABCD', rim.filter((_, i) => i % 2 === 0));
-      rim.forEach((point, i) => {
-        const next = rim[(i + 1) % 8];
-        g.polygon([O, point, next], { fill: i % 2 ? 'amber' : 'teal' });
-        g.text(scale(midpoint(point, next), O, 0.7), i + 1);
-      });
-      g.text(O, 'O', { box: 'white' });
-    }),
-    'q-geste': plane('Un drapeau orange pointe à droite. Un drapeau bleu de même taille pointe à gauche, tête en bas.', { grid: true, height: 180 }, (g) => pair(g, reflect(FLAG, [4, 2]))),
-    'q-rapport': plane('Sur une droite, A est à 2 graduations à droite de O, et B à 6 graduations à gauche de O.', (g) => {
-      g.segment([-7.5, 0], [3.5, 0]);
-      for (const x of range(-7, 3)) g.segment([x, -0.15], [x, 0.15], { thin: true });
-      for (const [name, x] of [['B', -6], ['O', 0], ['A', 2]]) g.point(name, [x, 0], { mark: 'dot', at: 'n' });
-    }),
-    'q-repere': graph("Le point A(3 ; 1) dans un repère d'origine O.", { x: [-4, 4], y: [-4, 4], origin: 'O' }, (g) => g.point('A', [3, 1])),
+    'e-drapeaux': plane(
+      'Le drapeau orange pointe à droite. Le 1 pointe à gauche, le 2 à droite, le 3 à gauche et tête en bas.',
+      { grid: true },
+      (g) => {
+        flag(g, FLAG, 'orange');
+        [
+          [mirrored, [-1.6, 3]],
+          [translate(FLAG, [0, -4]), [1.6, -1]],
+          [reflect(FLAG, [0, 0.5]), [-1.6, -2]],
+        ].forEach(([points, place], i) => {
+          flag(g, points, 'blue');
+          g.text(place, i + 1);
+        });
+      },
+    ),
+    'e-quart': quarterTurn(
+      'Sur un quadrillage, A est à 1 carreau à droite de O, B à 4 carreaux à droite de O, et C à 2 carreaux au-dessus de B.',
+      false,
+    ),
+    'e-quart-solution': quarterTurn(
+      "Le triangle ABC et son image A'B'C' après un quart de tour antihoraire autour de O.",
+      true,
+    ),
+    hexagone: plane(
+      'Un hexagone régulier ABCDEF de centre O, nommé dans le sens antihoraire.',
+      { height: 200 },
+      (g) => {
+        g.points(
+          'ABCDEF',
+          range(0, 5).map((i) => polar(O, 3, 60 * i)),
+        );
+        g.point('O', O);
+        g.polygon('ABCDEF', { fill: 'teal' });
+        for (const diagonal of ['AD', 'BE', 'CF']) g.segment(diagonal, { thin: true });
+      },
+    ),
+    carrelage: plane(
+      'Le carré ABCD de centre O, nommé dans le sens horaire, est partagé en 8 triangles de sommet O, numérotés dans ce sens à partir de A : 1 et 2 bordent [AB].',
+      { height: 230 },
+      (g) => {
+        const rim = [
+          [-2, 2],
+          [0, 2],
+          [2, 2],
+          [2, 0],
+          [2, -2],
+          [0, -2],
+          [-2, -2],
+          [-2, 0],
+        ];
+        g.points(
+          'ABCD',
+          rim.filter((_, i) => i % 2 === 0),
+        );
+        rim.forEach((point, i) => {
+          const next = rim[(i + 1) % 8];
+          g.polygon([O, point, next], { fill: i % 2 ? 'amber' : 'teal' });
+          g.text(scale(midpoint(point, next), O, 0.7), i + 1);
+        });
+        g.text(O, 'O', { box: 'white' });
+      },
+    ),
+    'q-geste': plane(
+      'Un drapeau orange pointe à droite. Un drapeau bleu de même taille pointe à gauche, tête en bas.',
+      { grid: true, height: 180 },
+      (g) => pair(g, reflect(FLAG, [4, 2])),
+    ),
+    'q-rapport': plane(
+      'Sur une droite, A est à 2 graduations à droite de O, et B à 6 graduations à gauche de O.',
+      (g) => {
+        g.segment([-7.5, 0], [3.5, 0]);
+        for (const x of range(-7, 3)) g.segment([x, -0.15], [x, 0.15], { thin: true });
+        for (const [name, x] of [
+          ['B', -6],
+          ['O', 0],
+          ['A', 2],
+        ])
+          g.point(name, [x, 0], { mark: 'dot', at: 'n' });
+      },
+    ),
+    'q-repere': graph("Le point A(3 ; 1) dans un repère d'origine O.", { x: [-4, 4], y: [-4, 4], origin: 'O' }, (g) =>
+      g.point('A', [3, 1]),
+    ),
     't-vitrail': rosette(10),
-    't-repere': graph('Les points C(1 ; 1) et A(3 ; 2) dans un repère.', { x: [-6, 6], y: [-4, 4], equal: true }, (g) => g.points({ C: [1, 1], A: [3, 2] })),
+    't-repere': graph('Les points C(1 ; 1) et A(3 ; 2) dans un repère.', { x: [-6, 6], y: [-4, 4], equal: true }, (g) =>
+      g.points({ C: [1, 1], A: [3, 2] }),
+    ),
   };
 };

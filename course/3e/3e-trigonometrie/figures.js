@@ -22,14 +22,37 @@ export default ({ plane, panels, rotate }) => {
     });
 
   return {
-    pythagore: right('Le triangle ABC rectangle en A, avec AB = 4,8 cm et AC = 2 cm.', 'ABC', 22.6, ['4,8 cm', '?', '2 cm'], false),
-    cotes: panels("Dans ABC rectangle en A, [AB] est adjacent à l'angle en B et opposé à l'angle en C. [BC] est toujours l'hypoténuse.", {
-      "Pour l'angle en B": sides('ABC', ['adjacent', 'hypoténuse', 'opposé']),
-      "Pour l'angle en C": sides('ACB', ['opposé', 'hypoténuse', 'adjacent']),
-    }, { columns: 1 }),
+    pythagore: right(
+      'Le triangle ABC rectangle en A, avec AB = 4,8 cm et AC = 2 cm.',
+      'ABC',
+      22.6,
+      ['4,8 cm', '?', '2 cm'],
+      false,
+    ),
+    cotes: panels(
+      "Dans ABC rectangle en A, [AB] est adjacent à l'angle en B et opposé à l'angle en C. [BC] est toujours l'hypoténuse.",
+      {
+        "Pour l'angle en B": sides('ABC', ['adjacent', 'hypoténuse', 'opposé']),
+        "Pour l'angle en C": sides('ACB', ['opposé', 'hypoténuse', 'adjacent']),
+      },
+      { columns: 1 },
+    ),
     formules: right('Le triangle EFG rectangle en E, avec EF = 8, EG = 6 et FG = 10.', 'EFG', 36.9, [8, 10, 6]),
-    numerateur: right('RST est rectangle en R, avec ST = 9 cm et un angle de 35° en S.', 'RST', 35, [null, '9 cm', '?'], '35°'),
-    denominateur: right('KLM est rectangle en K, avec KM = 4 cm et un angle de 28° en L.', 'KLM', 28, ['?', null, '4 cm'], '28°', 180),
+    numerateur: right(
+      'RST est rectangle en R, avec ST = 9 cm et un angle de 35° en S.',
+      'RST',
+      35,
+      [null, '9 cm', '?'],
+      '35°',
+    ),
+    denominateur: right(
+      'KLM est rectangle en K, avec KM = 4 cm et un angle de 28° en L.',
+      'KLM',
+      28,
+      ['?', null, '4 cm'],
+      '28°',
+      180,
+    ),
     angle: right('UVW est rectangle en U, avec UW = 5 cm et VW = 7 cm.', 'UVW', 45.6, [null, '7 cm', '5 cm'], '?'),
     phare: plane("Le triangle OHS, rectangle en H, au-dessus du sol. OH = 40 m et l'angle en O mesure 33°.", (g) => {
       g.points({ O, H: [40, 0], S: [40, 26] });
@@ -40,7 +63,14 @@ export default ({ plane, panels, rotate }) => {
       g.rightAngle('OHS');
       g.angle('HOS', marked('33°'));
     }),
-    'e-bus': right('BUS est rectangle en U, avec BU = 15 cm, US = 8 cm et BS = 17 cm.', 'UBS', 28.1, ['15 cm', '17 cm', '8 cm'], null, -28.1),
+    'e-bus': right(
+      'BUS est rectangle en U, avec BU = 15 cm, US = 8 cm et BS = 17 cm.',
+      'UBS',
+      28.1,
+      ['15 cm', '17 cm', '8 cm'],
+      null,
+      -28.1,
+    ),
     'e-pignon': plane('Le triangle SAB isocèle en S et sa hauteur [SH].', (g) => {
       g.points({ A: O, B: [9, 0], S: [4.5, 3.52], H: [4.5, 0] });
       g.polygon('ABS', { ticks: [0, 1, 1] });
@@ -57,12 +87,47 @@ export default ({ plane, panels, rotate }) => {
       g.angle('PSA', marked('48°'));
       g.angle('ASB', { label: '22°', color: 'blue', radius: 45 });
     }),
-    'e-cable': right("Le triangle DHA rectangle en H. Le câble [DA] mesure 1 700 m.", 'HDA', 28.1, [null, '1 700 m', null]),
-    'q-jeu': right("Le triangle JEU rectangle en E. L'angle en J est marqué.", 'EJU', 33, [null, null, null], null, 147),
-    'q-sinus': right('ABC est rectangle en B, avec AB = 12 cm, BC = 5 cm et AC = 13 cm.', 'BAC', 22.6, ['12 cm', '13 cm', '5 cm']),
-    'q-adjacent': right('MNP est rectangle en M, avec NP = 8 cm et un angle de 40° en N.', 'MNP', 40, ['?', '8 cm', null], '40°', 140),
-    'q-hypotenuse': right('GHI est rectangle en G, avec GI = 6 cm et un angle de 25° en H.', 'GHI', 25, [null, '?', '6 cm'], '25°'),
-    't-terrain': right('ABC est rectangle en A, avec AC = 18 m et un angle de 31° en B.', 'ABC', 31, [null, null, '18 m'], '31°', 180),
+    'e-cable': right('Le triangle DHA rectangle en H. Le câble [DA] mesure 1 700 m.', 'HDA', 28.1, [
+      null,
+      '1 700 m',
+      null,
+    ]),
+    'q-jeu': right(
+      "Le triangle JEU rectangle en E. L'angle en J est marqué.",
+      'EJU',
+      33,
+      [null, null, null],
+      null,
+      147,
+    ),
+    'q-sinus': right('ABC est rectangle en B, avec AB = 12 cm, BC = 5 cm et AC = 13 cm.', 'BAC', 22.6, [
+      '12 cm',
+      '13 cm',
+      '5 cm',
+    ]),
+    'q-adjacent': right(
+      'MNP est rectangle en M, avec NP = 8 cm et un angle de 40° en N.',
+      'MNP',
+      40,
+      ['?', '8 cm', null],
+      '40°',
+      140,
+    ),
+    'q-hypotenuse': right(
+      'GHI est rectangle en G, avec GI = 6 cm et un angle de 25° en H.',
+      'GHI',
+      25,
+      [null, '?', '6 cm'],
+      '25°',
+    ),
+    't-terrain': right(
+      'ABC est rectangle en A, avec AC = 18 m et un angle de 31° en B.',
+      'ABC',
+      31,
+      [null, null, '18 m'],
+      '31°',
+      180,
+    ),
     't-escabeau': plane('Un triangle isocèle de côtés 2 m, 2 m et 1,3 m.', { height: 200 }, (g) => {
       const corners = [O, [0.65, 1.89], [1.3, 0]];
       g.polygon(corners, { labels: ['2 m', '2 m', '1,3 m'] });

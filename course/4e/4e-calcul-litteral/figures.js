@@ -55,14 +55,18 @@ export default ({ plane, panels, range }) => {
       ],
       { sameScale: true },
     ),
-    bordure: plane("Un carré blanc de 3 carreaux de côté, entouré d'une rangée de carreaux colorés.", { height: 180 }, (g) => {
-      range(0, 4).forEach((x) =>
-        range(0, 4).forEach((y) => {
-          const onBorder = x % 4 === 0 || y % 4 === 0;
-          g.rect([x, y], 1, 1, { thin: true, fill: onBorder ? 'blue' : 'white' });
-        }),
-      );
-    }),
+    bordure: plane(
+      "Un carré blanc de 3 carreaux de côté, entouré d'une rangée de carreaux colorés.",
+      { height: 180 },
+      (g) => {
+        range(0, 4).forEach((x) =>
+          range(0, 4).forEach((y) => {
+            const onBorder = x % 4 === 0 || y % 4 === 0;
+            g.rect([x, y], 1, 1, { thin: true, fill: onBorder ? 'blue' : 'white' });
+          }),
+        );
+      },
+    ),
     'rectangle-entaille': plane(
       'Un rectangle de côtés 2x + 5 et x, privé dans un coin d’un rectangle de côtés 3 et x − 2. Le reste est coloré.',
       (g) => {

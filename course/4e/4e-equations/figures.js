@@ -14,7 +14,14 @@ function balance(g, y, left, right) {
   pan(-3.6, left);
   pan(3.6, right);
   g.segment([-3.6, y + 0.6], [3.6, y + 0.6]);
-  g.polygon([[0, y + 0.6], [-0.5, y], [0.5, y]], { fill: 'grey' });
+  g.polygon(
+    [
+      [0, y + 0.6],
+      [-0.5, y],
+      [0.5, y],
+    ],
+    { fill: 'grey' },
+  );
 }
 
 const box = ['$x$', 'teal'];
@@ -32,13 +39,21 @@ export default ({ plane, polar, intersection }) => ({
   'balance-pots': plane('Une balance en équilibre : à gauche, trois pots de masse x et 50 g ; à droite, 500 g.', (g) =>
     balance(g, 0, [box, box, box, weight('50 g')], [weight('500 g', 3)]),
   ),
-  'balance-sacs': plane('Une balance en équilibre : à gauche, quatre sacs et 3 kg ; à droite, deux sacs et 15 kg.', (g) =>
-    balance(g, 0, [box, box, box, box, weight('3 kg', 1.9)], [box, box, weight('15 kg', 2.6)]),
+  'balance-sacs': plane(
+    'Une balance en équilibre : à gauche, quatre sacs et 3 kg ; à droite, deux sacs et 15 kg.',
+    (g) => balance(g, 0, [box, box, box, box, weight('3 kg', 1.9)], [box, box, weight('15 kg', 2.6)]),
   ),
-  'memes-perimetres': plane('Un rectangle de longueur x et de largeur 3,5, et un triangle équilatéral de côté x.', (g) => {
-    g.rect([0, 0], 7, 3.5, { fill: 'teal', labels: ['$x$', null, null, '3,5'], ticks: [1, 2, 1, 2] });
-    g.polygon([[8.5, 0], [15.5, 0], polar([8.5, 0], 7, 60)], { fill: 'orange', ticks: 1, labels: ['$x$', null, null] });
-  }),
+  'memes-perimetres': plane(
+    'Un rectangle de longueur x et de largeur 3,5, et un triangle équilatéral de côté x.',
+    (g) => {
+      g.rect([0, 0], 7, 3.5, { fill: 'teal', labels: ['$x$', null, null, '3,5'], ticks: [1, 2, 1, 2] });
+      g.polygon([[8.5, 0], [15.5, 0], polar([8.5, 0], 7, 60)], {
+        fill: 'orange',
+        ticks: 1,
+        labels: ['$x$', null, null],
+      });
+    },
+  ),
   'point-mobile': plane(
     'Le segment AB de 12 cm porte le point M. Le triangle AMC est rectangle en A, avec AC égal à 6 cm. Le rectangle MBDE a un côté BD de 5 cm.',
     (g) => {
@@ -50,14 +65,20 @@ export default ({ plane, polar, intersection }) => ({
       g.dimension('AB', { label: '12 cm', offset: -30 });
     },
   ),
-  'triangle-angles': plane("Un triangle ABC. En degrés, l'angle en A mesure x, l'angle en B 2x et l'angle en C x plus 20.", (g) => {
-    const [A, B] = [[0, 0], [6, 0]];
-    g.points({ A, B, C: intersection(A, polar(A, 1, 40), B, polar(B, 1, 100)) });
-    g.polygon('ABC');
-    g.angle('BAC', '$x$');
-    g.angle('ABC', { label: '$2x$', color: 'blue' });
-    g.angle('ACB', { label: '$x + 20$', color: 'purple' });
-  }),
+  'triangle-angles': plane(
+    "Un triangle ABC. En degrés, l'angle en A mesure x, l'angle en B 2x et l'angle en C x plus 20.",
+    (g) => {
+      const [A, B] = [
+        [0, 0],
+        [6, 0],
+      ];
+      g.points({ A, B, C: intersection(A, polar(A, 1, 40), B, polar(B, 1, 100)) });
+      g.polygon('ABC');
+      g.angle('BAC', '$x$');
+      g.angle('ABC', { label: '$2x$', color: 'blue' });
+      g.angle('ACB', { label: '$x + 20$', color: 'purple' });
+    },
+  ),
   potager: plane('Un rectangle de largeur x et de longueur x plus 6, en mètres.', { width: 240 }, (g) => {
     g.rect([0, 0], 13, 7, { fill: 'green', labels: ['$x + 6$', null, null, '$x$'] });
   }),

@@ -36,7 +36,12 @@ export default ({ plane, range }) => {
         });
       },
     ),
-    'arbre-36': factorTree('36 se sépare en 4 et 9. Puis 4 se sépare en 2 et 2, et 9 en 3 et 3.', 36, [4, 9], [2, 2, 3, 3]),
+    'arbre-36': factorTree(
+      '36 se sépare en 4 et 9. Puis 4 se sépare en 2 et 2, et 9 en 3 et 3.',
+      36,
+      [4, 9],
+      [2, 2, 3, 3],
+    ),
     'arbre-150': factorTree(
       '150 se sépare en 10 et a. Puis 10 se sépare en 2 et b, et a en 3 et c.',
       150,

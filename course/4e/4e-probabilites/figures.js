@@ -5,7 +5,15 @@ const BALL_COLOURS = { R: 'red', B: 'blue', V: 'green', G: 'amber', '-': 'white'
 function urn(g, left, columns, balls) {
   const top = Math.ceil(balls.length / columns) + 0.5;
   const right = left + columns + 0.2;
-  g.path([[left, top], [left, 0], [right, 0], [right, top]], { bold: true });
+  g.path(
+    [
+      [left, top],
+      [left, 0],
+      [right, 0],
+      [right, top],
+    ],
+    { bold: true },
+  );
   [...balls].forEach((letter, i) => {
     const centre = [left + 0.6 + (i % columns), 0.6 + Math.floor(i / columns)];
     g.circle(centre, 0.44, { fill: BALL_COLOURS[letter] });
@@ -34,16 +42,30 @@ export default ({ plane, graph, space, polar, range }) => {
         g.text(polar(O, 2.05, start - angle / 2), text);
         start -= angle;
       }
-      g.polygon([[0, 3.05], [-0.25, 3.6], [0.25, 3.6]], { fill: 'red', color: 'red' });
+      g.polygon(
+        [
+          [0, 3.05],
+          [-0.25, 3.6],
+          [0.25, 3.6],
+        ],
+        { fill: 'red', color: 'red' },
+      );
     });
   const evenWheel = (alt, texts) =>
-    wheel(alt, texts.map((text) => [String(text), 360 / texts.length, 'teal']));
+    wheel(
+      alt,
+      texts.map((text) => [String(text), 360 / texts.length, 'teal']),
+    );
 
   return {
     echelle: plane('Une échelle de 0, impossible, à 1, certain. Au milieu, 0,5 : une chance sur deux.', (g) => {
       g.rect(O, 5, 0.4, { fill: 'orange' });
       g.rect([5, 0], 5, 0.4, { fill: 'teal' });
-      [['0', 'impossible'], ['0,5', 'une chance\nsur deux'], ['1', 'certain']].forEach(([value, words], i) => {
+      [
+        ['0', 'impossible'],
+        ['0,5', 'une chance\nsur deux'],
+        ['1', 'certain'],
+      ].forEach(([value, words], i) => {
         g.text([5 * i, 0.5], value, { at: 'n' });
         g.text([5 * i, -0.1], words, { at: 's' });
       });
@@ -52,20 +74,35 @@ export default ({ plane, graph, space, polar, range }) => {
     'urne-vingt': plane('Une urne de 7 boules rouges, 8 bleues et 5 vertes.', { height: 160 }, (g) =>
       urn(g, 0, 5, 'RBVBRBRBVRVBRBVBRVRB'),
     ),
-    'de-contraire': plane("Les issues 1, 2, 3 et 4 forment le contraire de A. Les issues 5 et 6 forment l'évènement A.", (g) => {
-      range(1, 6).forEach((n) => g.rect([(n - 1) * 1.2, 0], 1, 1, { fill: n > 4 ? 'orange' : 'teal', label: String(n) }));
-      g.segment([0, -0.35], [4.6, -0.35], { ends: true, label: '$\\overline{A}$', at: 's' });
-      g.segment([4.8, -0.35], [7, -0.35], { ends: true, label: '$A$', at: 's' });
-    }),
-    'deux-sacs': plane('Le sac A contient 5 boules, dont 3 marquées G. Le sac B contient 12 boules, dont 6 marquées G.', (g) => {
-      urn(g, 0, 3, 'G-G-G');
-      urn(g, 4.4, 4, 'G--G-GG-G-G-');
-      g.text([1.6, -0.5], 'Sac A');
-      g.text([6.5, -0.5], 'Sac B');
-    }),
+    'de-contraire': plane(
+      "Les issues 1, 2, 3 et 4 forment le contraire de A. Les issues 5 et 6 forment l'évènement A.",
+      (g) => {
+        range(1, 6).forEach((n) =>
+          g.rect([(n - 1) * 1.2, 0], 1, 1, { fill: n > 4 ? 'orange' : 'teal', label: String(n) }),
+        );
+        g.segment([0, -0.35], [4.6, -0.35], { ends: true, label: '$\\overline{A}$', at: 's' });
+        g.segment([4.8, -0.35], [7, -0.35], { ends: true, label: '$A$', at: 's' });
+      },
+    ),
+    'deux-sacs': plane(
+      'Le sac A contient 5 boules, dont 3 marquées G. Le sac B contient 12 boules, dont 6 marquées G.',
+      (g) => {
+        urn(g, 0, 3, 'G-G-G');
+        urn(g, 4.4, 4, 'G--G-GG-G-G-');
+        g.text([1.6, -0.5], 'Sac A');
+        g.text([6.5, -0.5], 'Sac B');
+      },
+    ),
     lancers: graph(
       'La fréquence de pile selon le nombre de lancers : elle oscille fortement au début, puis reste près de 0,5.',
-      { x: [0, 500, 50], y: [0, 1, 0.25], xTicks: 100, yTicks: 0.25, xTitle: 'Lancers', yTitle: 'Fréquence de « pile »' },
+      {
+        x: [0, 500, 50],
+        y: [0, 1, 0.25],
+        xTicks: 100,
+        yTicks: 0.25,
+        xTitle: 'Lancers',
+        yTitle: 'Fréquence de « pile »',
+      },
       (g) => {
         g.hline(0.5, { color: 'orange' });
         g.path(tossFrequencies(500), { color: 'teal' });
@@ -78,7 +115,11 @@ export default ({ plane, graph, space, polar, range }) => {
     'roue-lettres': evenWheel('Une roue de cinq secteurs identiques, marqués A, B, A, C et D.', [...'ABACD']),
     'roue-lots': wheel(
       'Une roue en trois secteurs : Stylo, de 90° ; Livre, de 45° ; et Perdu, qui occupe le reste.',
-      [['Stylo\n90°', 90, 'teal'], ['Livre\n45°', 45, 'orange'], ['Perdu', 225, 'grey']],
+      [
+        ['Stylo\n90°', 90, 'teal'],
+        ['Livre\n45°', 45, 'orange'],
+        ['Perdu', 225, 'grey'],
+      ],
       240,
     ),
   };

@@ -1,12 +1,17 @@
 export default ({ plane, graph, panels, barModel }) => {
   const sketch = (f, to = 4) =>
-    graph({ x: [0, 4], y: [0, 4], xTicks: false, yTicks: false, origin: 'O' }, (g) => g.plot(f, { from: 0, to, color: 'teal' }));
+    graph({ x: [0, 4], y: [0, 4], xTicks: false, yTicks: false, origin: 'O' }, (g) =>
+      g.plot(f, { from: 0, to, color: 'teal' }),
+    );
 
   return {
     'croix-tissu': plane(
       'Un tableau : 6 m et 10 m sur la première ligne, 21 € et x sur la seconde. Une diagonale relie 21 à 10, une autre relie 6 à x.',
       (g) => {
-        const rows = [['Prix (€)', '21', '$x$'], ['Longueur (m)', '6', '10']];
+        const rows = [
+          ['Prix (€)', '21', '$x$'],
+          ['Longueur (m)', '6', '10'],
+        ];
         rows.forEach(([title, first, second], row) => {
           const y = row * 2;
           g.rect([0, y], 4.6, 2, { fill: 'grey', label: title });
@@ -42,7 +47,7 @@ export default ({ plane, graph, panels, barModel }) => {
       },
     ),
     'quatre-graphiques': panels(
-      "Graphique 1 : une droite qui part au-dessus de O. Graphique 2 : un tracé courbe qui part de O. Graphique 3 : une droite qui part de O. Graphique 4 : une ligne brisée qui part de O.",
+      'Graphique 1 : une droite qui part au-dessus de O. Graphique 2 : un tracé courbe qui part de O. Graphique 3 : une droite qui part de O. Graphique 4 : une ligne brisée qui part de O.',
       {
         'Graphique 1': sketch((x) => 1 + x / 2),
         'Graphique 2': sketch((x) => (x * x) / 4),
@@ -55,7 +60,10 @@ export default ({ plane, graph, panels, barModel }) => {
       { x: [0, 10], y: [0, 80, 10], xTicks: 2, yTicks: 10, xTitle: 'Durée (min)', yTitle: 'Volume (L)' },
       (g) => {
         g.plot((x) => 7.5 * x);
-        g.scatter([[4, 30], [8, 60]]);
+        g.scatter([
+          [4, 30],
+          [8, 60],
+        ]);
       },
     ),
   };

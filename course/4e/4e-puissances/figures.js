@@ -14,23 +14,30 @@ export default ({ plane, panels, midpoint, range }) => {
     plane((g) => trianglesAt(stage).forEach((corners) => g.polygon(corners, { color: 'purple', fill: 'purple' })));
 
   return {
-    doublements: plane('Un point se sépare en 2, puis 4, puis 8, puis 16 points : ce sont les puissances de 2.', (g) => {
-      const node = (level, i) => [((i + 0.5) * 16) / 2 ** level, -2.6 * level];
-      range(0, 4).forEach((level) => {
-        for (let i = 0; i < 2 ** level; i += 1) {
-          if (level > 0) g.segment(node(level - 1, Math.floor(i / 2)), node(level, i), { color: 'grey', thin: true });
-          g.point(node(level, i), { mark: 'dot', color: 'teal' });
-        }
-        g.text([16.5, -2.6 * level], `$2^${level} = ${2 ** level}$`, { at: 'e' });
-      });
-    }),
-    escalier: plane('Les puissances de 10, des exposants 2 à moins 2, valent 100, 10, 1, un dixième et un centième.', (g) => {
-      [100, 10, 1, 0.1, 0.01].forEach((value, i) => {
-        g.text([2 * i, 0], `$10^{${2 - i}}$`, { box: i > 2 ? 'orange' : 'teal' });
-        g.text([2 * i, -1.1], value);
-        if (i < 4) g.vector([2 * i + 0.2, 0.7], [2 * i + 1.8, 0.7], { bend: 35, label: '$\\div 10$', at: 'n', color: 'blue' });
-      });
-    }),
+    doublements: plane(
+      'Un point se sépare en 2, puis 4, puis 8, puis 16 points : ce sont les puissances de 2.',
+      (g) => {
+        const node = (level, i) => [((i + 0.5) * 16) / 2 ** level, -2.6 * level];
+        range(0, 4).forEach((level) => {
+          for (let i = 0; i < 2 ** level; i += 1) {
+            if (level > 0) g.segment(node(level - 1, Math.floor(i / 2)), node(level, i), { color: 'grey', thin: true });
+            g.point(node(level, i), { mark: 'dot', color: 'teal' });
+          }
+          g.text([16.5, -2.6 * level], `$2^${level} = ${2 ** level}$`, { at: 'e' });
+        });
+      },
+    ),
+    escalier: plane(
+      'Les puissances de 10, des exposants 2 à moins 2, valent 100, 10, 1, un dixième et un centième.',
+      (g) => {
+        [100, 10, 1, 0.1, 0.01].forEach((value, i) => {
+          g.text([2 * i, 0], `$10^{${2 - i}}$`, { box: i > 2 ? 'orange' : 'teal' });
+          g.text([2 * i, -1.1], value);
+          if (i < 4)
+            g.vector([2 * i + 0.2, 0.7], [2 * i + 1.8, 0.7], { bend: 35, label: '$\\div 10$', at: 'n', color: 'blue' });
+        });
+      },
+    ),
     longueurs: plane(
       'Des longueurs de mille en mille : nanomètre pour une molécule, micromètre pour une bactérie, millimètre pour un grain de sable, mètre pour un enfant, kilomètre pour un village.',
       (g) => {

@@ -1,7 +1,18 @@
 export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
   /** A right triangle: the middle name is the right angle, turned by `turn` degrees. */
   const rightTriangle = (g, names, first, second, { turn = 0, labels, fill = 'teal' } = {}) => {
-    g.points(names, rotate([[first, 0], [0, 0], [0, second]], [0, 0], turn));
+    g.points(
+      names,
+      rotate(
+        [
+          [first, 0],
+          [0, 0],
+          [0, second],
+        ],
+        [0, 0],
+        turn,
+      ),
+    );
     g.polygon(names, labels ? { fill, labels } : { fill });
     g.rightAngle(names);
   };
@@ -13,31 +24,49 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
     g.polygon(squareOn([a, 0], [0, 0]), { fill: 'blue', label: below });
     g.polygon(squareOn([0, 0], [0, b]), { fill: 'teal', label: left });
     g.polygon(squareOn([0, b], [a, 0]), { fill: 'orange', label: slanted });
-    g.rightAngle([[a, 0], [0, 0], [0, b]]);
+    g.rightAngle([
+      [a, 0],
+      [0, 0],
+      [0, b],
+    ]);
   };
 
   const ground = (g, from, to) => g.segment([from, 0], [to, 0], { color: 'grey', bold: true });
 
   return {
-    'droite-racines': numberLine('Une droite graduée de 5 à 8. La racine carrée de 40 est entre 6, racine de 36, et 7, racine de 49.', {
-      from: 5,
-      to: 8,
-      step: 1,
-      points: [[6, '$\\sqrt{36}$', 'teal'], [Math.sqrt(40), '$\\sqrt{40}$', 'orange'], [7, '$\\sqrt{49}$', 'teal']],
-    }),
+    'droite-racines': numberLine(
+      'Une droite graduée de 5 à 8. La racine carrée de 40 est entre 6, racine de 36, et 7, racine de 49.',
+      {
+        from: 5,
+        to: 8,
+        step: 1,
+        points: [
+          [6, '$\\sqrt{36}$', 'teal'],
+          [Math.sqrt(40), '$\\sqrt{40}$', 'orange'],
+          [7, '$\\sqrt{49}$', 'teal'],
+        ],
+      },
+    ),
     vocabulaire: plane("Un triangle ABC rectangle en A. L'hypoténuse [BC] est en face de l'angle droit.", (g) => {
       g.points({ A: [1.8, 2.4], B: [0, 0], C: [5, 0] });
       g.polygon('ABC', { fill: 'teal' });
       g.rightAngle('BAC');
       g.segment('BC', { label: 'hypoténuse', color: 'orange', bold: true });
     }),
-    'trois-carres': plane("Un triangle ABC rectangle en A, de côtés 3, 4 et 5. Les carrés construits sur ses côtés ont pour aires 9, 16 et 25.", (g) => {
-      g.points({ A: [0, 0], B: [4, 0], C: [0, 3] });
-      threeSquares(g, 4, 3, ['$4^2 = 16$', '$3^2 = 9$', '$5^2 = 25$']);
-    }),
-    'methode-hypotenuse': plane('Un triangle RST rectangle en S, avec RS = 8 cm et ST = 6 cm.', { height: 190 }, (g) => {
-      rightTriangle(g, 'RST', 8, 6, { labels: ['8 cm', '6 cm', '?'] });
-    }),
+    'trois-carres': plane(
+      'Un triangle ABC rectangle en A, de côtés 3, 4 et 5. Les carrés construits sur ses côtés ont pour aires 9, 16 et 25.',
+      (g) => {
+        g.points({ A: [0, 0], B: [4, 0], C: [0, 3] });
+        threeSquares(g, 4, 3, ['$4^2 = 16$', '$3^2 = 9$', '$5^2 = 25$']);
+      },
+    ),
+    'methode-hypotenuse': plane(
+      'Un triangle RST rectangle en S, avec RS = 8 cm et ST = 6 cm.',
+      { height: 190 },
+      (g) => {
+        rightTriangle(g, 'RST', 8, 6, { labels: ['8 cm', '6 cm', '?'] });
+      },
+    ),
     'methode-cote': plane('Un triangle KLM rectangle en K, avec KL = 7 cm et LM = 9 cm.', { height: 190 }, (g) => {
       rightTriangle(g, 'LKM', 7, Math.sqrt(32), { turn: 205, labels: ['7 cm', '?', '9 cm'] });
     }),
@@ -50,25 +79,41 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
       g.segment('HP', { label: '4 m', color: 'orange', bold: true, at: 'e' });
       g.rightAngle('HMP');
     }),
-    etagere: plane('Une étagère [AB] de 40 cm, soutenue par une barre [BC] de 80 cm. Sur le mur, AC = 70 cm.', { height: 220 }, (g) => {
-      g.points({ A: [0, 7], C: [0, 0], B: apex([0, 7], [0, 0], 4, 8) });
-      g.segment([0, -1], [0, 8.2], { color: 'grey', bold: true });
-      g.polygon('ABC', { labels: ['40 cm', '80 cm', '70 cm'] });
-      g.segment('AB', { color: 'orange', bold: true });
-    }),
+    etagere: plane(
+      'Une étagère [AB] de 40 cm, soutenue par une barre [BC] de 80 cm. Sur le mur, AC = 70 cm.',
+      { height: 220 },
+      (g) => {
+        g.points({ A: [0, 7], C: [0, 0], B: apex([0, 7], [0, 0], 4, 8) });
+        g.segment([0, -1], [0, 8.2], { color: 'grey', bold: true });
+        g.polygon('ABC', { labels: ['40 cm', '80 cm', '70 cm'] });
+        g.segment('AB', { color: 'orange', bold: true });
+      },
+    ),
     'deux-triangles': panels('Un triangle IJK rectangle en J et un triangle UVW rectangle en U.', [
       plane((g) => rightTriangle(g, 'IJK', 4, 2.6, { turn: 110 })),
       plane((g) => rightTriangle(g, 'VUW', 3, 4, { turn: 215, fill: 'blue' })),
     ]),
-    'cerf-volant': plane('Un triangle PSC rectangle en S. Le fil [PC] mesure 30 m et PS = 22 m.', { height: 220 }, (g) => {
-      g.points({ P: [0, 0], S: [22, 0], C: [22, 20.4] });
-      ground(g, -3, 27);
-      g.polygon([[22, 20.4], [24.8, 21.6], [25, 24.4], [22.2, 23.6]], { fill: 'orange', color: 'orange' });
-      g.segment('PC', '30 m');
-      g.segment('PS', { label: '22 m', at: 's' });
-      g.segment('SC', { dashed: true, label: '?' });
-      g.rightAngle('PSC');
-    }),
+    'cerf-volant': plane(
+      'Un triangle PSC rectangle en S. Le fil [PC] mesure 30 m et PS = 22 m.',
+      { height: 220 },
+      (g) => {
+        g.points({ P: [0, 0], S: [22, 0], C: [22, 20.4] });
+        ground(g, -3, 27);
+        g.polygon(
+          [
+            [22, 20.4],
+            [24.8, 21.6],
+            [25, 24.4],
+            [22.2, 23.6],
+          ],
+          { fill: 'orange', color: 'orange' },
+        );
+        g.segment('PC', '30 m');
+        g.segment('PS', { label: '22 m', at: 's' });
+        g.segment('SC', { dashed: true, label: '?' });
+        g.rightAngle('PSC');
+      },
+    ),
     hauteur: plane('Un triangle ABC et sa hauteur [AH], avec AB = 7,5 cm, BH = 4,5 cm et HC = 8 cm.', (g) => {
       g.points({ A: [4.5, 6], B: [0, 0], C: [12.5, 0], H: [4.5, 0] });
       g.polygon('ABC', { fill: 'teal' });
@@ -78,19 +123,26 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
       g.segment('HC', { label: '8 cm', at: 's' });
       g.rightAngle('AHC');
     }),
-    armoire: plane("Une armoire de 2,24 m sur 66 cm couchée au sol, sous un plafond de 2,30 m. Elle doit pivoter autour de son coin O.", (g) => {
-      ground(g, -2.5, 1.2);
-      g.segment([-2.5, 2.3], [1.2, 2.3], { color: 'grey', bold: true, label: 'plafond', at: 'n' });
-      g.rect([-2.24, 0], 2.24, 0.66, { fill: 'amber', labels: ['2,24 m', null, null, '66 cm'] });
-      g.rect([0, 0], 0.66, 2.24, { dashed: true, thin: true });
-      g.point('O', [0, 0], { mark: 'dot', at: 's' });
-      g.arc([0, 0], 1.7, 150, 98, { arrow: true, color: 'orange' });
-      g.dimension([1, 0], [1, 2.3], { label: '2,30 m', offset: 0, at: 'e' });
-    }),
-    quadrillage: plane('Un triangle MNP sur un quadrillage. De M à N : 4 carreaux à droite et 2 vers le bas. De N à P : 2 à droite et 4 vers le haut.', { grid: true }, (g) => {
-      g.points({ M: [0, 2], N: [4, 0], P: [6, 4] });
-      g.polygon('MNP', { color: 'blue' });
-    }),
+    armoire: plane(
+      'Une armoire de 2,24 m sur 66 cm couchée au sol, sous un plafond de 2,30 m. Elle doit pivoter autour de son coin O.',
+      (g) => {
+        ground(g, -2.5, 1.2);
+        g.segment([-2.5, 2.3], [1.2, 2.3], { color: 'grey', bold: true, label: 'plafond', at: 'n' });
+        g.rect([-2.24, 0], 2.24, 0.66, { fill: 'amber', labels: ['2,24 m', null, null, '66 cm'] });
+        g.rect([0, 0], 0.66, 2.24, { dashed: true, thin: true });
+        g.point('O', [0, 0], { mark: 'dot', at: 's' });
+        g.arc([0, 0], 1.7, 150, 98, { arrow: true, color: 'orange' });
+        g.dimension([1, 0], [1, 2.3], { label: '2,30 m', offset: 0, at: 'e' });
+      },
+    ),
+    quadrillage: plane(
+      'Un triangle MNP sur un quadrillage. De M à N : 4 carreaux à droite et 2 vers le bas. De N à P : 2 à droite et 4 vers le haut.',
+      { grid: true },
+      (g) => {
+        g.points({ M: [0, 2], N: [4, 0], P: [6, 4] });
+        g.polygon('MNP', { color: 'blue' });
+      },
+    ),
     'quelle-hypotenuse': plane('Un triangle DEF. Le point H de [EF] est le pied de la hauteur issue de D.', (g) => {
       g.points({ D: [2, 3], E: [0, 0], F: [6.5, 0], H: [2, 0] });
       g.polygon('DHF', { fill: 'teal' });
@@ -100,15 +152,33 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
     'douze-neuf': plane('Un triangle ABC rectangle en B, avec AB = 12 cm et BC = 9 cm.', { height: 180 }, (g) => {
       rightTriangle(g, 'CBA', 9, 12, { turn: 90, labels: ['9 cm', '12 cm', '?'], fill: 'blue' });
     }),
-    toboggan: plane('Un toboggan de 3 m forme un triangle rectangle avec le sol et son échelle verticale de 180 cm.', { height: 180 }, (g) => {
-      ground(g, -0.3, 2.8);
-      g.polygon([[0, 0], [2.4, 0], [0, 1.8]], { labels: ['?', '3 m', '180 cm'] });
-      g.segment([2.4, 0], [0, 1.8], { color: 'orange', bold: true });
-      g.rightAngle([[2.4, 0], [0, 0], [0, 1.8]]);
-    }),
-    'aires-carres': plane("Trois carrés construits sur les côtés d'un triangle rectangle. Le plus grand a une aire de 170 cm², le plus petit de 49 cm².", (g) => {
-      threeSquares(g, 11, 7, ['?', '49 cm²', '170 cm²']);
-    }),
+    toboggan: plane(
+      'Un toboggan de 3 m forme un triangle rectangle avec le sol et son échelle verticale de 180 cm.',
+      { height: 180 },
+      (g) => {
+        ground(g, -0.3, 2.8);
+        g.polygon(
+          [
+            [0, 0],
+            [2.4, 0],
+            [0, 1.8],
+          ],
+          { labels: ['?', '3 m', '180 cm'] },
+        );
+        g.segment([2.4, 0], [0, 1.8], { color: 'orange', bold: true });
+        g.rightAngle([
+          [2.4, 0],
+          [0, 0],
+          [0, 1.8],
+        ]);
+      },
+    ),
+    'aires-carres': plane(
+      "Trois carrés construits sur les côtés d'un triangle rectangle. Le plus grand a une aire de 170 cm², le plus petit de 49 cm².",
+      (g) => {
+        threeSquares(g, 11, 7, ['?', '49 cm²', '170 cm²']);
+      },
+    ),
     cabane: plane('Un triangle SAB isocèle en S, avec SA = 3,7 m et AB = 2,4 m. H est le milieu de [AB].', (g) => {
       g.points('ABS', triangle(2.4, 3.7, 3.7));
       g.point('H', [1.2, 0], { at: 'nw' });
@@ -124,22 +194,32 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
       g.segment([0, 0], [0, 2.8], { color: 'orange', bold: true, label: '2,8 m', at: 'w' });
       g.segment([0, 2.8], [9.6, 0], { color: 'green', bold: true, label: 'partie cassée', at: 'ne' });
       g.segment([0, 0], [9.6, 0], { label: '9,6 m', at: 's' });
-      g.rightAngle([[9.6, 0], [0, 0], [0, 2.8]]);
+      g.rightAngle([
+        [9.6, 0],
+        [0, 0],
+        [0, 2.8],
+      ]);
     }),
-    'deux-etapes': plane('ABC est rectangle en B et ACD est rectangle en C. AB = 6 cm, BC = 3 cm et AD = 9 cm.', (g) => {
-      g.points({ A: [0, 0], B: [6, 0], C: [6, 3], D: apex([0, 0], [6, 3], 9, 6) });
-      g.polygon('ABCD', { fill: 'teal', labels: ['6 cm', '3 cm', '?', '9 cm'] });
-      g.segment('AC');
-      g.rightAngle('ABC');
-      g.rightAngle('ACD');
-    }),
-    'dans-rectangle': plane('Un rectangle ABCD de 10 cm sur 4 cm. E est sur [DC], à 2 cm de D. Le triangle AEB est tracé.', (g) => {
-      g.points({ A: [0, 0], B: [10, 0], C: [10, 4], D: [0, 4], E: [2, 4] });
-      g.polygon('AEB', { fill: 'blue' });
-      g.polygon('ABCD', { labels: ['10 cm', null, null, '4 cm'] });
-      g.segment('DE', { label: '2 cm', at: 'n' });
-      g.rightAngle('ADC');
-      g.rightAngle('DCB');
-    }),
+    'deux-etapes': plane(
+      'ABC est rectangle en B et ACD est rectangle en C. AB = 6 cm, BC = 3 cm et AD = 9 cm.',
+      (g) => {
+        g.points({ A: [0, 0], B: [6, 0], C: [6, 3], D: apex([0, 0], [6, 3], 9, 6) });
+        g.polygon('ABCD', { fill: 'teal', labels: ['6 cm', '3 cm', '?', '9 cm'] });
+        g.segment('AC');
+        g.rightAngle('ABC');
+        g.rightAngle('ACD');
+      },
+    ),
+    'dans-rectangle': plane(
+      'Un rectangle ABCD de 10 cm sur 4 cm. E est sur [DC], à 2 cm de D. Le triangle AEB est tracé.',
+      (g) => {
+        g.points({ A: [0, 0], B: [10, 0], C: [10, 4], D: [0, 4], E: [2, 4] });
+        g.polygon('AEB', { fill: 'blue' });
+        g.polygon('ABCD', { labels: ['10 cm', null, null, '4 cm'] });
+        g.segment('DE', { label: '2 cm', at: 'n' });
+        g.rightAngle('ADC');
+        g.rightAngle('DCB');
+      },
+    ),
   };
 };

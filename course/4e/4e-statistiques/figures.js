@@ -3,7 +3,9 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
   const sheet = (alt, rows, cell = 4) =>
     plane(alt, (g) => {
       const height = 1.2;
-      rows[0].forEach((_, c) => g.rect([1.2 + c * cell, 0], cell, height, { fill: 'grey', thin: true, label: 'ABC'[c] }));
+      rows[0].forEach((_, c) =>
+        g.rect([1.2 + c * cell, 0], cell, height, { fill: 'grey', thin: true, label: 'ABC'[c] }),
+      );
       rows.forEach((row, r) => {
         const y = -(r + 1) * height;
         g.rect([0, y], 1.2, height, { fill: 'grey', thin: true, label: String(r + 1) });
@@ -14,22 +16,33 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
     barChart(alt, { labels: labels.map(String), values, xTitle, yTitle: 'Effectif', step });
 
   return {
-    'ages-theatre': bars('Diagramme en barres : 5 membres de 12 ans, 9 de 13 ans, 7 de 14 ans et 4 de 15 ans.', 'Âge (ans)', [12, 13, 14, 15], [5, 9, 7, 4]),
-    'rang-du-milieu': plane('Les nombres 2, 5, 5, 9, 11, 14 et 20. Le 9 a trois données à sa gauche et trois à sa droite.', (g) => {
-      [2, 5, 5, 9, 11, 14, 20].forEach((value, i) =>
-        g.rect([i * 1.2, 0], 1, 1, { fill: i === 3 ? 'orange' : 'teal', label: String(value) }),
-      );
-      g.segment([0, -0.4], [3.4, -0.4], { ends: true, label: '3 données', at: 's' });
-      g.segment([4.8, -0.4], [8.2, -0.4], { ends: true, label: '3 données', at: 's' });
-      g.text([4.1, 1.4], 'médiane', { color: 'orange' });
-    }),
-    economies: numberLine('Sur une droite graduée, quatre points sont groupés à 10, 15, 20 et 25. Le cinquième est isolé à 130.', {
-      from: 0,
-      to: 140,
-      step: 20,
-      sub: 2,
-      points: [10, 15, 20, 25, 130].map((value) => [value, '', 'orange']),
-    }),
+    'ages-theatre': bars(
+      'Diagramme en barres : 5 membres de 12 ans, 9 de 13 ans, 7 de 14 ans et 4 de 15 ans.',
+      'Âge (ans)',
+      [12, 13, 14, 15],
+      [5, 9, 7, 4],
+    ),
+    'rang-du-milieu': plane(
+      'Les nombres 2, 5, 5, 9, 11, 14 et 20. Le 9 a trois données à sa gauche et trois à sa droite.',
+      (g) => {
+        [2, 5, 5, 9, 11, 14, 20].forEach((value, i) =>
+          g.rect([i * 1.2, 0], 1, 1, { fill: i === 3 ? 'orange' : 'teal', label: String(value) }),
+        );
+        g.segment([0, -0.4], [3.4, -0.4], { ends: true, label: '3 données', at: 's' });
+        g.segment([4.8, -0.4], [8.2, -0.4], { ends: true, label: '3 données', at: 's' });
+        g.text([4.1, 1.4], 'médiane', { color: 'orange' });
+      },
+    ),
+    economies: numberLine(
+      'Sur une droite graduée, quatre points sont groupés à 10, 15, 20 et 25. Le cinquième est isolé à 130.',
+      {
+        from: 0,
+        to: 140,
+        step: 20,
+        sub: 2,
+        points: [10, 15, 20, 25, 130].map((value) => [value, '', 'orange']),
+      },
+    ),
     transports: pieChart('Diagramme circulaire : bus 144°, à pied 90°, voiture 72°, vélo 54°.', {
       labels: ['Bus', 'À pied', 'Voiture', 'Vélo'],
       values: [96, 60, 48, 36],
@@ -40,36 +53,77 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
       values: [20, 14, 6],
       show: 'angle',
     }),
-    'feuille-entrees': sheet('Feuille de calcul. Les cellules B2 à B5 contiennent 12, 9, 25 et 14. La cellule B6 contient le total, 60.', [
-      ['Jour', 'Entrées'], ['Lundi', 12], ['Mardi', 9], ['Mercredi', 25], ['Jeudi', 14], ['Total', 60],
-    ]),
+    'feuille-entrees': sheet(
+      'Feuille de calcul. Les cellules B2 à B5 contiennent 12, 9, 25 et 14. La cellule B6 contient le total, 60.',
+      [
+        ['Jour', 'Entrées'],
+        ['Lundi', 12],
+        ['Mardi', 9],
+        ['Mercredi', 25],
+        ['Jeudi', 14],
+        ['Total', 60],
+      ],
+    ),
     'vote-sortie': pieChart('Diagramme circulaire : zoo 144°, cinéma 108°, musée 72°, patinoire 36°.', {
       labels: ['Zoo', 'Cinéma', 'Musée', 'Patinoire'],
       values: [12, 9, 6, 3],
       show: 'angle',
     }),
     'feuille-pluie': sheet('Feuille de calcul. Les cellules B2 à B5 contiennent 52, 30, 80 et 38.', [
-      ['Mois', 'Pluie (mm)'], ['Mars', 52], ['Avril', 30], ['Mai', 80], ['Juin', 38],
+      ['Mois', 'Pluie (mm)'],
+      ['Mars', 52],
+      ['Avril', 30],
+      ['Mai', 80],
+      ['Juin', 38],
     ]),
-    peage: bars('Diagramme en barres : 18 voitures avec 1 personne, 12 avec 2, 6 avec 3 et 4 avec 4.', 'Personnes à bord', [1, 2, 3, 4], [18, 12, 6, 4], 2),
-    animaux: bars("Diagramme en barres : 5 élèves n'ont aucun animal, 7 en ont 1, 4 en ont 2 et 2 en ont 3.", "Nombre d'animaux", [0, 1, 2, 3], [5, 7, 4, 2]),
+    peage: bars(
+      'Diagramme en barres : 18 voitures avec 1 personne, 12 avec 2, 6 avec 3 et 4 avec 4.',
+      'Personnes à bord',
+      [1, 2, 3, 4],
+      [18, 12, 6, 4],
+      2,
+    ),
+    animaux: bars(
+      "Diagramme en barres : 5 élèves n'ont aucun animal, 7 en ont 1, 4 en ont 2 et 2 en ont 3.",
+      "Nombre d'animaux",
+      [0, 1, 2, 3],
+      [5, 7, 4, 2],
+    ),
     desserts: pieChart('Diagramme circulaire : fruit 90°, yaourt 162°, gâteau 108°.', {
       labels: ['Fruit', 'Yaourt', 'Gâteau'],
       values: [50, 90, 60],
       show: 'angle',
     }),
     'feuille-buts': sheet('Feuille de calcul. B2 contient 12, B3 contient 5, B4 contient 4 et B5 contient 9.', [
-      ['Joueuse', 'Buts'], ['Awa', 12], ['Lise', 5], ['Maya', 4], ['Zoé', 9],
+      ['Joueuse', 'Buts'],
+      ['Awa', 12],
+      ['Lise', 5],
+      ['Maya', 4],
+      ['Zoé', 9],
     ]),
-    'notes-devoir': bars('Diagramme en barres : 4 élèves ont 8, 7 ont 10, 5 ont 12, 2 ont 15 et 2 ont 18.', 'Note', range(8, 18), [4, 0, 7, 0, 5, 0, 0, 2, 0, 0, 2]),
-    activites: pieChart("Diagramme circulaire en quatre secteurs : voile 72°, kayak 90°, plongée 60°, et surf, dont l'angle n'est pas donné.", {
-      labels: ['Voile', 'Kayak', 'Plongée', 'Surf'],
-      values: [72, 90, 60, 138],
-      show: ['72°', '90°', '60°', '?'],
-    }),
+    'notes-devoir': bars(
+      'Diagramme en barres : 4 élèves ont 8, 7 ont 10, 5 ont 12, 2 ont 15 et 2 ont 18.',
+      'Note',
+      range(8, 18),
+      [4, 0, 7, 0, 5, 0, 0, 2, 0, 0, 2],
+    ),
+    activites: pieChart(
+      "Diagramme circulaire en quatre secteurs : voile 72°, kayak 90°, plongée 60°, et surf, dont l'angle n'est pas donné.",
+      {
+        labels: ['Voile', 'Kayak', 'Plongée', 'Surf'],
+        values: [72, 90, 60, 138],
+        show: ['72°', '90°', '60°', '?'],
+      },
+    ),
     'feuille-billets': sheet(
       'Feuille de calcul. Colonne A, lignes 2 à 4, les tarifs : 5, 8 et 15. Colonne B, les billets : 60, 20 et 20. Colonne C, les recettes : 300, 160 et 300. Ligne 5, les totaux : 100 billets et 760 euros.',
-      [['Tarif (€)', 'Billets', 'Recette (€)'], [5, 60, 300], [8, 20, 160], [15, 20, 300], ['Total', 100, 760]],
+      [
+        ['Tarif (€)', 'Billets', 'Recette (€)'],
+        [5, 60, 300],
+        [8, 20, 160],
+        [15, 20, 300],
+        ['Total', 100, 760],
+      ],
     ),
   };
 };

@@ -7,7 +7,12 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
 
   /** Marks angles, keyed by quadrant, where a line of direction `tilt` meets a secant of direction `slant`. */
   const markCrossing = (g, P, tilt, slant, marks = {}) => {
-    const sides = { ne: [tilt, slant], nw: [slant, tilt + 180], sw: [tilt + 180, slant + 180], se: [slant + 180, tilt] };
+    const sides = {
+      ne: [tilt, slant],
+      nw: [slant, tilt + 180],
+      sw: [tilt + 180, slant + 180],
+      se: [slant + 180, tilt],
+    };
     for (const [quadrant, label] of Object.entries(marks)) {
       const [from, to] = sides[quadrant];
       g.angle([polar(P, 1, from), P, polar(P, 1, to)], style(label));
@@ -25,7 +30,15 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
       g.segment(G, H);
       g.segment(polar(O, -1.5, slant), S, { color: 'blue' });
       if (named) {
-        g.points({ A, B: O, E: along(E, F, 0.05), F: along(E, F, 0.95), G: along(G, H, 0.05), H: along(G, H, 0.95), S: along(A, S, 0.85) });
+        g.points({
+          A,
+          B: O,
+          E: along(E, F, 0.05),
+          F: along(E, F, 0.95),
+          G: along(G, H, 0.05),
+          H: along(G, H, 0.95),
+          S: along(A, S, 0.85),
+        });
       } else {
         g.text(F, '$(d)$', { at: 'e' });
         g.text(H, "$(d')$", { at: 'e' });
@@ -46,28 +59,99 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
     });
   const zigzag = (alt, upper, lower, angles) =>
     plane(alt, (g) => {
-      g.points({ M: O, A: meet(O, 180 - upper, [0, 2], 0), C: meet(O, 180 + lower, [0, -2.2], 0), B: [1.5, 2], D: [1.5, -2.2] });
+      g.points({
+        M: O,
+        A: meet(O, 180 - upper, [0, 2], 0),
+        C: meet(O, 180 + lower, [0, -2.2], 0),
+        B: [1.5, 2],
+        D: [1.5, -2.2],
+      });
       for (const y of [2, -2.2]) g.segment([-4.5, y], [2.2, y]);
       g.path('AMC', { color: 'blue' });
       for (const [name, label] of Object.entries(angles)) g.angle(name, style(label));
     });
-  const numbered = (first) => Object.fromEntries(['ne', 'nw', 'sw', 'se'].map((quadrant, i) => [quadrant, `${first + i}`]));
+  const numbered = (first) =>
+    Object.fromEntries(['ne', 'nw', 'sw', 'se'].map((quadrant, i) => [quadrant, `${first + i}`]));
 
   return {
-    supplementaires: fan('A, O et B sont alignés et l’angle BOC mesure 50 degrés.', { A: 180, B: 0, C: 50 }, { BOC: '50°', COA: orange }),
-    opposes: fan('Deux droites sécantes en O. Les angles opposés par le sommet ont la même couleur.', { A: 155, B: 25, C: -25, D: 205 }, { AOD: { ...green, radius: 44 }, BOC: { ...green, radius: 44 }, AOB: { ...orange, radius: 34 }, COD: { ...orange, radius: 34 } }),
-    alternes: secant('Deux droites et une sécante. Les deux paires d’angles alternes-internes sont colorées.', { slant: 58, tilt: 7, top: { sw: green, se: { ...green, color: 'orange', radius: 16 } }, bottom: { ne: green, nw: { ...green, color: 'orange', radius: 16 } } }),
-    correspondants: secant('Deux droites et une sécante. Deux paires d’angles correspondants sont colorées.', { slant: 58, tilt: 7, top: { ne: green, sw: { ...green, color: 'orange' } }, bottom: { ne: green, sw: { ...green, color: 'orange' } } }),
-    preuve: secant('Deux parallèles coupées en A et B, et le milieu I de [AB]. Deux angles alternes-internes sont verts ; un angle correspondant est orange.', { slant: 50, middle: true, top: { sw: green, ne: { ...green, color: 'orange' } }, bottom: { ne: green } }),
-    calculer: secant('(EF) et (GH) sont coupées en A et B. L’angle EAB mesure 58 degrés.', { slant: 58, named: true, top: { sw: '58°' }, bottom: { ne: '?' } }),
-    'deux-etapes': secant('(EF) et (GH) sont coupées en A et B. L’angle SAF mesure 112 degrés.', { slant: 112, named: true, top: { ne: '112°' }, bottom: { nw: '?' } }),
-    demontrer: secant('Les angles SAF et ABH mesurent 47 degrés.', { slant: 47, named: true, top: { ne: '47°' }, bottom: { ne: '47°' } }),
-    presque: secant('L’angle FAB mesure 116 degrés et l’angle ABH, 65 degrés.', { slant: 65, tilt: 1, named: true, top: { se: '116°' }, bottom: { ne: '65°' } }),
-    ciseaux: fan('(KL) et (MN) se coupent en O. L’angle KOM mesure 34 degrés.', { K: 197, M: 163, L: 17, N: -17 }, { KOM: '34°' }),
-    numeros: secant('Deux droites et une sécante. En tournant depuis le haut à droite vers la gauche, les angles sont numérotés de 1 à 4 au croisement du haut, de 5 à 8 à celui du bas.', { slant: 63, top: numbered(1), bottom: numbered(5) }),
-    voie: secant('Le chemin coupe (EF) en A et (GH) en B. L’angle FAB mesure 127 degrés ; F et G sont de part et d’autre du chemin.', { slant: 53, named: true, top: { se: '127°' }, bottom: { nw: '?' } }),
-    etageres: secant('S, A et B sont alignés. L’angle SAE, à gauche, mesure 104 degrés et l’angle ABH, à droite, 76 degrés.', { slant: 76, named: true, top: { nw: '104°' }, bottom: { ne: '76°' } }),
-    zigzag: zigzag('M est entre les parallèles. L’angle BAM mesure 32 degrés et l’angle DCM, 41 degrés.', 32, 41, { BAM: '32°', DCM: '41°', AMC: '?' }),
+    supplementaires: fan(
+      'A, O et B sont alignés et l’angle BOC mesure 50 degrés.',
+      { A: 180, B: 0, C: 50 },
+      { BOC: '50°', COA: orange },
+    ),
+    opposes: fan(
+      'Deux droites sécantes en O. Les angles opposés par le sommet ont la même couleur.',
+      { A: 155, B: 25, C: -25, D: 205 },
+      {
+        AOD: { ...green, radius: 44 },
+        BOC: { ...green, radius: 44 },
+        AOB: { ...orange, radius: 34 },
+        COD: { ...orange, radius: 34 },
+      },
+    ),
+    alternes: secant('Deux droites et une sécante. Les deux paires d’angles alternes-internes sont colorées.', {
+      slant: 58,
+      tilt: 7,
+      top: { sw: green, se: { ...green, color: 'orange', radius: 16 } },
+      bottom: { ne: green, nw: { ...green, color: 'orange', radius: 16 } },
+    }),
+    correspondants: secant('Deux droites et une sécante. Deux paires d’angles correspondants sont colorées.', {
+      slant: 58,
+      tilt: 7,
+      top: { ne: green, sw: { ...green, color: 'orange' } },
+      bottom: { ne: green, sw: { ...green, color: 'orange' } },
+    }),
+    preuve: secant(
+      'Deux parallèles coupées en A et B, et le milieu I de [AB]. Deux angles alternes-internes sont verts ; un angle correspondant est orange.',
+      { slant: 50, middle: true, top: { sw: green, ne: { ...green, color: 'orange' } }, bottom: { ne: green } },
+    ),
+    calculer: secant('(EF) et (GH) sont coupées en A et B. L’angle EAB mesure 58 degrés.', {
+      slant: 58,
+      named: true,
+      top: { sw: '58°' },
+      bottom: { ne: '?' },
+    }),
+    'deux-etapes': secant('(EF) et (GH) sont coupées en A et B. L’angle SAF mesure 112 degrés.', {
+      slant: 112,
+      named: true,
+      top: { ne: '112°' },
+      bottom: { nw: '?' },
+    }),
+    demontrer: secant('Les angles SAF et ABH mesurent 47 degrés.', {
+      slant: 47,
+      named: true,
+      top: { ne: '47°' },
+      bottom: { ne: '47°' },
+    }),
+    presque: secant('L’angle FAB mesure 116 degrés et l’angle ABH, 65 degrés.', {
+      slant: 65,
+      tilt: 1,
+      named: true,
+      top: { se: '116°' },
+      bottom: { ne: '65°' },
+    }),
+    ciseaux: fan(
+      '(KL) et (MN) se coupent en O. L’angle KOM mesure 34 degrés.',
+      { K: 197, M: 163, L: 17, N: -17 },
+      { KOM: '34°' },
+    ),
+    numeros: secant(
+      'Deux droites et une sécante. En tournant depuis le haut à droite vers la gauche, les angles sont numérotés de 1 à 4 au croisement du haut, de 5 à 8 à celui du bas.',
+      { slant: 63, top: numbered(1), bottom: numbered(5) },
+    ),
+    voie: secant(
+      'Le chemin coupe (EF) en A et (GH) en B. L’angle FAB mesure 127 degrés ; F et G sont de part et d’autre du chemin.',
+      { slant: 53, named: true, top: { se: '127°' }, bottom: { nw: '?' } },
+    ),
+    etageres: secant(
+      'S, A et B sont alignés. L’angle SAE, à gauche, mesure 104 degrés et l’angle ABH, à droite, 76 degrés.',
+      { slant: 76, named: true, top: { nw: '104°' }, bottom: { ne: '76°' } },
+    ),
+    zigzag: zigzag('M est entre les parallèles. L’angle BAM mesure 32 degrés et l’angle DCM, 41 degrés.', 32, 41, {
+      BAM: '32°',
+      DCM: '41°',
+      AMC: '?',
+    }),
     bissectrice: plane('Le triangle ABC. La bissectrice de l’angle en B coupe [AC] en D, et E est sur [AB].', (g) => {
       const [A, C] = [polar(O, 6, 56), [7.5, 0]];
       const D = intersection(O, polar(O, 1, 28), A, C);
@@ -77,47 +161,103 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
       g.angle('CBD', { ticks: 1, radius: 36 });
       g.angle('DBA', { ticks: 1, radius: 36 });
     }),
-    sablier: plane('Deux triangles OAB et OCD opposés en O. L’angle OAB mesure 44 degrés, AOB 97 degrés et ODC 39 degrés.', (g) => {
-      g.points({ O, A: meet(O, 136, [0, 2], 0), B: meet(O, 39, [0, 2], 0), C: meet(O, 136, [0, -2.5], 0), D: meet(O, 39, [0, -2.5], 0) });
-      g.path('ABDCA');
-      g.angle('OAB', style('44°'));
-      g.angle('AOB', style('97°'));
-      g.angle('ODC', style('39°'));
+    sablier: plane(
+      'Deux triangles OAB et OCD opposés en O. L’angle OAB mesure 44 degrés, AOB 97 degrés et ODC 39 degrés.',
+      (g) => {
+        g.points({
+          O,
+          A: meet(O, 136, [0, 2], 0),
+          B: meet(O, 39, [0, 2], 0),
+          C: meet(O, 136, [0, -2.5], 0),
+          D: meet(O, 39, [0, -2.5], 0),
+        });
+        g.path('ABDCA');
+        g.angle('OAB', style('44°'));
+        g.angle('AOB', style('97°'));
+        g.angle('ODC', style('39°'));
+      },
+    ),
+    'nom-paire': secant('Deux droites et une sécante. À chaque croisement, l’angle en bas à droite est marqué.', {
+      slant: 115,
+      tilt: -6,
+      top: { se: green },
+      bottom: { se: green },
     }),
-    'nom-paire': secant('Deux droites et une sécante. À chaque croisement, l’angle en bas à droite est marqué.', { slant: 115, tilt: -6, top: { se: green }, bottom: { se: green } }),
-    lettres: secant('Au croisement du haut, l’angle en bas à droite est orange. À celui du bas : a en haut à droite, b en haut à gauche, c en bas à gauche, d en bas à droite.', { slant: 110, tilt: 5, top: { se: orange }, bottom: { ne: '$a$', nw: '$b$', sw: '$c$', se: '$d$' } }),
-    'z-direct': secant('Au croisement du haut, l’angle en bas à droite mesure 54 degrés. On cherche, à celui du bas, l’angle en haut à gauche.', { slant: 126, top: { se: '54°' }, bottom: { nw: '?' } }),
-    eventail: fan('L’angle plat AOB est partagé en trois : AOD de 60 degrés, DOC, puis COB de 35 degrés.', { A: 180, B: 0, C: 35, D: 120 }, { AOD: '60°', BOC: '35°', COD: '?' }),
-    'meme-cote': secant('La sécante coupe (EF) en A et (GH) en B. F et H sont du même côté. L’angle ABH mesure 49 degrés.', { slant: 49, named: true, top: { se: '?' }, bottom: { ne: '49°' } }),
-    regler: secant('S, A et B sont alignés. L’angle SAF, à droite, mesure 67 degrés. G est à gauche.', { slant: 67, named: true, top: { ne: '67°' }, bottom: { nw: '?' } }),
-    etoile: plane('Trois droites forment six angles. En tournant : 48 degrés, un angle sans marque, 71 degrés, un angle sans marque, l’angle cherché, un angle sans marque.', (g) => {
-      for (const degrees of [0, 48, 109]) g.segment(polar(O, -3, degrees), polar(O, 3, degrees));
-      for (const [from, to, label] of [[0, 48, '48°'], [109, 180, '71°'], [228, 289, '?']]) {
-        g.angle([polar(O, 1, from), O, polar(O, 1, to)], style(label));
-      }
+    lettres: secant(
+      'Au croisement du haut, l’angle en bas à droite est orange. À celui du bas : a en haut à droite, b en haut à gauche, c en bas à gauche, d en bas à droite.',
+      { slant: 110, tilt: 5, top: { se: orange }, bottom: { ne: '$a$', nw: '$b$', sw: '$c$', se: '$d$' } },
+    ),
+    'z-direct': secant(
+      'Au croisement du haut, l’angle en bas à droite mesure 54 degrés. On cherche, à celui du bas, l’angle en haut à gauche.',
+      { slant: 126, top: { se: '54°' }, bottom: { nw: '?' } },
+    ),
+    eventail: fan(
+      'L’angle plat AOB est partagé en trois : AOD de 60 degrés, DOC, puis COB de 35 degrés.',
+      { A: 180, B: 0, C: 35, D: 120 },
+      { AOD: '60°', BOC: '35°', COD: '?' },
+    ),
+    'meme-cote': secant(
+      'La sécante coupe (EF) en A et (GH) en B. F et H sont du même côté. L’angle ABH mesure 49 degrés.',
+      { slant: 49, named: true, top: { se: '?' }, bottom: { ne: '49°' } },
+    ),
+    regler: secant('S, A et B sont alignés. L’angle SAF, à droite, mesure 67 degrés. G est à gauche.', {
+      slant: 67,
+      named: true,
+      top: { ne: '67°' },
+      bottom: { nw: '?' },
     }),
-    parking: secant('Au croisement du haut, l’angle en haut à droite mesure 124 degrés. On cherche, à celui du bas, l’angle en bas à droite.', { slant: 124, top: { ne: '124°' }, bottom: { se: '?' } }),
-    'trois-lignes': plane('Une sécante coupe trois droites. Angle en haut à droite : 72 degrés sur d1, 73 degrés sur d2. Angle en haut à gauche : 108 degrés sur d3.', (g) => {
-      g.segment(polar(O, -1, 72), polar(O, 6, 72), { color: 'blue' });
-      [[4.4, 0, { ne: '72°' }], [2.2, -1, { ne: '73°' }], [0, 0, { nw: '108°' }]].forEach(([height, tilt, marks], i) => {
-        const P = polar(O, height, 72);
-        const [left, right] = [-3, 4.5].map((x) => meet(P, tilt, [x, 0], 90));
-        g.segment(left, right);
-        g.text(right, `$(d_${i + 1})$`, { at: 'e' });
-        markCrossing(g, P, tilt, 72, marks);
-      });
+    etoile: plane(
+      'Trois droites forment six angles. En tournant : 48 degrés, un angle sans marque, 71 degrés, un angle sans marque, l’angle cherché, un angle sans marque.',
+      (g) => {
+        for (const degrees of [0, 48, 109]) g.segment(polar(O, -3, degrees), polar(O, 3, degrees));
+        for (const [from, to, label] of [
+          [0, 48, '48°'],
+          [109, 180, '71°'],
+          [228, 289, '?'],
+        ]) {
+          g.angle([polar(O, 1, from), O, polar(O, 1, to)], style(label));
+        }
+      },
+    ),
+    parking: secant(
+      'Au croisement du haut, l’angle en haut à droite mesure 124 degrés. On cherche, à celui du bas, l’angle en bas à droite.',
+      { slant: 124, top: { ne: '124°' }, bottom: { se: '?' } },
+    ),
+    'trois-lignes': plane(
+      'Une sécante coupe trois droites. Angle en haut à droite : 72 degrés sur d1, 73 degrés sur d2. Angle en haut à gauche : 108 degrés sur d3.',
+      (g) => {
+        g.segment(polar(O, -1, 72), polar(O, 6, 72), { color: 'blue' });
+        [
+          [4.4, 0, { ne: '72°' }],
+          [2.2, -1, { ne: '73°' }],
+          [0, 0, { nw: '108°' }],
+        ].forEach(([height, tilt, marks], i) => {
+          const P = polar(O, height, 72);
+          const [left, right] = [-3, 4.5].map((x) => meet(P, tilt, [x, 0], 90));
+          g.segment(left, right);
+          g.text(right, `$(d_${i + 1})$`, { at: 'e' });
+          markCrossing(g, P, tilt, 72, marks);
+        });
+      },
+    ),
+    charpente: plane(
+      'Le triangle ABC et le segment [MN]. L’angle en B mesure 57 degrés et l’angle en C, 43 degrés.',
+      (g) => {
+        const C = [8, 0];
+        const A = meet(O, 57, C, 137);
+        g.points({ A, B: O, C, M: along(A, O, 0.5), N: along(A, C, 0.5) });
+        g.polygon('ABC');
+        g.segment('MN');
+        g.angle('ABC', style('57°'));
+        g.angle('ACB', style('43°'));
+        g.angle('MNC', style('?'));
+      },
+    ),
+    riviere: zigzag('M est entre les rives. L’angle BAM mesure 29 degrés et l’angle AMC, 81 degrés.', 29, 52, {
+      BAM: '29°',
+      AMC: '81°',
+      DCM: '?',
     }),
-    charpente: plane('Le triangle ABC et le segment [MN]. L’angle en B mesure 57 degrés et l’angle en C, 43 degrés.', (g) => {
-      const C = [8, 0];
-      const A = meet(O, 57, C, 137);
-      g.points({ A, B: O, C, M: along(A, O, 0.5), N: along(A, C, 0.5) });
-      g.polygon('ABC');
-      g.segment('MN');
-      g.angle('ABC', style('57°'));
-      g.angle('ACB', style('43°'));
-      g.angle('MNC', style('?'));
-    }),
-    riviere: zigzag('M est entre les rives. L’angle BAM mesure 29 degrés et l’angle AMC, 81 degrés.', 29, 52, { BAM: '29°', AMC: '81°', DCM: '?' }),
     trapeze: plane('Le quadrilatère ABCD et sa diagonale [BD]. L’angle BDC mesure 35 degrés.', (g) => {
       const C = [8, 0];
       const B = meet(O, 35, C, 118);

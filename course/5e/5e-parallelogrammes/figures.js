@@ -1,15 +1,25 @@
 export default ({ plane, panels, graph, polar }) => {
   const O = [0, 0];
   const slanted = (base, [dx, dy]) => [O, [base, 0], [base + dx, dy], [dx, dy]];
-  const centred = ([ax, ay], [bx, by]) => [[ax, ay], [bx, by], [-ax, -ay], [-bx, -by]];
+  const centred = ([ax, ay], [bx, by]) => [
+    [ax, ay],
+    [bx, by],
+    [-ax, -ay],
+    [-bx, -by],
+  ];
   const draw = (g, names, vertices, style = {}) => {
     g.points(names, vertices);
     g.polygon(names, style);
   };
-  const diagonals = (g, vertices, ticks) => vertices.forEach((P, i) => g.segment(O, P, { color: 'blue', ticks: ticks[i % 2] }));
+  const diagonals = (g, vertices, ticks) =>
+    vertices.forEach((P, i) => g.segment(O, P, { color: 'blue', ticks: ticks[i % 2] }));
   const height = (g, [x, y], label) => {
     g.segment([x, y], [x, 0], { label, color: 'red', dashed: true, at: 'e' });
-    g.rightAngle([[x, y], [x, 0], [x + 1, 0]]);
+    g.rightAngle([
+      [x, y],
+      [x, 0],
+      [x + 1, 0],
+    ]);
   };
   const measured = (alt, base, side, h) =>
     plane(alt, (g) => {
@@ -31,12 +41,15 @@ export default ({ plane, panels, graph, polar }) => {
       for (const side of ['AB', 'DC']) g.line(side, { color: 'blue' });
       for (const side of ['AD', 'BC']) g.line(side, { color: 'orange' });
     }),
-    proprietes: plane('Le parallélogramme ABCD. Ses diagonales, de longueurs différentes, ont le même milieu O.', (g) => {
-      const vertices = centred([-3.6, -1.6], [1.8, -1.6]);
-      draw(g, 'ABCD', vertices, { fill: 'teal' });
-      diagonals(g, vertices, [1, 2]);
-      g.point('O', O);
-    }),
+    proprietes: plane(
+      'Le parallélogramme ABCD. Ses diagonales, de longueurs différentes, ont le même milieu O.',
+      (g) => {
+        const vertices = centred([-3.6, -1.6], [1.8, -1.6]);
+        draw(g, 'ABCD', vertices, { fill: 'teal' });
+        diagonals(g, vertices, [1, 2]);
+        g.point('O', O);
+      },
+    ),
     construire: plane('Deux arcs de centres A et C se coupent en D, quatrième sommet de ABCD.', (g) => {
       g.points('ABCD', slanted(5, [1.4, 3]));
       g.segment('AB', { ticks: 2 });
@@ -46,11 +59,15 @@ export default ({ plane, panels, graph, polar }) => {
       g.compass('A', 'D');
       g.compass('C', 'D');
     }),
-    particuliers: panels('Un rectangle, un losange et un carré, avec leurs diagonales codées.', {
-      Rectangle: special(centred([-2.2, -1.3], [2.2, -1.3]), [1, 1]),
-      Losange: special(centred([2.4, 0], [0, 1.5]), [1, 2], true),
-      Carré: special(centred([1.5, 1.5], [-1.5, 1.5]), [1, 1], true),
-    }, { columns: 2, sameScale: true }),
+    particuliers: panels(
+      'Un rectangle, un losange et un carré, avec leurs diagonales codées.',
+      {
+        Rectangle: special(centred([-2.2, -1.3], [2.2, -1.3]), [1, 1]),
+        Losange: special(centred([2.4, 0], [0, 1.5]), [1, 2], true),
+        Carré: special(centred([1.5, 1.5], [-1.5, 1.5]), [1, 1], true),
+      },
+      { columns: 2, sameScale: true },
+    ),
     nature: plane('Les diagonales de MNPQ sont perpendiculaires en O, avec OM = OP et ON = OQ.', (g) => {
       const vertices = centred(polar(O, 3.5, 190), polar(O, 2, 100));
       draw(g, 'MNPQ', vertices);
@@ -58,54 +75,113 @@ export default ({ plane, panels, graph, polar }) => {
       g.point('O', O);
       g.rightAngle('NOP');
     }),
-    aire: plane('Un triangle découpé à gauche du parallélogramme est déplacé à droite pour former un rectangle.', (g) => {
-      g.polygon([[2, 0], [6, 0], [8, 3], [2, 3]], { fill: 'teal', stroke: false });
-      g.polygon([O, [2, 0], [2, 3]], { fill: 'orange', stroke: false });
-      g.polygon([[6, 0], [8, 0], [8, 3]], { color: 'orange', dashed: true });
-      g.polygon(slanted(6, [2, 3]), { labels: ['$b$', null, null, null] });
-      height(g, [2, 3], '$h$');
-      g.vector([1.2, 0.7], [7.4, 0.7], { color: 'orange', thin: true });
-    }),
-    composee: plane('Un parallélogramme de base 2 m et de hauteur 80 cm, surmonté d’un triangle de hauteur 50 cm.', (g) => {
-      g.polygon(slanted(20, [4, 8]), { fill: 'teal', labels: ['2 m', null, null, null] });
-      g.polygon([[4, 8], [24, 8], [12, 13]], { fill: 'orange' });
-      height(g, [4, 8], '80 cm');
-      g.segment([12, 13], [12, 8], { label: '50 cm', color: 'red', dashed: true });
-      g.rightAngle([[12, 13], [12, 8], [4, 8]]);
-    }),
-    quatrieme: plane('Sur un quadrillage, F est 5 carreaux à droite de E et 1 plus bas. G est 2 carreaux à droite de F et 3 plus haut.', { grid: [-1, 8, -2, 4] }, (g) => {
-      g.points({ E: O, F: [5, -1], G: [7, 2] });
-      g.path('EFG');
-    }),
-    'aire-perimetre': measured('Un parallélogramme de base 7,5 cm, de hauteur 4 cm, dont l’autre côté mesure 5 cm.', 7.5, 5, 4),
+    aire: plane(
+      'Un triangle découpé à gauche du parallélogramme est déplacé à droite pour former un rectangle.',
+      (g) => {
+        g.polygon(
+          [
+            [2, 0],
+            [6, 0],
+            [8, 3],
+            [2, 3],
+          ],
+          { fill: 'teal', stroke: false },
+        );
+        g.polygon([O, [2, 0], [2, 3]], { fill: 'orange', stroke: false });
+        g.polygon(
+          [
+            [6, 0],
+            [8, 0],
+            [8, 3],
+          ],
+          { color: 'orange', dashed: true },
+        );
+        g.polygon(slanted(6, [2, 3]), { labels: ['$b$', null, null, null] });
+        height(g, [2, 3], '$h$');
+        g.vector([1.2, 0.7], [7.4, 0.7], { color: 'orange', thin: true });
+      },
+    ),
+    composee: plane(
+      'Un parallélogramme de base 2 m et de hauteur 80 cm, surmonté d’un triangle de hauteur 50 cm.',
+      (g) => {
+        g.polygon(slanted(20, [4, 8]), { fill: 'teal', labels: ['2 m', null, null, null] });
+        g.polygon(
+          [
+            [4, 8],
+            [24, 8],
+            [12, 13],
+          ],
+          { fill: 'orange' },
+        );
+        height(g, [4, 8], '80 cm');
+        g.segment([12, 13], [12, 8], { label: '50 cm', color: 'red', dashed: true });
+        g.rightAngle([
+          [12, 13],
+          [12, 8],
+          [4, 8],
+        ]);
+      },
+    ),
+    quatrieme: plane(
+      'Sur un quadrillage, F est 5 carreaux à droite de E et 1 plus bas. G est 2 carreaux à droite de F et 3 plus haut.',
+      { grid: [-1, 8, -2, 4] },
+      (g) => {
+        g.points({ E: O, F: [5, -1], G: [7, 2] });
+        g.path('EFG');
+      },
+    ),
+    'aire-perimetre': measured(
+      'Un parallélogramme de base 7,5 cm, de hauteur 4 cm, dont l’autre côté mesure 5 cm.',
+      7.5,
+      5,
+      4,
+    ),
     accoles: plane('Les parallélogrammes ABCD et DCEF ont le côté [DC] en commun.', (g) => {
       g.points({ A: O, B: [5, 0], C: [7, 2], D: [2, 2], E: [5.8, 4], F: [0.8, 4] });
       g.polygon('ABCD', { fill: 'teal' });
       g.polygon('DCEF', { fill: 'orange' });
     }),
-    pelouse: plane('Un jardin de 18 m sur 11 m. Une allée oblique relie ses deux grands côtés et occupe 2,5 m sur chacun.', (g) => {
-      g.rect(O, 18, 11, { fill: 'green' });
-      g.polygon([[5, 0], [7.5, 0], [13, 11], [10.5, 11]], { fill: 'amber' });
-      g.dimension([0, 11], [18, 11], '18 m');
-      g.segment([18, 0], [18, 11], { label: '11 m', at: 'e' });
-      g.dimension([5, 0], [7.5, 0], { label: '2,5 m', offset: -12 });
-    }),
+    pelouse: plane(
+      'Un jardin de 18 m sur 11 m. Une allée oblique relie ses deux grands côtés et occupe 2,5 m sur chacun.',
+      (g) => {
+        g.rect(O, 18, 11, { fill: 'green' });
+        g.polygon(
+          [
+            [5, 0],
+            [7.5, 0],
+            [13, 11],
+            [10.5, 11],
+          ],
+          { fill: 'amber' },
+        );
+        g.dimension([0, 11], [18, 11], '18 m');
+        g.segment([18, 0], [18, 11], { label: '11 m', at: 'e' });
+        g.dimension([5, 0], [7.5, 0], { label: '2,5 m', offset: -12 });
+      },
+    ),
     'angle-voisin': plane('Le parallélogramme EFGH, avec un angle de 64 degrés en E.', (g) => {
       draw(g, 'EFGH', slanted(6, polar(O, 3.4, 64)));
       g.angle('FEH', { label: '64°', color: 'teal' });
       g.angle('EFG', '?');
     }),
     'aire-lue': measured('Un parallélogramme de base 9 cm, de hauteur 6 cm, dont l’autre côté mesure 7 cm.', 9, 7, 6),
-    codage: plane('Les diagonales du quadrilatère RSTU se coupent en O. OR, OS, OT et OU portent le même codage.', (g) => {
-      const vertices = centred(polar(O, 3, 170), polar(O, 3, 50));
-      draw(g, 'RSTU', vertices);
-      diagonals(g, vertices, [2, 2]);
-      g.point('O', O);
-    }),
-    repere: graph('Dans un repère, les points A(1 ; 1), B(5 ; 1) et C(6 ; 4).', { x: [0, 11], y: [0, 6], equal: true, xTicks: 1, yTicks: 1 }, (g) => {
-      g.points({ A: [1, 1], B: [5, 1], C: [6, 4] });
-      g.path('ABC', { color: 'teal' });
-    }),
+    codage: plane(
+      'Les diagonales du quadrilatère RSTU se coupent en O. OR, OS, OT et OU portent le même codage.',
+      (g) => {
+        const vertices = centred(polar(O, 3, 170), polar(O, 3, 50));
+        draw(g, 'RSTU', vertices);
+        diagonals(g, vertices, [2, 2]);
+        g.point('O', O);
+      },
+    ),
+    repere: graph(
+      'Dans un repère, les points A(1 ; 1), B(5 ; 1) et C(6 ; 4).',
+      { x: [0, 11], y: [0, 6], equal: true, xTicks: 1, yTicks: 1 },
+      (g) => {
+        g.points({ A: [1, 1], B: [5, 1], C: [6, 4] });
+        g.path('ABC', { color: 'teal' });
+      },
+    ),
     rectangle: plane('Le rectangle KLMN de centre O. L’angle OKL mesure 27 degrés.', (g) => {
       const vertices = centred(polar(O, 4, 207), polar(O, 4, -27));
       draw(g, 'KLMN', vertices);

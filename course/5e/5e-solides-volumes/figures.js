@@ -3,12 +3,25 @@ export default ({ plane, space, panels }) => {
   const HOUSE = [O, [6, 0], [6, 2], [3, 3], [0, 2]];
 
   /** A prism lying down, with its base towards the viewer. */
-  const lying = (g, base, depth, style = {}) => g.prism(base.map(([x, z]) => [x, 0, z]), [0, depth, 0], style);
-  const front = (g, base) => g.polygon(base.map(([x, z]) => [x, 0, z]), { fill: 'orange' });
+  const lying = (g, base, depth, style = {}) =>
+    g.prism(
+      base.map(([x, z]) => [x, 0, z]),
+      [0, depth, 0],
+      style,
+    );
+  const front = (g, base) =>
+    g.polygon(
+      base.map(([x, z]) => [x, 0, z]),
+      { fill: 'orange' },
+    );
   const wedge = (alt, width, height, depth) =>
     space(alt, (g) => {
       lying(g, [O, [width, 0], [0, height]], depth, { fill: 'amber' });
-      g.rightAngle([[width, 0, 0], [0, 0, 0], [0, 0, height]]);
+      g.rightAngle([
+        [width, 0, 0],
+        [0, 0, 0],
+        [0, 0, height],
+      ]);
       g.segment([0, 0, 0], [width, 0, 0], { label: `${width} cm`, at: 's' });
       g.segment([0, 0, 0], [0, 0, height], { label: `${height} cm`, at: 'w' });
       g.segment([width, 0, 0], [width, depth, 0], { label: `${depth} cm`, at: 'se' });
@@ -18,43 +31,85 @@ export default ({ plane, space, panels }) => {
     for (let i = 0; i < count; i += 1) g.rect([2 * i, 0], 2, 2.6, { fill: 'teal' });
     for (const [i, side] of triangles) {
       const y = side > 0 ? 2.6 : 0;
-      g.polygon([[2 * i, y], [2 * i + 2, y], [2 * i + 1, y + side * Math.sqrt(3)]], { fill: 'orange' });
+      g.polygon(
+        [
+          [2 * i, y],
+          [2 * i + 2, y],
+          [2 * i + 1, y + side * Math.sqrt(3)],
+        ],
+        { fill: 'orange' },
+      );
     }
   };
   const cylinderNet = (radius, length, height) => (g) => {
-    g.polygon([O, [2 * Math.PI, 0], [2 * Math.PI, 2.5], [0, 2.5]], { fill: 'teal', labels: [length, height, null, null] });
+    g.polygon([O, [2 * Math.PI, 0], [2 * Math.PI, 2.5], [0, 2.5]], {
+      fill: 'teal',
+      labels: [length, height, null, null],
+    });
     g.circle([1.2, -1], 1, { fill: 'orange' });
     g.circle([4.5, 3.5], 1, { fill: 'orange' });
     g.segment([4.5, 3.5], [5.5, 3.5], { label: radius, at: 'n' });
   };
 
   return {
-    prismes: panels('Un prisme à bases triangulaires, debout puis couché. Une base est orange.', {
-      Debout: space((g) => {
-        g.prism([O, [4, 0], [1.5, 3]], 4);
-        g.polygon([[0, 0, 4], [4, 0, 4], [1.5, 3, 4]], { fill: 'orange' });
-      }),
-      Couché: space((g) => {
-        const base = [O, [4, 0], [1.5, 3]];
-        front(g, base);
-        lying(g, base, 4);
-      }),
-    }, { sameScale: true }),
+    prismes: panels(
+      'Un prisme à bases triangulaires, debout puis couché. Une base est orange.',
+      {
+        Debout: space((g) => {
+          g.prism([O, [4, 0], [1.5, 3]], 4);
+          g.polygon(
+            [
+              [0, 0, 4],
+              [4, 0, 4],
+              [1.5, 3, 4],
+            ],
+            { fill: 'orange' },
+          );
+        }),
+        Couché: space((g) => {
+          const base = [O, [4, 0], [1.5, 3]];
+          front(g, base);
+          lying(g, base, 4);
+        }),
+      },
+      { sameScale: true },
+    ),
     perspective: space('Le pavé droit ABCDEFGH. Les trois arêtes issues de D sont cachées.', (g) => {
       g.cuboid(5, 4, 2.6, { names: 'ABCDEFGH' });
       g.polygon('BCGF', { fill: 'teal' });
     }),
-    patron: plane('Trois rectangles de largeurs 3, 4 et 5 cm, hauts de 6 cm, avec un triangle rectangle de chaque côté de la bande.', (g) => {
-      for (const [x, width] of [[0, 3], [3, 4], [7, 5]]) {
-        g.rect([x, 0], width, 6, { fill: 'teal' });
-        g.text([x + width / 2, 6], `${width} cm`, { at: 's' });
-      }
-      g.segment([12, 0], [12, 6], { label: '6 cm', at: 'e' });
-      g.polygon([[3, 6], [7, 6], [3, 9]], { fill: 'orange' });
-      g.polygon([[3, 0], [7, 0], [3, -3]], { fill: 'orange', ticks: [0, 2, 1] });
-      g.segment(O, [3, 0], { ticks: 1 });
-      g.segment([7, 0], [12, 0], { ticks: 2 });
-    }),
+    patron: plane(
+      'Trois rectangles de largeurs 3, 4 et 5 cm, hauts de 6 cm, avec un triangle rectangle de chaque côté de la bande.',
+      (g) => {
+        for (const [x, width] of [
+          [0, 3],
+          [3, 4],
+          [7, 5],
+        ]) {
+          g.rect([x, 0], width, 6, { fill: 'teal' });
+          g.text([x + width / 2, 6], `${width} cm`, { at: 's' });
+        }
+        g.segment([12, 0], [12, 6], { label: '6 cm', at: 'e' });
+        g.polygon(
+          [
+            [3, 6],
+            [7, 6],
+            [3, 9],
+          ],
+          { fill: 'orange' },
+        );
+        g.polygon(
+          [
+            [3, 0],
+            [7, 0],
+            [3, -3],
+          ],
+          { fill: 'orange', ticks: [0, 2, 1] },
+        );
+        g.segment(O, [3, 0], { ticks: 1 });
+        g.segment([7, 0], [12, 0], { ticks: 2 });
+      },
+    ),
     cylindre: panels('Un cylindre et son patron : deux disques et un rectangle.', {
       Cylindre: space((g) => g.cylinder(1.5, 3.75, { fill: 'teal', radius: '$r$', height: '$h$' })),
       Patron: plane(cylinderNet('$r$', '$2\\pi r$', '$h$')),
@@ -70,13 +125,19 @@ export default ({ plane, space, panels }) => {
       g.dimension([-4, 0, 11], [4, 0, 11], { label: '8 cm', offset: 28 });
       g.dimension([4, 0, 0], [4, 0, 11], { label: '11 cm', offset: -14 });
     }),
-    pentagonal: space('Un prisme en forme de maison, dont la façade a cinq côtés.', { height: 200 }, (g) => lying(g, HOUSE, 3.6, { fill: 'teal' })),
+    pentagonal: space('Un prisme en forme de maison, dont la façade a cinq côtés.', { height: 200 }, (g) =>
+      lying(g, HOUSE, 3.6, { fill: 'teal' }),
+    ),
     tente: space('Une tente longue de 4 m. Son entrée est un triangle de base 2 m et de hauteur 1,5 m.', (g) => {
       lying(g, [O, [2, 0], [1, 1.5]], 4, { fill: 'green' });
       g.segment([0, 0, 0], [2, 0, 0], { label: '2 m', at: 's' });
       g.segment([2, 0, 0], [2, 4, 0], { label: '4 m', at: 'se' });
       g.segment([1, 0, 0], [1, 0, 1.5], { label: '1,5 m', color: 'red' });
-      g.rightAngle([[2, 0, 0], [1, 0, 0], [1, 0, 1]]);
+      g.rightAngle([
+        [2, 0, 0],
+        [1, 0, 0],
+        [1, 0, 1],
+      ]);
     }),
     serre: space('Une serre large de 6 m et longue de 10 m. Ses murs mesurent 2 m de haut.', (g) => {
       lying(g, HOUSE, 10, { fill: 'green' });
@@ -87,28 +148,81 @@ export default ({ plane, space, panels }) => {
     couche: space('Un prisme posé sur sa face ABED. Les arêtes [AD], [BE] et [CF] partent vers l’arrière.', (g) => {
       lying(g, [O, [4, 0], [1.4, 3.2]], 8, { names: 'ABCDEF' });
     }),
-    'quel-solide': plane('Un patron formé de trois rectangles et de deux triangles.', { height: 190 }, band(3, [[1, 1], [1, -1]])),
+    'quel-solide': plane(
+      'Un patron formé de trois rectangles et de deux triangles.',
+      { height: 190 },
+      band(3, [
+        [1, 1],
+        [1, -1],
+      ]),
+    ),
     rampe: wedge('Un prisme couché, long de 9 cm. Sa face avant est un triangle rectangle de 6 cm sur 4 cm.', 6, 4, 9),
-    etiquette: plane('Deux disques de rayon 5 cm et un rectangle dont on cherche la longueur.', cylinderNet('5 cm', '?', null)),
-    patrons: panels('Figure 1 : trois rectangles, deux triangles au-dessus. Figures 2, 3 et 4 : un triangle au-dessus, un en dessous, avec quatre, deux et trois rectangles.', {
-      'Figure 1': plane(band(3, [[0, 1], [2, 1]])),
-      'Figure 2': plane(band(4, [[1, 1], [2, -1]])),
-      'Figure 3': plane(band(2, [[0, 1], [0, -1]])),
-      'Figure 4': plane(band(3, [[0, 1], [2, -1]])),
-    }, { sameScale: true }),
+    etiquette: plane(
+      'Deux disques de rayon 5 cm et un rectangle dont on cherche la longueur.',
+      cylinderNet('5 cm', '?', null),
+    ),
+    patrons: panels(
+      'Figure 1 : trois rectangles, deux triangles au-dessus. Figures 2, 3 et 4 : un triangle au-dessus, un en dessous, avec quatre, deux et trois rectangles.',
+      {
+        'Figure 1': plane(
+          band(3, [
+            [0, 1],
+            [2, 1],
+          ]),
+        ),
+        'Figure 2': plane(
+          band(4, [
+            [1, 1],
+            [2, -1],
+          ]),
+        ),
+        'Figure 3': plane(
+          band(2, [
+            [0, 1],
+            [0, -1],
+          ]),
+        ),
+        'Figure 4': plane(
+          band(3, [
+            [0, 1],
+            [2, -1],
+          ]),
+        ),
+      },
+      { sameScale: true },
+    ),
     piscine: space('Une piscine de 10 m sur 5 m, profonde de 1 m à un bout et de 3 m à l’autre.', (g) => {
-      lying(g, [[0, 2], [10, 0], [10, 3], [0, 3]], 5, { fill: 'blue' });
+      lying(
+        g,
+        [
+          [0, 2],
+          [10, 0],
+          [10, 3],
+          [0, 3],
+        ],
+        5,
+        { fill: 'blue' },
+      );
       g.segment([0, 5, 3], [10, 5, 3], { label: '10 m', at: 'n' });
       g.segment([0, 0, 3], [0, 5, 3], { label: '5 m', at: 'nw' });
       g.segment([0, 0, 2], [0, 0, 3], { label: '1 m', at: 'w' });
       g.segment([10, 5, 0], [10, 5, 3], { label: '3 m', at: 'e' });
     }),
-    'patron-pave': plane('Le patron d’un pavé. Sa bande de quatre rectangles est haute de 5 cm. Les rabats dépassent de 2 cm. Les deux derniers rectangles, un étroit et un large, mesurent 9 cm ensemble.', (g) => {
-      for (const [x, width] of [[0, 2], [2, 7], [9, 2], [11, 7]]) g.rect([x, 0], width, 5, { fill: 'teal' });
-      for (const y of [-2, 5]) g.rect([2, y], 7, 2, { fill: 'teal' });
-      g.segment([18, 0], [18, 5], { label: '5 cm', at: 'e' });
-      g.segment([2, 5], [2, 7], { label: '2 cm', at: 'w' });
-      g.dimension([9, 5], [18, 5], { label: '9 cm', offset: 10 });
-    }),
+    'patron-pave': plane(
+      'Le patron d’un pavé. Sa bande de quatre rectangles est haute de 5 cm. Les rabats dépassent de 2 cm. Les deux derniers rectangles, un étroit et un large, mesurent 9 cm ensemble.',
+      (g) => {
+        for (const [x, width] of [
+          [0, 2],
+          [2, 7],
+          [9, 2],
+          [11, 7],
+        ])
+          g.rect([x, 0], width, 5, { fill: 'teal' });
+        for (const y of [-2, 5]) g.rect([2, y], 7, 2, { fill: 'teal' });
+        g.segment([18, 0], [18, 5], { label: '5 cm', at: 'e' });
+        g.segment([2, 5], [2, 7], { label: '2 cm', at: 'w' });
+        g.dimension([9, 5], [18, 5], { label: '9 cm', offset: 10 });
+      },
+    ),
   };
 };

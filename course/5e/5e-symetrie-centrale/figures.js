@@ -1,8 +1,22 @@
 export default ({ plane, panels, reflect, translate, rotate, triangle, polar, intersection }) => {
   const O = [0, 0];
   const guide = { dashed: true, thin: true, color: 'grey' };
-  const FLAG = [[-3, 0.5], [-3, 3], [-1.4, 2.4], [-3, 1.8]];
-  const ZED = [[-2, 2], [1, 2], [1, -1], [2, -1], [2, -2], [-1, -2], [-1, 1], [-2, 1]];
+  const FLAG = [
+    [-3, 0.5],
+    [-3, 3],
+    [-1.4, 2.4],
+    [-3, 1.8],
+  ];
+  const ZED = [
+    [-2, 2],
+    [1, 2],
+    [1, -1],
+    [2, -1],
+    [2, -2],
+    [-1, -2],
+    [-1, 1],
+    [-2, 1],
+  ];
 
   const flag = (g, points, color) => {
     g.segment(points[0], points[1], { color, bold: true });
@@ -33,7 +47,11 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       if (centre) g.point(O, { mark: 'dot', color: 'red' });
     });
   const quarterTurns = (points) => [0, 90, 180, 270].map((degrees) => rotate(points, O, degrees));
-  const SAIL = [[-4, -1], [-1, -1], [-3, 2]];
+  const SAIL = [
+    [-4, -1],
+    [-1, -1],
+    [-3, 2],
+  ];
   const EQUILATERAL = [90, 210, 330].map((degrees) => polar(O, 2, degrees));
 
   return {
@@ -54,9 +72,17 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       g.segment("A'", [4.5, -1.5]);
       g.compass('O', "A'");
     }),
-    triangle: plane('Sur un quadrillage, le triangle ABC et son image par la symétrie de centre O.', { grid: true }, (g) => {
-      withImage(g, 'ABC', [[-4, 1], [-1, 2], [-3, 3]]);
-    }),
+    triangle: plane(
+      'Sur un quadrillage, le triangle ABC et son image par la symétrie de centre O.',
+      { grid: true },
+      (g) => {
+        withImage(g, 'ABC', [
+          [-4, 1],
+          [-1, 2],
+          [-3, 3],
+        ]);
+      },
+    ),
     droite: plane("La droite (AB) et son image (A'B') par rapport à O sont parallèles.", (g) => {
       g.points({ A: [-3, 1], B: [1, 2], O, "A'": [3, -1], "B'": [-1, -2] });
       g.line('AB', { color: 'teal' });
@@ -65,62 +91,107 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       halves(g, 'B', 'O', "B'", 2);
     }),
     justifier: plane('Le triangle RST, rectangle en R, et son symétrique par rapport à O.', (g) => {
-      withImage(g, 'RST', [[-5, 2.5], [-1, 2.5], [-5, -0.5]]);
+      withImage(g, 'RST', [
+        [-5, 2.5],
+        [-1, 2.5],
+        [-5, -0.5],
+      ]);
       g.rightAngle('SRT');
       g.segment('RS', '4 cm');
       g.segment('RT', '3 cm');
     }),
     centres: panels('Un rectangle et un motif en Z avec leur centre ; un triangle équilatéral, sans centre.', {
-      'Un centre,\ndeux axes': shape([[-2, -1.2], [2, -1.2], [2, 1.2], [-2, 1.2]], true),
+      'Un centre,\ndeux axes': shape(
+        [
+          [-2, -1.2],
+          [2, -1.2],
+          [2, 1.2],
+          [-2, 1.2],
+        ],
+        true,
+      ),
       'Un centre,\naucun axe': shape(ZED, true),
       'Pas de centre,\ntrois axes': shape(EQUILATERAL),
     }),
-    trouver: plane('Un logo ABCDEFGH en forme de Z sur un quadrillage. O est le milieu de [AE].', { grid: true }, (g) => {
-      g.points('ABCDEFGH', ZED);
-      g.polygon('ABCDEFGH', { fill: 'purple' });
-      g.segment('AE', guide);
-      g.point('O', O);
-    }),
-    voile: plane('Depuis O, vers la gauche : D à 4 carreaux et 1 plus bas, E à 1 carreau et 1 plus bas, F à 3 carreaux et 2 plus haut.', { grid: [-5, 5, -3, 3] }, (g) => {
-      g.points('DEF', SAIL);
-      g.polygon('DEF', { fill: 'teal' });
-      g.point('O', O);
-    }),
-    'voile-corrige': plane('Le triangle DEF et son image par rapport à O.', { grid: true }, (g) => withImage(g, 'DEF', SAIL)),
-    etang: plane('A et B sont de part et d’autre d’un étang. [AC] et [BD] ont le même milieu O, et CD mesure 46 m.', (g) => {
-      g.ellipse([-0.5, 2.2], 1.6, 0.7, { fill: 'blue', color: 'blue' });
-      g.points({ A: [-3, 2.2], B: [2, 2.2], O, C: [3, -2.2], D: [-2, -2.2] });
-      halves(g, 'A', 'O', 'C', 1);
-      halves(g, 'B', 'O', 'D', 2);
-      g.segment('AB', guide);
-      g.segment('CD', '46 m');
-    }),
-    candidats: plane('Depuis O : M est 4 carreaux à gauche et 2 en haut ; A, 4 à droite et 2 en haut ; B, 4 à gauche et 2 en bas ; C, 4 à droite et 2 en bas ; D, 2 à droite et 1 en bas.', { grid: true }, (g) => {
-      g.points({ M: [-4, 2], O, A: [4, 2], B: [-4, -2], C: [4, -2], D: [2, -1] });
-    }),
-    paires: panels('Quatre figures, chacune avec deux drapeaux et un point O.', {
-      'Figure 1': flags(reflect(FLAG, O, [0, 1])),
-      'Figure 2': flags(translate(FLAG, [4.5, -3.5])),
-      'Figure 3': flags(reflect(FLAG, O)),
-      'Figure 4': flags(reflect(FLAG, [1.5, -0.25])),
-    }, { sameScale: true }),
-    motifs: panels('Motif 1 : un triangle équilatéral. Motif 2 : un moulinet à quatre ailes. Motif 3 : une croix à quatre branches égales. Motif 4 : un L.', {
-      'Motif 1': shape(EQUILATERAL),
-      'Motif 2': plane({ height: 100 }, (g) => {
-        for (const wing of quarterTurns([O, [2, 0], [2, 1.2]])) g.polygon(wing, { fill: 'teal' });
-      }),
-      'Motif 3': shape(quarterTurns([[3, -1], [3, 1], [1, 1]]).flat()),
-      'Motif 4': shape([O, [2.5, 0], [2.5, 1], [1, 1], [1, 4], [0, 4]]),
-    }),
-    papillon: plane('Les triangles OAB et OCD. Dans OAB, l’angle en A mesure 75 degrés et l’angle en O, 43 degrés.', (g) => {
-      const A = polar(O, 4, 160);
-      const B = intersection(O, polar(O, 1, 203), A, rotate(O, A, -75));
-      g.points({ A, B, O, C: reflect(A, O), D: reflect(B, O) });
-      g.polygon('OAB', { fill: 'teal' });
-      g.polygon('OCD', { fill: 'orange' });
-      g.angle('OAB', '75°');
-      g.angle('AOB', '43°');
-    }),
+    trouver: plane(
+      'Un logo ABCDEFGH en forme de Z sur un quadrillage. O est le milieu de [AE].',
+      { grid: true },
+      (g) => {
+        g.points('ABCDEFGH', ZED);
+        g.polygon('ABCDEFGH', { fill: 'purple' });
+        g.segment('AE', guide);
+        g.point('O', O);
+      },
+    ),
+    voile: plane(
+      'Depuis O, vers la gauche : D à 4 carreaux et 1 plus bas, E à 1 carreau et 1 plus bas, F à 3 carreaux et 2 plus haut.',
+      { grid: [-5, 5, -3, 3] },
+      (g) => {
+        g.points('DEF', SAIL);
+        g.polygon('DEF', { fill: 'teal' });
+        g.point('O', O);
+      },
+    ),
+    'voile-corrige': plane('Le triangle DEF et son image par rapport à O.', { grid: true }, (g) =>
+      withImage(g, 'DEF', SAIL),
+    ),
+    etang: plane(
+      'A et B sont de part et d’autre d’un étang. [AC] et [BD] ont le même milieu O, et CD mesure 46 m.',
+      (g) => {
+        g.ellipse([-0.5, 2.2], 1.6, 0.7, { fill: 'blue', color: 'blue' });
+        g.points({ A: [-3, 2.2], B: [2, 2.2], O, C: [3, -2.2], D: [-2, -2.2] });
+        halves(g, 'A', 'O', 'C', 1);
+        halves(g, 'B', 'O', 'D', 2);
+        g.segment('AB', guide);
+        g.segment('CD', '46 m');
+      },
+    ),
+    candidats: plane(
+      'Depuis O : M est 4 carreaux à gauche et 2 en haut ; A, 4 à droite et 2 en haut ; B, 4 à gauche et 2 en bas ; C, 4 à droite et 2 en bas ; D, 2 à droite et 1 en bas.',
+      { grid: true },
+      (g) => {
+        g.points({ M: [-4, 2], O, A: [4, 2], B: [-4, -2], C: [4, -2], D: [2, -1] });
+      },
+    ),
+    paires: panels(
+      'Quatre figures, chacune avec deux drapeaux et un point O.',
+      {
+        'Figure 1': flags(reflect(FLAG, O, [0, 1])),
+        'Figure 2': flags(translate(FLAG, [4.5, -3.5])),
+        'Figure 3': flags(reflect(FLAG, O)),
+        'Figure 4': flags(reflect(FLAG, [1.5, -0.25])),
+      },
+      { sameScale: true },
+    ),
+    motifs: panels(
+      'Motif 1 : un triangle équilatéral. Motif 2 : un moulinet à quatre ailes. Motif 3 : une croix à quatre branches égales. Motif 4 : un L.',
+      {
+        'Motif 1': shape(EQUILATERAL),
+        'Motif 2': plane({ height: 100 }, (g) => {
+          for (const wing of quarterTurns([O, [2, 0], [2, 1.2]])) g.polygon(wing, { fill: 'teal' });
+        }),
+        'Motif 3': shape(
+          quarterTurns([
+            [3, -1],
+            [3, 1],
+            [1, 1],
+          ]).flat(),
+        ),
+        'Motif 4': shape([O, [2.5, 0], [2.5, 1], [1, 1], [1, 4], [0, 4]]),
+      },
+    ),
+    papillon: plane(
+      'Les triangles OAB et OCD. Dans OAB, l’angle en A mesure 75 degrés et l’angle en O, 43 degrés.',
+      (g) => {
+        const A = polar(O, 4, 160);
+        const B = intersection(O, polar(O, 1, 203), A, rotate(O, A, -75));
+        g.points({ A, B, O, C: reflect(A, O), D: reflect(B, O) });
+        g.polygon('OAB', { fill: 'teal' });
+        g.polygon('OCD', { fill: 'orange' });
+        g.angle('OAB', '75°');
+        g.angle('AOB', '43°');
+      },
+    ),
     contour: plane('Le triangle ABC, avec AB = 6 cm, AC = 4,5 cm et BC = 7 cm, complété par le point D.', (g) => {
       g.points('ABC', triangle(6, 4.5, 7));
       g.point('I', g.midpoint('B', 'C'));
@@ -129,10 +200,21 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       g.segment('BC', { dashed: true });
       g.text(g.along('C', 'B', 0.25), '7 cm', { at: 'ne' });
     }),
-    carrelage: plane('Une grille de 4 cases sur 4, de centre O. Cases coloriées, de haut en bas : ligne 1, colonnes 1 et 2 ; ligne 2, colonne 3 ; ligne 3, colonne 1 ; ligne 4, colonne 4.', { grid: [0, 4, 0, 4], height: 190 }, (g) => {
-      for (const corner of [[0, 3], [3, 0], [1, 3], [0, 1], [2, 2]]) g.rect(corner, 1, 1, { fill: 'purple', color: 'purple' });
-      g.rect(O, 4, 4);
-      g.point('O', [2, 2], { mark: 'dot', at: 'sw' });
-    }),
+    carrelage: plane(
+      'Une grille de 4 cases sur 4, de centre O. Cases coloriées, de haut en bas : ligne 1, colonnes 1 et 2 ; ligne 2, colonne 3 ; ligne 3, colonne 1 ; ligne 4, colonne 4.',
+      { grid: [0, 4, 0, 4], height: 190 },
+      (g) => {
+        for (const corner of [
+          [0, 3],
+          [3, 0],
+          [1, 3],
+          [0, 1],
+          [2, 2],
+        ])
+          g.rect(corner, 1, 1, { fill: 'purple', color: 'purple' });
+        g.rect(O, 4, 4);
+        g.point('O', [2, 2], { mark: 'dot', at: 'sw' });
+      },
+    ),
   };
 };

@@ -43,17 +43,21 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
       const vertices = [[-gap, h], O, [base, 0]];
       draw(g, names, vertices, { fill: 'teal' });
       g.point('H', height(g, ...vertices, { ...red, label: `${h} cm`, at: 'w' }));
-      for (const [side, label] of Object.entries(labels)) g.segment(side, { ...label, dashed: side.includes('H'), thin: true });
+      for (const [side, label] of Object.entries(labels))
+        g.segment(side, { ...label, dashed: side.includes('H'), thin: true });
     });
 
   return {
-    somme: plane('Le triangle ABC et la parallèle à (BC) passant par A. Trois angles colorés forment en A un angle plat.', (g) => {
-      draw(g, 'ABC', [[2.4, 3.5], O, [7, 0]]);
-      g.segment([-0.5, 3.5], [7, 3.5], { color: 'blue' });
-      for (const corner of ['ABC', [[0, 3.5], 'A', 'B']]) g.angle(corner, { color: 'teal', radius: 26 });
-      for (const corner of ['ACB', [[7, 3.5], 'A', 'C']]) g.angle(corner, { color: 'orange', radius: 26, arcs: 2 });
-      g.angle('BAC', { color: 'purple', radius: 20 });
-    }),
+    somme: plane(
+      'Le triangle ABC et la parallèle à (BC) passant par A. Trois angles colorés forment en A un angle plat.',
+      (g) => {
+        draw(g, 'ABC', [[2.4, 3.5], O, [7, 0]]);
+        g.segment([-0.5, 3.5], [7, 3.5], { color: 'blue' });
+        for (const corner of ['ABC', [[0, 3.5], 'A', 'B']]) g.angle(corner, { color: 'teal', radius: 26 });
+        for (const corner of ['ACB', [[7, 3.5], 'A', 'C']]) g.angle(corner, { color: 'orange', radius: 26, arcs: 2 });
+        g.angle('BAC', { color: 'purple', radius: 20 });
+      },
+    ),
     isocele: plane('Le triangle RST isocèle en R, avec un angle de 46 degrés en R.', { height: 200 }, (g) => {
       draw(g, 'RST', [meet(O, 67, [4, 0], 113), O, [4, 0]], { ticks: [1, 0, 1] });
       g.angle('SRT', '46°');
@@ -89,7 +93,14 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
       g.polygon([O, [7, 0], [2.5, 3.5]], { fill: 'teal', labels: ['$b$', null, null] });
       height(g, [2.5, 3.5], O, [7, 0], { ...red, label: '$h$' });
     }),
-    'calcul-aire': outerHeight('Le triangle DEF : EF = 7 cm, DE = 5 cm. La hauteur DH, extérieure, mesure 4 cm.', 'DEF', 3, 7, 4, { EF: { label: '7 cm', at: 's' }, DE: { label: '5 cm', at: 'e' } }),
+    'calcul-aire': outerHeight(
+      'Le triangle DEF : EF = 7 cm, DE = 5 cm. La hauteur DH, extérieure, mesure 4 cm.',
+      'DEF',
+      3,
+      7,
+      4,
+      { EF: { label: '7 cm', at: 's' }, DE: { label: '5 cm', at: 'e' } },
+    ),
     mediane: plane('La médiane (AM) partage ABC en deux triangles de même hauteur AH.', (g) => {
       draw(g, 'ABC', SCALENE);
       g.point('M', halve(g, 'B', 'C'));
@@ -111,18 +122,25 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
         g.angle([foot, A, C], { ticks: 1 });
       }),
     }),
-    carreaux: plane('Le côté [KL] est horizontal et long de 7 carreaux. M est 3 carreaux plus haut.', { grid: true }, (g) => {
-      draw(g, 'KLM', [O, [7, 0], [5, 3]], { fill: 'teal' });
-    }),
-    'trois-traces': plane('Le triangle ABC avec la hauteur et la médiane issues de A, et la médiatrice de [BC].', (g) => {
-      const [B, C, A] = triangle(8, 5, 6.5);
-      draw(g, 'ABC', [A, B, C]);
-      const M = g.point('M', halve(g, B, C));
-      height(g, A, B, C);
-      g.segment(A, M, { color: 'teal' });
-      through(g, [4, 4], M, { color: 'blue' });
-      g.rightAngle([[4, 1], M, C]);
-    }),
+    carreaux: plane(
+      'Le côté [KL] est horizontal et long de 7 carreaux. M est 3 carreaux plus haut.',
+      { grid: true },
+      (g) => {
+        draw(g, 'KLM', [O, [7, 0], [5, 3]], { fill: 'teal' });
+      },
+    ),
+    'trois-traces': plane(
+      'Le triangle ABC avec la hauteur et la médiane issues de A, et la médiatrice de [BC].',
+      (g) => {
+        const [B, C, A] = triangle(8, 5, 6.5);
+        draw(g, 'ABC', [A, B, C]);
+        const M = g.point('M', halve(g, B, C));
+        height(g, A, B, C);
+        g.segment(A, M, { color: 'teal' });
+        through(g, [4, 4], M, { color: 'blue' });
+        g.rightAngle([[4, 1], M, C]);
+      },
+    ),
     orthocentre: plane('Les trois hauteurs de EFG se coupent en H, hors du triangle.', (g) => {
       const [E, F, G] = [O, [5, 0], polar(O, 4, 120)];
       draw(g, 'EFG', [E, F, G], { fill: 'teal' });
@@ -130,58 +148,81 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
       g.point('H', intersection(F, height(g, F, E, G), G, height(g, G, E, F)));
       for (const P of [foot, F, G]) g.segment(P, 'H', red);
     }),
-    'deux-calculs': plane('ABC est rectangle en A, avec AB = 6 cm et AC = 8 cm. H est le pied de la hauteur issue de A.', (g) => {
-      const vertices = [[3.6, 4.8], O, [10, 0]];
-      draw(g, 'ABC', vertices, { labels: ['6 cm', null, '8 cm'] });
-      g.rightAngle('BAC');
-      g.point('H', height(g, ...vertices));
-    }),
+    'deux-calculs': plane(
+      'ABC est rectangle en A, avec AB = 6 cm et AC = 8 cm. H est le pied de la hauteur issue de A.',
+      (g) => {
+        const vertices = [[3.6, 4.8], O, [10, 0]];
+        draw(g, 'ABC', vertices, { labels: ['6 cm', null, '8 cm'] });
+        g.rightAngle('BAC');
+        g.point('H', height(g, ...vertices));
+      },
+    ),
     'demi-cercle': plane('Le triangle ABC. OA, OB et OC sont égales, et l’angle en A mesure 34 degrés.', (g) => {
       draw(g, 'ABC', [[-3, 0], [3, 0], polar(O, 3, 68)]);
       g.point('O', halve(g, 'A', 'B'));
       g.segment('OC', { ticks: 2 });
       g.angle('OAC', '34°');
     }),
-    reconnaitre: plane('Une droite rouge passe par le sommet U et coupe [VW] en deux segments codés de même longueur.', (g) => {
-      draw(g, 'UVW', [O, [7, 0], [1.5, 3.5]]);
-      through(g, O, halve(g, 'V', 'W'));
-    }),
-    'aire-obtus': outerHeight('H, S et T sont alignés : HS = 3 cm, ST = 5 cm. [RH] est perpendiculaire à (ST) et mesure 6 cm.', 'RST', 3, 5, 6, { ST: { label: '5 cm', at: 's' }, HS: { label: '3 cm', at: 's' } }),
+    reconnaitre: plane(
+      'Une droite rouge passe par le sommet U et coupe [VW] en deux segments codés de même longueur.',
+      (g) => {
+        draw(g, 'UVW', [O, [7, 0], [1.5, 3.5]]);
+        through(g, O, halve(g, 'V', 'W'));
+      },
+    ),
+    'aire-obtus': outerHeight(
+      'H, S et T sont alignés : HS = 3 cm, ST = 5 cm. [RH] est perpendiculaire à (ST) et mesure 6 cm.',
+      'RST',
+      3,
+      5,
+      6,
+      { ST: { label: '5 cm', at: 's' }, HS: { label: '3 cm', at: 's' } },
+    ),
     exterieur: plane('ABC est isocèle en A. L’angle ACD mesure 122 degrés.', (g) => {
       draw(g, 'ABC', [meet(O, 58, [5, 0], 122), O, [5, 0]], { ticks: [1, 0, 1] });
       g.segment('C', [8, 0]);
       g.point('D', [7.5, 0]);
       g.angle('ACD', '122°');
     }),
-    'bonne-hauteur': plane('d1 passe par A et est perpendiculaire à (BC). d2 passe par A et le milieu de [BC]. d3 est perpendiculaire à [BC] en son milieu.', (g) => {
-      const [A, B, C] = [[-2, 4], O, [6, 0]];
-      const blue = { color: 'blue' };
-      draw(g, 'ABC', [A, B, C]);
-      const M = halve(g, B, C);
-      through(g, A, height(g, A, B, C, blue), blue);
-      through(g, A, M, blue);
-      through(g, [3, 4], M, blue);
-      g.rightAngle([[3, 1], M, C]);
-      g.text([-2, -0.6], '$(d_1)$', { at: 's' });
-      g.text(along(A, M, 1.15), '$(d_2)$', { at: 'se' });
-      g.text([3, 4.3], '$(d_3)$', { at: 'e' });
-    }),
+    'bonne-hauteur': plane(
+      'd1 passe par A et est perpendiculaire à (BC). d2 passe par A et le milieu de [BC]. d3 est perpendiculaire à [BC] en son milieu.',
+      (g) => {
+        const [A, B, C] = [[-2, 4], O, [6, 0]];
+        const blue = { color: 'blue' };
+        draw(g, 'ABC', [A, B, C]);
+        const M = halve(g, B, C);
+        through(g, A, height(g, A, B, C, blue), blue);
+        through(g, A, M, blue);
+        through(g, [3, 4], M, blue);
+        g.rightAngle([[3, 1], M, C]);
+        g.text([-2, -0.6], '$(d_1)$', { at: 's' });
+        g.text(along(A, M, 1.15), '$(d_2)$', { at: 'se' });
+        g.text([3, 4.3], '$(d_3)$', { at: 'e' });
+      },
+    ),
     vitrail: plane('Le triangle ABC, découpé par les segments [AM] et [MN].', (g) => {
       draw(g, 'ABC', SCALENE);
       g.points({ M: halve(g, 'B', 'C'), N: halve(g, 'A', 'C', 1) });
       g.polygon('ABMN', { fill: 'purple' });
       g.segment('AM');
     }),
-    encadre: plane('Un rectangle large de 6 carreaux et haut de 5. Le triangle vert joint le coin en bas à gauche, le point du bord droit à 2 carreaux du bas et le point du bord haut à 2 carreaux de la gauche.', { grid: true }, (g) => {
-      g.rect(O, 6, 5);
-      g.polygon([O, [6, 2], [2, 5]], { fill: 'teal' });
-    }),
-    'angle-hauteur': plane('Le triangle ABC et sa hauteur (AH), avec H sur [BC]. L’angle en B mesure 65 degrés.', (g) => {
-      const vertices = [meet(O, 65, [7, 0], 139), O, [7, 0]];
-      draw(g, 'ABC', vertices);
-      g.point('H', height(g, ...vertices));
-      g.angle('ABC', { label: '65°', color: 'teal' });
-      g.angle('HAC', '?');
-    }),
+    encadre: plane(
+      'Un rectangle large de 6 carreaux et haut de 5. Le triangle vert joint le coin en bas à gauche, le point du bord droit à 2 carreaux du bas et le point du bord haut à 2 carreaux de la gauche.',
+      { grid: true },
+      (g) => {
+        g.rect(O, 6, 5);
+        g.polygon([O, [6, 2], [2, 5]], { fill: 'teal' });
+      },
+    ),
+    'angle-hauteur': plane(
+      'Le triangle ABC et sa hauteur (AH), avec H sur [BC]. L’angle en B mesure 65 degrés.',
+      (g) => {
+        const vertices = [meet(O, 65, [7, 0], 139), O, [7, 0]];
+        draw(g, 'ABC', vertices);
+        g.point('H', height(g, ...vertices));
+        g.angle('ABC', { label: '65°', color: 'teal' });
+        g.angle('HAC', '?');
+      },
+    ),
   };
 };

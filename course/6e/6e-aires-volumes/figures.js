@@ -7,14 +7,17 @@ export default ({ plane, space, panels, polar, range }) => {
     g.polygon(corners, { color: fill, bold: true });
   };
   const gridPanel = (corners, fill, frame) => plane((g) => onGrid(g, corners, fill, frame));
-  const box = (x, y, width, height) => [[x, y], [x + width, y], [x + width, y + height], [x, y + height]];
+  const box = (x, y, width, height) => [
+    [x, y],
+    [x + width, y],
+    [x + width, y + height],
+    [x, y + height],
+  ];
 
   /** A flat view, top row first; `#` is a square. */
   const view = (...rows) =>
     plane((g) =>
-      rows.forEach((row, y) =>
-        [...row].forEach((cell, x) => cell === '#' && g.rect([x, -y], 1, 1, { fill: 'blue' })),
-      ),
+      rows.forEach((row, y) => [...row].forEach((cell, x) => cell === '#' && g.rect([x, -y], 1, 1, { fill: 'blue' }))),
     );
   const block = (width, depth, height) => Array.from({ length: depth }, () => Array(width).fill(height));
   const stackPanel = (piles) => space((g) => g.cubes(piles));
@@ -25,18 +28,64 @@ export default ({ plane, space, panels, polar, range }) => {
 
   return {
     bateau: plane('Sur un quadrillage, une figure faite de 8 carreaux entiers et de 4 demi-carreaux.', (g) =>
-      onGrid(g, [[2, 1], [6, 1], [7, 2], [6, 3], [2, 3], [1, 2]], 'teal', [8, 4]),
+      onGrid(
+        g,
+        [
+          [2, 1],
+          [6, 1],
+          [7, 2],
+          [6, 3],
+          [2, 3],
+          [1, 2],
+        ],
+        'teal',
+        [8, 4],
+      ),
     ),
     decoupage: panels(
       'La figure 1 est un quadrilatère penché, avec un triangle orange à droite. La figure 2 est un rectangle de 4 carreaux sur 2, avec ce triangle à gauche.',
       {
         'Figure 1': plane((g) => {
-          onGrid(g, [[0, 0], [4, 0], [4, 2], [2, 2]], 'teal', [6, 2]);
-          g.polygon([[4, 0], [6, 2], [4, 2]], { fill: 'orange', color: 'orange', bold: true });
+          onGrid(
+            g,
+            [
+              [0, 0],
+              [4, 0],
+              [4, 2],
+              [2, 2],
+            ],
+            'teal',
+            [6, 2],
+          );
+          g.polygon(
+            [
+              [4, 0],
+              [6, 2],
+              [4, 2],
+            ],
+            { fill: 'orange', color: 'orange', bold: true },
+          );
         }),
         'Figure 2': plane((g) => {
-          onGrid(g, [[0, 0], [4, 0], [4, 2], [2, 2]], 'teal', [6, 2]);
-          g.polygon([[0, 0], [2, 2], [0, 2]], { fill: 'orange', color: 'orange', bold: true });
+          onGrid(
+            g,
+            [
+              [0, 0],
+              [4, 0],
+              [4, 2],
+              [2, 2],
+            ],
+            'teal',
+            [6, 2],
+          );
+          g.polygon(
+            [
+              [0, 0],
+              [2, 2],
+              [0, 2],
+            ],
+            { fill: 'orange', color: 'orange', bold: true },
+          );
         }),
       },
       { columns: 1, sameScale: true },
@@ -67,7 +116,17 @@ export default ({ plane, space, panels, polar, range }) => {
       {
         Cube: cube(),
         'Pavé droit': space((g) => g.cuboid(4.5, 3, 2, { fill: 'teal' })),
-        'Prisme droit': space((g) => g.prism([[0, 0], [3, 0], [1, 3]], 3, { fill: 'blue' })),
+        'Prisme droit': space((g) =>
+          g.prism(
+            [
+              [0, 0],
+              [3, 0],
+              [1, 3],
+            ],
+            3,
+            { fill: 'blue' },
+          ),
+        ),
         Pyramide: squarePyramid(),
         Cylindre: space((g) => g.cylinder(1.5, 3.5, { fill: 'purple' })),
         Cône: space((g) => g.cone(1.5, 3.5, { fill: 'orange' })),
@@ -78,7 +137,10 @@ export default ({ plane, space, panels, polar, range }) => {
     vues: panels(
       "Un assemblage : à l'arrière, des piles de 2, 1 et 1 cubes ; à l'avant, un cube à gauche. Puis ses vues de face, de dessus et de droite.",
       {
-        Assemblage: stackPanel([[2, 1, 1], [1, 0, 0]]),
+        Assemblage: stackPanel([
+          [2, 1, 1],
+          [1, 0, 0],
+        ]),
         'Vue de face': view('#..', '###'),
         'Vue de dessus': view('###', '#..'),
         'Vue de droite': view('.#', '##'),
@@ -90,27 +152,75 @@ export default ({ plane, space, panels, polar, range }) => {
       [stackPanel([[1, 1, 1, 1]]), stackPanel([[1, 2, 1]])],
       { sameScale: true },
     ),
-    empilement: stack(
-      "Neuf piles de cubes : 3, 2 et 1 à l'arrière ; 2, 2 et 1 au milieu ; 1, 1 et 1 à l'avant.",
-      [[3, 2, 1], [2, 2, 1], [1, 1, 1]],
-    ),
+    empilement: stack("Neuf piles de cubes : 3, 2 et 1 à l'arrière ; 2, 2 et 1 au milieu ; 1, 1 et 1 à l'avant.", [
+      [3, 2, 1],
+      [2, 2, 1],
+      [1, 1, 1],
+    ]),
     'trois-figures': panels(
       'Trois figures sur quadrillage : un L épais de 1 carreau, haut de 4 et long de 4 ; un carré posé sur la pointe, de 4 carreaux et 8 demi-carreaux ; une figure de 5 carreaux et 2 demi-carreaux.',
       {
-        'Figure 1': gridPanel([[0, 0], [4, 0], [4, 1], [1, 1], [1, 4], [0, 4]], 'teal', [4, 4]),
-        'Figure 2': gridPanel([[2, 0], [4, 2], [2, 4], [0, 2]], 'orange', [4, 4]),
-        'Figure 3': gridPanel([[0, 1], [4, 1], [2, 3], [0, 3]], 'purple', [4, 4]),
+        'Figure 1': gridPanel(
+          [
+            [0, 0],
+            [4, 0],
+            [4, 1],
+            [1, 1],
+            [1, 4],
+            [0, 4],
+          ],
+          'teal',
+          [4, 4],
+        ),
+        'Figure 2': gridPanel(
+          [
+            [2, 0],
+            [4, 2],
+            [2, 4],
+            [0, 2],
+          ],
+          'orange',
+          [4, 4],
+        ),
+        'Figure 3': gridPanel(
+          [
+            [0, 1],
+            [4, 1],
+            [2, 3],
+            [0, 3],
+          ],
+          'purple',
+          [4, 4],
+        ),
       },
       { sameScale: true },
     ),
-    'lettre-t': plane('Une lettre T haute de 9 cm. Sa barre mesure 8 cm sur 2 cm et son pied est large de 3 cm.', (g) => {
-      g.polygon([[2.5, 0], [5.5, 0], [5.5, 7], [8, 7], [8, 9], [0, 9], [0, 7], [2.5, 7]], {
-        fill: 'purple',
-        labels: ['3 cm', null, null, '2 cm', '8 cm', null, null, null],
-      });
-      g.dimension([-0.7, 0], [-0.7, 9], { label: '9 cm', offset: 0, at: 'w' });
-    }),
-    gradins: stack("Cinq piles de cubes : 3, 3 et 1 à l'arrière ; 2 et 2 à l'avant, à gauche.", [[3, 3, 1], [2, 2, 0]]),
+    'lettre-t': plane(
+      'Une lettre T haute de 9 cm. Sa barre mesure 8 cm sur 2 cm et son pied est large de 3 cm.',
+      (g) => {
+        g.polygon(
+          [
+            [2.5, 0],
+            [5.5, 0],
+            [5.5, 7],
+            [8, 7],
+            [8, 9],
+            [0, 9],
+            [0, 7],
+            [2.5, 7],
+          ],
+          {
+            fill: 'purple',
+            labels: ['3 cm', null, null, '2 cm', '8 cm', null, null, null],
+          },
+        );
+        g.dimension([-0.7, 0], [-0.7, 9], { label: '9 cm', offset: 0, at: 'w' });
+      },
+    ),
+    gradins: stack("Cinq piles de cubes : 3, 3 et 1 à l'arrière ; 2 et 2 à l'avant, à gauche.", [
+      [3, 3, 1],
+      [2, 2, 0],
+    ]),
     'gradins-vues': panels(
       'De face : des colonnes de 3, 3 et 1 carrés. De dessus : une rangée de 3 carrés derrière une rangée de 2.',
       { 'Vue de face': view('##.', '##.', '###'), 'Vue de dessus': view('###', '##.') },
@@ -118,25 +228,79 @@ export default ({ plane, space, panels, polar, range }) => {
     ),
     'grand-cube': stack('Un grand cube qui compte 4 petits cubes le long de chaque arête.', block(4, 4, 4)),
     tente: space('Un solide qui a deux faces triangulaires et trois faces rectangulaires.', { height: 170 }, (g) =>
-      g.prism([[0, 0, 0], [0, 3, 0], [0, 1.5, 2.6]], [5, 0, 0], { fill: 'green' }),
+      g.prism(
+        [
+          [0, 0, 0],
+          [0, 3, 0],
+          [0, 1.5, 2.6],
+        ],
+        [5, 0, 0],
+        { fill: 'green' },
+      ),
     ),
     maison: plane(
       "Sur un quadrillage, un rectangle de 4 carreaux sur 2, surmonté d'un toit fait de 2 carreaux entiers et de 4 demi-carreaux.",
       { height: 210 },
-      (g) => onGrid(g, [[1, 1], [5, 1], [5, 3], [3, 5], [1, 3]], 'orange', [6, 6]),
+      (g) =>
+        onGrid(
+          g,
+          [
+            [1, 1],
+            [5, 1],
+            [5, 3],
+            [3, 5],
+            [1, 3],
+          ],
+          'orange',
+          [6, 6],
+        ),
     ),
     pave: stack('Un pavé de 4 cubes de long, 3 cubes de large et 2 cubes de haut.', block(4, 3, 2)),
-    'carre-coupe': plane('Un carré coupé selon une diagonale, puis ses deux moitiés réunies en un grand triangle.', (g) => {
-      g.polygon([[0, 0], [3, 0], [3, 3]], { fill: 'teal' });
-      g.polygon([[0, 0], [3, 3], [0, 3]], { fill: 'orange' });
-      g.vector([3.5, 1.5], [5, 1.5]);
-      g.polygon([[5, 0], [8, 0], [8, 3]], { fill: 'teal' });
-      g.polygon([[8, 0], [11, 0], [8, 3]], { fill: 'orange' });
-    }),
+    'carre-coupe': plane(
+      'Un carré coupé selon une diagonale, puis ses deux moitiés réunies en un grand triangle.',
+      (g) => {
+        g.polygon(
+          [
+            [0, 0],
+            [3, 0],
+            [3, 3],
+          ],
+          { fill: 'teal' },
+        );
+        g.polygon(
+          [
+            [0, 0],
+            [3, 3],
+            [0, 3],
+          ],
+          { fill: 'orange' },
+        );
+        g.vector([3.5, 1.5], [5, 1.5]);
+        g.polygon(
+          [
+            [5, 0],
+            [8, 0],
+            [8, 3],
+          ],
+          { fill: 'teal' },
+        );
+        g.polygon(
+          [
+            [8, 0],
+            [11, 0],
+            [8, 3],
+          ],
+          { fill: 'orange' },
+        );
+      },
+    ),
     'choisir-vue': panels(
       "Un assemblage : piles de 3, 2 et 1 cubes à l'arrière, de 1 et 1 à l'avant. Dessin 1 : 3 carrés au-dessus de 2. Dessin 2 : colonnes de 1, 2, 3. Dessin 3 : colonnes de 3, 2, 1. Dessin 4 : colonnes de 1 et 3.",
       {
-        Assemblage: stackPanel([[3, 2, 1], [1, 1, 0]]),
+        Assemblage: stackPanel([
+          [3, 2, 1],
+          [1, 1, 0],
+        ]),
         'Dessin 1': view('###', '##.'),
         'Dessin 2': view('..#', '.##', '###'),
         'Dessin 3': view('#..', '##.', '###'),
@@ -144,7 +308,11 @@ export default ({ plane, space, panels, polar, range }) => {
       },
       { columns: 3, sameScale: true },
     ),
-    coin: stack("Six piles de cubes : 3, 2 et 1 à l'arrière ; 2 et 1 au milieu ; 1 à l'avant.", [[3, 2, 1], [2, 1, 0], [1, 0, 0]]),
+    coin: stack("Six piles de cubes : 3, 2 et 1 à l'arrière ; 2 et 1 au milieu ; 1 à l'avant.", [
+      [3, 2, 1],
+      [2, 1, 0],
+      [1, 0, 0],
+    ]),
     carton: plane("Un rectangle de 10 cm sur 7 cm, percé d'un trou carré de 3 cm de côté.", { height: 200 }, (g) => {
       g.rect([0, 0], 10, 7, { fill: 'amber', labels: ['10 cm', '7 cm', null, null] });
       g.rect([2, 2.5], 3, 3, { fill: 'white', labels: ['3 cm', null, null, null] });
@@ -154,7 +322,20 @@ export default ({ plane, space, panels, polar, range }) => {
       'La figure 1 est un rectangle de 4 carreaux sur 3. La figure 2 est ce rectangle, creusé au milieu du haut par un carré de 2 carreaux de côté.',
       {
         'Figure 1': gridPanel(box(0, 0, 4, 3), 'teal', [4, 3]),
-        'Figure 2': gridPanel([[0, 0], [4, 0], [4, 3], [3, 3], [3, 1], [1, 1], [1, 3], [0, 3]], 'orange', [4, 3]),
+        'Figure 2': gridPanel(
+          [
+            [0, 0],
+            [4, 0],
+            [4, 3],
+            [3, 3],
+            [3, 1],
+            [1, 1],
+            [1, 3],
+            [0, 3],
+          ],
+          'orange',
+          [4, 3],
+        ),
       },
       { sameScale: true },
     ),
@@ -169,15 +350,26 @@ export default ({ plane, space, panels, polar, range }) => {
         ),
     ),
     salon: plane('Un salon en L : 8 m en bas, 3 m à droite, 5 m en haut et 6 m à gauche.', (g) => {
-      g.polygon([[0, 0], [8, 0], [8, 3], [5, 3], [5, 6], [0, 6]], {
-        fill: 'amber',
-        labels: ['8 m', '3 m', null, null, '5 m', '6 m'],
-      });
+      g.polygon(
+        [
+          [0, 0],
+          [8, 0],
+          [8, 3],
+          [5, 3],
+          [5, 6],
+          [0, 6],
+        ],
+        {
+          fill: 'amber',
+          labels: ['8 m', '3 m', null, null, '5 m', '6 m'],
+        },
+      );
     }),
     'plan-piles': plane('Six cases. Rangée arrière : 4, 1, 3. Rangée avant : 2, 2, 1.', { height: 180 }, (g) => {
-      [[2, 2, 1], [4, 1, 3]].forEach((row, y) =>
-        row.forEach((height, x) => g.rect([x, y], 1, 1, { fill: 'blue', label: String(height) })),
-      );
+      [
+        [2, 2, 1],
+        [4, 1, 3],
+      ].forEach((row, y) => row.forEach((height, x) => g.rect([x, y], 1, 1, { fill: 'blue', label: String(height) })));
       g.vector([1.5, -0.9], [1.5, -0.15], { label: 'de face', at: 'e' });
     }),
     'deux-solides': panels(
@@ -185,6 +377,9 @@ export default ({ plane, space, panels, polar, range }) => {
       { 'Solide 1': stackPanel(block(5, 2, 2)), 'Solide 2': stackPanel(block(3, 3, 3)) },
       { sameScale: true },
     ),
-    'a-completer': stack("Huit piles de cubes : 3, 3, 2 et 2 à l'arrière ; 2, 1, 1 et 1 à l'avant.", [[3, 3, 2, 2], [2, 1, 1, 1]]),
+    'a-completer': stack("Huit piles de cubes : 3, 3, 2 et 2 à l'arrière ; 2, 1, 1 et 1 à l'avant.", [
+      [3, 3, 2, 2],
+      [2, 1, 1, 1],
+    ]),
   };
 };

@@ -43,39 +43,60 @@ export default ({ plane, panels, clock, polar }) => {
       g.angle('AOB', orange);
     }),
     'meme-ouverture': plane('Deux angles de 35 degrés, l’un aux côtés courts et l’autre aux côtés longs.', (g) => {
-      [[O, 2.6], [[3.6, 0], 6]].forEach(([vertex, length]) => {
+      [
+        [O, 2.6],
+        [[3.6, 0], 6],
+      ].forEach(([vertex, length]) => {
         const corner = [polar(vertex, length, 0), vertex, polar(vertex, length, 35)];
         g.path(corner);
         g.angle(corner, { ...orange, label: '35°' });
       });
     }),
-    familles: panels('Six angles de plus en plus ouverts : nul, aigu, droit, obtus, plat et plein.', {
-      nul: family(turn(0)),
-      aigu: family(turn(45)),
-      droit: family((g) => wedge(g, 0, 90)),
-      obtus: family(turn(130)),
-      plat: family(turn(180)),
-      plein: family((g) => {
-        g.circle(O, 0.9, { fill: 'orange', color: 'orange' });
-        g.segment(O, at(0));
-      }),
-    }, { columns: 3, sameScale: true }),
-    mesurer: withProtractor('Un rapporteur centré en O. [OA) passe par le zéro de droite et [OB) par les nombres 60 et 120.', 'O', { A: 0, B: 60 }),
-    tracer: withProtractor('Un rapporteur centré en S. [SR) passe par le zéro de gauche et [ST) par le 110 de la même graduation.', 'S', { R: 180, T: 70 }),
-    adjacents: panels('Figure 1 : deux angles adjacents de 25 et 45 degrés. Figure 2 : deux angles adjacents de 120 et 60 degrés forment un angle plat.', {
-      'Figure 1': plane((g) => {
-        wedge(g, 0, 25, { ...teal, label: '25°', radius: 40 });
-        wedge(g, 25, 70, { ...orange, label: '45°' });
-      }),
-      'Figure 2': plane((g) => {
-        wedge(g, 0, 60, { ...teal, label: '60°' });
-        wedge(g, 60, 180, { ...orange, label: '120°' });
-      }),
-    }),
-    opposes: plane('Les droites (AB) et (CD) se coupent en O. Les angles AOC et BOD, face à face, portent la même marque.', (g) => {
-      fan(g, 'O', { A: 205, C: 155, B: 25, D: -25 }, { side: 's' });
-      ['AOC', 'BOD'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1 }));
-    }),
+    familles: panels(
+      'Six angles de plus en plus ouverts : nul, aigu, droit, obtus, plat et plein.',
+      {
+        nul: family(turn(0)),
+        aigu: family(turn(45)),
+        droit: family((g) => wedge(g, 0, 90)),
+        obtus: family(turn(130)),
+        plat: family(turn(180)),
+        plein: family((g) => {
+          g.circle(O, 0.9, { fill: 'orange', color: 'orange' });
+          g.segment(O, at(0));
+        }),
+      },
+      { columns: 3, sameScale: true },
+    ),
+    mesurer: withProtractor(
+      'Un rapporteur centré en O. [OA) passe par le zéro de droite et [OB) par les nombres 60 et 120.',
+      'O',
+      { A: 0, B: 60 },
+    ),
+    tracer: withProtractor(
+      'Un rapporteur centré en S. [SR) passe par le zéro de gauche et [ST) par le 110 de la même graduation.',
+      'S',
+      { R: 180, T: 70 },
+    ),
+    adjacents: panels(
+      'Figure 1 : deux angles adjacents de 25 et 45 degrés. Figure 2 : deux angles adjacents de 120 et 60 degrés forment un angle plat.',
+      {
+        'Figure 1': plane((g) => {
+          wedge(g, 0, 25, { ...teal, label: '25°', radius: 40 });
+          wedge(g, 25, 70, { ...orange, label: '45°' });
+        }),
+        'Figure 2': plane((g) => {
+          wedge(g, 0, 60, { ...teal, label: '60°' });
+          wedge(g, 60, 180, { ...orange, label: '120°' });
+        }),
+      },
+    ),
+    opposes: plane(
+      'Les droites (AB) et (CD) se coupent en O. Les angles AOC et BOD, face à face, portent la même marque.',
+      (g) => {
+        fan(g, 'O', { A: 205, C: 155, B: 25, D: -25 }, { side: 's' });
+        ['AOC', 'BOD'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1 }));
+      },
+    ),
     calculer: plane('Les droites (EF) et (GH) se coupent en K. L’angle EKG mesure 42 degrés.', (g) => {
       fan(g, 'K', { E: 180, F: 0, G: 138, H: -42 }, { side: 'sw' });
       g.angle('EKG', { ...orange, label: '42°' });
@@ -84,21 +105,31 @@ export default ({ plane, panels, clock, polar }) => {
       fan(g, 'O', { M: 0, P: 38, N: 76 });
       ['MOP', 'PON'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, label: '38°', radius: 40 }));
     }),
-    'presque-plat': plane('Autour de O : l’angle BOC de 32 degrés, l’angle COD qui lui est égal, puis l’angle DOA de 114 degrés.', (g) => {
-      fan(g, 'O', { B: 0, C: 32, D: 64, A: 178 }, { side: 's' });
-      g.angle('BOC', { ...orange, ticks: 1, label: '32°', radius: 40 });
-      g.angle('COD', { ...orange, ticks: 1, radius: 40 });
-      g.angle('DOA', { ...teal, label: '114°' });
-    }),
-    'trois-angles': plane('Un quadrilatère LMNP. L’angle 1, en L, est marqué d’un carré. L’angle 2 est en M et l’angle 3 en N.', (g) => {
-      g.points({ L: O, M: [6.5, 0], N: [3.5, 3], P: [0, 3.4] });
-      g.polygon('LMNP');
-      g.rightAngle('PLM');
-      g.text([0.6, 0.6], '1');
-      g.angle('LMN', { ...orange, label: '2' });
-      g.angle('MNP', { ...teal, label: '3' });
-    }),
-    'lire-deux-angles': withProtractor('Un rapporteur centré en O, A à droite et B à gauche. [OC), à droite, passe par 30 et 150. [OD), un peu à gauche, passe par le 80 de la graduation qui part de gauche.', 'O', { A: 0, C: 30, D: 100, B: 180 }),
+    'presque-plat': plane(
+      'Autour de O : l’angle BOC de 32 degrés, l’angle COD qui lui est égal, puis l’angle DOA de 114 degrés.',
+      (g) => {
+        fan(g, 'O', { B: 0, C: 32, D: 64, A: 178 }, { side: 's' });
+        g.angle('BOC', { ...orange, ticks: 1, label: '32°', radius: 40 });
+        g.angle('COD', { ...orange, ticks: 1, radius: 40 });
+        g.angle('DOA', { ...teal, label: '114°' });
+      },
+    ),
+    'trois-angles': plane(
+      'Un quadrilatère LMNP. L’angle 1, en L, est marqué d’un carré. L’angle 2 est en M et l’angle 3 en N.',
+      (g) => {
+        g.points({ L: O, M: [6.5, 0], N: [3.5, 3], P: [0, 3.4] });
+        g.polygon('LMNP');
+        g.rightAngle('PLM');
+        g.text([0.6, 0.6], '1');
+        g.angle('LMN', { ...orange, label: '2' });
+        g.angle('MNP', { ...teal, label: '3' });
+      },
+    ),
+    'lire-deux-angles': withProtractor(
+      'Un rapporteur centré en O, A à droite et B à gauche. [OC), à droite, passe par 30 et 150. [OD), un peu à gauche, passe par le 80 de la graduation qui part de gauche.',
+      'O',
+      { A: 0, C: 30, D: 100, B: 180 },
+    ),
     'tracer-partager': plane('L’angle EFG partagé par [FH) en deux angles de 65 degrés.', (g) => {
       fan(g, 'F', { E: 0, H: 65, G: 130 });
       ['EFH', 'HFG'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, label: '65°' }));
@@ -117,75 +148,116 @@ export default ({ plane, panels, clock, polar }) => {
       for (let i = 1; i <= 8; i += 1) g.sector(O, 3, 18 * i, 18 * (i + 1), { fill: i % 2 ? 'purple' : 'amber' });
       g.text(at(27, 2.3), '18°');
     }),
-    'deux-bissectrices': plane('A, O et B sont alignés. [OM) partage l’angle AOC en deux angles égaux et [ON) partage l’angle COB en deux angles égaux.', (g) => {
-      fan(g, 'O', { A: 180, M: 152, C: 124, N: 62, B: 0 }, { side: 's' });
-      ['AOM', 'MOC'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, radius: 46 }));
-      ['CON', 'NOB'].forEach((corner) => g.angle(corner, { ...teal, ticks: 2, radius: 30 }));
-    }),
+    'deux-bissectrices': plane(
+      'A, O et B sont alignés. [OM) partage l’angle AOC en deux angles égaux et [ON) partage l’angle COB en deux angles égaux.',
+      (g) => {
+        fan(g, 'O', { A: 180, M: 152, C: 124, N: 62, B: 0 }, { side: 's' });
+        ['AOM', 'MOC'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, radius: 46 }));
+        ['CON', 'NOB'].forEach((corner) => g.angle(corner, { ...teal, ticks: 2, radius: 30 }));
+      },
+    ),
     aiguilles: clock('Une horloge qui indique 3 h 30.', { time: '3:30' }),
-    'trois-droites': plane('Autour de O, dans l’ordre : A, B, C, D, E et F. L’angle AOB mesure 46 degrés et l’angle EOF 67 degrés.', (g) => {
-      fan(g, 'O', { A: 0, B: 46, C: 113, D: 180, E: 226, F: 293 });
-      g.angle('AOB', { ...orange, label: '46°' });
-      g.angle('EOF', { ...teal, label: '67°' });
-    }),
-    'nom-angle': plane('Un quadrilatère RSTU et sa diagonale [RT]. L’angle colorié est entre cette diagonale et le côté [TS].', (g) => {
-      g.points({ R: O, S: [6, 0], T: [4.6, 3.4], U: [0.4, 3] });
-      g.polygon('RSTU');
-      g.segment('RT');
-      g.angle('RTS', orange);
-    }),
-    'lecture-rapporteur': withProtractor('Un rapporteur centré en O. [OE) passe par le zéro de gauche. [OF), du côté droit, passe par 40 sur une graduation et par 140 sur l’autre.', 'O', { E: 180, F: 40 }),
+    'trois-droites': plane(
+      'Autour de O, dans l’ordre : A, B, C, D, E et F. L’angle AOB mesure 46 degrés et l’angle EOF 67 degrés.',
+      (g) => {
+        fan(g, 'O', { A: 0, B: 46, C: 113, D: 180, E: 226, F: 293 });
+        g.angle('AOB', { ...orange, label: '46°' });
+        g.angle('EOF', { ...teal, label: '67°' });
+      },
+    ),
+    'nom-angle': plane(
+      'Un quadrilatère RSTU et sa diagonale [RT]. L’angle colorié est entre cette diagonale et le côté [TS].',
+      (g) => {
+        g.points({ R: O, S: [6, 0], T: [4.6, 3.4], U: [0.4, 3] });
+        g.polygon('RSTU');
+        g.segment('RT');
+        g.angle('RTS', orange);
+      },
+    ),
+    'lecture-rapporteur': withProtractor(
+      'Un rapporteur centré en O. [OE) passe par le zéro de gauche. [OF), du côté droit, passe par 40 sur une graduation et par 140 sur l’autre.',
+      'O',
+      { E: 180, F: 40 },
+    ),
     'en-face': plane('Deux droites sécantes. Un angle mesure 54 degrés et l’angle cherché est en face de lui.', (g) => {
       wedge(g, -20, 34, { ...orange, label: '54°' });
       wedge(g, 160, 214, { ...teal, label: '?' });
     }),
-    'dans-angle-droit': plane('La demi-droite [OB) partage l’angle droit AOC. L’angle AOB mesure 28 degrés.', { height: 220 }, (g) => {
-      fan(g, 'O', { A: 0, B: 28, C: 90 });
-      g.rightAngle('AOC');
-      g.angle('AOB', { ...orange, label: '28°', radius: 56 });
-      g.angle('BOC', { ...teal, label: '?', radius: 44 });
-    }),
-    'angle-entier': plane('La demi-droite [SV) partage l’angle USW en deux angles égaux. L’angle USV mesure 36 degrés.', { height: 220 }, (g) => {
-      fan(g, 'S', { U: 180, V: 144, W: 108 });
-      g.angle('USV', { ...orange, ticks: 1, label: '36°', radius: 42 });
-      g.angle('VSW', { ...orange, ticks: 1, radius: 42 });
-    }),
-    'trois-dans-plat': plane('Trois angles côte à côte de sommet O : GOH de 40 degrés, HOJ inconnu et JOK de 55 degrés.', (g) => {
-      fan(g, 'O', { G: 180, H: 140, J: 55, K: 0 }, { side: 's' });
-      g.angle('GOH', { ...teal, label: '40°', radius: 34 });
-      g.angle('HOJ', { ...orange, label: '?', radius: 24 });
-      g.angle('JOK', { color: 'purple', label: '55°', radius: 34 });
-    }),
-    'plus-ouvert': panels('Angle 1 : très longs côtés, très pointu. Angle 2 : marqué d’un carré. Angle 3 : côtés courts, plus ouvert qu’une équerre. Angle 4 : grand arc, moins ouvert qu’une équerre.', {
-      'Angle 1': plane((g) => wedge(g, 0, 30, orange, 5)),
-      'Angle 2': plane((g) => wedge(g, 0, 90, orange, 3)),
-      'Angle 3': plane((g) => wedge(g, 10, 135, { ...orange, radius: 13 }, 1.4)),
-      'Angle 4': plane((g) => wedge(g, 0, 60, { ...orange, radius: 58 }, 3.4)),
-    }, { sameScale: true }),
+    'dans-angle-droit': plane(
+      'La demi-droite [OB) partage l’angle droit AOC. L’angle AOB mesure 28 degrés.',
+      { height: 220 },
+      (g) => {
+        fan(g, 'O', { A: 0, B: 28, C: 90 });
+        g.rightAngle('AOC');
+        g.angle('AOB', { ...orange, label: '28°', radius: 56 });
+        g.angle('BOC', { ...teal, label: '?', radius: 44 });
+      },
+    ),
+    'angle-entier': plane(
+      'La demi-droite [SV) partage l’angle USW en deux angles égaux. L’angle USV mesure 36 degrés.',
+      { height: 220 },
+      (g) => {
+        fan(g, 'S', { U: 180, V: 144, W: 108 });
+        g.angle('USV', { ...orange, ticks: 1, label: '36°', radius: 42 });
+        g.angle('VSW', { ...orange, ticks: 1, radius: 42 });
+      },
+    ),
+    'trois-dans-plat': plane(
+      'Trois angles côte à côte de sommet O : GOH de 40 degrés, HOJ inconnu et JOK de 55 degrés.',
+      (g) => {
+        fan(g, 'O', { G: 180, H: 140, J: 55, K: 0 }, { side: 's' });
+        g.angle('GOH', { ...teal, label: '40°', radius: 34 });
+        g.angle('HOJ', { ...orange, label: '?', radius: 24 });
+        g.angle('JOK', { color: 'purple', label: '55°', radius: 34 });
+      },
+    ),
+    'plus-ouvert': panels(
+      'Angle 1 : très longs côtés, très pointu. Angle 2 : marqué d’un carré. Angle 3 : côtés courts, plus ouvert qu’une équerre. Angle 4 : grand arc, moins ouvert qu’une équerre.',
+      {
+        'Angle 1': plane((g) => wedge(g, 0, 30, orange, 5)),
+        'Angle 2': plane((g) => wedge(g, 0, 90, orange, 3)),
+        'Angle 3': plane((g) => wedge(g, 10, 135, { ...orange, radius: 13 }, 1.4)),
+        'Angle 4': plane((g) => wedge(g, 0, 60, { ...orange, radius: 58 }, 3.4)),
+      },
+      { sameScale: true },
+    ),
     'paire-adjacente': plane('Cinq demi-droites d’origine O passent, dans l’ordre, par A, B, C, D et E.', (g) => {
       fan(g, 'O', { A: 0, B: 35, C: 105, D: 180, E: 215 }, { side: 'se' });
     }),
-    'sans-zero': withProtractor('Un rapporteur centré en O. [OM), à droite, passe par le 30 intérieur et le 150 extérieur. [ON), un peu à gauche, passe par le 70 de la graduation extérieure.', 'O', { M: 30, N: 110 }),
+    'sans-zero': withProtractor(
+      'Un rapporteur centré en O. [OM), à droite, passe par le 30 intérieur et le 150 extérieur. [ON), un peu à gauche, passe par le 70 de la graduation extérieure.',
+      'O',
+      { M: 30, N: 110 },
+    ),
     'moitie-de-moitie': plane('Quatre demi-droites d’origine O passent, dans l’ordre, par A, C, D et B.', (g) => {
       fan(g, 'O', { A: 0, C: 64, D: 96, B: 128 }, { side: 's' });
     }),
-    miroir: plane('M, I et N sont alignés. L’angle SIT mesure 104 degrés. De chaque côté, les angles MIS et TIN portent la même marque.', (g) => {
-      g.points({ M: at(180), N: at(0), S: at(142), T: at(38) });
-      g.point('I', O, { at: 's' });
-      g.segment('MN', { bold: true });
-      g.path('SIT', { color: 'red' });
-      g.angle('SIT', { ...teal, label: '104°', radius: 22 });
-      ['MIS', 'TIN'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, radius: 40 }));
-    }),
-    'oppose-et-droit': plane('Autour de O, dans l’ordre : A, C, E, B et D. L’angle AOC mesure 34 degrés et l’angle BOE est droit.', (g) => {
-      fan(g, 'O', { A: 180, C: 146, E: 90, B: 0, D: -34 }, { side: 'sw' });
-      g.angle('AOC', { ...orange, label: '34°' });
-      g.rightAngle('BOE');
-    }),
-    allee: plane('Autour de K, dans l’ordre : P, S, V, R et T. L’angle PKS mesure 48 degrés. Les angles SKV et VKR sont égaux.', (g) => {
-      fan(g, 'K', { P: 180, S: 132, V: 66, R: 0, T: -48 }, { side: 'sw' });
-      g.angle('PKS', { ...orange, label: '48°', radius: 34 });
-      ['SKV', 'VKR'].forEach((corner) => g.angle(corner, { ...teal, ticks: 1, radius: 26 }));
-    }),
+    miroir: plane(
+      'M, I et N sont alignés. L’angle SIT mesure 104 degrés. De chaque côté, les angles MIS et TIN portent la même marque.',
+      (g) => {
+        g.points({ M: at(180), N: at(0), S: at(142), T: at(38) });
+        g.point('I', O, { at: 's' });
+        g.segment('MN', { bold: true });
+        g.path('SIT', { color: 'red' });
+        g.angle('SIT', { ...teal, label: '104°', radius: 22 });
+        ['MIS', 'TIN'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, radius: 40 }));
+      },
+    ),
+    'oppose-et-droit': plane(
+      'Autour de O, dans l’ordre : A, C, E, B et D. L’angle AOC mesure 34 degrés et l’angle BOE est droit.',
+      (g) => {
+        fan(g, 'O', { A: 180, C: 146, E: 90, B: 0, D: -34 }, { side: 'sw' });
+        g.angle('AOC', { ...orange, label: '34°' });
+        g.rightAngle('BOE');
+      },
+    ),
+    allee: plane(
+      'Autour de K, dans l’ordre : P, S, V, R et T. L’angle PKS mesure 48 degrés. Les angles SKV et VKR sont égaux.',
+      (g) => {
+        fan(g, 'K', { P: 180, S: 132, V: 66, R: 0, T: -48 }, { side: 'sw' });
+        g.angle('PKS', { ...orange, label: '48°', radius: 34 });
+        ['SKV', 'VKR'].forEach((corner) => g.angle(corner, { ...teal, ticks: 1, radius: 26 }));
+      },
+    ),
   };
 };

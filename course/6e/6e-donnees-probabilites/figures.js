@@ -23,7 +23,14 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
         g.sector([0, 0], 3, start, start + angle, { fill: fillOf(label) });
         g.text(polar([0, 0], 2, start + angle / 2), label);
       });
-      g.polygon([[0, 2.8], [-0.3, 3.5], [0.3, 3.5]], { fill: 'red', color: 'red' });
+      g.polygon(
+        [
+          [0, 2.8],
+          [-0.3, 3.5],
+          [0.3, 3.5],
+        ],
+        { fill: 'red', color: 'red' },
+      );
     });
 
   return {
@@ -32,17 +39,44 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
       { yTitle: "Nombre d'emprunts", max: 40, step: 5, numbered: 20, color: 'teal' },
       { Romans: 25, BD: 30, Mangas: 35, Revues: 10 },
     ),
-    fruits: pieChart('La fraise occupe la moitié du disque, la pomme un quart, le kiwi et la poire un huitième chacun.', {
-      labels: ['Fraise', 'Pomme', 'Kiwi', 'Poire'],
-      values: [20, 10, 5, 5],
-      show: 'percent',
-    }),
+    fruits: pieChart(
+      'La fraise occupe la moitié du disque, la pomme un quart, le kiwi et la poire un huitième chacun.',
+      {
+        labels: ['Fraise', 'Pomme', 'Kiwi', 'Poire'],
+        values: [20, 10, 5, 5],
+        show: 'percent',
+      },
+    ),
     temperatures: graph(
       'La température vaut 4 °C à 6 h, 12 °C à 10 h, monte à 18 °C à 14 h, puis redescend à 10 °C à 20 h.',
-      { x: [6, 20, 2], y: [0, 20, 2], xTicks: 2, yTicks: 4, xTitle: 'Heure (h)', yTitle: 'Température (°C)', equal: false },
+      {
+        x: [6, 20, 2],
+        y: [0, 20, 2],
+        xTicks: 2,
+        yTicks: 4,
+        xTitle: 'Heure (h)',
+        yTitle: 'Température (°C)',
+        equal: false,
+      },
       (g) => {
-        g.spline([[6, 4], [8, 6], [10, 12], [12, 16], [14, 18], [16, 16], [18, 13], [20, 10]]);
-        g.path([[10, 0], [10, 12], [6, 12]], { dashed: true, color: 'orange' });
+        g.spline([
+          [6, 4],
+          [8, 6],
+          [10, 12],
+          [12, 16],
+          [14, 18],
+          [16, 16],
+          [18, 13],
+          [20, 10],
+        ]);
+        g.path(
+          [
+            [10, 0],
+            [10, 12],
+            [6, 12],
+          ],
+          { dashed: true, color: 'orange' },
+        );
         g.point([10, 12], { mark: 'dot', color: 'orange' });
       },
     ),
@@ -51,7 +85,11 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
       to: 1,
       step: 0.5,
       sub: 5,
-      points: [[0, 'impossible', 'red'], [0.5, '1 chance sur 2', 'blue'], [1, 'certain', 'green']],
+      points: [
+        [0, 'impossible', 'red'],
+        [0.5, '1 chance sur 2', 'blue'],
+        [1, 'certain', 'green'],
+      ],
     }),
     sac: plane('Dix boules : trois rouges, marquées R, et sept bleues, marquées B.', { width: 230 }, (g) => {
       [...'BRBBBRBBRB'].forEach((letter, i) => {
@@ -72,13 +110,20 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
     randonnee: graph(
       'Altitude heure par heure, de 8 h à 16 h : 400, 600, 800, 1 200, 1 400, 1 400, 1 000, 600 et 400 m.',
       { x: [8, 16, 1], y: [0, 1600, 200], xTicks: 1, yTicks: 400, xTitle: 'Heure (h)', yTitle: 'Altitude (m)' },
-      (g) => g.scatter([400, 600, 800, 1200, 1400, 1400, 1000, 600, 400].map((y, i) => [8 + i, y]), { join: true }),
+      (g) =>
+        g.scatter(
+          [400, 600, 800, 1200, 1400, 1400, 1000, 600, 400].map((y, i) => [8 + i, y]),
+          { join: true },
+        ),
     ),
-    budget: pieChart('Diagramme circulaire : sorties 50 %, jeux 25 %, goûters 10 % et plantes, pourcentage à trouver.', {
-      labels: ['Sorties', 'Jeux', 'Plantes', 'Goûters'],
-      values: [50, 25, 15, 10],
-      show: ['50 %', '25 %', '?', '10 %'],
-    }),
+    budget: pieChart(
+      'Diagramme circulaire : sorties 50 %, jeux 25 %, goûters 10 % et plantes, pourcentage à trouver.',
+      {
+        labels: ['Sorties', 'Jeux', 'Plantes', 'Goûters'],
+        values: [50, 25, 15, 10],
+        show: ['50 %', '25 %', '?', '10 %'],
+      },
+    ),
     crepes: bars(
       'Diagramme en barres, avec 5 intervalles entre 0 et 50. Hauteurs en graduations : vendredi 4, samedi 7, dimanche 9.',
       { yTitle: 'Crêpes vendues', max: 100, step: 10, numbered: 50, color: 'orange' },
@@ -86,8 +131,27 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
     ),
     haricot: graph(
       'Hauteur du plant tous les deux jours, du jour 0 au jour 10 : 0, 2, 4, 8, 14 et 16 cm.',
-      { x: [0, 10, 2], y: [0, 18, 2], xTicks: 2, yTicks: 4, xTitle: 'Durée (jours)', yTitle: 'Hauteur (cm)', equal: false },
-      (g) => g.spline([[0, 0], [2, 2], [4, 4], [6, 8], [8, 14], [10, 16]], { dots: true }),
+      {
+        x: [0, 10, 2],
+        y: [0, 18, 2],
+        xTicks: 2,
+        yTicks: 4,
+        xTitle: 'Durée (jours)',
+        yTitle: 'Hauteur (cm)',
+        equal: false,
+      },
+      (g) =>
+        g.spline(
+          [
+            [0, 0],
+            [2, 2],
+            [4, 4],
+            [6, 8],
+            [8, 14],
+            [10, 16],
+          ],
+          { dots: true },
+        ),
     ),
     sports: pieChart('Diagramme circulaire : football 45 %, natation 30 %, judo 25 %.', {
       labels: ['Football', 'Natation', 'Judo'],
@@ -104,14 +168,25 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
       { yTitle: 'Masse (kg)', max: 200, step: 25, numbered: 100, color: 'blue' },
       { Papier: 175, Plastique: 125, Verre: 75, Métal: 25 },
     ),
-    verger: pieChart('Diagramme circulaire : poiriers 25 %, pruniers 20 %, cerisiers 10 % et pommiers, pourcentage à trouver.', {
-      labels: ['Pommiers', 'Poiriers', 'Pruniers', 'Cerisiers'],
-      values: [45, 25, 20, 10],
-      show: ['?', '25 %', '20 %', '10 %'],
-    }),
+    verger: pieChart(
+      'Diagramme circulaire : poiriers 25 %, pruniers 20 %, cerisiers 10 % et pommiers, pourcentage à trouver.',
+      {
+        labels: ['Pommiers', 'Poiriers', 'Pruniers', 'Cerisiers'],
+        values: [45, 25, 20, 10],
+        show: ['?', '25 %', '20 %', '10 %'],
+      },
+    ),
     maree: graph(
       "La hauteur d'eau vaut 1 m à 6 h, 3 m à 9 h, 5 m à 12 h, 3 m à 15 h et 1 m à 18 h.",
-      { x: [6, 18, 1], y: [0, 6, 1], xTicks: 2, yTicks: 2, xTitle: 'Heure (h)', yTitle: "Hauteur d'eau (m)", equal: false },
+      {
+        x: [6, 18, 1],
+        y: [0, 6, 1],
+        xTicks: 2,
+        yTicks: 2,
+        xTitle: 'Heure (h)',
+        yTitle: "Hauteur d'eau (m)",
+        equal: false,
+      },
       (g) => g.plot((hour) => 3 + 2 * Math.cos(((hour - 12) * Math.PI) / 6), { from: 6, to: 18 }),
     ),
   };

@@ -26,20 +26,31 @@ export default ({ plane, panels, apex, polar, range }) => {
       },
     ),
     'contour-deplie': plane('Un triangle de côtés 4 cm, 5 cm et 3 cm, puis ses trois côtés mis bout à bout.', (g) => {
-      const corners = [[4, 2.5], [8, 2.5], [4, 5.5]];
+      const corners = [
+        [4, 2.5],
+        [8, 2.5],
+        [4, 5.5],
+      ];
       let x = 0;
-      [[4, 'blue'], [5, 'orange'], [3, 'purple']].forEach(([length, color], i) => {
+      [
+        [4, 'blue'],
+        [5, 'orange'],
+        [3, 'purple'],
+      ].forEach(([length, color], i) => {
         const style = { label: `${length} cm`, color, bold: true };
         g.segment(corners[i], corners[(i + 1) % 3], style);
         g.segment([x, 0], [x + length, 0], { ...style, ends: true, at: 's' });
         x += length;
       });
     }),
-    'cerf-volant': plane('Un quadrilatère ABCD. AB mesure 45 cm et BC mesure 0,8 m. AD est codé comme AB, et CD comme BC.', (g) => {
-      const B = apex([0, 0], [100, 0], 45, 80);
-      g.points({ A: [0, 0], B, C: [100, 0], D: [B[0], -B[1]] });
-      g.polygon('ABCD', { fill: 'teal', ticks: [1, 2, 2, 1], labels: ['45 cm', '0,8 m', null, null] });
-    }),
+    'cerf-volant': plane(
+      'Un quadrilatère ABCD. AB mesure 45 cm et BC mesure 0,8 m. AD est codé comme AB, et CD comme BC.',
+      (g) => {
+        const B = apex([0, 0], [100, 0], 45, 80);
+        g.points({ A: [0, 0], B, C: [100, 0], D: [B[0], -B[1]] });
+        g.polygon('ABCD', { fill: 'teal', ticks: [1, 2, 2, 1], labels: ['45 cm', '0,8 m', null, null] });
+      },
+    ),
     'carre-rectangle': panels(
       'Un carré de côté c et un rectangle de longueur L et de largeur l.',
       {
@@ -53,23 +64,43 @@ export default ({ plane, panels, apex, polar, range }) => {
       g.segment([-1, 1], [1, 1], { label: '$D$', color: 'blue', at: 'n' });
       g.segment([0, 0], [2 * Math.PI, 0], { label: 'un tour déroulé', color: 'orange', bold: true, at: 'n' });
       g.circle([2 * Math.PI, 1], 1, { color: 'grey', dashed: true });
-      [0, 2, 4].forEach((x) => g.segment([x, -0.4], [x + 2, -0.4], { label: '$D$', color: 'blue', ends: true, at: 's' }));
+      [0, 2, 4].forEach((x) =>
+        g.segment([x, -0.4], [x + 2, -0.4], { label: '$D$', color: 'blue', ends: true, at: 's' }),
+      );
     }),
     'disque-rayon': plane('Un disque de centre O et de rayon 4 cm.', { height: 170 }, (g) => disc(g, '4 cm', 'teal')),
     'figure-en-l': plane(
       'Une figure en L : 7 cm en bas, 2 cm à droite, 3 cm en haut, 5 cm à gauche. Les deux côtés du creux sont à trouver.',
       (g) => {
-        g.polygon([[0, 0], [7, 0], [7, 2], [3, 2], [3, 5], [0, 5]], {
-          fill: 'teal',
-          bold: true,
-          labels: ['7 cm', '2 cm', '?', '?', '3 cm', '5 cm'],
-        });
+        g.polygon(
+          [
+            [0, 0],
+            [7, 0],
+            [7, 2],
+            [3, 2],
+            [3, 5],
+            [0, 5],
+          ],
+          {
+            fill: 'teal',
+            bold: true,
+            labels: ['7 cm', '2 cm', '?', '?', '3 cm', '5 cm'],
+          },
+        );
         g.segment([3, 0], [3, 2], { dashed: true, color: 'grey' });
       },
     ),
     fenetre: plane("Un rectangle large de 60 cm et haut de 70 cm, surmonté d'un demi-disque.", (g) => {
       g.polygon([[0, 0], [60, 0], ...arcPoints([30, 70], 30, 0, 180)], { fill: 'blue', stroke: false });
-      g.path([[0, 70], [0, 0], [60, 0], [60, 70]], { bold: true, labels: [null, '60 cm', '70 cm'] });
+      g.path(
+        [
+          [0, 70],
+          [0, 0],
+          [60, 0],
+          [60, 70],
+        ],
+        { bold: true, labels: [null, '60 cm', '70 cm'] },
+      );
       g.arc([30, 70], 30, 0, 180, { color: 'orange', bold: true });
       g.segment([0, 70], [60, 70], { dashed: true, color: 'grey' });
     }),
@@ -93,10 +124,22 @@ export default ({ plane, panels, apex, polar, range }) => {
     potager: plane(
       'Un potager en U : 12 m en bas et 7 m de chaque côté. En haut, les branches sont larges de 4 m et de 3 m. Le creux est profond de 3 m.',
       (g) => {
-        g.polygon([[0, 0], [12, 0], [12, 7], [9, 7], [9, 4], [4, 4], [4, 7], [0, 7]], {
-          fill: 'green',
-          labels: ['12 m', '7 m', '3 m', '3 m', null, null, '4 m', '7 m'],
-        });
+        g.polygon(
+          [
+            [0, 0],
+            [12, 0],
+            [12, 7],
+            [9, 7],
+            [9, 4],
+            [4, 4],
+            [4, 7],
+            [0, 7],
+          ],
+          {
+            fill: 'green',
+            labels: ['12 m', '7 m', '3 m', '3 m', null, null, '4 m', '7 m'],
+          },
+        );
       },
     ),
     'deux-chemins': plane(
@@ -111,16 +154,22 @@ export default ({ plane, panels, apex, polar, range }) => {
       },
     ),
     rectangle: plane('Un rectangle de 9 m sur 4 m.', (g) => codedRectangle(g, 9, 4, ['9 m', '4 m', null, null])),
-    bassin: plane('Un disque de centre O. Un segment de 3 m relie O au bord.', { height: 170 }, (g) => disc(g, '3 m', 'blue')),
-    'carre-triangle': plane('Un carré de 5 cm de côté. Un triangle équilatéral est collé sur son côté droit.', { height: 180 }, (g) => {
-      g.polygon([[0, 0], [5, 0], apex([5, 5], [5, 0], 5, 5), [5, 5], [0, 5]], {
-        fill: 'purple',
-        ticks: 1,
-        labels: ['5 cm', null, null, null, null],
-      });
-      g.segment([5, 0], [5, 5], { ticks: 1 });
-      g.rightAngle([5, 0], [0, 0], [0, 5]);
-    }),
+    bassin: plane('Un disque de centre O. Un segment de 3 m relie O au bord.', { height: 170 }, (g) =>
+      disc(g, '3 m', 'blue'),
+    ),
+    'carre-triangle': plane(
+      'Un carré de 5 cm de côté. Un triangle équilatéral est collé sur son côté droit.',
+      { height: 180 },
+      (g) => {
+        g.polygon([[0, 0], [5, 0], apex([5, 5], [5, 0], 5, 5), [5, 5], [0, 5]], {
+          fill: 'purple',
+          ticks: 1,
+          labels: ['5 cm', null, null, null, null],
+        });
+        g.segment([5, 0], [5, 5], { ticks: 1 });
+        g.rightAngle([5, 0], [0, 0], [0, 5]);
+      },
+    ),
     'demi-disque': plane('Un demi-disque dont le bord droit mesure 10 cm.', { height: 150 }, (g) => {
       g.sector([0, 0], 5, 0, 180, { fill: 'orange' });
       g.dimension([-5, 0], [5, 0], '10 cm');
@@ -137,20 +186,36 @@ export default ({ plane, panels, apex, polar, range }) => {
     podium: plane(
       'Un escalier de trois marches, large de 10 cm et haut de 6 cm. La marche du haut est large de 4 cm, celle du bas de 3 cm.',
       (g) => {
-        g.polygon([[0, 0], [10, 0], [10, 1.5], [7, 1.5], [7, 4], [4, 4], [4, 6], [0, 6]], {
-          fill: 'amber',
-          labels: ['10 cm', null, '3 cm', null, null, null, '4 cm', '6 cm'],
-        });
+        g.polygon(
+          [
+            [0, 0],
+            [10, 0],
+            [10, 1.5],
+            [7, 1.5],
+            [7, 4],
+            [4, 4],
+            [4, 6],
+            [0, 6],
+          ],
+          {
+            fill: 'amber',
+            labels: ['10 cm', null, '3 cm', null, null, null, '4 cm', '6 cm'],
+          },
+        );
       },
     ),
     tables: plane('Trois carrés identiques collés en ligne.', { width: 240 }, (g) => {
       [0, 1, 2].forEach((x) => g.rect([x, 0], 1, 1, { fill: 'amber' }));
     }),
-    plaque: plane('Un carré de 20 cm de côté, creusé en haut à droite par un quart de disque de rayon 10 cm.', { height: 220 }, (g) => {
-      g.polygon([[0, 0], [20, 0], ...arcPoints([20, 20], 10, 270, 180), [0, 20]], { fill: 'teal' });
-      g.segment([0, 0], [20, 0], { label: '20 cm', at: 's' });
-      g.segment([10, 20], [20, 20], { dashed: true, color: 'grey' });
-      g.segment([20, 10], [20, 20], { dashed: true, label: '10 cm', at: 'e' });
-    }),
+    plaque: plane(
+      'Un carré de 20 cm de côté, creusé en haut à droite par un quart de disque de rayon 10 cm.',
+      { height: 220 },
+      (g) => {
+        g.polygon([[0, 0], [20, 0], ...arcPoints([20, 20], 10, 270, 180), [0, 20]], { fill: 'teal' });
+        g.segment([0, 0], [20, 0], { label: '20 cm', at: 's' });
+        g.segment([10, 20], [20, 20], { dashed: true, color: 'grey' });
+        g.segment([20, 10], [20, 20], { dashed: true, label: '10 cm', at: 'e' });
+      },
+    ),
   };
 };

@@ -18,7 +18,14 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       pan(-3.8, left);
       pan(3.8, right);
       g.segment([-3.8, -0.7], [3.8, -0.7], { bold: true });
-      g.polygon([[0, -0.7], [-0.8, -2], [0.8, -2]], { fill: 'grey' });
+      g.polygon(
+        [
+          [0, -0.7],
+          [-0.8, -2],
+          [0.8, -2],
+        ],
+        { fill: 'grey' },
+      );
     });
 
   const stages = (alt, draw, columns = 3) =>
@@ -40,11 +47,14 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
         const tip = along(end, before, 0.5 / Math.hypot(end[0] - before[0], end[1] - before[1]));
         g.path([polar(corners[0], 0.42, heading), ...corners.slice(1, -1), tip], { color: 'orange', bold: true });
       }
-      g.polygon([0, 140, 220].map((angle) => polar(center(start), 0.42, heading + angle)), {
-        fill: 'blue',
-        color: 'blue',
-        bold: true,
-      });
+      g.polygon(
+        [0, 140, 220].map((angle) => polar(center(start), 0.42, heading + angle)),
+        {
+          fill: 'blue',
+          color: 'blue',
+          bold: true,
+        },
+      );
     });
 
   /** The corners reached from the origin by repeating a list of moves. */
@@ -69,131 +79,287 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       total: '20 €',
       rows: [
         { label: 'Magazine', parts: [[1, '?']] },
-        { label: 'Livre', parts: [[1, '?'], [1, '?'], [1, '?']] },
+        {
+          label: 'Livre',
+          parts: [
+            [1, '?'],
+            [1, '?'],
+            [1, '?'],
+          ],
+        },
       ],
     }),
     coquillages: barModel('Une part pour Ava. La même part et 6 de plus pour Léon. Le total est 38.', {
       total: '38',
       rows: [
         { label: 'Ava', parts: [[16, '?']] },
-        { label: 'Léon', parts: [[16, '?'], [6, '6', 'orange']] },
+        {
+          label: 'Léon',
+          parts: [
+            [16, '?'],
+            [6, '6', 'orange'],
+          ],
+        },
       ],
     }),
-    'balance-boites': balance('Une balance en équilibre : 3 boîtes et 50 g à gauche, une boîte et 290 g à droite.', [3, '50 g'], [1, '290 g']),
-    allumettes: stages('Un carré, puis deux, puis trois carrés accolés. Les trois allumettes ajoutées à chaque étape sont en orange.', (g, n) => {
-      match(g, [0, 0], [0, 1], 'ink');
-      range(1, n).forEach((x) => {
-        const color = x === n && n > 1 ? 'orange' : 'ink';
-        match(g, [x - 1, 0], [x, 0], color);
-        match(g, [x - 1, 1], [x, 1], color);
-        match(g, [x, 0], [x, 1], color);
-      });
-    }),
+    'balance-boites': balance(
+      'Une balance en équilibre : 3 boîtes et 50 g à gauche, une boîte et 290 g à droite.',
+      [3, '50 g'],
+      [1, '290 g'],
+    ),
+    allumettes: stages(
+      'Un carré, puis deux, puis trois carrés accolés. Les trois allumettes ajoutées à chaque étape sont en orange.',
+      (g, n) => {
+        match(g, [0, 0], [0, 1], 'ink');
+        range(1, n).forEach((x) => {
+          const color = x === n && n > 1 ? 'orange' : 'ink';
+          match(g, [x - 1, 0], [x, 0], color);
+          match(g, [x - 1, 1], [x, 1], color);
+          match(g, [x, 0], [x, 1], color);
+        });
+      },
+    ),
     trajet: board(
       "Le robot regarde vers le bas. Son chemin descend de 2 cases, va de 3 cases vers la droite de l'écran, puis monte d'une case jusqu'à A.",
       [6, 4],
-      { start: [1, 3], heading: 270, turns: [[1, 1], [4, 1], [4, 2]], cells: { $A$: [4, 2] } },
+      {
+        start: [1, 3],
+        heading: 270,
+        turns: [
+          [1, 1],
+          [4, 1],
+          [4, 2],
+        ],
+        cells: { $A$: [4, 2] },
+      },
     ),
-    'script-carre': script('Programme : répéter 4 fois, avancer de 50 pas et tourner à droite de 90 degrés.', repeat(4, forward(50), RIGHT)),
-    escalier: plane('Un escalier qui monte vers la droite depuis D : trois marches larges de 40 pas et hautes de 20 pas.', (g) => {
-      trace(g, [[40, 0], [0, 20]], 3);
-      g.segment([0, 0], [40, 0], { color: 'orange', bold: true, label: '40 pas', at: 's' });
-      g.segment([40, 0], [40, 20], { color: 'orange', bold: true, label: '20 pas', at: 'e' });
-    }),
+    'script-carre': script(
+      'Programme : répéter 4 fois, avancer de 50 pas et tourner à droite de 90 degrés.',
+      repeat(4, forward(50), RIGHT),
+    ),
+    escalier: plane(
+      'Un escalier qui monte vers la droite depuis D : trois marches larges de 40 pas et hautes de 20 pas.',
+      (g) => {
+        trace(
+          g,
+          [
+            [40, 0],
+            [0, 20],
+          ],
+          3,
+        );
+        g.segment([0, 0], [40, 0], { color: 'orange', bold: true, label: '40 pas', at: 's' });
+        g.segment([40, 0], [40, 20], { color: 'orange', bold: true, label: '20 pas', at: 'e' });
+      },
+    ),
     'script-escalier': script(
       'Programme : répéter 3 fois, avancer de 40 pas, tourner à gauche, avancer de 20 pas, tourner à droite.',
       repeat(3, forward(40), LEFT, forward(20), RIGHT),
     ),
-    'balance-melons': balance('Une balance en équilibre : 2 melons et 200 g à gauche, 1 500 g à droite.', [2, '200 g'], [0, '1 500 g'], 'ball'),
-    croix: stages('Des croix à quatre branches autour du carreau central. Les branches ont 1, puis 2, puis 3 carreaux.', (g, n) => {
-      tile(g, 0, 0, 'purple');
-      range(1, n).forEach((i) => [[i, 0], [-i, 0], [0, i], [0, -i]].forEach(([x, y]) => tile(g, x, y, 'purple')));
-    }),
+    'balance-melons': balance(
+      'Une balance en équilibre : 2 melons et 200 g à gauche, 1 500 g à droite.',
+      [2, '200 g'],
+      [0, '1 500 g'],
+      'ball',
+    ),
+    croix: stages(
+      'Des croix à quatre branches autour du carreau central. Les branches ont 1, puis 2, puis 3 carreaux.',
+      (g, n) => {
+        tile(g, 0, 0, 'purple');
+        range(1, n).forEach((i) =>
+          [
+            [i, 0],
+            [-i, 0],
+            [0, i],
+            [0, -i],
+          ].forEach(([x, y]) => tile(g, x, y, 'purple')),
+        );
+      },
+    ),
     raquette: barModel('Une part pour la housse. La même part et 29 € de plus pour la raquette. Le total est 53 €.', {
       total: '53 €',
       rows: [
         { label: 'Housse', parts: [[12, '?']] },
-        { label: 'Raquette', parts: [[12, '?'], [29, '29 €', 'orange']] },
+        {
+          label: 'Raquette',
+          parts: [
+            [12, '?'],
+            [29, '29 €', 'orange'],
+          ],
+        },
       ],
     }),
     guider: board(
       "Le robot regarde vers la gauche de l'écran. Son chemin va de 2 cases vers la gauche, descend de 3 cases, puis va de 2 cases vers la gauche jusqu'à A.",
       [7, 5],
-      { start: [5, 4], heading: 180, turns: [[3, 4], [3, 1], [1, 1]], cells: { $A$: [1, 1] } },
+      {
+        start: [5, 4],
+        heading: 180,
+        turns: [
+          [3, 4],
+          [3, 1],
+          [1, 1],
+        ],
+        cells: { $A$: [1, 1] },
+      },
     ),
     'script-rectangle': script(
       'Programme : répéter 2 fois, avancer de 80 pas, tourner à gauche de 90 degrés, avancer de 30 pas, tourner à gauche de 90 degrés.',
       repeat(2, forward(80), LEFT, forward(30), LEFT),
     ),
-    banquet: plane('Une table avec 6 chaises, deux tables alignées avec 10 chaises, trois tables alignées avec 14 chaises.', (g) => {
-      [1, 2, 3].forEach((n) => {
-        const y = -2.8 * n;
-        const chair = (center) => g.circle(center, 0.25, { fill: 'blue' });
-        range(0, n - 1).forEach((i) => {
-          g.rect([2 * i, y], 2, 1, { fill: 'amber' });
-          [0.5, 1.5].forEach((dx) => [-0.4, 1.4].forEach((dy) => chair([2 * i + dx, y + dy])));
+    banquet: plane(
+      'Une table avec 6 chaises, deux tables alignées avec 10 chaises, trois tables alignées avec 14 chaises.',
+      (g) => {
+        [1, 2, 3].forEach((n) => {
+          const y = -2.8 * n;
+          const chair = (center) => g.circle(center, 0.25, { fill: 'blue' });
+          range(0, n - 1).forEach((i) => {
+            g.rect([2 * i, y], 2, 1, { fill: 'amber' });
+            [0.5, 1.5].forEach((dx) => [-0.4, 1.4].forEach((dy) => chair([2 * i + dx, y + dy])));
+          });
+          [-0.4, 2 * n + 0.4].forEach((x) => chair([x, y + 0.5]));
+          g.text([-1, y + 0.5], n === 1 ? '1 table' : `${n} tables`, { at: 'w' });
         });
-        [-0.4, 2 * n + 0.4].forEach((x) => chair([x, y + 0.5]));
-        g.text([-1, y + 0.5], n === 1 ? '1 table' : `${n} tables`, { at: 'w' });
-      });
-    }),
+      },
+    ),
     cousins: barModel('Une part pour Anouk, deux parts pour Basile, deux parts et 10 pour Chloé. Le total est 95.', {
       total: '95',
       rows: [
         { label: 'Anouk', parts: [[17, '?']] },
-        { label: 'Basile', parts: [[17, '?'], [17, '?']] },
-        { label: 'Chloé', parts: [[17, '?'], [17, '?'], [10, '10', 'orange']] },
+        {
+          label: 'Basile',
+          parts: [
+            [17, '?'],
+            [17, '?'],
+          ],
+        },
+        {
+          label: 'Chloé',
+          parts: [
+            [17, '?'],
+            [17, '?'],
+            [10, '10', 'orange'],
+          ],
+        },
       ],
     }),
     creneaux: plane('Depuis D, le tracé monte, va à droite, descend et va à droite, trois fois de suite.', (g) =>
-      trace(g, [[0, 20], [20, 0], [0, -20], [20, 0]], 3),
+      trace(
+        g,
+        [
+          [0, 20],
+          [20, 0],
+          [0, -20],
+          [20, 0],
+        ],
+        3,
+      ),
     ),
     'script-creneaux': script(
       'Programme : répéter 3 fois quatre avancées de 20 pas, suivies dans cet ordre de quarts de tour à droite, à droite, à gauche et à gauche.',
       repeat(3, ...[RIGHT, RIGHT, LEFT, LEFT].flatMap((turn) => [forward(20), turn])),
     ),
     'trois-parts': barModel("Une barre de 33, formée de trois parts égales inconnues et d'un morceau de 6.", {
-      rows: [{ parts: [[9, '?'], [9, '?'], [9, '?'], [6, '6', 'orange']], total: '33' }],
+      rows: [
+        {
+          parts: [
+            [9, '?'],
+            [9, '?'],
+            [9, '?'],
+            [6, '6', 'orange'],
+          ],
+          total: '33',
+        },
+      ],
     }),
     equerres: stages('Des équerres : un carreau de coin et deux branches de 1, puis 2, puis 3 carreaux.', (g, n) => {
       tile(g, 0, 0, 'teal');
-      range(1, n).forEach((i) => [[i, 0], [0, i]].forEach(([x, y]) => tile(g, x, y, 'teal')));
+      range(1, n).forEach((i) =>
+        [
+          [i, 0],
+          [0, i],
+        ].forEach(([x, y]) => tile(g, x, y, 'teal')),
+      );
     }),
-    'balance-billes': balance('Une balance en équilibre : 4 billes et 20 g à gauche, 80 g à droite.', [4, '20 g'], [0, '80 g'], 'ball'),
-    'script-ligne': script('Programme : répéter 5 fois, avancer de 20 pas. Après la boucle, avancer de 30 pas.', repeat(5, forward(20)), forward(30)),
+    'balance-billes': balance(
+      'Une balance en équilibre : 4 billes et 20 g à gauche, 80 g à droite.',
+      [4, '20 g'],
+      [0, '80 g'],
+      'ball',
+    ),
+    'script-ligne': script(
+      'Programme : répéter 5 fois, avancer de 20 pas. Après la boucle, avancer de 30 pas.',
+      repeat(5, forward(20)),
+      forward(30),
+    ),
     'quatre-cases': board(
       "Le robot regarde vers le bas. Sur l'écran, M est 2 cases à sa gauche et P juste sous M. R est 2 cases à droite et une case plus bas. S est 3 cases sous le robot.",
       [7, 5],
       { start: [3, 4], heading: 270, cells: { M: [1, 4], P: [1, 3], R: [5, 3], S: [3, 1] } },
     ),
     dents: plane('Une ligne en zigzag de 10 segments. Les deux premiers, en orange, forment une dent.', (g) => {
-      const corners = walk([[1, 1.5], [1, -1.5]], 5);
+      const corners = walk(
+        [
+          [1, 1.5],
+          [1, -1.5],
+        ],
+        5,
+      );
       g.path(corners.slice(2), { color: 'blue', bold: true });
       g.path(corners.slice(0, 3), { color: 'orange', bold: true });
     }),
-    'balance-cubes': balance('Une balance en équilibre : 4 cubes et 60 g à gauche, un cube et 300 g à droite.', [4, '60 g'], [1, '300 g']),
-    maisons: stages('Une, deux, puis trois maisons accolées. Une maison seule a un sol, deux murs et un toit de deux allumettes.', (g, n) => {
-      match(g, [0, 0], [0, 1], 'orange');
-      range(1, n).forEach((x) => {
-        const ridge = [x - 0.5, 1 + Math.sqrt(3) / 2];
-        [[[x - 1, 0], [x, 0]], [[x, 0], [x, 1]], [[x - 1, 1], ridge], [ridge, [x, 1]]].forEach(([from, to]) =>
-          match(g, from, to, 'orange'),
+    'balance-cubes': balance(
+      'Une balance en équilibre : 4 cubes et 60 g à gauche, un cube et 300 g à droite.',
+      [4, '60 g'],
+      [1, '300 g'],
+    ),
+    maisons: stages(
+      'Une, deux, puis trois maisons accolées. Une maison seule a un sol, deux murs et un toit de deux allumettes.',
+      (g, n) => {
+        match(g, [0, 0], [0, 1], 'orange');
+        range(1, n).forEach((x) => {
+          const ridge = [x - 0.5, 1 + Math.sqrt(3) / 2];
+          [
+            [
+              [x - 1, 0],
+              [x, 0],
+            ],
+            [
+              [x, 0],
+              [x, 1],
+            ],
+            [[x - 1, 1], ridge],
+            [ridge, [x, 1]],
+          ].forEach(([from, to]) => match(g, from, to, 'orange'));
+        });
+      },
+    ),
+    bassins: stages(
+      'Une dalle bleue entourée de 8 grises, deux bleues entourées de 10 grises, trois bleues entourées de 12 grises.',
+      (g, n) => {
+        range(0, n + 1).forEach((x) =>
+          range(0, 2).forEach((y) => {
+            const inside = y === 1 && x > 0 && x <= n;
+            tile(g, x, y, inside ? 'blue' : 'grey');
+            if (inside) g.circle([x + 0.5, 1.5], 0.2, { color: 'blue', bold: true });
+          }),
         );
-      });
-    }),
-    bassins: stages('Une dalle bleue entourée de 8 grises, deux bleues entourées de 10 grises, trois bleues entourées de 12 grises.', (g, n) => {
-      range(0, n + 1).forEach((x) =>
-        range(0, 2).forEach((y) => {
-          const inside = y === 1 && x > 0 && x <= n;
-          tile(g, x, y, inside ? 'blue' : 'grey');
-          if (inside) g.circle([x + 0.5, 1.5], 0.2, { color: 'blue', bold: true });
-        }),
-      );
-    }),
+      },
+    ),
     virages: board(
       "Le robot regarde vers le bas. Son chemin descend, part vers la droite de l'écran, descend encore, puis part vers la gauche de l'écran jusqu'à A.",
       [7, 5],
-      { start: [2, 4], heading: 270, turns: [[2, 2], [5, 2], [5, 0], [1, 0]], cells: { $A$: [1, 0] } },
+      {
+        start: [2, 4],
+        heading: 270,
+        turns: [
+          [2, 2],
+          [5, 2],
+          [5, 0],
+          [1, 0],
+        ],
+        cells: { $A$: [1, 0] },
+      },
     ),
     'script-descente': script(
       'Programme : répéter 2 fois, avancer de 20 pas, tourner à droite de 90 degrés, avancer de 40 pas, tourner à gauche de 90 degrés.',
@@ -202,10 +368,48 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
     traces: panels(
       'Tracé 1 : deux marches hautes et étroites qui montent. Tracé 2 : les mêmes qui descendent. Tracé 3 : un rectangle. Tracé 4 : deux marches basses et larges qui descendent.',
       {
-        'Tracé 1': plane((g) => trace(g, [[20, 0], [0, 40]], 2)),
-        'Tracé 2': plane((g) => trace(g, [[20, 0], [0, -40]], 2)),
-        'Tracé 3': plane((g) => trace(g, [[20, 0], [0, -40], [-20, 0], [0, 40]], 1)),
-        'Tracé 4': plane((g) => trace(g, [[40, 0], [0, -20]], 2)),
+        'Tracé 1': plane((g) =>
+          trace(
+            g,
+            [
+              [20, 0],
+              [0, 40],
+            ],
+            2,
+          ),
+        ),
+        'Tracé 2': plane((g) =>
+          trace(
+            g,
+            [
+              [20, 0],
+              [0, -40],
+            ],
+            2,
+          ),
+        ),
+        'Tracé 3': plane((g) =>
+          trace(
+            g,
+            [
+              [20, 0],
+              [0, -40],
+              [-20, 0],
+              [0, 40],
+            ],
+            1,
+          ),
+        ),
+        'Tracé 4': plane((g) =>
+          trace(
+            g,
+            [
+              [40, 0],
+              [0, -20],
+            ],
+            2,
+          ),
+        ),
       },
       { sameScale: true },
     ),

@@ -24,15 +24,38 @@ export default ({ plane, barModel, range }) => {
     }),
     tissu: barModel('Une bande de 3 m à 13,50 € et une bande de 5 m à 22,50 €, mises bout à bout.', {
       rows: [
-        { label: 'Tissu', parts: [[3, '3 m', 'teal'], [5, '5 m', 'orange']], total: '8 m' },
-        { label: 'Prix', parts: [[3, '13,50 €', 'teal'], [5, '22,50 €', 'orange']], total: '?' },
+        {
+          label: 'Tissu',
+          parts: [
+            [3, '3 m', 'teal'],
+            [5, '5 m', 'orange'],
+          ],
+          total: '8 m',
+        },
+        {
+          label: 'Prix',
+          parts: [
+            [3, '13,50 €', 'teal'],
+            [5, '22,50 €', 'orange'],
+          ],
+          total: '?',
+        },
       ],
     }),
     'plan-stade': plane(
       "Un plan quadrillé. Le chemin de l'école au stade suit 4 côtés de carreau vers la droite, puis 2 vers le haut. Un côté représente 50 m.",
       { grid: [0, 8, 0, 5] },
       (g) => {
-        route(g, [[2, 2], [6, 2], [6, 4]], ['École', 'n'], ['Stade', 'e']);
+        route(
+          g,
+          [
+            [2, 2],
+            [6, 2],
+            [6, 4],
+          ],
+          ['École', 'n'],
+          ['Stade', 'e'],
+        );
         scaleBar(g, [1, 1], 1, '50 m');
       },
     ),
@@ -40,7 +63,18 @@ export default ({ plane, barModel, range }) => {
       'Une carte quadrillée. Depuis la barque, le chemin suit 3 côtés de carreau vers la droite, 3 vers le haut, 4 vers la droite et 2 vers le bas.',
       { grid: [0, 10, 0, 6] },
       (g) => {
-        route(g, [[1, 2], [4, 2], [4, 5], [8, 5], [8, 3]], ['Barque', 'ne'], ['Trésor', 's']);
+        route(
+          g,
+          [
+            [1, 2],
+            [4, 2],
+            [4, 5],
+            [8, 5],
+            [8, 3],
+          ],
+          ['Barque', 'ne'],
+          ['Trésor', 's'],
+        );
         scaleBar(g, [8, 1], 1, '25 m');
       },
     ),
@@ -48,12 +82,24 @@ export default ({ plane, barModel, range }) => {
       'Un plan quadrillé. Du port au phare, le chemin suit 5 côtés de carreau vers la droite, puis 2 vers le bas.',
       { grid: [0, 8, 0, 5] },
       (g) => {
-        route(g, [[1, 4], [6, 4], [6, 2]], ['Port', 'n'], ['Phare', 's']);
+        route(
+          g,
+          [
+            [1, 4],
+            [6, 4],
+            [6, 2],
+          ],
+          ['Port', 'n'],
+          ['Phare', 's'],
+        );
         scaleBar(g, [1, 1], 1, '200 m');
       },
     ),
     escargot: plane('Un tableau : en 4 minutes, 26 cm ; en 9 minutes, une distance à trouver.', (g) => {
-      [['Distance (cm)', '26', '?'], ['Durée (min)', '4', '9']].forEach(([name, known, asked], row) => {
+      [
+        ['Distance (cm)', '26', '?'],
+        ['Durée (min)', '4', '9'],
+      ].forEach(([name, known, asked], row) => {
         g.rect([0, row], 3.4, 1, { label: name, fill: 'teal' });
         g.rect([3.4, row], 1.6, 1, { label: known });
         g.rect([5, row], 1.6, 1, { label: asked });

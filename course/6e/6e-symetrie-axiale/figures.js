@@ -21,7 +21,12 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       else g.circle(O, 1.4, { fill: 'teal' });
       directions.forEach((degrees) => g.segment(polar(O, 2, degrees), polar(O, -2, degrees), { ...red, ...dashed }));
     });
-  const box = (x, y) => [[-x, -y], [x, -y], [x, y], [-x, y]];
+  const box = (x, y) => [
+    [-x, -y],
+    [x, -y],
+    [x, y],
+    [-x, y],
+  ];
 
   const sail = (alt, solved) =>
     plane(alt, { grid: [-5, 5, 0, 6] }, (g) => {
@@ -49,15 +54,54 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       if (!solved) return;
       g.point("P'", [5, 1], { mark: 'cross' });
       halves(g, 'P', "P'", 2, { color: 'teal' });
-      g.rightAngle([[1, 5], [3, 3], [6, 6]]);
+      g.rightAngle([
+        [1, 5],
+        [3, 3],
+        [6, 6],
+      ]);
     });
   const letters = (alt, solved) =>
     plane(alt, (g) => {
       [
-        { strokes: [[[0, 3], [2, 3]], [[1, 3], [1, 0]]], upright: true },
-        { strokes: [[O, [0, 3]], [[2, 0], [2, 3]], [[0, 1.5], [2, 1.5]]], upright: true, level: true },
+        {
+          strokes: [
+            [
+              [0, 3],
+              [2, 3],
+            ],
+            [
+              [1, 3],
+              [1, 0],
+            ],
+          ],
+          upright: true,
+        },
+        {
+          strokes: [
+            [O, [0, 3]],
+            [
+              [2, 0],
+              [2, 3],
+            ],
+            [
+              [0, 1.5],
+              [2, 1.5],
+            ],
+          ],
+          upright: true,
+          level: true,
+        },
         { strokes: [[O, [0, 3], [2, 0], [2, 3]]] },
-        { strokes: [[[2, 0], O, [0, 3], [2, 3]], [[0, 1.5], [1.6, 1.5]]], level: true },
+        {
+          strokes: [
+            [[2, 0], O, [0, 3], [2, 3]],
+            [
+              [0, 1.5],
+              [1.6, 1.5],
+            ],
+          ],
+          level: true,
+        },
       ].forEach(({ strokes, upright, level }, i) => {
         const x = 4 * i;
         strokes.forEach((stroke) => g.path(translate(stroke, [x, 0]), { bold: true }));
@@ -74,7 +118,11 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       halves(g, 'A', 'B');
       g.segment([1.5, 7], [5, 0], red);
       g.point('S', [4.5, 1], { mark: 'dot', at: 'ne' });
-      g.rightAngle([[5, 5], [3, 4], [1.5, 7]]);
+      g.rightAngle([
+        [5, 5],
+        [3, 4],
+        [1.5, 7],
+      ]);
     });
   const river = (alt, solved) =>
     plane(alt, (g) => {
@@ -100,9 +148,17 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       g.polygon(shape, { fill: 'teal' });
       g.polygon(image, { fill: 'orange' });
     });
-  const wedge = [[-3, 1], [-1, 1], [-3, 4]];
+  const wedge = [
+    [-3, 1],
+    [-1, 1],
+    [-3, 4],
+  ];
   const besideWedge = pair([-4, 5, 0, 5], [O, [0, 5]], wedge);
-  const spike = [[1, 4], [2, 4], [1, 7]];
+  const spike = [
+    [1, 4],
+    [2, 4],
+    [1, 7],
+  ];
   const besideSpike = pair([0, 8, 0, 8], [O, [8, 8]], spike);
 
   return {
@@ -122,61 +178,109 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       g.path('AMB', { ticks: 1, color: 'teal' });
       g.path('ANB', { ticks: 3, color: 'purple' });
     }),
-    'mediatrice-compas': plane('Des arcs de centres A et B se coupent en E et en F. La droite (EF) est la médiatrice de [AB].', (g) => {
-      g.points({ A: [-3, 0], B: [3, 0] });
-      g.point('E', [0, 2.6], { at: 'e' });
-      g.point('F', [0, -2.6], { at: 'e' });
-      g.segment('AB');
-      axis(g, [0, -3.6], [0, 3.6], null);
-      ['A', 'B'].forEach((centre) => ['E', 'F'].forEach((through) => g.compass(centre, through)));
-    }),
-    drapeaux: plane('Deux drapeaux symétriques par rapport à (d) pointent l’un vers l’autre. (d) est la médiatrice du segment qui joint leurs pieds A et A prime.', (g) => {
-      const flag = [[-3.5, 2], [-1, 2.9], [-3.5, 3.8]];
-      axis(g, [0, -0.7], [0, 4.2]);
-      g.points({ A: [-3.5, 0], "A'": [3.5, 0] });
-      g.polygon(flag, { fill: 'teal' });
-      g.polygon(reflect(flag, ...vertical), { fill: 'orange' });
-      [-3.5, 3.5].forEach((x) => g.segment([x, 0], [x, 2]));
-      halves(g, 'A', "A'", 2, dashed);
-      g.rightAngle([[3, 0], O, [0, 1]]);
-    }),
-    'construire-symetrique': plane('Le segment qui joint M et M prime coupe la droite (d) à angle droit en son milieu H.', (g) => {
-      const top = polar(O, 2.4, 65);
-      axis(g, polar(O, -2.4, 65), top);
-      g.points({ M: polar(O, 2.8, 155), H: O, "M'": polar(O, -2.8, 155) });
-      halves(g, 'M', "M'");
-      g.segment("M'", polar(O, -3.6, 155), { thin: true });
-      g.compass('H', "M'");
-      g.rightAngle(['M', 'H', top]);
-    }),
+    'mediatrice-compas': plane(
+      'Des arcs de centres A et B se coupent en E et en F. La droite (EF) est la médiatrice de [AB].',
+      (g) => {
+        g.points({ A: [-3, 0], B: [3, 0] });
+        g.point('E', [0, 2.6], { at: 'e' });
+        g.point('F', [0, -2.6], { at: 'e' });
+        g.segment('AB');
+        axis(g, [0, -3.6], [0, 3.6], null);
+        ['A', 'B'].forEach((centre) => ['E', 'F'].forEach((through) => g.compass(centre, through)));
+      },
+    ),
+    drapeaux: plane(
+      'Deux drapeaux symétriques par rapport à (d) pointent l’un vers l’autre. (d) est la médiatrice du segment qui joint leurs pieds A et A prime.',
+      (g) => {
+        const flag = [
+          [-3.5, 2],
+          [-1, 2.9],
+          [-3.5, 3.8],
+        ];
+        axis(g, [0, -0.7], [0, 4.2]);
+        g.points({ A: [-3.5, 0], "A'": [3.5, 0] });
+        g.polygon(flag, { fill: 'teal' });
+        g.polygon(reflect(flag, ...vertical), { fill: 'orange' });
+        [-3.5, 3.5].forEach((x) => g.segment([x, 0], [x, 2]));
+        halves(g, 'A', "A'", 2, dashed);
+        g.rightAngle([[3, 0], O, [0, 1]]);
+      },
+    ),
+    'construire-symetrique': plane(
+      'Le segment qui joint M et M prime coupe la droite (d) à angle droit en son milieu H.',
+      (g) => {
+        const top = polar(O, 2.4, 65);
+        axis(g, polar(O, -2.4, 65), top);
+        g.points({ M: polar(O, 2.8, 155), H: O, "M'": polar(O, -2.8, 155) });
+        halves(g, 'M', "M'");
+        g.segment("M'", polar(O, -3.6, 155), { thin: true });
+        g.compass('H', "M'");
+        g.rightAngle(['M', 'H', top]);
+      },
+    ),
     'oblique-depart': oblique('Sur un quadrillage, un axe (d) en diagonale et un point P en haut à gauche.', false),
     'oblique-arrivee': oblique('P prime est en bas à droite, à deux diagonales de carreau de l’axe, comme P.', true),
-    conservation: plane('Deux triangles rectangles symétriques ont chacun un côté de 3 cm. Deux cercles symétriques ont le même rayon.', (g) => {
-      axis(g, [0, -2.4], [0, 2.6]);
-      [[-1, 'teal'], [1, 'orange']].forEach(([side, fill]) => {
-        const corners = [[side, 0], [4 * side, 0], [4 * side, 2.2]];
-        g.polygon(corners, { fill, labels: ['3 cm', null, null] });
-        g.rightAngle(corners);
-        g.circle([2 * side, -1.6], 0.7, { fill });
-        g.point([2 * side, -1.6], { mark: 'dot' });
-      });
-    }),
-    justifier: plane('Les triangles EFG et RST sont symétriques par rapport à (d). FG mesure 4 cm et l’angle EFG mesure 55 degrés.', (g) => {
-      axis(g, [0, -0.6], [0, 3.6]);
-      g.points({ F: [-5, 0], G: [-1, 0], E: polar([-5, 0], 3.8, 55) });
-      g.points('RST', g.reflect('EFG', ...vertical));
-      g.polygon('EFG', { fill: 'teal', labels: [null, '4 cm', null] });
-      g.polygon('RST', { fill: 'orange' });
-      g.angle('EFG', '55°');
-    }),
-    axes: panels('Les axes de symétrie d’un rectangle, d’un losange, d’un carré, d’un triangle isocèle, d’un triangle équilatéral et quelques axes d’un cercle.', {
-      rectangle: withAxes(box(1.6, 0.9), [0, 90]),
-      losange: withAxes([[-1.7, 0], [0, -1], [1.7, 0], [0, 1]], [0, 90]),
-      carré: withAxes(box(1.1, 1.1), [0, 45, 90, 135]),
-      isocèle: withAxes([[-0.9, -1.4], [0.9, -1.4], [0, 1.5]], [90]),
-      équilatéral: withAxes([90, 210, 330].map((degrees) => polar(O, 1.6, degrees)), [30, 90, 150]),
-      cercle: withAxes(null, [10, 40, 70, 100, 130, 160]),
-    }, { columns: 3, sameScale: true }),
+    conservation: plane(
+      'Deux triangles rectangles symétriques ont chacun un côté de 3 cm. Deux cercles symétriques ont le même rayon.',
+      (g) => {
+        axis(g, [0, -2.4], [0, 2.6]);
+        [
+          [-1, 'teal'],
+          [1, 'orange'],
+        ].forEach(([side, fill]) => {
+          const corners = [
+            [side, 0],
+            [4 * side, 0],
+            [4 * side, 2.2],
+          ];
+          g.polygon(corners, { fill, labels: ['3 cm', null, null] });
+          g.rightAngle(corners);
+          g.circle([2 * side, -1.6], 0.7, { fill });
+          g.point([2 * side, -1.6], { mark: 'dot' });
+        });
+      },
+    ),
+    justifier: plane(
+      'Les triangles EFG et RST sont symétriques par rapport à (d). FG mesure 4 cm et l’angle EFG mesure 55 degrés.',
+      (g) => {
+        axis(g, [0, -0.6], [0, 3.6]);
+        g.points({ F: [-5, 0], G: [-1, 0], E: polar([-5, 0], 3.8, 55) });
+        g.points('RST', g.reflect('EFG', ...vertical));
+        g.polygon('EFG', { fill: 'teal', labels: [null, '4 cm', null] });
+        g.polygon('RST', { fill: 'orange' });
+        g.angle('EFG', '55°');
+      },
+    ),
+    axes: panels(
+      'Les axes de symétrie d’un rectangle, d’un losange, d’un carré, d’un triangle isocèle, d’un triangle équilatéral et quelques axes d’un cercle.',
+      {
+        rectangle: withAxes(box(1.6, 0.9), [0, 90]),
+        losange: withAxes(
+          [
+            [-1.7, 0],
+            [0, -1],
+            [1.7, 0],
+            [0, 1],
+          ],
+          [0, 90],
+        ),
+        carré: withAxes(box(1.1, 1.1), [0, 45, 90, 135]),
+        isocèle: withAxes(
+          [
+            [-0.9, -1.4],
+            [0.9, -1.4],
+            [0, 1.5],
+          ],
+          [90],
+        ),
+        équilatéral: withAxes(
+          [90, 210, 330].map((degrees) => polar(O, 1.6, degrees)),
+          [30, 90, 150],
+        ),
+        cercle: withAxes(null, [10, 40, 70, 100, 130, 160]),
+      },
+      { columns: 3, sameScale: true },
+    ),
     'tracer-mediatrice': plane('P est sur la médiatrice de [KL], à 5 cm de K et de L.', (g) => {
       g.points({ K: [-3.7, 0], L: [3.7, 0], I: O, P: apex([-3.7, 0], [3.7, 0], 5, 5) });
       halves(g, 'K', 'L');
@@ -187,104 +291,166 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
     voile: sail('Sur un quadrillage, un triangle ABC à gauche d’un axe vertical (d).', false),
     'voile-solution': sail('Le triangle ABC et son symétrique, à droite de l’axe.', true),
     lettres: letters('Les lettres majuscules T, H, N et E.', false),
-    'lettres-solution': letters('Le T avec un axe vertical, le H avec deux axes, le N sans axe et le E avec un axe horizontal.', true),
-    'axe-penche': slanted('Sur un quadrillage, un axe (d) en diagonale et un triangle RST au-dessus, dont le sommet T touche l’axe.', false),
+    'lettres-solution': letters(
+      'Le T avec un axe vertical, le H avec deux axes, le N sans axe et le E avec un axe horizontal.',
+      true,
+    ),
+    'axe-penche': slanted(
+      'Sur un quadrillage, un axe (d) en diagonale et un triangle RST au-dessus, dont le sommet T touche l’axe.',
+      false,
+    ),
     'axe-penche-solution': slanted('Le triangle RST et son symétrique ont le sommet T en commun.', true),
     corde: plane('Un cercle de centre O et une corde [AB].', { height: 190 }, (g) => {
       g.points({ O, A: polar(O, 3, 150), B: polar(O, 3, 40) });
       g.circle('O', 3);
       g.segment('AB', { color: 'teal' });
     }),
-    'cerf-volant': plane('Un cerf-volant ABCD. AB mesure 35 cm, BC mesure 65 cm et l’angle BAC mesure 50 degrés.', (g) => {
-      const B = polar(O, 35, 50);
-      g.points({ A: O, B, C: [B[0] + Math.sqrt(65 ** 2 - B[1] ** 2), 0], D: polar(O, 35, -50) });
-      g.polygon('ABCD', { fill: 'amber', labels: ['35 cm', '65 cm', null, null] });
-      g.segment('AC', { ...red, dashed: true });
-      g.angle('BAC', '50°');
-    }),
-    arret: busStop('Sur un quadrillage, une route horizontale (r). A est à 2 carreaux au-dessus. B est 4 carreaux plus à droite, à 4 carreaux de la route.', false),
+    'cerf-volant': plane(
+      'Un cerf-volant ABCD. AB mesure 35 cm, BC mesure 65 cm et l’angle BAC mesure 50 degrés.',
+      (g) => {
+        const B = polar(O, 35, 50);
+        g.points({ A: O, B, C: [B[0] + Math.sqrt(65 ** 2 - B[1] ** 2), 0], D: polar(O, 35, -50) });
+        g.polygon('ABCD', { fill: 'amber', labels: ['35 cm', '65 cm', null, null] });
+        g.segment('AC', { ...red, dashed: true });
+        g.angle('BAC', '50°');
+      },
+    ),
+    arret: busStop(
+      'Sur un quadrillage, une route horizontale (r). A est à 2 carreaux au-dessus. B est 4 carreaux plus à droite, à 4 carreaux de la route.',
+      false,
+    ),
     'arret-solution': busStop('La médiatrice de [AB] coupe la route en S.', true),
-    'deux-miroirs': plane('M est à l’intérieur de l’angle AOB. E est son symétrique de l’autre côté de (OA) et F son symétrique de l’autre côté de (OB).', (g) => {
-      g.points({ O, A: [5.2, 0], B: polar(O, 5.2, 50), M: polar(O, 4, 20), E: polar(O, 4, -20), F: polar(O, 4, 80) });
-      [0, 50].forEach((degrees) => g.segment(O, polar(O, 5.8, degrees), red));
-      g.segment('OM', { color: 'teal' });
-      g.path('EOF', dashed);
-      g.angle('AOM', { label: '20°', radius: 50 });
-    }),
-    riviere: river('A et B sont du même côté de la droite (d), et B prime de l’autre côté. Un trajet va de A à un point M de (d), puis à B.', false),
+    'deux-miroirs': plane(
+      'M est à l’intérieur de l’angle AOB. E est son symétrique de l’autre côté de (OA) et F son symétrique de l’autre côté de (OB).',
+      (g) => {
+        g.points({ O, A: [5.2, 0], B: polar(O, 5.2, 50), M: polar(O, 4, 20), E: polar(O, 4, -20), F: polar(O, 4, 80) });
+        [0, 50].forEach((degrees) => g.segment(O, polar(O, 5.8, degrees), red));
+        g.segment('OM', { color: 'teal' });
+        g.path('EOF', dashed);
+        g.angle('AOM', { label: '20°', radius: 50 });
+      },
+    ),
+    riviere: river(
+      'A et B sont du même côté de la droite (d), et B prime de l’autre côté. Un trajet va de A à un point M de (d), puis à B.',
+      false,
+    ),
     'riviere-solution': river('Le point M est placé sur (d) de sorte que A, M et B prime soient alignés.', true),
-    'quatre-candidates': panels('Un segment coupé par une droite. Figure 1 : longueurs égales, droite penchée. Figure 2 : angle droit, morceaux inégaux. Figure 3 : angle droit, longueurs égales. Figure 4 : angle droit à une extrémité.', {
-      'Figure 1': candidate(0, 60),
-      'Figure 2': candidate(0.9, 90),
-      'Figure 3': candidate(0, 90),
-      'Figure 4': candidate(-2, 90),
-    }, { sameScale: true }),
-    'quatre-reflets': panels('Un triangle est à un carreau d’un axe vertical. Le second triangle est : figure 1, dans le même sens ; figure 2, retourné à un carreau ; figure 3, retourné à deux carreaux ; figure 4, tête en bas.', {
-      'Figure 1': besideWedge(translate(wedge, [4, 0])),
-      'Figure 2': besideWedge(reflect(wedge, ...vertical)),
-      'Figure 3': besideWedge(translate(reflect(wedge, ...vertical), [1, 0])),
-      'Figure 4': besideWedge(reflect(wedge, [0, 2.5])),
-    }),
-    'point-sur-mediatrice': plane('I est le milieu de [EF] et (CI) est perpendiculaire à (EF). EI mesure 4 cm et CE mesure 7 cm.', { height: 220 }, (g) => {
-      g.points({ E: [-4, 0], F: [4, 0], I: O, C: apex([-4, 0], [4, 0], 7, 7) });
-      g.segment('EI', { ticks: 2, label: '4 cm', at: 's' });
-      g.segment('IF', { ticks: 2 });
-      axis(g, [0, -1], [0, 6.8], null);
-      g.path('ECF', { labels: ['7 cm', '?'] });
-      g.rightAngle('FIC');
-    }),
-    'point-oblique': plane('L’axe (d) descend vers la droite en diagonale, et A est en dessous. Depuis A : E est 4 carreaux à droite, F 4 carreaux en haut, G 2 à droite et 2 en haut, H 3 à droite et 3 en haut.', { grid: [0, 7, 0, 7] }, (g) => {
-      axis(g, [6, 0], [0, 6]);
-      g.points({ A: [2, 2], E: [6, 2], F: [2, 6], G: [4, 4], H: [5, 5] });
-    }),
-    'angle-ailes': plane('A est sur la droite (d). B et C sont de part et d’autre. L’angle entre [AB] et l’axe mesure 34 degrés.', { height: 220 }, (g) => {
-      axis(g, [0, -0.6], [0, 4]);
-      g.points({ A: O, B: polar(O, 4, 124), C: polar(O, 4, 56) });
-      g.path('BAC');
-      g.angle(['B', 'A', [0, 1]], { label: '34°', color: 'teal', radius: 40 });
-    }),
-    'reflets-obliques': panels('Un triangle debout et un axe en diagonale. Le second triangle est : figure 1, debout et retourné de gauche à droite ; figure 2, debout dans le même sens ; figure 3, pointe en bas ; figure 4, couché.', {
-      'Figure 1': besideSpike(reflect(spike, [4.5, 0], [4.5, 1])),
-      'Figure 2': besideSpike(translate(spike, [4, -3])),
-      'Figure 3': besideSpike(translate(reflect(spike, [0, 4], [1, 4]), [4, 0])),
-      'Figure 4': besideSpike(reflect(spike, ...diagonal)),
-    }),
-    colorier: plane('Une grille de 6 colonnes et 4 lignes, coupée en son milieu par un axe vertical. Colonnes coloriées, de haut en bas : 1 ; puis 3 et 4 ; puis 2 et 5 ; puis 3 et 6.', { grid: [0, 6, 0, 4], height: 220 }, (g) => {
-      [[0, 3], [2, 2], [1, 1], [2, 0], [3, 2], [4, 1], [5, 0]].forEach((cell) => g.rect(cell, 1, 1, { fill: 'purple', color: 'purple' }));
-      axis(g, [3, -0.3], [3, 4.3]);
-    }),
-    'perimetre-isocele': plane('Un triangle GHK. La médiatrice de [GH] passe par K et coupe [GH] en I.', { height: 220 }, (g) => {
-      g.points({ G: [-2.5, 0], H: [2.5, 0], I: O, K: [0, 6] });
-      halves(g, 'G', 'H');
-      g.path('GKH');
-      axis(g, [0, -1], [0, 7], null);
-      g.rightAngle('HIK');
-    }),
+    'quatre-candidates': panels(
+      'Un segment coupé par une droite. Figure 1 : longueurs égales, droite penchée. Figure 2 : angle droit, morceaux inégaux. Figure 3 : angle droit, longueurs égales. Figure 4 : angle droit à une extrémité.',
+      {
+        'Figure 1': candidate(0, 60),
+        'Figure 2': candidate(0.9, 90),
+        'Figure 3': candidate(0, 90),
+        'Figure 4': candidate(-2, 90),
+      },
+      { sameScale: true },
+    ),
+    'quatre-reflets': panels(
+      'Un triangle est à un carreau d’un axe vertical. Le second triangle est : figure 1, dans le même sens ; figure 2, retourné à un carreau ; figure 3, retourné à deux carreaux ; figure 4, tête en bas.',
+      {
+        'Figure 1': besideWedge(translate(wedge, [4, 0])),
+        'Figure 2': besideWedge(reflect(wedge, ...vertical)),
+        'Figure 3': besideWedge(translate(reflect(wedge, ...vertical), [1, 0])),
+        'Figure 4': besideWedge(reflect(wedge, [0, 2.5])),
+      },
+    ),
+    'point-sur-mediatrice': plane(
+      'I est le milieu de [EF] et (CI) est perpendiculaire à (EF). EI mesure 4 cm et CE mesure 7 cm.',
+      { height: 220 },
+      (g) => {
+        g.points({ E: [-4, 0], F: [4, 0], I: O, C: apex([-4, 0], [4, 0], 7, 7) });
+        g.segment('EI', { ticks: 2, label: '4 cm', at: 's' });
+        g.segment('IF', { ticks: 2 });
+        axis(g, [0, -1], [0, 6.8], null);
+        g.path('ECF', { labels: ['7 cm', '?'] });
+        g.rightAngle('FIC');
+      },
+    ),
+    'point-oblique': plane(
+      'L’axe (d) descend vers la droite en diagonale, et A est en dessous. Depuis A : E est 4 carreaux à droite, F 4 carreaux en haut, G 2 à droite et 2 en haut, H 3 à droite et 3 en haut.',
+      { grid: [0, 7, 0, 7] },
+      (g) => {
+        axis(g, [6, 0], [0, 6]);
+        g.points({ A: [2, 2], E: [6, 2], F: [2, 6], G: [4, 4], H: [5, 5] });
+      },
+    ),
+    'angle-ailes': plane(
+      'A est sur la droite (d). B et C sont de part et d’autre. L’angle entre [AB] et l’axe mesure 34 degrés.',
+      { height: 220 },
+      (g) => {
+        axis(g, [0, -0.6], [0, 4]);
+        g.points({ A: O, B: polar(O, 4, 124), C: polar(O, 4, 56) });
+        g.path('BAC');
+        g.angle(['B', 'A', [0, 1]], { label: '34°', color: 'teal', radius: 40 });
+      },
+    ),
+    'reflets-obliques': panels(
+      'Un triangle debout et un axe en diagonale. Le second triangle est : figure 1, debout et retourné de gauche à droite ; figure 2, debout dans le même sens ; figure 3, pointe en bas ; figure 4, couché.',
+      {
+        'Figure 1': besideSpike(reflect(spike, [4.5, 0], [4.5, 1])),
+        'Figure 2': besideSpike(translate(spike, [4, -3])),
+        'Figure 3': besideSpike(translate(reflect(spike, [0, 4], [1, 4]), [4, 0])),
+        'Figure 4': besideSpike(reflect(spike, ...diagonal)),
+      },
+    ),
+    colorier: plane(
+      'Une grille de 6 colonnes et 4 lignes, coupée en son milieu par un axe vertical. Colonnes coloriées, de haut en bas : 1 ; puis 3 et 4 ; puis 2 et 5 ; puis 3 et 6.',
+      { grid: [0, 6, 0, 4], height: 220 },
+      (g) => {
+        [
+          [0, 3],
+          [2, 2],
+          [1, 1],
+          [2, 0],
+          [3, 2],
+          [4, 1],
+          [5, 0],
+        ].forEach((cell) => g.rect(cell, 1, 1, { fill: 'purple', color: 'purple' }));
+        axis(g, [3, -0.3], [3, 4.3]);
+      },
+    ),
+    'perimetre-isocele': plane(
+      'Un triangle GHK. La médiatrice de [GH] passe par K et coupe [GH] en I.',
+      { height: 220 },
+      (g) => {
+        g.points({ G: [-2.5, 0], H: [2.5, 0], I: O, K: [0, 6] });
+        halves(g, 'G', 'H');
+        g.path('GKH');
+        axis(g, [0, -1], [0, 7], null);
+        g.rightAngle('HIK');
+      },
+    ),
     'deux-cercles': plane('Un grand cercle de centre A et un petit cercle de centre B se coupent en M et N.', (g) => {
       const M = apex(O, [5, 0], 4, 2.5);
       g.points({ A: O, B: [5, 0], M, N: [M[0], -M[1]] });
       g.circle('A', 4, { color: 'blue' });
       g.circle('B', 2.5, { color: 'orange' });
     }),
-    pliage: plane('Un rectangle ABCD, E sur [BC]. Le triangle ABE est replié en AFE. L’angle BAE mesure 24 degrés.', (g) => {
-      const E = intersection(O, polar(O, 1, 24), [6, 0], [6, 1]);
-      g.points({ A: O, B: [6, 0], C: [6, 5.4], D: [0, 5.4], E, F: polar(O, 6, 48) });
-      g.path('ECDA');
-      g.path('ABE', { dashed: true });
-      g.polygon('AEF', { fill: 'teal' });
-      g.angle('BAE', { label: '24°', radius: 50 });
-      g.angle('FAD', { label: '?', color: 'orange' });
-    }),
-    enclos: plane('Un triangle ABC. La médiatrice de [BC] coupe le côté [AC] en M. Le triangle ABM est colorié.', (g) => {
-      const C = [90, 0];
-      const A = apex(O, C, 50, 80);
-      const I = midpoint(O, C);
-      g.points({ A, B: O, C, M: intersection(A, C, I, [45, 1]) });
-      g.polygon('ABM', { fill: 'green' });
-      g.segment('MC');
-      halves(g, 'B', 'C');
-      axis(g, [45, -7], [45, 42], null);
-      g.rightAngle(['C', I, 'M']);
-    }),
+    pliage: plane(
+      'Un rectangle ABCD, E sur [BC]. Le triangle ABE est replié en AFE. L’angle BAE mesure 24 degrés.',
+      (g) => {
+        const E = intersection(O, polar(O, 1, 24), [6, 0], [6, 1]);
+        g.points({ A: O, B: [6, 0], C: [6, 5.4], D: [0, 5.4], E, F: polar(O, 6, 48) });
+        g.path('ECDA');
+        g.path('ABE', { dashed: true });
+        g.polygon('AEF', { fill: 'teal' });
+        g.angle('BAE', { label: '24°', radius: 50 });
+        g.angle('FAD', { label: '?', color: 'orange' });
+      },
+    ),
+    enclos: plane(
+      'Un triangle ABC. La médiatrice de [BC] coupe le côté [AC] en M. Le triangle ABM est colorié.',
+      (g) => {
+        const C = [90, 0];
+        const A = apex(O, C, 50, 80);
+        const I = midpoint(O, C);
+        g.points({ A, B: O, C, M: intersection(A, C, I, [45, 1]) });
+        g.polygon('ABM', { fill: 'green' });
+        g.segment('MC');
+        halves(g, 'B', 'C');
+        axis(g, [45, -7], [45, 42], null);
+        g.rightAngle(['C', I, 'M']);
+      },
+    ),
   };
 };

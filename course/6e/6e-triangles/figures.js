@@ -27,79 +27,115 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
   };
   const inscribed = (directions) =>
     plane((g) => {
-      g.polygon(directions.map((degrees) => polar(O, 2, degrees)), { fill: 'teal' });
+      g.polygon(
+        directions.map((degrees) => polar(O, 2, degrees)),
+        { fill: 'teal' },
+      );
       g.circle(O, 2, { color: 'blue' });
       g.point(O, { mark: 'dot', color: 'red' });
     });
 
   return {
-    'trois-longueurs': plane('Le triangle ABC de côtés 6 cm, 4 cm et 5 cm. Deux arcs de cercle se coupent en C.', (g) => {
-      g.points('ABC', triangle(6, 4, 5));
-      g.polygon('ABC', { labels: ['6 cm', '5 cm', '4 cm'] });
-      g.compass('A', 'C');
-      g.compass('B', 'C');
-    }),
-    'triangle-impossible': plane('Un segment de 8 cm. Des arcs de rayons 3 cm et 4 cm, centrés sur ses extrémités, ne se rencontrent pas.', (g) => {
-      g.segment(O, [8, 0], { label: '8 cm', at: 's' });
-      g.segment(O, polar(O, 3, 40), { ...teal, label: '3 cm' });
-      g.segment([8, 0], polar([8, 0], 4, 145), { ...orange, label: '4 cm' });
-      g.arc(O, 3, 0, 62, { ...teal, dashed: true });
-      g.arc([8, 0], 4, 128, 180, { ...orange, dashed: true });
-    }),
-    'avec-angles': plane('Le segment [DE] de 6 cm, un angle de 40 degrés en D et un angle de 65 degrés en E. Leurs côtés se coupent en F.', (g) => {
-      const [D, E, F] = fromAngles(6, 40, 65);
-      marked(g, 'DEF', [D, E, F], ['40°', '65°'], { labels: ['6 cm', null, null] });
-      [D, E].forEach((start) => g.segment(F, along(start, F, 1.18), { thin: true }));
-    }),
-    somme: plane('Les trois angles d’un triangle, de trois couleurs, sont ensuite posés côte à côte et forment un angle plat.', (g) => {
-      const [A, B, C] = fromAngles(5, 65, 45);
-      const joint = [7.6, 0];
-      [
-        [A, 0, 65, 0, 'teal'],
-        [C, 245, 70, 65, 'purple'],
-        [B, 135, 45, 135, 'orange'],
-      ].forEach(([vertex, start, size, placed, color]) => {
-        g.sector(vertex, 1.2, start, start + size, { fill: color, color });
-        g.sector(joint, 1.2, placed, placed + size, { fill: color, color });
-      });
-      g.polygon([A, B, C]);
-      g.segment([5.9, 0], [9.3, 0]);
-      g.text([7.6, 1.3], '180°', { at: 'n' });
-    }),
+    'trois-longueurs': plane(
+      'Le triangle ABC de côtés 6 cm, 4 cm et 5 cm. Deux arcs de cercle se coupent en C.',
+      (g) => {
+        g.points('ABC', triangle(6, 4, 5));
+        g.polygon('ABC', { labels: ['6 cm', '5 cm', '4 cm'] });
+        g.compass('A', 'C');
+        g.compass('B', 'C');
+      },
+    ),
+    'triangle-impossible': plane(
+      'Un segment de 8 cm. Des arcs de rayons 3 cm et 4 cm, centrés sur ses extrémités, ne se rencontrent pas.',
+      (g) => {
+        g.segment(O, [8, 0], { label: '8 cm', at: 's' });
+        g.segment(O, polar(O, 3, 40), { ...teal, label: '3 cm' });
+        g.segment([8, 0], polar([8, 0], 4, 145), { ...orange, label: '4 cm' });
+        g.arc(O, 3, 0, 62, { ...teal, dashed: true });
+        g.arc([8, 0], 4, 128, 180, { ...orange, dashed: true });
+      },
+    ),
+    'avec-angles': plane(
+      'Le segment [DE] de 6 cm, un angle de 40 degrés en D et un angle de 65 degrés en E. Leurs côtés se coupent en F.',
+      (g) => {
+        const [D, E, F] = fromAngles(6, 40, 65);
+        marked(g, 'DEF', [D, E, F], ['40°', '65°'], { labels: ['6 cm', null, null] });
+        [D, E].forEach((start) => g.segment(F, along(start, F, 1.18), { thin: true }));
+      },
+    ),
+    somme: plane(
+      'Les trois angles d’un triangle, de trois couleurs, sont ensuite posés côte à côte et forment un angle plat.',
+      (g) => {
+        const [A, B, C] = fromAngles(5, 65, 45);
+        const joint = [7.6, 0];
+        [
+          [A, 0, 65, 0, 'teal'],
+          [C, 245, 70, 65, 'purple'],
+          [B, 135, 45, 135, 'orange'],
+        ].forEach(([vertex, start, size, placed, color]) => {
+          g.sector(vertex, 1.2, start, start + size, { fill: color, color });
+          g.sector(joint, 1.2, placed, placed + size, { fill: color, color });
+        });
+        g.polygon([A, B, C]);
+        g.segment([5.9, 0], [9.3, 0]);
+        g.text([7.6, 1.3], '180°', { at: 'n' });
+      },
+    ),
     'troisieme-angle': plane('Un triangle KLM avec 47 degrés en K et 58 degrés en L.', { height: 200 }, (g) =>
       marked(g, 'KLM', fromAngles(6, 47, 58), ['47°', '58°', '?']),
     ),
-    particuliers: panels('Un triangle rectangle, un triangle isocèle avec ses deux angles égaux, un triangle équilatéral avec ses trois angles égaux.', {
-      rectangle: plane((g) => {
-        g.polygon([O, [3, 0], [0, 3.4]]);
-        g.rightAngle([[3, 0], O, [0, 3.4]]);
-      }),
-      isocèle: plane((g) => {
-        const [A, B, C] = fromAngles(2.6, 69, 69);
-        g.polygon([A, B, C], { ticks: [0, 2, 2] });
-        [[B, A, C], [A, B, C]].forEach((corner) => g.angle(corner, { ...orange, radius: 16 }));
-      }),
-      équilatéral: plane((g) => {
-        const [A, B, C] = fromAngles(3.6, 60, 60);
-        g.polygon([A, B, C], { ticks: 1 });
-        [[B, A, C], [A, B, C], [A, C, B]].forEach((corner) => g.angle(corner, { ...teal, radius: 16 }));
-      }),
-    }, { sameScale: true }),
+    particuliers: panels(
+      'Un triangle rectangle, un triangle isocèle avec ses deux angles égaux, un triangle équilatéral avec ses trois angles égaux.',
+      {
+        rectangle: plane((g) => {
+          g.polygon([O, [3, 0], [0, 3.4]]);
+          g.rightAngle([[3, 0], O, [0, 3.4]]);
+        }),
+        isocèle: plane((g) => {
+          const [A, B, C] = fromAngles(2.6, 69, 69);
+          g.polygon([A, B, C], { ticks: [0, 2, 2] });
+          [
+            [B, A, C],
+            [A, B, C],
+          ].forEach((corner) => g.angle(corner, { ...orange, radius: 16 }));
+        }),
+        équilatéral: plane((g) => {
+          const [A, B, C] = fromAngles(3.6, 60, 60);
+          g.polygon([A, B, C], { ticks: 1 });
+          [
+            [B, A, C],
+            [A, B, C],
+            [A, C, B],
+          ].forEach((corner) => g.angle(corner, { ...teal, radius: 16 }));
+        }),
+      },
+      { sameScale: true },
+    ),
     'deux-isoceles': panels('ABC est isocèle en A, avec 50 degrés en A. RST est isocèle en R, avec 50 degrés en S.', [
       plane((g) => marked(g, 'BCA', fromAngles(4, 65, 65), [null, null, '50°'], { ticks: [0, 2, 2] })),
       plane((g) => marked(g, 'STR', fromAngles(5, 50, 50), ['50°'], { ticks: [0, 1, 1] })),
     ]),
-    circonscrit: plane('Les trois médiatrices du triangle ABC se coupent en O, centre du cercle qui passe par A, B et C.', (g) => {
-      const [A, B, C] = [210, 330, 75].map((degrees) => polar(O, 3, degrees));
-      g.points({ A, B, C, O });
-      [[A, B], [B, C], [C, A]].forEach(([P, Q], i) => bisector(g, P, Q, O, i + 1));
-      g.circle('O', 3, { color: 'blue' });
-    }),
-    'position-centre': panels('Trois triangles et leurs cercles circonscrits. Le centre est à l’intérieur, puis au milieu du plus long côté, puis à l’extérieur.', {
-      'angles aigus': inscribed([210, 325, 80]),
-      'angle droit': inscribed([180, 0, 60]),
-      'angle obtus': inscribed([160, 25, 105]),
-    }),
+    circonscrit: plane(
+      'Les trois médiatrices du triangle ABC se coupent en O, centre du cercle qui passe par A, B et C.',
+      (g) => {
+        const [A, B, C] = [210, 330, 75].map((degrees) => polar(O, 3, degrees));
+        g.points({ A, B, C, O });
+        [
+          [A, B],
+          [B, C],
+          [C, A],
+        ].forEach(([P, Q], i) => bisector(g, P, Q, O, i + 1));
+        g.circle('O', 3, { color: 'blue' });
+      },
+    ),
+    'position-centre': panels(
+      'Trois triangles et leurs cercles circonscrits. Le centre est à l’intérieur, puis au milieu du plus long côté, puis à l’extérieur.',
+      {
+        'angles aigus': inscribed([210, 325, 80]),
+        'angle droit': inscribed([180, 0, 60]),
+        'angle obtus': inscribed([160, 25, 105]),
+      },
+    ),
     possible: plane('Un triangle de côtés 7 cm, 3 cm et 5 cm, avec ses deux arcs de construction.', (g) => {
       const [A, B, C] = triangle(7, 3, 5);
       g.polygon([A, B, C], { labels: ['7 cm', '5 cm', '3 cm'] });
@@ -120,19 +156,25 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
       bisector(g, B, C, centre, 2);
       g.circle('O', 'A', { color: 'blue' });
     }),
-    'carre-et-triangle': plane('Un carré ABCD et, à l’intérieur, un triangle équilatéral ABE. Le segment [DE] est tracé.', (g) => {
-      g.points({ A: O, B: [5, 0], C: [5, 5], D: [0, 5], E: polar(O, 5, 60) });
-      g.polygon('ABE', { fill: 'teal' });
-      g.polygon('ABCD');
-      g.segment('DE', orange);
-    }),
-    'demi-cercle': plane('Un cercle de centre O, de diamètre [AB], et un point C du cercle. L’angle BOC mesure 70 degrés.', (g) => {
-      g.points({ O, A: [-3, 0], B: [3, 0], C: polar(O, 3, 70) });
-      g.circle('O', 3, { color: 'blue' });
-      g.polygon('ABC');
-      g.segment('OC');
-      g.angle('BOC', { ...teal, label: '70°' });
-    }),
+    'carre-et-triangle': plane(
+      'Un carré ABCD et, à l’intérieur, un triangle équilatéral ABE. Le segment [DE] est tracé.',
+      (g) => {
+        g.points({ A: O, B: [5, 0], C: [5, 5], D: [0, 5], E: polar(O, 5, 60) });
+        g.polygon('ABE', { fill: 'teal' });
+        g.polygon('ABCD');
+        g.segment('DE', orange);
+      },
+    ),
+    'demi-cercle': plane(
+      'Un cercle de centre O, de diamètre [AB], et un point C du cercle. L’angle BOC mesure 70 degrés.',
+      (g) => {
+        g.points({ O, A: [-3, 0], B: [3, 0], C: polar(O, 3, 70) });
+        g.circle('O', 3, { color: 'blue' });
+        g.polygon('ABC');
+        g.segment('OC');
+        g.angle('BOC', { ...teal, label: '70°' });
+      },
+    ),
     'dernier-angle': plane('Un triangle avec un angle de 80 degrés et un angle de 35 degrés.', { height: 200 }, (g) =>
       marked(g, 'UVW', fromAngles(6, 80, 35), ['80°', '35°', '?']),
     ),
@@ -143,42 +185,58 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
     'base-isocele': plane('Un triangle EFG couché, avec EF égale EG et 40 degrés en E.', { height: 200 }, (g) =>
       marked(g, 'EFG', [O, [5, 0], polar(O, 5, 40)], ['40°', '?'], { ticks: [2, 0, 2] }),
     ),
-    'centre-dehors': plane('Un triangle ABC avec un angle obtus en C. M est à l’intérieur et N au milieu de [AB]. P est dehors, sous N. R est dehors, près de B.', { grid: [-5, 5, -1, 6] }, (g) => {
-      g.points({ A: [-4, 3], B: [4, 3], C: [0, 5] });
-      g.polygon('ABC');
-      Object.entries({ M: [0, 4], N: [0, 3], P: O, R: [3, 1] }).forEach(([name, place]) =>
-        g.point(name, place, { mark: 'dot', color: 'blue', at: name === 'M' ? 'e' : 'se' }),
-      );
-    }),
-    tente: plane('Un triangle ABC avec AB égale AC. Le côté [BC] est prolongé jusqu’à D, et l’angle ACD mesure 118 degrés.', (g) => {
-      marked(g, 'BCA', fromAngles(4, 62, 62), [null, null, '?'], { ticks: [0, 2, 2] });
-      g.point('D', [6.3, 0]);
-      g.segment('C', [6.8, 0]);
-      g.angle('ACD', { ...teal, label: '118°' });
-    }),
-    'bissectrice-triangle': plane('Un triangle RST rectangle en R, avec 34 degrés en T. U est sur [RT] et les angles RSU et UST sont égaux.', (g) => {
-      const [R, T, S] = fromAngles(6, 90, 34);
-      marked(g, 'RTS', [R, T, S], [null, '34°']);
-      g.point('U', intersection(S, rotate(R, S, 28), R, T));
-      g.segment('SU');
-      g.rightAngle('SRT');
-      ['RSU', 'UST'].forEach((corner) => g.angle(corner, { color: 'purple', ticks: 1, radius: 44 }));
-      g.angle('SUT', { ...orange, label: '?' });
-    }),
-    vitrail: plane('Deux triangles ABC et BCD de part et d’autre de [BC]. AB, AC, BC et CD portent la même marque, et l’angle BCD est droit.', (g) => {
-      g.points({ B: O, C: [0, 4], A: polar(O, 4, 150), D: [4, 4] });
-      g.polygon('ABC', { fill: 'amber', ticks: 2 });
-      g.polygon('BCD', { fill: 'blue', ticks: [0, 2, 0] });
-      g.rightAngle('BCD');
-    }),
-    charpente: plane('Un triangle ABC, avec D sur [AC]. AD, DB et BC portent la même marque. L’angle en A mesure 28 degrés.', (g) => {
-      const D = [4, 0];
-      const B = polar(D, 4, 56);
-      g.points({ A: O, D, B, C: polar(B, 4, -56) });
-      g.polygon('ABC');
-      g.path('ADBC', { ticks: 2 });
-      g.angle('DAB', { ...teal, label: '28°' });
-      g.angle('DBC', { ...orange, label: '?' });
-    }),
+    'centre-dehors': plane(
+      'Un triangle ABC avec un angle obtus en C. M est à l’intérieur et N au milieu de [AB]. P est dehors, sous N. R est dehors, près de B.',
+      { grid: [-5, 5, -1, 6] },
+      (g) => {
+        g.points({ A: [-4, 3], B: [4, 3], C: [0, 5] });
+        g.polygon('ABC');
+        Object.entries({ M: [0, 4], N: [0, 3], P: O, R: [3, 1] }).forEach(([name, place]) =>
+          g.point(name, place, { mark: 'dot', color: 'blue', at: name === 'M' ? 'e' : 'se' }),
+        );
+      },
+    ),
+    tente: plane(
+      'Un triangle ABC avec AB égale AC. Le côté [BC] est prolongé jusqu’à D, et l’angle ACD mesure 118 degrés.',
+      (g) => {
+        marked(g, 'BCA', fromAngles(4, 62, 62), [null, null, '?'], { ticks: [0, 2, 2] });
+        g.point('D', [6.3, 0]);
+        g.segment('C', [6.8, 0]);
+        g.angle('ACD', { ...teal, label: '118°' });
+      },
+    ),
+    'bissectrice-triangle': plane(
+      'Un triangle RST rectangle en R, avec 34 degrés en T. U est sur [RT] et les angles RSU et UST sont égaux.',
+      (g) => {
+        const [R, T, S] = fromAngles(6, 90, 34);
+        marked(g, 'RTS', [R, T, S], [null, '34°']);
+        g.point('U', intersection(S, rotate(R, S, 28), R, T));
+        g.segment('SU');
+        g.rightAngle('SRT');
+        ['RSU', 'UST'].forEach((corner) => g.angle(corner, { color: 'purple', ticks: 1, radius: 44 }));
+        g.angle('SUT', { ...orange, label: '?' });
+      },
+    ),
+    vitrail: plane(
+      'Deux triangles ABC et BCD de part et d’autre de [BC]. AB, AC, BC et CD portent la même marque, et l’angle BCD est droit.',
+      (g) => {
+        g.points({ B: O, C: [0, 4], A: polar(O, 4, 150), D: [4, 4] });
+        g.polygon('ABC', { fill: 'amber', ticks: 2 });
+        g.polygon('BCD', { fill: 'blue', ticks: [0, 2, 0] });
+        g.rightAngle('BCD');
+      },
+    ),
+    charpente: plane(
+      'Un triangle ABC, avec D sur [AC]. AD, DB et BC portent la même marque. L’angle en A mesure 28 degrés.',
+      (g) => {
+        const D = [4, 0];
+        const B = polar(D, 4, 56);
+        g.points({ A: O, D, B, C: polar(B, 4, -56) });
+        g.polygon('ABC');
+        g.path('ADBC', { ticks: 2 });
+        g.angle('DAB', { ...teal, label: '28°' });
+        g.angle('DBC', { ...orange, label: '?' });
+      },
+    ),
   };
 };

@@ -16,40 +16,97 @@ export default ({ graph, panels, signTable, numberLine }) => {
         g.point([2, 22 / 9], { mark: 'dot', ...teal });
       }),
     }),
-    'valeur-absolue': graph("La courbe de la valeur absolue : deux demi-droites qui forment une pointe à l'origine.", { x: [-3, 3], y: [-1, 3], height: 180 }, (g) => {
-      g.plot(Math.abs, { label: '$y = |x|$', ...teal });
-    }),
-    'valeurs-intermediaires': graph('Une courbe continue va de la hauteur f(a) à la hauteur f(b) et coupe trois fois la droite horizontale de hauteur k.', { x: [0, 8], y: [0, 6], xTicks: false, yTicks: [[3, '$k$']], grid: false, height: 210 }, (g) => {
-      g.hline(3, { color: 'orange' });
-      g.spline([[1, 1], [1.8, 3], [2.8, 4.1], [4, 3], [5, 2.1], [6.1, 3], [7, 5]], { ends: true, ...teal });
-      g.guide([1, 1], { xLabel: '$a$', yLabel: '$f(a)$' });
-      g.guide([7, 5], { xLabel: '$b$', yLabel: '$f(b)$' });
-      [1.8, 4, 6.1].forEach((x) => g.point([x, 3], { mark: 'dot', color: 'orange' }));
-    }),
-    'tableau-cours': variations("Tableau de variations : f croît de 1, sa limite en moins l'infini, à 4, atteint en 0, puis décroît vers moins l'infini.", ['-\\infty', 0, '+\\infty'], ['- 1', '+ 4', '- -\\infty']),
-    dichotomie: numberLine("Les intervalles successifs de la dichotomie : de 1 à 1,5, puis de 1,25 à 1,5, puis de 1,25 à 1,375.", {
-      from: 1, to: 2, step: 0.25, sub: 2,
-      intervals: [
-        { from: 1, to: 1.5, brackets: '[]', color: 'blue' },
-        { from: 1.25, to: 1.5, brackets: '[]', color: 'teal' },
-        { from: 1.25, to: 1.375, brackets: '[]', color: 'orange' },
-      ],
-    }),
-    'point-fixe': graph("Un escalier part de 0 et monte vers le point d'abscisse 4 où la courbe de f coupe la droite d'équation y = x.", { x: [0, 5], y: [0, 5] }, (g) => {
-      const f = (x) => Math.sqrt(3 * x + 4);
-      g.plot((x) => x, { color: 'grey', label: '$y = x$' });
-      g.plot(f, { label: '$\\mathcal{C}_f$', ...teal });
-      g.cobweb(f, 0, 5);
-      g.point([4, 4], { mark: 'dot' });
-    }),
-    'tableau-exercice': variations('Tableau de variations : f vaut 7 en moins 4, décroît jusqu’à moins 2 en 1, puis croît jusqu’à 3 en 6.', [-4, 1, 6], ['+ 7', '- -2', '+ 3']),
-    'saut-et-pointe': graph("Une courbe faite de segments. Elle monte jusqu'à une pointe d'abscisse 1, descend jusqu'à un point creux d'abscisse 3, reprend plus haut en un point plein, puis descend en coupant l'axe des abscisses en 5.", { x: [-1, 6], y: [-2, 4] }, (g) => {
-      g.path([[-1, 1], [1, 3], [3, 1]], { bold: true, ...teal });
-      g.segment([3, 3], [6, -1.5], { bold: true, ...teal });
-      g.point([3, 1], { mark: 'open', ...teal });
-      g.point([3, 3], { mark: 'dot', ...teal });
-    }),
-    'tableau-quiz': variations('Tableau de variations : f vaut moins 3 en moins 5, croît jusqu’à 6 en moins 1, décroît jusqu’à 1 en 2, puis croît jusqu’à 3 en 8.', [-5, -1, 2, 8], ['- -3', '+ 6', '- 1', '+ 3']),
-    'tableau-auxiliaire': variations("Tableau de variations : g décroît de moins 1, sa limite en moins l'infini, à moins 3, atteint en 0, puis croît vers plus l'infini.", ['-\\infty', 0, '+\\infty'], ['+ -1', '- -3', '+ +\\infty'], 'g'),
+    'valeur-absolue': graph(
+      "La courbe de la valeur absolue : deux demi-droites qui forment une pointe à l'origine.",
+      { x: [-3, 3], y: [-1, 3], height: 180 },
+      (g) => {
+        g.plot(Math.abs, { label: '$y = |x|$', ...teal });
+      },
+    ),
+    'valeurs-intermediaires': graph(
+      'Une courbe continue va de la hauteur f(a) à la hauteur f(b) et coupe trois fois la droite horizontale de hauteur k.',
+      { x: [0, 8], y: [0, 6], xTicks: false, yTicks: [[3, '$k$']], grid: false, height: 210 },
+      (g) => {
+        g.hline(3, { color: 'orange' });
+        g.spline(
+          [
+            [1, 1],
+            [1.8, 3],
+            [2.8, 4.1],
+            [4, 3],
+            [5, 2.1],
+            [6.1, 3],
+            [7, 5],
+          ],
+          { ends: true, ...teal },
+        );
+        g.guide([1, 1], { xLabel: '$a$', yLabel: '$f(a)$' });
+        g.guide([7, 5], { xLabel: '$b$', yLabel: '$f(b)$' });
+        [1.8, 4, 6.1].forEach((x) => g.point([x, 3], { mark: 'dot', color: 'orange' }));
+      },
+    ),
+    'tableau-cours': variations(
+      "Tableau de variations : f croît de 1, sa limite en moins l'infini, à 4, atteint en 0, puis décroît vers moins l'infini.",
+      ['-\\infty', 0, '+\\infty'],
+      ['- 1', '+ 4', '- -\\infty'],
+    ),
+    dichotomie: numberLine(
+      'Les intervalles successifs de la dichotomie : de 1 à 1,5, puis de 1,25 à 1,5, puis de 1,25 à 1,375.',
+      {
+        from: 1,
+        to: 2,
+        step: 0.25,
+        sub: 2,
+        intervals: [
+          { from: 1, to: 1.5, brackets: '[]', color: 'blue' },
+          { from: 1.25, to: 1.5, brackets: '[]', color: 'teal' },
+          { from: 1.25, to: 1.375, brackets: '[]', color: 'orange' },
+        ],
+      },
+    ),
+    'point-fixe': graph(
+      "Un escalier part de 0 et monte vers le point d'abscisse 4 où la courbe de f coupe la droite d'équation y = x.",
+      { x: [0, 5], y: [0, 5] },
+      (g) => {
+        const f = (x) => Math.sqrt(3 * x + 4);
+        g.plot((x) => x, { color: 'grey', label: '$y = x$' });
+        g.plot(f, { label: '$\\mathcal{C}_f$', ...teal });
+        g.cobweb(f, 0, 5);
+        g.point([4, 4], { mark: 'dot' });
+      },
+    ),
+    'tableau-exercice': variations(
+      'Tableau de variations : f vaut 7 en moins 4, décroît jusqu’à moins 2 en 1, puis croît jusqu’à 3 en 6.',
+      [-4, 1, 6],
+      ['+ 7', '- -2', '+ 3'],
+    ),
+    'saut-et-pointe': graph(
+      "Une courbe faite de segments. Elle monte jusqu'à une pointe d'abscisse 1, descend jusqu'à un point creux d'abscisse 3, reprend plus haut en un point plein, puis descend en coupant l'axe des abscisses en 5.",
+      { x: [-1, 6], y: [-2, 4] },
+      (g) => {
+        g.path(
+          [
+            [-1, 1],
+            [1, 3],
+            [3, 1],
+          ],
+          { bold: true, ...teal },
+        );
+        g.segment([3, 3], [6, -1.5], { bold: true, ...teal });
+        g.point([3, 1], { mark: 'open', ...teal });
+        g.point([3, 3], { mark: 'dot', ...teal });
+      },
+    ),
+    'tableau-quiz': variations(
+      'Tableau de variations : f vaut moins 3 en moins 5, croît jusqu’à 6 en moins 1, décroît jusqu’à 1 en 2, puis croît jusqu’à 3 en 8.',
+      [-5, -1, 2, 8],
+      ['- -3', '+ 6', '- 1', '+ 3'],
+    ),
+    'tableau-auxiliaire': variations(
+      "Tableau de variations : g décroît de moins 1, sa limite en moins l'infini, à moins 3, atteint en 0, puis croît vers plus l'infini.",
+      ['-\\infty', 0, '+\\infty'],
+      ['+ -1', '- -3', '+ +\\infty'],
+      'g',
+    ),
   };
 };

@@ -15,14 +15,17 @@ export default ({ plane, graph, panels, signTable }) => {
     });
 
   return {
-    chaine: plane('Le nombre x est transformé par u en u(x), puis par v en v(u(x)). La composée v rond u fait tout le trajet.', (g) => {
-      g.text([0, 0], '$x$', { box: 'teal' });
-      g.text([3, 0], '$u(x)$', { box: 'teal' });
-      g.text([6.6, 0], '$v(u(x))$', { box: 'teal' });
-      g.vector([0.6, 0], [2.1, 0], '$u$');
-      g.vector([3.9, 0], [5.3, 0], '$v$');
-      g.vector([0.2, -0.6], [6.3, -0.6], { bend: -30, color: 'orange', label: '$v \\circ u$', at: 's' });
-    }),
+    chaine: plane(
+      'Le nombre x est transformé par u en u(x), puis par v en v(u(x)). La composée v rond u fait tout le trajet.',
+      (g) => {
+        g.text([0, 0], '$x$', { box: 'teal' });
+        g.text([3, 0], '$u(x)$', { box: 'teal' });
+        g.text([6.6, 0], '$v(u(x))$', { box: 'teal' });
+        g.vector([0.6, 0], [2.1, 0], '$u$');
+        g.vector([3.9, 0], [5.3, 0], '$v$');
+        g.vector([0.2, -0.6], [6.3, -0.6], { bend: -30, color: 'orange', label: '$v \\circ u$', at: 's' });
+      },
+    ),
     'tableau-etude': signTable('f croît de moins l’infini à e sur 2, atteint en moins un demi, puis décroît vers 0.', {
       x: ['-\\infty', '-\\frac{1}{2}', '+\\infty'],
       rows: [
@@ -34,38 +37,79 @@ export default ({ plane, graph, panels, signTable }) => {
       Convexe: withChord((x) => 0.6 * (x - 1.8) ** 2 + 1),
       Concave: withChord((x) => 3.3 - 0.6 * (x - 2.3) ** 2),
     }),
-    pentes: graph('Une parabole convexe au-dessus de trois tangentes de pentes −2, 0 et 2.', { x: [-1, 7], y: [-1, 6] }, (g) => {
-      const f = (x) => (x - 3) ** 2 / 2 + 1;
-      g.plot(f);
-      for (const a of [1, 3, 5]) {
-        const half = a === 3 ? 1.2 : 0.7;
-        g.segment([a - half, f(a) - (a - 3) * half], [a + half, f(a) + (a - 3) * half], { color: 'orange' });
-        g.point([a, f(a)], { mark: 'dot', label: `$${a - 3}$`, color: 'orange', at: { 1: 'sw', 3: 's', 5: 'se' }[a] });
-      }
-    }),
-    'cube-quatre': panels('La courbe de x au cube traverse sa tangente à l’origine ; celle de x puissance 4 reste au-dessus.', {
-      '$y = x^3$': power(3),
-      '$y = x^4$': power(4),
-    }),
-    'inflexion-etude': graph('La courbe de f traverse sa tangente T au point A(0 ; 1).', { x: [-1.5, 2.5, 0.5], y: [-1, 2, 0.5], xTicks: 1, yTicks: [-1, 2] }, (g) => {
-      const f = (x) => (x + 1) * Math.exp(-2 * x);
-      g.plot(f, { label: '$\\mathcal{C}_f$' });
-      g.tangent(f, 0, '$T$');
-      g.point('A', [0, 1], { mark: 'dot', at: 'ne' });
-    }),
-    'deux-derivees': panels('La courbe de f prime a un minimum en 1. Celle de f seconde traverse l’axe des abscisses en 1.', {
-      "Courbe de $f'$": graph({ x: [-1, 3], y: [-4, 4], yTicks: 2, equal: false }, (g) => g.plot((x) => x * x - 2 * x, { color: 'blue' })),
-      "Courbe de $f''$": graph({ x: [-1, 3], y: [-4, 4], yTicks: 2, equal: false }, (g) => g.plot((x) => 2 * x - 2, { color: 'purple' })),
-    }),
-    'exp-encadree': graph('Entre A et B, la courbe de l’exponentielle est au-dessus de sa tangente en A et sous la corde AB.', { x: [-0.5, 1.5, 0.5], y: [0, 3.5, 0.5], xTicks: [1], yTicks: [2, 3], equal: false }, (g) => {
-      g.plot(Math.exp);
-      g.tangent(Math.exp, 0, '$y = x + 1$');
-      g.points({ A: [0, 1], B: [1, Math.E] });
-      g.segment('AB', { color: 'purple' });
-    }),
-    'exercice-derivee': graph('La courbe de f prime monte de (−2 ; 1) à (0 ; 2), descend par (1 ; 1) et (2 ; 0) jusqu’à (4 ; −2), puis monte jusqu’à (5 ; −1).', { x: [-3, 6], y: [-3, 3] }, (g) => {
-      g.spline([[-2, 1], [0, 2], [1, 1], [2, 0], [4, -2], [5, -1]], { dots: true, label: "$\\mathcal{C}_{f'}$" });
-    }),
+    pentes: graph(
+      'Une parabole convexe au-dessus de trois tangentes de pentes −2, 0 et 2.',
+      { x: [-1, 7], y: [-1, 6] },
+      (g) => {
+        const f = (x) => (x - 3) ** 2 / 2 + 1;
+        g.plot(f);
+        for (const a of [1, 3, 5]) {
+          const half = a === 3 ? 1.2 : 0.7;
+          g.segment([a - half, f(a) - (a - 3) * half], [a + half, f(a) + (a - 3) * half], { color: 'orange' });
+          g.point([a, f(a)], {
+            mark: 'dot',
+            label: `$${a - 3}$`,
+            color: 'orange',
+            at: { 1: 'sw', 3: 's', 5: 'se' }[a],
+          });
+        }
+      },
+    ),
+    'cube-quatre': panels(
+      'La courbe de x au cube traverse sa tangente à l’origine ; celle de x puissance 4 reste au-dessus.',
+      {
+        '$y = x^3$': power(3),
+        '$y = x^4$': power(4),
+      },
+    ),
+    'inflexion-etude': graph(
+      'La courbe de f traverse sa tangente T au point A(0 ; 1).',
+      { x: [-1.5, 2.5, 0.5], y: [-1, 2, 0.5], xTicks: 1, yTicks: [-1, 2] },
+      (g) => {
+        const f = (x) => (x + 1) * Math.exp(-2 * x);
+        g.plot(f, { label: '$\\mathcal{C}_f$' });
+        g.tangent(f, 0, '$T$');
+        g.point('A', [0, 1], { mark: 'dot', at: 'ne' });
+      },
+    ),
+    'deux-derivees': panels(
+      'La courbe de f prime a un minimum en 1. Celle de f seconde traverse l’axe des abscisses en 1.',
+      {
+        "Courbe de $f'$": graph({ x: [-1, 3], y: [-4, 4], yTicks: 2, equal: false }, (g) =>
+          g.plot((x) => x * x - 2 * x, { color: 'blue' }),
+        ),
+        "Courbe de $f''$": graph({ x: [-1, 3], y: [-4, 4], yTicks: 2, equal: false }, (g) =>
+          g.plot((x) => 2 * x - 2, { color: 'purple' }),
+        ),
+      },
+    ),
+    'exp-encadree': graph(
+      'Entre A et B, la courbe de l’exponentielle est au-dessus de sa tangente en A et sous la corde AB.',
+      { x: [-0.5, 1.5, 0.5], y: [0, 3.5, 0.5], xTicks: [1], yTicks: [2, 3], equal: false },
+      (g) => {
+        g.plot(Math.exp);
+        g.tangent(Math.exp, 0, '$y = x + 1$');
+        g.points({ A: [0, 1], B: [1, Math.E] });
+        g.segment('AB', { color: 'purple' });
+      },
+    ),
+    'exercice-derivee': graph(
+      'La courbe de f prime monte de (−2 ; 1) à (0 ; 2), descend par (1 ; 1) et (2 ; 0) jusqu’à (4 ; −2), puis monte jusqu’à (5 ; −1).',
+      { x: [-3, 6], y: [-3, 3] },
+      (g) => {
+        g.spline(
+          [
+            [-2, 1],
+            [0, 2],
+            [1, 1],
+            [2, 0],
+            [4, -2],
+            [5, -1],
+          ],
+          { dots: true, label: "$\\mathcal{C}_{f'}$" },
+        );
+      },
+    ),
     'tableau-racine': signTable('f décroît de plus l’infini à 2, atteint en 3, puis croît vers plus l’infini.', {
       x: ['-\\infty', 3, '+\\infty'],
       rows: [
@@ -73,20 +117,44 @@ export default ({ plane, graph, panels, signTable }) => {
         { label: 'f', variations: ['+ +\\infty', '- 2', '+ +\\infty'] },
       ],
     }),
-    toboggan: graph('Le profil du toboggan part d’une hauteur de 3 m et descend presque au sol, 6 m plus loin.', { x: [0, 7], y: [0, 4], equal: true }, (g) => {
-      g.plot((x) => 3 * Math.exp((-x * x) / 8), { from: 0, to: 6, ends: true });
-    }),
-    'quatre-allures': panels('La courbe 1 descend de plus en plus vite, la 2 monte de plus en plus vite, la 3 descend de moins en moins vite, la 4 monte de moins en moins vite.', {
-      'Courbe 1': shape((x) => 3.6 - x ** 3 / 15),
-      'Courbe 2': shape((x) => 0.5 + x ** 3 / 15),
-      'Courbe 3': shape((x) => 0.5 + (4 - x) ** 3 / 15),
-      'Courbe 4': shape((x) => 3.6 - (4 - x) ** 3 / 15),
-    }),
-    'quiz-derivee': graph('La courbe de f prime est une parabole de sommet (1 ; 2), qui coupe l’axe des abscisses en −1 et en 3.', { x: [-3, 5], y: [-3, 3] }, (g) => {
-      g.plot((x) => 2 - (x - 1) ** 2 / 2, { from: -2, to: 4, ends: true, label: "$\\mathcal{C}_{f'}$" });
-    }),
-    'test-seconde': graph('La courbe de f seconde part sous l’axe des abscisses, le traverse en −2, culmine en −1, redescend toucher l’axe en 1, puis remonte.', { x: [-4, 4], y: [-4, 4] }, (g) => {
-      g.spline([[-3, -3], [-2, 0], [-1, 2], [1, 0], [3, 3]], { ends: true, label: "$\\mathcal{C}_{f''}$" });
-    }),
+    toboggan: graph(
+      'Le profil du toboggan part d’une hauteur de 3 m et descend presque au sol, 6 m plus loin.',
+      { x: [0, 7], y: [0, 4], equal: true },
+      (g) => {
+        g.plot((x) => 3 * Math.exp((-x * x) / 8), { from: 0, to: 6, ends: true });
+      },
+    ),
+    'quatre-allures': panels(
+      'La courbe 1 descend de plus en plus vite, la 2 monte de plus en plus vite, la 3 descend de moins en moins vite, la 4 monte de moins en moins vite.',
+      {
+        'Courbe 1': shape((x) => 3.6 - x ** 3 / 15),
+        'Courbe 2': shape((x) => 0.5 + x ** 3 / 15),
+        'Courbe 3': shape((x) => 0.5 + (4 - x) ** 3 / 15),
+        'Courbe 4': shape((x) => 3.6 - (4 - x) ** 3 / 15),
+      },
+    ),
+    'quiz-derivee': graph(
+      'La courbe de f prime est une parabole de sommet (1 ; 2), qui coupe l’axe des abscisses en −1 et en 3.',
+      { x: [-3, 5], y: [-3, 3] },
+      (g) => {
+        g.plot((x) => 2 - (x - 1) ** 2 / 2, { from: -2, to: 4, ends: true, label: "$\\mathcal{C}_{f'}$" });
+      },
+    ),
+    'test-seconde': graph(
+      'La courbe de f seconde part sous l’axe des abscisses, le traverse en −2, culmine en −1, redescend toucher l’axe en 1, puis remonte.',
+      { x: [-4, 4], y: [-4, 4] },
+      (g) => {
+        g.spline(
+          [
+            [-3, -3],
+            [-2, 0],
+            [-1, 2],
+            [1, 0],
+            [3, 3],
+          ],
+          { ends: true, label: "$\\mathcal{C}_{f''}$" },
+        );
+      },
+    ),
   };
 };

@@ -1,43 +1,62 @@
 export default ({ space, panels }) => {
-  const sheet = (g) => g.polygon([[0, 0, 0], [7, 0, 0], [7, 7, 0], [0, 7, 0]], { fill: 'teal', thin: true });
+  const sheet = (g) =>
+    g.polygon(
+      [
+        [0, 0, 0],
+        [7, 0, 0],
+        [7, 7, 0],
+        [0, 7, 0],
+      ],
+      { fill: 'teal', thin: true },
+    );
   const cube = (alt, draw) =>
     space(alt, (g) => {
       g.cuboid(4, 4, 4, { names: 'ABCDEFGH' });
       draw(g);
     });
-  const normal = (g, foot) => g.vector(foot, [foot[0], foot[1], 2.6], { color: 'blue', bold: true, label: '$\\vec{n}$', at: 'w' });
+  const normal = (g, foot) =>
+    g.vector(foot, [foot[0], foot[1], 2.6], { color: 'blue', bold: true, label: '$\\vec{n}$', at: 'w' });
   const orange = { color: 'orange', bold: true };
 
   return {
-    parametre: space('Une droite passant par A, de vecteur directeur u, avec les points de paramètres −1, 0, 1 et 2.', (g) => {
-      const at = (t) => [2 * t, 0, 0.8 * t];
-      g.segment(at(-1.5), at(2.5));
-      g.vector(at(0), at(1), { ...orange, label: '$\\vec{u}$', at: 'nw' });
-      [-1, 0, 1, 2].forEach((t) => g.point(at(t), { mark: 'dot', label: `$t = ${t}$`, at: 'se' }));
-      g.text(at(0), 'A', { at: 'nw' });
-    }),
-    normal: space('Un plan passant par A, un vecteur normal n et un point M du plan : le vecteur AM est orthogonal à n.', (g) => {
-      sheet(g);
-      g.points({ A: [2, 3, 0], M: [5.5, 3, 0] });
-      normal(g, [2, 3, 0]);
-      g.vector('AM', orange);
-      g.rightAngle(['M', 'A', [2, 3, 2]]);
-    }),
-    positions: panels('À gauche, u est orthogonal à n et la droite est parallèle au plan. À droite, u est colinéaire à n et la droite est orthogonale au plan.', {
-      Parallèle: space((g) => {
+    parametre: space(
+      'Une droite passant par A, de vecteur directeur u, avec les points de paramètres −1, 0, 1 et 2.',
+      (g) => {
+        const at = (t) => [2 * t, 0, 0.8 * t];
+        g.segment(at(-1.5), at(2.5));
+        g.vector(at(0), at(1), { ...orange, label: '$\\vec{u}$', at: 'nw' });
+        [-1, 0, 1, 2].forEach((t) => g.point(at(t), { mark: 'dot', label: `$t = ${t}$`, at: 'se' }));
+        g.text(at(0), 'A', { at: 'nw' });
+      },
+    ),
+    normal: space(
+      'Un plan passant par A, un vecteur normal n et un point M du plan : le vecteur AM est orthogonal à n.',
+      (g) => {
         sheet(g);
-        normal(g, [1, 3, 0]);
-        g.segment([2, 3, 2.4], [8, 3, 2.4], { color: 'orange' });
-        g.vector([3.5, 3, 2.4], [6, 3, 2.4], { ...orange, label: '$\\vec{u}$', at: 'n' });
-      }),
-      Orthogonale: space((g) => {
-        sheet(g);
-        normal(g, [1, 3, 0]);
-        g.segment([4.5, 3, 0], [4.5, 3, 4], { color: 'orange' });
-        g.vector([4.5, 3, 1], [4.5, 3, 3.2], { ...orange, label: '$\\vec{u}$', at: 'e' });
-        g.point([4.5, 3, 0], { mark: 'dot' });
-      }),
-    }),
+        g.points({ A: [2, 3, 0], M: [5.5, 3, 0] });
+        normal(g, [2, 3, 0]);
+        g.vector('AM', orange);
+        g.rightAngle(['M', 'A', [2, 3, 2]]);
+      },
+    ),
+    positions: panels(
+      'À gauche, u est orthogonal à n et la droite est parallèle au plan. À droite, u est colinéaire à n et la droite est orthogonale au plan.',
+      {
+        Parallèle: space((g) => {
+          sheet(g);
+          normal(g, [1, 3, 0]);
+          g.segment([2, 3, 2.4], [8, 3, 2.4], { color: 'orange' });
+          g.vector([3.5, 3, 2.4], [6, 3, 2.4], { ...orange, label: '$\\vec{u}$', at: 'n' });
+        }),
+        Orthogonale: space((g) => {
+          sheet(g);
+          normal(g, [1, 3, 0]);
+          g.segment([4.5, 3, 0], [4.5, 3, 4], { color: 'orange' });
+          g.vector([4.5, 3, 1], [4.5, 3, 3.2], { ...orange, label: '$\\vec{u}$', at: 'e' });
+          g.point([4.5, 3, 0], { mark: 'dot' });
+        }),
+      },
+    ),
     'projete-plan': space('La droite issue de M et dirigée par le vecteur normal n coupe le plan en H.', (g) => {
       sheet(g);
       normal(g, [1.2, 3, 0]);

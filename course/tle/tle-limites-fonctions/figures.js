@@ -2,49 +2,86 @@ export default ({ graph, signTable }) => {
   const curve = { color: 'teal', label: '$\\mathcal{C}_f$' };
 
   return {
-    'asymptote-horizontale': graph("Une courbe qui monte, traverse la droite d'équation y = 2, puis redescend en s'en approchant vers la droite.", { x: [0, 12], y: [-1, 4], xTicks: 2, height: 200 }, (g) => {
-      g.hline(2, { color: 'orange', label: '$y = 2$', at: 's' });
-      g.plot((x) => 2 + (4 * (x - 1)) / (x * x + 1.5), curve);
-    }),
-    'asymptote-verticale': graph("Une courbe qui plonge à gauche de la droite d'équation x = 2 et s'élève sans fin à sa droite.", { x: [-2, 6], y: [-4, 4] }, (g) => {
-      g.vline(2, { color: 'orange', label: '$x = 2$' });
-      g.plot((x) => 1 / (x - 2), curve);
-    }),
-    gendarmes: graph("Une courbe ondule entre deux courbes en pointillés qui se rapprochent toutes deux de la hauteur 3.", { x: [0, 20, 2], y: [0, 6], xTicks: 4, height: 200 }, (g) => {
-      g.plot((x) => 3 + 4 / x, { from: 0.5, color: 'orange', dashed: true });
-      g.plot((x) => 3 - 4 / x, { from: 0.5, color: 'orange', dashed: true });
-      g.plot((x) => 3 + (4 * Math.cos(x)) / x, { from: 0.5, color: 'teal' });
-    }),
-    course: graph("La courbe du cube est au-dessus de celle de l'exponentielle entre 2 et 4,5 environ, puis l'exponentielle la dépasse et s'en éloigne.", { x: [0, 7], y: [0, 400, 50], yTicks: 100, height: 220 }, (g) => {
-      g.plot((x) => x ** 3, { color: 'blue', label: '$y = x^3$' });
-      g.plot(Math.exp, { color: 'orange', label: '$y = \\e^x$' });
-    }),
-    'etude-complete': graph("La courbe de f et ses trois asymptotes : l'axe des ordonnées, la droite d'équation y = 2 vers la droite et la droite d'équation y = moins 1 vers la gauche.", { x: [-5, 5], y: [-5, 6], yTicks: [-4, 4] }, (g) => {
-      g.hline(2, { color: 'orange', label: '$y = 2$', at: 's' });
-      g.hline(-1, { color: 'orange', label: '$y = -1$', at: 's' });
-      g.plot((x) => (2 * Math.exp(x) + 1) / (Math.exp(x) - 1), curve);
-    }),
-    'tableau-exercice': signTable("Tableau de variations : f croît de 4 à plus l'infini avant la valeur interdite moins 3, puis croît de moins l'infini à 6, atteint en 1, et décroît vers 0.", {
-      x: ['-\\infty', -3, 1, '+\\infty'],
-      rows: [{ label: 'f', variations: ['- 4', '+ +\\infty || - -\\infty', '+ 6', '- 0'] }],
-    }),
-    'lecture-limites': graph("Une courbe en deux branches. Celle de gauche part de la hauteur 3 et s'élève sans fin le long d'une droite verticale d'abscisse moins 1. Celle de droite vient du bas le long de cette droite et s'approche de la hauteur 3.", { x: [-7, 5], y: [-3, 8] }, (g) => {
-      g.vline(-1, { color: 'grey' });
-      g.hline(3, { color: 'grey' });
-      g.plot((x) => 3 - 2 / (x + 1), curve);
-    }),
-    'tableau-quiz': signTable("Tableau de variations : f décroît de 5 à moins l'infini avant la valeur interdite 2, puis décroît de plus l'infini à moins 4, atteint en 7, et croît vers plus l'infini.", {
-      x: ['-\\infty', 2, 7, '+\\infty'],
-      rows: [{ label: 'f', variations: ['+ 5', '- -\\infty || + +\\infty', '- -4', '+ +\\infty'] }],
-    }),
-    'tableau-controle': signTable("Tableau de variations : f croît de moins l'infini à 5, atteint en 0, puis décroît vers 2 en plus l'infini.", {
-      x: ['-\\infty', 0, '+\\infty'],
-      rows: [{ label: 'f', variations: ['- -\\infty', '+ 5', '- 2'] }],
-    }),
-    'courbe-a-identifier': graph("Une courbe en deux branches décroissantes, avec une droite verticale en pointillés d'abscisse 3 et une droite horizontale en pointillés d'ordonnée moins 2. La courbe coupe l'axe des abscisses en 4.", { x: [-3, 9], y: [-7, 4] }, (g) => {
-      g.vline(3, { color: 'grey' });
-      g.hline(-2, { color: 'grey' });
-      g.plot((x) => (8 - 2 * x) / (x - 3), curve);
-    }),
+    'asymptote-horizontale': graph(
+      "Une courbe qui monte, traverse la droite d'équation y = 2, puis redescend en s'en approchant vers la droite.",
+      { x: [0, 12], y: [-1, 4], xTicks: 2, height: 200 },
+      (g) => {
+        g.hline(2, { color: 'orange', label: '$y = 2$', at: 's' });
+        g.plot((x) => 2 + (4 * (x - 1)) / (x * x + 1.5), curve);
+      },
+    ),
+    'asymptote-verticale': graph(
+      "Une courbe qui plonge à gauche de la droite d'équation x = 2 et s'élève sans fin à sa droite.",
+      { x: [-2, 6], y: [-4, 4] },
+      (g) => {
+        g.vline(2, { color: 'orange', label: '$x = 2$' });
+        g.plot((x) => 1 / (x - 2), curve);
+      },
+    ),
+    gendarmes: graph(
+      'Une courbe ondule entre deux courbes en pointillés qui se rapprochent toutes deux de la hauteur 3.',
+      { x: [0, 20, 2], y: [0, 6], xTicks: 4, height: 200 },
+      (g) => {
+        g.plot((x) => 3 + 4 / x, { from: 0.5, color: 'orange', dashed: true });
+        g.plot((x) => 3 - 4 / x, { from: 0.5, color: 'orange', dashed: true });
+        g.plot((x) => 3 + (4 * Math.cos(x)) / x, { from: 0.5, color: 'teal' });
+      },
+    ),
+    course: graph(
+      "La courbe du cube est au-dessus de celle de l'exponentielle entre 2 et 4,5 environ, puis l'exponentielle la dépasse et s'en éloigne.",
+      { x: [0, 7], y: [0, 400, 50], yTicks: 100, height: 220 },
+      (g) => {
+        g.plot((x) => x ** 3, { color: 'blue', label: '$y = x^3$' });
+        g.plot(Math.exp, { color: 'orange', label: '$y = \\e^x$' });
+      },
+    ),
+    'etude-complete': graph(
+      "La courbe de f et ses trois asymptotes : l'axe des ordonnées, la droite d'équation y = 2 vers la droite et la droite d'équation y = moins 1 vers la gauche.",
+      { x: [-5, 5], y: [-5, 6], yTicks: [-4, 4] },
+      (g) => {
+        g.hline(2, { color: 'orange', label: '$y = 2$', at: 's' });
+        g.hline(-1, { color: 'orange', label: '$y = -1$', at: 's' });
+        g.plot((x) => (2 * Math.exp(x) + 1) / (Math.exp(x) - 1), curve);
+      },
+    ),
+    'tableau-exercice': signTable(
+      "Tableau de variations : f croît de 4 à plus l'infini avant la valeur interdite moins 3, puis croît de moins l'infini à 6, atteint en 1, et décroît vers 0.",
+      {
+        x: ['-\\infty', -3, 1, '+\\infty'],
+        rows: [{ label: 'f', variations: ['- 4', '+ +\\infty || - -\\infty', '+ 6', '- 0'] }],
+      },
+    ),
+    'lecture-limites': graph(
+      "Une courbe en deux branches. Celle de gauche part de la hauteur 3 et s'élève sans fin le long d'une droite verticale d'abscisse moins 1. Celle de droite vient du bas le long de cette droite et s'approche de la hauteur 3.",
+      { x: [-7, 5], y: [-3, 8] },
+      (g) => {
+        g.vline(-1, { color: 'grey' });
+        g.hline(3, { color: 'grey' });
+        g.plot((x) => 3 - 2 / (x + 1), curve);
+      },
+    ),
+    'tableau-quiz': signTable(
+      "Tableau de variations : f décroît de 5 à moins l'infini avant la valeur interdite 2, puis décroît de plus l'infini à moins 4, atteint en 7, et croît vers plus l'infini.",
+      {
+        x: ['-\\infty', 2, 7, '+\\infty'],
+        rows: [{ label: 'f', variations: ['+ 5', '- -\\infty || + +\\infty', '- -4', '+ +\\infty'] }],
+      },
+    ),
+    'tableau-controle': signTable(
+      "Tableau de variations : f croît de moins l'infini à 5, atteint en 0, puis décroît vers 2 en plus l'infini.",
+      {
+        x: ['-\\infty', 0, '+\\infty'],
+        rows: [{ label: 'f', variations: ['- -\\infty', '+ 5', '- 2'] }],
+      },
+    ),
+    'courbe-a-identifier': graph(
+      "Une courbe en deux branches décroissantes, avec une droite verticale en pointillés d'abscisse 3 et une droite horizontale en pointillés d'ordonnée moins 2. La courbe coupe l'axe des abscisses en 4.",
+      { x: [-3, 9], y: [-7, 4] },
+      (g) => {
+        g.vline(3, { color: 'grey' });
+        g.hline(-2, { color: 'grey' });
+        g.plot((x) => (8 - 2 * x) / (x - 3), curve);
+      },
+    ),
   };
 };

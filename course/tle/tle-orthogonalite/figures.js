@@ -4,7 +4,16 @@ export default ({ space }) => {
       g.cuboid(4, 4, 4, { names: 'ABCDEFGH' });
       draw(g);
     });
-  const sheet = (g) => g.polygon([[0, 0, 0], [7, 0, 0], [7, 7, 0], [0, 7, 0]], { fill: 'teal', thin: true });
+  const sheet = (g) =>
+    g.polygon(
+      [
+        [0, 0, 0],
+        [7, 0, 0],
+        [7, 7, 0],
+        [0, 7, 0],
+      ],
+      { fill: 'teal', thin: true },
+    );
   const blue = { color: 'blue', bold: true };
   const orange = { color: 'orange', bold: true };
 
@@ -23,18 +32,32 @@ export default ({ space }) => {
       g.vector('A', [2.6, 6, 0], { ...blue, label: '$\\vec{v}$', at: 'nw' });
       g.vector('A', [2, 2, 3.5], { ...orange, label: '$\\vec{n}$', at: 'w' });
     }),
-    projete: space('Le point M est au-dessus d’un plan. H est son projeté orthogonal et A un autre point du plan : MHA est rectangle en H.', (g) => {
-      sheet(g);
-      g.points({ M: [2, 3, 3.5], H: [2, 3, 0], A: [5.5, 3, 0] });
-      g.segment('MH', orange);
-      g.path('HAM');
-      g.rightAngle('MHA');
-    }),
-    hauteur: space('Un tétraèdre SABC. Sa hauteur [SH] arrive à l’intérieur de la base ABC ; ce n’est pas une arête.', (g) => {
-      g.pyramid([[0, 0], [5, -3], [5, 3]], [3, 0, 4], { names: 'ABCS' });
-      g.point('H', [3, 0, 0], { mark: 'dot' });
-      g.segment('SH', { ...orange, dashed: true, label: '$h$' });
-    }),
+    projete: space(
+      'Le point M est au-dessus d’un plan. H est son projeté orthogonal et A un autre point du plan : MHA est rectangle en H.',
+      (g) => {
+        sheet(g);
+        g.points({ M: [2, 3, 3.5], H: [2, 3, 0], A: [5.5, 3, 0] });
+        g.segment('MH', orange);
+        g.path('HAM');
+        g.rightAngle('MHA');
+      },
+    ),
+    hauteur: space(
+      'Un tétraèdre SABC. Sa hauteur [SH] arrive à l’intérieur de la base ABC ; ce n’est pas une arête.',
+      (g) => {
+        g.pyramid(
+          [
+            [0, 0],
+            [5, -3],
+            [5, 3],
+          ],
+          [3, 0, 4],
+          { names: 'ABCS' },
+        );
+        g.point('H', [3, 0, 0], { mark: 'dot' });
+        g.segment('SH', { ...orange, dashed: true, label: '$h$' });
+      },
+    ),
     'triangle-ach': cube('Un cube ABCDEFGH avec le triangle ACH.', (g) => {
       g.polygon('ACH', { fill: 'teal', color: 'teal', dashed: true });
     }),
@@ -51,7 +74,15 @@ export default ({ space }) => {
       g.segment('AE', '2');
     }),
     regulier: space('Un tétraèdre régulier ABCD.', (g) => {
-      g.pyramid([[0, 0], [4.33, -2.5], [4.33, 2.5]], [2.89, 0, 4.08], { names: 'BCDA' });
+      g.pyramid(
+        [
+          [0, 0],
+          [4.33, -2.5],
+          [4.33, 2.5],
+        ],
+        [2.89, 0, 4.08],
+        { names: 'BCDA' },
+      );
     }),
   };
 };

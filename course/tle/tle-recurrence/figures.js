@@ -10,36 +10,76 @@ export default ({ plane, graph, panels, rotate, range }) => {
     );
 
   return {
-    dominos: plane('Une file de dominos numérotés. Le domino 0 tombe sur le domino 1 ; plus loin, une flèche va du domino n au suivant.', (g) => {
-      const domino = (x) => [[x, 0], [x + 0.4, 0], [x + 0.4, 2], [x, 2]];
-      g.polygon(rotate(domino(0), [0.4, 0], -30), { fill: 'orange' });
-      [1.4, 2.8].forEach((x) => g.polygon(domino(x), { fill: 'grey' }));
-      [5.6, 7].forEach((x) => g.polygon(domino(x), { fill: 'teal' }));
-      g.segment([-0.5, 0], [8.4, 0], { thin: true });
-      g.text([4.4, 1], '$\\dots$');
-      [[0.2, '$0$'], [1.6, '$1$'], [3, '$2$'], [5.8, '$n$'], [7.2, '$n + 1$']].forEach(([x, rank]) => g.text([x, -0.45], rank));
-      g.vector([5.8, 2.2], [7.2, 2.2], { bend: 35, color: 'teal' });
-      g.text([6.5, 3], 'hérédité', { color: 'teal' });
-      g.text([1.2, 3], 'initialisation', { color: 'orange' });
-    }),
-    'suite-bornee': graph("Les premiers termes d'une suite, tous situés entre les droites horizontales de hauteurs 1 et 5.", { x: [0, 9], y: [0, 6], xTitle: '$n$', yTitle: '$u_n$', height: 200 }, (g) => {
-      g.hline(5, { color: 'orange', label: '$M = 5$' });
-      g.hline(1, { color: 'blue', label: '$m = 1$' });
-      g.scatter(range(0, 8).map((n) => [n, 3 + 1.5 * (-0.85) ** n]));
-    }),
-    'deux-departs': panels("Deux escaliers construits avec la même fonction croissante. En partant de 1, l'escalier monte ; en partant de 9, il descend.", {
-      'Départ à 1 : la suite croît': halfPlusTwo(1),
-      'Départ à 9 : la suite décroît': halfPlusTwo(9),
-    }, { columns: 1 }),
-    'lecture-termes': graph("La courbe d'une fonction f. Elle passe par les points de coordonnées (0 ; 1), (1 ; 3), (2 ; 4,2), (3 ; 5), (5 ; 6) et (7 ; 6,5).", { x: [0, 7], y: [0, 7] }, (g) => {
-      g.plot((x) => x, { color: 'grey', label: '$y = x$' });
-      g.spline([[0, 1], [1, 3], [2, 4.2], [3, 5], [5, 6], [7, 6.5]], { color: 'teal', label: '$\\mathcal{C}_f$' });
-    }),
-    'courbe-et-diagonale': graph("La courbe d'une fonction croissante f coupe la droite d'équation y = x aux abscisses 2 et 6. Entre les deux, elle est sous la droite.", { x: [0, 7], y: [0, 7] }, (g) => {
-      g.plot((x) => x, { color: 'grey', label: '$y = x$' });
-      g.plot((x) => (x * x + 12) / 8, { color: 'teal', label: '$\\mathcal{C}_f$' });
-      g.point([2, 2], { mark: 'dot' });
-      g.point([6, 6], { mark: 'dot' });
-    }),
+    dominos: plane(
+      'Une file de dominos numérotés. Le domino 0 tombe sur le domino 1 ; plus loin, une flèche va du domino n au suivant.',
+      (g) => {
+        const domino = (x) => [
+          [x, 0],
+          [x + 0.4, 0],
+          [x + 0.4, 2],
+          [x, 2],
+        ];
+        g.polygon(rotate(domino(0), [0.4, 0], -30), { fill: 'orange' });
+        [1.4, 2.8].forEach((x) => g.polygon(domino(x), { fill: 'grey' }));
+        [5.6, 7].forEach((x) => g.polygon(domino(x), { fill: 'teal' }));
+        g.segment([-0.5, 0], [8.4, 0], { thin: true });
+        g.text([4.4, 1], '$\\dots$');
+        [
+          [0.2, '$0$'],
+          [1.6, '$1$'],
+          [3, '$2$'],
+          [5.8, '$n$'],
+          [7.2, '$n + 1$'],
+        ].forEach(([x, rank]) => g.text([x, -0.45], rank));
+        g.vector([5.8, 2.2], [7.2, 2.2], { bend: 35, color: 'teal' });
+        g.text([6.5, 3], 'hérédité', { color: 'teal' });
+        g.text([1.2, 3], 'initialisation', { color: 'orange' });
+      },
+    ),
+    'suite-bornee': graph(
+      "Les premiers termes d'une suite, tous situés entre les droites horizontales de hauteurs 1 et 5.",
+      { x: [0, 9], y: [0, 6], xTitle: '$n$', yTitle: '$u_n$', height: 200 },
+      (g) => {
+        g.hline(5, { color: 'orange', label: '$M = 5$' });
+        g.hline(1, { color: 'blue', label: '$m = 1$' });
+        g.scatter(range(0, 8).map((n) => [n, 3 + 1.5 * (-0.85) ** n]));
+      },
+    ),
+    'deux-departs': panels(
+      "Deux escaliers construits avec la même fonction croissante. En partant de 1, l'escalier monte ; en partant de 9, il descend.",
+      {
+        'Départ à 1 : la suite croît': halfPlusTwo(1),
+        'Départ à 9 : la suite décroît': halfPlusTwo(9),
+      },
+      { columns: 1 },
+    ),
+    'lecture-termes': graph(
+      "La courbe d'une fonction f. Elle passe par les points de coordonnées (0 ; 1), (1 ; 3), (2 ; 4,2), (3 ; 5), (5 ; 6) et (7 ; 6,5).",
+      { x: [0, 7], y: [0, 7] },
+      (g) => {
+        g.plot((x) => x, { color: 'grey', label: '$y = x$' });
+        g.spline(
+          [
+            [0, 1],
+            [1, 3],
+            [2, 4.2],
+            [3, 5],
+            [5, 6],
+            [7, 6.5],
+          ],
+          { color: 'teal', label: '$\\mathcal{C}_f$' },
+        );
+      },
+    ),
+    'courbe-et-diagonale': graph(
+      "La courbe d'une fonction croissante f coupe la droite d'équation y = x aux abscisses 2 et 6. Entre les deux, elle est sous la droite.",
+      { x: [0, 7], y: [0, 7] },
+      (g) => {
+        g.plot((x) => x, { color: 'grey', label: '$y = x$' });
+        g.plot((x) => (x * x + 12) / 8, { color: 'teal', label: '$\\mathcal{C}_f$' });
+        g.point([2, 2], { mark: 'dot' });
+        g.point([6, 6], { mark: 'dot' });
+      },
+    ),
   };
 };

@@ -1,10 +1,23 @@
 export default ({ plane, graph, panels, signTable, polar }) => {
   const { PI, sin, cos } = Math;
   const O = [0, 0];
-  const turns = [[-2 * PI, '$-2\\pi$'], [-PI, '$-\\pi$'], [PI, '$\\pi$'], [2 * PI, '$2\\pi$']];
-  const halves = [[-PI, '$-\\pi$'], [PI / 2, '$\\frac{\\pi}{2}$'], [PI, '$\\pi$']];
+  const turns = [
+    [-2 * PI, '$-2\\pi$'],
+    [-PI, '$-\\pi$'],
+    [PI, '$\\pi$'],
+    [2 * PI, '$2\\pi$'],
+  ];
+  const halves = [
+    [-PI, '$-\\pi$'],
+    [PI / 2, '$\\frac{\\pi}{2}$'],
+    [PI, '$\\pi$'],
+  ];
   const wave = (alt, f, label) =>
-    graph(alt, { x: [-2 * PI, 2 * PI, PI / 2], y: [-2, 2], xTicks: turns, yTicks: [-1, 1], equal: false, height: 170 }, (g) => g.plot(f, { label }));
+    graph(
+      alt,
+      { x: [-2 * PI, 2 * PI, PI / 2], y: [-2, 2], xTicks: turns, yTicks: [-1, 1], equal: false, height: 170 },
+      (g) => g.plot(f, { label }),
+    );
   const unitCircle = (g) => {
     g.segment([-1.15, 0], [1.15, 0], { color: 'grey', thin: true });
     g.segment([0, -1.15], [0, 1.15], { color: 'grey', thin: true });
@@ -18,42 +31,88 @@ export default ({ plane, graph, panels, signTable, polar }) => {
   };
 
   return {
-    cercle: plane('Sur le cercle trigonométrique, le point M associé à x a pour abscisse cos x et pour ordonnée sin x.', { height: 230 }, (g) => {
-      unitCircle(g);
-      const M = g.point('M', polar(O, 1, 50), { mark: 'dot' });
-      g.point('O', O, { mark: 'none', at: 'sw' });
-      g.segment('OM');
-      g.angle([[1, 0], O, M], '$x$');
-      g.path([[M[0], 0], M, [0, M[1]]], { dashed: true, color: 'teal' });
-      g.text([M[0], 0], '$\\cos x$', { at: 's', color: 'teal' });
-      g.text([0, M[1]], '$\\sin x$', { at: 'w', color: 'teal' });
-    }),
-    'courbe-cosinus': wave('La courbe du cosinus oscille entre −1 et 1, avec des sommets en −2 pi, 0 et 2 pi.', cos, '$y = \\cos x$'),
-    'courbe-sinus': wave('La courbe du sinus oscille entre −1 et 1 et coupe l’axe des abscisses en chaque multiple de pi.', sin, '$y = \\sin x$'),
-    'deux-cosinus': graph('cos(2x) oscille entre −1 et 1 avec la période pi ; 2 cos x oscille entre −2 et 2 avec la période 2 pi.', { x: [-PI, PI, PI / 4], y: [-2.5, 2.5, 0.5], xTicks: [halves[0], halves[2]], yTicks: [-2, -1, 1, 2], equal: false }, (g) => {
-      g.plot((x) => cos(2 * x));
-      g.plot((x) => 2 * cos(x), { color: 'orange', dashed: true });
-      g.text([2.35, 1.3], '$\\cos(2x)$', { color: 'teal' });
-      g.text([1.3, 2], '$2\\cos x$', { color: 'orange' });
-    }),
-    variations: signTable('De 0 à pi, le cosinus décroît de 1 à −1. Le sinus croît de 0 à 1, atteint en pi sur 2, puis décroît jusqu’à 0.', {
-      x: [0, '\\frac{\\pi}{2}', '\\pi'],
-      rows: [
-        { label: '\\cos', variations: ['+ 1', '= 0', '- -1'] },
-        { label: '\\sin', variations: ['- 0', '+ 1', '- 0'] },
-      ],
-    }),
-    'deux-equations': panels('Une droite verticale coupe le cercle en pi sur 3 et moins pi sur 3. Une droite horizontale le coupe en pi sur 6 et 5 pi sur 6.', {
-      '$\\cos x = 0,5$': plane((g) => solutions(g, [[60, '$\\frac{\\pi}{3}$', 'ne'], [-60, '$-\\frac{\\pi}{3}$', 'se']])),
-      '$\\sin x = 0,5$': plane((g) => solutions(g, [[30, '$\\frac{\\pi}{6}$', 'ne'], [150, '$\\frac{5\\pi}{6}$', 'nw']])),
-    }, { sameScale: true }),
-    'arc-inequation': plane('Le grand arc situé à gauche des points associés à pi sur 4 et moins pi sur 4 est colorié.', { height: 210 }, (g) => {
-      solutions(g, [[45, '$\\frac{\\pi}{4}$', 'ne'], [-45, '$-\\frac{\\pi}{4}$', 'se']]);
-      g.arc(O, 1, 45, 315, { color: 'orange', bold: true });
-      g.text([1.15, 0], '$0$', { at: 'e' });
-      g.text([-1.15, 0], '$\\pi$', { at: 'nw' });
-      g.text([-1.15, 0], '$-\\pi$', { at: 'sw' });
-    }),
+    cercle: plane(
+      'Sur le cercle trigonométrique, le point M associé à x a pour abscisse cos x et pour ordonnée sin x.',
+      { height: 230 },
+      (g) => {
+        unitCircle(g);
+        const M = g.point('M', polar(O, 1, 50), { mark: 'dot' });
+        g.point('O', O, { mark: 'none', at: 'sw' });
+        g.segment('OM');
+        g.angle([[1, 0], O, M], '$x$');
+        g.path([[M[0], 0], M, [0, M[1]]], { dashed: true, color: 'teal' });
+        g.text([M[0], 0], '$\\cos x$', { at: 's', color: 'teal' });
+        g.text([0, M[1]], '$\\sin x$', { at: 'w', color: 'teal' });
+      },
+    ),
+    'courbe-cosinus': wave(
+      'La courbe du cosinus oscille entre −1 et 1, avec des sommets en −2 pi, 0 et 2 pi.',
+      cos,
+      '$y = \\cos x$',
+    ),
+    'courbe-sinus': wave(
+      'La courbe du sinus oscille entre −1 et 1 et coupe l’axe des abscisses en chaque multiple de pi.',
+      sin,
+      '$y = \\sin x$',
+    ),
+    'deux-cosinus': graph(
+      'cos(2x) oscille entre −1 et 1 avec la période pi ; 2 cos x oscille entre −2 et 2 avec la période 2 pi.',
+      {
+        x: [-PI, PI, PI / 4],
+        y: [-2.5, 2.5, 0.5],
+        xTicks: [halves[0], halves[2]],
+        yTicks: [-2, -1, 1, 2],
+        equal: false,
+      },
+      (g) => {
+        g.plot((x) => cos(2 * x));
+        g.plot((x) => 2 * cos(x), { color: 'orange', dashed: true });
+        g.text([2.35, 1.3], '$\\cos(2x)$', { color: 'teal' });
+        g.text([1.3, 2], '$2\\cos x$', { color: 'orange' });
+      },
+    ),
+    variations: signTable(
+      'De 0 à pi, le cosinus décroît de 1 à −1. Le sinus croît de 0 à 1, atteint en pi sur 2, puis décroît jusqu’à 0.',
+      {
+        x: [0, '\\frac{\\pi}{2}', '\\pi'],
+        rows: [
+          { label: '\\cos', variations: ['+ 1', '= 0', '- -1'] },
+          { label: '\\sin', variations: ['- 0', '+ 1', '- 0'] },
+        ],
+      },
+    ),
+    'deux-equations': panels(
+      'Une droite verticale coupe le cercle en pi sur 3 et moins pi sur 3. Une droite horizontale le coupe en pi sur 6 et 5 pi sur 6.',
+      {
+        '$\\cos x = 0,5$': plane((g) =>
+          solutions(g, [
+            [60, '$\\frac{\\pi}{3}$', 'ne'],
+            [-60, '$-\\frac{\\pi}{3}$', 'se'],
+          ]),
+        ),
+        '$\\sin x = 0,5$': plane((g) =>
+          solutions(g, [
+            [30, '$\\frac{\\pi}{6}$', 'ne'],
+            [150, '$\\frac{5\\pi}{6}$', 'nw'],
+          ]),
+        ),
+      },
+      { sameScale: true },
+    ),
+    'arc-inequation': plane(
+      'Le grand arc situé à gauche des points associés à pi sur 4 et moins pi sur 4 est colorié.',
+      { height: 210 },
+      (g) => {
+        solutions(g, [
+          [45, '$\\frac{\\pi}{4}$', 'ne'],
+          [-45, '$-\\frac{\\pi}{4}$', 'se'],
+        ]);
+        g.arc(O, 1, 45, 315, { color: 'orange', bold: true });
+        g.text([1.15, 0], '$0$', { at: 'e' });
+        g.text([-1.15, 0], '$\\pi$', { at: 'nw' });
+        g.text([-1.15, 0], '$-\\pi$', { at: 'sw' });
+      },
+    ),
     'tableau-etude': signTable('f décroît de 2 à moins un quart, atteint en 2 pi sur 3, puis croît jusqu’à 0 en pi.', {
       x: [0, '\\frac{2\\pi}{3}', '\\pi'],
       rows: [
@@ -61,19 +120,25 @@ export default ({ plane, graph, panels, signTable, polar }) => {
         { label: 'f', variations: ['+ 2', '- -\\frac{1}{4}', '+ 0'] },
       ],
     }),
-    gouttiere: plane('Un trapèze dont le fond et les deux bords mesurent 1 dm. Chaque bord fait un angle x avec l’horizontale.', (g) => {
-      const [A, B] = [O, [1, 0]];
-      const [C, D] = [polar(B, 1, 48), polar(A, 1, 132)];
-      g.polygon([A, B, C, D], { fill: 'blue', stroke: false });
-      g.segment([-0.7, 0], [1.7, 0], { dashed: true, color: 'grey' });
-      g.segment(A, B, { bold: true, label: '1 dm', at: 's' });
-      g.segment(B, C, { bold: true, label: '1 dm', at: 'nw' });
-      g.segment(A, D, { bold: true, label: '1 dm', at: 'ne' });
-      g.angle([[1.7, 0], B, C], '$x$');
-      g.angle([D, A, [-0.7, 0]], '$x$');
-    }),
+    gouttiere: plane(
+      'Un trapèze dont le fond et les deux bords mesurent 1 dm. Chaque bord fait un angle x avec l’horizontale.',
+      (g) => {
+        const [A, B] = [O, [1, 0]];
+        const [C, D] = [polar(B, 1, 48), polar(A, 1, 132)];
+        g.polygon([A, B, C, D], { fill: 'blue', stroke: false });
+        g.segment([-0.7, 0], [1.7, 0], { dashed: true, color: 'grey' });
+        g.segment(A, B, { bold: true, label: '1 dm', at: 's' });
+        g.segment(B, C, { bold: true, label: '1 dm', at: 'nw' });
+        g.segment(A, D, { bold: true, label: '1 dm', at: 'ne' });
+        g.angle([[1.7, 0], B, C], '$x$');
+        g.angle([D, A, [-0.7, 0]], '$x$');
+      },
+    ),
     'arc-sinus': plane('Le petit arc du bas, de 7 pi sur 6 à 11 pi sur 6, est colorié.', { height: 190 }, (g) => {
-      solutions(g, [[210, '$\\frac{7\\pi}{6}$', 'sw'], [330, '$\\frac{11\\pi}{6}$', 'se']]);
+      solutions(g, [
+        [210, '$\\frac{7\\pi}{6}$', 'sw'],
+        [330, '$\\frac{11\\pi}{6}$', 'se'],
+      ]);
       g.arc(O, 1, 210, 330, { color: 'orange', bold: true });
     }),
     canoe: plane('Le triangle AHM est rectangle en H, avec AH = 3 km. M est sur le segment HB, long de 8 km.', (g) => {
@@ -85,15 +150,35 @@ export default ({ plane, graph, panels, signTable, polar }) => {
       g.angle('HAM', '$x$');
       g.dimension('HB', { label: '8 km', offset: -32 });
     }),
-    reconnaitre: graph('Une sinusoïde entre −1 et 1 qui passe par l’origine en montant, puis s’annule en pi sur 2 et en pi.', { x: [-PI, PI, PI / 4], y: [-2, 2], xTicks: halves, equal: false, height: 200 }, (g) => g.plot((x) => sin(2 * x))),
-    signal: graph('Une sinusoïde qui vaut 3 en 0, descend à −1 en pi sur 3, remonte à 3 en 2 pi sur 3 et redescend à −1 en pi.', { x: [0, (4 * PI) / 3, PI / 6], y: [-2, 4], xTicks: [[PI / 3, '$\\frac{\\pi}{3}$'], [(2 * PI) / 3, '$\\frac{2\\pi}{3}$'], [PI, '$\\pi$']], equal: false }, (g) => g.plot((x) => 2 * cos(3 * x) + 1)),
-    vitre: plane('Un rectangle MNPQ avec P et Q sur le diamètre, M et N sur le demi-cercle de centre O. OM mesure 3 m.', (g) => {
-      const M = polar(O, 3, 35);
-      g.sector(O, 3, 0, 180);
-      g.points({ M, N: [-M[0], M[1]], P: [-M[0], 0], Q: [M[0], 0], O });
-      g.polygon('MNPQ', { fill: 'blue' });
-      g.segment('OM', '3 m');
-      g.angle('QOM', '$x$');
-    }),
+    reconnaitre: graph(
+      'Une sinusoïde entre −1 et 1 qui passe par l’origine en montant, puis s’annule en pi sur 2 et en pi.',
+      { x: [-PI, PI, PI / 4], y: [-2, 2], xTicks: halves, equal: false, height: 200 },
+      (g) => g.plot((x) => sin(2 * x)),
+    ),
+    signal: graph(
+      'Une sinusoïde qui vaut 3 en 0, descend à −1 en pi sur 3, remonte à 3 en 2 pi sur 3 et redescend à −1 en pi.',
+      {
+        x: [0, (4 * PI) / 3, PI / 6],
+        y: [-2, 4],
+        xTicks: [
+          [PI / 3, '$\\frac{\\pi}{3}$'],
+          [(2 * PI) / 3, '$\\frac{2\\pi}{3}$'],
+          [PI, '$\\pi$'],
+        ],
+        equal: false,
+      },
+      (g) => g.plot((x) => 2 * cos(3 * x) + 1),
+    ),
+    vitre: plane(
+      'Un rectangle MNPQ avec P et Q sur le diamètre, M et N sur le demi-cercle de centre O. OM mesure 3 m.',
+      (g) => {
+        const M = polar(O, 3, 35);
+        g.sector(O, 3, 0, 180);
+        g.points({ M, N: [-M[0], M[1]], P: [-M[0], 0], Q: [M[0], 0], O });
+        g.polygon('MNPQ', { fill: 'blue' });
+        g.segment('OM', '3 m');
+        g.angle('QOM', '$x$');
+      },
+    ),
   };
 };

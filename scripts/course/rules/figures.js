@@ -2,7 +2,7 @@ import { auditFigures } from '../../figures/audit.js';
 import { figureUsesOf } from '../walk.js';
 
 export async function* figuresAreDrawnAndUsed(source) {
-  const { names, problems } = await auditFigures(source.places.source, source.id);
+  const { names, problems } = await auditFigures(source.places.source, source.id, source.places.figures);
   yield* problems.map((problem) => ({ file: 'figures.js', ...problem }));
 
   const uses = figureUsesOf(source);
