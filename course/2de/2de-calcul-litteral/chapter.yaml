@@ -1,0 +1,5 @@
+title: |
+  Puissances, racines et calcul littéral
+theme: algebra
+order: 3
+tools: [fractions, prime-factors]
