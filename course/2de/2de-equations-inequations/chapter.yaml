@@ -1,0 +1,5 @@
+title: |
+  Équations et inéquations
+theme: algebra
+order: 6
+tools: [equations]
