@@ -94,6 +94,16 @@ test('the challenge loses no fast tap, and buzzes only while haptics are on', as
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
+test('a tool loads MathJax on a phone, and says its typeset steps', async () => {
+  await launch();
+  await tap('Tools');
+  await tap(/^GCD and LCM/);
+  await tap(/example/i);
+  await tap('Calculate');
+  expect(screen.getByTestId('result')).toHaveTextContent(/GCD\d+LCM\d+/);
+  expect(screen.getByTestId('steps').findAll(({ props }) => /égale?/.test(props['aria-label']))).not.toEqual([]);
+});
+
 test('a screen that throws shows the robot and a way home', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await launch();
