@@ -2,7 +2,7 @@
   kind: definition
   title: Division euclidienne, multiples et diviseurs
   body: |
-    Faire la **division euclidienne** d'un entier positif $a$ par un entier $b$ non nul, c'est trouver le quotient $q$ et le reste $r$, entiers, tels que :
+    Faire la **division euclidienne** d'un entier positif $a$ par un entier $b$ strictement positif, c'est trouver le quotient $q$ et le reste $r$, entiers, tels que :
     $$a = b \times q + r \quad \text{avec} \quad 0 \le r < b$$
     Par exemple, $158 = 12 \times 13 + 2$.
     Quand le reste est nul, $a$ est un **multiple** de $b$, et $b$ est un **diviseur** de $a$. Ainsi $156 = 12 \times 13$ : 12 et 13 sont des diviseurs de 156.
@@ -12,6 +12,7 @@
   kind: definition
   title: Les critères de divisibilité
   body: |
+    Certains diviseurs d'un entier se repèrent en regardant ses chiffres.
     | Divisible par | Quand |
     | 2 | son chiffre des unités est pair |
     | 5 | il se termine par 0 ou 5 |

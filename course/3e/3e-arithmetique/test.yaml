@@ -23,7 +23,7 @@ questions:
     section: criteres
     points: 1.5
     prompt: |
-      Le nombre 58?4 a perdu son chiffre des dizaines. On sait qu'il est divisible par 3, mais pas par 9. Lequel de ces chiffres peut convenir ?
+      Un nombre de quatre chiffres commence par 58 et se termine par 4. Il est divisible par 3, mais pas par 9. Lequel de ces chiffres peut être son chiffre des dizaines ?
     right: $7$
     wrong:
       - choice: $1$
