@@ -97,7 +97,7 @@
     Dans une culture, le nombre de bactéries double toutes les 20 min. À midi, il y en a $4,8 \times 10^4$.
     a. Combien y en aura-t-il à 15 h ? Réponds en notation scientifique.
     b. Combien y en avait-il à 11 h ?
-    c. Les comptages ont lieu toutes les 20 min. À quelle heure dépasse-t-on pour la première fois un million ?
+    c. Les comptages ont lieu toutes les 20 min. À quelle heure compte-t-on pour la première fois plus d'un million de bactéries ?
   hint: |
     Compte les doublements. Remonter le temps correspond à un exposant négatif.
   answer: |

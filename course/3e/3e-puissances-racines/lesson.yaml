@@ -2,7 +2,7 @@
   kind: method
   title: Enchaîner des calculs de fractions
   body: |
-    Pour additionner ou soustraire, il faut un dénominateur commun. Pour multiplier, on multiplie en haut et en bas. Diviser par un nombre non nul, c'est multiplier par son inverse. Calculons :
+    Pour additionner ou soustraire, il faut un dénominateur commun. Pour multiplier, on multiplie les numérateurs entre eux et les dénominateurs entre eux. Diviser par un nombre non nul, c'est multiplier par son inverse. Calculons :
     $$A = \frac{5}{6} - \frac{7}{6} \div \frac{14}{15}$$
   steps:
     - |
@@ -92,7 +92,7 @@
   kind: example
   title: Une racine carrée dans une formule
   body: |
-    Une bille lâchée de $h$ mètres touche le sol après environ $\sqrt{\frac{h}{5}}$ secondes. Combien de temps tombe-t-elle depuis 45 m ? Et depuis 90 m ?
+    Une bille lâchée d'une hauteur de $h$ mètres touche le sol après environ $\sqrt{\frac{h}{5}}$ secondes. Combien de temps tombe-t-elle depuis 45 m ? Et depuis 90 m ?
   steps:
     - |
       On calcule d'abord ce qui est sous le radical : $\sqrt{\frac{45}{5}} = \sqrt{9} = 3$ s.
