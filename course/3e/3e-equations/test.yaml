@@ -160,7 +160,7 @@ questions:
           Tu as retiré les 50 € de la somme récoltée. S'ils manquent, le car coûte 50 € de plus.
       - choice: 450 €
         mistake: |
-          C'est la somme récoltée à 15 € par personne. Elle dépasse le prix de 40 €.
+          C'est la somme récoltée à 15 € par personne. Elle dépasse de 40 € le prix de la location.
     explanation: |
       Soit $x$ le nombre de participants. Le prix vaut $12x + 50$, et aussi $15x - 40$.
       L'équation $12x + 50 = 15x - 40$ donne $3x = 90$, donc $x = 30$. La location coûte $12 \times 30 + 50 = 410$ €.
