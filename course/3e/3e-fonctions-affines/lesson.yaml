@@ -139,4 +139,4 @@
       Le tarif A est moins cher de 1 à 5 entrées. Pour 6 entrées, les deux se valent. Le tarif B est moins cher à partir de 7 entrées.
   mood: thinking
   tutor: |
-    Chaque entrée avec la carte te fait gagner 3 €. Au bout de six, elle est remboursée. Attention au mot « moins cher » : à six, il y a seulement égalité.
+    Chaque entrée avec la carte te fait gagner 3 €. Au bout de six, elle est remboursée. Attention aux mots « moins cher » : à six, il y a seulement égalité.

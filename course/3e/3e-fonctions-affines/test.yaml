@@ -26,7 +26,7 @@ questions:
     section: lineaire
     points: 1.5
     prompt: |
-      Un magasin baisse tous ses prix de 20 %. La fonction linéaire $s$ associe le prix soldé au prix de départ, en euros. Quel est l'antécédent de 60 par $s$ ?
+      Un magasin baisse tous ses prix de 20 %. À chaque prix de départ, en euros, la fonction linéaire $s$ associe le prix soldé. Quel est l'antécédent de 60 par $s$ ?
     right: $75$
     wrong:
       - choice: $48$
