@@ -129,13 +129,13 @@ export default ({ plane, graph, panels, scratch, polar }) => {
       },
     ),
     trajet: graph(
-      'Le lutin va de (−40 ; −20) à (20 ; −20), puis monte jusqu’à (20 ; 30).',
+      'Le lutin va de (−40 ; −30) à (30 ; −30), puis monte jusqu’à (30 ; 20).',
       { x: [-60, 50, 10], y: [-40, 50, 10], xTicks: 20, yTicks: 20 },
       (g) => {
-        g.vector([-40, -20], [20, -20], { color: 'orange', bold: true });
-        g.vector([20, -20], [20, 30], { color: 'orange', bold: true });
-        g.point([-40, -20], { mark: 'dot', color: 'orange', label: 'départ', at: 's' });
-        g.text([20, 30], 'arrivée', { at: 'n', color: 'orange' });
+        g.vector([-40, -30], [30, -30], { color: 'orange', bold: true });
+        g.vector([30, -30], [30, 20], { color: 'orange', bold: true });
+        g.point([-40, -30], { mark: 'dot', color: 'orange', label: 'départ', at: 's' });
+        g.text([30, 20], 'arrivée', { at: 'n', color: 'orange' });
       },
     ),
     'bloc-carre': script(squareBlock, FLAG, face(90), 'carré (30)', forward(50), 'carré (60)'),

@@ -100,7 +100,7 @@
     La scène est munie d'un repère dont l'origine est au centre. Le bloc « aller à » place le lutin grâce à ses coordonnées. Le bloc « s'orienter à » choisit sa direction : 90 vers la droite, 0 vers le haut, $-90$ vers la gauche, 180 vers le bas.
     ![](orientations)
     « Avancer » déplace le lutin droit devant lui. « Tourner » le fait pivoter sur place, vers **sa** gauche (sens inverse des aiguilles d'une montre) ou vers **sa** droite.
-    Ci-dessous, il part de $(-40 ; -20)$, orienté à 90. Il avance de 60 pas, tourne à gauche de 90°, puis avance de 50 pas. Il arrive en $(20 ; 30)$.
+    Ci-dessous, il part de $(-40 ; -30)$, orienté à 90. Il avance de 70 pas, tourne à gauche de 90°, puis avance de 50 pas. Il arrive en $(30 ; 20)$.
   figure: trajet
   mood: thinking
   tutor: |
