@@ -15,11 +15,16 @@ test.beforeEach(({ page }) =>
 
 /** The clips that are playing and have got past their start. */
 const heard = (page) =>
-  page.evaluate(() => window.clips.flatMap((clip) => (!clip.paused && clip.currentTime > 0.1 ? clip.src.split('/').at(-1) : [])));
+  page.evaluate(() =>
+    window.clips.flatMap((clip) => (!clip.paused && clip.currentTime > 0.1 ? clip.src.split('/').at(-1) : [])),
+  );
 
-const expectOnly = (page, asset) => expect.poll(() => heard(page), { intervals: [100] }).toEqual([expect.stringContaining(asset.replace('.mp3', ''))]);
+const expectOnly = (page, asset) =>
+  expect.poll(() => heard(page), { intervals: [100] }).toEqual([expect.stringContaining(asset.replace('.mp3', ''))]);
 
-test('acceptance 2: in 4e the speaker plays the question, and the explanation plays after the answer', async ({ page }) => {
+test('acceptance 2: in 4e the speaker plays the question, and the explanation plays after the answer', async ({
+  page,
+}) => {
   const [question] = await startQuiz(page, '4e-pythagore', 'practice');
   await button(page, LISTEN).click();
   await expectOnly(page, question.audioPromptAsset);
@@ -56,7 +61,9 @@ test('Théo’s mouth moves while he speaks, and the button stops him', async ({
   await button(page, LISTEN).click();
   // A change of expression and a blink together make fewer frames than this.
   const frames = new Set();
-  await expect.poll(async () => frames.add(await robot.evaluate((canvas) => canvas.toDataURL())).size, { intervals: [40] }).toBeGreaterThan(18);
+  await expect
+    .poll(async () => frames.add(await robot.evaluate((canvas) => canvas.toDataURL())).size, { intervals: [40] })
+    .toBeGreaterThan(18);
   await button(page, 'Stop the audio').click();
   await expect.poll(() => heard(page)).toEqual([]);
 });
