@@ -18,7 +18,7 @@ export default ({ plane, space, panels, range, scale }) => {
     space(alt, { height: 230 }, (g) => {
       g.cylinder(radius, height, { fill: 'teal' });
       g.sphere(radius, { center: [0, 0, height], half: true, fill: 'blue' });
-      g.segment(O, [radius, 0, 0], { dashed: true, label: radiusLabel });
+      g.dimension(O, [radius, 0, 0], { label: radiusLabel, offset: -34 });
       g.dimension([radius, 0, 0], [radius, 0, height], { label: heightLabel, offset: -16 });
     });
 
@@ -54,19 +54,19 @@ export default ({ plane, space, panels, range, scale }) => {
     globe: space(
       "Le globe. Depuis le méridien de Greenwich, on suit l'équateur sur 50° vers l'est, puis un méridien sur 40° vers le nord, jusqu'à M.",
       (g) => {
-        const on = g.sphere(4, { meridians: [-25, 25], axis: true });
+        const on = g.sphere(4, { meridians: [0, 50], axis: true });
         g.path(
-          range(-25, 25).map((longitude) => on(0, longitude)),
+          range(0, 50).map((longitude) => on(0, longitude)),
           { color: 'blue', bold: true },
         );
         g.path(
-          range(0, 40).map((latitude) => on(latitude, 25)),
+          range(0, 40).map((latitude) => on(latitude, 50)),
           { color: 'orange', bold: true },
         );
-        g.point('M', on(40, 25), { mark: 'dot' });
-        g.text(on(-2, 0), '50° E', { at: 's', color: 'blue' });
-        g.text(on(20, 27), '40° N', { at: 'e', color: 'orange' });
-        g.text(on(20, -27), 'Greenwich', { at: 'w', size: 12 });
+        g.point('M', on(40, 50), { mark: 'dot' });
+        g.text(on(-2, 25), '50° E', { at: 's', color: 'blue' });
+        g.text(on(12, 48), '40° N', { at: 'w', color: 'orange' });
+        g.text(on(-25, -2), 'Greenwich', { at: 'w', size: 12 });
         g.text([4, 0, 0], 'Équateur', { at: 'e', size: 12 });
       },
     ),

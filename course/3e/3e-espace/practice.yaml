@@ -54,7 +54,7 @@ questions:
         mistake: |
           Un cylindre n'a pas de pointe : la section garde la même largeur.
     explanation: |
-      Le plan coupe les deux bases selon deux segments de même longueur, perpendiculaires à la direction de l'axe. La section est un rectangle.
+      La section a toute la hauteur du cylindre et garde la même largeur de haut en bas : c'est un rectangle.
   - id: volume-exact
     section: volume-boule
     prompt: |
