@@ -5,7 +5,7 @@ const project = (platform) => {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/screens'],
-    testMatch: ['**/*.test.js'],
+    testMatch: ['**/*.screen.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/screens/setup.js'],
     transform: { '\\.(mp3|webp|ttf)$': '<rootDir>/tests/screens/assetName.cjs', ...preset.transform },
     transformIgnorePatterns: [
