@@ -46,7 +46,7 @@ export default ({ barChart, numberLine, graph, range }) => {
       { x: [0, 500, 100], y: [0, 1, 0.25], xTitle: 'Lancers', yTitle: 'Fréquence de pile' },
       (g) => {
         g.hline(0.5);
-        g.path(frequencies(20270106), { color: 'blue' });
+        g.path(frequencies(123456789), { color: 'blue' });
         g.path(frequencies(987654321), { color: 'orange' });
       },
     ),
