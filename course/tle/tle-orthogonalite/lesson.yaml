@@ -59,7 +59,7 @@
     **Théorème.** Un vecteur non nul $\vec{n}$ est normal à un plan si et seulement s'il est orthogonal à **deux vecteurs non colinéaires** $\vec{u}$ et $\vec{v}$ de ce plan.
     En effet, tout vecteur du plan s'écrit $a\vec{u} + b\vec{v}$, et son produit scalaire avec $\vec{n}$ vaut $a \times 0 + b \times 0 = 0$.
     Le plan passant par $A$ et de vecteur normal $\vec{n}$ est l'ensemble des points $M$ tels que $\vec{AM} \cdot \vec{n} = 0$.
-    Deux plans sont **parallèles** si leurs vecteurs normaux sont colinéaires, **perpendiculaires** s'ils sont orthogonaux.
+    Deux plans sont **parallèles** si leurs vecteurs normaux sont colinéaires, **perpendiculaires** si ces vecteurs sont orthogonaux.
   figure: normal
   mood: warning
   tutor: |
