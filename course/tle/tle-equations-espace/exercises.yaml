@@ -36,7 +36,7 @@
 - id: trois-positions
   stars: 2
   statement: |
-    Dans un repère, $P$ a pour équation $x - y + 2z - 3 = 0$. Étudie son intersection avec chaque droite, où $t \in \R$.
+    Dans un repère, le plan $P$ a pour équation $x - y + 2z - 3 = 0$. Étudie son intersection avec chaque droite, où $t \in \R$.
     a. Les points $(1 + t ; t ; 1)$.
     b. Les points $(2t ; 1 ; 1 - t)$.
     c. Les points $(t ; 1 - t ; t)$.
@@ -97,11 +97,11 @@
   statement: |
     Dans un repère orthonormé d'unité 1 m, deux pans de toit sont dans les plans d'équations $x - y + z = 4$ et $-x + y + z = 6$.
     a. Montre que ces plans sont sécants et donne une représentation paramétrique de leur intersection $d$.
-    b. Une lampe est en $M(4 ; 1 ; 3)$. Détermine le point $K$ de $d$ le plus proche de $M$, puis la longueur $MK$.
+    b. Le sommet d'une antenne est en $M(4 ; 1 ; 3)$. Détermine le point $K$ de $d$ le plus proche de $M$, puis la longueur $MK$.
   hint: |
     Additionne les deux équations. Ensuite, $\vec{MK}$ doit être orthogonal à $d$.
   answer: |
-    $K(2 ; 3 ; 5)$ et $MK = 2\sqrt{3}$ m.
+    Les points $(t ; 1 + t ; 5)$ ; $K(2 ; 3 ; 5)$ et $MK = 2\sqrt{3}$ m.
   solution: |
     a. Les vecteurs normaux $(1 ; -1 ; 1)$ et $(-1 ; 1 ; 1)$ ne sont pas colinéaires : les plans sont sécants. La somme des équations donne $z = 5$, puis $y = x + 1$. La droite $d$ est formée des points $(t ; 1 + t ; 5)$, où $t \in \R$.
     b. Le point $K$ est le projeté orthogonal de $M$ sur $d$. Le vecteur $\vec{MK}(t - 4 ; t ; 2)$ est orthogonal à $(1 ; 1 ; 0)$ si et seulement si $2t - 4 = 0$.

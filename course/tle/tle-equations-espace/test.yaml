@@ -159,7 +159,7 @@ questions:
         mistake: |
           Tu as ajouté les cotes sans leurs coefficients.
     explanation: |
-      Il faut $\vec{w} = a\vec{u} + b\vec{v}$. Les équations $a + 2b = 4$ et $2a + b = 5$ donnent $a = 2$ et $b = 1$. Alors $m = a - b = 1$.
+      Comme $\vec{u}$ et $\vec{v}$ ne sont pas colinéaires, il faut $\vec{w} = a\vec{u} + b\vec{v}$. Les équations $a + 2b = 4$ et $2a + b = 5$ donnent $a = 2$ et $b = 1$. Alors $m = a - b = 1$.
     check:
       python: |
         print(next(a - b for a in range(-9, 9) for b in range(-9, 9) if (a + 2*b, 2*a + b) == (4, 5)))
