@@ -112,7 +112,7 @@
   figure: implication
   mood: warning
   tutor: |
-    Si c'est un chat, alors il a des moustaches. Mais tout ce qui a des moustaches n'est pas un chat ! Une implication ne te donne jamais sa réciproque en cadeau.
+    Si c'est un chat, alors il a des moustaches. Mais un phoque a des moustaches sans être un chat ! Une implication ne te donne jamais sa réciproque en cadeau.
 - id: equivalence
   kind: example
   title: Démontrer une équivalence
