@@ -15,4 +15,4 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 90_000 };
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 90_000 };
