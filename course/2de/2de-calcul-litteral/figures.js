@@ -25,7 +25,8 @@ export default ({ plane }) => ({
     },
   ),
   't-allee': plane('Un bassin carré de côté x, entouré d’une allée de 2 mètres de large.', (g) => {
-    g.rect([0, 0], 10, 10, { fill: 'amber' });
+    g.rect([0, 0], 10, 10);
+    g.text([5, 9], 'allée');
     g.rect([2, 2], 6, 6, { fill: 'blue', label: 'bassin' });
     g.text([5, 2], '$x$', { at: 'n' });
     g.dimension([8, 5], [10, 5], { label: '2 m', offset: 0 });
