@@ -142,7 +142,7 @@ questions:
     section: difference
     points: 2.5
     prompt: |
-      Pour tout $n \in \N$, $u_n = \frac{n + 5}{n + 1}$. Quelle expression de $u_{n+1} - u_n$ permet d'étudier le sens de variation ?
+      Pour tout $n \in \N$, $u_n = \frac{n + 5}{n + 1}$. Pour étudier le sens de variation, on calcule $u_{n+1} - u_n$. Que trouve-t-on ?
     right: $\frac{-4}{(n + 1)(n + 2)}$
     wrong:
       - choice: $\frac{4}{(n + 1)(n + 2)}$
