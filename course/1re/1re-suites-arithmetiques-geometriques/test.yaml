@@ -153,7 +153,7 @@ questions:
     section: seuil
     points: 2
     prompt: |
-      Une vidéo est vue 300 fois le jour 1, puis deux fois plus chaque jour que la veille. Qu'affiche ce programme ?
+      Une vidéo est vue 300 fois le jour 1, puis, chaque jour, deux fois plus que la veille. Qu'affiche ce programme ?
       ```python
       u = 300
       s = 300
@@ -204,7 +204,7 @@ questions:
     section: somme-arithmetique
     points: 2.5
     prompt: |
-      On empile 210 tuyaux : un seul au sommet, deux sur la rangée en dessous, puis trois, etc. Toutes les rangées sont complètes. Combien y en a-t-il ? On donne $41^2 = 1681$.
+      On empile 210 tuyaux : un seul au sommet, deux sur la rangée en dessous, puis trois, etc. Toutes les rangées sont complètes. Combien y a-t-il de rangées ? On donne $41^2 = 1681$.
     right: $20$
     wrong:
       - choice: $21$
