@@ -82,7 +82,7 @@ questions:
         mistake: |
           Tu as inversé le signe de $4 - x$, qui est positif avant $4$.
     explanation: |
-      Le premier facteur est positif pour $x \le 4$, le second pour $x \ge 1$. Ils ne sont jamais négatifs ensemble, donc $S = [1 ; 4]$.
+      Le premier facteur est positif pour $x \le 4$, le second pour $x \ge 1$. Ils ne sont jamais strictement négatifs ensemble, donc $S = [1 ; 4]$.
     check:
       solve: |
         (4 - x)(\e^x - \e) \ge 0
