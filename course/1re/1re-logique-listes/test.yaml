@@ -108,7 +108,7 @@ questions:
     section: absurde
     points: 2
     prompt: |
-      On range 43 livres sur 6 étagères. Quel est le plus grand entier $k$ pour lequel on est sûr qu'une étagère porte au moins $k$ livres ?
+      On range 43 livres sur 6 étagères. Quel est le plus grand entier $k$ pour lequel on est sûr qu'au moins une étagère porte au moins $k$ livres ?
     right: $8$
     wrong:
       - choice: $7$
