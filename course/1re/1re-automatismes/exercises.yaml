@@ -62,7 +62,7 @@
   hint: |
     Les bords de la boîte sont les quartiles.
   answer: |
-    A : 25 et 10 min ; B : 20 et 20 min ; la ligne A dans les deux cas.
+    a. Médianes : 25 et 20 min ; écarts : 10 et 20 min ; b. et c. la ligne A.
   solution: |
     a. Pour A, la médiane est 25 min et l'écart interquartile vaut $30 - 20 = 10$ minutes. Pour B, la médiane est 20 min et l'écart vaut $35 - 15 = 20$ minutes.
     b. La ligne A est la plus régulière : son écart interquartile et son étendue sont plus petits.

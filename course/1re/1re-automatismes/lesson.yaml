@@ -144,7 +144,7 @@
     - |
       Pour « à vélo **sachant** que c'est une fille », on divise par l'effectif des filles : $P_F(V) = \frac{6}{20} = 0,3$. À l'inverse, $P_V(F) = \frac{6}{21}$.
     - |
-      Sur un arbre, le second niveau porte les probabilités conditionnelles. Les branches issues d'un même nœud ont pour somme $1$.
+      Sur un arbre, le second niveau porte les probabilités conditionnelles. Les probabilités des branches issues d'un même nœud ont pour somme $1$.
       ![](arbre-velo)
     - |
       On multiplie le long d'un chemin, et on additionne les chemins qui conviennent : $P(V) = 0,4 \times 0,3 + 0,6 \times 0,5 = 0,42$.
