@@ -119,7 +119,7 @@
   hint: |
     Pour la limite, pose $X = 0,5t$. Applique ensuite le corollaire de chaque côté du maximum.
   answer: |
-    Solutions proches de 0,71 et 4,31 ; l'antalgique est efficace pendant environ 3,6 h.
+    $0,71 < t_1 < 0,72$ et $4,30 < t_2 < 4,31$ ; environ 3,6 h.
   solution: |
     a. $C'(t) = (20 - 10t)\e^{-0,5t}$ a le signe de $2 - t$. Donc $C$ croît strictement sur $[0 ; 2]$, de 0 à $40\e^{-1} \approx 14,7$, puis décroît strictement.
     Avec $X = 0,5t$, $C(t) = 40X\e^{-X}$. Par croissances comparées, la limite en $+\infty$ est 0.
