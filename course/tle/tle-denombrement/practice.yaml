@@ -50,7 +50,7 @@ questions:
           C'est le nombre de cases, obtenu en additionnant les choix de chaque question.
       - choice: $120$
         mistake: |
-          Tu as compté des listes sans répétition. On peut cocher la même lettre à plusieurs questions.
+          Tu as calculé $5!$, comme si un choix disparaissait à chaque étape. Chaque question garde ses 4 réponses possibles.
     explanation: |
       Une grille remplie est un 5-uplet d'un ensemble à 4 éléments. Il y en a $4^5 = 1024$.
     check:
