@@ -177,7 +177,7 @@ questions:
     wrong:
       - choice: 1 000 g
         mistake: |
-          Tu as donné au nouveau melon autant de poids qu'aux trois autres réunis.
+          Tu as fait la moyenne de 800 et de 1 200, comme s'il n'y avait que deux melons.
       - choice: 500 g
         mistake: |
           Tu as divisé $800 + 1 200$ par 4, comme si les trois melons pesaient 800 g en tout.
