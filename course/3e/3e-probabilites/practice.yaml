@@ -135,7 +135,7 @@ questions:
   - id: prevoir
     section: frequences
     prompt: |
-      Une roue fait gagner avec la probabilité $\frac{3}{20}$. Sur 4 000 parties, de quel nombre le nombre de parties gagnées sera-t-il sans doute proche ?
+      Une roue fait gagner avec la probabilité $\frac{3}{20}$. Sur 4 000 parties, combien environ peut-on s'attendre à en gagner ?
     right: $600$
     wrong:
       - choice: $200$
