@@ -57,7 +57,7 @@
   hint: |
     Le signe de $f'$ et ses variations ne répondent pas à la même question. En c, pense à la tangente au point d'abscisse 1.
   answer: |
-    $f$ croît sur $[-2 ; 2]$ puis décroît ; concave sur $[0 ; 4]$, convexe ailleurs ; inflexions en 0 et 4.
+    $f$ croît sur $[-2 ; 2]$ puis décroît ; concave sur $[0 ; 4]$, convexe sur $[-2 ; 0]$ et sur $[4 ; 5]$ ; inflexions en 0 et 4.
   solution: |
     a. $f'$ est positive sur $[-2 ; 2]$ et négative sur $[2 ; 5]$. Donc $f$ est croissante sur $[-2 ; 2]$ et décroissante sur $[2 ; 5]$.
     b. $f'$ est croissante sur $[-2 ; 0]$ et sur $[4 ; 5]$ : $f$ est convexe sur chacun de ces intervalles. $f'$ est décroissante sur $[0 ; 4]$ : $f$ y est concave.
