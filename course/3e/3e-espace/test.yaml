@@ -105,7 +105,7 @@ questions:
     section: agrandir
     points: 2
     prompt: |
-      Une statue en bronze plein mesure 1,50 m et pèse 250 kg. On en fait une réduction de 30 cm, en bronze plein elle aussi. Quelle est sa masse ?
+      Une statue en bronze plein mesure 1,50 m et pèse 250 kg. On en fait une réduction haute de 30 cm, en bronze plein elle aussi. Quelle est la masse de cette réduction ?
     right: 2 kg
     wrong:
       - choice: 50 kg
