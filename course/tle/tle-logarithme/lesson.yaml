@@ -145,7 +145,7 @@
     $$\lim_{h \to 0} \frac{\ln(1 + h)}{h} = 1$$
   mood: thinking
   tutor: |
-    Le logarithme d'un milliard ne vaut même pas 21. Il finit par dépasser n'importe quel nombre, mais très lentement. Dans un produit ou un quotient indéterminé, la puissance de $x$ l'emporte sur $\ln x$.
+    Le logarithme d'un milliard ne vaut même pas 21. Pourtant, $\ln x$ finit par dépasser n'importe quel nombre, mais très lentement. Dans un produit ou un quotient indéterminé, la puissance de $x$ l'emporte sur $\ln x$.
 - id: etude
   kind: example
   title: Étudier une fonction avec un logarithme
