@@ -156,4 +156,4 @@
     - |
       Exécute une seule fois ce qui suit la boucle : $27 + 5 = 32$. Le lutin dit 32.
   tutor: |
-    Joue au robot, comme moi : une ligne à la fois, sans rien deviner. Une variable n'a pas de mémoire, sa nouvelle valeur efface l'ancienne.
+    Joue au robot, comme moi : une ligne à la fois, sans rien deviner. Une variable ne garde qu'une valeur à la fois : la nouvelle efface l'ancienne.
