@@ -85,7 +85,7 @@
   solution: |
     a. On développe : $60x - x^2 - 600 + 10x$, ce qui est bien $B(x)$.
     b. Le facteur $x - 10$ est positif après 10, et $60 - x$ est positif avant 60. Ils ne sont jamais négatifs ensemble. Le bénéfice est donc strictement positif pour $x \in ]10 ; 60[$.
-    c. On a $B(x) - 600 = -x^2 + 70x - 1200$. En développant, on vérifie que cela vaut $(x - 30)(40 - x)$.
+    c. On a $B(x) - 600 = -x^2 + 70x - 1200$. On cherche une forme $(x - 30)(a - x)$. Son terme constant est $-30a$, qui doit valoir $-1200$ : donc $a = 40$. En développant, on vérifie que $B(x) - 600 = (x - 30)(40 - x)$.
     Ce produit est négatif avant 30, positif entre 30 et 40, négatif ensuite. Il faut produire entre 30 kg et 40 kg, bornes incluses.
 - id: quotient-et-nombre
   stars: 3

@@ -24,7 +24,7 @@ questions:
     section: determiner
     points: 2
     prompt: |
-      Sur une montagne, on modélise la température par une fonction affine de l'altitude. Il fait 9 °C à 500 m et 3 °C à 1 500 m. Au-dessus de quelle altitude la température devient-elle négative ?
+      Sur une montagne, on modélise la température par une fonction affine de l'altitude. Il fait 9 °C à 500 m et 3 °C à 1 500 m. À partir de quelle altitude la température devient-elle négative ?
     right: 2 000 m
     wrong:
       - choice: 1 500 m
