@@ -86,7 +86,7 @@
     Dans une usine, 5 % des cartes électroniques sont défectueuses. Un test rejette 96 % des cartes défectueuses et 2 % des autres. Arrondis au millième.
     a. Montre qu'une carte est rejetée avec la probabilité $0,067$.
     b. Une carte est rejetée. Quelle est la probabilité qu'elle soit défectueuse ?
-    c. On teste $40$ cartes, prélevées comme avec remise. Calcule la probabilité d'au moins $4$ rejets.
+    c. On teste $40$ cartes ; leur choix est assimilé à un tirage avec remise. Calcule la probabilité d'au moins $4$ rejets.
     d. Combien de cartes peut-on tester au maximum pour que la probabilité de n'avoir aucun rejet dépasse $0,5$ ?
   hint: |
     Commence par un arbre. Le résultat de la question a devient le paramètre d'une loi binomiale.
@@ -119,7 +119,7 @@
 - id: majorite
   stars: 3
   statement: |
-    Un signal transmet un chiffre, $0$ ou $1$, avec une probabilité d'erreur $p$, où $0 < p < 1$. On envoie trois fois le même chiffre, de façon indépendante, et on retient le résultat majoritaire.
+    Un canal de communication transmet un chiffre, $0$ ou $1$, avec une probabilité d'erreur $p$, où $0 < p < 1$. On envoie trois fois le même chiffre, de façon indépendante, et on retient le résultat majoritaire.
     a. Montre que la probabilité de retenir le mauvais chiffre est $f(p) = 3p^2 - 2p^3$. Calcule $f(0,1)$.
     b. Pour quelles valeurs de $p$ ce procédé est-il plus fiable qu'un seul envoi ?
   hint: |

@@ -114,6 +114,7 @@
       Traduis la condition : $1 - 0,92^n \ge 0,9$ équivaut à $0,92^n \le 0,1$.
     - |
       La suite $(0,92^n)$ est décroissante. Un tableau de valeurs donne $0,92^{27} \approx 0,105$ et $0,92^{28} \approx 0,097$.
+      Si tu as étudié le logarithme : comme $\ln(0,92) < 0$, la condition équivaut à $n \ge \frac{\ln(0,1)}{\ln(0,92)}$, et ce quotient vaut environ $27,6$.
     - |
       Conclus : il faut au moins $28$ pochettes.
   tutor: |

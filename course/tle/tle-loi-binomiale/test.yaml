@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: $0,900$
         mistake: |
-          C'est la probabilité d'être bloqué sachant qu'il est frauduleux.
+          C'est la probabilité qu'un paiement soit bloqué sachant qu'il est frauduleux.
       - choice: $0,009$
         mistake: |
           Tu t'es arrêté à l'intersection des deux évènements.
@@ -46,7 +46,7 @@ questions:
     section: calculer
     points: 2
     prompt: |
-      Un atelier fournit 60 % des vases, dont 5 % sont fêlés ; un autre fournit le reste, dont 17,5 % sont fêlés. On prélève $12$ vases, comme avec remise. Quelle est, au millième, la probabilité qu'exactement deux soient fêlés ?
+      Un atelier fournit 60 % des vases, dont 5 % sont fêlés ; un autre fournit le reste, dont 17,5 % sont fêlés. On prélève $12$ vases, ce que l'on assimile à un tirage avec remise. Quelle est, au millième, la probabilité qu'exactement deux soient fêlés ?
     right: $0,230$
     wrong:
       - choice: $0,003$
@@ -142,7 +142,7 @@ questions:
           Avec $14$ bornes, le risque est encore d'environ $0,061$.
       - choice: $16$
         mistake: |
-          Il manque des bornes si $X > k$, et non si $X \ge k$.
+          Avec $k$ bornes, il en manque si la demande $X$ vérifie $X > k$, et non si $X \ge k$.
     explanation: |
       La demande $X$ suit la loi $\mathcal{B}(50 ; 0,2)$. On a $P(X \le 14) \approx 0,939$ et $P(X \le 15) \approx 0,969$ : le seuil $0,95$ est franchi à $15$.
     check:
