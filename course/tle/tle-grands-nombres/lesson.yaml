@@ -13,7 +13,7 @@
   kind: definition
   title: Variance d'un multiple et d'une somme
   body: |
-    La variance $V(X)$ est l'espérance de $(X - E(X))^2$. L'écart type est $\sigma(X) = \sqrt{V(X)}$. Pour tous réels $a$ et $b$ :
+    La variance $V(X)$ est l'espérance de $(X - E(X))^2$ ; elle vaut aussi $E(X^2) - (E(X))^2$. L'écart type est $\sigma(X) = \sqrt{V(X)}$. Pour tous réels $a$ et $b$ :
     $$V(aX + b) = a^2 V(X)$$
     $$\sigma(aX + b) = |a| \sigma(X)$$
     Deux variables $X$ et $Y$ sont **indépendantes** si, pour toutes valeurs $x$ et $y$, les évènements $X = x$ et $Y = y$ le sont. C'est le cas lorsqu'elles proviennent d'épreuves indépendantes.
@@ -118,7 +118,7 @@
   kind: diagram
   title: La loi des grands nombres
   body: |
-    **Théorème.** Soit $M_n$ la moyenne d'un échantillon de taille $n$ d'une loi d'espérance $\mu$. Pour tout réel $\delta > 0$ :
+    **Théorème.** Soit $M_n$ la moyenne d'un échantillon de taille $n$ d'une loi d'espérance $\mu$ et de variance $V$. Pour tout réel $\delta > 0$ :
     $$\lim_{n \to +\infty} P(|M_n - \mu| \ge \delta) = 0$$
     **Démonstration.** Cette probabilité est comprise entre $0$ et $\frac{V}{n\delta^2}$, qui tend vers $0$. Le théorème des gendarmes conclut.
     Pour une loi de Bernoulli, $M_n$ est la **fréquence** des succès : sur un grand échantillon, elle a de fortes chances d'être proche de $p$. Voici deux séries simulées de lancers d'une pièce équilibrée.
@@ -130,7 +130,7 @@
   kind: example
   title: Estimer une proportion inconnue
   body: |
-    On interroge $2000$ personnes, comme avec remise, pour estimer une proportion $p$. Majorer le risque que la fréquence observée s'écarte de $p$ d'au moins $0,05$.
+    On interroge $2000$ personnes pour estimer une proportion $p$ ; leur choix est assimilé à un tirage avec remise. Majorer le risque que la fréquence observée s'écarte de $p$ d'au moins $0,05$.
   steps:
     - |
       La fréquence est la moyenne d'un échantillon d'une loi de Bernoulli, d'espérance $p$ et de variance $p(1 - p)$.

@@ -127,7 +127,7 @@ questions:
     section: concentration
     points: 2
     prompt: |
-      On fait la moyenne de $500$ mesures indépendantes, de même loi, d'espérance $\mu$ et d'écart type $4$. Pour quel plus petit $\delta$ l'inégalité de concentration garantit-elle que cette moyenne est à moins de $\delta$ de $\mu$, avec une probabilité d'au moins $0,95$ ?
+      On fait la moyenne de $500$ mesures indépendantes, de même loi, d'espérance $\mu$ et d'écart type $4$. Quel est le plus petit $\delta$ pour lequel l'inégalité de concentration garantit que cette moyenne est à moins de $\delta$ de $\mu$, avec une probabilité d'au moins $0,95$ ?
     right: $0,8$
     wrong:
       - choice: $0,64$
@@ -147,7 +147,7 @@ questions:
     section: sondage
     points: 2.5
     prompt: |
-      On veut estimer une proportion inconnue $p$ à moins de $0,02$ près, avec une probabilité d'au moins $0,9$. Quelle plus petite taille d'échantillon l'inégalité de concentration garantit-elle, quel que soit $p$ ?
+      On veut estimer une proportion inconnue $p$ à moins de $0,02$ près, avec une probabilité d'au moins $0,9$. À partir de quelle taille d'échantillon l'inégalité de concentration le garantit-elle, quel que soit $p$ ?
     right: $6250$
     wrong:
       - choice: $125$
