@@ -135,7 +135,7 @@
   hint: |
     Pour $t \ge 0$, le dénominateur est compris entre $\e^t$ et $2\e^t$.
   answer: |
-    $F$ est croissante et majorée par $1 - (x + 1)\e^{-x}$ ; $(u_n)$ converge, avec $\frac{1}{2} \le \ell \le 1$.
+    $F$ est croissante et $F(x) \le 1 - (x + 1)\e^{-x}$ ; $(u_n)$ converge, avec $\frac{1}{2} \le \ell \le 1$.
   solution: |
     a. La fonction intégrée est continue, donc $F$ est dérivable et $F'(x) = \frac{x}{\e^x + 1} \ge 0$ : $F$ est croissante.
     b. Pour $t \ge 0$, $\e^t + 1 \ge \e^t$, donc $\frac{t}{\e^t + 1} \le t\e^{-t}$. On intègre de 0 à $x$, avec $0 \le x$.
