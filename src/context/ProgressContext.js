@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useState, useSyncExternalStore } from 'r
 import { AppState } from 'react-native';
 import { createProgress } from '../domain/progress/progress';
 import { settingOf } from '../domain/progress/selectors';
-import { paintedOrHidden } from '../services/frames';
+import { painted } from '../services/frames';
 import { deviceStorage } from '../services/storage';
 import { strings } from '../strings';
 import { useToast } from './ToastContext';
@@ -16,7 +16,7 @@ export function ProgressProvider({ storage = deviceStorage, children }) {
       storage,
       now: () => Date.now(),
       random: Math.random,
-      whenIdle: paintedOrHidden,
+      painted,
       onTrouble: (trouble) => showToast(strings.storage[trouble]),
     }),
   );

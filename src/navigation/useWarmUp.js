@@ -3,10 +3,8 @@ import { skiaLoader } from '../components/robot/skiaLoader';
 import { useProgressActions } from '../context/ProgressContext';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { innerLoader } from '../screens/innerLoader';
-import { afterPaint } from '../services/frames';
+import { painted } from '../services/frames';
 import { keepForOffline } from '../services/offline';
-
-const painted = () => new Promise(afterPaint);
 
 /** Once the first screen is drawn, loads the rest in the order it will be wanted. Returns the value of `SkiaContext`. */
 export function useWarmUp(isDrawn) {

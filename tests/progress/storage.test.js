@@ -166,6 +166,18 @@ test('two tabs keep each other’s progress', async () => {
   assert.deepEqual([state.attempts.length, state.chapters.length, recordOf(state, '6e').totalPoints], [2, 2, 20]);
 });
 
+test('opening a second tab does not interrupt a practice quiz in the first', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  const id = app.startQuiz(quizNamed('a.practice'));
+  await app.save();
+  await launch(storage);
+  await app.refresh();
+  await app.answer(id, 0, 1);
+  assert.equal(attemptOf(app.getState(), id).status, 'in_progress');
+  assert.equal(storage.items('attempts')[0].answers[0], 1);
+});
+
 test('runs keep their latest 2,000, and totals never shrink', async () => {
   const storage = createMemoryStorage();
   const app = await launch(storage);

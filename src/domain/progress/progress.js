@@ -13,8 +13,8 @@ const effectsOfAttempts = (finished) => ({
 });
 
 /** All that a pupil can do to their progress. An action shows at once; its promise settles once a save was tried. */
-export function createProgress({ storage, now, random, onTrouble, whenIdle }) {
-  const store = createStore(storage, onTrouble, whenIdle);
+export function createProgress({ storage, now, random, onTrouble, painted }) {
+  const store = createStore(storage, onTrouble);
   const startedHere = new Set();
   const today = () => new Date(now()).toISOString();
 
@@ -22,10 +22,10 @@ export function createProgress({ storage, now, random, onTrouble, whenIdle }) {
     const attempt = attemptOf(store.getState(), id);
     if (attempt?.status !== 'in_progress') return undefined;
     const next = update(attempt);
-    return store.change({
-      attempts: changes.putAttempt(next),
-      ...(next.status === 'finished' && effectsOfAttempts([next])),
-    });
+    const attempts = changes.putAttempt(next);
+    if (next.status === 'finished') return store.change({ attempts, ...effectsOfAttempts([next]) });
+    // An answer shows before a long history is written again. Going to the background saves it at once.
+    return store.change({ attempts }, painted?.());
   }
 
   return {
@@ -53,8 +53,8 @@ export function createProgress({ storage, now, random, onTrouble, whenIdle }) {
       await saved;
     },
 
-    /** Picks up what another tab has saved. */
-    refresh: () => store.open(COLLECTIONS),
+    /** Picks up what another tab has saved, but not its attempts: it takes a quiz that runs here for a dead one. */
+    refresh: () => store.open(COLLECTIONS.filter((name) => name !== 'attempts')),
 
     setSetting: (name, value) => store.change({ settings: changes.putSetting(name, value) }),
 

@@ -10,9 +10,9 @@ const applyAll = (changes, items) => changes.reduce((current, change) => change(
  * been applied to a fresh read of the document and written. So neither a failed read nor another tab makes a write lose
  * anything. Changes must be safe to apply twice, since a write that reports failure may have landed.
  *
- * `onTrouble` hears 'unread', 'unsaved', 'corrupt' or 'newer'. Each save first awaits `whenIdle`.
+ * `onTrouble` hears 'unread', 'unsaved', 'corrupt' or 'newer'.
  */
-export function createStore(storage, onTrouble, whenIdle = async () => {}) {
+export function createStore(storage, onTrouble) {
   const slots = Object.fromEntries(COLLECTIONS.map((name) => [name, { text: null, items: [], pending: [] }]));
   const listeners = new Set();
   let state = Object.fromEntries(COLLECTIONS.map((name) => [name, []]));
@@ -83,7 +83,6 @@ export function createStore(storage, onTrouble, whenIdle = async () => {}) {
   /** Writes all that is pending, earlier failures included. */
   const save = () =>
     enqueue(async () => {
-      await whenIdle();
       for (const name of COLLECTIONS) {
         if (slots[name].pending.length) await write(name).catch(() => onTrouble('unsaved'));
       }
@@ -101,12 +100,12 @@ export function createStore(storage, onTrouble, whenIdle = async () => {}) {
 
     open: (names) => enqueue(() => Promise.all(names.map((name) => read(name).catch(() => onTrouble('unread'))))),
 
-    /** `changes` maps collections to their change. They show together. */
-    change(changes) {
+    /** `changes` maps collections to their change. They show together, and are saved at once or `after` a promise. */
+    change(changes, after) {
       const entries = Object.entries(changes);
       for (const [name, change] of entries) slots[name].pending.push(change);
       publish(Object.fromEntries(entries.map(([name, change]) => [name, change(state[name])])));
-      return save();
+      return after ? after.then(save) : save();
     },
 
     erase(names) {
