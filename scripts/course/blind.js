@@ -3,7 +3,8 @@ import { createHash } from 'node:crypto';
 import { readSoundChapter } from './readChapter.js';
 import { choicesOf, questionsOf } from './walk.js';
 
-const [id, answers] = process.argv.slice(2);
+const [id, ...letters] = process.argv.slice(2);
+const answers = letters.join('');
 const source = readSoundChapter(id);
 const LETTERS = 'ABCD';
 
