@@ -1,11 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { pathToFileURL } from 'node:url';
+import { placesOf } from '../course/paths.js';
 import { toSvg } from './core/figure.js';
 import { kit } from './kit.js';
 
-export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
-export const imagesDir = (chapterId) => join(ROOT, 'assets', 'figures', chapterId);
+export const imagesDir = (chapterId) => placesOf(chapterId).figures;
 
 export function readManifest(dir) {
   const file = join(dir, 'figures.json');

@@ -1,7 +1,8 @@
 // Usage: node scripts/figures/render.js [chapter ids…]
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
-import { ROOT, drawChapter, imagesDir } from './chapter.js';
+import { ROOT } from '../course/paths.js';
+import { drawChapter, imagesDir } from './chapter.js';
 import { writeContactSheet, writeImages } from './images.js';
 
 const folders = (dir) =>
