@@ -148,6 +148,12 @@ const SOUND = {
     [{ test: r`\isprime(X)` }, '29 § 27 § 1'],
     [{ test: r`X \bmod 3 = 0 \land \lnot(X \bmod 2 = 0)` }, '27 § 24'],
     [{ test: 'X(X + 1) = 12' }, '3 § 4'],
+    [{ test: 'X(-x) = -X(x)' }, '$x^3$ § $x^2$ § $x + 1$'],
+    [{ test: r`X''(x) = -X(x) \land -2X'(0) = -2` }, r`$\sin(x)$ § $\cos(x)$ § $x$`],
+    [
+      { claims: { impaire: 'f(-1) = -f(1)', 'pas impaire': r`f(-1) \ne -f(1)` }, let: ['f(x) = x^2 + x'] },
+      'Pas impaire § Impaire',
+    ],
     [{ test: r`X \in ]1 ; 2]` }, '2 § 1'],
     [{ test: r`X_1 + X_2 = 5 \land X_1 - X_2 = 1` }, '$x = 3$ et $y = 2$ § $(2 ; 3)$ § 3'],
     [{ test: 'X_1 < X_2 < X_3' }, '$1,05 < 1,2 < 1,25$ § 1,2 ; 1,05 ; 1,25'],
@@ -185,6 +191,10 @@ const SOUND = {
     [{ python: 'print([k * k for k in range(3)])' }, '`[0, 1, 4]` § `[1, 4, 9]`'],
     [{ python: 'print(0.1 + 0.2, 1 + 1)' }, '0,3 et 2 § 2 et 0,3'],
     [{ python: 'print(2 / 3)', round: '2' }, '0,67 § 0,66'],
+    [{ python: 'print(f"[{22 / 10} ; {23 / 10}]")' }, '$[2,2 ; 2,3]$ § $[2,3 ; 2,4]$ § $]2,2 ; 2,3]$'],
+    [{ python: 'print("]", -1 / 2, ";", 1e999, "[")' }, r`$]-\frac{1}{2} ; +\infty[$ § $[-0,5 ; +\infty[$`],
+    [{ python: 'print([1 / 3, 2 / 3])', round: '2' }, r`$\alpha \in [0,33 ; 0,67]$ § $\alpha \in [0,33 ; 0,66]$`],
+    [{ python: 'print([1 + 1, 3])' }, '$(2 ; 3)$ § $(3 ; 2)$'],
   ],
 };
 

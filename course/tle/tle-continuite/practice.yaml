@@ -132,7 +132,13 @@ questions:
           Ces deux images dépassent 1 : il en faut une de chaque côté.
     explanation: |
       On a $f(2,2) > 1$ et $f(2,3) < 1$. La solution est donc entre 2,2 et 2,3.
-    unchecked: read in the table
+    check:
+      python: |
+        x = [2.1, 2.2, 2.3, 2.4]
+        y = [1.7, 1.2, 0.6, -0.1]
+        for k in range(3):
+            if y[k] >= 1 >= y[k + 1]:
+                print(f"[{x[k]} ; {x[k + 1]}]")
   - id: deux-etapes
     section: dichotomie
     prompt: |

@@ -1,4 +1,5 @@
 import { Unreadable } from '../errors.js';
+import { interval } from '../maths/sets.js';
 import { hasBlanks, runPython, trimOutput } from '../python.js';
 import { judgeValue } from './agreement.js';
 
@@ -16,6 +17,18 @@ function numbersOf(output) {
   if (!words.length || !words.every((word) => NUMBER.test(word))) return undefined;
   return words.length === 1 ? Number(words[0]) : words.map(Number);
 }
+
+const END = String.raw`([-+]?(?:inf|\d+(?:\.\d+)?(?:e[-+]?\d+)?))`;
+const INTERVAL = new RegExp(String.raw`^([[\]]) *${END} *[;,] *${END} *([[\]])$`);
+
+/** The interval that an output such as `]2.2 ; inf[` writes. A list of two numbers is a closed one. */
+function intervalOf(output) {
+  const [, opening, from, to, closing] = INTERVAL.exec(output) ?? [];
+  const number = (end) => Number(end.replace('inf', 'Infinity'));
+  return opening && interval(number(from), number(to), opening === '[', closing === ']');
+}
+
+const showsInterval = (choice) => choice.main.some((item) => item.member.includes('Interval'));
 
 const plain = (text) =>
   text
@@ -35,7 +48,8 @@ export async function python(source, context) {
   const printed = trimOutput(output);
   if (!printed) throw new Unreadable('Python prints nothing');
 
-  const expected = numbersOf(printed);
+  const numbers = numbersOf(printed);
+  const range = intervalOf(printed);
   const isPrinted = (choice) => plain(choice.text) === plain(printed);
   // In code, `2` and `2.0` are different answers.
   const isLiteral = choices.some((choice) => choice.markup.includes('`') && isPrinted(choice));
@@ -43,6 +57,7 @@ export async function python(source, context) {
     computed: JSON.stringify(printed),
     restates: /^print\(\s*(-?[\d.]+|"[^"]*"|'[^']*')\s*\)$/.test(source),
     judge(choice) {
+      const expected = range && showsInterval(choice) ? range : numbers;
       if (isPrinted(choice) || isLiteral || expected === undefined) return { agrees: isPrinted(choice), read: 'text' };
       return judgeValue(expected, choice, context);
     },
