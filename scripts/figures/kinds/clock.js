@@ -25,12 +25,13 @@ export const clock = kind((room, options) => {
         .match(/^(\d{1,2})\s*[:h]\s*(\d{0,2})$/)
         ?.map(Number) ?? [];
     if (hour === undefined) throw new Error(`clock: write the time as "10:05", not "${time}"`);
-    canvas.stroke([[0, 0], at(radius * 0.46, (hour + minute / 60) / 12)], {
+    canvas.stroke([[0, 0], at(radius * 0.4, (hour + minute / 60) / 12)], {
       width: radius / 17,
       color: 'orange',
       weight: 0,
     });
-    canvas.stroke([[0, 0], at(radius * 0.66, minute / 60)], { width: radius / 28, color: 'blue', weight: 0 });
+    // The minute hand stops short of the widest numerals, 10 and 11.
+    canvas.stroke([[0, 0], at(radius * 0.59, minute / 60)], { width: radius / 28, color: 'blue', weight: 0 });
   }
   canvas.dot([0, 0], 'ink', { radius: radius / 22 });
   return canvas.finish();

@@ -1,10 +1,12 @@
+import { around, grow } from '../core/boxes.js';
 import { add, det, direction, distance, dot, minus, step, times, unit } from '../core/geometry.js';
-import { beside, side, spotsAround } from '../core/labels.js';
+import { beside, inkUnder, side, spotsAround } from '../core/labels.js';
 import { clamp } from '../core/numbers.js';
 import { isOptions } from '../core/options.js';
 import { isCoordinates, readStyle, splitNames } from './scene.js';
 
 const MARKS = ['cross', 'dot', 'open', 'none'];
+const SERIF_I = '$\\mathrm{I}$';
 
 /** The directions in which strokes leave a point. */
 function branches(canvas, point) {
@@ -28,6 +30,14 @@ export function drawMark(canvas, point, mark, color) {
   else if (mark !== 'none') canvas.dot(point, color, { open: mark === 'open' });
 }
 
+/** The centre of a name on a forced side. I is so narrow that on a diagonal it can sit on a line: it then steps back. */
+function forcedCenter(canvas, point, towards, text, gap) {
+  const center = beside(point, towards, text, gap);
+  const lines = canvas.strokes.filter(({ layer }) => layer === 'stroke');
+  if (text.source !== SERIF_I || !inkUnder(grow(around(center, text), 2), lines)) return center;
+  return beside(point, towards, { width: text.height, height: text.height }, gap);
+}
+
 function paintPoint(scene, view, flat, style) {
   const { canvas } = view;
   const point = view.px(flat);
@@ -48,14 +58,13 @@ function paintPoint(scene, view, flat, style) {
   const preferred = unit(isMidway ? step(lean, leaving[0], -dot(lean, leaving[0])) : lean);
   const gap = isVertex && !scene.mark ? 5.5 : 8.5;
   const spots = style.at
-    ? (text) => [{ center: beside(point, side(style.at), text, gap), cost: 0 }]
+    ? (text) => [{ center: forcedCenter(canvas, point, side(style.at), text, gap), cost: 0 }]
     : spotsAround(point, preferred, gap);
   canvas.label(style.label, { color: style.color, size: 15 }, spots);
 }
 
 /** Digits become a subscript, and I takes serifs, without which it looks like a tick. */
-const displayName = (name) =>
-  name.replace(/^(\p{L})_?(\d+)/u, '$1$$_{$2}$$').replace(/^I(?!\p{L})/u, '$$\\mathrm{I}$$');
+const displayName = (name) => name.replace(/^(\p{L})_?(\d+)/u, '$1$$_{$2}$$').replace(/^I(?!\p{L})/u, () => SERIF_I);
 
 export function pointMethods(scene) {
   const styles = new Map();
