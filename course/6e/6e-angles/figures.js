@@ -103,7 +103,7 @@ export default ({ plane, panels, clock, polar }) => {
     }),
     bissectrice: plane('La demi-droite [OP) partage l’angle MON en deux angles de 38 degrés.', { height: 220 }, (g) => {
       fan(g, 'O', { M: 0, P: 38, N: 76 });
-      ['MOP', 'PON'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, label: '38°', radius: 40 }));
+      ['MOP', 'PON'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, label: '38°', radius: 60 }));
     }),
     'presque-plat': plane(
       'Autour de O : l’angle BOC de 32 degrés, l’angle COD qui lui est égal, puis l’angle DOA de 114 degrés.',
@@ -115,7 +115,7 @@ export default ({ plane, panels, clock, polar }) => {
       },
     ),
     'trois-angles': plane(
-      'Un quadrilatère LMNP. L’angle 1, en L, est marqué d’un carré. L’angle 2 est en M et l’angle 3 en N.',
+      'Un quadrilatère LMNP. L’angle 1, en L, est marqué d’un carré. L’angle 2, en M, est moins ouvert que le coin d’une équerre. L’angle 3, en N, est plus ouvert que ce coin.',
       (g) => {
         g.points({ L: O, M: [6.5, 0], N: [3.5, 3], P: [0, 3.4] });
         g.polygon('LMNP');
@@ -144,7 +144,7 @@ export default ({ plane, panels, clock, polar }) => {
       g.rightAngle('LOM');
       g.angle('MON', { ...orange, label: '38°' });
     }),
-    eventail: plane('Un éventail formé de huit secteurs égaux.', (g) => {
+    eventail: plane('Un éventail formé de huit secteurs égaux. L’un d’eux est marqué 18 degrés.', (g) => {
       for (let i = 1; i <= 8; i += 1) g.sector(O, 3, 18 * i, 18 * (i + 1), { fill: i % 2 ? 'purple' : 'amber' });
       g.text(at(27, 2.3), '18°');
     }),
