@@ -31,6 +31,16 @@ const WORKING = [
   ['quadratic', { a: '1', b: '-2', c: '-1' }, ['x_1 = {2 - 2√2}/2 = 1 - √2 ≈ -0,41']],
   ['units', { value: '4,35', from: 'm', to: 'cm' }, ['4,35 m = 435 cm']],
   ['units', { value: '100', from: 'min', to: 'h' }, ['100 min = 5/3 h ≈ 1,67 h', '100 min = 1 × 60 min + 40 min = 1 h\\ 40 min']],
+  ['units', { value: '1,51', from: 'h', to: 'min' }, ['1,51 h = 5 436 s = 1 × 3 600 s + 30 × 60 s + 36 s = 1 h\\ 30 min\\ 36 s']],
+  ['fractions', { mode: 'add', left: '0,5', right: '0,5' }, ['0,5 = 5/10', '1 - 5/10 = 10/10 - 5/10 = 5/10']],
+  ['percentages', { mode: 'change', from: '3', to: '4' }, ['t = 1/3', '1/3 × 100 = 100/3']],
+  ['percentages', { mode: 'apply', rate: '-10', value: '-50' }, ['-50 - (-5) = -45']],
+  ['mean-median', { values: '1/2 ; -1/3 ; 2' }, ['1/2 + (-1/3) + 2 = {3 + (-2) + 12}/6 = 13/6']],
+  ['equations', { a: '1', b: '2', c: '-1', d: '0' }, ['2x + 2 - 2 = 0 - 2', '-1 + 2 = 1', '-(-1) = 1']],
+  ['equations', { a: '2', b: '3', c: '1', d: '3' }, ['2 × 0 + 3 = 3', '0 + 3 = 3']],
+  ['quadratic', { a: '2', b: '-1', c: '-1' }, ['2 × (-0,5)^2 - (-0,5) - 1 = 0,5 + 0,5 - 1 = 0']],
+  ['quadratic', { a: '1,5', b: '0,2', c: '-1' }, ['x_1 = {-1 - √151}/15 ≈ -0,89']],
+  ['quadratic', { a: '1', b: '-1', c: '-1' }, ['x_1 × x_2 = {1^2 - (√5)^2}/2^2 = {1 - 5}/4 = -1 = c/a']],
 ];
 
 for (const [toolId, input, expected] of WORKING) {
@@ -53,6 +63,13 @@ const RULES = [
   ['fractions', { mode: 'subtract', left: '3/7', right: '6/14' }, 'reduceFirst combine wholeQuotient checkInverse'],
   ['cross-multiplication', { a: '1', b: '100', c: '1,15' }, 'table crossProducts check'],
   ['units', { value: '3', from: 'L', to: 'dm3' }, 'sameSize'],
+  ['units', { value: '0', from: 'h', to: 's' }, 'zero'],
+  ['units', { value: '1', from: 'm', to: 'cm' }, 'relation table'],
+  ['prime-factors', { n: '6' }, 'divide prime ladder product'],
+  ['fractions', { mode: 'simplify', left: '-7/-1' }, 'moveSign'],
+  ['fractions', { mode: 'divide', left: '6', right: '-3' }, 'divideIntegers moveSign wholeQuotient checkInverse'],
+  ['fractions', { mode: 'divide', left: '2/3', right: '-1' }, 'timesMinusOne irreducible'],
+  ['mean-median', { values: '3 ; 3 ; 3' }, 'read single'],
 ];
 
 for (const [toolId, input, expected] of RULES) {
@@ -65,6 +82,24 @@ for (const [toolId, input, expected] of RULES) {
     );
   });
 }
+
+const explained = (toolId, input) => explain(toolId, solve(toolId, input));
+
+test('a rise has its sign before the rounded rate too', () => {
+  const [rate] = explained('percentages', { mode: 'change', from: '3', to: '4' }).results;
+  assert.equal(short(rate.text), '+100/3 \\% ≈ +33,33 \\%');
+});
+
+test('a fall of more than 100 % comes with a caution', () => {
+  const { steps } = explained('percentages', { mode: 'change', from: '5', to: '-5' });
+  assert.match(steps[2].after, /baisse.*Attention/);
+});
+
+test('a quadratic says how it clears decimals, and when the discriminant is not needed', () => {
+  assert.match(explained('quadratic', { a: '0,5', b: '0,3', c: '-1' }).steps[3].text, /dénominateur par 10\./);
+  assert.match(explained('quadratic', { a: '1', b: '0', c: '-4' }).steps[0].after, /isoler/);
+  assert.match(explained('quadratic', { a: '3', b: '-1', c: '0' }).steps[0].after, /factoriser/);
+});
 
 test('an irrational root is given as p + q√r', () => {
   const { p, q, r } = solve('quadratic', { a: '2', b: '-2', c: '-9' }).values.roots[0];

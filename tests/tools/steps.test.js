@@ -13,7 +13,7 @@ const VERIFIED = Number(process.env.TOOLS_VERIFIED ?? 100);
 const TYPESET = Number(process.env.TOOLS_TYPESET ?? 15);
 
 const FAULTS = {
-  'a leak from JavaScript': /NaN|undefined|null|false|Infinity|\[object|\de[+-]\d/,
+  'a leak from JavaScript': /NaN|undefined|null(?!e)|false|Infinity|\[object|\de[+-]\d/,
   'two signs in a row': /([+-]|\\times|\\div) *[+-]/,
   'a negative zero': /(^|[=({$] ?)-0(?![,\d])/,
   'a decimal point': /\d\.\d/,

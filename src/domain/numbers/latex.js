@@ -98,10 +98,22 @@ export function monomial(coefficient, letters) {
   return (unsigned(coefficient) === '1' ? coefficient.slice(0, -1) : coefficient) + letters;
 }
 
-/** A monomial whose letter has been replaced by `value`. */
-export function substituted(coefficient, value) {
-  if (coefficient === '0') return '0';
-  return coefficient === '1' && value !== '0' ? operand(value) : times(coefficient, value);
+/**
+ * A polynomial whose letter has been replaced by a number, not worked out. A term is `[coefficient, replacement]`, or
+ * `[constant]`. A coefficient of 1 or −1 stays unwritten, as it was before the letter.
+ */
+export function substituted(...terms) {
+  const written = terms
+    .filter(([coefficient]) => coefficient !== '0')
+    .map(([coefficient, value], index) => {
+      const size = unsigned(coefficient);
+      const sign = index ? ` ${isNegative(coefficient) ? '-' : '+'} ` : isNegative(coefficient) ? '-' : '';
+      if (value === undefined) return sign + size;
+      // A leading −0, or −3² for −x², would be misread.
+      if (size !== '1' || (sign === '-' && /^0$|^[\d,\\]+\^2$/.test(value))) return sign + times(size, value);
+      return sign + (sign ? operand(value) : value);
+    });
+  return written.join('') || '0';
 }
 
 /** Links joined by `=`, leaving out those that are absent or repeat an earlier one. */

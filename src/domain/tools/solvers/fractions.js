@@ -7,17 +7,22 @@ const pairOf = (value) => ({ top: numeratorOf(value), bottom: value.d });
 const reduced = (pair) => pairOf(valueOf(pair));
 const negated = ({ top, bottom }) => ({ top: -top, bottom });
 const positive = ({ top, bottom }) => ({ top: absolute(top), bottom });
+const isMinusOne = ({ top, bottom }) => top === -bottom;
 const isOne = ({ top, bottom }) => top === bottom;
+
+function withPositiveBottom(before, steps) {
+  if (before.bottom > 0n) return before;
+  const after = { top: -before.top, bottom: -before.bottom };
+  steps.push({ rule: before.top ? 'moveSign' : 'dropSign', before, after });
+  return after;
+}
 
 function tidy(reading, steps) {
   const { numerator, denominator } = reading;
   const scale = 10n ** BigInt(Math.max(toDecimal(numerator).places, toDecimal(denominator).places));
   const whole = { top: numeratorOf(numerator.mul(scale)), bottom: numeratorOf(denominator.mul(scale)) };
   if (scale > 1n) steps.push({ rule: 'clearDecimals', reading, scale, after: whole });
-  if (whole.bottom > 0n) return whole;
-  const after = { top: -whole.top, bottom: -whole.bottom };
-  steps.push({ rule: whole.top ? 'moveSign' : 'dropSign', before: whole, after });
-  return after;
+  return withPositiveBottom(whole, steps);
 }
 
 function reduce(before, steps) {
@@ -81,6 +86,11 @@ function multiply(left, right, steps) {
 }
 
 function divide(left, right, steps) {
+  if (left.bottom === 1n && right.bottom === 1n) {
+    const quotient = { top: left.top, bottom: right.top };
+    steps.push({ rule: 'divideIntegers', left, right, result: quotient });
+    return withPositiveBottom(quotient, steps);
+  }
   const inverse = { top: right.top < 0n ? -right.bottom : right.bottom, bottom: absolute(right.top) };
   steps.push({ rule: 'invert', left, right, inverse });
   if (!isOne(left)) return multiply(left, inverse, steps);
@@ -97,7 +107,9 @@ function shortcut(operation, left, right) {
   }
   if (!left.top || !right.top) return { rule: 'timesZero', result: { top: 0n, bottom: 1n } };
   if (isOne(right)) return { rule: 'timesOne', result: left };
-  return operation === 'multiply' && isOne(left) ? { rule: 'timesOne', result: right } : null;
+  if (operation === 'multiply' && isOne(left)) return { rule: 'timesOne', result: right };
+  if (isMinusOne(right)) return { rule: 'timesMinusOne', result: negated(left) };
+  return operation === 'multiply' && isMinusOne(left) ? { rule: 'timesMinusOne', result: negated(right) } : null;
 }
 
 function operate(operation, left, right, steps) {
@@ -111,12 +123,13 @@ export function solveFractions(operation, readings) {
   if (operation === 'simplify') {
     reduce(left, steps);
     const after = reduced(left);
-    if (left.bottom === 1n) steps.push({ rule: 'alreadyWhole', after });
+    if (!steps.length) steps.push({ rule: 'alreadyWhole', after });
     else if (left.top && after.bottom !== left.bottom) steps.push({ rule: 'checkEqual', before: left, after });
     return { values: { result: valueOf(left) }, steps };
   }
 
-  const right = tidy(readings.right, steps);
+  const isSameWriting = ['numerator', 'denominator'].every((term) => readings.left[term].equals(readings.right[term]));
+  const right = isSameWriting ? left : tidy(readings.right, steps);
   const quick = shortcut(operation, left, right);
   if (quick) steps.push({ ...quick, operation, left, right });
   const result = quick?.result ?? operate(operation, left, right, steps);

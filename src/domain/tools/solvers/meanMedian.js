@@ -25,9 +25,21 @@ export function solveSeries(_, { values: { items, note } }) {
   const values = { count: BigInt(count), sum, mean: sum.div(count), median: middle[0].add(middle.at(-1)).div(2) };
 
   const [least, greatest] = [order[0], order.at(-1)].map((index) => items[index].value);
-  const rules = count === 1 ? ['read', 'single'] : ['read', 'sum', 'mean', 'sort', 'median', 'check'];
+  const rules = least.equals(greatest) ? ['read', 'single'] : ['read', 'sum', 'mean', 'sort', 'median', 'check'];
   return {
     values,
-    steps: rules.map((rule) => ({ ...values, rule, count, items, note, order, ranks, middle, least, greatest })),
+    steps: rules.map((rule) => ({
+      ...values,
+      rule,
+      count,
+      denominator,
+      items,
+      note,
+      order,
+      ranks,
+      middle,
+      least,
+      greatest,
+    })),
   };
 }

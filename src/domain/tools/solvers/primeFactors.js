@@ -26,7 +26,9 @@ export function solvePrimeFactors({ n: { n } }) {
     exponent: factors.filter((factor) => factor === prime).length,
   }));
   const isPrime = factors.length === 1;
-  const ending = isPrime ? ['ownFactor'] : ['ladder', 'product', ...(powers.length > 1 ? ['check'] : [])];
+  const ending = isPrime
+    ? ['ownFactor']
+    : ['ladder', 'product', ...(powers.length > 1 && factors.length > 2 ? ['check'] : [])];
   return {
     values: { factors: factors.map(BigInt), powers, isPrime },
     steps: [...steps, ...ending.map((rule) => ({ rule, n, ladder, powers }))],

@@ -27,6 +27,8 @@ export function convertUnits({ value, from, to }) {
   const factor = large.size.div(small.size);
 
   let rules = [isTime ? 'timeRelation' : 'relation', 'scale', table && 'table', parts && 'clock', 'check'];
+  if (value.equals(1) && isToSmaller) rules = rules.filter((rule) => rule !== 'scale' && rule !== 'check');
+  if (value.equals(0)) rules = ['zero'];
   if (factor.equals(1)) rules = [from === to ? 'sameUnit' : 'sameSize', parts && 'clock'];
   const numbers = { value, result, from, to, large, small, isToSmaller, factor, parts, table };
   return { values: { result, parts }, steps: rules.filter(Boolean).map((rule) => ({ rule, ...numbers })) };

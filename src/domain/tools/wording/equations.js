@@ -1,4 +1,3 @@
-import { signOf } from '../../numbers/exact.js';
 import {
   asFraction,
   chain,
@@ -6,9 +5,11 @@ import {
   hasFraction,
   inProse,
   isNegative,
+  minus,
   monomial,
   opposite,
   over,
+  plus,
   stacked,
   substituted,
   sum,
@@ -21,9 +22,13 @@ import { centred, resultRow, solutionSet } from './phrases.js';
 const leftTerms = (a, b) => [a === '0' ? '0x' : monomial(a, 'x'), b];
 const rightTerms = (c, d) => [monomial(c, 'x'), d];
 
+/** A side with the term `added`. A side that is 0 stays written, so that the operation shows on both. */
+const sideWith = (terms, added) =>
+  added === '0' ? sum(...terms) : (isNegative(added) ? minus : plus)(sum(...terms), unsigned(added));
+
 /** The equation, with the term `added` to both sides if there is one. */
 const equation = ({ a, b, c, d }, write, added = '0') =>
-  `${sum(...leftTerms(write(a), write(b)), added)} = ${sum(...rightTerms(write(c), write(d)), added)}`;
+  [leftTerms(write(a), write(b)), rightTerms(write(c), write(d))].map((terms) => sideWith(terms, added)).join(' = ');
 
 function removal({ before, after }, write, term, purpose) {
   return {
@@ -71,13 +76,7 @@ export const rules = {
   check({ before: { a, b, c, d }, x }, write) {
     const value = write(a.mul(x).add(b));
     const side = (slope, number) =>
-      slope.equals(1) && !signOf(number)
-        ? value
-        : chain(
-            sum(substituted(write(slope), write(x)), write(number)),
-            sum(write(slope.mul(x)), write(number)),
-            value,
-          );
+      chain(substituted([write(slope), write(x)], [write(number)]), sum(write(slope.mul(x)), write(number)), value);
     const lines = [side(a, b), side(c, d)].filter((line) => line.includes('='));
     return {
       text: `On vérifie en remplaçant $x$ par ${inProse(write(x))} dans ${lines.length > 1 ? 'chaque membre de ' : ''}l'équation de départ.`,
@@ -85,7 +84,7 @@ export const rules = {
       after: `Les deux membres valent ${inProse(value)} : l'égalité est vraie.`,
     };
   },
-  alreadySolved: () => ({ text: "L'inconnue est déjà isolée : il n'y a aucun calcul à faire." }),
+  alreadySolved: () => ({ text: "L'inconnue est isolée : il n'y a aucun calcul à faire." }),
   conclude: ({ x }, write) => ({
     text: `L'équation a une seule solution : ${inProse(write(x))}.`,
     lines: [solutionSet([write(x)])],

@@ -91,6 +91,13 @@ function whyThisDenominator([{ bottom: first }, { bottom: second }], common) {
   return `${reason} comme **dénominateur commun**.`;
 }
 
+function whyWhole({ top, bottom }) {
+  if (!top) return 'Une fraction dont le numérateur est nul est égale à 0.';
+  if (top === bottom) return "Le quotient d'un nombre non nul par lui-même est égal à 1.";
+  if (top === -bottom) return "Le quotient d'un nombre non nul par lui-même est égal à 1, et on garde le signe moins.";
+  return `Comme ${say(absolute(top))} est un multiple de ${say(bottom)}, cette fraction est égale à un entier.`;
+}
+
 function undoing({ operation, left, right, result }) {
   if (operation === 'add' || operation === 'subtract') {
     const undo = operation === 'add' ? 'subtract' : 'add';
@@ -137,9 +144,7 @@ export const rules = {
     text: `Le nombre ${inProse(show(after))} est un entier : il n'y a rien à simplifier.`,
   }),
   wholeQuotient: ({ before, after }) => ({
-    text: before.top
-      ? `Comme ${say(absolute(before.top))} est un multiple de ${say(before.bottom)}, cette fraction est égale à un entier.`
-      : 'Une fraction dont le numérateur est nul est égale à 0.',
+    text: whyWhole(before),
     lines: [chain(show(before), show(after))],
     drawing: bars(before),
   }),
@@ -171,6 +176,12 @@ export const rules = {
     multiply: "Un des facteurs vaut 1, donc le produit est égal à l'autre facteur.",
     divide: 'Le diviseur vaut 1, donc le quotient est égal au premier nombre.',
   }),
+  timesMinusOne: plain({
+    multiply: "Un des facteurs vaut $-1$, donc le produit est l'opposé de l'autre facteur.",
+    divide: "Le diviseur vaut $-1$, donc le quotient est l'opposé du premier nombre.",
+  }),
+  divideIntegers: (step) =>
+    plain("Le quotient de deux entiers s'écrit sous la forme d'une fraction.")({ ...step, operation: 'divide' }),
   addOpposite: ({ left, right, opposite }) => ({
     text: "Soustraire un nombre, c'est ajouter son opposé.",
     lines: [chain(written('subtract', left, right), written('add', left, opposite))],
@@ -242,10 +253,14 @@ export const rules = {
       ],
     };
   },
-  checkInverse: (step) => ({
-    text: "On vérifie avec l'opération contraire, qui doit redonner le premier nombre.",
-    lines: [chain(...undoing(step), showReduced(step.left), show(step.left))],
-  }),
+  checkInverse(step) {
+    const links = undoing(step);
+    const first = show(step.left);
+    return {
+      text: "On vérifie avec l'opération contraire, qui doit redonner le premier nombre.",
+      lines: [chain(...links, !links.includes(first) && showReduced(step.left), first)],
+    };
+  },
 };
 
 export function results({ values: { result }, mode, readings: { left, right } }) {

@@ -34,7 +34,7 @@ export const rules = {
     lines: [gcdLine(step)],
   }),
   gcdIsSmaller: (step) => ({
-    text: `Le reste est nul, donc ${say(step.smaller)} divise ${say(step.larger)} : c'est le PGCD.`,
+    text: `Le reste est nul, donc ${say(step.smaller)} divise ${say(step.larger)} : le PGCD est ${say(step.smaller)}.`,
     lines: [gcdLine(step)],
   }),
   gcdWithOne: (step) => ({
@@ -51,7 +51,7 @@ export const rules = {
       : `Leur PGCD est différent de 1, donc ${say(a)} et ${say(b)} ne sont pas premiers entre eux.`,
   }),
   lcmIsLarger: (step) => ({
-    text: `Comme ${say(step.larger)} est un multiple de ${say(step.smaller)}, c'est le PPCM.`,
+    text: `Comme ${say(step.larger)} est un multiple de ${say(step.smaller)}, le PPCM est ${say(step.larger)}.`,
     lines: [lcmLine(step)],
   }),
   lcmIsProduct: (step) => ({

@@ -1,4 +1,18 @@
-import { asTyped, chain, exactly, hasFraction, inBrackets, inProse, over, plus, toPlain } from '../../numbers/latex.js';
+import {
+  asFraction,
+  asTyped,
+  chain,
+  exactly,
+  fractionOf,
+  hasFraction,
+  inBrackets,
+  inProse,
+  integer,
+  over,
+  plus,
+  stacked,
+  toPlain,
+} from '../../numbers/latex.js';
 import { resultRow } from './phrases.js';
 
 const MOST_TERMS_SPELT = 16;
@@ -47,15 +61,23 @@ export const rules = {
     },
     after: noteOn(step),
   }),
-  single: ({ mean }, write) => ({
-    text: `Avec une seule valeur, la moyenne et la médiane sont égales à cette valeur : ${inProse(write(mean))}.`,
+  single: ({ count, mean }, write) => ({
+    text: `${count > 1 ? 'Toutes les valeurs sont les mêmes, donc' : 'Avec une seule valeur,'} la moyenne et la médiane sont égales à cette valeur : ${inProse(write(mean))}.`,
   }),
-  sum({ items, count, sum }, write) {
+  sum({ items, count, sum, denominator }, write) {
     const terms =
       count > MOST_TERMS_SPELT
         ? [...items.slice(0, 3).map(asTyped), '\\dots', asTyped(items.at(-1))]
         : items.map(asTyped);
-    return { text: `On additionne les ${count} valeurs.`, lines: [chain(plus(...terms), write(sum))] };
+    if (count > MOST_TERMS_SPELT || denominator === 1n || !terms.some(hasFraction))
+      return { text: `On additionne les ${count} valeurs.`, lines: [chain(plus(...terms), write(sum))] };
+    const top = (value) => asFraction(value.mul(denominator));
+    const bottom = integer(denominator);
+    const together = stacked(plus(...items.map(({ value }) => top(value))), bottom);
+    return {
+      text: `On additionne les ${count} valeurs, en les écrivant avec le même dénominateur.`,
+      lines: [chain(plus(...terms), together, fractionOf(top(sum), bottom), write(sum))],
+    };
   },
   mean({ sum, count, mean }, write) {
     const quotient = over(write(sum), String(count));

@@ -6,8 +6,8 @@ import {
   inProse,
   isNegative,
   minus,
-  opposite,
   over,
+  plus,
   signed,
   sum,
   times,
@@ -18,7 +18,12 @@ import { BLANK, resultRow } from './phrases.js';
 const PERCENT = '\\,\\%';
 
 const sayRate = (latex) => `$${latex}${PERCENT}$`;
-const withSign = (latex) => (isNegative(latex) || latex === '0' ? latex : `+${latex}`);
+
+/** A rate of change: a rise has its + before the exact form and before the decimal. */
+function signedRate(rate, write) {
+  const latex = exactly(rate, write(rate), PERCENT);
+  return signOf(rate) > 0 ? latex.replace(/^|= |\\approx /g, '$&+') : latex;
+}
 
 export function problem({ rate = BLANK, value = BLANK, from = BLANK, to = BLANK }, mode) {
   if (mode === 'of') return `Combien font ${sayRate(rate)} de $${value}$ ?`;
@@ -95,7 +100,7 @@ export const rules = {
       text: `On vérifie autrement : on calcule ${sayRate(write(rate.abs()))} de ${inProse(write(value))}, puis on ${falls ? 'soustrait' : 'ajoute'} ce nombre à la valeur de départ.`,
       lines: [
         chain(times(write(value), write(share)), part),
-        chain(sum(write(value), falls ? opposite(part) : part), write(result)),
+        chain((falls ? minus : plus)(write(value), part), write(result)),
       ],
     };
   },
@@ -112,14 +117,16 @@ export const rules = {
       : "Le taux d'évolution $t$ est le quotient de la variation par la valeur de **départ**.",
     lines: [chain('t', over(write(difference), write(from)), write(share))],
   }),
-  toPercent: ({ from, result }, write) => {
+  toPercent: ({ from, share, result }, write) => {
     const size = write(result.abs());
     const [, approximate] = decimalTail(result.abs(), size).split('\\approx ');
     const amount = approximate ? `d'environ ${sayRate(approximate)}` : `de ${sayRate(size)}`;
+    const verdict = `C'est une **${signOf(result) < 0 ? 'baisse' : 'hausse'}** ${amount}.`;
+    const warning = caution({ rate: result, value: from });
     return {
-      text: 'On écrit ce taux en pourcentage, c’est-à-dire en centièmes.',
-      lines: [chain('t', exactly(result, write(result), PERCENT))],
-      after: signOf(from) < 0 ? NEGATIVE_START : `C'est une **${signOf(result) < 0 ? 'baisse' : 'hausse'}** ${amount}.`,
+      text: 'On écrit ce taux en pourcentage : en le multipliant par 100, on trouve son nombre de centièmes.',
+      lines: [chain(times(write(share), '100'), write(result)), chain('t', exactly(result, write(result), PERCENT))],
+      after: signOf(from) < 0 ? warning : [verdict, warning].filter(Boolean).join(' '),
     };
   },
   checkChange: ({ from, to, share, multiplier }, write) => ({
@@ -131,7 +138,7 @@ export const rules = {
 export function results({ values: { result, multiplier }, mode }, write) {
   const main =
     mode === 'change'
-      ? resultRow('change', withSign(write(result)) + PERCENT + decimalTail(result, write(result), PERCENT))
+      ? resultRow('change', signedRate(result, write))
       : resultRow(mode === 'apply' ? 'newValue' : 'result', exactly(result, write(result)));
   return [main, resultRow('multiplier', exactly(multiplier, write(multiplier)))];
 }

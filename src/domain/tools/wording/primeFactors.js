@@ -43,7 +43,7 @@ export const rules = {
     tried.length < 2
       ? { text: `Le nombre ${prime} a exactement deux diviseurs, 1 et ${prime} : il est **premier**.` }
       : {
-          text: `Le nombre ${say(prime)} n'est divisible ${triedInWords(tried)}. Le nombre premier suivant a un carré qui le dépasse :`,
+          text: `Le nombre ${say(prime)} n'est divisible ${triedInWords(tried)}. Le nombre premier suivant est ${say(next)}, et son carré dépasse ${say(prime)} :`,
           lines: [`${power(integer(next), 2)} = ${integer(next * next)} > ${integer(prime)}`],
           after: `S'il n'était pas premier, ${say(prime)} aurait un diviseur premier plus petit que ${say(next)}. Il est donc **premier**.`,
         },

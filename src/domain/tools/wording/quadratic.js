@@ -1,5 +1,6 @@
-import { isWhole, signOf } from '../../numbers/exact.js';
+import { isWhole, lcm, signOf } from '../../numbers/exact.js';
 import {
+  asFraction,
   asSurd,
   chain,
   exactly,
@@ -18,9 +19,10 @@ import {
   sum,
   surdTerms,
   times,
+  unsigned,
 } from '../../numbers/latex.js';
-import { isSurd } from '../../numbers/surd.js';
-import { centred, resultRow, solutionSet } from './phrases.js';
+import { isSurd, overOneDenominator } from '../../numbers/surd.js';
+import { centred, resultRow, sayInteger, solutionSet } from './phrases.js';
 
 const trinomial = (a, b, c) => sum(monomial(a, 'x^2'), monomial(b, 'x'), c);
 const writeRoot = (root, write) => (isSurd(root) ? asSurd(root) : write(root));
@@ -35,19 +37,46 @@ function rootOfDelta({ delta, root }, write) {
   return isWhole(delta) ? asSurd(root) : radical(write(delta));
 }
 
+/** (−b ± √Δ) / 2a for an irrational √Δ, with its terms multiplied by the `scale` that makes them integers. */
+function inIntegers({ a, b, root }, sign) {
+  const terms = [b.neg(), root.q.mul(sign), a.mul(2)];
+  const scale = terms.reduce((common, { d }) => lcm(common, d), 1n);
+  const [whole, roots, bottom] = terms.map((term) => asFraction(term.mul(scale)));
+  const top = sum(whole, monomial(roots, radical(integer(root.r))));
+  return { quotient: bottom === '1' ? top : stacked(top, bottom), scale };
+}
+
+/** The product of a surd and its conjugate, as a difference of two squares, then with the squares worked out. */
+function conjugateProduct(surd) {
+  const { whole, roots, r, denominator } = overOneDenominator(surd);
+  const root = monomial(unsigned(integer(roots)), radical(integer(r)));
+  const difference = (first, second) => sum(whole ? first : '0', opposite(second));
+  return [
+    [difference(squared(integer(whole)), squared(root)), squared(integer(denominator))],
+    [difference(integer(whole ** 2n), integer(roots ** 2n * r)), integer(denominator ** 2n)],
+  ].map(([top, bottom]) => (denominator > 1n ? stacked(top, bottom) : top));
+}
+
+function shortcutFor({ b, c }) {
+  if (!signOf(b)) return 'Comme $b = 0$, on pourrait aussi isoler $x^2$, sans calculer le discriminant.';
+  return signOf(c) ? undefined : 'Comme $c = 0$, on pourrait aussi factoriser par $x$, sans calculer le discriminant.';
+}
+
 const rootRule = (index) => (step, write) => {
   const { a, b, named } = step;
   const [operate, operator] = index ? [plus, '+'] : [minus, '-'];
   const root = rootOfDelta(step, write);
-  const twiceA = write(a.mul(2));
-  const top = isSurd(step.root)
-    ? sum(write(b.neg()), index ? root : opposite(root))
-    : write(named[index].mul(a).mul(2));
-  const quotient = isSurd(step.root) ? twiceA !== '1' && stacked(top, twiceA) : over(top, twiceA);
+  const { quotient, scale } = isSurd(step.root)
+    ? inIntegers(step, index ? 1 : -1)
+    : { quotient: over(write(named[index].mul(a).mul(2)), write(a.mul(2))), scale: 1n };
+  const why =
+    scale > 1n
+      ? ` Pour n'avoir que des entiers, on multiplie le numérateur et le dénominateur par ${sayInteger(scale)}.`
+      : '';
   const exact = writeRoot(named[index], write);
   const name = namesOf(named)[index];
   return {
-    text: index ? 'On calcule la seconde solution.' : 'On calcule la première solution.',
+    text: `On calcule la ${index ? 'seconde' : 'première'} solution.${why}`,
     lines: [
       chain(
         name,
@@ -75,6 +104,7 @@ export const advice = {
 export const rules = {
   coefficients: ({ a, b, c }, write) => ({
     text: `L'équation est de la forme $ax^2 + bx + c = 0$, avec $a = ${write(a)}$, $b = ${write(b)}$ et $c = ${write(c)}$.`,
+    after: shortcutFor({ b, c }),
   }),
   discriminant: ({ a, b, c, delta }, write) => ({
     text: 'On calcule le **discriminant**.',
@@ -107,21 +137,17 @@ export const rules = {
   check: ({ a, b, c, named }, write) => ({
     text: `On vérifie en remplaçant $x$ par ${named.length > 1 ? 'chaque' : 'cette'} solution.`,
     lines: named.map((x) => {
-      const replaced = sum(
-        a.equals(1) ? squared(write(x)) : times(write(a), squared(write(x))),
-        substituted(write(b), write(x)),
-        write(c),
-      );
+      const replaced = substituted([write(a), squared(write(x))], [write(b), write(x)], [write(c)]);
       return chain(replaced, sum(write(a.mul(x).mul(x)), write(b.mul(x)), write(c)), '0');
     }),
   }),
-  checkSumAndProduct({ a, b, c, named: [{ p, q, r }] }, write) {
-    const product = minus(write(p.mul(p)), write(q.mul(q).mul(r)));
+  checkSumAndProduct({ a, b, c, named: [first] }, write) {
+    const identity = signOf(b) ? ' Pour le produit, on utilise $(u - v)(u + v) = u^2 - v^2$.' : '';
     return {
-      text: 'On vérifie avec la somme et le produit des racines.',
+      text: `On vérifie avec la somme et le produit des solutions. Dans la somme, les racines carrées s'éliminent.${identity}`,
       lines: [
         chain('x_1 + x_2', write(b.div(a).neg()), '-\\frac{b}{a}'),
-        chain('x_1 \\times x_2', signOf(p) !== 0 && product, write(c.div(a)), '\\frac{c}{a}'),
+        chain('x_1 \\times x_2', ...conjugateProduct(first), write(c.div(a)), '\\frac{c}{a}'),
       ],
     };
   },
@@ -147,7 +173,7 @@ export const rules = {
     const coordinates = `${write(vertex.x)} ; ${write(vertex.y)}`;
     const marks = [[], ['0'], opensUp ? ['1', '2'] : ['2', '1']][named.length];
     return {
-      text: `Comme $a ${opensUp ? '>' : '<'} 0$, la parabole qui représente le trinôme est ${direction}. Elle ${meeting}. Son sommet a pour coordonnées $${inBrackets(coordinates)}$.`,
+      text: `Comme $a ${opensUp ? '>' : '<'} 0$, la parabole qui représente le trinôme est ${direction}. Elle ${meeting}. Son sommet, d'abscisse $-\\frac{b}{2a}$, a pour coordonnées $${inBrackets(coordinates)}$.`,
       drawing: { kind: 'parabola', opensUp, marks, alt: `Allure de la parabole : ${direction}, elle ${meeting}.` },
     };
   },

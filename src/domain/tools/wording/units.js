@@ -1,4 +1,3 @@
-import { isWhole } from '../../numbers/exact.js';
 import { asDecimal, chain, dividedBy, exactly, integer, plus, times, toPlain } from '../../numbers/latex.js';
 import { findUnit, UNITS } from '../unitTable.js';
 import { BLANK, centred, resultRow, sayInteger } from './phrases.js';
@@ -66,6 +65,10 @@ const COLUMNS = ['', 'une colonne', 'deux colonnes', 'trois colonnes'];
 
 export const rules = {
   sameUnit: () => ({ text: "L'unité d'arrivée est la même que l'unité de départ : la mesure ne change pas." }),
+  zero: (step, write) => ({
+    text: "Une mesure nulle reste nulle, quelle que soit l'unité.",
+    lines: [conversion(step, write)],
+  }),
   sameSize: (step, write) => ({
     text: `${whyRelated(step)} Les deux unités sont donc égales, et le nombre ne change pas.`,
     lines: [conversion(step, write)],
@@ -110,14 +113,16 @@ export const rules = {
     };
   },
   clock({ value, from, parts }, write) {
-    const inGivenUnit = ({ count, unit }) => {
-      const size = unit.size.div(from.size);
-      return measure(size.gt(1) ? times(integer(count), write(size)) : write(size.mul(count)), from);
+    // In the smallest unit at hand, the duration is whole and splits by Euclidean divisions.
+    const smallest = from.size.lt(parts.at(-1).unit.size) ? from : parts.at(-1).unit;
+    const inSmallest = ({ count, unit }) => {
+      const size = unit.size.div(smallest.size);
+      return measure(size.gt(1) ? times(integer(count), write(size)) : integer(count), smallest);
     };
-    const canSplit = isWhole(value) || parts.length === 2;
+    const total = measure(write(value.mul(from.size).div(smallest.size)), smallest);
     return {
       text: 'On peut aussi écrire cette durée avec plusieurs unités, en commençant par la plus grande.',
-      lines: [chain(measure(write(value), from), canSplit && plus(...parts.map(inGivenUnit)), onAClock(parts))],
+      lines: [chain(measure(write(value), from), total, plus(...parts.map(inSmallest)), onAClock(parts))],
     };
   },
   check: ({ value, result, isToSmaller, factor }, write) => ({
