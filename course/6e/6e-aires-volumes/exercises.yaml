@@ -102,7 +102,7 @@
     Comme 90 cm = 0,9 m, la porte a une aire de $2 \times 0,9 = 1,8$ m². La fenêtre a une aire de 1 m².
     L'aire à peindre est $15 - (1,8 + 1) = 12,2$ m².
     Avec deux couches, il faut couvrir $2 \times 12,2 = 24,4$ m².
-    Deux pots ne couvrent que 20 m². Salomé doit acheter 3 pots.
+    Deux pots ne couvrent que 20 m² ; trois pots couvrent 30 m². Salomé doit acheter 3 pots.
 - id: enclos
   stars: 3
   statement: |
@@ -136,6 +136,6 @@
   solution: |
     a. Un étage contient $4 \times 4 = 16$ cubes. Il y a 4 étages, soit $4 \times 16 = 64$ cubes. Le volume est 64 cm³.
     b. Chaque face est un carré de 4 cm de côté, donc d'aire 16 cm². On a peint $6 \times 16 = 96$ cm².
-    c. Les étages du haut et du bas sont entièrement touchés. Dans chacun des 2 autres, seuls les 4 cubes du centre sont protégés.
+    c. Tous les cubes des étages du haut et du bas ont reçu de la peinture. Dans chacun des 2 autres étages, seuls les 4 cubes du centre sont protégés.
     $$2 \times 4 = 8$$
     8 petits cubes n'ont reçu aucune peinture.

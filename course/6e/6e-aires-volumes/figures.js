@@ -135,7 +135,7 @@ export default ({ plane, space, panels, polar, range }) => {
       { columns: 3, sameScale: true },
     ),
     vues: panels(
-      "Un assemblage : à l'arrière, des piles de 2, 1 et 1 cubes ; à l'avant, un cube à gauche. Puis ses vues de face, de dessus et de droite.",
+      "Un assemblage : à l'arrière, des piles de 2, 1 et 1 cubes ; à l'avant, un cube à gauche. Vue de face : des colonnes de 2, 1 et 1 carrés. Vue de dessus : une rangée de 3 carrés et, en bas à gauche, un carré. Vue de droite : des colonnes de 1 et 2 carrés.",
       {
         Assemblage: stackPanel([
           [2, 1, 1],
@@ -295,7 +295,7 @@ export default ({ plane, space, panels, polar, range }) => {
       },
     ),
     'choisir-vue': panels(
-      "Un assemblage : piles de 3, 2 et 1 cubes à l'arrière, de 1 et 1 à l'avant. Dessin 1 : 3 carrés au-dessus de 2. Dessin 2 : colonnes de 1, 2, 3. Dessin 3 : colonnes de 3, 2, 1. Dessin 4 : colonnes de 1 et 3.",
+      "Tout est décrit de gauche à droite. L'assemblage : piles de 3, 2 et 1 cubes à l'arrière, de 1 et 1 à l'avant. Dessin 1 : 3 carrés au-dessus de 2. Dessin 2 : colonnes de 1, 2 et 3 carrés. Dessin 3 : colonnes de 3, 2 et 1. Dessin 4 : colonnes de 1 et 3.",
       {
         Assemblage: stackPanel([
           [3, 2, 1],
