@@ -74,7 +74,7 @@ export default ({ plane, polar, apex, range }) => {
       },
     ),
     codage: plane(
-      'Un quadrilatère ABCD avec un angle droit en A. BC et CD portent la même marque. E est sur [AB], et AE et EB portent une autre même marque.',
+      'Un quadrilatère ABCD avec un angle droit en A. [BC] et [CD] sont marqués d’un petit trait. E est sur [AB] ; [AE] et [EB] sont marqués de deux petits traits.',
       (g) => {
         g.points({ A: O, B: [6, 0], D: [0, 2.5], C: apex([0, 2.5], [6, 0], 4.5, 4.5) });
         g.point('E', [3, 0], { mark: 'dot' });
@@ -102,7 +102,7 @@ export default ({ plane, polar, apex, range }) => {
       },
     ),
     'calcul-longueur': plane(
-      'R, S, M et T sont alignés dans cet ordre. RS mesure 3 cm, RT mesure 11 cm, SM et MT sont égales.',
+      'R, S, M et T sont alignés dans cet ordre. [RS] mesure 3 cm et [RT] mesure 11 cm. [SM] et [MT] portent la même marque.',
       (g) => {
         inRow(g, { R: 0, S: 3, M: 7, T: 11 });
         g.segment('RS', { label: '3 cm', at: 'n' });
@@ -138,21 +138,24 @@ export default ({ plane, polar, apex, range }) => {
       g.segment('CI', { ticks: 2, label: '4,2 cm', at: 's' });
       g.segment('ID', { ticks: 2 });
     }),
-    rues: plane('Deux rues verticales coupent l’avenue Centrale et le chemin Vert, qui sont horizontaux.', (g) => {
-      g.define({ P: [1, 0], Q: [4, 0], U: [1, 2], V: [4, 2], W: [5, 0] });
-      g.segment(O, 'W');
-      g.text('W', 'av. Centrale', { at: 'e' });
-      g.segment([0, 2], [5, 2], { color: 'green' });
-      g.text([5, 2], 'chemin Vert', { at: 'e', color: 'green' });
-      [
-        [1, 'Lilas'],
-        [4, 'Port'],
-      ].forEach(([x, name]) => {
-        g.segment([x, -0.8], [x, 3], { color: 'purple' });
-        g.text([x, 3], name, { at: 'n', color: 'purple' });
-      });
-      ['UPW', 'VQW', 'PUV'].forEach((corner) => g.rightAngle(corner));
-    }),
+    rues: plane(
+      'La rue des Lilas et la rue du Port font chacune un angle droit avec l’avenue Centrale. Le chemin Vert les coupe toutes les deux ; un angle droit est codé avec la rue des Lilas.',
+      (g) => {
+        g.define({ P: [1, 0], Q: [4, 0], U: [1, 2], V: [4, 2], W: [5, 0] });
+        g.segment(O, 'W');
+        g.text('W', 'av. Centrale', { at: 'e' });
+        g.segment([0, 2], [5, 2], { color: 'green' });
+        g.text([5, 2], 'chemin Vert', { at: 'e', color: 'green' });
+        [
+          [1, 'Lilas'],
+          [4, 'Port'],
+        ].forEach(([x, name]) => {
+          g.segment([x, -0.8], [x, 3], { color: 'purple' });
+          g.text([x, 3], name, { at: 'n', color: 'purple' });
+        });
+        ['UPW', 'VQW', 'PUV'].forEach((corner) => g.rightAngle(corner));
+      },
+    ),
     'deux-positions': plane(
       'Deux cercles de rayon 5 cm, de centres A et B, se coupent de part et d’autre de [AB].',
       (g) => {
@@ -160,15 +163,20 @@ export default ({ plane, polar, apex, range }) => {
         g.segment('AB');
         g.circle('A', 5, { color: 'blue' });
         g.circle('B', 5, { color: 'orange' });
-        g.point([3, 4], { label: '$P_1$', at: 'n', mark: 'dot' });
-        g.point([3, -4], { label: '$P_2$', at: 's', mark: 'dot' });
+        g.point([3, 4], { mark: 'dot' });
+        g.text([3, 5.1], '$P_1$');
+        g.point([3, -4], { mark: 'dot' });
+        g.text([3, -5.1], '$P_2$');
       },
     ),
-    'deux-milieux': plane('A, I, C, J et B sont alignés dans cet ordre. AI égale IC et CJ égale JB.', (g) => {
-      inRow(g, { A: 0, I: 2.5, C: 5, J: 9.5, B: 14 });
-      ['AI', 'IC'].forEach((ends) => g.segment(ends, { ticks: 2 }));
-      ['CJ', 'JB'].forEach((ends) => g.segment(ends, { ticks: 3 }));
-    }),
+    'deux-milieux': plane(
+      'A, I, C, J et B sont alignés dans cet ordre. [AI] et [IC] sont marqués de deux petits traits, [CJ] et [JB] de trois.',
+      (g) => {
+        inRow(g, { A: 0, I: 2.5, C: 5, J: 9.5, B: 14 });
+        ['AI', 'IC'].forEach((ends) => g.segment(ends, { ticks: 2 }));
+        ['CJ', 'JB'].forEach((ends) => g.segment(ends, { ticks: 3 }));
+      },
+    ),
     campement: plane('Le disque de centre P est colorié, sauf la partie qui est dans le disque de centre R.', (g) => {
       const R = [6, 0];
       const crossing = apex(O, R, 4, 3);
@@ -224,7 +232,7 @@ export default ({ plane, polar, apex, range }) => {
       },
     ),
     'milieu-code': plane(
-      'Un quadrilatère ABCD avec un angle droit en D. AB et BC portent la même marque. R est sur [CD], avec une même marque sur CR et RD. S est sur [AD], sans marque.',
+      'Un quadrilatère ABCD avec un angle droit en D. [AB] et [BC] sont marqués d’un petit trait. R est sur [CD] ; [CR] et [RD] sont marqués de deux petits traits. S est sur [AD], sans marque.',
       (g) => {
         g.points({ D: O, C: [6, 0], A: [0, 3.6], B: apex([0, 3.6], [6, 0], 4.2, 4.2) });
         g.point('R', [3, 0], { mark: 'dot' });
@@ -244,7 +252,7 @@ export default ({ plane, polar, apex, range }) => {
     ),
     appartenance: aligned('Sur une droite, de gauche à droite : U, V, W et Z.', { U: 0, V: 3, W: 5, Z: 8 }),
     'milieu-du-milieu': plane(
-      'A, I, J et B sont alignés dans cet ordre. I est le milieu de [AB]. IJ et JB portent la même marque.',
+      'A, I, J et B sont alignés dans cet ordre. I est le milieu de [AB]. [IJ] et [JB] portent la même marque.',
       (g) => {
         inRow(g, { A: 0, I: 14, J: 21, B: 28 });
         g.segment('AI');
@@ -252,7 +260,7 @@ export default ({ plane, polar, apex, range }) => {
       },
     ),
     refuge: plane(
-      'E est seulement dans le cercle de centre A, F est dans les deux cercles, G est seulement dans le cercle de centre B, H n’est dans aucun.',
+      'Deux cercles de centres A et B se coupent. E est à l’intérieur du seul cercle de centre A, F à l’intérieur des deux, G à l’intérieur du seul cercle de centre B, et H à l’extérieur des deux.',
       (g) => {
         g.points({ A: O, B: [5.8, 0], E: [-1.5, 2.5], F: [3.8, -0.3], G: [7, 1.3], H: [6, 4.4] });
         g.circle('A', 5, { color: 'blue' });
