@@ -128,7 +128,7 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
     plane(alt, (g) => {
       axis(g, [-1, 0], [7.5, 0]);
       g.points({ A: [0, 3], B: [6, 1.5], "B'": [6, -1.5] });
-      g.point('M', [solved ? 4 : 1.5, 0], { mark: 'dot', at: 's' });
+      g.point('M', [solved ? 4 : 1.5, 0], { mark: 'dot', at: solved ? 'sw' : 's' });
       g.path('AMB', { color: 'teal' });
       g.segment("MB'", dashed);
     });
@@ -164,8 +164,7 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
   return {
     mediatrice: plane('La droite (d) est perpendiculaire au segment [AB] en son milieu I.', (g) => {
       g.points({ A: [-3, 0], B: [3, 0] });
-      g.point('I', O, { label: false });
-      g.text([-0.28, -0.36], '$I$');
+      g.point('I', O, { at: 'sw' });
       halves(g, 'A', 'B');
       axis(g, [0, -1.4], [0, 2]);
       g.rightAngle([[3, 0], O, [0, 1]]);
@@ -182,8 +181,9 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       'Des arcs de centres A et B se coupent en E et en F. La droite (EF) est la médiatrice de [AB].',
       (g) => {
         g.points({ A: [-3, 0], B: [3, 0] });
-        g.point('E', [0, 2.6], { at: 'e' });
-        g.point('F', [0, -2.6], { at: 'e' });
+        g.define({ E: [0, 2.6], F: [0, -2.6] });
+        g.text([0.6, 2.6], 'E', { size: 15 });
+        g.text([0.6, -2.6], 'F', { size: 15 });
         g.segment('AB');
         axis(g, [0, -3.6], [0, 3.6], null);
         ['A', 'B'].forEach((centre) => ['E', 'F'].forEach((through) => g.compass(centre, through)));
@@ -288,18 +288,27 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       g.path('KPL', { color: 'teal', labels: ['5 cm', '5 cm'] });
       g.rightAngle('LIP');
     }),
-    voile: sail('Sur un quadrillage, un triangle ABC à gauche d’un axe vertical (d).', false),
+    voile: sail(
+      'Sur un quadrillage, un triangle ABC à gauche d’un axe vertical (d). A est à 4 carreaux de l’axe. Depuis A, B est 3 carreaux à droite et 1 en haut ; C est 2 carreaux à droite et 4 en haut.',
+      false,
+    ),
     'voile-solution': sail('Le triangle ABC et son symétrique, à droite de l’axe.', true),
-    lettres: letters('Les lettres majuscules T, H, N et E.', false),
+    lettres: letters(
+      'Quatre majuscules. T : une barre horizontale posée, en son milieu, sur un trait vertical. H : deux traits verticaux reliés à mi-hauteur. N : deux traits verticaux, le haut du premier relié au bas du second. E : un trait vertical d’où partent vers la droite deux barres égales, en haut et en bas, et une plus courte à mi-hauteur.',
+      false,
+    ),
     'lettres-solution': letters(
       'Le T avec un axe vertical, le H avec deux axes, le N sans axe et le E avec un axe horizontal.',
       true,
     ),
     'axe-penche': slanted(
-      'Sur un quadrillage, un axe (d) en diagonale et un triangle RST au-dessus, dont le sommet T touche l’axe.',
+      'Sur un quadrillage, l’axe (d) part du coin en bas à gauche et monte en suivant les diagonales des carreaux. Depuis ce coin, R est 1 carreau à droite et 3 en haut, S 2 à droite et 6 en haut, T 6 à droite et 6 en haut. Le triangle RST est tracé.',
       false,
     ),
-    'axe-penche-solution': slanted('Le triangle RST et son symétrique ont le sommet T en commun.', true),
+    'axe-penche-solution': slanted(
+      'Le triangle RST et son symétrique ont le sommet T en commun. Depuis le coin en bas à gauche, R prime est 3 carreaux à droite et 1 en haut, S prime 6 à droite et 2 en haut.',
+      true,
+    ),
     corde: plane('Un cercle de centre O et une corde [AB].', { height: 190 }, (g) => {
       g.points({ O, A: polar(O, 3, 150), B: polar(O, 3, 40) });
       g.circle('O', 3);
@@ -367,7 +376,7 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       },
     ),
     'point-oblique': plane(
-      'L’axe (d) descend vers la droite en diagonale, et A est en dessous. Depuis A : E est 4 carreaux à droite, F 4 carreaux en haut, G 2 à droite et 2 en haut, H 3 à droite et 3 en haut.',
+      'L’axe (d) descend vers la droite en diagonale, et passe 2 carreaux au-dessus de A. Depuis A : E est 4 carreaux à droite, F 4 carreaux en haut, G 2 à droite et 2 en haut, H 3 à droite et 3 en haut.',
       { grid: [0, 7, 0, 7] },
       (g) => {
         axis(g, [6, 0], [0, 6]);
@@ -385,7 +394,7 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       },
     ),
     'reflets-obliques': panels(
-      'Un triangle debout et un axe en diagonale. Le second triangle est : figure 1, debout et retourné de gauche à droite ; figure 2, debout dans le même sens ; figure 3, pointe en bas ; figure 4, couché.',
+      'Un triangle debout, pointe en haut, et un axe qui suit les diagonales des carreaux. De l’autre côté de l’axe, le second triangle est : figure 1, debout et retourné de gauche à droite ; figure 2, debout dans le même sens ; figure 3, pointe en bas ; figure 4, couché.',
       {
         'Figure 1': besideSpike(reflect(spike, [4.5, 0], [4.5, 1])),
         'Figure 2': besideSpike(translate(spike, [4, -3])),
@@ -394,7 +403,7 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
       },
     ),
     colorier: plane(
-      'Une grille de 6 colonnes et 4 lignes, coupée en son milieu par un axe vertical. Colonnes coloriées, de haut en bas : 1 ; puis 3 et 4 ; puis 2 et 5 ; puis 3 et 6.',
+      'Une grille de 6 colonnes et 4 lignes, coupée en son milieu par un axe vertical. Cases coloriées, comptées depuis la gauche : sur la première ligne, la case 1 ; sur la deuxième, les cases 3 et 4 ; sur la troisième, les cases 2 et 5 ; sur la quatrième, les cases 3 et 6.',
       { grid: [0, 6, 0, 4], height: 220 },
       (g) => {
         [
