@@ -89,7 +89,7 @@
   hint: |
     Le plus long côté peut-il compter 6 allumettes ? Fais ensuite des essais dans l'ordre.
   answer: |
-    Trois triangles : 5-5-2, 5-4-3 et 4-4-4.
+    Trois triangles, dont les côtés comptent 5, 5 et 2 allumettes ; 5, 4 et 3 ; ou 4, 4 et 4.
   solution: |
     Si le plus long côté compte 6 allumettes ou plus, il en reste au plus 6 pour les deux autres : le triangle est aplati ou impossible.
     - Avec un plus long côté de 5, il reste 7 allumettes : 5 et 2, ou bien 4 et 3.

@@ -182,8 +182,10 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
       g.points('RST', triangle(9, 7, 4));
       g.polygon('RST', { labels: ['9 cm', '4 cm', '7 cm'] });
     }),
-    'base-isocele': plane('Un triangle EFG couché, avec EF égale EG et 40 degrés en E.', { height: 200 }, (g) =>
-      marked(g, 'EFG', [O, [5, 0], polar(O, 5, 40)], ['40°', '?'], { ticks: [2, 0, 2] }),
+    'base-isocele': plane(
+      'Un triangle EFG. [EF] et [EG] portent la même marque, et l’angle en E mesure 40 degrés.',
+      { height: 200 },
+      (g) => marked(g, 'EFG', [O, [5, 0], polar(O, 5, 40)], ['40°', '?'], { ticks: [2, 0, 2] }),
     ),
     'centre-dehors': plane(
       'Un triangle ABC avec un angle obtus en C. M est à l’intérieur et N au milieu de [AB]. P est dehors, sous N. R est dehors, près de B.',
@@ -197,7 +199,7 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
       },
     ),
     tente: plane(
-      'Un triangle ABC avec AB égale AC. Le côté [BC] est prolongé jusqu’à D, et l’angle ACD mesure 118 degrés.',
+      'Un triangle ABC où [AB] et [AC] portent la même marque. Le côté [BC] est prolongé après C jusqu’à D, et l’angle ACD mesure 118 degrés.',
       (g) => {
         marked(g, 'BCA', fromAngles(4, 62, 62), [null, null, '?'], { ticks: [0, 2, 2] });
         g.point('D', [6.3, 0]);
@@ -218,7 +220,7 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
       },
     ),
     vitrail: plane(
-      'Deux triangles ABC et BCD de part et d’autre de [BC]. AB, AC, BC et CD portent la même marque, et l’angle BCD est droit.',
+      'Deux triangles ABC et BCD de part et d’autre de [BC]. [AB], [AC], [BC] et [CD] portent la même marque, et l’angle BCD est droit.',
       (g) => {
         g.points({ B: O, C: [0, 4], A: polar(O, 4, 150), D: [4, 4] });
         g.polygon('ABC', { fill: 'amber', ticks: 2 });
@@ -227,7 +229,7 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
       },
     ),
     charpente: plane(
-      'Un triangle ABC, avec D sur [AC]. AD, DB et BC portent la même marque. L’angle en A mesure 28 degrés.',
+      'Un triangle ABC, avec D sur [AC]. [AD], [DB] et [BC] portent la même marque. L’angle en A mesure 28 degrés.',
       (g) => {
         const D = [4, 0];
         const B = polar(D, 4, 56);
