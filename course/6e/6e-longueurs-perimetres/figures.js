@@ -44,7 +44,7 @@ export default ({ plane, panels, apex, polar, range }) => {
       });
     }),
     'cerf-volant': plane(
-      'Un quadrilatère ABCD. AB mesure 45 cm et BC mesure 0,8 m. AD est codé comme AB, et CD comme BC.',
+      'Un quadrilatère ABCD. [AB] mesure 45 cm et [BC] mesure 0,8 m. [AD] est codé comme [AB], et [CD] comme [BC].',
       (g) => {
         const B = apex([0, 0], [100, 0], 45, 80);
         g.points({ A: [0, 0], B, C: [100, 0], D: [B[0], -B[1]] });
@@ -105,7 +105,7 @@ export default ({ plane, panels, apex, polar, range }) => {
       g.segment([0, 70], [60, 70], { dashed: true, color: 'grey' });
     }),
     maison: plane(
-      'Un polygone ABCDE. AB mesure 6 cm, BC 35 mm et CD 0,5 dm. AE est codé comme BC, et DE comme CD. Le segment intérieur EC mesure 6 cm.',
+      'Un polygone ABCDE. [AB] mesure 6 cm, [BC] 35 mm et [CD] 0,5 dm. [AE] est codé comme [BC], et [DE] comme [CD]. Le segment intérieur [EC] mesure 6 cm.',
       (g) => {
         g.points({ A: [0, 0], B: [6, 0], C: [6, 3.5], D: [3, 7.5], E: [0, 3.5] });
         g.polygon('ABCDE', { fill: 'amber', ticks: [0, 1, 2, 2, 1], labels: ['6 cm', '35 mm', '0,5 dm', null, null] });
@@ -175,7 +175,7 @@ export default ({ plane, panels, apex, polar, range }) => {
       g.dimension([-5, 0], [5, 0], '10 cm');
     }),
     trapeze: plane(
-      'Un quadrilatère EFGH. EF mesure 8 cm et FG mesure 40 mm. FG, GH et HE portent le même codage. La diagonale EG mesure environ 6,9 cm.',
+      'Un quadrilatère EFGH. [EF] mesure 8 cm et [FG] mesure 40 mm. [FG], [GH] et [HE] portent le même codage. La diagonale [EG] mesure environ 6,9 cm.',
       (g) => {
         const height = Math.sqrt(12);
         g.points({ E: [0, 0], F: [8, 0], G: [6, height], H: [2, height] });
