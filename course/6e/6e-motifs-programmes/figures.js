@@ -153,7 +153,7 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       },
     ),
     'script-escalier': script(
-      'Programme : répéter 3 fois, avancer de 40 pas, tourner à gauche, avancer de 20 pas, tourner à droite.',
+      'Programme : répéter 3 fois, avancer de 40 pas, tourner à gauche de 90 degrés, avancer de 20 pas, tourner à droite de 90 degrés.',
       repeat(3, forward(40), LEFT, forward(20), RIGHT),
     ),
     'balance-melons': balance(
@@ -208,7 +208,7 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       repeat(2, forward(80), LEFT, forward(30), LEFT),
     ),
     banquet: plane(
-      'Une table avec 6 chaises, deux tables alignées avec 10 chaises, trois tables alignées avec 14 chaises.',
+      'Une table avec 6 chaises, deux tables alignées avec 10 chaises, trois tables alignées avec 14 chaises. Chaque table a 2 chaises sur chacun de ses longs côtés, et il y a une chaise à chaque bout de la rangée.',
       (g) => {
         [1, 2, 3].forEach((n) => {
           const y = -2.8 * n;
@@ -293,7 +293,7 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       forward(30),
     ),
     'quatre-cases': board(
-      "Le robot regarde vers le bas. Sur l'écran, M est 2 cases à sa gauche et P juste sous M. R est 2 cases à droite et une case plus bas. S est 3 cases sous le robot.",
+      "Le robot regarde vers le bas. Depuis sa case, M est à 2 cases vers la gauche de l'écran, et P est juste sous M. R est à 2 cases vers la droite de l'écran et une case plus bas. S est 3 cases sous le robot.",
       [7, 5],
       { start: [3, 4], heading: 270, cells: { M: [1, 4], P: [1, 3], R: [5, 3], S: [3, 1] } },
     ),
@@ -314,7 +314,7 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       [1, '300 g'],
     ),
     maisons: stages(
-      'Une, deux, puis trois maisons accolées. Une maison seule a un sol, deux murs et un toit de deux allumettes.',
+      'Une, deux, puis trois maisons accolées. Une maison seule a une allumette pour le sol, une pour chacun des deux murs et deux pour le toit. Deux maisons voisines ont un mur commun.',
       (g, n) => {
         match(g, [0, 0], [0, 1], 'orange');
         range(1, n).forEach((x) => {
@@ -414,7 +414,7 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       { sameScale: true },
     ),
     'script-a-completer': script(
-      'Programme : avancer de 60 pas. Puis répéter un nombre inconnu de fois : avancer de 20 pas, tourner à gauche, avancer de 10 pas, tourner à droite.',
+      'Programme : avancer de 60 pas. Puis répéter un nombre inconnu de fois : avancer de 20 pas, tourner à gauche de 90 degrés, avancer de 10 pas, tourner à droite de 90 degrés.',
       forward(60),
       repeat('?', forward(20), LEFT, forward(10), RIGHT),
     ),
