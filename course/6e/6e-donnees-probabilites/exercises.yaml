@@ -114,7 +114,7 @@
   hint: |
     Commence par une ligne ou une colonne où il ne manque qu'un nombre.
   answer: |
-    5 élèves de 5e font de la batterie : la probabilité est 10 %.
+    a. Ligne par ligne : 12, puis 15, 5 et 20, puis 17 ; b. 10 %.
   solution: |
     a. En 6e, $30 - 18 = 12$ élèves font de la batterie.
     Il y a $50 - 30 = 20$ élèves de 5e. Parmi eux, $33 - 18 = 15$ chantent, donc $20 - 15 = 5$ font de la batterie.
@@ -135,7 +135,7 @@
   hint: |
     Pour chaque côté de la pièce de 1 €, la pièce de 2 € peut tomber de deux façons.
   answer: |
-    La probabilité est $\frac{1}{4}$ ; 108 est proche de 100, donc ce n'est pas surprenant.
+    a. Pile-pile, pile-face, face-pile, face-face ; b. $\frac{1}{4}$ ; c. non, 108 est proche de 100.
   solution: |
     a. En citant d'abord la pièce de 1 € : pile-pile, pile-face, face-pile et face-face.
     b. Ces 4 issues ont la même chance, et une seule convient. La probabilité est $\frac{1}{4} = 0,25$.

@@ -177,7 +177,7 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
       },
     ),
     maree: graph(
-      "La hauteur d'eau vaut 1 m à 6 h, 3 m à 9 h, 5 m à 12 h, 3 m à 15 h et 1 m à 18 h.",
+      "La courbe monte de 6 h à 12 h, puis descend jusqu'à 18 h. La hauteur d'eau vaut 1 m à 6 h, 3 m à 9 h, 5 m à 12 h, 3 m à 15 h et 1 m à 18 h.",
       {
         x: [6, 18, 1],
         y: [0, 6, 1],
