@@ -21,7 +21,7 @@
   hint: |
     Chaque nombre cherché est un quotient. Demande-toi quel nombre il faut partager.
   answer: |
-    a. $\frac{9}{2} = 4,5$ ; b. $\frac{4}{5} = 0,8$ ; c. $\frac{10}{3}$.
+    a. $\frac{9}{2} = 4,5$ ; b. $\frac{4}{5} = 0,8$ ; c. $\frac{10}{3}$, qui n'est pas décimal.
   solution: |
     a. C'est le quotient de 9 par 2 : $\frac{9}{2} = 9 \div 2 = 4,5$.
     b. C'est le quotient de 4 par 5 : $\frac{4}{5} = 4 \div 5 = 0,8$.
