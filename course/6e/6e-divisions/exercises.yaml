@@ -88,7 +88,7 @@
   solution: |
     a. On a $36 = 1 \times 36 = 2 \times 18 = 3 \times 12 = 4 \times 9 = 6 \times 6$. Le nombre 5 ne convient pas et, après 6, on retrouve les mêmes facteurs.
     Les diviseurs de 36 sont 1, 2, 3, 4, 6, 9, 12, 18 et 36.
-    b. La taille d'une équipe doit être un diviseur de 36, de 4 à 10. Elle peut former 9 équipes de 4, ou 6 équipes de 6, ou 4 équipes de 9.
+    b. La taille d'une équipe doit être un diviseur de 36 compris entre 4 et 10. La professeure peut former 9 équipes de 4, ou 6 équipes de 6, ou 4 équipes de 9.
 - id: sortie
   stars: 3
   statement: |
