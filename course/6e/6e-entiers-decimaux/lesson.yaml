@@ -37,7 +37,7 @@
     | 1 | millièmes | 0,001 |
     Sa **partie entière** est 352 et sa **partie décimale** est 0,681.
     Son **chiffre** des dizaines est 5. Mais son **nombre** de dizaines est 35 : on compte aussi les 30 dizaines contenues dans les 3 centaines.
-    Après la virgule, un zéro placé tout à la fin ne change rien : $7,4 = 7,40$. Un zéro entre deux autres chiffres est indispensable : $7,04 \ne 7,4$.
+    Après la virgule, un zéro placé tout à la fin ne change rien : $7,4 = 7,40$. Mais un zéro suivi d'un chiffre autre que 0 est indispensable : $7,04 \ne 7,4$.
   mood: warning
   tutor: |
     Dizaine et dixième se ressemblent, mais quelle différence ! Une dizaine de gâteaux, c'est dix gâteaux entiers. Un dixième de gâteau, c'est une toute petite part.
