@@ -130,7 +130,7 @@
   kind: example
   title: De la carte au terrain, et retour
   body: |
-    Sur une carte, 1 cm représente 4 km. Deux villages y sont séparés par 3,5 cm. Quelle est leur distance réelle ? Et quelle longueur représente un canal de 36 km ?
+    Sur une carte, 1 cm représente 4 km. Deux villages y sont séparés par 3,5 cm. Quelle est leur distance réelle ? Et combien mesure, sur la carte, un canal de 36 km ?
   steps:
     - |
       Chaque centimètre de la carte représente 4 km.
