@@ -81,7 +81,7 @@ export default ({ graph, panels, signTable, numberLine }) => {
       ['+ 7', '- -2', '+ 3'],
     ),
     'saut-et-pointe': graph(
-      "Une courbe faite de segments. Elle monte jusqu'à une pointe d'abscisse 1, descend jusqu'à un point creux d'abscisse 3, reprend plus haut en un point plein, puis descend en coupant l'axe des abscisses en 5.",
+      "Une courbe faite de segments. Elle monte de (−1 ; 1) à une pointe en (1 ; 3), descend jusqu'à un point creux en (3 ; 1), reprend en un point plein en (3 ; 3), puis descend en coupant l'axe des abscisses en 5.",
       { x: [-1, 6], y: [-2, 4] },
       (g) => {
         g.path(

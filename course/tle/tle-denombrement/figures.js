@@ -29,7 +29,7 @@ export default ({ plane, tree, range }) => {
       },
     ),
     'triangle-de-pascal': plane(
-      'Les lignes 0 à 6 du triangle de Pascal. Le 4 et le 6 de la ligne 4 ont pour somme le 10 situé sous le 6.',
+      'Les lignes 0 à 6 du triangle de Pascal. La ligne 4 est 1, 4, 6, 4, 1 et la ligne 5 est 1, 5, 10, 10, 5, 1. Le premier 4 et le 6 de la ligne 4 ont pour somme le 10 situé sous le 6.',
       (g) => {
         const cell = (n, k, fill) => g.rect([1.2 * k - 0.5, -n - 0.42], 1, 0.84, { fill, stroke: false });
         cell(4, 1, 'teal');
@@ -47,7 +47,7 @@ export default ({ plane, tree, range }) => {
       },
     ),
     trajet: streets(
-      'Un quadrillage de 5 pas sur 3, avec un trajet de A, en bas à gauche, à B, en haut à droite.',
+      'Un quadrillage de 5 pas de large et 3 pas de haut, avec un trajet de A, en bas à gauche, à B, en haut à droite.',
       5,
       3,
       { A: [0, 0], B: [5, 3] },
@@ -61,7 +61,7 @@ export default ({ plane, tree, range }) => {
       ],
     ),
     quartier: streets(
-      'Un quadrillage de 6 pas sur 4. A est en bas à gauche, B en haut à droite, et C à 2 pas à droite et 2 pas au-dessus de A.',
+      'Un quadrillage de 6 pas de large et 4 pas de haut. A est en bas à gauche, B en haut à droite, et C à 2 pas à droite et 2 pas au-dessus de A.',
       6,
       4,
       { A: [0, 0], B: [6, 4], C: [2, 2] },

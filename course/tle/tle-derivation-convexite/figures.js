@@ -1,4 +1,7 @@
-export default ({ plane, graph, panels, signTable }) => {
+export default ({ plane, graph, panels, signTable, range }) => {
+  // A number that a line would cross leaves its tick and is written beside it.
+  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
+  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
   const bare = { xTicks: false, yTicks: false, grid: false };
   const withChord = (f) =>
     graph({ x: [0, 4], y: [0, 4], ...bare }, (g) => {
@@ -26,13 +29,16 @@ export default ({ plane, graph, panels, signTable }) => {
         g.vector([0.2, -0.6], [6.3, -0.6], { bend: -30, color: 'orange', label: '$v \\circ u$', at: 's' });
       },
     ),
-    'tableau-etude': signTable('f croît de moins l’infini à e sur 2, atteint en moins un demi, puis décroît vers 0.', {
-      x: ['-\\infty', '-\\frac{1}{2}', '+\\infty'],
-      rows: [
-        { label: "f'(x)", signs: '+ 0 -' },
-        { label: 'f', variations: ['- -\\infty', '+ \\frac{\\e}{2}', '- 0'] },
-      ],
-    }),
+    'tableau-etude': signTable(
+      'Tableau de variations sur les réels : f croît de moins l’infini à e sur 2, atteint en moins un demi, puis décroît vers 0.',
+      {
+        x: ['-\\infty', '-\\frac{1}{2}', '+\\infty'],
+        rows: [
+          { label: "f'(x)", signs: '+ 0 -' },
+          { label: 'f', variations: ['- -\\infty', '+ \\frac{\\e}{2}', '- 0'] },
+        ],
+      },
+    ),
     cordes: panels('Une courbe convexe passe sous sa corde AB ; une courbe concave passe au-dessus.', {
       Convexe: withChord((x) => 0.6 * (x - 1.8) ** 2 + 1),
       Concave: withChord((x) => 3.3 - 0.6 * (x - 2.3) ** 2),
@@ -64,9 +70,10 @@ export default ({ plane, graph, panels, signTable }) => {
     ),
     'inflexion-etude': graph(
       'La courbe de f traverse sa tangente T au point A(0 ; 1).',
-      { x: [-1.5, 2.5, 0.5], y: [-1, 2, 0.5], xTicks: 1, yTicks: [-1, 2] },
+      { x: [-1.5, 2.5, 0.5], y: [-1, 2, 0.5], xTicks: ticks(-1, 2, -1), yTicks: [-1, 2] },
       (g) => {
         const f = (x) => (x + 1) * Math.exp(-2 * x);
+        beside(g, [-1, 0], -1, 'nw');
         g.plot(f, { label: '$\\mathcal{C}_f$' });
         g.tangent(f, 0, '$T$');
         g.point('A', [0, 1], { mark: 'dot', at: 'ne' });
@@ -95,8 +102,9 @@ export default ({ plane, graph, panels, signTable }) => {
     ),
     'exercice-derivee': graph(
       'La courbe de f prime monte de (−2 ; 1) à (0 ; 2), descend par (1 ; 1) et (2 ; 0) jusqu’à (4 ; −2), puis monte jusqu’à (5 ; −1).',
-      { x: [-3, 6], y: [-3, 3] },
+      { x: [-3, 6], y: [-3, 3], yTicks: ticks(-3, 3, 2) },
       (g) => {
+        beside(g, [0, 2], 2, 'nw');
         g.spline(
           [
             [-2, 1],
@@ -110,13 +118,16 @@ export default ({ plane, graph, panels, signTable }) => {
         );
       },
     ),
-    'tableau-racine': signTable('f décroît de plus l’infini à 2, atteint en 3, puis croît vers plus l’infini.', {
-      x: ['-\\infty', 3, '+\\infty'],
-      rows: [
-        { label: "f'(x)", signs: '- 0 +' },
-        { label: 'f', variations: ['+ +\\infty', '- 2', '+ +\\infty'] },
-      ],
-    }),
+    'tableau-racine': signTable(
+      'Tableau de variations sur les réels : f décroît de plus l’infini à 2, atteint en 3, puis croît vers plus l’infini.',
+      {
+        x: ['-\\infty', 3, '+\\infty'],
+        rows: [
+          { label: "f'(x)", signs: '- 0 +' },
+          { label: 'f', variations: ['+ +\\infty', '- 2', '+ +\\infty'] },
+        ],
+      },
+    ),
     toboggan: graph(
       'Le profil du toboggan part d’une hauteur de 3 m et descend presque au sol, 6 m plus loin.',
       { x: [0, 7], y: [0, 4], equal: true },
@@ -134,16 +145,19 @@ export default ({ plane, graph, panels, signTable }) => {
       },
     ),
     'quiz-derivee': graph(
-      'La courbe de f prime est une parabole de sommet (1 ; 2), qui coupe l’axe des abscisses en −1 et en 3.',
-      { x: [-3, 5], y: [-3, 3] },
+      'La courbe de f prime est une parabole tournée vers le bas, de sommet (1 ; 2), qui coupe l’axe des abscisses en −1 et en 3.',
+      { x: [-3, 5], y: [-3, 3], xTicks: ticks(-3, 5, -1, 3) },
       (g) => {
+        beside(g, [-1, 0], -1, 'nw');
+        beside(g, [3, 0], 3, 'ne');
         g.plot((x) => 2 - (x - 1) ** 2 / 2, { from: -2, to: 4, ends: true, label: "$\\mathcal{C}_{f'}$" });
       },
     ),
     'test-seconde': graph(
-      'La courbe de f seconde part sous l’axe des abscisses, le traverse en −2, culmine en −1, redescend toucher l’axe en 1, puis remonte.',
-      { x: [-4, 4], y: [-4, 4] },
+      'La courbe de f seconde part sous l’axe des abscisses, le traverse en −2, monte jusqu’à l’abscisse −1, redescend toucher l’axe en 1, puis remonte.',
+      { x: [-4, 4], y: [-4, 4], xTicks: ticks(-4, 4, -2) },
       (g) => {
+        beside(g, [-2, 0], -2, 'nw');
         g.spline(
           [
             [-3, -3],

@@ -51,7 +51,7 @@
 - id: sous-marins
   stars: 2
   statement: |
-    À l'instant $t \ge 0$, en minutes, deux robots sous-marins sont aux points $(2t ; 1 + t ; -t)$ et $(1 + t ; 6 - t ; -5 + t)$.
+    L'espace est muni d'un repère. À l'instant $t \ge 0$, en minutes, deux robots sous-marins sont aux points $(2t ; 1 + t ; -t)$ et $(1 + t ; 6 - t ; -5 + t)$.
     a. Leurs trajectoires se coupent-elles ?
     b. Les robots entrent-ils en collision ?
   hint: |
@@ -66,7 +66,7 @@
 - id: base-systeme
   stars: 2
   statement: |
-    On donne $\vec{u}(1 ; 1 ; 1)$, $\vec{v}(1 ; -1 ; 0)$ et $\vec{w}(0 ; 1 ; 2)$. Montre que ces vecteurs forment une base, puis décompose $\vec{r}(3 ; 0 ; 0)$ dans cette base.
+    Dans un repère, on donne $\vec{u}(1 ; 1 ; 1)$, $\vec{v}(1 ; -1 ; 0)$ et $\vec{w}(0 ; 1 ; 2)$. Montre que ces vecteurs forment une base, puis décompose $\vec{r}(3 ; 0 ; 0)$ dans cette base.
   hint: |
     Résous $a\vec{u} + b\vec{v} + c\vec{w} = \vec{0}$, puis change le second membre.
   answer: |
@@ -88,7 +88,7 @@
   answer: |
     $2x + y + z - 1 = 0$ ; $L(0 ; 0,5 ; 0,5)$ ; volume $\frac{1}{4}$.
   solution: |
-    a. Les vecteurs $\vec{ID}(-0,5 ; 1 ; 0)$ et $\vec{IE}(-0,5 ; 0 ; 1)$ ne sont pas colinéaires, et leurs produits avec $\vec{n}$ valent $-1 + 1 = 0$. Donc $\vec{n}$ est normal. Avec $D(0 ; 1 ; 0)$, on obtient $2x + y + z - 1 = 0$.
+    a. Les vecteurs $\vec{ID}(-0,5 ; 1 ; 0)$ et $\vec{IE}(-0,5 ; 0 ; 1)$ ne sont pas colinéaires, et leurs produits scalaires avec $\vec{n}$ valent $-1 + 1 = 0$. Donc $\vec{n}$ est normal. Avec $D(0 ; 1 ; 0)$, on obtient $2x + y + z - 1 = 0$.
     b. On reporte $(1 + 2t ; 1 + t ; 1 + t)$ dans l'équation : $3 + 6t = 0$, donc $t = -0,5$ et $L(0 ; 0,5 ; 0,5)$.
     c. La hauteur est $GL = \frac{\sqrt{6}}{2}$, d'où :
     $$V = \frac{1}{3} \times \frac{\sqrt{6}}{4} \times \frac{\sqrt{6}}{2} = \frac{1}{4}$$

@@ -10,7 +10,7 @@ export default ({ space, panels }) => {
       { fill: 'teal', thin: true },
     );
   const cube = (alt, draw) =>
-    space(alt, (g) => {
+    space(`${alt} ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.`, (g) => {
       g.cuboid(4, 4, 4, { names: 'ABCDEFGH' });
       draw(g);
     });
@@ -72,17 +72,25 @@ export default ({ space, panels }) => {
       g.segment('MK', orange);
       g.rightAngle(['M', 'K', [6, 0, 0]]);
     }),
-    'trois-axes': space('Un triangle dont les sommets A, B et C sont sur les trois axes.', { frame: 'lycee' }, (g) => {
-      g.axes(4, 4, 5, { ticks: false });
-      g.points({ A: [2, 0, 0], B: [0, 3, 0], C: [0, 0, 4] });
-      g.polygon('ABC', { fill: 'teal', color: 'teal' });
-    }),
+    'trois-axes': space(
+      'Un triangle ABC : A est sur l’axe des abscisses, B sur l’axe des ordonnées et C sur l’axe des cotes.',
+      { frame: 'lycee' },
+      (g) => {
+        g.axes(4, 4, 5, { ticks: false });
+        g.points({ A: [2, 0, 0], B: [0, 3, 0], C: [0, 0, 4] });
+        g.polygon('ABC', { fill: 'teal', color: 'teal' });
+      },
+    ),
     'cube-ide': cube('Un cube ABCDEFGH, le milieu I de [AB] et le triangle IDE.', (g) => {
       g.point('I', [2, 0, 0]);
-      g.polygon('IDE', { fill: 'teal', color: 'teal', dashed: true });
+      g.polygon('IDE', { fill: 'teal', stroke: false });
+      g.path('IDE', { color: 'teal', dashed: true });
+      g.segment('IE', { color: 'teal' });
     }),
     'cube-afh': cube('Un cube ABCDEFGH et le triangle AFH.', (g) => {
-      g.polygon('AFH', { fill: 'teal', color: 'teal', dashed: true });
+      g.polygon('AFH', { fill: 'teal', stroke: false });
+      g.path('AFH', { color: 'teal' });
+      g.segment('AH', { color: 'teal', dashed: true });
     }),
     'cube-bh': cube('Un cube ABCDEFGH et sa diagonale [BH].', (g) => g.segment('BH', { ...orange, dashed: true })),
   };

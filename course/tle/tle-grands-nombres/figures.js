@@ -56,6 +56,7 @@ export default ({ barChart, numberLine, graph, range }) => {
       xTitle: 'Valeur de $X$',
       yTitle: 'Probabilité',
       step: 0.1,
+      max: 0.6,
       showValues: true,
     }),
   };

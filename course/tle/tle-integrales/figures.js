@@ -1,4 +1,7 @@
 export default ({ graph, panels, range }) => {
+  // A number that a line would cross leaves its tick and is written beside it.
+  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
+  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
   const square = (x) => x * x;
   const curve = '$\\mathcal{C}_f$';
   // side is 0 for heights read on the left of each strip, 1 on the right.
@@ -13,7 +16,11 @@ export default ({ graph, panels, range }) => {
       strips(g, 4, side, fill);
       g.plot(square, { to: 2 });
     });
-  const broken = (alt, options, points) => graph(alt, options, (g) => g.path(points, { color: 'teal', bold: true }));
+  const broken = (alt, options, points, draw) =>
+    graph(alt, options, (g) => {
+      g.path(points, { color: 'teal', bold: true });
+      draw?.(g);
+    });
 
   return {
     trapeze: graph(
@@ -77,9 +84,12 @@ export default ({ graph, panels, range }) => {
     ),
     'entre-courbes': graph(
       'Le domaine entre la parabole, au-dessus, et la droite, en dessous, est colorié de −1 à 2.',
-      { x: [-3, 4], y: [-1, 5] },
+      { x: [-3, 4], y: [-1, 5], xTicks: ticks(-3, 4, -2, 2), yTicks: ticks(-1, 5, 4) },
       (g) => {
         const [top, bottom] = [(x) => 4 - x * x, (x) => 2 - x];
+        beside(g, [-2, 0], -2, 'nw');
+        beside(g, [2, 0], 2, 'sw');
+        beside(g, [0, 4], 4, 'nw');
         g.area(top, -1, 2, { under: bottom, fill: 'teal' });
         g.plot(top, { label: curve });
         g.plot(bottom, { color: 'orange', label: '$\\mathcal{C}_g$' });
@@ -103,7 +113,7 @@ export default ({ graph, panels, range }) => {
         [
           [1, 'teal', [0.3, 0.31]],
           [3, 'blue', [0.55, 0.19]],
-          [10, 'orange', [0.89, 0.04]],
+          [10, 'orange', [0.92, 0.035]],
         ].forEach(([n, color, at]) => {
           g.plot((x) => x ** n / (1 + x), { color });
           g.text(at, `$n = ${n}$`, { color });
@@ -155,16 +165,17 @@ export default ({ graph, panels, range }) => {
     ),
     'droite-parabole': graph(
       'Le domaine entre la droite et la parabole, de l’origine au point (2 ; 4), est colorié.',
-      { x: [-1, 3], y: [-1, 5], equal: false },
+      { x: [-1, 3], y: [-1, 5], equal: false, origin: '' },
       (g) => {
+        beside(g, [0, 0], 0, 'se');
         g.area((x) => 2 * x, 0, 2, { under: square, fill: 'teal' });
         g.plot(square);
         g.plot((x) => 2 * x, { color: 'orange' });
       },
     ),
     logo: graph(
-      'La courbe et la droite se coupent en trois points et enferment deux domaines symétriques par rapport à l’origine.',
-      { x: [-3, 3], y: [-3, 3], equal: false, height: 220 },
+      'La courbe et la droite se coupent en trois points, d’abscisses −2, 0 et 2, et enferment deux domaines symétriques par rapport à l’origine.',
+      { x: [-3, 3], y: [-3, 3], equal: false, height: 220, origin: '' },
       (g) => {
         const f = (x) => x ** 3 - 3 * x;
         g.area(f, -2, 2, { under: (x) => x, fill: 'purple' });
@@ -174,7 +185,7 @@ export default ({ graph, panels, range }) => {
     ),
     accumulation: broken(
       'Une ligne brisée relie les points (0 ; −1), (1 ; 0), (2 ; 1), (3 ; 2), (4 ; 2), (5 ; 0), (6 ; −2) et (7 ; −2).',
-      { x: [-1, 8], y: [-3, 3] },
+      { x: [-1, 8], y: [-3, 3], xTicks: ticks(-1, 8, 5) },
       [
         [0, -1],
         [3, 2],
@@ -182,6 +193,7 @@ export default ({ graph, panels, range }) => {
         [6, -2],
         [7, -2],
       ],
+      (g) => beside(g, [5, 0], 5, 'ne'),
     ),
   };
 };

@@ -1,4 +1,7 @@
-export default ({ graph, signTable }) => {
+export default ({ graph, signTable, range }) => {
+  // A number that a line would cross leaves its tick and is written beside it.
+  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
+  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
   const curve = { color: 'teal', label: '$\\mathcal{C}_f$' };
 
   return {
@@ -12,8 +15,10 @@ export default ({ graph, signTable }) => {
     ),
     'asymptote-verticale': graph(
       "Une courbe qui plonge à gauche de la droite d'équation x = 2 et s'élève sans fin à sa droite.",
-      { x: [-2, 6], y: [-4, 4] },
+      { x: [-2, 6], y: [-4, 4], xTicks: ticks(-2, 6, 2), origin: '' },
       (g) => {
+        beside(g, [2, 0], 2, 'se');
+        beside(g, [0, 0], 0, 'nw');
         g.vline(2, { color: 'orange', label: '$x = 2$' });
         g.plot((x) => 1 / (x - 2), curve);
       },
@@ -37,7 +42,7 @@ export default ({ graph, signTable }) => {
     ),
     'etude-complete': graph(
       "La courbe de f et ses trois asymptotes : l'axe des ordonnées, la droite d'équation y = 2 vers la droite et la droite d'équation y = moins 1 vers la gauche.",
-      { x: [-5, 5], y: [-5, 6], yTicks: [-4, 4] },
+      { x: [-5, 5], y: [-5, 6], xTicks: 2, yTicks: [-4, 4] },
       (g) => {
         g.hline(2, { color: 'orange', label: '$y = 2$', at: 's' });
         g.hline(-1, { color: 'orange', label: '$y = -1$', at: 's' });
@@ -45,23 +50,26 @@ export default ({ graph, signTable }) => {
       },
     ),
     'tableau-exercice': signTable(
-      "Tableau de variations : f croît de 4 à plus l'infini avant la valeur interdite moins 3, puis croît de moins l'infini à 6, atteint en 1, et décroît vers 0.",
+      "Tableau de variations : de moins l'infini à la valeur interdite moins 3, f croît de 4 à plus l'infini. Après moins 3, elle croît de moins l'infini à 6, atteint en 1. De 1 à plus l'infini, elle décroît vers 0.",
       {
         x: ['-\\infty', -3, 1, '+\\infty'],
         rows: [{ label: 'f', variations: ['- 4', '+ +\\infty || - -\\infty', '+ 6', '- 0'] }],
       },
     ),
     'lecture-limites': graph(
-      "Une courbe en deux branches. Celle de gauche part de la hauteur 3 et s'élève sans fin le long d'une droite verticale d'abscisse moins 1. Celle de droite vient du bas le long de cette droite et s'approche de la hauteur 3.",
-      { x: [-7, 5], y: [-3, 8] },
+      "Une courbe en deux branches. Celle de gauche part d'un peu au-dessus de la hauteur 3 et s'élève sans fin le long d'une droite verticale d'abscisse moins 1. Celle de droite vient du bas le long de cette droite et s'approche de la hauteur 3.",
+      { x: [-7, 5], y: [-3, 8], xTicks: [-6, -4, 2, 4], yTicks: [-2, 5, 7], origin: '' },
       (g) => {
+        beside(g, [-1, 0], -1, 'sw');
+        beside(g, [0, 3], 3, 'ne');
+        beside(g, [0, 0], 0, 'se');
         g.vline(-1, { color: 'grey' });
         g.hline(3, { color: 'grey' });
         g.plot((x) => 3 - 2 / (x + 1), curve);
       },
     ),
     'tableau-quiz': signTable(
-      "Tableau de variations : f décroît de 5 à moins l'infini avant la valeur interdite 2, puis décroît de plus l'infini à moins 4, atteint en 7, et croît vers plus l'infini.",
+      "Tableau de variations : de moins l'infini à la valeur interdite 2, f décroît de 5 à moins l'infini. Après 2, elle décroît de plus l'infini à moins 4, atteint en 7. De 7 à plus l'infini, elle croît vers plus l'infini.",
       {
         x: ['-\\infty', 2, 7, '+\\infty'],
         rows: [{ label: 'f', variations: ['+ 5', '- -\\infty || + +\\infty', '- -4', '+ +\\infty'] }],
@@ -76,8 +84,10 @@ export default ({ graph, signTable }) => {
     ),
     'courbe-a-identifier': graph(
       "Une courbe en deux branches décroissantes, avec une droite verticale en pointillés d'abscisse 3 et une droite horizontale en pointillés d'ordonnée moins 2. La courbe coupe l'axe des abscisses en 4.",
-      { x: [-3, 9], y: [-7, 4] },
+      { x: [-3, 9], y: [-7, 4], xTicks: [-2, 1, 4, 6, 8], yTicks: [-6, -4, 2, 4] },
       (g) => {
+        beside(g, [3, 0], 3, 'sw');
+        beside(g, [0, -2], -2, 'nw');
         g.vline(3, { color: 'grey' });
         g.hline(-2, { color: 'grey' });
         g.plot((x) => (8 - 2 * x) / (x - 3), curve);

@@ -55,7 +55,7 @@ export default ({ graph, panels, range }) => {
       },
     ),
     'nuage-amorti': graph(
-      "Les termes d'une suite : 5 au rang 0, puis environ moins 0,1, puis 3,5, puis 1, puis 2,7, avec des écarts de plus en plus petits.",
+      "Les termes d'une suite : 5 au rang 0, puis environ moins 0,1 ; 3,5 ; 1 ; 2,7 ; 1,5 ; 2,4 ; 1,8 ; 2,2 et 1,9, avec des écarts de plus en plus petits.",
       { x: [0, 14], y: [-1, 6], xTicks: 2, ...axes },
       (g) => {
         g.scatter(

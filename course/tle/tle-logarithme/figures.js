@@ -5,11 +5,19 @@ export default ({ graph, panels, signTable }) => {
   return {
     symetrie: graph(
       'Les courbes de exp et de ln sont symétriques par rapport à la droite y = x. Celle de ln passe par (1 ; 0) et (e ; 1).',
-      { x: [-3, 5], y: [-3, 5], xTicks: [1, [Math.E, '$\\e$']], yTicks: [1, [Math.E, '$\\e$']], height: 300 },
+      {
+        x: [-3, 5],
+        y: [-3, 5],
+        xTicks: [1, [Math.E, '$\\e$']],
+        yTicks: [1, [Math.E, '$\\e$']],
+        height: 300,
+        origin: '',
+      },
       (g) => {
         g.plot(Math.exp, { color: 'blue', label: '$y = \\e^x$' });
         g.plot(Math.log, { from: 0.01, color: 'teal', label: '$y = \\ln x$' });
         g.plot((x) => x, { color: 'grey', dashed: true, label: '$y = x$' });
+        g.text([0, 0], 0, { at: 'nw', size: 12.5 });
         g.guide([Math.E, 1]);
         g.guide([1, Math.E]);
       },
@@ -23,15 +31,18 @@ export default ({ graph, panels, signTable }) => {
         g.point([1, 0], { mark: 'dot' });
       },
     ),
-    'tableau-etude': signTable('f décroît de 0 à moins e, atteint en e, puis croît vers plus l’infini.', {
-      x: [0, '\\e', '+\\infty'],
-      rows: [
-        { label: "f'(x)", signs: '|| - 0 +' },
-        { label: 'f', variations: ['|| + 0', '- -\\e', '+ +\\infty'] },
-      ],
-    }),
+    'tableau-etude': signTable(
+      'Tableau de variations : f décroît de 0, sa limite en 0, à moins e, atteint en e, puis croît vers plus l’infini.',
+      {
+        x: [0, '\\e', '+\\infty'],
+        rows: [
+          { label: "f'(x)", signs: '|| - 0 +' },
+          { label: 'f', variations: ['|| + 0', '- -\\e', '+ +\\infty'] },
+        ],
+      },
+    ),
     paraboles: graph(
-      'La courbe de ln et les paraboles obtenues pour k = 0,08 et k = 0,6.',
+      'La courbe de ln et les paraboles obtenues pour k = 0,08 et k = 0,6. La première coupe deux fois la courbe de ln ; la seconde reste au-dessus.',
       { x: [0, 6], y: [-2, 3] },
       (g) => {
         g.plot(Math.log, { from: 0.01, label: '$y = \\ln x$' });
@@ -40,7 +51,7 @@ export default ({ graph, panels, signTable }) => {
       },
     ),
     'tableau-paraboles': signTable(
-      'f croît de moins l’infini à 1 sur 2e, atteint en racine de e, puis décroît vers 0.',
+      'Tableau de variations : f croît de moins l’infini, sa limite en 0, à l’inverse de 2 fois e, atteint en racine de e, puis décroît vers 0.',
       {
         x: [0, '\\sqrt{\\e}', '+\\infty'],
         rows: [

@@ -1,7 +1,7 @@
 - id: premiers-calculs
   stars: 1
   statement: |
-    Dans une base orthonormée, on donne $\vec{u}\coord{2}{-3}{6}$, $\vec{v}\coord{3}{4}{1}$ et $\vec{w}\coord{1}{1}{-1}$. Calcule $\lVert \vec{u} \rVert$, $\vec{u} \cdot \vec{v}$ et $\vec{u} \cdot \vec{w}$. Lequel des deux vecteurs est orthogonal à $\vec{u}$ ?
+    Dans une base orthonormée, on donne $\vec{u}\coord{2}{-3}{6}$, $\vec{v}\coord{3}{4}{1}$ et $\vec{w}\coord{1}{1}{-1}$. Calcule $\lVert \vec{u} \rVert$, $\vec{u} \cdot \vec{v}$ et $\vec{u} \cdot \vec{w}$. Lequel des vecteurs $\vec{v}$ et $\vec{w}$ est orthogonal à $\vec{u}$ ?
   hint: |
     Multiplie les coordonnées ligne par ligne, puis additionne.
   answer: |
@@ -59,7 +59,7 @@
   hint: |
     Chaque face est équilatérale. Fais ensuite apparaître $A$ dans $\vec{CD}$.
   answer: |
-    Les deux produits valent $\frac{a^2}{2}$ ; les droites ne sont pas perpendiculaires.
+    Les deux produits valent $\frac{a^2}{2}$ ; les droites sont orthogonales, mais pas perpendiculaires.
   solution: |
     a. Les angles des faces mesurent $60°$. Chaque produit vaut $a \times a \times \frac{1}{2} = \frac{a^2}{2}$.
     b. Comme $\vec{CD} = \vec{AD} - \vec{AC}$ :

@@ -1,6 +1,6 @@
 export default ({ space }) => {
   const cube = (alt, draw = () => {}) =>
-    space(alt, (g) => {
+    space(`${alt} ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.`, (g) => {
       g.cuboid(4, 4, 4, { names: 'ABCDEFGH' });
       draw(g);
     });
@@ -18,12 +18,15 @@ export default ({ space }) => {
   const orange = { color: 'orange', bold: true };
 
   return {
-    cube: cube('Un cube ABCDEFGH : ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.'),
-    aretes: cube('Dans un cube, les arêtes [AB] et [CG] sont en couleur. Elles ne se rencontrent pas.', (g) => {
-      g.segment('AB', blue);
-      g.segment('CG', orange);
-      g.rightAngle('ABF');
-    }),
+    cube: cube('Un cube ABCDEFGH.'),
+    aretes: cube(
+      'Dans un cube ABCDEFGH, les arêtes [AB] et [CG] sont en couleur. Elles ne se rencontrent pas.',
+      (g) => {
+        g.segment('AB', blue);
+        g.segment('CG', orange);
+        g.rightAngle('ABF');
+      },
+    ),
     normal: space('Un vecteur n est orthogonal à deux vecteurs non colinéaires u et v d’un plan.', (g) => {
       sheet(g);
       g.point('A', [2, 2, 0]);
@@ -65,14 +68,18 @@ export default ({ space }) => {
       g.polygon('BEG', { fill: 'teal', color: 'teal' });
     }),
     milieux: cube('Un cube ABCDEFGH. I est le milieu de [EF] et J celui de [BC].', (g) => {
-      g.points({ I: [2, 0, 4], J: [4, 2, 0] });
+      g.point('I', [2, 0, 4], { mark: 'dot', at: 'se' });
+      g.point('J', [4, 2, 0], { mark: 'dot' });
     }),
-    pave: space('Un pavé droit ABCDEFGH avec AB = 4, BC = 2 et AE = 2.', (g) => {
-      g.cuboid(4, 2, 2, { names: 'ABCDEFGH' });
-      g.segment('AB', '4');
-      g.segment('BC', '2');
-      g.segment('AE', '2');
-    }),
+    pave: space(
+      'Un pavé droit ABCDEFGH avec AB = 4, BC = 2 et AE = 2. ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.',
+      (g) => {
+        g.cuboid(4, 2, 2, { names: 'ABCDEFGH' });
+        g.segment('AB', '4');
+        g.segment('BC', '2');
+        g.segment('AE', '2');
+      },
+    ),
     regulier: space('Un tétraèdre régulier ABCD.', (g) => {
       g.pyramid(
         [

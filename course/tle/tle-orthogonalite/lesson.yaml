@@ -116,7 +116,7 @@
   title: Volume d'un tétraèdre
   body: |
     Le volume d'un tétraèdre ou d'une pyramide est $V = \frac{1}{3} \times \text{aire de la base} \times h$, où $h$ est la distance du sommet au plan de la base.
-    Calculer le volume de $SABC$, avec $A(0 ; 0 ; 0)$, $B(2 ; 1 ; -2)$, $C(2 ; -2 ; 1)$ et $S(3 ; 4 ; 2)$.
+    Calculer le volume de $SABC$, avec $A(0 ; 0 ; 0)$, $B(2 ; 1 ; -2)$, $C(2 ; -2 ; 1)$ et $S(3 ; 3 ; 3)$.
   figure: hauteur
   steps:
     - |
@@ -129,4 +129,4 @@
       Le volume est $V = \frac{1}{3} \times 4,5 \times 5 = 7,5$.
   mood: warning
   tutor: |
-    Ici, l'arête $[SA]$ mesure $\sqrt{29}$ et la hauteur $5$. Une arête ne sert de hauteur que si tu as prouvé qu'elle est orthogonale à la base.
+    Ici, l'arête $[SA]$ mesure $\sqrt{27}$ et la hauteur $5$. Une arête ne sert de hauteur que si tu as prouvé qu'elle est orthogonale à la base.

@@ -1,17 +1,20 @@
-export default ({ graph, panels }) => {
+export default ({ graph, panels, range }) => {
+  // A number that a line would cross leaves its tick and is written beside it.
+  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
+  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
   const colours = ['blue', 'teal', 'orange', 'purple'];
   const exponentials = (a) =>
-    graph({ x: [-3, 3], y: [-4, 4], xTicks: false, yTicks: false, grid: false }, (g) => {
+    graph({ x: [-3, 3], y: [-4, 4], xTicks: false, yTicks: false, grid: false, origin: '' }, (g) => {
       [2, 0.7, -0.7, -2].forEach((c) => g.plot((x) => c * Math.exp(a * x), { color: c > 0 ? 'teal' : 'orange' }));
     });
 
   return {
     'famille-primitives': graph(
       'Trois paraboles décalées verticalement, pour C = −1, 1 et 3. Celle du milieu passe par A(2 ; 3).',
-      { x: [-4, 4], y: [-2, 6] },
+      { x: [-4, 4], y: [-2, 6], xTicks: 2, yTicks: 2 },
       (g) => {
         [-1, 1, 3].forEach((c, i) => g.plot((x) => (x * x) / 2 + c, { color: colours[i] }));
-        g.point('A', [2, 3], { mark: 'dot', at: 'se' });
+        g.point('A', [2, 3], { mark: 'dot', at: 'nw' });
       },
     ),
     allures: panels(
@@ -55,23 +58,30 @@ export default ({ graph, panels }) => {
     ),
     'famille-solutions': graph(
       'Trois courbes qui montent jusqu’à un sommet, puis descendent vers l’axe des abscisses.',
-      { x: [-3, 4], y: [-1, 4] },
+      { x: [-3, 4], y: [-1, 4], xTicks: ticks(-3, 4, -2, -1), yTicks: ticks(-1, 4, 1), origin: '' },
       (g) => {
+        beside(g, [-2, 0], -2, 'nw');
+        beside(g, [-1, 0], -1, 'nw');
+        beside(g, [0, 0], 0, 'se');
+        beside(g, [0, 1], 1, 'nw');
         [0, 1, 2].forEach((k) => g.plot((x) => (x + k) * Math.exp(-x), { color: colours[k] }));
       },
     ),
     'signe-f': graph(
-      'La courbe de f est une parabole de sommet (1 ; −2), qui coupe l’axe des abscisses en −1 et en 3.',
-      { x: [-3, 5], y: [-3, 3] },
+      'La courbe de f est une parabole tournée vers le haut, de sommet (1 ; −2), qui coupe l’axe des abscisses en −1 et en 3.',
+      { x: [-3, 5], y: [-3, 3], xTicks: ticks(-3, 5, -1) },
       (g) => {
+        beside(g, [-1, 0], -1, 'sw');
         g.plot((x) => (x - 1) ** 2 / 2 - 2, { from: -2, to: 4, ends: true, label: '$\\mathcal{C}_f$' });
       },
     ),
     'lire-equation': graph(
       'Une courbe croissante d’asymptote y = 3. Sa tangente en A(0 ; 1) passe par B(1 ; 5).',
-      { x: [-2, 5], y: [-1, 6] },
+      { x: [-2, 5], y: [-1, 6], yTicks: ticks(-1, 6, 3), origin: '' },
       (g) => {
         const f = (x) => 3 - 2 * Math.exp(-2 * x);
+        beside(g, [0, 0], 0, 'se');
+        beside(g, [0, 3], 3, 'nw');
         g.hline(3);
         g.plot(f, { label: '$\\mathcal{C}_f$' });
         g.tangent(f, 0);

@@ -4,9 +4,9 @@ export default ({ plane, graph, panels, rotate, range }) => {
     g.plot(f, { color: 'teal', label: '$\\mathcal{C}_f$', to: end });
     g.cobweb(f, first, steps, { labels: true });
   };
-  const halfPlusTwo = (first) =>
-    graph({ x: [0, 10], y: [0, 7], xTicks: false, yTicks: [2, 4, 6], height: 190 }, (g) =>
-      staircase(g, (x) => 0.5 * x + 2, first, 2, 10),
+  const halfPlusTwo = (first, end, top) =>
+    graph({ x: [0, end], y: [0, top], xTicks: false, yTicks: 2, height: 190 }, (g) =>
+      staircase(g, (x) => 0.5 * x + 2, first, 2, end),
     );
 
   return {
@@ -48,8 +48,8 @@ export default ({ plane, graph, panels, rotate, range }) => {
     'deux-departs': panels(
       "Deux escaliers construits avec la même fonction croissante. En partant de 1, l'escalier monte ; en partant de 9, il descend.",
       {
-        'Départ à 1 : la suite croît': halfPlusTwo(1),
-        'Départ à 9 : la suite décroît': halfPlusTwo(9),
+        'Départ à 1 : la suite croît': halfPlusTwo(1, 7, 5),
+        'Départ à 9 : la suite décroît': halfPlusTwo(9, 10, 7),
       },
       { columns: 1 },
     ),
@@ -57,7 +57,8 @@ export default ({ plane, graph, panels, rotate, range }) => {
       "La courbe d'une fonction f. Elle passe par les points de coordonnées (0 ; 1), (1 ; 3), (2 ; 4,2), (3 ; 5), (5 ; 6) et (7 ; 6,5).",
       { x: [0, 7], y: [0, 7] },
       (g) => {
-        g.plot((x) => x, { color: 'grey', label: '$y = x$' });
+        g.plot((x) => x, { color: 'grey' });
+        g.text([4.5, 4.5], '$y = x$', { color: 'grey', at: 'se' });
         g.spline(
           [
             [0, 1],
@@ -75,8 +76,10 @@ export default ({ plane, graph, panels, rotate, range }) => {
       "La courbe d'une fonction croissante f coupe la droite d'équation y = x aux abscisses 2 et 6. Entre les deux, elle est sous la droite.",
       { x: [0, 7], y: [0, 7] },
       (g) => {
-        g.plot((x) => x, { color: 'grey', label: '$y = x$' });
-        g.plot((x) => (x * x + 12) / 8, { color: 'teal', label: '$\\mathcal{C}_f$' });
+        g.plot((x) => x, { color: 'grey' });
+        g.text([4.3, 4.5], '$y = x$', { color: 'grey', at: 'nw' });
+        g.plot((x) => (x * x + 12) / 8, { color: 'teal' });
+        g.text([4.2, 3.6], '$\\mathcal{C}_f$', { color: 'teal', at: 'se' });
         g.point([2, 2], { mark: 'dot' });
         g.point([6, 6], { mark: 'dot' });
       },

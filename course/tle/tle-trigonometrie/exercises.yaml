@@ -123,7 +123,7 @@
   stars: 3
   calculator: true
   statement: |
-    Maëlle est en canoë en $A$, à 3 km du point $H$ d'une rive rectiligne. Elle veut rejoindre $B$, à 8 km de $H$. Elle pagaie à 3 km/h jusqu'à un point $M$ de la rive, puis marche à 6 km/h.
+    Maëlle est en canoë en $A$, à 3 km d'une rive rectiligne dont le point le plus proche est $H$. Elle veut rejoindre le point $B$ de la rive, à 8 km de $H$. Elle pagaie à 3 km/h jusqu'à un point $M$ de la rive, puis marche à 6 km/h.
     On note $x$ la mesure de $\widehat{HAM}$, avec $0 \le x \le \frac{\pi}{3}$.
     a. Montre que la durée du trajet, en heures, est :
     $$T(x) = \frac{4}{3} + \frac{2 - \sin x}{2\cos x}$$

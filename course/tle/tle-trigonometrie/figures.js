@@ -1,4 +1,6 @@
 export default ({ plane, graph, panels, signTable, polar }) => {
+  // A number that a line would cross leaves its tick and is written beside it.
+  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
   const { PI, sin, cos } = Math;
   const O = [0, 0];
   const turns = [
@@ -9,14 +11,24 @@ export default ({ plane, graph, panels, signTable, polar }) => {
   ];
   const halves = [
     [-PI, '$-\\pi$'],
-    [PI / 2, '$\\frac{\\pi}{2}$'],
     [PI, '$\\pi$'],
   ];
-  const wave = (alt, f, label) =>
+  const wave = (alt, f, label, options, draw) =>
     graph(
       alt,
-      { x: [-2 * PI, 2 * PI, PI / 2], y: [-2, 2], xTicks: turns, yTicks: [-1, 1], equal: false, height: 170 },
-      (g) => g.plot(f, { label }),
+      {
+        x: [-2 * PI, 2 * PI, PI / 2],
+        y: [-2, 2],
+        xTicks: turns,
+        yTicks: [-1, 1],
+        equal: false,
+        height: 170,
+        ...options,
+      },
+      (g) => {
+        g.plot(f, { label });
+        draw(g);
+      },
     );
   const unitCircle = (g) => {
     g.segment([-1.15, 0], [1.15, 0], { color: 'grey', thin: true });
@@ -27,7 +39,10 @@ export default ({ plane, graph, panels, signTable, polar }) => {
   const solutions = (g, ends) => {
     unitCircle(g);
     g.segment(polar(O, 1, ends[0][0]), polar(O, 1, ends[1][0]), { dashed: true, color: 'orange' });
-    ends.forEach(([degrees, label, at]) => g.point(polar(O, 1, degrees), { mark: 'dot', color: 'orange', label, at }));
+    ends.forEach(([degrees, label, at]) => {
+      g.point(polar(O, 1, degrees), { mark: 'dot', color: 'orange' });
+      g.text(polar(O, 1.1, degrees), label, { color: 'orange', at });
+    });
   };
 
   return {
@@ -49,22 +64,31 @@ export default ({ plane, graph, panels, signTable, polar }) => {
       'La courbe du cosinus oscille entre −1 et 1, avec des sommets en −2 pi, 0 et 2 pi.',
       cos,
       '$y = \\cos x$',
+      { yTicks: [-1] },
+      (g) => beside(g, [0, 1], 1, 'nw'),
     ),
     'courbe-sinus': wave(
       'La courbe du sinus oscille entre −1 et 1 et coupe l’axe des abscisses en chaque multiple de pi.',
       sin,
       '$y = \\sin x$',
+      { xTicks: [turns[0], turns[3]], origin: '' },
+      (g) => {
+        beside(g, O, 0, 'se');
+        beside(g, [-PI, 0], '$-\\pi$', 'sw');
+        beside(g, [PI, 0], '$\\pi$', 'sw');
+      },
     ),
     'deux-cosinus': graph(
       'cos(2x) oscille entre −1 et 1 avec la période pi ; 2 cos x oscille entre −2 et 2 avec la période 2 pi.',
       {
         x: [-PI, PI, PI / 4],
         y: [-2.5, 2.5, 0.5],
-        xTicks: [halves[0], halves[2]],
-        yTicks: [-2, -1, 1, 2],
+        xTicks: halves,
+        yTicks: [-2, -1],
         equal: false,
       },
       (g) => {
+        [1, 2].forEach((y) => beside(g, [0, y], y, 'nw'));
         g.plot((x) => cos(2 * x));
         g.plot((x) => 2 * cos(x), { color: 'orange', dashed: true });
         g.text([2.35, 1.3], '$\\cos(2x)$', { color: 'teal' });
@@ -109,17 +133,19 @@ export default ({ plane, graph, panels, signTable, polar }) => {
         ]);
         g.arc(O, 1, 45, 315, { color: 'orange', bold: true });
         g.text([1.15, 0], '$0$', { at: 'e' });
-        g.text([-1.15, 0], '$\\pi$', { at: 'nw' });
-        g.text([-1.15, 0], '$-\\pi$', { at: 'sw' });
+        g.text([-1.15, 0], '$-\\pi$ et $\\pi$', { at: 'w' });
       },
     ),
-    'tableau-etude': signTable('f décroît de 2 à moins un quart, atteint en 2 pi sur 3, puis croît jusqu’à 0 en pi.', {
-      x: [0, '\\frac{2\\pi}{3}', '\\pi'],
-      rows: [
-        { label: "f'(x)", signs: '0 - 0 + 0' },
-        { label: 'f', variations: ['+ 2', '- -\\frac{1}{4}', '+ 0'] },
-      ],
-    }),
+    'tableau-etude': signTable(
+      'Tableau de variations : f vaut 2 en 0, décroît jusqu’à moins un quart, atteint en 2 pi sur 3, puis croît jusqu’à 0 en pi.',
+      {
+        x: [0, '\\frac{2\\pi}{3}', '\\pi'],
+        rows: [
+          { label: "f'(x)", signs: '0 - 0 + 0' },
+          { label: 'f', variations: ['+ 2', '- -\\frac{1}{4}', '+ 0'] },
+        ],
+      },
+    ),
     gouttiere: plane(
       'Un trapèze dont le fond et les deux bords mesurent 1 dm. Chaque bord fait un angle x avec l’horizontale.',
       (g) => {
@@ -141,19 +167,26 @@ export default ({ plane, graph, panels, signTable, polar }) => {
       ]);
       g.arc(O, 1, 210, 330, { color: 'orange', bold: true });
     }),
-    canoe: plane('Le triangle AHM est rectangle en H, avec AH = 3 km. M est sur le segment HB, long de 8 km.', (g) => {
-      g.points({ A: [0, 3], H: O, M: [3.2, 0], B: [8, 0] });
-      g.segment('AH', { dashed: true, label: '3 km' });
-      g.segment('HB');
-      g.path('AMB', { color: 'teal', bold: true });
-      g.rightAngle('AHM');
-      g.angle('HAM', '$x$');
-      g.dimension('HB', { label: '8 km', offset: -32 });
-    }),
+    canoe: plane(
+      'Le triangle AHM est rectangle en H, avec AH = 3 km. M est sur le segment HB, long de 8 km. L’angle HAM est noté x.',
+      (g) => {
+        g.points({ A: [0, 3], H: O, M: [3.2, 0], B: [8, 0] });
+        g.segment('AH', { dashed: true, label: '3 km' });
+        g.segment('HB');
+        g.path('AMB', { color: 'teal', bold: true });
+        g.rightAngle('AHM');
+        g.angle('HAM', '$x$');
+        g.dimension('HB', { label: '8 km', offset: -32 });
+      },
+    ),
     reconnaitre: graph(
       'Une sinusoïde entre −1 et 1 qui passe par l’origine en montant, puis s’annule en pi sur 2 et en pi.',
-      { x: [-PI, PI, PI / 4], y: [-2, 2], xTicks: halves, equal: false, height: 200 },
-      (g) => g.plot((x) => sin(2 * x)),
+      { x: [-PI, PI, PI / 4], y: [-2, 2], xTicks: halves, equal: false, height: 200, origin: '' },
+      (g) => {
+        g.plot((x) => sin(2 * x));
+        beside(g, O, 0, 'se');
+        beside(g, [PI / 2, 0], '$\\frac{\\pi}{2}$', 'ne');
+      },
     ),
     signal: graph(
       'Une sinusoïde qui vaut 3 en 0, descend à −1 en pi sur 3, remonte à 3 en 2 pi sur 3 et redescend à −1 en pi.',
@@ -170,7 +203,7 @@ export default ({ plane, graph, panels, signTable, polar }) => {
       (g) => g.plot((x) => 2 * cos(3 * x) + 1),
     ),
     vitre: plane(
-      'Un rectangle MNPQ avec P et Q sur le diamètre, M et N sur le demi-cercle de centre O. OM mesure 3 m.',
+      'Un rectangle MNPQ avec P et Q sur le diamètre, M et N sur le demi-cercle de centre O. Q est sous M, OM mesure 3 m et l’angle QOM est noté x.',
       (g) => {
         const M = polar(O, 3, 35);
         g.sector(O, 3, 0, 180);

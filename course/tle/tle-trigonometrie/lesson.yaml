@@ -84,7 +84,7 @@
   kind: method
   title: Résoudre cos x = a ou sin x = a
   body: |
-    Si $a > 1$ ou $a < -1$, il n'y a pas de solution. Sinon, on cherche un réel $\alpha$ qui convient. Avec $k$ entier relatif :
+    Si $a > 1$ ou $a < -1$, les équations $\cos x = a$ et $\sin x = a$ n'ont pas de solution. Sinon, on cherche un réel $\alpha$ qui convient. Avec $k$ entier relatif :
     - $\cos x = \cos \alpha$ équivaut à $x = \alpha + 2k\pi$ ou $x = -\alpha + 2k\pi$ ;
     - $\sin x = \sin \alpha$ équivaut à $x = \alpha + 2k\pi$ ou $x = \pi - \alpha + 2k\pi$.
     Résolvons $2\cos x - 1 = 0$, puis $2\sin x - 1 = 0$, dans $[-\pi ; \pi]$.

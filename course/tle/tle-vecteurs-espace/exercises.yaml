@@ -63,7 +63,7 @@
 - id: panneau
   stars: 2
   statement: |
-    Un panneau solaire plan repose sur trois supports $A(0 ; 0 ; 1)$, $B(4 ; 1 ; 2)$ et $C(1 ; 3 ; 4)$. On ajoute un quatrième support $D(7 ; -1 ; h)$.
+    Dans un repère, un panneau solaire plan repose sur trois supports $A(0 ; 0 ; 1)$, $B(4 ; 1 ; 2)$ et $C(1 ; 3 ; 4)$. On ajoute un quatrième support $D(7 ; -1 ; h)$.
     a. Justifie que $A$, $B$ et $C$ définissent un plan.
     b. Pour quelle valeur de $h$ le point $D$ est-il dans ce plan ?
   hint: |

@@ -1,6 +1,6 @@
 export default ({ space, panels }) => {
   const cube = (alt, draw = () => {}) =>
-    space(alt, (g) => {
+    space(`${alt} ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.`, (g) => {
       g.cuboid(4, 4, 4, { names: 'ABCDEFGH' });
       draw(g);
     });
@@ -9,8 +9,8 @@ export default ({ space, panels }) => {
       g.pyramid(
         [
           [0, 0],
-          [5, -3],
-          [5, 3],
+          [5, -2],
+          [5, 5],
         ],
         [2.4, 0, 4.2],
         { names: 'BCDA' },
@@ -36,7 +36,7 @@ export default ({ space, panels }) => {
   const orange = { color: 'orange', bold: true };
 
   return {
-    cube: cube('Un cube ABCDEFGH : ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.'),
+    cube: cube('Un cube ABCDEFGH.'),
     chemin: cube(
       'Dans un cube, un chemin fléché va de A à B, de B à C, puis de C à G. Une flèche directe va de A à G.',
       (g) => {
@@ -51,10 +51,10 @@ export default ({ space, panels }) => {
     plan: space('Un plan passant par A, dirigé par deux vecteurs u et v. Le vecteur AM est égal à 2u + 2v.', (g) => {
       g.polygon(
         [
-          [-1, -1.5, 0],
-          [5.5, -1.5, 0],
+          [-1.8, -3, 0],
+          [5.5, -3, 0],
           [5.5, 7.5, 0],
-          [-1, 7.5, 0],
+          [-1.8, 7.5, 0],
         ],
         { fill: 'teal', thin: true },
       );
@@ -91,7 +91,8 @@ export default ({ space, panels }) => {
         'Droite sécante': space((g) => {
           sheet(g);
           g.segment([2.5, 2, 0], [1.7, 2, 2.4], orange);
-          g.segment([2.5, 2, 0], [2.9, 2, -1.2], { ...orange, dashed: true });
+          g.segment([2.5, 2, 0], [2.7, 2, -0.6], { ...orange, dashed: true });
+          g.segment([2.7, 2, -0.6], [3, 2, -1.5], orange);
           g.point([2.5, 2, 0], { mark: 'dot' });
         }),
         'Strictement parallèle': space((g) => {
@@ -139,10 +140,12 @@ export default ({ space, panels }) => {
       g.point('I', g.midpoint('S', 'C'));
     }),
     'triangle-bde': cube('Un cube ABCDEFGH, le triangle BDE et la diagonale [AG].', (g) => {
-      g.polygon('BDE', { fill: 'teal', color: 'teal', dashed: true });
+      g.polygon('BDE', { fill: 'teal', stroke: false });
+      g.path('BDE', { color: 'teal', dashed: true });
+      g.segment('BE', { color: 'teal' });
       g.segment('AG', { ...orange, dashed: true });
     }),
-    'trois-milieux': cube('Un cube ABCDEFGH. I, J et K sont les milieux de [AB], [CG] et [EH].', (g) => {
+    'trois-milieux': cube('Un cube ABCDEFGH. I, J et K sont les milieux respectifs de [AB], [CG] et [EH].', (g) => {
       g.points({ I: [2, 0, 0], J: [4, 4, 2], K: [0, 2, 4] });
     }),
   };
