@@ -65,7 +65,7 @@
 - id: alignes
   stars: 2
   statement: |
-    Les angles $\widehat{ROS}$ et $\widehat{SOT}$ sont adjacents, ainsi que $\widehat{SOT}$ et $\widehat{TOU}$. Ils mesurent $\widehat{ROS} = 38°$, $\widehat{SOT} = 90°$ et $\widehat{TOU} = 54°$.
+    Les angles $\widehat{ROS}$ et $\widehat{SOT}$ sont adjacents, ainsi que $\widehat{SOT}$ et $\widehat{TOU}$. On sait que $\widehat{ROS} = 38°$, $\widehat{SOT} = 90°$ et $\widehat{TOU} = 54°$.
     Sur son dessin, Lila trouve que $R$, $O$ et $U$ sont alignés. A-t-elle raison ?
   hint: |
     Quelle serait la somme des trois angles si les points étaient alignés ?

@@ -18,9 +18,12 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
       g.angle([polar(P, 1, from), P, polar(P, 1, to)], style(label));
     }
   };
+  const LAYOUT =
+    'Une sécante passe, de haut en bas, par S, A et B. Elle coupe (EF) en A et (GH) en B. E et G sont à sa gauche, F et H à sa droite.';
+
   /** Two lines cut by a secant, at A above and B below. */
   const secant = (alt, { slant, tilt = 0, top, bottom, named = false, middle = false }) =>
-    plane(alt, (g) => {
+    plane(named ? `${LAYOUT} ${alt}` : alt, (g) => {
       const A = meet(O, slant, [0, 2.6], 0);
       const x = A[0] / 2;
       const row = (P, direction) => [-4, 4].map((dx) => meet(P, direction, [x + dx, 0], 90));
@@ -89,29 +92,35 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
         COD: { ...orange, radius: 34 },
       },
     ),
-    alternes: secant('Deux droites et une sécante. Les deux paires d’angles alternes-internes sont colorées.', {
-      slant: 58,
-      tilt: 7,
-      top: { sw: green, se: { ...green, color: 'orange', radius: 16 } },
-      bottom: { ne: green, nw: { ...green, color: 'orange', radius: 16 } },
-    }),
-    correspondants: secant('Deux droites et une sécante. Deux paires d’angles correspondants sont colorées.', {
-      slant: 58,
-      tilt: 7,
-      top: { ne: green, sw: { ...green, color: 'orange' } },
-      bottom: { ne: green, sw: { ...green, color: 'orange' } },
-    }),
+    alternes: secant(
+      'Deux droites et une sécante. Les deux paires d’angles alternes-internes sont colorées. En vert : l’angle en bas à gauche du croisement du haut et l’angle en haut à droite de celui du bas. En orange : les deux autres angles situés entre les droites.',
+      {
+        slant: 58,
+        tilt: 7,
+        top: { sw: green, se: { ...green, color: 'orange', radius: 16 } },
+        bottom: { ne: green, nw: { ...green, color: 'orange', radius: 16 } },
+      },
+    ),
+    correspondants: secant(
+      'Deux droites et une sécante. Deux paires d’angles correspondants sont colorées. En vert : l’angle en haut à droite de chaque croisement. En orange : l’angle en bas à gauche de chaque croisement.',
+      {
+        slant: 58,
+        tilt: 7,
+        top: { ne: green, sw: { ...green, color: 'orange' } },
+        bottom: { ne: green, sw: { ...green, color: 'orange' } },
+      },
+    ),
     preuve: secant(
       'Deux parallèles coupées en A et B, et le milieu I de [AB]. Deux angles alternes-internes sont verts ; un angle correspondant est orange.',
       { slant: 50, middle: true, top: { sw: green, ne: { ...green, color: 'orange' } }, bottom: { ne: green } },
     ),
-    calculer: secant('(EF) et (GH) sont coupées en A et B. L’angle EAB mesure 58 degrés.', {
+    calculer: secant('L’angle EAB mesure 58 degrés.', {
       slant: 58,
       named: true,
       top: { sw: '58°' },
       bottom: { ne: '?' },
     }),
-    'deux-etapes': secant('(EF) et (GH) sont coupées en A et B. L’angle SAF mesure 112 degrés.', {
+    'deux-etapes': secant('L’angle SAF mesure 112 degrés.', {
       slant: 112,
       named: true,
       top: { ne: '112°' },
@@ -136,22 +145,31 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
       { KOM: '34°' },
     ),
     numeros: secant(
-      'Deux droites et une sécante. En tournant depuis le haut à droite vers la gauche, les angles sont numérotés de 1 à 4 au croisement du haut, de 5 à 8 à celui du bas.',
+      'Deux droites et une sécante. Au croisement du haut : l’angle 1 en haut à droite, 2 en haut à gauche, 3 en bas à gauche, 4 en bas à droite. À celui du bas : les angles 5, 6, 7 et 8, dans le même ordre.',
       { slant: 63, top: numbered(1), bottom: numbered(5) },
     ),
-    voie: secant(
-      'Le chemin coupe (EF) en A et (GH) en B. L’angle FAB mesure 127 degrés ; F et G sont de part et d’autre du chemin.',
-      { slant: 53, named: true, top: { se: '127°' }, bottom: { nw: '?' } },
-    ),
-    etageres: secant(
-      'S, A et B sont alignés. L’angle SAE, à gauche, mesure 104 degrés et l’angle ABH, à droite, 76 degrés.',
-      { slant: 76, named: true, top: { nw: '104°' }, bottom: { ne: '76°' } },
-    ),
-    zigzag: zigzag('M est entre les parallèles. L’angle BAM mesure 32 degrés et l’angle DCM, 41 degrés.', 32, 41, {
-      BAM: '32°',
-      DCM: '41°',
-      AMC: '?',
+    voie: secant('L’angle FAB mesure 127 degrés.', {
+      slant: 53,
+      named: true,
+      top: { se: '127°' },
+      bottom: { nw: '?' },
     }),
+    etageres: secant('L’angle SAE mesure 104 degrés et l’angle ABH, 76 degrés.', {
+      slant: 76,
+      named: true,
+      top: { nw: '104°' },
+      bottom: { ne: '76°' },
+    }),
+    zigzag: zigzag(
+      'M est entre les parallèles, à droite de A et de C. B est à droite de A, et D à droite de C. L’angle BAM mesure 32 degrés et l’angle DCM, 41 degrés.',
+      32,
+      41,
+      {
+        BAM: '32°',
+        DCM: '41°',
+        AMC: '?',
+      },
+    ),
     bissectrice: plane('Le triangle ABC. La bissectrice de l’angle en B coupe [AC] en D, et E est sur [AB].', (g) => {
       const [A, C] = [polar(O, 6, 56), [7.5, 0]];
       const D = intersection(O, polar(O, 1, 28), A, C);
@@ -196,11 +214,13 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
       { A: 180, B: 0, C: 35, D: 120 },
       { AOD: '60°', BOC: '35°', COD: '?' },
     ),
-    'meme-cote': secant(
-      'La sécante coupe (EF) en A et (GH) en B. F et H sont du même côté. L’angle ABH mesure 49 degrés.',
-      { slant: 49, named: true, top: { se: '?' }, bottom: { ne: '49°' } },
-    ),
-    regler: secant('S, A et B sont alignés. L’angle SAF, à droite, mesure 67 degrés. G est à gauche.', {
+    'meme-cote': secant('L’angle ABH mesure 49 degrés.', {
+      slant: 49,
+      named: true,
+      top: { se: '?' },
+      bottom: { ne: '49°' },
+    }),
+    regler: secant('L’angle SAF mesure 67 degrés.', {
       slant: 67,
       named: true,
       top: { ne: '67°' },
@@ -253,11 +273,16 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
         g.angle('MNC', style('?'));
       },
     ),
-    riviere: zigzag('M est entre les rives. L’angle BAM mesure 29 degrés et l’angle AMC, 81 degrés.', 29, 52, {
-      BAM: '29°',
-      AMC: '81°',
-      DCM: '?',
-    }),
+    riviere: zigzag(
+      'M est entre les rives, à droite de A et de C. B est à droite de A, et D à droite de C. L’angle BAM mesure 29 degrés et l’angle AMC, 81 degrés.',
+      29,
+      52,
+      {
+        BAM: '29°',
+        AMC: '81°',
+        DCM: '?',
+      },
+    ),
     trapeze: plane('Le quadrilatère ABCD et sa diagonale [BD]. L’angle BDC mesure 35 degrés.', (g) => {
       const C = [8, 0];
       const B = meet(O, 35, C, 118);
