@@ -157,12 +157,15 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
         g.point('H', height(g, ...vertices));
       },
     ),
-    'demi-cercle': plane('Le triangle ABC. OA, OB et OC sont égales, et l’angle en A mesure 34 degrés.', (g) => {
-      draw(g, 'ABC', [[-3, 0], [3, 0], polar(O, 3, 68)]);
-      g.point('O', halve(g, 'A', 'B'));
-      g.segment('OC', { ticks: 2 });
-      g.angle('OAC', '34°');
-    }),
+    'demi-cercle': plane(
+      'Le triangle ABC, avec O sur [AB]. [OA], [OB] et [OC] portent la même marque, et l’angle en A mesure 34 degrés.',
+      (g) => {
+        draw(g, 'ABC', [[-3, 0], [3, 0], polar(O, 3, 68)]);
+        g.point('O', halve(g, 'A', 'B'));
+        g.segment('OC', { ticks: 2 });
+        g.angle('OAC', '34°');
+      },
+    ),
     reconnaitre: plane(
       'Une droite rouge passe par le sommet U et coupe [VW] en deux segments codés de même longueur.',
       (g) => {
@@ -171,19 +174,22 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
       },
     ),
     'aire-obtus': outerHeight(
-      'H, S et T sont alignés : HS = 3 cm, ST = 5 cm. [RH] est perpendiculaire à (ST) et mesure 6 cm.',
+      'Le triangle RST. H, S et T sont alignés dans cet ordre : HS = 3 cm, ST = 5 cm. [RH] est perpendiculaire à (ST) et mesure 6 cm.',
       'RST',
       3,
       5,
       6,
       { ST: { label: '5 cm', at: 's' }, HS: { label: '3 cm', at: 's' } },
     ),
-    exterieur: plane('ABC est isocèle en A. L’angle ACD mesure 122 degrés.', (g) => {
-      draw(g, 'ABC', [meet(O, 58, [5, 0], 122), O, [5, 0]], { ticks: [1, 0, 1] });
-      g.segment('C', [8, 0]);
-      g.point('D', [7.5, 0]);
-      g.angle('ACD', '122°');
-    }),
+    exterieur: plane(
+      'ABC est isocèle en A. Le côté [BC] est prolongé après C jusqu’à D. L’angle ACD mesure 122 degrés.',
+      (g) => {
+        draw(g, 'ABC', [meet(O, 58, [5, 0], 122), O, [5, 0]], { ticks: [1, 0, 1] });
+        g.segment('C', [8, 0]);
+        g.point('D', [7.5, 0]);
+        g.angle('ACD', '122°');
+      },
+    ),
     'bonne-hauteur': plane(
       'd1 passe par A et est perpendiculaire à (BC). d2 passe par A et le milieu de [BC]. d3 est perpendiculaire à [BC] en son milieu.',
       (g) => {
