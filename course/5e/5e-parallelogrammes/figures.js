@@ -166,7 +166,7 @@ export default ({ plane, panels, graph, polar }) => {
     }),
     'aire-lue': measured('Un parallélogramme de base 9 cm, de hauteur 6 cm, dont l’autre côté mesure 7 cm.', 9, 7, 6),
     codage: plane(
-      'Les diagonales du quadrilatère RSTU se coupent en O. OR, OS, OT et OU portent le même codage.',
+      'Les diagonales du quadrilatère RSTU se coupent en O. [OR], [OS], [OT] et [OU] portent le même codage. Aucun angle droit n’est codé.',
       (g) => {
         const vertices = centred(polar(O, 3, 170), polar(O, 3, 50));
         draw(g, 'RSTU', vertices);
