@@ -33,10 +33,10 @@
   answer: |
     H : un centre, 2 axes. M : 1 axe seul. S : un centre seul. F : ni centre ni axe.
   solution: |
-    - H reste identique après un demi-tour. Elle a aussi un axe vertical et un axe horizontal.
-    - M ressemble à un W après un demi-tour : pas de centre. Elle a un axe vertical.
-    - S reste identique après un demi-tour, mais aucun pliage ne convient.
-    - F n'a ni centre ni axe de symétrie.
+    - La lettre H reste identique après un demi-tour. Elle a aussi un axe vertical et un axe horizontal.
+    - La lettre M ressemble à un W après un demi-tour : pas de centre. Elle a un axe vertical.
+    - La lettre S reste identique après un demi-tour, mais aucun pliage ne convient.
+    - La lettre F n'a ni centre ni axe de symétrie.
 - id: perimetre-image
   stars: 2
   statement: |

@@ -124,7 +124,7 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       },
     ),
     voile: plane(
-      'Depuis O, vers la gauche : D à 4 carreaux et 1 plus bas, E à 1 carreau et 1 plus bas, F à 3 carreaux et 2 plus haut.',
+      'Le triangle DEF sur un quadrillage. Depuis O, D est 4 carreaux à gauche et 1 plus bas ; E, 1 carreau à gauche et 1 plus bas ; F, 3 carreaux à gauche et 2 plus haut.',
       { grid: [-5, 5, -3, 3] },
       (g) => {
         g.points('DEF', SAIL);
@@ -154,7 +154,7 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       },
     ),
     paires: panels(
-      'Quatre figures, chacune avec deux drapeaux et un point O.',
+      'Sur chaque figure, un drapeau debout, à gauche de O et un peu plus haut, flotte vers la droite. Un second drapeau est à droite de O. Figure 1 : il est debout, à la même hauteur que le premier, et flotte vers la gauche. Figure 2 : il est debout, plus bas que O, et flotte vers la droite. Figure 3 : il est tête en bas, plus bas que O, aussi loin de O que le premier, et flotte vers la gauche. Figure 4 : comme sur la figure 3, mais deux fois plus loin de O.',
       {
         'Figure 1': flags(reflect(FLAG, O, [0, 1])),
         'Figure 2': flags(translate(FLAG, [4.5, -3.5])),
@@ -164,7 +164,7 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
       { sameScale: true },
     ),
     motifs: panels(
-      'Motif 1 : un triangle équilatéral. Motif 2 : un moulinet à quatre ailes. Motif 3 : une croix à quatre branches égales. Motif 4 : un L.',
+      'Motif 1 : un triangle équilatéral. Motif 2 : un moulinet à quatre ailes identiques, toutes tournées dans le même sens. Motif 3 : une croix à quatre branches égales. Motif 4 : un L aux branches inégales.',
       {
         'Motif 1': shape(EQUILATERAL),
         'Motif 2': plane({ height: 100 }, (g) => {

@@ -94,7 +94,7 @@ questions:
           C'est $\widehat{COD}$, dont le sommet est $O$.
       - choice: $118°$
         mistake: |
-          Tu as additionné les deux angles connus : il reste à soustraire cette somme à $180°$.
+          Tu as additionné les deux angles connus : il reste à soustraire cette somme de $180°$.
     explanation: |
       Dans $OAB$, $\widehat{OBA} = 180° - 75° - 43° = 62°$. Son image est $\widehat{ODC}$, qui a la même mesure.
     check:
