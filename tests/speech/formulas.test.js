@@ -9,7 +9,7 @@ A = 3 ⇒ A égale 3
 -3^2 ⇒ moins 3 au carré
 (-3)^2 ⇒ moins 3, le tout au carré
 \left(\frac{2}{3}\right)^2 ⇒ 2 tiers, le tout au carré
-2\left(x + \frac{1}{2}\right)^2 ⇒ 2 facteur de, x plus 1 demi, au carré
+2\left(x + \frac{1}{2}\right)^2 ⇒ 2 facteur de, x plus 1 demi, parenthèse fermée, au carré
 \frac{1}{x + 1} ⇒ 1 sur la somme x plus 1
 \frac{1}{x} + 1 ⇒ 1 sur x plus 1
 \frac{x + 1}{2} ⇒ x plus 1, le tout sur 2
@@ -18,7 +18,10 @@ A = 3 ⇒ A égale 3
 \sqrt{x + 1} ⇒ racine carrée de la somme x plus 1
 \sqrt{x} + 1 ⇒ racine carrée de x, plus 1
 \sqrt[3]{8} ⇒ racine cubique de 8
-2^{n + 1} ⇒ 2 puissance, n plus 1
+2^{n + 1} ⇒ 2 puissance la somme n plus 1
+\e^{\frac{x}{2}} ⇒ e puissance la fraction x sur 2
+\ln(x + 1) ⇒ l n de la somme x plus 1
+P(X = k + 1) ⇒ P de X égale k plus 1
 2^n + 1 ⇒ 2 puissance n, plus 1
 u_{n+1} = u_n + 3 ⇒ u indice n plus 1, égale u n, plus 3
 (u_n) ⇒ u n
@@ -47,7 +50,7 @@ P(A \cap \overline{B}) ⇒ P de A inter B barre
 \overline{A \cup B} ⇒ A union B, le tout barre
 P(X \ge 2) ⇒ P de X supérieur ou égal à 2
 X \sim \mathcal{B}(10 ; 0,3) ⇒ X suit la loi binomiale de paramètres 10 et 0,3
-\binom{n}{k} p^k (1 - p)^{n - k} ⇒ k parmi n fois p puissance k facteur de, 1 moins p, puissance, n moins k
+\binom{n}{k} p^k (1 - p)^{n - k} ⇒ k parmi n fois p puissance k facteur de, 1 moins p, parenthèse fermée, puissance la différence n moins k
 n! ⇒ n factorielle
 \int_0^1 x^2 \dd x ⇒ intégrale de 0 à 1 de x au carré d x
 \int_0^1 \e^x \dd x ⇒ intégrale de 0 à 1 de e puissance x d x
@@ -64,7 +67,7 @@ A(1 ; 2 ; 3) ⇒ A de coordonnées 1, 2 et 3
 \begin{cases} x + y = 12 \\ x - y = 2 \end{cases} ⇒ système, x plus i grec égale 12, et x moins i grec égale 2
 \begin{aligned} A &= 2 + 3 \\ &= 5 \end{aligned} ⇒ A égale 2 plus 3, égale 5
 \frac{\ln x}{x} ⇒ l n de x sur x
-\frac{f(a + h) - f(a)}{h} ⇒ f de, a plus h, moins f de a, le tout sur h
+\frac{f(a + h) - f(a)}{h} ⇒ f de la somme a plus h, moins f de a, le tout sur h
 (ABC) ⇒ A B C
 (d) \parallel (d') ⇒ d parallèle à d prime
 [A'B'] ⇒ le segment A prime B prime
@@ -78,7 +81,7 @@ A(1 ; 2 ; 3) ⇒ A de coordonnées 1, 2 et 3
 3 - (-8) ⇒ 3 moins, moins 8
 10 - (x - 4) ⇒ 10 moins, entre parenthèses x moins 4
 (x + 3)^2 ⇒ x plus 3, le tout au carré
-(x - 1)(x + 5) ⇒ x moins 1, facteur de, x plus 5
+(x - 1)(x + 5) ⇒ entre parenthèses x moins 1, facteur de, x plus 5
 4,7 \times 10^3 ⇒ 4,7 fois 10 puissance 3
 10^{-3} ⇒ 10 puissance moins 3
 \cos \widehat{ABC} ⇒ cosinus de l’angle A B C
@@ -99,6 +102,14 @@ const LOOKALIKES = [
   ['\\frac{1}{x + 1}', '\\frac{1}{x} + 1'],
   ['\\frac{x + 1}{2}', 'x + \\frac{1}{2}'],
   ['\\sqrt{9 + 16}', '\\sqrt{9} + 16'],
+  ['2^{n + 1}', '2^n + 1'],
+  ['\\e^{x - 1}', '\\e^x - 1'],
+  ['\\e^{\\frac{x}{2}}', '\\frac{\\e^x}{2}'],
+  ['\\sqrt{\\frac{x}{2}}', '\\frac{\\sqrt{x}}{2}'],
+  ['f(x + 1)', 'f(x) + 1'],
+  ['\\ln(x - 1)', '\\ln x - 1'],
+  ['(x + 2)(x + 5)', 'x + 2(x + 5)'],
+  ['2(x + 3)^2', '2(x + 3^2)'],
   ['u_{n+1}', 'u_n + 1'],
   ['[AB]', '(AB)'],
   ['[0 ; 1]', ']0 ; 1['],

@@ -31,6 +31,12 @@ function speakOperand(items) {
   return `la ${name} ${speakItems(items)},`;
 }
 
+/** What stands under a root or in an exponent. A fraction is announced too, so that √(x/2) differs from √x/2. */
+function speakEnclosed(items) {
+  const words = speakOperand(items);
+  return items.length === 1 && items[0].kind === 'mfrac' && words.includes(' sur ') ? `la fraction ${words}` : words;
+}
+
 function speakToken(node, before) {
   const text = textOf(node);
   if (node.kind === 'mn') return text;
@@ -61,7 +67,7 @@ function speakExponent(node, base) {
   if (text === '∘' && /^[01](,\d+)?$/.test(base)) return 'degré';
   if (EXPONENTS[text] && !(base === '10' && text === '3')) return EXPONENTS[text];
   if (/^[′″‴]/.test(textOf(items[0]))) return speakItems(items);
-  return isTerm(items) ? `puissance ${speakItems(items)}` : `puissance, ${speakItems(items)},`;
+  return `puissance ${speakEnclosed(items)}`;
 }
 
 function speakAccent(base, accent) {
@@ -111,10 +117,10 @@ function speakItem(node, before) {
     case 'mfrac':
       return speakFraction(node);
     case 'msqrt':
-      return `racine carrée de ${speakOperand(itemsOf(node.childNodes[0]))}`;
+      return `racine carrée de ${speakEnclosed(itemsOf(node.childNodes[0]))}`;
     case 'mroot': {
       const order = speak(node.childNodes[1]);
-      return `racine ${order === '3' ? 'cubique' : `d’ordre ${order}`} de ${speakOperand(itemsOf(node.childNodes[0]))}`;
+      return `racine ${order === '3' ? 'cubique' : `d’ordre ${order}`} de ${speakEnclosed(itemsOf(node.childNodes[0]))}`;
     }
     case 'mtable':
       return speakRows(rowsOf(node));
@@ -139,9 +145,10 @@ function speakBrackets(inner, { closer, previous, next }) {
     if (isFactor) return `fois ${words}`;
     return isSign(previous) && isSign(inner[0]) ? `, ${words}` : words;
   }
-  if (isFactor) return `facteur de, ${words},`;
-  if (isFirst && textOf(next) === '(') return `${words},`;
-  return `, entre parenthèses ${words},`;
+  if (isFirst && textOf(next) === '(' && !signsOf(inner).length) return `${words},`;
+  // Without these words, 2(x + 3)² would be heard as 2(x + 3²).
+  const end = isScript(closer) && !isTerm(inner) ? ' parenthèse fermée,' : '';
+  return `${isFactor ? 'facteur de,' : ', entre parenthèses'} ${words},${end}`;
 }
 
 const isBinomialLaw = (node) => textOf(node) === 'B' && /calligraphic|script/.test(node.attributes.get('mathvariant'));
@@ -169,7 +176,8 @@ function speakGroup(inner, around) {
   const name = symbolOf(previous) ?? '';
   const parts = inner[0]?.kind === 'mtable' && inner.length === 1 ? rowsOf(inner[0]) : partsOf(inner);
   const list = () => listOf(parts.map(speakItems));
-  const argument = () => (signsOf(inner).length ? `, ${list()},` : `${list()}${isTerm(inner) ? '' : ','}`);
+  const isExpression = parts.length === 1 && !inner.some((item) => RELATION.test(textOf(item)));
+  const argument = () => (isExpression ? speakOperand(parts[0]) : `${list()},`);
   const isTwoPoints = inner.length === 2 && /^[A-Z]$/.test(symbolOf(inner[0])) && /^[A-Zxyz]$/.test(symbolOf(inner[1]));
   if (open === '|') return `valeur absolue de ${speakOperand(inner)},`;
   if (open === '‖') return `norme de ${speakOperand(inner)},`;
