@@ -76,7 +76,8 @@ export default ({ plane, panels, polar, rotate, apex, projection }) => {
     tyrolienne: plane(
       'Un triangle DPA rectangle en P. Le câble [DA] mesure 60 m et fait un angle de 12° avec le sol en A.',
       (g) => {
-        rightTriangle(g, 'APD', 12, { labels: [null, '?', '60 m'] });
+        rightTriangle(g, 'APD', 12, { labels: [null, '?', '60 m'], angle: null });
+        g.text(polar([0, 0], 3.9, 5.7), '12°', { color: 'orange' });
       },
     ),
     toit: plane('Un triangle SAB isocèle en S, avec SA = 5 m et AB = 9 m, et sa hauteur [SH].', (g) => {
@@ -101,7 +102,7 @@ export default ({ plane, panels, polar, rotate, apex, projection }) => {
       },
     ),
     balancoire: plane(
-      'La corde [OS] de 2,5 m fait 40° avec la verticale [OR]. H est le point de [OR] à la hauteur de S. R est à 45 cm du sol.',
+      'La corde [OS] de 2,5 m fait un angle de 40° avec la verticale [OR]. H est le point de [OR] à la hauteur de S. R est à 45 cm du sol.',
       (g) => {
         const O = [0, 2.95];
         const S = polar(O, 2.5, -50);
