@@ -36,8 +36,9 @@ export default ({ plane, polar, intersection }) => ({
       balance(g, 0, [box], [weight('4 kg')]);
     },
   ),
-  'balance-pots': plane('Une balance en équilibre : à gauche, trois pots de masse x et 50 g ; à droite, 500 g.', (g) =>
-    balance(g, 0, [box, box, box, weight('50 g')], [weight('500 g', 3)]),
+  'balance-pots': plane(
+    'Une balance en équilibre : à gauche, trois pots, chacun de masse x, et une masse de 50 g ; à droite, une masse de 500 g.',
+    (g) => balance(g, 0, [box, box, box, weight('50 g')], [weight('500 g', 3)]),
   ),
   'balance-sacs': plane(
     'Une balance en équilibre : à gauche, quatre sacs et 3 kg ; à droite, deux sacs et 15 kg.',
@@ -66,7 +67,7 @@ export default ({ plane, polar, intersection }) => ({
     },
   ),
   'triangle-angles': plane(
-    "Un triangle ABC. En degrés, l'angle en A mesure x, l'angle en B 2x et l'angle en C x plus 20.",
+    "Un triangle ABC. En degrés, l'angle en A mesure x, l'angle en B mesure 2x et l'angle en C mesure x plus 20.",
     (g) => {
       const [A, B] = [
         [0, 0],
