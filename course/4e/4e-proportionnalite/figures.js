@@ -56,7 +56,7 @@ export default ({ plane, graph, panels, barModel }) => {
       },
     ),
     pompe: graph(
-      "Une droite passe par l'origine, par le point 4 minutes, 30 litres et par le point 8 minutes, 60 litres.",
+      "Une droite passe par l'origine et par deux points marqués : 30 litres pour 4 minutes, et 60 litres pour 8 minutes.",
       { x: [0, 10], y: [0, 80, 10], xTicks: 2, yTicks: 10, xTitle: 'Durée (min)', yTitle: 'Volume (L)' },
       (g) => {
         g.plot((x) => 7.5 * x);

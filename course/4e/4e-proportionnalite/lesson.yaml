@@ -47,7 +47,7 @@
     Un pourcentage est une proportion ramenée à un total de 100. Prendre $t\,\%$ d'une quantité, c'est la multiplier par $\frac{t}{100}$.
   steps:
     - |
-      **Appliquer un pourcentage.** Un sac à 60 € est soldé à 15 % de réduction. La remise est de $60 \times \frac{15}{100} = 9$ euros. Le sac coûte donc $60 - 9 = 51$ euros.
+      **Appliquer un pourcentage.** Un sac à 60 € est soldé avec 15 % de remise. La remise est de $60 \times \frac{15}{100} = 9$ euros. Le sac coûte donc $60 - 9 = 51$ euros.
     - |
       **Calculer un pourcentage.** Sur 40 tirs, Lila en a réussi 26. On calcule $\frac{26}{40} = 0,65 = \frac{65}{100}$. Elle a réussi 65 % de ses tirs.
     - |
