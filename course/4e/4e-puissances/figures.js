@@ -28,7 +28,7 @@ export default ({ plane, panels, midpoint, range }) => {
       },
     ),
     escalier: plane(
-      'Les puissances de 10, des exposants 2 à moins 2, valent 100, 10, 1, un dixième et un centième.',
+      "De l'exposant 2 à l'exposant moins 2, les puissances de 10 valent 100 ; 10 ; 1 ; un dixième et un centième. De l'une à la suivante, on divise par 10.",
       (g) => {
         [100, 10, 1, 0.1, 0.01].forEach((value, i) => {
           g.text([2 * i, 0], `$10^{${2 - i}}$`, { box: i > 2 ? 'orange' : 'teal' });
