@@ -1,4 +1,4 @@
-export default ({ plane, space, panels, apex, polar, regular }) => {
+export default ({ plane, space, panels, apex, polar, range, regular }) => {
   const rectangle = (width, depth) => [
     [0, 0],
     [width, 0],
@@ -83,7 +83,7 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
       { sameScale: true },
     ),
     'methode-pyramide': space(
-      'Une pyramide SABC de hauteur SA = 7 cm. Sa base est rectangle en B, avec AB = 6 cm et BC = 5 cm.',
+      'Une pyramide SABC de hauteur SA = 7 cm. Sa base est un triangle rectangle en B, avec AB = 6 cm et BC = 5 cm.',
       (g) => {
         g.pyramid(
           [
@@ -155,7 +155,10 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
     silo: space(
       'Un cylindre de 4 m de diamètre et de 7 m de haut, sur un cône de 2,4 m de haut, pointe en bas.',
       (g) => {
-        g.cone(2, 2.4, { center: [0, 0, 0], flip: true, fill: 'amber' });
+        // A whole cone would draw the far half of its rim solid, though the cylinder hides it.
+        const rim = range(195, 345, 5).map((degrees) => [...polar([0, 0], 2, degrees), 2.4]);
+        g.polygon([[0, 0, 0], ...rim], { fill: 'amber', stroke: false });
+        g.path([rim[0], [0, 0, 0], rim.at(-1)]);
         g.cylinder(2, 7, { center: [0, 0, 2.4], fill: 'amber' });
         g.dimension([-2, 0, 9.4], [2, 0, 9.4], { label: '4 m', offset: 22 });
         g.dimension([2, 0, 2.4], [2, 0, 9.4], { label: '7 m', offset: -14 });
@@ -248,8 +251,10 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
     't-tente': space(
       'Un pavé de 4 m sur 4 m et de 2 m de haut, surmonté d’une pyramide. La hauteur totale est de 3,5 m.',
       (g) => {
-        const tip = [2, 2, 3.5];
-        const [floor, eaves] = [0, 2].map((z) => rectangle(4, 4).map(([x, y]) => [x, y, z]));
+        // At the usual receding angle, three edges of the roof would be drawn on one line.
+        const recede = ([x, y], z) => [x + 0.18 * y, 0.6 * y, z];
+        const [centre, tip] = [0, 3.5].map((z) => recede([2, 2], z));
+        const [floor, eaves] = [0, 2].map((z) => rectangle(4, 4).map((corner) => recede(corner, z)));
         g.polygon([floor[0], floor[1], eaves[1], eaves[0]], { fill: 'blue' });
         g.polygon([floor[1], floor[2], eaves[2], eaves[1]], { fill: 'blue' });
         g.pyramid(eaves, tip, { fill: 'amber' });
@@ -257,9 +262,9 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
         g.segment(floor[0], floor[1], { label: '4 m', at: 's' });
         g.segment(floor[1], floor[2], { label: '4 m', at: 'se' });
         g.segment(floor[0], eaves[0], { label: '2 m', at: 'w' });
-        g.segment(tip, [2, 2, 0], { dashed: true, color: 'red' });
-        g.point([2, 2, 0], { mark: 'dot', color: 'red' });
-        g.text([2, 2, 1], '3,5 m', { color: 'red', at: 'e' });
+        g.segment(tip, centre, { dashed: true, color: 'red' });
+        g.point(centre, { mark: 'dot', color: 'red' });
+        g.text(recede([2, 2], 1), '3,5 m', { color: 'red', at: 'e' });
       },
     ),
     't-tipi': space(
