@@ -71,7 +71,9 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
       rightTriangle(g, 'LKM', 7, Math.sqrt(32), { turn: 205, labels: ['7 cm', '?', '9 cm'] });
     }),
     echelle: plane('Une échelle [HP] de 4 m contre un mur [MH]. Son pied P est à 120 cm du pied M du mur.', (g) => {
-      g.points({ M: [0, 0], P: [1.2, 0], H: [0, 3.82] });
+      g.point('M', [0, 0], { at: 'w' });
+      g.point('P', [1.2, 0], { at: 'ne' });
+      g.point('H', [0, 3.82]);
       g.segment([0, 0], [0, 4.3], { color: 'grey', bold: true });
       ground(g, 0, 2.2);
       g.segment('MH', { label: '?', at: 'w' });
@@ -213,7 +215,8 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
     'dans-rectangle': plane(
       'Un rectangle ABCD de 10 cm sur 4 cm. E est sur [DC], à 2 cm de D. Le triangle AEB est tracé.',
       (g) => {
-        g.points({ A: [0, 0], B: [10, 0], C: [10, 4], D: [0, 4], E: [2, 4] });
+        g.points({ A: [0, 0], B: [10, 0], C: [10, 4], D: [0, 4] });
+        g.point('E', [2, 4], { at: 'ne' });
         g.polygon('AEB', { fill: 'blue' });
         g.polygon('ABCD', { labels: ['10 cm', null, null, '4 cm'] });
         g.segment('DE', { label: '2 cm', at: 'n' });
