@@ -22,12 +22,12 @@ export default ({ graph, panels, signTable }) => {
       '$m < 0$': slope(-1, 2),
     }),
     'signe-croissante': table(
-      'Pour m strictement positif : moins, zéro en moins p sur m, puis plus.',
+      'Tableau de signes pour m strictement positif : mx + p est négatif avant moins p sur m, nul en cette valeur, positif après.',
       ['-\\frac{p}{m}'],
       ['mx + p', '- 0 +'],
     ),
     'signe-decroissante': table(
-      'Pour m strictement négatif : plus, zéro en moins p sur m, puis moins.',
+      'Tableau de signes pour m strictement négatif : mx + p est positif avant moins p sur m, nul en cette valeur, négatif après.',
       ['-\\frac{p}{m}'],
       ['mx + p', '+ 0 -'],
     ),
@@ -37,14 +37,14 @@ export default ({ graph, panels, signTable }) => {
       ['-4x + 10', '+ 0 -'],
     ),
     produit: table(
-      'Le produit P est négatif avant −2, positif entre −2 et 3, négatif après 3. Il s’annule en −2 et en 3.',
+      'Tableau de signes. 2x + 4 est négatif avant −2, positif après. 3 − x est positif avant 3, négatif après. Le produit P est négatif avant −2, positif entre −2 et 3, négatif après 3. Il s’annule en −2 et en 3.',
       [-2, 3],
       ['2x + 4', '- 0 + | +'],
       ['3 - x', '+ | + 0 -'],
       ['P(x)', '- 0 + 0 -'],
     ),
     quotient: table(
-      'Le quotient Q est positif avant −1, non défini en −1, négatif entre −1 et 4, nul en 4, puis positif.',
+      'Tableau de signes. x − 4 est négatif avant 4, positif après. x + 1 est négatif avant −1, positif après. Le quotient Q est positif avant −1, non défini en −1, négatif entre −1 et 4, nul en 4, puis positif.',
       [-1, 4],
       ['x - 4', '- | - 0 +'],
       ['x + 1', '- 0 + | +'],
@@ -69,7 +69,7 @@ export default ({ graph, panels, signTable }) => {
       },
     ),
     'e-produit': table(
-      'Le produit est positif avant −5, négatif entre −5 et 2, positif après 2.',
+      'Le produit est positif avant −5, négatif entre −5 et 2, positif après 2. Il s’annule en −5 et en 2.',
       [-5, 2],
       ['x + 5', '- 0 + | +'],
       ['3x - 6', '- | - 0 +'],
