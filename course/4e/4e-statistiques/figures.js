@@ -77,14 +77,14 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
       ['Juin', 38],
     ]),
     peage: bars(
-      'Diagramme en barres : 18 voitures avec 1 personne, 12 avec 2, 6 avec 3 et 4 avec 4.',
+      'Diagramme en barres : 18 voitures avec 1 personne, 12 avec 2 personnes, 6 avec 3 personnes et 4 avec 4 personnes.',
       'Personnes à bord',
       [1, 2, 3, 4],
       [18, 12, 6, 4],
       2,
     ),
     animaux: bars(
-      "Diagramme en barres : 5 élèves n'ont aucun animal, 7 en ont 1, 4 en ont 2 et 2 en ont 3.",
+      "Diagramme en barres : 5 élèves n'ont aucun animal, 7 élèves en ont un, 4 élèves en ont deux et 2 élèves en ont trois.",
       "Nombre d'animaux",
       [0, 1, 2, 3],
       [5, 7, 4, 2],
@@ -102,7 +102,7 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
       ['Zoé', 9],
     ]),
     'notes-devoir': bars(
-      'Diagramme en barres : 4 élèves ont 8, 7 ont 10, 5 ont 12, 2 ont 15 et 2 ont 18.',
+      'Diagramme en barres : 4 élèves ont la note 8 ; 7 ont la note 10 ; 5 ont la note 12 ; 2 ont la note 15 et 2 ont la note 18.',
       'Note',
       range(8, 18),
       [4, 0, 7, 0, 5, 0, 0, 2, 0, 0, 2],
