@@ -94,7 +94,7 @@
   answer: |
     a. $M(5 ; 0)$. b. Oui, car $\sqrt{20} < 4,5$.
   solution: |
-    a. Des distances sont positives, donc $AM = BM$ équivaut à $AM^2 = BM^2$. Avec $M(x ; 0)$ :
+    a. Une distance est positive, donc $AM = BM$ équivaut à $AM^2 = BM^2$. Avec $M(x ; 0)$ :
     $$(x - 1)^2 + 4 = (x - 7)^2 + 16$$
     $$x^2 - 2x + 5 = x^2 - 14x + 65$$
     Il reste $12x = 60$, soit $x = 5$. L'antenne est en $M(5 ; 0)$.

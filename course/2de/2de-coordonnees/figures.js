@@ -1,5 +1,7 @@
 export default ({ plane, graph, apex }) => {
   const frame = (alt, x, y, draw) => graph(alt, { x, y, equal: true }, draw);
+  /** Only the units are numbered, for a drawing that would run over the other numbers. */
+  const unitFrame = (alt, x, y, draw) => graph(alt, { x, y, equal: true, xTicks: [1], yTicks: [1] }, draw);
   const arrow = (g, from, to, letter, color = 'blue') => g.vector(from, to, { label: `$\\vec{${letter}}$`, color });
   /** The horizontal, then vertical, legs of a move. */
   const legs = (g, from, to, across, up) => {
@@ -25,13 +27,18 @@ export default ({ plane, graph, apex }) => {
       g.vector('AB', { color: 'blue' });
       legs(g, [-2, 1], [3, 4], '$+5$', '$+3$');
     }),
-    'quatrieme-sommet': frame('Le parallélogramme ABCD, avec les vecteurs égaux AD et BC.', [-4, 5], [-3, 4], (g) => {
-      g.points({ A: [-3, 1], B: [1, 3] }, { mark: 'dot' });
-      g.point('C', [4, 0], { mark: 'dot', at: 'ne' });
-      g.point('D', [0, -2], { mark: 'dot', at: 'se' });
-      for (const ends of ['AB', 'DC']) g.segment(ends, { thin: true });
-      for (const ends of ['AD', 'BC']) g.vector(ends, { color: 'blue' });
-    }),
+    'quatrieme-sommet': unitFrame(
+      'Le parallélogramme ABCD, avec les vecteurs égaux AD et BC.',
+      [-4, 5],
+      [-3, 4],
+      (g) => {
+        g.points({ A: [-3, 1], B: [1, 3] }, { mark: 'dot' });
+        g.point('C', [4, 0], { mark: 'dot', at: 'ne' });
+        g.point('D', [0, -2], { mark: 'dot', at: 'se' });
+        for (const ends of ['AB', 'DC']) g.segment(ends, { thin: true });
+        for (const ends of ['AD', 'BC']) g.vector(ends, { color: 'blue' });
+      },
+    ),
     milieu: frame('Le segment d’extrémités A(−1 ; 4) et B(5 ; 2), et son milieu M(2 ; 3).', [-2, 6], [-1, 5], (g) => {
       g.points({ A: [-1, 4], M: [2, 3], B: [5, 2] }, { mark: 'dot' });
       for (const ends of ['AM', 'MB']) g.segment(ends, { ticks: 2, color: 'blue' });
@@ -47,7 +54,7 @@ export default ({ plane, graph, apex }) => {
         g.rightAngle(['A', legs(g, [6, 2], [2, 4], '4', '2'), 'B']);
       },
     ),
-    rectangle: frame('Le quadrilatère EFGH et ses diagonales, dans un repère.', [-4, 6], [-4, 5], (g) => {
+    rectangle: unitFrame('Le quadrilatère EFGH et ses diagonales, dans un repère.', [-4, 6], [-4, 5], (g) => {
       g.point('E', [-3, 0], { at: 'nw' });
       g.points({ F: [-1, 4], G: [5, 1], H: [3, -3] });
       g.polygon('EFGH', { color: 'blue' });
@@ -76,7 +83,7 @@ export default ({ plane, graph, apex }) => {
       g.point('T', [5, 0], { at: 'ne' });
       g.polygon('RST', { color: 'blue' });
     }),
-    'e-trapeze': frame('Le quadrilatère KLMN dans un repère.', [-5, 6], [-3, 5], (g) => {
+    'e-trapeze': unitFrame('Le quadrilatère KLMN dans un repère.', [-5, 6], [-3, 5], (g) => {
       g.points({ K: [-4, -2], L: [5, 1], M: [2, 4], N: [-1, 3] });
       g.polygon('KLMN', { color: 'blue' });
     }),

@@ -132,7 +132,7 @@
   kind: example
   title: Chercher une coordonnée inconnue
   body: |
-    On donne $P(-2 ; 3)$, $Q(2 ; 1)$ et $R(-1 ; -1)$. Déterminer le point $S$ d'abscisse 5 tel que $(RS)$ soit parallèle à $(PQ)$.
+    On donne $P(-2 ; 3)$, $Q(2 ; 1)$ et $R(-1 ; -1)$. Déterminons le point $S$ d'abscisse 5 tel que $(RS)$ soit parallèle à $(PQ)$.
   steps:
     - |
       On note $S(5 ; y)$. Alors $\vec{PQ}\coord{4}{-2}$ et $\vec{RS}\coord{6}{y + 1}$.
