@@ -33,7 +33,7 @@ export default ({ plane, space, panels, triangle, along, rotate, polar, translat
 
   return {
     agrandissement: plane(
-      'Un triangle de côtés 2, 3 et 4, et son agrandissement de rapport 1,5, de côtés 3, 4,5 et 6. Leurs angles sont les mêmes.',
+      'Un triangle de côtés 2 ; 3 et 4, et son agrandissement de rapport 1,5, de côtés 3 ; 4,5 et 6. Leurs angles sont les mêmes.',
       (g) => {
         const small = triangle(4, 2, 3);
         const large = translate(scale(small, [0, 0], 1.5), [5, 0]);
@@ -88,7 +88,7 @@ export default ({ plane, space, panels, triangle, along, rotate, polar, translat
         uprights(g, 'OPSBC', 12, 9, 1 / 6);
         g.segment('PS', { color: 'green', bold: true });
         g.segment('BC', { color: 'orange', bold: true, label: '1,5 m', at: 'e' });
-        g.segment('OB', { label: '2 m', at: 's' });
+        g.text([0.7, 0], '2 m', { at: 's' });
         whole(g, 'OP', '12 m', -30);
       },
     ),
