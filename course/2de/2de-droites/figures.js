@@ -170,7 +170,8 @@ export default ({ plane, graph, panels }) => {
         g.polygon('ABCD');
         for (const ends of ['BM', 'MC']) g.segment(ends, { ticks: 2 });
         for (const ends of ['AM', 'BD']) g.segment(ends, { color: 'blue' });
-        g.point('K', [20 / 3, 10 / 3], { mark: 'dot', at: 'n' });
+        g.point('K', [20 / 3, 10 / 3], { mark: 'dot', label: false });
+        g.text([6.85, 4.2], 'K');
         g.segment('K', [20 / 3, 0], { dashed: true, color: 'orange', label: '?', at: 'w' });
       },
     ),
