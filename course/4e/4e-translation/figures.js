@@ -120,7 +120,7 @@ export default ({
       'Par translation, le drapeau reste droit. Par demi-tour, il a la tête en bas et les segments qui relient les points à leurs images se croisent.',
       {
         Translation: linkedFlags(translate(FLAG, [3, 0.8])),
-        'Demi-tour': linkedFlags(reflect(FLAG, [2.4, 1.7])),
+        'Demi-tour': linkedFlags(reflect(FLAG, [2.4, 1.1])),
       },
       { sameScale: true },
     ),
@@ -197,7 +197,7 @@ export default ({
       { sameScale: true },
     ),
     'ex-trapeze': plane(
-      'Un quadrilatère ABCD et deux points E et F, sur les nœuds d’un quadrillage.',
+      'Un quadrilatère ABCD et deux points E et F sur un quadrillage. Depuis A, en carreaux : B est à 3 à droite ; C à 2 à droite et 2 plus haut ; D à 2 plus haut ; E à 1 à gauche et 4 plus haut ; F à 5 à gauche et 2 plus haut.',
       { grid: [-1, 9, -1, 7] },
       trapezium,
     ),
@@ -314,7 +314,7 @@ export default ({
       },
     ),
     'q-homologue': plane(
-      'Le triangle ABC a un angle de 85° en A et de 40° en B. Les codages indiquent AC = TS, AB = TR et BC = RS.',
+      'Le triangle ABC a un angle de 85° en A et de 40° en B. Le second triangle est RST. [AC] et [TS] sont codés d’un trait, [AB] et [TR] de deux traits, [BC] et [RS] de trois traits.',
       { height: 290 },
       (g) => {
         const corners = [polar([0, 0], 4.934, 40), [0, 0], [6, 0]];
@@ -329,14 +329,14 @@ export default ({
     ),
     't-repere': graph(
       'Un repère avec les points A(−2 ; 1), B(3 ; −1) et N(1 ; 2).',
-      { x: [-5, 7], y: [-2, 5], equal: true },
+      { x: [-5, 7], y: [-2, 5], xTicks: 2, yTicks: 2, equal: true },
       (g) => {
         g.points({ A: [-2, 1], B: [3, -1], N: [1, 2] });
       },
     ),
     't-sommet': graph(
       'Un repère avec les points R(−3 ; 0), S(−1 ; 3) et T(4 ; 2).',
-      { x: [-5, 7], y: [-2, 5], equal: true },
+      { x: [-5, 7], y: [-2, 5], xTicks: 2, yTicks: 2, equal: true },
       (g) => {
         g.points({ R: [-3, 0], S: [-1, 3], T: [4, 2] });
         g.path('RST', { color: 'blue' });
