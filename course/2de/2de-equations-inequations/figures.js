@@ -1,16 +1,19 @@
 export default ({ plane, numberLine }) => ({
-  opposes: numberLine('2 est à gauche de 5, mais son opposé −2 est à droite de −5.', {
-    from: -6,
-    to: 6,
-    step: 1,
-    labels: [-5, -2, 0, 2, 5],
-    points: [
-      [2, '$a$', 'blue'],
-      [5, '$b$', 'orange'],
-      [-2, '$-a$', 'blue'],
-      [-5, '$-b$', 'orange'],
-    ],
-  }),
+  opposes: numberLine(
+    'Sur une droite graduée, a = 2 est à gauche de b = 5, mais son opposé −2 est à droite de −5, l’opposé de b.',
+    {
+      from: -6,
+      to: 6,
+      step: 1,
+      labels: [-5, -2, 0, 2, 5],
+      points: [
+        [2, '$a$', 'blue'],
+        [5, '$b$', 'orange'],
+        [-2, '$-a$', 'blue'],
+        [-5, '$-b$', 'orange'],
+      ],
+    },
+  ),
   solutions: numberLine('Les solutions sont à gauche de −3, qui est inclus.', {
     from: -7,
     to: 2,
