@@ -129,7 +129,7 @@
   hint: |
     Les huit angles au centre font un tour complet. À chaque sommet, le virage et l'angle du losange font ensemble 180°.
   answer: |
-    a. 45° et 135°. b. 45, 135 et 45. c. Une rotation de 45°. d. 1600 pas.
+    a. 45° et 135°. b. 45, 135 et 45. c. Une rotation de 45°. d. 1600 pas. e. 12 tours, avec 30, 150 et 30.
   solution: |
     a. Au centre, chaque angle mesure $360 \div 8 = 45$ degrés. Deux angles consécutifs d'un losange ont pour somme 180° : ses angles mesurent 45° et 135°.
     b. Au bout du premier côté, l'angle du losange mesure 135° : A vaut $180 - 135 = 45$. À la pointe, il mesure 45° : B vaut $180 - 45 = 135$.

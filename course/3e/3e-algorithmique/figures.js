@@ -27,11 +27,13 @@ const SPOKEN = [
   [/ \/ /g, ' divisé par '],
   [/ \+ /g, ' plus '],
   [/ - /g, ' moins '],
-  [/ > /g, ' strictement supérieur à '],
-  [/ < /g, ' strictement inférieur à '],
-  [/ = /g, ' égale '],
+  [/ > /g, ' est strictement supérieur à '],
+  [/ < /g, ' est strictement inférieur à '],
+  [/ = /g, ' est égal à '],
+  [/(jusqu'à ce que .*) est /, '$1 soit '],
   [/tourner /, 'tourner à '],
-  [/\[\?\]/, 'combien'],
+  [/de \[\?\] (\S+)/, "d'un nombre de $1 remplacé par un point d'interrogation"],
+  [/ !/, ''],
   [/(\d)\.(\d)/g, '$1,$2'],
   [/[()[\]<>]/g, ''],
 ];
@@ -344,7 +346,7 @@ export default ({ plane, graph, panels, scratch, polar }) => {
       repeat(3, 'carré (c)', left(90), add(20, 'c')),
     ),
     eventails: panels(
-      'Quatre dessins de trois carrés ayant un sommet commun. 1 : trois carrés égaux. 2 : le petit en haut à droite, le moyen en bas à droite, le grand en bas à gauche. 3 : les trois en haut à droite. 4 : le petit en haut à droite, le moyen en haut à gauche, le grand en bas à gauche.',
+      'Quatre dessins de trois carrés ayant un sommet commun. Dessin 1 : trois carrés égaux. Dessin 2 : le petit en haut à droite, le moyen en bas à droite, le grand en bas à gauche. Dessin 3 : les trois en haut à droite. Dessin 4 : le petit en haut à droite, le moyen en haut à gauche, le grand en bas à gauche.',
       {
         'Dessin 1': fan([20, 0], [20, 90], [20, 180]),
         'Dessin 2': fan([20, 0], [40, -90], [60, 180]),
