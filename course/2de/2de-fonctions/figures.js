@@ -36,7 +36,9 @@ export default ({ plane, graph, panels, signTable }) => {
       g.guide([3, f(3)], { xLabel: '$b$', yLabel: '$f(b)$' });
     });
   const candidate = (points) =>
-    graph({ x: [-3, 4], y: [-2, 4], equal: true }, (g) => g.spline(points, { dots: true, color: 'blue' }));
+    graph({ x: [-3, 4], y: [-2, 4], equal: true, xTicks: [-2, 3], yTicks: [2, 4] }, (g) =>
+      g.spline(points, { dots: true, color: 'blue' }),
+    );
 
   return {
     'point-courbe': graph(
@@ -53,6 +55,7 @@ export default ({ plane, graph, panels, signTable }) => {
       'La courbe de f coupe la droite d’ordonnée 2 aux abscisses −2, 0 et 4. Elle est en dessous de −4 à −2, puis de 0 à 4.',
       (g) => {
         g.hline(2, { color: 'purple' });
+        g.text([-4, 2], '$y = 2$', { color: 'purple', at: 'n' });
         for (const x of [-2, 4]) g.segment([x, 2], [x, 0], { dashed: true, thin: true, color: 'orange' });
         for (const [from, to] of [
           [-4, -2],
