@@ -75,7 +75,7 @@ export default ({ plane, graph, scratch, barChart }) => {
     ),
     'q-repere': points("K est à 3 carreaux au-dessus et 2 carreaux à gauche de l'origine.", { K: [-2, 3] }),
     'q-droite': graph(
-      "Une droite qui coupe l'axe vertical en 5 et l'axe horizontal en 2,5.",
+      'Une droite descend en passant par les points (0 ; 5), (1 ; 3), (2 ; 1) et (2,5 ; 0).',
       { x: [-1, 5], y: [-1, 6] },
       (g) => g.plot((x) => 5 - 2 * x),
     ),
@@ -99,13 +99,16 @@ export default ({ plane, graph, scratch, barChart }) => {
         g.angle('ACD', { label: '?', color: 'blue' });
       },
     ),
-    't-livres': barChart('3 élèves ont lu 1 livre, 4 en ont lu 2, 2 en ont lu 3 et 1 en a lu 4.', {
-      labels: ['1', '2', '3', '4'],
-      values: [3, 4, 2, 1],
-      step: 1,
-      xTitle: 'Livres lus',
-      yTitle: 'Élèves',
-    }),
+    't-livres': barChart(
+      'Diagramme en barres : 3 élèves ont lu 1 livre, 4 ont lu 2 livres, 2 ont lu 3 livres et 1 a lu 4 livres.',
+      {
+        labels: ['1', '2', '3', '4'],
+        values: [3, 4, 2, 1],
+        step: 1,
+        xTitle: 'Livres lus',
+        yTitle: 'Élèves',
+      },
+    ),
     't-script': scratch(
       'Mettre a à 2. Répéter 3 fois : mettre a à a fois 2, puis mettre a à a moins 3. Après la boucle, dire a.',
       `
