@@ -108,7 +108,8 @@ export default ({ graph, panels, signTable }) => {
       'La parabole est sous la droite y = x entre 0 et 1, puis au-dessus après 1.',
       { x: [0, 2, 0.5], y: [0, 2, 0.5], equal: true },
       (g) => {
-        curve(g, (x) => x, '$y = x$', 'purple');
+        curve(g, (x) => x, undefined, 'purple');
+        g.text([1.76, 1.38], '$y = x$', { color: 'purple' });
         curve(g, square, '$y = x^2$');
         g.guide([1, 1]);
       },
@@ -125,7 +126,7 @@ export default ({ graph, panels, signTable }) => {
       },
     ),
     'e-hyperbole-droite': graph(
-      'L’hyperbole et la droite y = x se coupent en (−1 ; −1) et (1 ; 1).',
+      'L’hyperbole a une branche en bas à gauche et une en haut à droite ; chacune descend. La droite y = x monte et les traverse en (−1 ; −1) et (1 ; 1).',
       { x: [-3, 3], y: [-3, 3] },
       (g) => {
         curve(g, inverse);
@@ -133,7 +134,7 @@ export default ({ graph, panels, signTable }) => {
       },
     ),
     'e-signes': signTable(
-      'Le quotient est négatif avant −1, positif entre −1 et 0, non défini en 0, négatif entre 0 et 1, positif après 1.',
+      'Le quotient est négatif avant −1, positif entre −1 et 0, non défini en 0, négatif entre 0 et 1, positif après 1. Il s’annule en −1 et en 1.',
       {
         x: ['-\\infty', -1, 0, 1, '+\\infty'],
         rows: [
