@@ -54,7 +54,7 @@ export default ({ plane }) => {
       },
     ),
     'carre-troue': plane(
-      'Un carré de côté 2x plus 1 dont on a retiré un carré de côté 3, et un rectangle de côtés 2x plus 4 et 2x moins 2.',
+      'Un carré de côté 2x plus 1 dont on a retiré, dans un coin, un carré de côté 3, et un rectangle de côtés 2x plus 4 et 2x moins 2.',
       (g) => {
         g.polygon(
           [
