@@ -1,6 +1,6 @@
 export default ({ plane, numberLine }) => ({
   ensembles: plane(
-    'Cinq ensembles emboîtés : les entiers naturels, les entiers relatifs, les décimaux, les rationnels, puis les réels. Chacun contient un exemple qui n’est pas dans le précédent : 7, −4, 2,5, un tiers et pi.',
+    'Cinq ensembles emboîtés, chacun avec un exemple qui n’est pas dans le précédent : les entiers naturels avec 7, les entiers relatifs avec −4, les décimaux avec 2,5, les rationnels avec un tiers, puis les réels avec pi.',
     (g) => {
       const sets = [
         ['N', '7', 'teal'],
@@ -48,7 +48,7 @@ export default ({ plane, numberLine }) => ({
   'e-deux-intervalles': numberLine(
     'La partie I est à gauche de 1, avec en 1 un crochet tourné vers elle. La partie J va de −2, crochet vers l’extérieur, à 4, crochet vers l’intérieur.',
     {
-      from: -5,
+      from: -7,
       to: 5,
       step: 1,
       intervals: [
