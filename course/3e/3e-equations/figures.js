@@ -4,8 +4,14 @@ export default ({ plane, graph, scratch }) => ({
     { x: [-4, 4], y: [-3, 7], xTicks: 1, yTicks: 2 },
     (g) => {
       g.plot((x) => x * x);
-      g.hline(4, { color: 'orange' });
-      g.hline(-2, { color: 'purple' });
+      // Each line stops short of its number on the axis, where a dash would read as a minus sign.
+      for (const [y, color] of [
+        [4, 'orange'],
+        [-2, 'purple'],
+      ]) {
+        g.segment([-4, y], [-1.3, y], { dashed: true, color });
+        g.segment([0, y], [4, y], { dashed: true, color });
+      }
       for (const x of [-2, 2]) {
         g.vector([x, 4], [x, 0], { color: 'orange' });
         g.point([x, 4], { mark: 'dot', color: 'orange' });
