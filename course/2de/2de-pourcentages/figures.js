@@ -16,7 +16,7 @@ export default ({ plane, barChart }) => {
       },
     ),
     'deux-etapes': plane(
-      'Un prix de 100 devient 120, multiplié par 1,2, puis 84, multiplié par 0,7. En une seule étape, il est multiplié par 0,84.',
+      'Un prix de 100 € est multiplié par 1,2 et devient 120 €, puis il est multiplié par 0,7 et devient 84 €. En une seule étape, il est multiplié par 0,84.',
       (g) => {
         boxes(g, ['100 €', '120 €', '84 €']);
         g.vector([0.3, 0.7], [3.7, 0.7], { bend: 30, label: '× 1,2', at: 'n', color: 'blue' });
