@@ -1,14 +1,18 @@
-export default ({ plane, space, panels, range, scale }) => {
+export default ({ plane, space, panels, polar, range, scale }) => {
   const O = [0, 0, 0];
   const cut = { fill: 'orange', color: 'orange' };
 
-  const slicedSphere = (alt, radius, height, [far, slant]) =>
+  /** Points of a horizontal circle around the vertical axis; 180° to 360° is its near half. */
+  const rim = (radius, z, from, to) => range(from, to, 2).map((degrees) => [...polar([0, 0], radius, degrees), z]);
+
+  const slicedSphere = (alt, radius, height, [far, slant], farAt) =>
     space(alt, { height: 230 }, (g) => {
       const small = Math.sqrt(radius ** 2 - height ** 2);
       g.sphere(radius, { parallels: [] });
       g.disc([0, 0, height], small, cut);
       g.points({ O, H: [0, 0, height], M: [small, 0, height] });
-      g.segment('OH', { dashed: true, ...(far && { label: far, at: 'w' }) });
+      g.segment('OH', { dashed: true });
+      g.text([0, 0, farAt], far, { at: 'w' });
       g.segment('OM', { dashed: true, label: slant, at: 'se' });
       g.segment('HM', { dashed: true });
       g.rightAngle('OHM');
@@ -16,7 +20,11 @@ export default ({ plane, space, panels, range, scale }) => {
 
   const domed = (alt, radius, height, [radiusLabel, heightLabel]) =>
     space(alt, { height: 230 }, (g) => {
-      g.cylinder(radius, height, { fill: 'teal' });
+      // A whole cylinder would draw the far half of its top solid, though the dome hides it.
+      const [low, high] = [0, height].map((z) => rim(radius, z, 180, 360));
+      g.polygon([...low, ...high.toReversed()], { fill: 'teal', stroke: false });
+      g.disc(O, radius);
+      for (const end of [0, -1]) g.segment(low.at(end), high.at(end));
       g.sphere(radius, { center: [0, 0, height], half: true, fill: 'blue' });
       g.dimension(O, [radius, 0, 0], { label: radiusLabel, offset: -34 });
       g.dimension([radius, 0, 0], [radius, 0, height], { label: heightLabel, offset: -16 });
@@ -54,7 +62,7 @@ export default ({ plane, space, panels, range, scale }) => {
     globe: space(
       "Le globe. Depuis le méridien de Greenwich, on suit l'équateur sur 50° vers l'est, puis un méridien sur 40° vers le nord, jusqu'à M.",
       (g) => {
-        const on = g.sphere(4, { meridians: [0, 50], axis: true });
+        const on = g.sphere(4, { meridians: [0, 50] });
         g.path(
           range(0, 50).map((longitude) => on(0, longitude)),
           { color: 'blue', bold: true },
@@ -66,7 +74,8 @@ export default ({ plane, space, panels, range, scale }) => {
         g.point('M', on(40, 50), { mark: 'dot' });
         g.text(on(-2, 25), '50° E', { at: 's', color: 'blue' });
         g.text(on(12, 48), '40° N', { at: 'w', color: 'orange' });
-        g.text(on(-25, -2), 'Greenwich', { at: 'w', size: 12 });
+        g.segment(on(-30, 0), [-3, 0, -3.9], { thin: true, color: 'grey' });
+        g.text([-3, 0, -3.9], 'Greenwich', { at: 's', size: 12 });
         g.text([4, 0, 0], 'Équateur', { at: 'e', size: 12 });
       },
     ),
@@ -106,12 +115,13 @@ export default ({ plane, space, panels, range, scale }) => {
           g.cylinder(2, 4);
         }),
         "Parallèle à l'axe": space({ height: 130 }, (g) => {
+          const [near, far] = [245, 40].map((degrees) => polar([0, 0], 2, degrees));
           g.polygon(
             [
-              [-2, 0, 0],
-              [2, 0, 0],
-              [2, 0, 4],
-              [-2, 0, 4],
+              [...near, 0],
+              [...far, 0],
+              [...far, 4],
+              [...near, 4],
             ],
             cut,
           );
@@ -124,6 +134,7 @@ export default ({ plane, space, panels, range, scale }) => {
       5,
       3,
       ['3 cm', '5 cm'],
+      1,
     ),
     cubes: panels(
       'Un cube, et son agrandissement de rapport 2, formé de 8 cubes.',
@@ -152,7 +163,9 @@ export default ({ plane, space, panels, range, scale }) => {
       { A: [60, 30], B: [-30, -60], C: [0, 60] },
     ),
     pave: space('Le pavé ABCDEFGH et la section ACGE.', (g) => {
-      g.polygon([O, [8, 6, 0], [8, 6, 5], [0, 0, 5]], { ...cut, dashed: true });
+      g.polygon([O, [8, 6, 0], [8, 6, 5], [0, 0, 5]], { ...cut, stroke: false });
+      g.segment(O, [8, 6, 0], { color: 'orange', dashed: true });
+      g.segment([0, 0, 5], [8, 6, 5], { color: 'orange' });
       g.cuboid(8, 6, 5, { names: 'ABCDEFGH' });
       g.segment('AB', '8 cm');
       g.segment('BC', { label: '6 cm', at: 'se' });
@@ -162,7 +175,9 @@ export default ({ plane, space, panels, range, scale }) => {
       "Un cône pointe en bas, de hauteur 7 cm, surmonté d'une demi-boule de rayon 3 cm.",
       { height: 220 },
       (g) => {
-        g.cone(3, 7, { flip: true, fill: 'amber' });
+        const near = rim(3, 7, 188, 352);
+        g.polygon([O, ...near], { fill: 'amber', stroke: false });
+        g.path([near[0], O, near.at(-1)]);
         g.sphere(3, { center: [0, 0, 7], half: true, fill: 'amber' });
         g.dimension([3, 0, 0], [3, 0, 7], { label: '7 cm', offset: -16 });
       },
@@ -184,10 +199,13 @@ export default ({ plane, space, panels, range, scale }) => {
       "Un planisphère quadrillé tous les 30°. P est 1 ligne au-dessus de l'équateur et 2 lignes à gauche de Greenwich.",
       { P: [30, -60] },
     ),
-    'q-section': slicedSphere('Une sphère de rayon OM = 13 cm et une section de centre H, avec OH = 5 cm.', 13, 6, [
-      '5 cm',
-      '13 cm',
-    ]),
+    'q-section': slicedSphere(
+      'Une sphère de rayon OM = 13 cm et une section de centre H, avec OH = 5 cm.',
+      13,
+      5,
+      ['5 cm', '13 cm'],
+      3.4,
+    ),
     'q-pyramide': slicedPyramid('Une pyramide à base carrée de côté 8 cm, coupée près du sommet.', 8, 12, 0.25),
     'q-observatoire': domed("Un cylindre de rayon 5 m et de hauteur 4 m, surmonté d'une demi-boule.", 5, 4, [
       '5 m',
