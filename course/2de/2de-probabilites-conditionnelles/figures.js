@@ -21,15 +21,15 @@ export default ({ tree }) => ({
     ),
   ),
   'pluie-bus': tree(
-    'A : 0,3, puis B : 0,8 ou son contraire : 0,2. Contraire de A : 0,7, puis B : 0,1 ou son contraire : 0,9.',
+    'Arbre pondéré. La branche de A porte 0,3 ; ensuite, celle de B porte 0,8 et celle de son contraire 0,2. La branche du contraire de A porte 0,7 ; ensuite, celle de B porte 0,1 et celle de son contraire 0,9.',
     twoLevels('A', 'B', [0.3, 0.7], [0.8, 0.2], [0.1, 0.9]),
   ),
   chocolats: tree(
-    'Premier noir : 4 sur 10, puis noir : 3 sur 9. Premier au lait : 6 sur 10, puis noir : 4 sur 9.',
+    'Arbre pondéré. Premier chocolat noir : 4 sur 10 ; ensuite, noir : 3 sur 9, au lait : 6 sur 9. Premier chocolat au lait : 6 sur 10 ; ensuite, noir : 4 sur 9, au lait : 5 sur 9.',
     twoLevels('N_1', 'N_2', [over(4, 10), over(6, 10)], [over(3, 9), over(6, 9)], [over(4, 9), over(5, 9)]),
   ),
   'trois-inconnues': tree(
-    'A : 0,4, puis B : 0,15 ou son contraire : y. Contraire de A : x, puis B : z ou son contraire : 0,7.',
+    'Arbre pondéré. La branche de A porte 0,4 ; ensuite, celle de B porte 0,15 et celle de son contraire y. La branche du contraire de A porte x ; ensuite, celle de B porte z et celle de son contraire 0,7.',
     twoLevels('A', 'B', [0.4, '$x$'], [0.15, '$y$'], ['$z$', 0.7]),
   ),
   services: tree('Premier service réussi : 0,65. Manqué : 0,35, puis second réussi : 0,8 ou manqué : 0,2.', [
@@ -40,9 +40,12 @@ export default ({ tree }) => ({
     'La branche de A porte 0,2. Après A, la branche de B porte 0,9. Après le contraire de A, la branche de B porte 0,4. Les autres sont vides.',
     twoLevels('A', 'B', [0.2, null], [0.9, null], [0.4, null]),
   ),
-  transports: tree('T : 0,45, puis R : 0,1. C : 0,2, puis R : 0,3. V, sans probabilité indiquée, puis R : 0,2.', [
-    ['$T$', 0.45, fork('R', 0.1, null)],
-    ['$C$', 0.2, fork('R', 0.3, null)],
-    ['$V$', null, fork('R', 0.2, null)],
-  ]),
+  transports: tree(
+    'Arbre pondéré à trois branches, chacune suivie de R ou de son contraire. La branche de T porte 0,45, puis celle de R 0,1. La branche de C porte 0,2, puis celle de R 0,3. La branche de V est vide, puis celle de R porte 0,2. Les autres sont vides.',
+    [
+      ['$T$', 0.45, fork('R', 0.1, null)],
+      ['$C$', 0.2, fork('R', 0.3, null)],
+      ['$V$', null, fork('R', 0.2, null)],
+    ],
+  ),
 });
