@@ -46,7 +46,9 @@ export default ({ plane, graph, panels, scratch }) => {
       axes([-4, 5], [-3, 5]),
       (g) => {
         g.spline(wave, { ends: true, ...curve('u') });
-        g.hline(1, { color: 'orange' });
+        // The line stops short of the 1 on the axis, where a dash would read as a minus sign.
+        g.segment([-4, 1], [-1, 1], { dashed: true, color: 'orange' });
+        g.segment([0, 1], [5, 1], { dashed: true, color: 'orange' });
         for (const x of [-2, 1, 3]) {
           g.vector([x, 1], [x, 0], { color: 'orange' });
           g.point([x, 1], { mark: 'dot', color: 'orange' });
@@ -57,8 +59,8 @@ export default ({ plane, graph, panels, scratch }) => {
       'Un enclos rectangulaire adossé à un mur. Les deux côtés qui touchent le mur mesurent x.',
       { width: 240 },
       (g) => {
-        g.rect([-1, 3], 10, 0.9, { fill: 'grey', label: 'mur' });
-        g.rect([0, 0], 8, 3, { fill: 'green', labels: [null, '$x$', null, '$x$'] });
+        g.rect([-1, 2], 10, 0.9, { fill: 'grey', label: 'mur' });
+        g.rect([0, 0], 8, 2, { fill: 'green', labels: [null, '$x$', null, '$x$'] });
       },
     ),
     'aire-enclos': graph(
@@ -71,7 +73,7 @@ export default ({ plane, graph, panels, scratch }) => {
     ),
 
     'courbe-exercice': graph(
-      'Une courbe passe par les points (−3 ; 4), (−2 ; 2), (−1 ; 0), (0 ; −1), (1 ; −2), (2 ; 0), (3 ; 2) et (4 ; 3).',
+      'Une courbe descend puis remonte. Elle passe par les points (−3 ; 4), (−2 ; 2), (−1 ; 0), (0 ; −1), (1 ; −2), (2 ; 0), (3 ; 2) et (4 ; 3).',
       axes([-4, 5], [-4, 5]),
       (g) =>
         g.spline(
@@ -169,7 +171,7 @@ export default ({ plane, graph, panels, scratch }) => {
     ),
 
     'courbe-vague': graph(
-      'Une courbe passe par (−4 ; −3), (−3 ; −1), (−2 ; 2), (−1 ; 3), (0 ; 1), (1 ; −1), (2 ; −2), (4 ; −1) et (5 ; 2).',
+      'Une courbe monte, descend, puis remonte. Elle passe par (−4 ; −3), (−3 ; −1), (−2 ; 2), (−1 ; 3), (0 ; 1), (1 ; −1), (2 ; −2), (4 ; −1) et (5 ; 2).',
       axes([-5, 6], [-4, 4]),
       (g) =>
         g.spline(
@@ -188,7 +190,7 @@ export default ({ plane, graph, panels, scratch }) => {
         ),
     ),
     serre: graph(
-      'La température part de 12 degrés à 0 h, descend à 8 à 4 h, passe par 20 à 10 h, culmine à 28 à 14 h, repasse par 20 à 18 h et finit à 12 à 24 h.',
+      'La température part de 12 degrés à 0 h, descend à 8 degrés à 4 h, passe par 20 degrés à 10 h, culmine à 28 degrés à 14 h, repasse par 20 degrés à 18 h et finit à 12 degrés à 24 h.',
       {
         x: [0, 24, 2],
         y: [0, 32, 4],
