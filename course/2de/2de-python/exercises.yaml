@@ -34,7 +34,7 @@
   solution: |
     a. Comme $23 = 4 \times 5 + 3$, le quotient est l'entier `5`.
     b. La division `/` donne toujours un flottant, ici `3.0`.
-    c. Le reste de 23 par 2 est 1, et non 0 : la comparaison donne le booléen `False`.
+    c. Le reste de la division de 23 par 2 est 1, et non 0 : la comparaison donne le booléen `False`.
     d. Les deux chaînes sont mises bout à bout : on obtient la chaîne `"10"`.
 - id: frais-de-port
   stars: 1
