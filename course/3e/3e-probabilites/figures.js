@@ -35,7 +35,7 @@ export default ({ tree, plane, panels, graph, scratch }) => {
       'La fréquence de pile varie beaucoup au début, puis reste proche de 0,5.',
       { x: [0, 500, 100], y: [0, 1, 0.25], xTitle: 'Lancers', yTitle: 'Fréquence de pile', equal: false, height: 220 },
       (g) => {
-        let state = 20270;
+        let state = 20302;
         let heads = 0;
         g.hline(0.5, { color: 'orange' });
         g.path(
@@ -57,7 +57,7 @@ export default ({ tree, plane, panels, graph, scratch }) => {
       wheel([1, -2, 4, 5]),
     ]),
     'code-simulation': scratch(
-      'Mettre gagnées à 0. Répéter 9 000 fois : tirer a, puis b, au hasard entre 1 et 3 ; si a plus b égale 4, ajouter 1 à gagnées.',
+      'Mettre gagnées à 0. Répéter 9 000 fois : tirer au hasard un entier a, puis un entier b, entre 1 et 3 ; si a plus b égale 4, ajouter 1 à gagnées.',
       'mettre [gagnées v] à (0)\nrépéter (9000) fois\nmettre [a v] à (nombre aléatoire entre (1) et (3))\nmettre [b v] à (nombre aléatoire entre (1) et (3))\nsi <((a) + (b)) = (4)> alors\najouter (1) à [gagnées v]\nfin\nfin',
     ),
   };

@@ -100,7 +100,7 @@ questions:
         mistake: |
           C'est la probabilité d'un produit négatif.
     explanation: |
-      Sur 12 couples, $1 \times 3 = 3$ ont deux nombres positifs, et $2 \times 1 = 2$ ont deux nombres négatifs.
+      Sur 12 couples, $1 \times 3 = 3$ ont deux nombres positifs, et $2 \times 1 = 2$ ont deux nombres négatifs. La probabilité est $\frac{5}{12}$.
     check:
       python: print(sum(a * b > 0 for a in [-3, -1, 2] for b in [1, -2, 4, 5]) / 12)
   - id: avec-remise
