@@ -16,17 +16,20 @@ export default ({ boxPlot, histogram, barChart, graph }) => {
         series: [{ values: [5, 10, 15, 25, 45] }],
       },
     ),
-    batteries: boxPlot('Modèle A : 7, 9, 10, 11 et 13 heures. Modèle B : 5, 8, 12, 14 et 17 heures.', {
-      from: 4,
-      to: 18,
-      step: 2,
-      title: 'Autonomie (h)',
-      showValues: true,
-      series: [
-        { label: 'A', values: [7, 9, 10, 11, 13] },
-        { label: 'B', values: [5, 8, 12, 14, 17] },
-      ],
-    }),
+    batteries: boxPlot(
+      'Deux diagrammes en boîte, lus du minimum au maximum. Modèle A : les cinq traits sont à 7, 9, 10, 11 et 13 heures. Modèle B : à 5, 8, 12, 14 et 17 heures.',
+      {
+        from: 4,
+        to: 18,
+        step: 2,
+        title: 'Autonomie (h)',
+        showValues: true,
+        series: [
+          { label: 'A', values: [7, 9, 10, 11, 13] },
+          { label: 'B', values: [5, 8, 12, 14, 17] },
+        ],
+      },
+    ),
     appels: histogram('10 appels de 0 à 4 minutes, 20 de 4 à 8, 15 de 8 à 12 et 5 de 12 à 16.', {
       bounds: [0, 4, 8, 12, 16],
       values: [10, 20, 15, 5],
@@ -109,16 +112,19 @@ export default ({ boxPlot, histogram, barChart, graph }) => {
       yTitle: 'Paires',
       showValues: true,
     }),
-    villes: boxPlot('Ville A : 4, 10, 14, 18 et 26 degrés. Ville B : 0, 6, 14, 22 et 32 degrés.', {
-      from: 0,
-      to: 32,
-      step: 4,
-      title: 'Température (°C)',
-      showValues: true,
-      series: [
-        { label: 'A', values: [4, 10, 14, 18, 26] },
-        { label: 'B', values: [0, 6, 14, 22, 32] },
-      ],
-    }),
+    villes: boxPlot(
+      'Deux diagrammes en boîte, lus du minimum au maximum. Ville A : les cinq traits sont à 4, 10, 14, 18 et 26 degrés. Ville B : à 0, 6, 14, 22 et 32 degrés.',
+      {
+        from: 0,
+        to: 32,
+        step: 4,
+        title: 'Température (°C)',
+        showValues: true,
+        series: [
+          { label: 'A', values: [4, 10, 14, 18, 26] },
+          { label: 'B', values: [0, 6, 14, 22, 32] },
+        ],
+      },
+    ),
   };
 };
