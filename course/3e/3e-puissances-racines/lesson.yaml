@@ -22,7 +22,7 @@
   body: |
     Pour un entier $n \ge 1$, $a^n$ est le produit de $n$ facteurs égaux à $a$. Si $a \ne 0$, on pose $a^0 = 1$, et $a^{-n}$ est **l'inverse** de $a^n$ :
     $$a^{-n} = \frac{1}{a^n}$$
-    Ainsi $5^{-2} = \frac{1}{25}$. L'exposant ne porte que sur ce qui le précède : $(-3)^2 = 9$, mais $-3^2 = -9$.
+    Ainsi $5^{-2} = \frac{1}{25}$. L'exposant ne porte que sur le nombre ou la parenthèse qui le précède immédiatement : $(-3)^2 = 9$, mais $-3^2 = -9$.
   mood: warning
   tutor: |
     Un exposant négatif ne rend pas le nombre négatif : il l'envoie au dénominateur. Le nombre $2^{-3}$ vaut un huitième, pas $-8$.
