@@ -29,7 +29,7 @@ export default ({ venn, panels, graph }) => {
         '$A \\cup B$': venn({ sets, shade: ['A', 'AB', 'B'] }),
         '$\\overline{A}$': venn({ sets, shade: ['B', 'out'] }),
       },
-      { columns: 2 },
+      { columns: 1 },
     ),
     'sport-musique': venn(
       '13 élèves font seulement du sport, 5 font les deux activités et 7 font seulement de la musique.',
@@ -53,7 +53,7 @@ export default ({ venn, panels, graph }) => {
       regions: { A: 9, AB: 4, B: 6, out: 11 },
     }),
     'hors-des-deux': venn(
-      'Deux disques A et B se chevauchent dans un rectangle. Seul l’extérieur des disques est coloré.',
+      'Deux ovales A et B se chevauchent dans un rectangle. Seule la partie du rectangle extérieure aux deux ovales est colorée.',
       {
         sets,
         universe: '$\\Omega$',
