@@ -22,7 +22,7 @@
     - |
       Conclus : la médiane est $\frac{12 + 14}{2} = 13$.
   tutor: |
-    Mets tout le monde en rang par taille, puis barre un petit et un grand, encore et encore. Il ne reste que le milieu.
+    Mets tout le monde en rang par taille, puis barre le plus petit et le plus grand, encore et encore. Il ne reste que le milieu.
 - id: mediane-tableau
   kind: example
   title: La médiane d'un tableau
