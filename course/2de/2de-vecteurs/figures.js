@@ -40,7 +40,7 @@ export default ({ plane, panels, translate, along, midpoint, polar, range }) => 
       'La somme de u et v, construite bout à bout dans un triangle, puis comme diagonale d’un parallélogramme.',
       {
         'Bout à bout': plane((g) => {
-          g.points({ A: [0, 0], B: [3, 0], C: [4, 3] });
+          g.points({ A: [0, 0], B: [3, 0], C: [4, 3] }, { mark: 'dot' });
           g.vector('AB', { label: name('u'), color: 'blue' });
           g.vector('BC', { label: name('v'), color: 'orange' });
           g.vector('AC', { label: '$\\vec{u} + \\vec{v}$', color: 'purple' });
@@ -106,7 +106,7 @@ export default ({ plane, panels, translate, along, midpoint, polar, range }) => 
       'Le vecteur AB, vers le nord, a pour norme 15. Le vecteur BC, vers l’est, a pour norme 8. Leur somme est le vecteur AC.',
       { height: 210 },
       (g) => {
-        g.points({ A: [0, 0], B: [0, 15], C: [8, 15] });
+        g.points({ A: [0, 0], B: [0, 15], C: [8, 15] }, { mark: 'dot' });
         g.vector('AB', { label: '15 m/s', color: 'blue', at: 'w' });
         g.vector('BC', { label: '8 m/s', color: 'orange', at: 'n' });
         g.vector('AC', { color: 'purple' });
@@ -119,7 +119,7 @@ export default ({ plane, panels, translate, along, midpoint, polar, range }) => 
       (g) => {
         [...'IJKLEFGHABCD'].forEach((letter, i) => {
           const row = Math.floor(i / 4);
-          g.point(letter, [2 * (i % 4) + 0.5 * row, 1.6 * row], { mark: 'dot', at: 'nw' });
+          g.point(letter, [2 * (i % 4) + 0.5 * row, 1.6 * row], { mark: 'dot', at: row === 0 ? 's' : 'nw' });
         });
         for (const ends of ['AD', 'EH', 'IL', 'AI', 'BJ', 'CK', 'DL']) g.segment(ends, { color: 'teal', thin: true });
       },
