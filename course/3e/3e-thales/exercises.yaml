@@ -127,7 +127,7 @@
   hint: |
     Cherche un papillon de sommet $B$. Pour le volume, il faut le rayon.
   answer: |
-    $CF = 4,5$ m ; oui, il contient environ 5 089 L.
+    $CF = 4,5$ m ; oui, sa contenance est d'environ 5 089 L.
   solution: |
     a. Les droites $(OF)$ et $(PC)$ sont sécantes en $B$. Les droites $(OP)$ et $(CF)$ sont verticales, donc parallèles. D'après le théorème de Thalès, $\frac{BP}{BC} = \frac{OP}{CF}$.
     $$CF = \frac{1,2 \times 1,5}{0,4} = 4,5 \text{ m}$$

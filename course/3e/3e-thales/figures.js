@@ -60,9 +60,10 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
     ),
     semblables: plane(
       'Le triangle ABC a des angles de 70° en A et de 45° en B. Le triangle DEF a des angles de 45° en E et de 65° en F.',
+      { height: 280 },
       (g) => {
-        g.points('ABC', fromAngles(4.5, 70, 45));
-        g.points('EFD', translate(fromAngles(6, 45, 65), [6, 0]));
+        g.points('ABC', fromAngles(5, 70, 45));
+        g.points('EFD', translate(fromAngles(6.5, 45, 65), [3.5, -5.5]));
         g.polygon('ABC', { fill: 'teal' });
         g.polygon('DEF', { fill: 'blue' });
         g.angle('BAC', '70°');
@@ -110,7 +111,7 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
     'e-puits': plane(
       "Le puits vu en coupe. L'œil O, le bord B et le coin F du fond sont alignés ; P, B et C sont au niveau du sol. Le dessin n'est pas à l'échelle.",
       (g) => {
-        g.rect([0, -4], 3, 4, { fill: 'blue', stroke: false });
+        g.rect([0, -4], 3, 4, { fill: 'grey', stroke: false });
         g.points({ O: [-1.5, 2], P: [-1.5, 0], B: O, C: [3, 0], F: [3, -4] });
         g.path(['P', 'B', [0, -4], 'F', 'C']);
         g.segment('BC', { dashed: true, label: '1,20 m', at: 'n' });
