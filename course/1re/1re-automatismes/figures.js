@@ -11,16 +11,19 @@ export default ({ graph, signTable, barChart, boxPlot, tree }) => {
   };
 
   return {
-    'signes-produit': signTable('Le produit est positif entre −1 et 3, négatif ailleurs.', {
-      x: ['-\\infty', -1, 3, '+\\infty'],
-      rows: [
-        { label: 'x + 1', signs: '- 0 + | +' },
-        { label: '6 - 2x', signs: '+ | + 0 -' },
-        { label: '\\text{Produit}', signs: '- 0 + 0 -' },
-      ],
-    }),
+    'signes-produit': signTable(
+      'Tableau de signes. x + 1 est négatif avant −1, positif après. 6 − 2x est positif avant 3, négatif après. Le produit est nul en −1 et en 3, positif entre ces valeurs, négatif ailleurs.',
+      {
+        x: ['-\\infty', -1, 3, '+\\infty'],
+        rows: [
+          { label: 'x + 1', signs: '- 0 + | +' },
+          { label: '6 - 2x', signs: '+ | + 0 -' },
+          { label: '\\text{Produit}', signs: '- 0 + 0 -' },
+        ],
+      },
+    ),
     'courbe-droite': graph(
-      'Une parabole de sommet (1 ; 4) et une droite se coupent en A(−1 ; 0) et B(2 ; 3).',
+      'Une parabole de sommet (1 ; 4) passe par (0 ; 3) et coupe l’axe des abscisses en −1 et en 3. Une droite la coupe en A(−1 ; 0) et B(2 ; 3).',
       { x: [-3, 5], y: [-2, 5] },
       (g) => {
         g.plot((x) => 4 - (x - 1) ** 2, { label: '$\\mathcal{C}_f$' });
@@ -49,16 +52,19 @@ export default ({ graph, signTable, barChart, boxPlot, tree }) => {
       [0.4, 0.3, 0.7],
       [0.6, 0.5, 0.5],
     ),
-    bus: boxPlot('Deux boîtes. Ligne A : 15, 20, 25, 30 et 40. Ligne B : 10, 15, 20, 35 et 45.', {
-      from: 5,
-      to: 50,
-      step: 5,
-      title: 'Durée (min)',
-      series: [
-        { label: 'A', values: [15, 20, 25, 30, 40] },
-        { label: 'B', values: [10, 15, 20, 35, 45] },
-      ],
-    }),
+    bus: boxPlot(
+      'Deux diagrammes en boîte. Ligne A : les cinq traits sont à 15, 20, 25, 30 et 40 minutes. Ligne B : à 10, 15, 20, 35 et 45 minutes.',
+      {
+        from: 5,
+        to: 50,
+        step: 5,
+        title: 'Durée (min)',
+        series: [
+          { label: 'A', values: [15, 20, 25, 30, 40] },
+          { label: 'B', values: [10, 15, 20, 35, 45] },
+        ],
+      },
+    ),
     droite: graph('Une droite passant par A(0 ; 3) et B(4 ; 1).', { x: [-1, 7], y: [-1, 5] }, (g) => {
       g.plot((x) => 3 - x / 2);
       g.points({ A: [0, 3], B: [4, 1] });
@@ -85,7 +91,7 @@ export default ({ graph, signTable, barChart, boxPlot, tree }) => {
       step: 2,
     }),
     'arbre-incomplet': twoLevels(
-      'A porte 0,2. Après A, B porte 0,7. Après non A, non B porte 0,6.',
+      'Arbre incomplet. La branche de A porte 0,2. Après A, celle de B porte 0,7. Après non A, celle de non B porte 0,6. Les autres sont vides.',
       'A',
       'B',
       [0.2, 0.7, null],
