@@ -73,7 +73,7 @@
   hint: |
     Calcule l'angle entre deux nacelles voisines.
   answer: |
-    La rotation de $105°$ autour du centre de la roue ; celle de la nacelle 21.
+    La rotation de $105°$ autour du centre de la roue ; la place de la nacelle 21.
   solution: |
     Entre deux nacelles voisines, l'angle est de $360° \div 24 = 15°$.
     a. Il y a $9 - 2 = 7$ pas : c'est la rotation autour du centre de la roue, d'angle $7 \times 15° = 105°$.

@@ -41,10 +41,13 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
 
   const quarterTurn = (alt, solved) =>
     plane(alt, { grid: [-3, 5, -1, 5], height: 210 }, (g) => {
-      g.points({ O, A: [1, 0], B: [4, 0], C: [4, 2] });
+      g.point('O', O, { at: 'sw' });
+      g.point('A', [1, 0], { at: 's' });
+      g.points({ B: [4, 0], C: [4, 2] });
       flag(g, 'ABC', 'orange');
       if (!solved) return;
-      g.points("A'B'C'", g.rotate('ABC', 'O', 90));
+      g.point("A'", [0, 1], { at: 'w' });
+      g.points("B'C'", g.rotate('BC', 'O', 90));
       flag(g, "A'B'C'", 'blue');
     });
 
@@ -215,8 +218,10 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
       g.point('A', [3, 1]),
     ),
     't-vitrail': rosette(10),
-    't-repere': graph('Les points C(1 ; 1) et A(3 ; 2) dans un repère.', { x: [-6, 6], y: [-4, 4], equal: true }, (g) =>
-      g.points({ C: [1, 1], A: [3, 2] }),
+    't-repere': graph(
+      'Les points C(1 ; 1) et A(3 ; 2) dans un repère.',
+      { x: [-6, 6], y: [-4, 4], xTicks: 2, yTicks: 2, equal: true },
+      (g) => g.points({ C: [1, 1], A: [3, 2] }),
     ),
   };
 };
