@@ -1,6 +1,6 @@
 export default ({ graph, signTable, range }) => ({
   'courbe-exp': graph(
-    "La courbe de l'exponentielle et sa tangente en A(0 ; 1). L'image de 1 est e.",
+    'La courbe de l’exponentielle reste au-dessus de l’axe des abscisses, qu’elle frôle à gauche, et monte de plus en plus vite. Sa tangente en A(0 ; 1) est tracée. L’image de 1 est e.',
     { x: [-3, 3], y: [-1, 5], yTicks: [1, 2, 4, 5] },
     (g) => {
       g.plot(Math.exp, { label: '$y = \\e^x$' });
@@ -18,13 +18,16 @@ export default ({ graph, signTable, range }) => ({
       g.plot((t) => Math.exp(-t), { color: 'orange', label: '$\\e^{-t}$' });
     },
   ),
-  'tableau-produit': signTable('La dérivée est négative avant 2, positive après : f décroît puis croît.', {
-    x: ['-\\infty', 2, '+\\infty'],
-    rows: [
-      { label: "f'(x)", signs: '- 0 +' },
-      { label: 'f', variations: ['+', '- -\\e^2', '+'] },
-    ],
-  }),
+  'tableau-produit': signTable(
+    'La dérivée est négative avant 2, nulle en 2, positive après : f décroît jusqu’à moins e au carré, atteint en 2, puis croît.',
+    {
+      x: ['-\\infty', 2, '+\\infty'],
+      rows: [
+        { label: "f'(x)", signs: '- 0 +' },
+        { label: 'f', variations: ['+', '- -\\e^2', '+'] },
+      ],
+    },
+  ),
   'suite-et-courbe': graph(
     "Les points d'une suite géométrique, posés sur une courbe exponentielle croissante.",
     { x: [0, 6], y: [0, 8], xTitle: '$t$' },
