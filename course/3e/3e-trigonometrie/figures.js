@@ -87,11 +87,12 @@ export default ({ plane, panels, rotate }) => {
       g.angle('PSA', marked('48°'));
       g.angle('ASB', { label: '22°', color: 'blue', radius: 45 });
     }),
-    'e-cable': right('Le triangle DHA rectangle en H. Le câble [DA] mesure 1 700 m.', 'HDA', 28.1, [
-      null,
-      '1 700 m',
-      null,
-    ]),
+    'e-cable': right(
+      'Le triangle DHA rectangle en H. [DH] est horizontal, [HA] est vertical et le câble [DA] mesure 1 700 m.',
+      'HDA',
+      28.1,
+      [null, '1 700 m', null],
+    ),
     'q-jeu': right(
       "Le triangle JEU rectangle en E. L'angle en J est marqué.",
       'EJU',
