@@ -20,7 +20,7 @@
   hint: |
     Compare $KE^2$ et $KF^2$ au carré du rayon.
   answer: |
-    $(x + 3)^2 + (y - 2)^2 = 25$ ; $E$ est dessus, $F$ à l'intérieur.
+    $(x + 3)^2 + (y - 2)^2 = 25$ ; $E$ est sur le cercle, $F$ à l'intérieur.
   solution: |
     a. Une équation est $(x + 3)^2 + (y - 2)^2 = 25$.
     b. Pour $E$ : $4^2 + (-3)^2 = 25$, donc $E$ est sur le cercle. Pour $F$ : $3^2 + 3^2 = 18$ et $18 < 25$, donc $F$ est à l'intérieur.

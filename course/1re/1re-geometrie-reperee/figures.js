@@ -5,7 +5,7 @@ export default ({ graph, plane }) => {
   const dot = { mark: 'dot' };
   return {
     normal: axes(
-      'La droite d passe par A(2 ; 1). Le vecteur n(1 ; 2) lui est perpendiculaire et le vecteur u(−2 ; 1) la dirige.',
+      'La droite d passe par A(2 ; 1). Le vecteur u(−2 ; 1) la dirige, et le vecteur n(1 ; 2) forme un angle droit avec elle.',
       [-2, 6],
       [-1, 4],
       (g) => {
@@ -59,7 +59,8 @@ export default ({ graph, plane }) => {
     intersection: axes('La droite d coupe le cercle aux points E(−1 ; 0) et F(2 ; 3).', [-3, 5], [-2, 5], (g) => {
       g.circle([1, 1], Math.sqrt(5), teal);
       g.line([-1, 0], [2, 3], line);
-      g.point('E', [-1, 0], { ...dot, at: 'nw' });
+      g.point('E', [-1, 0], { ...dot, label: false });
+      g.text([-1.55, 0.35], 'E');
       g.point('F', [2, 3], { ...dot, at: 'n' });
     }),
     tangente: axes(

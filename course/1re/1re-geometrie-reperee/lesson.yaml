@@ -7,7 +7,7 @@
     **Propriété.** Soit $a$ et $b$ deux réels non tous deux nuls. Une droite a pour vecteur normal $\vec{n}\coord{a}{b}$ si et seulement si elle a une équation de la forme :
     $$ax + by + c = 0$$
     En effet, si elle passe par $A$, elle est formée des points $M(x ; y)$ tels que $\vec{AM} \cdot \vec{n} = 0$, c'est-à-dire $a(x - x_A) + b(y - y_A) = 0$.
-    Deux droites sont perpendiculaires si et seulement si leurs vecteurs normaux sont orthogonaux. Elles sont parallèles si et seulement s'ils sont colinéaires.
+    Deux droites sont perpendiculaires si et seulement si leurs vecteurs normaux sont orthogonaux. Elles sont parallèles si et seulement si ces vecteurs sont colinéaires.
   tutor: |
     « Normal » veut dire ici « à angle droit ». Pense à un mât planté sur un sol plat : la direction du mât et un seul point du sol suffisent à retrouver tout le sol.
 - id: normal-directeur
