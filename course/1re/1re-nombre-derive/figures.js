@@ -14,7 +14,8 @@ export default ({ graph }) => {
     g.point('B', B, dot(sides[1]));
   };
   const outside = (g) => {
-    g.plot((x) => x * x + 1, { color: 'teal', label: '$\\mathcal{C}$' });
+    g.plot((x) => x * x + 1, { color: 'teal' });
+    g.text([-2.5, 11], '$\\mathcal{C}$', { color: 'teal' });
     g.point('P', [1, -2], dot('e'));
   };
   const outsideFrame = { x: [-4, 5], y: [-4, 12, 2] };
@@ -46,7 +47,8 @@ export default ({ graph }) => {
       },
       (g) => {
         const f = (x) => 1 + 0.3 * (x - 1) + 0.35 * (x - 1) ** 2;
-        for (const x of [4, 2.8]) g.line([1, 1], [x, f(x)], { color: 'grey', thin: true });
+        for (const x of [4, 2.8])
+          g.plot((t) => 1 + ((f(x) - 1) * (t - 1)) / (x - 1), { from: 0.4, color: 'grey', thin: true });
         g.plot(f, { color: 'teal' });
         g.tangent(f, 1, { color: 'orange', label: '$T$' });
         for (const x of [1, 4]) g.segment([x, 0], [x, f(x)], { dashed: true, thin: true, color: 'grey' });
