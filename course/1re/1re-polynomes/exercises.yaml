@@ -112,7 +112,7 @@
   hint: |
     Le bénéfice est la recette moins le coût. La somme des racines donne la seconde racine. Pour la dernière question, pars de la forme canonique.
   answer: |
-    Bénéfice de 5 à 23 lots ; maximum de 200 € pour 14 lots ; au moins 150 € de 9 à 19 lots.
+    Bénéfice strictement positif de 5 à 23 lots ; maximum de 200 € pour 14 lots ; au moins 150 € de 9 à 19 lots.
   solution: |
     a. La recette est $60x$, donc $B(x) = 60x - (2x^2 + 4x + 192) = -2x^2 + 56x - 192$.
     b. $B(4) = -32 + 224 - 192 = 0$. La somme des racines vaut $-\frac{56}{-2} = 28$, donc l'autre racine est $24$.

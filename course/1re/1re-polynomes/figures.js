@@ -14,7 +14,7 @@ export default ({ graph, plane, signTable }) => {
       },
     ),
     'signe-produit': signTable(
-      'Tableau de signes : f est négative avant −3, positive entre −3 et 4, négative après 4.',
+      'Tableau de signes. Le facteur −2 est toujours négatif ; x + 3 devient positif après −3, et x − 4 après 4. f est négative avant −3, positive entre −3 et 4, négative après 4. Elle s’annule en −3 et en 4.',
       {
         x: ['-\\infty', -3, 4, '+\\infty'],
         rows: [
