@@ -39,7 +39,7 @@ export default ({ tree, plane }) => {
       },
     ),
     vergers: tree(
-      'Arbre : A, B et C ont pour probabilités 0,5, 0,3 et 0,2. Sachant chacun, T a pour probabilité 0,1, 0,2 et 0,4.',
+      'Arbre : A a pour probabilité 0,5, B a pour probabilité 0,3 et C a pour probabilité 0,2. T a pour probabilité 0,1 sachant A, 0,2 sachant B et 0,4 sachant C.',
       [
         ['$A$', 0.5, split('T', 0.1, 0.9)],
         ['$B$', 0.3, split('T', 0.2, 0.8)],
@@ -65,7 +65,7 @@ export default ({ tree, plane }) => {
       [null, 0.6],
     ),
     lecture: twoLevels(
-      'Arbre : A a pour probabilité 0,3. Sachant A, B a pour probabilité 0,6. Sachant non A, B a pour probabilité 0,2.',
+      'Arbre : A a pour probabilité 0,3 et non A 0,7. Sachant A, B a pour probabilité 0,6 et non B 0,4. Sachant non A, B a pour probabilité 0,2 et non B 0,8.',
       'AB',
       [0.3, 0.7],
       [0.6, 0.4],

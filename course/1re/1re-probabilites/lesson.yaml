@@ -17,7 +17,7 @@
   title: La formule des probabilités totales
   body: |
     Des évènements non vides forment une **partition** de l'univers lorsqu'ils sont deux à deux incompatibles et que leur réunion est l'univers. Chaque issue appartient alors à un seul d'entre eux.
-    Si $A_1$, …, $A_n$ forment une partition, les morceaux $A_1 \cap B$, …, $A_n \cap B$ sont incompatibles et ont pour réunion $B$. D'où la **formule des probabilités totales** :
+    Si $A_1$, …, $A_n$ forment une partition, les morceaux $A_1 \cap B$, …, $A_n \cap B$ sont deux à deux incompatibles et ont pour réunion $B$. D'où la **formule des probabilités totales** :
     $$P(B) = P(A_1 \cap B) + \dots + P(A_n \cap B)$$
     En particulier, si $0 < P(A) < 1$ :
     $$P(B) = P(A)P_A(B) + P(\overline{A})P_{\overline{A}}(B)$$
