@@ -13,7 +13,8 @@ export default ({ plane, panels, polar, triangle }) => {
   };
   const projected = (x) =>
     plane((g) => {
-      g.points({ A: O, B: [3, 0], C: [x, 2], H: [x, 0] });
+      g.points({ A: O, B: [3, 0], C: [x, 2] }, { mark: 'dot' });
+      g.point('H', [x, 0]);
       g.segment('AH', { dashed: true, color: 'grey' });
       g.vector('AB', blue);
       g.vector('AC', orange);
@@ -122,7 +123,7 @@ export default ({ plane, panels, polar, triangle }) => {
       'Depuis A, le point B est 4 carreaux à droite. Le point C est 2 carreaux à gauche et 3 carreaux plus haut.',
       { grid: true, height: 200 },
       (g) => {
-        g.points({ A: O, B: [4, 0], C: [-2, 3] });
+        g.points({ A: O, B: [4, 0], C: [-2, 3] }, { mark: 'dot' });
         g.vector('AB', blue);
         g.vector('AC', orange);
       },
