@@ -25,7 +25,7 @@ export default ({ graph, plane, panels, signTable }) => {
       { columns: 3 },
     ),
     'signe-deux-racines': signs(
-      'Le trinôme est positif avant moins un tiers, négatif entre moins un tiers et 2, positif après 2.',
+      'Le trinôme est positif avant moins un tiers, négatif entre moins un tiers et 2, positif après 2. Il s’annule en moins un tiers et en 2.',
       ['-\\frac{1}{3}', 2],
       [{ label: 'f(x)', signs: '+ 0 - 0 +' }],
     ),
@@ -40,7 +40,7 @@ export default ({ graph, plane, panels, signTable }) => {
       },
     ),
     'signe-difference': signs(
-      'Le trinôme d est négatif avant −2, positif entre −2 et 3, négatif après 3.',
+      'Le trinôme d est négatif avant −2, positif entre −2 et 3, négatif après 3. Il s’annule en −2 et en 3.',
       [-2, 3],
       [{ label: 'd(x)', signs: '- 0 + 0 -' }],
     ),
@@ -59,7 +59,7 @@ export default ({ graph, plane, panels, signTable }) => {
       g.dimension([0, 9], [2, 9], '2');
     }),
     'signe-quotient': signs(
-      'Le quotient est négatif avant −4, positif de −4 à 2, non défini en 2, négatif de 2 à 3, positif après 3.',
+      'Le quotient est négatif avant −4, nul en −4, positif entre −4 et 2, non défini en 2, négatif entre 2 et 3, nul en 3, puis positif.',
       [-4, 2, 3],
       [
         { label: 'N(x)', signs: '+ 0 - | - 0 +' },
@@ -115,7 +115,8 @@ export default ({ graph, plane, panels, signTable }) => {
       'La parabole P, tournée vers le haut, est coupée en deux points par la droite d.',
       { x: [-2, 5], y: [-4, 6], grid: false, xTicks: false, yTicks: false },
       (g) => {
-        g.plot((x) => x * x - 2 * x - 1, parabola);
+        g.plot((x) => x * x - 2 * x - 1, { color: 'teal' });
+        g.text([-1.2, 5], parabola.label, { color: 'teal' });
         g.plot((x) => 2 * x - 3, { color: 'orange', label: '$d$' });
       },
     ),
