@@ -34,12 +34,12 @@ export default ({ plane, graph, panels, range }) => {
       { sameScale: true },
     ),
     nuage: cloud(
-      'Six points non reliés, de hauteurs 5, 2, 1, 2, 5 et 10.',
+      'Six points non reliés, d’abscisses 0 à 5 et d’ordonnées 5, 2, 1, 2, 5 et 10.',
       terms((n) => n * n - 4 * n + 5, 5),
       [0, 11],
     ),
     escalier: graph(
-      'Un escalier monte entre la courbe de f et la droite y = x.',
+      'Un escalier monte entre la courbe de f et la droite y = x, vers leur point commun (8 ; 8). Ses marches, de plus en plus petites, placent u0, u1, u2 et u3 de gauche à droite sur l’axe des abscisses.',
       { x: [0, 9], y: [0, 9], xTicks: false },
       (g) => {
         const f = (x) => 0.5 * x + 4;
@@ -58,22 +58,22 @@ export default ({ plane, graph, panels, range }) => {
       { columns: 2 },
     ),
     oscillation: cloud(
-      'Neuf points qui montent et descendent tour à tour, de moins en moins.',
+      'Neuf points, d’abscisses 0 à 8. Leurs ordonnées sont 7 ; 1 ; 4 ; 2,5 ; puis environ 3,25 ; 2,88 ; 3,06 ; 2,97 et 3,02.',
       terms((n) => 3 + 4 * (-0.5) ** n, 8),
       [0, 8],
     ),
     frise: panels(
-      'Des frises de un, deux et trois carrés en allumettes.',
+      'Des frises d’un, de deux et de trois carrés alignés. Chaque côté est une allumette, et deux carrés voisins ont un côté commun.',
       { '$n = 1$': strip(1), '$n = 2$': strip(2), '$n = 3$': strip(3) },
       { sameScale: true },
     ),
     lecture: cloud(
-      'Six points de hauteurs 1, 3, 5, 6, 2 et 4, de gauche à droite.',
+      'Six points, d’abscisses 0 à 5 et d’ordonnées 1, 3, 5, 6, 2 et 4, dans cet ordre.',
       terms((n) => [1, 3, 5, 6, 2, 4][n], 5),
       [0, 7],
     ),
     croix: panels(
-      'Trois croix de carreaux, aux branches de plus en plus longues.',
+      'Trois croix formées d’un carreau central et de quatre branches. Chaque branche compte un carreau dans le motif 1, deux dans le motif 2 et trois dans le motif 3.',
       { 'Motif 1': cross(1), 'Motif 2': cross(2), 'Motif 3': cross(3) },
       { sameScale: true },
     ),
