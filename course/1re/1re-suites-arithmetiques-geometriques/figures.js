@@ -16,7 +16,7 @@ export default ({ plane, graph, panels, range }) => {
       }
     }),
     'quatre-allures': panels(
-      'Deux suites arithmétiques aux points alignés, deux suites géométriques aux points incurvés.',
+      'Quatre suites. Les points sont alignés et montent pour r = 2, alignés et descendent pour r = −1. Ils montent de plus en plus vite pour q = 2, et descendent de moins en moins vite pour q = 0,5.',
       {
         '$r = 2$': small((n) => 1 + 2 * n),
         '$r = -1$': small((n) => 7 - n),
