@@ -70,7 +70,7 @@ export default ({ plane, polar, panels }) => {
         g.text(on(45), '$x$', { at: 'ne', color: 'orange' });
         mark(g, 142, 'M');
         g.path([[M[0], 0], M, [0, M[1]]], guide);
-        g.point([M[0], 0], { mark: 'dot', color: 'teal', label: '$\\cos x$', at: 's' });
+        g.point([M[0], 0], { mark: 'dot', color: 'teal', label: '$\\cos x$', at: 'se' });
         g.point([0, M[1]], { mark: 'dot', color: 'purple', label: '$\\sin x$', at: 'e' });
       },
     ),
@@ -121,7 +121,7 @@ export default ({ plane, polar, panels }) => {
       mark(g, 240, '$\\frac{4\\pi}{3}$');
     }),
     huitiemes: wheel(
-      'Le cercle est partagé en huit arcs égaux. Dans le sens direct, on rencontre I, A, J, B, puis C et D sous l’axe des abscisses.',
+      'Le cercle est partagé en huit arcs égaux. En partant de I dans le sens direct, A est à 1 arc, J à 2 arcs, B à 3 arcs, C à 5 arcs et D à 7 arcs.',
       8,
       { 45: 'A', 135: 'B', 225: 'C', 315: 'D' },
     ),
@@ -147,7 +147,7 @@ export default ({ plane, polar, panels }) => {
       g.points({ O, I: [1, 0], J: [0, 1], M: on(30) });
       g.polygon('OIM', { fill: 'teal' });
       g.point('K', g.midpoint('I', 'M'), { label: false, mark: 'dot' });
-      g.text(on(15, 1.06), 'K');
+      g.text(on(19.5, 0.89), 'K');
       g.segment('OK', { dashed: true });
     }),
     roue: plane(
