@@ -35,11 +35,11 @@ export default ({ barChart, panels, plane, polar, graph, tree }) => {
       [0, 2, 0, 2, 0, 7, 0, 2, 0, 2],
     ),
     tirages: tree(
-      'Arbre de deux tirages. Le chemin RR donne X = 6, les chemins RB et BR donnent X = 2, le chemin BB donne X = −2.',
+      'Arbre de deux tirages. À chacun, R a pour probabilité un tiers et B deux tiers. Le chemin RR donne X = 6, les chemins RB et BR donnent X = 2, le chemin BB donne X = −2.',
       draw(draw('$X = 6$', '$X = 2$'), draw('$X = 2$', '$X = -2$')),
     ),
     buts: barChart(
-      'Les valeurs 0, 1, 2, 3 et 4 ont pour probabilités 0,2, 0,35, 0,25, 0,15 et 0,05. Les trois premiers bâtons sont mis en évidence.',
+      'Diagramme en bâtons. Les valeurs 0, 1, 2, 3 et 4 ont pour probabilités 0,2 ; 0,35 ; 0,25 ; 0,15 et 0,05. Les trois premiers bâtons sont mis en évidence.',
       law([0, 1, 2, 3, 4], [0.2, 0.35, 0.25, 0.15, 0.05], { ...titles, showValues: true, highlight: [0, 1, 2] }),
     ),
     echantillons: panels(
@@ -48,7 +48,7 @@ export default ({ barChart, panels, plane, polar, graph, tree }) => {
       { columns: 1 },
     ),
     batons: barChart(
-      'Les valeurs 1, 2, 3 et 4 ont pour probabilités 0,1, 0,2, 0,4 et 0,3.',
+      'Diagramme en bâtons. Les valeurs 1, 2, 3 et 4 ont pour probabilités 0,1 ; 0,2 ; 0,4 et 0,3.',
       law([1, 2, 3, 4], [0.1, 0.2, 0.4, 0.3], titles),
     ),
     kermesse: wheel('Une roue à huit secteurs égaux : cinq à 0 €, deux à 4 € et un à 12 €.', [0, 4, 0, 0, 12, 0, 4, 0]),
