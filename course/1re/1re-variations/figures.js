@@ -103,7 +103,7 @@ export default ({ graph, plane, space, panels, signTable }) => {
       },
     ),
     'derivee-exercice': graph(
-      "La courbe de la dérivée est au-dessus de l'axe de −4 à −2, en dessous de −2 à 3, au-dessus de 3 à 4.",
+      'La courbe de la dérivée, tracée de −4 à 4, est une parabole tournée vers le haut qui coupe l’axe des abscisses en −2 et en 3.',
       { x: [-5, 5], y: [-3, 5] },
       (g) => {
         g.plot((x) => ((x + 2) * (x - 3)) / 3, { ...derivative, from: -4, to: 4, ends: true });
@@ -117,7 +117,7 @@ export default ({ graph, plane, space, panels, signTable }) => {
       ['+ -8', '- -15', '+ 17', '- -64'],
     ),
     'tableau-palier': study(
-      "f décroît en passant par 2 en 0, jusqu'à 1, atteint en 1, puis croît.",
+      'La dérivée est négative avant 0, nulle en 0, négative entre 0 et 1, nulle en 1, puis positive. f décroît jusqu’à f(1) = 1, en passant par f(0) = 2, puis croît.',
       'f',
       [left, 0, 1, right],
       '- 0 - 0 +',
@@ -131,9 +131,10 @@ export default ({ graph, plane, space, panels, signTable }) => {
     }),
     baie: graph(
       "Un rectangle MNPQ sous une parabole : M et Q sont sur l'axe des abscisses, N et P sur la parabole.",
-      { x: [-4.5, 4.5], y: [0, 13], equal: false, grid: false, xTicks: [[2.5, '$x$']], yTicks: [12], width: 260 },
+      { x: [-4.5, 4.5], y: [0, 13], equal: false, grid: false, xTicks: [[2.5, '$x$']], yTicks: false, width: 260 },
       (g) => {
         g.plot((x) => 12 - x * x, curve);
+        g.text([0, 12], 12, { at: 'ne' });
         g.rect([-2.5, 0], 5, 5.75, { fill: 'blue' });
         const corners = { M: [2.5, 0, 'nw'], N: [2.5, 5.75, 'ne'], P: [-2.5, 5.75, 'nw'], Q: [-2.5, 0, 'ne'] };
         for (const [name, [x, y, at]] of Object.entries(corners)) g.point(name, [x, y], { at });
