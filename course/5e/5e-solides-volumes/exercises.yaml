@@ -75,7 +75,7 @@
   hint: |
     Compare des aires, en commençant par trouver les rayons.
   answer: |
-    La grande pizza : environ 1018 cm², contre 905 cm².
+    La grande pizza : environ 1018 cm², contre environ 905 cm².
   solution: |
     La grande a un rayon de 18 cm. Son aire est $\pi \times 18^2 \approx 1018$ cm².
     Les petites ont un rayon de 12 cm. Leur aire totale est $2 \times \pi \times 12^2 \approx 905$ cm².

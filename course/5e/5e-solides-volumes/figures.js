@@ -145,9 +145,12 @@ export default ({ plane, space, panels }) => {
       g.segment([6, 0, 0], [6, 10, 0], { label: '10 m', at: 'se' });
       g.segment([0, 0, 0], [0, 0, 2], { label: '2 m', at: 'w' });
     }),
-    couche: space('Un prisme posé sur sa face ABED. Les arêtes [AD], [BE] et [CF] partent vers l’arrière.', (g) => {
-      lying(g, [O, [4, 0], [1.4, 3.2]], 8, { names: 'ABCDEF' });
-    }),
+    couche: space(
+      'Un prisme ABCDEF posé sur sa face ABED. A, B et C sont à l’avant ; D, E et F sont à l’arrière. Les arêtes [AD], [BE] et [CF] partent vers l’arrière.',
+      (g) => {
+        lying(g, [O, [4, 0], [1.4, 3.2]], 8, { names: 'ABCDEF' });
+      },
+    ),
     'quel-solide': plane(
       'Un patron formé de trois rectangles et de deux triangles.',
       { height: 190 },
@@ -162,7 +165,7 @@ export default ({ plane, space, panels }) => {
       cylinderNet('5 cm', '?', null),
     ),
     patrons: panels(
-      'Figure 1 : trois rectangles, deux triangles au-dessus. Figures 2, 3 et 4 : un triangle au-dessus, un en dessous, avec quatre, deux et trois rectangles.',
+      'Chaque figure est une bande de rectangles identiques, avec deux triangles équilatéraux. Figure 1 : trois rectangles, les deux triangles au-dessus. Figure 2 : quatre rectangles, un triangle au-dessus, un en dessous. Figure 3 : deux rectangles, un triangle au-dessus, un en dessous. Figure 4 : trois rectangles, un triangle au-dessus, un en dessous.',
       {
         'Figure 1': plane(
           band(3, [
@@ -209,7 +212,7 @@ export default ({ plane, space, panels }) => {
       g.segment([10, 5, 0], [10, 5, 3], { label: '3 m', at: 'e' });
     }),
     'patron-pave': plane(
-      'Le patron d’un pavé. Sa bande de quatre rectangles est haute de 5 cm. Les rabats dépassent de 2 cm. Les deux derniers rectangles, un étroit et un large, mesurent 9 cm ensemble.',
+      'Le patron d’un pavé. Sa bande de quatre rectangles, tour à tour étroits et larges, est haute de 5 cm. Deux rectangles hauts de 2 cm sont attachés au-dessus et en dessous du premier rectangle large. Les deux derniers rectangles de la bande, un étroit et un large, mesurent ensemble 9 cm de long.',
       (g) => {
         for (const [x, width] of [
           [0, 2],
