@@ -1,6 +1,6 @@
 export default ({ numberLine, graph }) => {
-  const grid = (alt, points, more = () => {}) =>
-    graph(alt, { x: [-5, 5], y: [-4, 4] }, (g) => {
+  const grid = (alt, points, more = () => {}, options = {}) =>
+    graph(alt, { x: [-5, 5], y: [-4, 4], ...options }, (g) => {
       g.points(points, { color: 'red' });
       more(g);
     });
@@ -66,7 +66,7 @@ export default ({ numberLine, graph }) => {
       },
     ),
     etoiles: grid(
-      'Depuis l’origine, A est à 3 carreaux à droite et 2 en haut, B à 2 à gauche et 2 en haut, C à 4 à gauche et 1 en bas, D à 3 en bas.',
+      'Dans ce repère, un carreau vaut 1. Depuis l’origine, A est à 3 carreaux à droite et 2 en haut, B à 2 à gauche et 2 en haut, C à 4 à gauche et 1 en bas, D à 3 en bas.',
       {
         A: [3, 2],
         B: [-2, 2],
@@ -91,6 +91,7 @@ export default ({ numberLine, graph }) => {
         g.polygon('ABCD', { color: 'teal' });
         for (const diagonal of ['AC', 'BD']) g.segment(diagonal, { dashed: true, color: 'teal' });
       },
+      { xTicks: [-5, -1, 3, 5], yTicks: [-4, -2, 1, 4] },
     ),
     'point-k': numberLine('Chaque unité est partagée en cinq. K est à trois graduations à gauche de moins 1.', {
       from: -3,
@@ -100,11 +101,11 @@ export default ({ numberLine, graph }) => {
       points: { K: -1.6 },
     }),
     'point-m': grid(
-      'M est à deux carreaux à gauche de l’axe vertical et à trois carreaux au-dessus de l’axe horizontal.',
+      'Dans ce repère, un carreau vaut 1. M est à deux carreaux à gauche de l’axe vertical et à trois carreaux au-dessus de l’axe horizontal.',
       { M: [-2, 3] },
     ),
     'point-n': numberLine(
-      'L’intervalle de moins 3,3 à moins 3,2 est partagé en dix. N est à la troisième graduation en partant de la gauche.',
+      'L’intervalle de moins 3,3 à moins 3,2 est partagé en dix. N est à trois graduations à droite de moins 3,3.',
       {
         from: -3.3,
         to: -3.2,

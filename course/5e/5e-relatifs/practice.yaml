@@ -84,7 +84,7 @@ questions:
     wrong:
       - choice: $-2,4$
         mistake: |
-          Tu es parti de $-2$ vers la droite. Mais en allant à droite, on se rapproche de zéro.
+          Tu as compté depuis $-2$ vers la droite. Mais en allant à droite, on se rapproche de zéro.
       - choice: $-1,3$
         mistake: |
           Tu as compté 0,1 par graduation. L'unité est partagée en 5 : chacune vaut 0,2.

@@ -50,7 +50,7 @@ questions:
     wrong:
       - choice: $-3,33$
         mistake: |
-          Tu es parti de $-3,3$ vers la droite en t'éloignant de zéro, alors qu'on s'en rapproche.
+          Tu as avancé depuis $-3,3$ vers la droite en t'éloignant de zéro, alors qu'on s'en rapproche.
       - choice: $-3,23$
         mistake: |
           Tu as compté les trois graduations depuis le mauvais bout.
