@@ -93,16 +93,16 @@
     a. Combien de temps le lièvre s'arrête-t-il ?
     b. Quand et où la tortue le rattrape-t-elle ?
     c. Qui gagne, et avec combien d'avance ?
-    d. Exprime la distance $d$ parcourue par la tortue en fonction du temps $t$.
+    d. Exprime la distance $d$ parcourue par la tortue, en mètres, en fonction du temps $t$, en minutes.
   figure: lievre-tortue
   hint: |
     Être au même endroit au même moment, c'est un point commun aux deux courbes.
   answer: |
-    a) 50 min ; b) à 40 min, à 400 m ; c) la tortue, de 5 min ; d) $d = 10t$.
+    a) 50 min ; b) à 40 min, à 400 m ; c) la tortue, avec 5 min d'avance ; d) $d = 10t$.
   solution: |
     a. Sa courbe est horizontale de 10 min à 60 min : il s'arrête 50 min.
-    b. Les courbes se croisent au point $(40 ; 400)$.
-    c. La tortue atteint 600 m à 60 min, et le lièvre à 65 min. Elle gagne de 5 min.
+    b. Les courbes se croisent au point $(40 ; 400)$ : la tortue le rattrape au bout de 40 min, à 400 m du départ.
+    c. La tortue atteint 600 m à 60 min, et le lièvre à 65 min. Elle gagne avec 5 min d'avance.
     d. Elle parcourt 10 m par minute, donc $d = 10t$.
 - id: enclos
   stars: 3

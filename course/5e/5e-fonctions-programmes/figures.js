@@ -114,7 +114,7 @@ export default ({ graph, scratch }) => {
       { xTicks: 10 },
     ),
     aires: curve(
-      'Cinq points, d’ordonnées 5, 8, 9, 8 et 5.',
+      'Cinq points, d’abscisses 1 à 5 et d’ordonnées 5, 8, 9, 8 et 5.',
       [0, 6],
       [0, 10],
       '$x$ (m)',
@@ -123,7 +123,7 @@ export default ({ graph, scratch }) => {
       { yTicks: 2 },
     ),
     drone: curve(
-      'Un carreau vaut 10 sur chaque axe. La ligne part de l’origine, monte de 4 carreaux en 2 carreaux, reste horizontale sur 3 carreaux, puis redescend en un carreau.',
+      'Un carreau vaut 10 sur chaque axe. Le temps, en secondes, est en abscisse ; la hauteur, en mètres, est en ordonnée. La ligne part de l’origine et monte jusqu’au point situé 2 carreaux à droite et 4 plus haut. Elle reste horizontale sur 3 carreaux, puis rejoint l’axe horizontal un carreau plus loin.',
       [0, 70, 10],
       [0, 50, 10],
       'Temps (s)',
@@ -146,7 +146,7 @@ export default ({ graph, scratch }) => {
       'répéter (8) fois\navancer de (40) pas\ntourner droite de () degrés\nfin',
     ),
     port: curve(
-      'La hauteur d’eau vaut 1 m à 0 h, 4 m à 3 h, 7 m à 6 h, 4 m à 9 h et 1 m à 12 h.',
+      'La courbe monte de 0 h à 6 h, puis descend jusqu’à 12 h. La hauteur d’eau vaut 1 m à 0 h, 4 m à 3 h, 7 m à 6 h, 4 m à 9 h et 1 m à 12 h.',
       [0, 12],
       [0, 8],
       'Heure',
@@ -154,7 +154,7 @@ export default ({ graph, scratch }) => {
       (g) => g.plot((hour) => 4 - 3 * Math.cos((Math.PI * hour) / 6)),
     ),
     oubli: curve(
-      'La distance vaut 2 km à 10 minutes, 0 km de 20 à 25 minutes, puis 6 km à 50 minutes.',
+      'La distance part de 0 km, monte à 2 km à 10 minutes, redescend à 0 km à 20 minutes, y reste jusqu’à 25 minutes, puis monte à 6 km à 50 minutes.',
       [0, 55, 5],
       [0, 7],
       'Temps (min)',

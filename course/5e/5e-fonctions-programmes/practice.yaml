@@ -67,7 +67,7 @@ questions:
     wrong:
       - choice: 10 m
         mistake: |
-          Tu es parti de 20 sur l'axe vertical, et tu as lu un temps.
+          Tu as cherché 20 sur l'axe vertical, et tu as lu un temps.
       - choice: 20 m
         mistake: |
           Tu as recopié le temps. Il faut monter jusqu'à la courbe.

@@ -54,7 +54,7 @@ questions:
           C'est l'heure à laquelle il ne peut plus entrer, pas la durée.
       - choice: 3 h
         mistake: |
-          Tu t'es arrêté à la marée haute. Il reste assez d'eau pendant une partie de la descente.
+          Tu n'as compté que jusqu'à la marée haute. Il reste assez d'eau pendant une partie de la descente.
       - choice: 4 h
         mistake: |
           Tu as lu la hauteur d'eau comme une durée.
