@@ -48,7 +48,7 @@
     a) 25 ; b) 32 % ; c) 29.
   solution: |
     a. $7 + 10 + 5 + 3 = 25$ élèves.
-    b. Ils sont $5 + 3 = 8$, et $\frac{8}{25} = \frac{32}{100}$.
+    b. Ils sont $5 + 3 = 8$, et $\frac{8}{25} = \frac{32}{100}$, soit 32 %.
     c. $10 \times 1 + 5 \times 2 + 3 \times 3 = 29$ animaux.
 - id: poubelle
   stars: 2

@@ -9,7 +9,7 @@ export default ({ barChart, pieChart, lineChart, graph, panels }) => {
       yTitle: 'Effectif',
       step: 2,
     }),
-    desserts: pieChart('Fruits : 180 degrés. Yaourts : 90. Gâteaux : 60. Glaces : 30.', {
+    desserts: pieChart('Un diagramme circulaire. Fruits : 180 degrés. Yaourts : 90. Gâteaux : 60. Glaces : 30.', {
       labels: ['Fruits', 'Yaourts', 'Gâteaux', 'Glaces'],
       values: [12, 6, 4, 2],
       show: 'angle',
@@ -47,7 +47,7 @@ export default ({ barChart, pieChart, lineChart, graph, panels }) => {
       yTitle: 'Élèves',
       step: 1,
     }),
-    dechets: pieChart('Restes : 144 degrés. Papier : 120. Verre : 72. Plastique : 24.', {
+    dechets: pieChart('Un diagramme circulaire. Restes : 144 degrés. Papier : 120. Verre : 72. Plastique : 24.', {
       labels: ['Restes', 'Papier', 'Verre', 'Plastique'],
       values: [18, 15, 9, 3],
       show: 'angle',
@@ -79,23 +79,29 @@ export default ({ barChart, pieChart, lineChart, graph, panels }) => {
         color: 'orange',
       },
     ),
-    sports: pieChart('Football : 150 degrés. Danse : 90. Natation : 60. Tennis : 60.', {
+    sports: pieChart('Un diagramme circulaire. Football : 150 degrés. Danse : 90. Natation : 60. Tennis : 60.', {
       labels: ['Football', 'Danse', 'Natation', 'Tennis'],
       values: [25, 15, 10, 10],
       show: 'angle',
     }),
-    visiteurs: barChart('Mercredi : 80. Jeudi : 0. Vendredi : 120. Samedi : 260. Dimanche : 140.', {
-      labels: ['Mer.', 'Jeu.', 'Ven.', 'Sam.', 'Dim.'],
-      values: [80, 0, 120, 260, 140],
-      yTitle: 'Visiteurs',
-      showValues: true,
-      color: 'purple',
-    }),
-    arbres: pieChart('Bouleaux : 45 degrés. Pins : 80. Hêtres : 100. Les chênes occupent le reste.', {
-      labels: ['Bouleaux', 'Pins', 'Hêtres', 'Chênes'],
-      values: [45, 80, 100, 135],
-      show: ['45°', '80°', '100°', '?'],
-    }),
+    visiteurs: barChart(
+      'Un diagramme en barres du nombre de visiteurs. Mercredi : 80. Jeudi : 0. Vendredi : 120. Samedi : 260. Dimanche : 140.',
+      {
+        labels: ['Mer.', 'Jeu.', 'Ven.', 'Sam.', 'Dim.'],
+        values: [80, 0, 120, 260, 140],
+        yTitle: 'Visiteurs',
+        showValues: true,
+        color: 'purple',
+      },
+    ),
+    arbres: pieChart(
+      'Un diagramme circulaire. Bouleaux : 45 degrés. Pins : 80. Hêtres : 100. Les chênes occupent le reste.',
+      {
+        labels: ['Bouleaux', 'Pins', 'Hêtres', 'Chênes'],
+        values: [45, 80, 100, 135],
+        show: ['45°', '80°', '100°', '?'],
+      },
+    ),
     abonnes: lineChart('Abonnés de janvier à avril : 500, 525, 550 et 600. L’axe commence à 450.', {
       labels: ['Janv.', 'Févr.', 'Mars', 'Avril'],
       values: [500, 525, 550, 600],
