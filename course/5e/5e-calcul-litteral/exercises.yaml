@@ -33,7 +33,7 @@
     b. $8x = 56$
     c. $x + 9 = 4$
   hint: |
-    Quelle opération a subie $x$, et laquelle la défait ? Une solution peut être négative.
+    Quelle opération a-t-on faite sur $x$, et laquelle la défait ? Une solution peut être négative.
   answer: |
     a) 6,5 ; b) 7 ; c) $-5$.
   solution: |

@@ -58,15 +58,21 @@ export default ({ plane, panels, triangle }) => {
       },
       2,
     ),
-    'triangle-x': plane('Un triangle de côtés x, x plus 3 et 2 x moins 1.', { height: 170 }, (g) =>
-      g.polygon(triangle(9, 5, 8), { fill: 'teal', labels: ['$2x - 1$', '$x + 3$', '$x$'] }),
+    'triangle-x': plane(
+      'Un triangle. Le premier côté mesure x ; le deuxième, x plus 3 ; le troisième, 2 x moins 1.',
+      { height: 170 },
+      (g) => g.polygon(triangle(9, 5, 8), { fill: 'teal', labels: ['$2x - 1$', '$x + 3$', '$x$'] }),
     ),
-    bassin: plane('Un bassin carré de 3 dalles de côté, entouré d’une rangée de dalles.', { height: 150 }, (g) => {
-      g.rect([1, 1], 3, 3, { fill: 'blue', label: 'bassin' });
-      for (let x = 0; x < 5; x += 1)
-        for (let y = 0; y < 5; y += 1)
-          if (x % 4 === 0 || y % 4 === 0) g.rect([x, y], 1, 1, { fill: 'orange', thin: true });
-    }),
+    bassin: plane(
+      'Un bassin carré de 3 dalles de côté, entouré d’une rangée de dalles, coins compris.',
+      { height: 150 },
+      (g) => {
+        g.rect([1, 1], 3, 3, { fill: 'blue', label: 'bassin' });
+        for (let x = 0; x < 5; x += 1)
+          for (let y = 0; y < 5; y += 1)
+            if (x % 4 === 0 || y % 4 === 0) g.rect([x, y], 1, 1, { fill: 'orange', thin: true });
+      },
+    ),
     triangles: stages(
       'Un triangle demande 3 allumettes, deux triangles accolés 5, et trois triangles 7.',
       counted('triangle'),
@@ -81,7 +87,7 @@ export default ({ plane, panels, triangle }) => {
       g.rect([0, 0], 7, 3, { fill: 'teal', labels: ['$x + 4$', '$3$', null, null] }),
     ),
     croix: stages(
-      'Des croix de 5, puis 9, puis 13 carreaux : chaque branche gagne un carreau à chaque étape.',
+      'Des croix à quatre branches, de 5, puis 9, puis 13 carreaux : chaque branche gagne un carreau à chaque étape.',
       (n) => `Étape ${n}`,
       3,
       (g, n) => {
