@@ -16,7 +16,7 @@
 - id: trier
   stars: 1
   statement: |
-    Parmi 450, 713, 1 236 et 8 505, quels nombres sont divisibles par 2 ? Par 5 ? Par 3 ? Par 9 ?
+    Parmi 450 ; 713 ; 1 236 et 8 505, quels nombres sont divisibles par 2 ? Par 5 ? Par 3 ? Par 9 ?
   hint: |
     Pour chaque nombre, note son dernier chiffre et la somme de ses chiffres.
   answer: |

@@ -28,7 +28,7 @@ export default ({ plane, space }) => {
     'cube-de-trois': cube('Un grand cube fait de 3 étages de 3 rangées de 3 petits cubes.', 3),
     'cube-de-quatre': cube('Un grand cube dont chaque arête compte 4 petits cubes.', 4),
     equerres: plane(
-      'Un carré de côté 4, découpé en équerres emboîtées de quatre couleurs autour d’un coin.',
+      'Un carré de 4 carreaux de côté. Un carreau rouge occupe un coin. Une équerre bleue le complète en un carré de côté 2, une équerre jaune en un carré de côté 3, puis une équerre verte en un carré de côté 4.',
       { height: 150 },
       (g) => tiles(g, [0, 0], 4, 4, (x, y) => ['red', 'blue', 'amber', 'green'][Math.max(x, y)]),
     ),
