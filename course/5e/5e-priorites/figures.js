@@ -61,7 +61,7 @@ export default ({ plane, panels }) => {
         ),
     ),
     parcelles: twoRectangles(
-      'Deux rectangles côte à côte, de même largeur 13,5 m. Leurs autres côtés mesurent 12,4 m et 7,6 m.',
+      'Deux rectangles côte à côte, qui ont en commun un côté de 13,5 m. Leurs autres côtés mesurent 12,4 m et 7,6 m.',
       13.5,
       [12.4, 7.6],
       ' m',

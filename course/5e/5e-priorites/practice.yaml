@@ -29,7 +29,7 @@ questions:
           Tu as commencé par $7 + 3$. L'addition n'est pas prioritaire sur la soustraction.
       - choice: $10$
         mistake: |
-          Tu t'es arrêté après la soustraction.
+          Tu n'as fait que la soustraction.
       - choice: $21$
         mistake: |
           Tu as échangé les deux signes : chacun reste devant son nombre.

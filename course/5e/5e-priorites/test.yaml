@@ -148,7 +148,7 @@ questions:
     wrong:
       - choice: 540 m²
         mistake: |
-          Tu as compté deux fois la largeur commune, 13,5 m.
+          Tu as compté deux fois le côté commun, de 13,5 m.
       - choice: 67 m²
         mistake: |
           Tu as calculé le périmètre du grand rectangle.
