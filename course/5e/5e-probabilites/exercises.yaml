@@ -68,7 +68,7 @@
     56 % et 24 %.
   solution: |
     La classe compte $4 + 10 + 6 + 5 = 25$ élèves.
-    Il y a 14 filles : $\frac{14}{25} = \frac{56}{100}$. Il y a 6 garçons externes : $\frac{6}{25} = \frac{24}{100}$.
+    Il y a 14 filles : $\frac{14}{25} = \frac{56}{100}$, soit 56 %. Il y a 6 garçons externes : $\frac{6}{25} = \frac{24}{100}$, soit 24 %.
 - id: gobelet
   stars: 2
   statement: |

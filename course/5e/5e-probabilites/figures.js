@@ -89,7 +89,7 @@ export default ({ plane, numberLine, barChart }) => {
       'blue',
     ]),
     'roue-quarts': wheel(
-      'Une roue : A occupe un demi-disque, B et C chacun un angle droit.',
+      'Une roue : A occupe un demi-disque, B et C sont deux secteurs d’angle droit.',
       [
         [180, 'A'],
         [90, 'B'],
