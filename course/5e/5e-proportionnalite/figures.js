@@ -25,12 +25,12 @@ export default ({ plane, panels, graph, barModel }) => {
       },
     ),
     'quatre-graphiques': sketches(
-      'Graphique 1 : une droite qui part au-dessus de l’origine. 2 : une courbe qui part de l’origine. 3 : une droite qui part de l’origine. 4 : une ligne brisée qui part de l’origine.',
+      'Graphique 1 : une droite qui part au-dessus de l’origine. Graphique 2 : une courbe qui part de l’origine. Graphique 3 : une droite qui part de l’origine. Graphique 4 : une ligne brisée qui part de l’origine.',
       [(x) => 1 + 0.7 * x, (x) => 1.8 * Math.sqrt(x), (x) => 0.6 * x, (x) => Math.min(1.3 * x, 2.2 + 0.2 * x)],
       2,
     ),
     cable: graph(
-      'Une droite part de l’origine et passe par les points d’abscisses 4 et 8, d’ordonnées 3 et 6.',
+      'La longueur, en mètres, est en abscisse ; la masse, en kilogrammes, est en ordonnée. Une droite part de l’origine et passe par le point d’abscisse 4 et d’ordonnée 3, puis par le point d’abscisse 8 et d’ordonnée 6.',
       { x: [0, 9], y: [0, 7], xTitle: 'Longueur (m)', yTitle: 'Masse (kg)' },
       (g) => {
         g.plot((x) => 0.75 * x);

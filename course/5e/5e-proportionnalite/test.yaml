@@ -54,7 +54,7 @@ questions:
           C'est le prix avec la plus grosse carte, qui n'est pas la plus avantageuse.
       - choice: 4,20 €
         mistake: |
-          Tu t'es arrêté à la deuxième colonne.
+          Tu n'as comparé que les deux premiers tarifs.
       - choice: 4,50 €
         mistake: |
           C'est le plus petit prix du tableau, mais il ne donne qu'une entrée.
