@@ -21,10 +21,13 @@ export default ({ numberLine, plane, graph }) => {
         [0, 3, '3'],
       ],
     }),
-    briques: plane('En bas : moins 8, 5 et b. Au milieu : a et moins 4. Au sommet : c.', { width: 230 }, (g) =>
-      [[-8, 5, '$b$'], ['$a$', -4], ['$c$']].forEach((row, y) =>
-        row.forEach((label, x) => g.rect([2 * x + y, y], 2, 1, { label, fill: 'orange' })),
-      ),
+    briques: plane(
+      'Une pyramide de briques, lue de gauche à droite. En bas : moins 8, puis 5, puis b. Au milieu : a, puis moins 4. Au sommet : c.',
+      { width: 230 },
+      (g) =>
+        [[-8, 5, '$b$'], ['$a$', -4], ['$c$']].forEach((row, y) =>
+          row.forEach((label, x) => g.rect([2 * x + y, y], 2, 1, { label, fill: 'orange' })),
+        ),
     ),
     magique: square(
       'Un carré de neuf cases. La première ligne commence par 1 et moins 6. Le centre contient moins 2, et la case en bas à droite moins 5.',

@@ -160,7 +160,7 @@ questions:
           Une distance est positive : on calcule le plus grand moins le plus petit.
       - choice: $25$ m
         mistake: |
-          Tu t'es arrêté à la surface de l'eau.
+          Tu n'as compté que jusqu'à la surface de l'eau.
     explanation: |
       $25 - (-8) = 25 + 8 = 33$.
     check: 25 - (-8)
