@@ -2,12 +2,11 @@
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { ROOT } from './course/paths.js';
-import { runExpo } from './runExpo.js';
+import { exportWeb, WEB_APP_ENV } from './runExpo.js';
 
 const dist = join(ROOT, 'dist');
 
-// Expo lists every asset that it writes, which would bury the rest of the log.
-runExpo(['export', '--platform', 'web', '--output-dir', dist], { stdio: ['ignore', 'ignore', 'inherit'] });
+exportWeb({ env: WEB_APP_ENV });
 
 const { count, size, warnings } = await generateSW({
   swDest: join(dist, 'sw.js'),

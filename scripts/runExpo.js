@@ -11,3 +11,10 @@ export function runExpo(words, { env, ...options } = {}) {
     ...options,
   });
 }
+
+// With live bindings, every default import is evaluated with its importer, and `inlineRequires` cannot put it off.
+export const WEB_APP_ENV = { EXPO_UNSTABLE_LIVE_BINDINGS: 'false' };
+
+/** Exports the project in `cwd` to its dist/. Expo lists every asset that it writes, which would bury the log. */
+export const exportWeb = (options) =>
+  runExpo(['export', '--platform', 'web'], { stdio: ['ignore', 'ignore', 'inherit'], ...options });
