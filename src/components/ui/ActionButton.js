@@ -13,13 +13,19 @@ const VARIANTS = {
   off: { ground: '#E9ECEF', ink: tints.grey.ink },
 };
 
-/** `variant`: filled, outlined, soft, amber or danger. `size`: regular or small. */
-export function ActionButton({ label, icon, variant = 'filled', size = 'regular', disabled, style, ...rest }) {
+/** `variant`: filled, outlined, soft, amber or danger. `size`: regular or small. With `grows`, it shares its row. */
+export function ActionButton({ label, icon, variant = 'filled', size = 'regular', grows, disabled, style, ...rest }) {
   const { ground, ink, edge = ground, borderRadius = radius.control } = VARIANTS[disabled ? 'off' : variant];
   return (
     <Touch
       disabled={disabled}
-      style={[styles.button, styles[size], { backgroundColor: ground, borderColor: edge, borderRadius }, style]}
+      style={[
+        styles.button,
+        styles[size],
+        grows && styles.grows,
+        { backgroundColor: ground, borderColor: edge, borderRadius },
+        style,
+      ]}
       {...rest}
     >
       {icon && <Glyph name={icon} size={size === 'small' ? 18 : 20} color={ink} />}
@@ -34,5 +40,6 @@ const styles = StyleSheet.create({
   button: { ...row, gap: 6, justifyContent: 'center', borderWidth: 1, paddingVertical: 6, maxWidth: '100%' },
   regular: { minHeight: 48, paddingHorizontal: 16 },
   small: { paddingHorizontal: 12 },
+  grows: { flexGrow: 1 },
   label: { flexShrink: 1 },
 });

@@ -28,7 +28,7 @@ export const ExercisePanel = memo(function ExercisePanel({ exercise, rank, isLiv
       variant={isOpen ? 'filled' : 'soft'}
       aria-expanded={isOpen}
       {...{ label, icon, onPress }}
-      style={styles.grow}
+      grows
     />
   );
 
@@ -67,6 +67,5 @@ export const ExercisePanel = memo(function ExercisePanel({ exercise, rank, isLiv
 });
 
 const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
   answer: { padding: 12, borderRadius: radius.control, backgroundColor: tints.green.ground },
 });

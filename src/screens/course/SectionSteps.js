@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Markup } from '../../components/maths/Markup';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { NumberedStep } from '../../components/ui/NumberedStep';
@@ -23,21 +23,17 @@ export function SectionSteps({ steps, tint, unfolds }) {
             icon="chevron-down"
             label={strings.lesson.nextStep(count + 1)}
             onPress={() => setCount(count + 1)}
-            style={styles.grow}
+            grows
           />
           <ActionButton
             size="small"
             variant="soft"
             label={strings.lesson.allSteps}
             onPress={() => setCount(steps.length)}
-            style={styles.grow}
+            grows
           />
         </View>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-});

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ActionButton } from '../../components/ui/ActionButton';
@@ -51,18 +51,8 @@ export function ChapterQuizRun({ attempt, paper }) {
       pageKey={index}
       footer={
         <View style={wrappingRow}>
-          <ActionButton
-            variant="outlined"
-            label={words.previous}
-            disabled={index === 0}
-            onPress={go(-1)}
-            style={styles.grow}
-          />
-          <ActionButton
-            label={isLast ? words.submit : words.next}
-            onPress={isLast ? submit : go(1)}
-            style={styles.grow}
-          />
+          <ActionButton variant="outlined" label={words.previous} disabled={index === 0} onPress={go(-1)} grows />
+          <ActionButton label={isLast ? words.submit : words.next} onPress={isLast ? submit : go(1)} grows />
         </View>
       }
     >
@@ -89,7 +79,3 @@ export function ChapterQuizRun({ attempt, paper }) {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GroupTitle } from '../../components/lists/GroupTitle';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
@@ -30,17 +30,12 @@ export function QuizResults({ attempt, paper: { quiz, questions }, content }) {
       title={strings.results.title}
       footer={
         <View style={wrappingRow}>
-          <ActionButton
-            variant="outlined"
-            label={strings.back}
-            onPress={once(() => navigation.goBack())}
-            style={styles.grow}
-          />
+          <ActionButton variant="outlined" label={strings.back} onPress={once(() => navigation.goBack())} grows />
           <ActionButton
             icon="refresh"
             label={strings.retry}
             onPress={once(() => navigation.setParams({ attemptId: startQuiz(quiz) }))}
-            style={styles.grow}
+            grows
           />
         </View>
       }
@@ -60,7 +55,3 @@ export function QuizResults({ attempt, paper: { quiz, questions }, content }) {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  grow: { flexGrow: 1 },
-});

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { Markup } from '../../components/maths/Markup';
 import { MathsSource } from '../../components/maths/MathsSource';
 import { palette } from '../../styles/theme';
-import { useTextScale } from './useTextScale';
+import { useTextScale } from '../../hooks/useTextScale';
 
 const LARGE_TEXT = 1.4;
 

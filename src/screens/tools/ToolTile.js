@@ -5,7 +5,7 @@ import { Words } from '../../components/ui/Words';
 import { strings } from '../../strings';
 import { toolLooks } from '../../styles/looks';
 import { palette, radius, softShadow } from '../../styles/theme';
-import { useTextScale } from './useTextScale';
+import { useTextScale } from '../../hooks/useTextScale';
 
 const NARROWEST = 136;
 

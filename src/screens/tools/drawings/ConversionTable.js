@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SideScroll } from '../../../components/ui/SideScroll';
 import { Words } from '../../../components/ui/Words';
 import { palette, tints } from '../../../styles/theme';
-import { useTextScale } from '../useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 
 /** See `conversionTable`. The units digit of each row is tinted, and the zeros that were added are coloured. */
 export function ConversionTable({ span, groups, aliases, rows }) {

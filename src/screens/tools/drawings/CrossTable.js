@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Markup } from '../../../components/maths/Markup';
 import { palette, tints } from '../../../styles/theme';
-import { useTextScale } from '../useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 
 const DIAGONAL = [1, 2];
 const ARROW = 'M6 38L50 6M6 38l4-10M6 38h11M50 6l-4 10M50 6h-11';

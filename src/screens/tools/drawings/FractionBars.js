@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Markup } from '../../../components/maths/Markup';
 import { palette, row, tints } from '../../../styles/theme';
-import { useTextScale } from '../useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 
 const INKS = [tints.teal, tints.orange];
 const upTo = (count) => Array.from({ length: count }, (_, index) => index);

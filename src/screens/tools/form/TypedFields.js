@@ -5,7 +5,7 @@ import { ActionButton } from '../../../components/ui/ActionButton';
 import { useSingleTap } from '../../../hooks/useSingleTap';
 import { toolStrings } from '../../../strings/tools';
 import { errorMessage } from '../../../strings/tools/messages';
-import { useTextScale } from '../useTextScale';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { FieldError } from './FieldError';
 import { TypedField } from './TypedField';
 
