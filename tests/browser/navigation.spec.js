@@ -132,13 +132,18 @@ test('the answer key and the worksheet open on the website', async ({ page, cont
 });
 
 test('the robot still draws after thirty screens and back', async ({ page }) => {
+  test.slow();
   await restoreProfile(page);
   await page.goto('/');
-  for (let round = 0; round < 15; round += 1) {
-    await button(page, 'Challenge').click();
+  // A tool and its chapter link to each other, so the screens pile up.
+  const toolThenChapter = [/^Pythagorean theorem/, /Pythagore.*Quatrième/];
+  const links = ['Tools', ...Array.from({ length: 29 }, (_, step) => toolThenChapter[step % 2])];
+  for (const link of links) {
+    await button(page, link).click();
     await expect.poll(() => paintedPixels(page)).toBeGreaterThan(1000);
-    await button(page, 'Back').click();
   }
+  for (let depth = links.length; depth > 0; depth -= 1) await button(page, 'Back').click();
+  await expect(button(page, 'Continue with 4e')).toBeVisible();
   await expect.poll(() => paintedPixels(page)).toBeGreaterThan(3000);
 });
 
