@@ -7,7 +7,7 @@
   hint: |
     Dans les deux cas, le tout est le même. Une question demande la proportion, l'autre la partie.
   answer: |
-    a) 35 % ; b) 72 ruches.
+    a. 35 % ; b. 72 ruches.
   solution: |
     a. La proportion est $\frac{56}{160} = \frac{7}{20} = 0,35$, soit 35 %.
     b. On multiplie le tout par la proportion : $0,45 \times 160 = 72$. Il installe 72 ruches en forêt.
@@ -19,7 +19,7 @@
   hint: |
     Compare chaque coefficient à 1, qui correspond à « rien ne change ».
   answer: |
-    a) 1,07 et 0,875 ; b) une baisse de 4 % et une hausse de 200 %.
+    a. 1,07 et 0,875 ; b. une baisse de 4 % et une hausse de 200 %.
   solution: |
     a. On calcule $1 + t$ : $1 + 0,07 = 1,07$ et $1 - 0,125 = 0,875$.
     b. On calcule $C - 1$. D'une part $0,96 - 1 = -0,04$ : c'est une baisse de 4 %. D'autre part $3 - 1 = 2$ : c'est une hausse de 200 %.
@@ -44,7 +44,7 @@
   hint: |
     Les 35 % ne portent pas sur tous les spectateurs. Ramène-les d'abord au public entier.
   answer: |
-    a) 21 % ; b) 12 000 spectateurs.
+    a. 21 % ; b. 12 000 spectateurs.
   solution: |
     a. C'est une proportion de proportion : $0,6 \times 0,35 = 0,21$, soit 21 % des spectateurs.
     b. Si $n$ est le nombre de spectateurs, $0,21 \times n = 2 520$. Donc $n = \frac{2 520}{0,21} = 12 000$.
@@ -72,7 +72,7 @@
   hint: |
     Pour la seconde question, tu peux repartir des effectifs, ou bien utiliser les deux coefficients multiplicateurs.
   answer: |
-    a) $-25$ %, puis $+40$ % ; b) $+5$ %.
+    a. $-25$ %, puis $+40$ % ; b. $+5$ %.
   solution: |
     a. $\frac{60 - 80}{80} = -0,25$ : une baisse de 25 %. Puis $\frac{84 - 60}{60} = 0,4$ : une hausse de 40 %.
     b. Avec les effectifs : $\frac{84 - 80}{80} = 0,05$. Avec les coefficients : $0,75 \times 1,4 = 1,05$. Les deux calculs donnent une hausse de 5 %, et non de 15 %.
@@ -86,7 +86,7 @@
   hint: |
     Appelle $C$ le coefficient de la troisième année, et écris ce que doit valoir le produit des trois coefficients.
   answer: |
-    a) $-19,04$ % ; b) une baisse d'environ 13,5 %.
+    a. $-19,04$ % ; b. une baisse d'environ 13,5 %.
   solution: |
     a. Le coefficient global est $0,92 \times 0,88 = 0,8096$. Comme $0,8096 - 1 = -0,1904$, la masse a baissé de 19,04 %.
     b. Le coefficient $C$ de la troisième année doit vérifier $0,8096 \times C = 0,7$.
@@ -101,7 +101,7 @@
   hint: |
     Note $P$ le prix et $m$ la masse de l'ancien paquet, puis écris le prix au kilogramme avant et après.
   answer: |
-    a) 30 % ; b) une baisse de 12 %.
+    a. 30 % ; b. une baisse de 12 %.
   solution: |
     a. L'ancien prix au kilogramme est $\frac{P}{m}$. Le nouveau est :
     $$\frac{1,04P}{0,8m} = 1,3 \times \frac{P}{m}$$
@@ -117,7 +117,7 @@
   hint: |
     Exprime le coefficient global en fonction de $t$ et reconnais une identité remarquable.
   answer: |
-    a) Le coefficient global est $1 - t^2 < 1$ ; b) non ; c) 30 %.
+    a. Le coefficient global est $1 - t^2 < 1$ ; b. non ; c. 30 %.
   solution: |
     a. Le coefficient global est $(1 + t)(1 - t) = 1 - t^2$. Comme $t^2 > 0$, il est strictement inférieur à 1 : le cours a baissé.
     b. Non, car on peut échanger les deux facteurs d'un produit.

@@ -8,7 +8,7 @@
   hint: |
     Dans chaque phrase, cherche le groupe qui représente 100 %.
   answer: |
-    a) $P(G \cap D) = 0,48$ ; b) $P_G(D) = 0,6$ ; c) $P_{\overline{G}}(D) = 0,95$.
+    a. $P(G \cap D) = 0,48$ ; b. $P_G(D) = 0,6$ ; c. $P_{\overline{G}}(D) = 0,95$.
   solution: |
     a. Le pourcentage porte sur tous les clients : $P(G \cap D) = 0,48$.
     b. Il porte sur ceux qui prennent une galette : $P_G(D) = 0,6$.
@@ -65,7 +65,7 @@
   hint: |
     Pour la seconde question, imagine 100 graines et compte celles qui restent sans fleur.
   answer: |
-    a) 0,75 ; b) 0,5.
+    a. 0,75 ; b. 0,5.
   solution: |
     a. Avec $G$ pour « germer » et $F$ pour « fleurir » : $P_G(F) = \frac{0,6}{0,8} = 0,75$.
     b. Sur 100 graines, 80 germent et 60 fleurissent. Il y en a 40 sans fleur, dont 20 ont germé : $P_{\overline{F}}(G) = \frac{20}{40} = 0,5$.
@@ -78,7 +78,7 @@
   hint: |
     Après le premier tirage, le groupe n'est plus le même.
   answer: |
-    a) $\frac{3}{28}$ ; b) $\frac{25}{28}$.
+    a. $\frac{3}{28}$ ; b. $\frac{25}{28}$.
   solution: |
     a. Le porte-parole est un garçon avec la probabilité $\frac{3}{8}$. Il reste alors 2 garçons sur 7 personnes.
     $$\frac{3}{8} \times \frac{2}{7} = \frac{3}{28}$$
@@ -94,7 +94,7 @@
   hint: |
     Commence par le nombre de clients qui portent un antivol. La dernière question ne concerne que les sonneries.
   answer: |
-    a) 0,98 et 0,99 ; b) 98 vraies alertes et 199 fausses ; c) environ 0,67.
+    a. 0,98 et 0,99 ; b. 98 vraies alertes et 199 fausses ; c. environ 0,67.
   solution: |
     a. La sensibilité est 0,98 et la spécificité $1 - 0,01 = 0,99$.
     b. Il y a $0,005 \times 20 000 = 100$ clients avec antivol.
@@ -112,7 +112,7 @@
   hint: |
     Écris les quatre issues, puis barre celles que chaque réponse rend impossibles.
   answer: |
-    a) $\frac{1}{2}$ ; b) $\frac{1}{3}$.
+    a. $\frac{1}{2}$ ; b. $\frac{1}{3}$.
   solution: |
     En notant d'abord la pièce de 1 €, les quatre issues équiprobables sont PP, PF, FP et FF.
     a. Il reste PP et PF : la probabilité est $\frac{1}{2}$.
@@ -127,7 +127,7 @@
   hint: |
     Les deux produits calculent la même probabilité.
   answer: |
-    a) Les deux membres valent $P(A \cap B)$ ; b) $P(A) = P(B)$ ; c) 30 %.
+    a. Les deux membres valent $P(A \cap B)$ ; b. $P(A) = P(B)$ ; c. 30 %.
   solution: |
     a. Comme $P(A \cap B) \ne 0$, ni $P(A)$ ni $P(B)$ n'est nulle. Par définition, chacun des deux produits vaut $P(A \cap B)$.
     b. Les quotients $\frac{P(A \cap B)}{P(A)}$ et $\frac{P(A \cap B)}{P(B)}$ ont le même numérateur non nul. Ils sont égaux si et seulement si $P(A) = P(B)$.

@@ -30,7 +30,7 @@
   hint: |
     Repère d'abord la dernière opération effectuée : un calcul, une comparaison ou un assemblage de textes ?
   answer: |
-    a) `5`, entier ; b) `3.0`, flottant ; c) `False`, booléen ; d) `"10"`, chaîne.
+    a. `5`, entier ; b. `3.0`, flottant ; c. `False`, booléen ; d. `"10"`, chaîne.
   solution: |
     a. Comme $23 = 4 \times 5 + 3$, le quotient est l'entier `5`.
     b. La division `/` donne toujours un flottant, ici `3.0`.
@@ -72,7 +72,7 @@
   hint: |
     La variable `s` accumule les étages. Vérifie que le dernier étage est bien compté.
   answer: |
-    a) `0`, `n + 1` et `s + k ** 2` ; b) 55.
+    a. `0`, `n + 1` et `s + k ** 2` ; b. 55.
   solution: |
     a. La somme part de 0, et `k` doit atteindre `n` : la borne de droite est donc `n + 1`.
     ```python
@@ -162,7 +162,7 @@
   hint: |
     Inutile de faire tous les tours : cherche le premier nombre à un chiffre après la virgule dont le carré dépasse 7.
   answer: |
-    a) `2.6` ; b) $2,6 \le \sqrt{7} < 2,7$ ; c) remplacer les deux `10` par `1000`.
+    a. `2.6` ; b. $2,6 \le \sqrt{7} < 2,7$ ; c. remplacer les deux `10` par `1000`.
   solution: |
     a. On a $2,6^2 = 6,76$ et $2,7^2 = 7,29$. La boucle s'arrête donc quand `k` vaut 27, et la fonction renvoie `2.6`.
     b. Des nombres positifs sont rangés dans le même ordre que leurs carrés, donc $2,6 \le \sqrt{7} < 2,7$.
@@ -210,7 +210,7 @@
   hint: |
     L'une des deux boucles est bornée, l'autre non. La seconde fonction peut appeler la première.
   answer: |
-    a) `while randint(1, 6) != 6` avec un compteur qui part de 1 ; b) une boucle `for` qui additionne `attente()`, puis une division par `n`.
+    a. `while randint(1, 6) != 6` avec un compteur qui part de 1 ; b. une boucle `for` qui additionne `attente()`, puis une division par `n`.
   solution: |
     a. On relance tant que le dé ne donne pas 6. Le compteur part de 1, pour compter le lancer gagnant.
     ```python

@@ -34,7 +34,7 @@
   hint: |
     Repère à quel indicateur correspond l'âge de 40 ans.
   answer: |
-    a) 25 ans et 20 ans ; b) environ 30 membres.
+    a. 25 ans et 20 ans ; b. environ 30 membres.
   solution: |
     a. Le trait intérieur donne la médiane, 25 ans. La boîte va de 20 à 40 ans : l'écart interquartile est de 20 ans.
     b. Comme $Q_3 = 40$, environ un quart des membres a plus de 40 ans, soit $\frac{120}{4} = 30$ membres.
@@ -79,7 +79,7 @@
   hint: |
     Pour la moyenne, une seule valeur doit représenter chaque classe. Pour la médiane, cumule les effectifs.
   answer: |
-    a) 40 pommes ; b) environ 144 g ; c) $[140 ; 160[$.
+    a. 40 pommes ; b. environ 144 g ; c. $[140 ; 160[$.
   solution: |
     a. $4 + 12 + 16 + 8 = 40$ pommes.
     b. Avec les centres des classes :
@@ -95,7 +95,7 @@
   hint: |
     Une moyenne et un effectif te donnent la somme des notes. Suis cette somme.
   answer: |
-    a) 16,5 ; b) 4,5.
+    a. 16,5 ; b. 4,5.
   solution: |
     a. La somme passe de $24 \times 11,5 = 276$ à $25 \times 11,7 = 292,5$. La copie retrouvée vaut $292,5 - 276 = 16,5$.
     b. Il reste 24 notes, de somme $24 \times 12 = 288$. La note retirée était $292,5 - 288 = 4,5$.
@@ -110,7 +110,7 @@
   hint: |
     La fréquence d'une classe est la hauteur dont le polygone monte sur cette classe.
   answer: |
-    a) 10 min et 10 min ; b) 50 clients ; c) 11,25 min.
+    a. 10 min et 10 min ; b. 50 clients ; c. 11,25 min.
   solution: |
     a. Les ordonnées 25 %, 50 % et 75 % correspondent à 5, 10 et 15 min. La médiane est estimée à 10 min, et l'écart interquartile à $15 - 5 = 10$ min.
     b. Entre 10 et 15 min, le cumul passe de 50 % à 75 %. Cela représente $0,25 \times 200 = 50$ clients.
@@ -127,7 +127,7 @@
   hint: |
     Regarde le poids de chaque métier dans chaque entreprise. Pour finir, appelle $n$ le nombre d'ingénieurs et écris une équation.
   answer: |
-    a) 2 800 € et 2 600 € : B compte en proportion plus de techniciens ; b) 18 ingénieurs.
+    a. 2 800 € et 2 600 € : B compte en proportion plus de techniciens ; b. 18 ingénieurs.
   solution: |
     a. Dans A : $\frac{20 000 + 36 000}{20} = 2 800$ €. Dans B : $\frac{66 000 + 38 000}{40} = 2 600$ €.
     B paie mieux chaque métier, mais les techniciens y pèsent les trois quarts de l'effectif, contre la moitié dans A.

@@ -54,7 +54,7 @@
   hint: |
     Ajoute les marges. Les deux questions n'utilisent pas les mêmes totaux.
   answer: |
-    a) Oui ; b) celle de la Gare, avec 70 % contre 60 %.
+    a. Oui ; b. celle de la Gare, avec 70 % contre 60 %.
   solution: |
     a. Parmi les 125 reçus, 90 viennent du Centre : $\frac{90}{125} = 0,72$. C'est exact.
     b. Le taux de réussite se calcule parmi les candidats de chaque auto-école : $\frac{90}{150} = 0,6$ au Centre, et $\frac{35}{50} = 0,7$ à la Gare. Celle de la Gare réussit mieux ; le Centre a seulement davantage de candidats.
@@ -95,7 +95,7 @@
   hint: |
     Transforme chaque pourcentage en effectif, en regardant bien sur quel groupe il porte.
   answer: |
-    a) Avec voiture : 210 et 70 ; sans voiture : 130 et 390 ; b) 0,5125 ; c) 0,25.
+    a. Avec voiture : 210 et 70 ; sans voiture : 130 et 390 ; b. 0,5125 ; c. 0,25.
   solution: |
     a. Il y a $0,35 \times 800 = 280$ passagers avec voiture, dont $0,75 \times 280 = 210$ en cabine.
     | | Cabine | Sans | Total |
@@ -114,7 +114,7 @@
   hint: |
     Appelle $p$ la probabilité du 1, et exprime les cinq autres en fonction de $p$.
   answer: |
-    a) La face $k$ a la probabilité $\frac{k}{21}$ ; b) $\frac{17}{21}$ ; c) environ 1 200.
+    a. La face $k$ a la probabilité $\frac{k}{21}$ ; b. $\frac{17}{21}$ ; c. environ 1 200.
   solution: |
     a. Les probabilités sont $p$, $2p$, …, $6p$. Leur somme $21p$ vaut 1, donc la face $k$ a la probabilité $\frac{k}{21}$.
     b. Les issues favorables sont 2, 4, 5 et 6 : $\frac{2 + 4 + 5 + 6}{21} = \frac{17}{21}$.
@@ -128,7 +128,7 @@
   hint: |
     Une probabilité ne dépasse jamais 1, même celle d'une réunion.
   answer: |
-    a) Sinon, on aurait $P(V \cup B) = 1,25$ ; b) 0,25 et 0,55.
+    a. Sinon, on aurait $P(V \cup B) = 1,25$ ; b. 0,25 et 0,55.
   solution: |
     a. S'ils l'étaient, on aurait $P(V \cup B) = 0,7 + 0,55 = 1,25$, ce qui est impossible.
     b. On a $P(V \cap B) = 1,25 - P(V \cup B)$. Comme $P(V \cup B) \le 1$, il vient $P(V \cap B) \ge 0,25$ : c'est le cas où chacun a au moins l'un des deux.

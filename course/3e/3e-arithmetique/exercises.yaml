@@ -29,7 +29,7 @@
   hint: |
     Observe les chiffres des unités, puis décompose les deux nombres.
   answer: |
-    a) Les deux nombres sont divisibles par 5 ; b) $\frac{3}{5}$.
+    a. Les deux nombres sont divisibles par 5 ; b. $\frac{3}{5}$.
   solution: |
     a. Les deux nombres se terminent par 5 : ils sont divisibles par 5.
     b. $135 = 3^3 \times 5$ et $225 = 3^2 \times 5^2$. On simplifie par $3^2 \times 5 = 45$, et on obtient $\frac{135}{225} = \frac{3}{5}$.
@@ -42,7 +42,7 @@
   hint: |
     Le nombre d'équipes doit convenir à la fois pour les filles et pour les garçons.
   answer: |
-    a) Non ; b) 28 équipes de 6 filles et 5 garçons.
+    a. Non ; b. 28 équipes de 6 filles et 5 garçons.
   solution: |
     a. Non : $140 = 12 \times 11 + 8$, donc 12 ne divise pas 140.
     b. $168 = 2^3 \times 3 \times 7$ et $140 = 2^2 \times 5 \times 7$. Leur plus grand diviseur commun est $2^2 \times 7 = 28$.
@@ -83,7 +83,7 @@
   hint: |
     Les diviseurs communs à deux nombres sont les diviseurs de leur plus grand diviseur commun.
   answer: |
-    a) $2^2 \times 3^3 \times 5$ et $3^2 \times 5 \times 7$ ; b) 15 cm et 45 cm ; c) 342 €.
+    a. $2^2 \times 3^3 \times 5$ et $3^2 \times 5 \times 7$ ; b. 15 cm et 45 cm ; c. 342 €.
   solution: |
     a. $540 = 2^2 \times 3^3 \times 5$ et $315 = 3^2 \times 5 \times 7$.
     b. Le côté divise 540 et 315. Avec les facteurs communs 3, 3 et 5, on obtient 1, 3, 5, 9, 15 et 45. Seuls 15 cm et 45 cm dépassent 10 cm.
@@ -97,7 +97,7 @@
   hint: |
     Que peux-tu dire du nombre de musiciens si l'un d'eux s'absente ?
   answer: |
-    a) 121 ; b) oui, un carré de 11 sur 11.
+    a. 121 ; b. oui, un carré de 11 sur 11.
   solution: |
     a. Sans ce musicien, l'effectif est un multiple de $4 = 2^2$, de $6 = 2 \times 3$ et de $10 = 2 \times 5$, donc de $2^2 \times 3 \times 5 = 60$. Entre 99 et 149, le seul multiple de 60 est 120. Ils sont 121.
     b. Comme $121 = 11 \times 11$, ils peuvent former 11 rangs de 11. C'est la seule façon, car 11 est premier.
@@ -111,7 +111,7 @@
   hint: |
     Un contre-exemple suffit pour réfuter. Pour prouver une affirmation générale, appelle $n$ le premier entier.
   answer: |
-    a) Fausse ; b) vraie ; c) vraie.
+    a. Fausse ; b. vraie ; c. vraie.
   solution: |
     a. Fausse : $2 + 3 = 5$, et 2, 3 et 5 sont premiers.
     b. Vraie : $56 = 2^3 \times 7$, donc $2^4 \times 3^2 \times 7 = 56 \times 18$.

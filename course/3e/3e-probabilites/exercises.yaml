@@ -61,7 +61,7 @@
   hint: |
     Range les nombres dans un tableau à trois lignes, puis utilise les critères de divisibilité.
   answer: |
-    a) 12 nombres ; b) $\frac{5}{12}$ dans les deux cas.
+    a. 12 nombres ; b. $\frac{5}{12}$ dans les deux cas.
   solution: |
     | | 2 | 3 | 5 | 7 |
     | 1 | 12 | 13 | 15 | 17 |
@@ -89,7 +89,7 @@
   hint: |
     Compte, dans un tableau de 36 cases, combien de fois apparaît chaque écart.
   answer: |
-    a) Non : Inès gagne avec la probabilité $\frac{2}{3}$ ; b) par exemple 1 et 2 pour Inès, le reste pour Tom.
+    a. Non : Inès gagne avec la probabilité $\frac{2}{3}$ ; b. par exemple 1 et 2 pour Inès, le reste pour Tom.
   solution: |
     | Écart | 0 | 1 | 2 | 3 | 4 | 5 |
     | Cases | 6 | 10 | 8 | 6 | 4 | 2 |
@@ -104,7 +104,7 @@
   hint: |
     Le nombre de boules bleues ne change pas : raisonne sur l'évènement contraire.
   answer: |
-    a) 6 ; b) 21.
+    a. 6 ; b. 21.
   solution: |
     a. Les 9 bleues représentent les $\frac{3}{5}$ de l'urne. Il y a donc 15 boules, dont 6 vertes.
     b. Les 9 bleues doivent représenter le quart de l'urne, qui contiendra 36 boules. Il faut en ajouter $36 - 15 = 21$.
@@ -118,7 +118,7 @@
   hint: |
     Numérote les secteurs qui portent la même lettre. Estime ensuite le nombre de parties gagnées.
   answer: |
-    a) $\frac{1}{6}$ ; b) environ 200 €.
+    a. $\frac{1}{6}$ ; b. environ 200 €.
   solution: |
     a. Il y a $3 \times 4 = 12$ couples de secteurs équiprobables, dont $1 \times 2 = 2$ sont gagnants. La probabilité est $\frac{1}{6}$.
     b. On attend environ 100 parties gagnées, qui coûtent 1 000 €. Les mises rapportent 1 200 €. Le bénéfice sera proche de 200 €, sans être garanti.

@@ -7,7 +7,7 @@
   hint: |
     Quel pourcentage de l'ancien prix paie-t-on à la fin ?
   answer: |
-    a) 1,03 et 206 € ; b) 0,6 et 42 €.
+    a. 1,03 et 206 € ; b. 0,6 et 42 €.
   solution: |
     a. Le coefficient est $1 + 0,03 = 1,03$, et $200 \times 1,03 = 206$ €.
     b. Le coefficient est $1 - 0,4 = 0,6$, et $70 \times 0,6 = 42$ €.
@@ -43,7 +43,7 @@
   hint: |
     Dans les deux cas, écris : valeur de départ, multipliée par le coefficient, égale valeur d'arrivée.
   answer: |
-    a) 28 % ; b) 14 000 kWh.
+    a. 28 % ; b. 14 000 kWh.
   solution: |
     a. Le coefficient est $9 000 \div 12 500 = 0,72$ : c'est une baisse de 28 %.
     b. Le coefficient est 0,65. La consommation valait $9 100 \div 0,65 = 14 000$ kWh.
@@ -84,7 +84,7 @@
   hint: |
     Exprime la durée en secondes et la distance en mètres.
   answer: |
-    a) 90 km/h ; b) 6,25 % ; c) 16 s.
+    a. 90 km/h ; b. 6,25 % ; c. 16 s.
   solution: |
     a. Le passage dure 128 s. La vitesse est $3 200 \div 128 = 25$ m/s, soit $25 \times 3,6 = 90$ km/h.
     b. La vitesse retenue est 85 km/h, et $85 \div 80 = 1,0625$. Elle dépasse la limite de 6,25 %.
@@ -98,7 +98,7 @@
   hint: |
     Remonte le temps un mois après l'autre, avec les coefficients.
   answer: |
-    a) 320 € ; b) 12,5 %.
+    a. 320 € ; b. 12,5 %.
   solution: |
     a. En novembre, elle coûtait $280 \div 0,7 = 400$ €. En octobre, elle coûtait $400 \div 1,25 = 320$ €.
     b. $280 \div 320 = 0,875$ : la vraie remise est de 12,5 %, et non de 30 %, ni de 5 %.
@@ -113,7 +113,7 @@
   hint: |
     Combien de verres la fuite remplit-elle en une heure ?
   answer: |
-    a) 3,6 L/h ; b) 31,536 m³ ; c) 155 jours.
+    a. 3,6 L/h ; b. 31,536 m³ ; c. 155 jours.
   solution: |
     a. En une heure, elle remplit $60 \div 2,5 = 24$ verres, soit $24 \times 0,15 = 3,6$ L.
     b. Elle perd $3,6 \times 24 = 86,4$ L par jour, donc $86,4 \times 365 = 31 536$ L, soit 31,536 m³.

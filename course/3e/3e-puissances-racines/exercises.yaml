@@ -7,7 +7,7 @@
   hint: |
     Dans chaque calcul, repère l'opération qui passe en premier.
   answer: |
-    a) $\frac{17}{12}$ ; b) $\frac{3}{4}$.
+    a. $\frac{17}{12}$ ; b. $\frac{3}{4}$.
   solution: |
     a. $\frac{2}{3} + \frac{3}{4} = \frac{8}{12} + \frac{9}{12} = \frac{17}{12}$.
     b. $\frac{2}{5} \times \frac{15}{8} = \frac{30}{40} = \frac{3}{4}$.
@@ -45,7 +45,7 @@
   hint: |
     Remplace chaque puissance par le produit, ou l'inverse de produit, qu'elle abrège.
   answer: |
-    a) $5^{-2}$ ; b) $3^8$ ; c) $14^3$.
+    a. $5^{-2}$ ; b. $3^8$ ; c. $14^3$.
   solution: |
     a. $\frac{5^4}{5^6} = \frac{1}{5^2} = 5^{-2}$.
     b. Il y a quatre groupes de deux facteurs 3 : $(3^2)^4 = 3^8$.
@@ -73,7 +73,7 @@
   hint: |
     Quel nombre positif, multiplié par lui-même, donne cette aire ?
   answer: |
-    a) $\sqrt{2 400}$ m, soit environ 49,0 m ; b) le champ carré.
+    a. $\sqrt{2 400}$ m, soit environ 49,0 m ; b. le champ carré.
   solution: |
     a. L'aire est $80 \times 30 = 2 400$ m². Le côté mesure $\sqrt{2 400} \approx 49,0$ m.
     b. Le périmètre du carré est $4 \times \sqrt{2 400} \approx 196$ m, contre 220 m pour le rectangle.
@@ -86,7 +86,7 @@
   hint: |
     Après chaque vente, cherche la fraction qui est gardée.
   answer: |
-    a) $\frac{5}{24}$ ; b) 72 ha.
+    a. $\frac{5}{24}$ ; b. 72 ha.
   solution: |
     a. Il garde les $\frac{5}{9}$ des $\frac{3}{4}$ du terrain, soit $\frac{5}{9} \times \frac{3}{4} = \frac{5}{12}$. Chaque enfant en reçoit la moitié, soit $\frac{5}{24}$.
     b. L'aire du terrain était $15 \div \frac{5}{24} = 15 \times \frac{24}{5} = 72$ ha.
@@ -101,7 +101,7 @@
   hint: |
     Compte les doublements. Remonter le temps correspond à un exposant négatif.
   answer: |
-    a) $2,4576 \times 10^7$ ; b) 6 000 ; c) à 13 h 40.
+    a. $2,4576 \times 10^7$ ; b. 6 000 ; c. à 13 h 40.
   solution: |
     a. En 3 h, il y a 9 doublements : $4,8 \times 10^4 \times 2^9 = 2,4576 \times 10^7$.
     b. Trois doublements plus tôt : $4,8 \times 10^4 \times 2^{-3} = 6 000$.
@@ -117,7 +117,7 @@
   hint: |
     Pour la dernière question, cherche l'aire d'un carré dont le périmètre est 22 cm.
   answer: |
-    a) 29 cm² ; b) $\sqrt{29}$ cm, entre 5 et 6 ; c) non.
+    a. 29 cm² ; b. $\sqrt{29}$ cm, entre 5 et 6 ; c. non.
   solution: |
     a. Chaque triangle a une aire de $2 \times 5 \div 2 = 5$ cm². Il reste $49 - 4 \times 5 = 29$ cm².
     b. Le côté mesure $\sqrt{29}$ cm. Comme $25 < 29 < 36$, on a $5 < \sqrt{29} < 6$.

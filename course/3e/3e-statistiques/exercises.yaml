@@ -90,7 +90,7 @@
   hint: |
     Pour la dernière question, inutile de tout refaire : regarde ce qui arrive à la somme, puis au classement.
   answer: |
-    a) 2 500 € et 2 100 € ; b) 75 % ; c) 2 600 €, 2 100 € et 10 200 €.
+    a. 2 500 € et 2 100 € ; b. 75 % ; c. 2 600 €, 2 100 € et 10 200 €.
   solution: |
     a. La somme est $16 200 + 12 600 + 11 200 + 10 000 = 50 000$ € pour 20 personnes : la moyenne est 2 500 €. Les salaires de rangs 10 et 11 valent 2 100 € : c'est la médiane.
     b. Ils sont 15 sur 20, soit 75 %.

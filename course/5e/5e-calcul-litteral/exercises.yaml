@@ -8,7 +8,7 @@
   hint: |
     Réécris d'abord tous les signes de multiplication cachés.
   answer: |
-    a) 25 ; b) 12 ; c) 30.
+    a. 25 ; b. 12 ; c. 30.
   solution: |
     a. $4 \times 6 + 1 = 25$.
     b. $3 \times (6 - 2) = 12$.
@@ -21,7 +21,7 @@
   hint: |
     Pour factoriser, écris 18 comme un produit dont un facteur figure déjà dans le premier terme.
   answer: |
-    a) $5x + 30$ et $16x - 8$ ; b) $9(x + 2)$.
+    a. $5x + 30$ et $16x - 8$ ; b. $9(x + 2)$.
   solution: |
     a. $5(x + 6) = 5x + 30$ et $8(2x - 1) = 16x - 8$.
     b. $9x + 18 = 9 \times x + 9 \times 2 = 9(x + 2)$.
@@ -35,7 +35,7 @@
   hint: |
     Quelle opération a-t-on faite sur $x$, et laquelle la défait ? Une solution peut être négative.
   answer: |
-    a) 6,5 ; b) 7 ; c) $-5$.
+    a. 6,5 ; b. 7 ; c. $-5$.
   solution: |
     a. $x = 10 - 3,5 = 6,5$.
     b. $x = 56 \div 8 = 7$.
@@ -51,7 +51,7 @@
   hint: |
     Sépare les chaises qui sont le long des tables de celles qui sont aux deux bouts.
   answer: |
-    a) 14 ; b) $4n + 2$ ; c) 102.
+    a. 14 ; b. $4n + 2$ ; c. 102.
   solution: |
     a. Chaque table a 4 chaises sur ses côtés, et il y a 2 chaises aux bouts : $4 \times 3 + 2 = 14$.
     b. Pour $n$ tables, il faut $4n + 2$ chaises.
@@ -66,7 +66,7 @@
   hint: |
     Additionne les trois côtés, puis range d'un côté les $x$, de l'autre les nombres seuls.
   answer: |
-    a) $4x + 2$ ; b) 20 cm.
+    a. $4x + 2$ ; b. 20 cm.
   solution: |
     a. $x + (x + 3) + (2x - 1) = 4x + 2$.
     b. $4 \times 4,5 + 2 = 20$. Le périmètre mesure 20 cm.
@@ -79,7 +79,7 @@
   hint: |
     Appelle $x$ le nombre cherché, et raconte l'histoire avec lui.
   answer: |
-    a) $12x = 1 500$ : 125 g ; b) $x + 11 = 3$ : $-8$ °C.
+    a. $12x = 1 500$ : 125 g ; b. $x + 11 = 3$ : $-8$ °C.
   solution: |
     a. Si un yaourt pèse $x$ grammes, $12x = 1 500$. Donc $x = 1 500 \div 12 = 125$. Il pèse 125 g.
     b. Si la température était de $x$ degrés, $x + 11 = 3$. Donc $x = 3 - 11 = -8$. Il faisait $-8$ °C.
@@ -93,7 +93,7 @@
   hint: |
     Refais le programme avec $x$, sans oublier les parenthèses.
   answer: |
-    a) 20 et 50 ; b) le résultat est $5x$ ; c) 7,4.
+    a. 20 et 50 ; b. le résultat est $5x$ ; c. 7,4.
   solution: |
     a. Avec 4 : $6 \times 6 - 4 - 12 = 20$. Avec 10 : $12 \times 6 - 10 - 12 = 50$. On semble multiplier par 5.
     b. Avec $x$ : $6(x + 2) - x - 12 = 6x + 12 - x - 12 = 5x$.
@@ -124,7 +124,7 @@
   hint: |
     Fais des essais. Si l'affirmation résiste, appelle $n$ le plus petit entier et exprime les suivants.
   answer: |
-    a) Vraie, car la somme est $5(n + 2)$ ; b) fausse, car $1 + 2 + 3 + 4 = 10$.
+    a. Vraie, car la somme est $5(n + 2)$ ; b. fausse, car $1 + 2 + 3 + 4 = 10$.
   solution: |
     a. Les entiers sont $n$, $n + 1$, $n + 2$, $n + 3$ et $n + 4$. Leur somme est $5n + 10 = 5(n + 2)$ : c'est un multiple de 5.
     b. Un contre-exemple suffit : $1 + 2 + 3 + 4 = 10$, qui n'est pas un multiple de 4.

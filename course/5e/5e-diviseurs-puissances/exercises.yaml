@@ -8,7 +8,7 @@
   hint: |
     Écris une multiplication qui contient les deux nombres. Lequel est le résultat ?
   answer: |
-    a) diviseur ; b) multiple ; c) diviseur.
+    a. diviseur ; b. multiple ; c. diviseur.
   solution: |
     a. $56 = 8 \times 7$, donc 8 est un diviseur de 56.
     b. $120 = 15 \times 8$, donc 120 est un multiple de 15.
@@ -34,7 +34,7 @@
   hint: |
     Compte les facteurs égaux.
   answer: |
-    a) $9^2 = 81$ ; b) $5^3 = 125$ ; c) $0,2^2 = 0,04$.
+    a. $9^2 = 81$ ; b. $5^3 = 125$ ; c. $0,2^2 = 0,04$.
   solution: |
     a. Il y a deux facteurs : $9^2 = 81$.
     b. Il y a trois facteurs : $5^3 = 25 \times 5 = 125$.
@@ -62,7 +62,7 @@
   hint: |
     Repère sur quoi porte chaque exposant.
   answer: |
-    a) 38 ; b) 64 ; c) 72 ; d) 879.
+    a. 38 ; b. 64 ; c. 72 ; d. 879.
   solution: |
     a. $2 + 6^2 = 2 + 36 = 38$.
     b. $(2 + 6)^2 = 8^2 = 64$.
@@ -103,7 +103,7 @@
   hint: |
     Imagine qu'on épluche le grand cube : quelle forme reste-t-il à l'intérieur ?
   answer: |
-    a) 64 ; b) 8 ; c) 24.
+    a. 64 ; b. 8 ; c. 24.
   solution: |
     a. Son arête mesure 4 petits cubes : il y en a $4^3 = 64$.
     b. En retirant une couche de chaque côté, il reste un cube d'arête 2, soit $2^3 = 8$ petits cubes.
@@ -118,7 +118,7 @@
   hint: |
     Compte les carreaux de chaque couleur. Pour finir, cherche combien il y a de nombres impairs de 1 à 23.
   answer: |
-    a) 4, 9 et 16 sont des carrés ; b) chaque équerre agrandit le carré d'une unité ; c) 144.
+    a. 4, 9 et 16 sont des carrés ; b. chaque équerre agrandit le carré d'une unité ; c. 144.
   solution: |
     a. On trouve $4 = 2^2$, $9 = 3^2$ et $16 = 4^2$.
     b. Les équerres comptent 1, 3, 5, puis 7 carreaux. Chacune a deux carreaux de plus que la précédente, et complète un carré plus grand d'une unité.

@@ -7,7 +7,7 @@
   hint: |
     Qu'est-ce qui se paie une seule fois, et qu'est-ce qui se répète ?
   answer: |
-    a) $p = 6 + 8h$ ; b) 14 €, 30 € et 46 €.
+    a. $p = 6 + 8h$ ; b. 14 €, 30 € et 46 €.
   solution: |
     a. On paie une fois 6 €, et $h$ fois 8 € : $p = 6 + 8h$.
     b. On remplace $h$ par chaque valeur.
@@ -24,7 +24,7 @@
   hint: |
     Pour chaque question, cherche sur quel axe se trouve la donnée.
   answer: |
-    a) 60 L ; b) 8 min ; c) le volume ne change pas.
+    a. 60 L ; b. 8 min ; c. le volume ne change pas.
   solution: |
     a. On part de 4 sur l'axe horizontal, et on lit 60 L.
     b. On part de 120 sur l'axe vertical : ce volume est atteint au bout de 8 min.
@@ -51,7 +51,7 @@
   hint: |
     Cette fois, la grandeur diminue. Prolonge ton tracé jusqu'à l'axe horizontal.
   answer: |
-    a) $v = 24 - 3j$ ; b) 24, 18, 12 et 6 L ; c) 8 jours.
+    a. $v = 24 - 3j$ ; b. 24, 18, 12 et 6 L ; c. 8 jours.
   solution: |
     a. En $j$ jours, il verse $3j$ litres, donc $v = 24 - 3j$.
     b. Les volumes sont 24 L, 18 L, 12 L et 6 L.
@@ -67,7 +67,7 @@
   hint: |
     Quelle opération son programme fait-il en premier ?
   answer: |
-    a) 75,6 au lieu de 50 ; b) il faut mettre la multiplication à l'intérieur de l'addition.
+    a. 75,6 au lieu de 50 ; b. il faut mettre la multiplication à l'intérieur de l'addition.
   solution: |
     a. Il calcule $(10 + 32) \times 1,8 = 75,6$, au lieu de $10 \times 1,8 + 32 = 50$.
     b. La multiplication doit passer d'abord : son bloc va à l'intérieur.
@@ -82,7 +82,7 @@
   hint: |
     Dessine un seul passage dans la boucle, et repère le déplacement vertical.
   answer: |
-    a) 250 pas ; b) répéter 8 fois, et remplacer 20 par 15.
+    a. 250 pas ; b. répéter 8 fois, et remplacer 20 par 15.
   solution: |
     a. Un passage trace $30 + 20 = 50$ pas. Il y en a 5, soit 250 pas.
     b. Le nombre de marches est le nombre de répétitions : on remplace 5 par 8. Le lutin monte après avoir tourné à gauche : on remplace 20 par 15.
@@ -98,7 +98,7 @@
   hint: |
     Être au même endroit au même moment, c'est un point commun aux deux courbes.
   answer: |
-    a) 50 min ; b) à 40 min, à 400 m ; c) la tortue, avec 5 min d'avance ; d) $d = 10t$.
+    a. 50 min ; b. à 40 min, à 400 m ; c. la tortue, avec 5 min d'avance ; d. $d = 10t$.
   solution: |
     a. Sa courbe est horizontale de 10 min à 60 min : il s'arrête 50 min.
     b. Les courbes se croisent au point $(40 ; 400)$ : la tortue le rattrape au bout de 40 min, à 400 m du départ.
@@ -114,7 +114,7 @@
   hint: |
     Deux côtés voisins utilisent la moitié du grillage.
   answer: |
-    a) $6 - x$ et $x(6 - x)$ ; b) 5, 8, 9, 8 et 5 m² ; c) $x = 3$.
+    a. $6 - x$ et $x(6 - x)$ ; b. 5, 8, 9, 8 et 5 m² ; c. $x = 3$.
   solution: |
     a. Deux côtés voisins mesurent ensemble 6 m. L'autre côté mesure $6 - x$, et l'aire vaut $x(6 - x)$.
     b. On obtient 5, 8, 9, 8 et 5 m².
@@ -131,7 +131,7 @@
   hint: |
     De combien le résultat augmente-t-il quand le nombre tapé augmente de 1 ?
   answer: |
-    a) 4 et 5 ; il dit 45 ; b) 25.
+    a. 4 et 5 ; il dit 45 ; b. 25.
   solution: |
     a. Quand on tape 1 de plus, il dit 4 de plus : il multiplie par 4. Comme $2 \times 4 = 8$ et qu'il dit 13, il ajoute 5. Pour 10, il dit $10 \times 4 + 5 = 45$.
     b. On défait les opérations, en commençant par la dernière : $105 - 5 = 100$, puis $100 \div 4 = 25$.

@@ -8,7 +8,7 @@
   hint: |
     Cherche par combien on a multiplié ou divisé le nombre que tu connais des deux côtés.
   answer: |
-    a) 12 ; b) 7 ; c) 24.
+    a. 12 ; b. 7 ; c. 24.
   solution: |
     a. On multiplie en haut et en bas par 4 : $\frac{3}{7} = \frac{12}{28}$.
     b. On divise en haut et en bas par 5 : $\frac{45}{35} = \frac{9}{7}$.
@@ -23,7 +23,7 @@
   hint: |
     Les parts ont-elles la même taille ? Sinon, il suffit ici de transformer un seul des deux termes.
   answer: |
-    a) $\frac{1}{2}$ ; b) $\frac{2}{5}$ ; c) $\frac{9}{7}$.
+    a. $\frac{1}{2}$ ; b. $\frac{2}{5}$ ; c. $\frac{9}{7}$.
   solution: |
     a. $\frac{5}{12} + \frac{1}{12} = \frac{6}{12} = \frac{1}{2}$.
     b. $\frac{9}{10} - \frac{5}{10} = \frac{4}{10} = \frac{2}{5}$.
@@ -36,7 +36,7 @@
   hint: |
     Dans les deux cas, passe par le dénominateur 100.
   answer: |
-    a) 36 % et 0,36 ; b) $\frac{3}{5}$.
+    a. 36 % et 0,36 ; b. $\frac{3}{5}$.
   solution: |
     a. $\frac{9}{25} = \frac{36}{100}$, soit 36 % ou 0,36.
     b. On simplifie par 20 : $\frac{60}{100} = \frac{3}{5}$.
@@ -61,7 +61,7 @@
   hint: |
     Pour chaque calcul, commence par chercher un petit dénominateur commun.
   answer: |
-    a) $\frac{23}{20}$ ; b) $\frac{13}{18}$ ; c) $\frac{5}{4}$.
+    a. $\frac{23}{20}$ ; b. $\frac{13}{18}$ ; c. $\frac{5}{4}$.
   solution: |
     a. $\frac{15}{20} + \frac{8}{20} = \frac{23}{20}$.
     b. $\frac{21}{18} - \frac{8}{18} = \frac{13}{18}$.
@@ -87,7 +87,7 @@
   hint: |
     Trouve la fraction que représente chaque morceau, du plus grand au plus petit.
   answer: |
-    a) $\frac{11}{16}$ ; b) 30 dm².
+    a. $\frac{11}{16}$ ; b. 30 dm².
   solution: |
     a. Les trois morceaux colorés représentent un demi, un huitième et un seizième du carré.
     $$\frac{8}{16} + \frac{2}{16} + \frac{1}{16} = \frac{11}{16}$$
@@ -114,7 +114,7 @@
   hint: |
     Les durées ne s'additionnent pas. Ce qui s'additionne, c'est ce que chacun verse en une heure.
   answer: |
-    a) $\frac{1}{4}$ ; b) 4 h ; c) 12 h.
+    a. $\frac{1}{4}$ ; b. 4 h ; c. 12 h.
   solution: |
     a. En une heure, ils versent $\frac{1}{6} + \frac{1}{12} = \frac{3}{12} = \frac{1}{4}$ du bassin.
     b. Il faut quatre quarts pour le remplir, donc 4 h.

@@ -9,7 +9,7 @@
   hint: |
     Dans chaque calcul, souligne d'abord l'opération qui passe en premier.
   answer: |
-    a) 37 ; b) 20 ; c) 18 ; d) 31.
+    a. 37 ; b. 20 ; c. 18 ; d. 31.
   solution: |
     a. $9 + 7 \times 4 = 9 + 28 = 37$.
     b. De gauche à droite : $25 - 10 + 5 = 15 + 5 = 20$.
@@ -24,7 +24,7 @@
   hint: |
     Le premier mot de la phrase annonce la dernière opération.
   answer: |
-    a) $8 \times (2 + 7) = 72$ ; b) $40 - 20 \div 5 = 36$.
+    a. $8 \times (2 + 7) = 72$ ; b. $40 - 20 \div 5 = 36$.
   solution: |
     a. La somme doit être calculée d'abord, il faut donc des parenthèses : $8 \times (2 + 7) = 8 \times 9 = 72$.
     b. La division est déjà prioritaire : $40 - 20 \div 5 = 40 - 4 = 36$.
@@ -49,7 +49,7 @@
   hint: |
     Fais apparaître 100, 20 ou 10 grâce à la distributivité.
   answer: |
-    a) 4 590 ; b) 156 ; c) 27.
+    a. 4 590 ; b. 156 ; c. 27.
   solution: |
     a. $45 \times (100 + 2) = 4 500 + 90 = 4 590$.
     b. $8 \times (20 - 0,5) = 160 - 4 = 156$.
@@ -64,7 +64,7 @@
   hint: |
     Des parenthèses autour de la multiplication ne changeraient rien. Essaie ailleurs.
   answer: |
-    a) $(5 + 3) \times 8 - 2$ ; b) $5 + 3 \times (8 - 2)$ ; sans parenthèses : 27.
+    a. $(5 + 3) \times 8 - 2$ ; b. $5 + 3 \times (8 - 2)$ ; sans parenthèses : 27.
   solution: |
     a. $(5 + 3) \times 8 - 2 = 64 - 2 = 62$.
     b. $5 + 3 \times (8 - 2) = 5 + 18 = 23$.
@@ -123,7 +123,7 @@
   hint: |
     Combien de fois 368 faut-il ajouter ? Combien de fois 47 faut-il retirer ? Pour finir, rends le diviseur entier.
   answer: |
-    a) 17 664 ; b) 16 826 ; c) 36,8.
+    a. 17 664 ; b. 16 826 ; c. 36,8.
   solution: |
     a. $368 \times (47 + 1) = 17 296 + 368 = 17 664$.
     b. $(368 - 10) \times 47 = 17 296 - 470 = 16 826$.

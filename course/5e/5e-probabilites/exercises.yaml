@@ -8,7 +8,7 @@
   hint: |
     Passe en revue les douze faces, une par une.
   answer: |
-    a) 4, 8 et 12 ; b) 10, 11 et 12 ; c) aucune : il est impossible.
+    a. 4, 8 et 12 ; b. 10, 11 et 12 ; c. aucune : il est impossible.
   solution: |
     a. Les multiples de 4 inscrits sur le dé sont 4, 8 et 12.
     b. Ce sont 10, 11 et 12.
@@ -50,7 +50,7 @@
   hint: |
     Un même nombre peut occuper plusieurs secteurs.
   answer: |
-    a) 0, 2, 5 et 10, qui ne sont pas équiprobables ; b) $\frac{3}{8}$.
+    a. 0, 2, 5 et 10, qui ne sont pas équiprobables ; b. $\frac{3}{8}$.
   solution: |
     a. Les issues sont 0, 2, 5 et 10. Le 0 occupe trois secteurs et le 10 un seul : elles ne sont pas équiprobables.
     b. Deux secteurs portent 5, et un porte 10. La probabilité est $\frac{3}{8}$.
@@ -95,7 +95,7 @@
   hint: |
     Chaque boule ajoutée change aussi le total. Une chance sur cinq, c'est cinq fois plus de boules que de rouges.
   answer: |
-    a) 2 ; b) 10.
+    a. 2 ; b. 10.
   solution: |
     a. Il faut autant de rouges que de blanches, donc 2 rouges de plus : $\frac{6}{12} = \frac{1}{2}$.
     b. Avec 4 rouges, il faut $5 \times 4 = 20$ boules en tout. On ajoute 10 blanches.
@@ -108,7 +108,7 @@
   hint: |
     Écris les deux listes. Certains numéros font gagner les deux joueurs.
   answer: |
-    a) Sam, avec $\frac{12}{30}$ contre $\frac{10}{30}$ ; b) $\frac{2}{5}$.
+    a. Sam, avec $\frac{12}{30}$ contre $\frac{10}{30}$ ; b. $\frac{2}{5}$.
   solution: |
     a. Eva gagne avec 10 numéros. Sam gagne avec 2, 12 et les dix numéros de 20 à 29, soit 12 numéros.
     b. Les numéros 12, 21, 24 et 27 sont dans les deux listes. Il y a donc $10 + 12 - 4 = 18$ numéros gagnants, et 12 perdants : $\frac{12}{30} = \frac{2}{5}$.
@@ -122,7 +122,7 @@
   hint: |
     Écris toutes les probabilités en douzièmes.
   answer: |
-    a) $\frac{2}{3}$ ; b) 30°, 90° et 240° ; c) environ 50.
+    a. $\frac{2}{3}$ ; b. 30°, 90° et 240° ; c. environ 50.
   solution: |
     a. $1 - \frac{1}{12} - \frac{3}{12} = \frac{8}{12} = \frac{2}{3}$.
     b. Un douzième de tour mesure 30°. Les angles sont 30°, 90° et 240°.

@@ -21,7 +21,7 @@
   hint: |
     Cherche ce qu'il verse en une minute.
   answer: |
-    a) 77 L ; b) 25 min.
+    a. 77 L ; b. 25 min.
   solution: |
     Il verse $42 \div 6 = 7$ L par minute.
     a. $11 \times 7 = 77$ L.
@@ -34,7 +34,7 @@
   hint: |
     Dans une question, tu connais le pourcentage ; dans l'autre, tu le cherches.
   answer: |
-    a) 3,6 kg ; b) 82 %.
+    a. 3,6 kg ; b. 82 %.
   solution: |
     a. $4 \times 0,9 = 3,6$ kg d'eau.
     b. $\frac{41}{50} = \frac{82}{100}$, soit 82 %.
@@ -47,7 +47,7 @@
   hint: |
     Travaille en centimètres, et demande-toi si le résultat doit être plus petit ou plus grand.
   answer: |
-    a) 8 cm ; b) 1,2 m.
+    a. 8 cm ; b. 1,2 m.
   solution: |
     Les longueurs du plan sont 25 fois plus petites que les longueurs réelles.
     a. Le lit mesure 200 cm, et $200 \div 25 = 8$ cm.
@@ -63,7 +63,7 @@
   hint: |
     Mets la durée en abscisse, puis pose ta règle sur les points et regarde par où elle passe.
   answer: |
-    a) Oui, les points sont alignés avec l'origine ; b) 12 h.
+    a. Oui, les points sont alignés avec l'origine ; b. 12 h.
   solution: |
     ![](cire)
     a. Les points sont alignés avec l'origine : la perte est proportionnelle à la durée, avec le coefficient 1,5.
@@ -115,7 +115,7 @@
   hint: |
     Dresse un tableau à trois lignes. La peinture, elle, est proportionnelle à l'aire.
   answer: |
-    a) Oui pour le périmètre, non pour l'aire ; b) 24 L.
+    a. Oui pour le périmètre, non pour l'aire ; b. 24 L.
   solution: |
     | Côté (cm) | 1 | 2 | 3 | 5 |
     | Périmètre (cm) | 4 | 8 | 12 | 20 |

@@ -8,7 +8,7 @@
   hint: |
     Dans chaque situation, cherche ce que représente le zéro.
   answer: |
-    a) $-18$ et 18 ; b) 2 150 et 2 150 ; c) $-35,5$ et 35,5.
+    a. $-18$ et 18 ; b. 2 150 et 2 150 ; c. $-35,5$ et 35,5.
   solution: |
     a. Sous zéro, la température est négative : $-18$ °C. Sa valeur absolue est 18.
     b. Au-dessus de la mer, l'altitude est positive : 2 150 m. Sa valeur absolue est 2 150.
@@ -70,7 +70,7 @@
   hint: |
     Lis d'abord sur l'axe horizontal. L'un des points a une coordonnée nulle.
   answer: |
-    a) $A(3 ; 2)$, $B(-2 ; 2)$, $C(-4 ; -1)$, $D(0 ; -3)$ ; b) B et C ; c) B.
+    a. $A(3 ; 2)$, $B(-2 ; 2)$, $C(-4 ; -1)$, $D(0 ; -3)$ ; b. B et C ; c. B.
   solution: |
     a. On lit $A(3 ; 2)$, $B(-2 ; 2)$, $C(-4 ; -1)$ et $D(0 ; -3)$.
     b. Ce sont les points situés à gauche de l'axe vertical : B et C. L'abscisse de D est nulle.
@@ -84,7 +84,7 @@
   hint: |
     Trace une droite graduée à main levée. Pour la dernière question, pense aux centièmes.
   answer: |
-    a) $-3$, $-2$, $-1$, 0 et 1 ; b) $-7 < -6,08 < -6$ ; c) par exemple $-1,25$.
+    a. $-3$, $-2$, $-1$, 0 et 1 ; b. $-7 < -6,08 < -6$ ; c. par exemple $-1,25$.
   solution: |
     a. Le premier entier à droite de $-3,7$ est $-3$. On obtient $-3$, $-2$, $-1$, 0 et 1.
     b. Le nombre $-6,08$ est un peu plus loin de zéro que $-6$ : $-7 < -6,08 < -6$.
@@ -113,7 +113,7 @@
   hint: |
     Le point D est sur la même verticale qu'un sommet, et sur la même horizontale qu'un autre.
   answer: |
-    a) $D(-4 ; -1)$ ; b) $K(-1 ; 1)$ ; c) $(4 ; -3)$.
+    a. $D(-4 ; -1)$ ; b. $K(-1 ; 1)$ ; c. $(4 ; -3)$.
   solution: |
     ![](rectangle-abcd)
     a. D a la même abscisse que A et la même ordonnée que C : $D(-4 ; -1)$.

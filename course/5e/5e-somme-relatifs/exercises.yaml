@@ -9,7 +9,7 @@
   hint: |
     Regarde d'abord si les deux nombres tirent dans le même sens.
   answer: |
-    a) $-13$ ; b) $-6$ ; c) 7,5 ; d) 0.
+    a. $-13$ ; b. $-6$ ; c. 7,5 ; d. 0.
   solution: |
     a. Les signes sont les mêmes : $-7 + (-6) = -13$.
     b. Le négatif l'emporte de $15 - 9 = 6$ : $-15 + 9 = -6$.
@@ -26,7 +26,7 @@
   hint: |
     Garde le premier nombre tel qu'il est, et cherche l'opposé du second.
   answer: |
-    a) $-8$ ; b) 11 ; c) $-12$ ; d) 8.
+    a. $-8$ ; b. 11 ; c. $-12$ ; d. 8.
   solution: |
     a. $6 + (-14) = -8$.
     b. $8 + 3 = 11$.
@@ -52,7 +52,7 @@
   hint: |
     Une fois l'écriture allégée, cherche des termes opposés, puis regroupe par signe.
   answer: |
-    a) $-13$ ; b) 0,4.
+    a. $-13$ ; b. 0,4.
   solution: |
     a. $-11 + 5 - 4 - 3 = 5 - 18 = -13$.
     b. On obtient $2,6 - 9 + 1,4 - 2,6 + 8$. Les termes 2,6 et $-2,6$ s'annulent, et $9,4 - 9 = 0,4$.
@@ -96,7 +96,7 @@
   hint: |
     Pour remonter le temps, soustrais la variation. Refais ensuite le film, opération par opération.
   answer: |
-    a) $-27$ € ; b) 15 € ; c) $-69,5$ €.
+    a. $-27$ € ; b. 15 € ; c. $-69,5$ €.
   solution: |
     a. $-84,5 + 120 - 62,5 = 120 - 147 = -27$. Le compte a baissé de 27 €.
     b. $-12 - (-27) = 15$. Il affichait 15 €.
@@ -124,7 +124,7 @@
   hint: |
     Regroupe les sauts deux par deux.
   answer: |
-    a) En $-3$ ; b) en $-50$, puis en 51.
+    a. En $-3$ ; b. en $-50$, puis en 51.
   solution: |
     a. $(1 - 2) + (3 - 4) + (5 - 6) = -3$.
     b. Chaque paire de sauts la fait reculer de 1. Après 50 paires, elle est en $-50$.

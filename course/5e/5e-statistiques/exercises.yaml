@@ -45,7 +45,7 @@
   hint: |
     Traduis chaque barre par une phrase : « tant d'élèves ont tant d'animaux ».
   answer: |
-    a) 25 ; b) 32 % ; c) 29.
+    a. 25 ; b. 32 % ; c. 29.
   solution: |
     a. $7 + 10 + 5 + 3 = 25$ élèves.
     b. Ils sont $5 + 3 = 8$, et $\frac{8}{25} = \frac{32}{100}$, soit 32 %.
@@ -74,7 +74,7 @@
   hint: |
     Regarde à quel nombre commence l'axe vertical.
   answer: |
-    a) De mercredi à jeudi ; b) 126 cm ; c) l'axe commence à 100 cm, pas à zéro.
+    a. De mercredi à jeudi ; b. 126 cm ; c. l'axe commence à 100 cm, pas à zéro.
   solution: |
     a. De mercredi à jeudi, elle monte de 30 cm.
     b. $(110 + 110 + 120 + 150 + 140) \div 5 = 126$ cm.
@@ -102,7 +102,7 @@
   hint: |
     Compare la somme des tailles avant et après. Pour la seconde question, essaie d'inventer cinq tailles.
   answer: |
-    a) 172 cm ; b) non.
+    a. 172 cm ; b. non.
   solution: |
     a. La somme passe de $5 \times 160 = 800$ cm à $6 \times 162 = 972$ cm. Elle mesure 172 cm.
     b. Non. Les cinq autres pourraient mesurer 155, 155, 155, 155 et 180 cm : leur moyenne est bien 160 cm.
