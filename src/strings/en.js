@@ -28,6 +28,7 @@ export const en = {
     },
     titles: { explaining: 'Simply put', thinking: 'Let’s think', warning: 'Mind the trap!' },
   },
+  slide: 'Slide to see the rest ›',
   figure: { title: 'Enlarged figure', enlarge: 'Enlarge the figure' },
   home: {
     tagline: 'From 6e to Terminale, even offline',
@@ -138,6 +139,7 @@ export const en = {
     newBest: 'New best score',
     completed: 'Chapter completed',
     perfect: 'Not one mistake! You have mastered this chapter.',
+    cheer: { celebrating: 'Well done!', right: 'That is good work.', wrong: 'Each mistake teaches you something.' },
     toReview: (title) => `Start by going over “${title}”: that is where you will gain the most points.`,
     missed: 'To go over',
     correction: 'Correction',
@@ -163,7 +165,7 @@ export const en = {
     pick: 'Choose your level',
     rules:
       'Ten sums in your head, 15 seconds each. The faster you are, the more you score. After five right answers in a row, points are doubled.',
-    record: (points, streak) => `Record: ${plural(points, 'point')}, streak of ${streak}`,
+    record: (points, streak) => `Record: ${plural(points, 'point')}, streak\u00a0of\u00a0${streak}`,
     points: 'Points',
     streak: 'Streak',
     bestStreak: 'Best streak',

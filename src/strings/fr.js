@@ -32,6 +32,7 @@ export const fr = {
     },
     titles: { explaining: 'En clair', thinking: 'Réfléchissons', warning: 'Attention au piège\u00a0!' },
   },
+  slide: 'Fais glisser pour voir la suite ›',
   figure: { title: 'Figure agrandie', enlarge: 'Agrandir la figure' },
   home: {
     tagline: 'De la 6e à la terminale, même sans réseau',
@@ -142,6 +143,11 @@ export const fr = {
     newBest: 'Nouveau record',
     completed: 'Chapitre terminé',
     perfect: 'Un sans-faute\u00a0! Tu maîtrises ce chapitre.',
+    cheer: {
+      celebrating: 'Bravo\u00a0!',
+      right: 'C’est du bon travail.',
+      wrong: 'Chaque erreur t’apprend quelque chose.',
+    },
     toReview: (title) =>
       `Commence par revoir «\u00a0${title}\u00a0»\u00a0: c’est là que tu gagneras le plus de points.`,
     missed: 'À revoir',
@@ -168,7 +174,7 @@ export const fr = {
     pick: 'Choisis ton niveau',
     rules:
       'Dix calculs de tête, 15 secondes chacun. Plus tu vas vite, plus tu marques. Après cinq bonnes réponses de suite, les points comptent double.',
-    record: (points, streak) => `Record\u00a0: ${plural(points, 'point')}, série de ${streak}`,
+    record: (points, streak) => `Record\u00a0: ${plural(points, 'point')}, série\u00a0de\u00a0${streak}`,
     points: 'Points',
     streak: 'Série',
     bestStreak: 'Meilleure série',

@@ -60,6 +60,11 @@ export async function tour(page, inspect) {
   await button(page, 'Change level').waitFor();
   await inspect('challenge summary');
 
+  await visit('/tools/fractions', page.getByRole('textbox').first());
+  await page.getByRole('textbox').first().fill('3/0');
+  await page.getByTestId('robot-warning').waitFor();
+  await inspect('refused input');
+
   for (const toolId of TOOL_IDS) {
     await page.goto(`/tools/${toolId}`);
     await button(page, /example/i).click();

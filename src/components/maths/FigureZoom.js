@@ -4,8 +4,8 @@ import { strings } from '../../strings';
 import { column, GUTTER, palette } from '../../styles/theme';
 import { ActionButton } from '../ui/ActionButton';
 import { SideScroll } from '../ui/SideScroll';
-import { Words } from '../ui/Words';
 
+/** The text alternative is spoken and not shown: it may hold the very reading that a question asks for. */
 export function FigureZoom({ figure, onClose }) {
   const { top, bottom } = useSafeAreaInsets();
   const screen = useWindowDimensions();
@@ -15,11 +15,13 @@ export function FigureZoom({ figure, onClose }) {
       <View style={[styles.sheet, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.centre}>
           <SideScroll style={styles.picture}>
-            <Image source={figure.image} style={{ width: figure.width * scale, height: figure.height * scale }} />
+            <Image
+              accessible
+              aria-label={figure.alt}
+              source={figure.image}
+              style={{ width: figure.width * scale, height: figure.height * scale }}
+            />
           </SideScroll>
-          <Words centred color={palette.muted} style={column}>
-            {figure.alt}
-          </Words>
         </ScrollView>
         <ActionButton label={strings.close} icon="close" onPress={onClose} style={column} />
       </View>

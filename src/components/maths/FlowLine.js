@@ -44,7 +44,7 @@ export function FlowLine({ spans, size = 'prose', color = palette.ink, bold, cen
     if (parts.length === 1 && !parts[0].chunk && !spaceAfter) return draw(parts[0], key);
     const space = spaceAfter && { marginRight: em / 4 };
     return widthOf(parts, em) > ALWAYS_FITS ? (
-      <SideScroll key={key} style={space} contentContainerStyle={styles.unit}>
+      <SideScroll key={key} color={color} style={space} contentContainerStyle={styles.unit}>
         {parts.map(draw)}
       </SideScroll>
     ) : (
@@ -61,7 +61,7 @@ export function FlowLine({ spans, size = 'prose', color = palette.ink, bold, cen
     'aria-label': speakSpans(spans, (latex) => source.formula(latex).spoken),
   };
   return (
-    <View style={[styles.line, centred && styles.centred]} {...spoken}>
+    <View style={[styles.line, { minHeight: typeSizes[size].lineHeight }, centred && styles.centred]} {...spoken}>
       {flowUnits(spans, source.formula).map(drawUnit)}
     </View>
   );
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   text: { fontFamily: faces.regular, color: palette.ink, maxWidth: '100%' },
   bold: { fontFamily: faces.bold },
   code: { fontFamily: faces.code, fontSize: typeSizes.small.fontSize, color: tints.purple.ink, maxWidth: '100%' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center' },
   centred: { justifyContent: 'center', rowGap: 4 },
   centredText: { textAlign: 'center' },
   unit: { flexDirection: 'row', alignItems: 'center' },

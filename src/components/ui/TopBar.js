@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     backgroundColor: palette.white,
   },
   title: { flex: 1 },
-  action: { minWidth: TARGET },
+  action: { minWidth: TARGET, marginRight: 4 },
 });

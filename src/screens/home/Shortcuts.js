@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../../components/ui/Glyph';
 import { Touch } from '../../components/ui/Touch';
 import { Words } from '../../components/ui/Words';
+import { useTextScale } from '../../hooks/useTextScale';
 import { strings } from '../../strings';
 import { palette } from '../../styles/theme';
 
@@ -15,10 +16,11 @@ const SHORTCUTS = [
 
 export function Shortcuts() {
   const navigation = useNavigation();
+  const flexBasis = 66 * useTextScale();
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ screen, icon, label }) => (
-        <Touch key={screen} onPress={() => navigation.navigate(screen)} style={styles.square}>
+        <Touch key={screen} onPress={() => navigation.navigate(screen)} style={[styles.square, { flexBasis }]}>
           <Glyph name={icon} size={24} color={palette.white} />
           <Words bold size="tiny" color={palette.white}>
             {label}
@@ -33,7 +35,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   square: {
     flexGrow: 1,
-    minWidth: '22%',
     alignItems: 'center',
     gap: 4,
     paddingVertical: 12,

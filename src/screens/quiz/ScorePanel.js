@@ -16,6 +16,7 @@ export function ScorePanel({ attempt, weakest }) {
   const isNewBest = record?.achievedAt === attempt.finishedAt && score > 0;
   const isGood = score >= maxScore / 2;
   const mood = isPass(attempt) || (isNewBest && isGood) || !weakest ? 'celebrating' : isGood ? 'right' : 'wrong';
+  const { cheer, toReview, perfect } = strings.results;
   return (
     <Panel>
       <Words bold centred role="alert" testID="score" size="display" color={palette.teal}>
@@ -31,7 +32,7 @@ export function ScorePanel({ attempt, weakest }) {
         {isPass(attempt) && <Pill tint="green" icon="checkmark-circle" label={strings.results.completed} />}
       </View>
       <RobotSays centred mood={mood} from="thinking">
-        <Words centred>{weakest ? strings.results.toReview(weakest.title) : strings.results.perfect}</Words>
+        <Words centred>{weakest ? `${cheer[mood]} ${toReview(weakest.title)}` : perfect}</Words>
       </RobotSays>
     </Panel>
   );
