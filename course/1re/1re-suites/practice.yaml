@@ -50,7 +50,7 @@ questions:
           Tu as calculé $4 \times 2 - 5$ : c'est le terme précédent qu'il faut multiplier, pas le rang.
       - choice: $7$
         mistake: |
-          Tu t'es arrêté à $u_1$.
+          Tu as arrêté le calcul à $u_1$.
       - choice: $87$
         mistake: |
           Tu as appliqué la relation trois fois : c'est $u_3$.

@@ -32,7 +32,7 @@ questions:
           Tu as divisé par 175, la valeur d'arrivée.
       - choice: $-16,7$ %
         mistake: |
-          Tu es parti du deuxième comptage au lieu du premier.
+          Tu as pris pour départ le deuxième comptage au lieu du premier.
       - choice: $-72,9$ %
         mistake: |
           Il reste 72,9 % des nids : c'est le coefficient, pas le taux.
@@ -116,7 +116,7 @@ questions:
           Tu as appliqué des hausses de 25 % et de 12 %, qui n'annulent pas ces baisses.
       - choice: 15 750 €
         mistake: |
-          Tu n'es remonté que d'un an : c'est sa valeur à la fin de la première année.
+          Tu n'as reculé que d'un an : c'est sa valeur à la fin de la première année.
     explanation: |
       Le coefficient global est $0,75 \times 0,88 = 0,66$. Le prix neuf était $\frac{13 860}{0,66} = 21 000$ €.
     check:

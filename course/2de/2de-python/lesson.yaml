@@ -98,7 +98,7 @@
     - |
       Regarde l'indentation de `print`. Il est hors de la boucle : le programme affiche une seule valeur, 19.
   tutor: |
-    Joue l'ordinateur, sans chercher à être malin : une ligne à la fois, un doigt sur le programme, un crayon sur le tableau.
+    Joue l'ordinateur, sans chercher à ruser : une ligne à la fois, un doigt sur le programme, un crayon sur le tableau.
 - id: fonctions
   kind: example
   title: Définir et appeler une fonction

@@ -121,7 +121,7 @@ questions:
     wrong:
       - choice: $15$
         mistake: |
-          Tu es allé jusqu'à 5, que `range(5)` n'atteint pas.
+          Tu as continué jusqu'à 5, que `range(5)` n'atteint pas.
       - choice: $5$
         mistake: |
           Tu as compté les tours. À chaque tour, on ajoute `i`, et non 1.

@@ -206,7 +206,7 @@ questions:
           Tu as sauté le tour où le reste vaut 0. Il multiplie quand même `r` par 10.
       - choice: $270$
         mistake: |
-          Tu t'es arrêté un tour trop tôt : quand `n` vaut 4, la condition est encore vraie.
+          Tu as arrêté la boucle un tour trop tôt : quand `n` vaut 4, la condition est encore vraie.
     explanation: |
       Chaque tour retire le dernier chiffre de `n` et l'écrit à droite de `r`.
       | `n` | 407 | 40 | 4 | 0 |

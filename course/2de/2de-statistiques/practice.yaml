@@ -74,7 +74,7 @@ questions:
           C'est la médiane, qui ne mesure pas une dispersion.
       - choice: $6$
         mistake: |
-          Tu t'es arrêté à la médiane. La boîte continue jusqu'au troisième quartile.
+          Tu as arrêté ta lecture à la médiane. La boîte continue jusqu'au troisième quartile.
     explanation: |
       La boîte va de $Q_1 = 6$ à $Q_3 = 14$. L'écart interquartile est $14 - 6 = 8$.
     check: 14 - 6

@@ -48,7 +48,7 @@ questions:
     wrong:
       - choice: $119$
         mistake: |
-          Tu t'es arrêté trop tôt : $119 = 7 \times 17$.
+          Tu as arrêté la décomposition trop tôt : $119 = 7 \times 17$.
       - choice: $833$
         mistake: |
           Après 2 et 3, il faut continuer : 833 est divisible par 7.

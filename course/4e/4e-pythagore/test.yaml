@@ -194,7 +194,7 @@ questions:
           C'est l'angle $\widehat{DAB}$ du rectangle qui est droit. L'angle $\widehat{EAB}$ est plus petit.
       - choice: Il est isocèle en B
         mistake: |
-          Tu t'es fié au dessin : $BE^2 = 80$ alors que $BA^2 = 100$.
+          Tu as fait confiance au dessin : $BE^2 = 80$ alors que $BA^2 = 100$.
     explanation: |
       Dans les triangles rectangles $ADE$ et $BCE$, le théorème de Pythagore donne $AE^2 = 4^2 + 2^2 = 20$ et $EB^2 = 4^2 + 8^2 = 80$.
       Ainsi $AE^2 + EB^2 = 100$ et $AB^2 = 100$. D'après la réciproque du théorème de Pythagore, $AEB$ est rectangle en $E$.

@@ -150,4 +150,4 @@
       L'angle $\widehat{BOA}$ ne mesure pas $180°$ : il n'est pas plat. Les points $A$, $O$ et $B$ **ne sont pas alignés**.
   mood: thinking
   tutor: |
-    Même mes caméras s'y sont trompées ! Deux degrés d'écart se voient à peine. Seul le calcul permet d'être sûr.
+    Même mes caméras s'y sont trompées ! Deux degrés d'écart se voient à peine. Seul le calcul permet de trancher.

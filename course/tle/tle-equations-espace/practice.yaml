@@ -178,10 +178,10 @@ questions:
     wrong:
       - choice: $(6 ; 4 ; 5)$
         mistake: |
-          Tu as pris $t = 2$ et tu t'es éloigné du plan.
+          Tu as pris $t = 2$, ce qui t'éloigne du plan.
       - choice: $(4 ; 2 ; -3)$
         mistake: |
-          Ce point est dans le plan, mais tu es descendu verticalement, pas suivant le vecteur normal.
+          Ce point est dans le plan, mais tu as suivi la verticale, pas le vecteur normal.
       - choice: $(0 ; -2 ; -1)$
         mistake: |
           C'est le symétrique de $M$ : tu as fait deux fois le trajet.

@@ -172,10 +172,10 @@ questions:
     wrong:
       - choice: $(1 ; 1 ; 2)$
         mistake: |
-          C'est le projeté de $M$ : tu t'es arrêté à mi-chemin.
+          C'est le projeté de $M$ : tu n'as fait que la moitié du chemin.
       - choice: $(7 ; 13 ; -4)$
         mistake: |
-          Le paramètre est négatif : tu es parti du mauvais côté.
+          Le paramètre est négatif : tu as avancé du mauvais côté.
       - choice: $(-3 ; -5 ; 0)$
         mistake: |
           C'est le symétrique par rapport à l'origine.

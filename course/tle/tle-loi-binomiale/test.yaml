@@ -33,7 +33,7 @@ questions:
           C'est la probabilité qu'un paiement soit bloqué sachant qu'il est frauduleux.
       - choice: $0,009$
         mistake: |
-          Tu t'es arrêté à l'intersection des deux évènements.
+          Tu as arrêté le calcul à l'intersection des deux évènements.
       - choice: $0,303$
         mistake: |
           Au dénominateur, il faut tous les paiements bloqués, frauduleux compris.

@@ -10,7 +10,7 @@
     $$\vec{AB} \cdot \vec{AC} = \frac{AB^2 + AC^2 - BC^2}{2}$$
     Deux vecteurs sont **orthogonaux** lorsque leur produit scalaire est nul.
   tutor: |
-    Pose une feuille sur les deux flèches : te voilà revenu en première. Le signe raconte l'angle : plus pour aigu, zéro pour droit, moins pour obtus.
+    Pose une feuille sur les deux flèches : te voilà de retour en première. Le signe raconte l'angle : plus pour aigu, zéro pour droit, moins pour obtus.
 - id: coordonnees
   kind: definition
   title: Calculer dans un repère orthonormé
