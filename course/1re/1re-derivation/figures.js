@@ -70,7 +70,7 @@ export default ({ graph, plane, panels }) => {
     ),
     'parabole-hyperbole': graph(
       "La parabole de la fonction carré et l'hyperbole de la fonction inverse.",
-      { x: [-4, 4], y: [-4, 6], equal: false },
+      { x: [-4, 4], y: [-4, 6], equal: false, negativesAcross: 'xy' },
       (g) => {
         g.plot(square, { ...teal, label: '$\\mathcal{P}$' });
         g.plot((x) => 1 / x, { color: 'purple', label: '$\\mathcal{H}$' });

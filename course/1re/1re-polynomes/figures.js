@@ -27,7 +27,7 @@ export default ({ graph, plane, signTable }) => {
     ),
     famille: graph(
       "Quatre paraboles coupent l'axe des abscisses en 1 et en 5. Une seule passe par le point A(2 ; 3).",
-      { x: [-1, 7], y: [-5, 5] },
+      { x: [0, 6], y: [-5, 5], equal: false },
       (g) => {
         for (const a of [1, 0.5, -0.4]) g.plot((x) => a * (x - 1) * (x - 5), { color: 'grey', thin: true });
         g.plot((x) => -(x - 1) * (x - 5), { color: 'teal' });

@@ -15,7 +15,7 @@ export default ({ plane, polar, panels }) => {
       mark: 'dot',
       color: 'blue',
       label,
-      ...(label.includes('frac') ? {} : { at: side(degrees) }),
+      ...(/frac|pi [+-]/.test(label) ? {} : { at: side(degrees) }),
     });
   const guide = { dashed: true, thin: true, color: 'grey' };
   const rectangle = (g, degrees) => g.polygon([on(degrees), on(180 - degrees), on(180 + degrees), on(-degrees)], guide);

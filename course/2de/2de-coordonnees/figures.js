@@ -65,7 +65,8 @@ export default ({ plane, graph, apex }) => {
       [-5, 5],
       [-2, 5],
       (g) => {
-        g.points({ A: [-4, -1], B: [-1, 1], C: [4, 4] }, { color: 'blue', at: 'nw' });
+        g.point('A', [-4, -1], { color: 'blue', at: 'sw' });
+        g.points({ B: [-1, 1], C: [4, 4] }, { color: 'blue', at: 'nw' });
       },
     ),
     'e-lire': frame(

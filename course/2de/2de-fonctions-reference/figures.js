@@ -38,7 +38,7 @@ export default ({ graph, panels, signTable }) => {
     ),
     hyperbole: graph(
       'Les deux branches de l’hyperbole s’approchent des axes sans les toucher.',
-      { x: [-4, 4], y: [-4, 4] },
+      { x: [-4, 4], y: [-4, 4], negativesAcross: 'xy' },
       (g) => {
         curve(g, inverse, '$y = \\frac{1}{x}$');
         dots(g, inverse, [-2, -1, -0.5, 0.5, 1, 2]);
@@ -53,7 +53,7 @@ export default ({ graph, panels, signTable }) => {
     ),
     'inverse-deux': graph(
       'L’hyperbole est sous la droite d’ordonnée 2 pour x négatif, et pour x supérieur à un demi.',
-      { x: [-3, 3], y: [-3, 4], equal: false },
+      { x: [-3, 3], y: [-3, 4], equal: false, negativesAcross: 'xy' },
       (g) => {
         curve(g, inverse);
         g.hline(2, { color: 'purple' });
@@ -116,7 +116,7 @@ export default ({ graph, panels, signTable }) => {
     ),
     'e-inverse': graph(
       'L’hyperbole est sous la droite d’ordonnée −0,5 entre les abscisses −2 et 0.',
-      { x: [-4, 3], y: [-3, 2] },
+      { x: [-4, 3], y: [-3, 2], negativesAcross: 'xy' },
       (g) => {
         curve(g, inverse);
         g.hline(-0.5, { color: 'purple' });
@@ -127,7 +127,7 @@ export default ({ graph, panels, signTable }) => {
     ),
     'e-hyperbole-droite': graph(
       'L’hyperbole a une branche en bas à gauche et une en haut à droite ; chacune descend. La droite y = x monte et les traverse en (−1 ; −1) et (1 ; 1).',
-      { x: [-3, 3], y: [-3, 3] },
+      { x: [-3, 3], y: [-3, 3], negativesAcross: 'xy' },
       (g) => {
         curve(g, inverse);
         curve(g, (x) => x, '$y = x$', 'orange');
@@ -171,8 +171,10 @@ export default ({ graph, panels, signTable }) => {
         }
       },
     ),
-    't-hyperbole': graph('L’hyperbole qui représente la fonction inverse.', { x: [-5, 5], y: [-3, 3] }, (g) =>
-      curve(g, inverse),
+    't-hyperbole': graph(
+      'L’hyperbole qui représente la fonction inverse.',
+      { x: [-5, 5], y: [-3, 3], negativesAcross: 'xy' },
+      (g) => curve(g, inverse),
     ),
     't-tunnel': graph(
       'Une voûte symétrique par rapport à l’axe des ordonnées, et une ligne horizontale à 3,5 m du sol.',

@@ -2,9 +2,6 @@ export default ({ plane, space, panels, polar, range, scale }) => {
   const O = [0, 0, 0];
   const cut = { fill: 'orange', color: 'orange' };
 
-  /** Points of a horizontal circle around the vertical axis; 180° to 360° is its near half. */
-  const rim = (radius, z, from, to) => range(from, to, 2).map((degrees) => [...polar([0, 0], radius, degrees), z]);
-
   const slicedSphere = (alt, radius, height, [far, slant], farAt) =>
     space(alt, { height: 230 }, (g) => {
       const small = Math.sqrt(radius ** 2 - height ** 2);
@@ -20,11 +17,7 @@ export default ({ plane, space, panels, polar, range, scale }) => {
 
   const domed = (alt, radius, height, [radiusLabel, heightLabel]) =>
     space(alt, { height: 230 }, (g) => {
-      // A whole cylinder would draw the far half of its top solid, though the dome hides it.
-      const [low, high] = [0, height].map((z) => rim(radius, z, 180, 360));
-      g.polygon([...low, ...high.toReversed()], { fill: 'teal', stroke: false });
-      g.disc(O, radius);
-      for (const end of [0, -1]) g.segment(low.at(end), high.at(end));
+      g.cylinder(radius, height, { fill: 'teal' });
       g.sphere(radius, { center: [0, 0, height], half: true, fill: 'blue' });
       g.dimension(O, [radius, 0, 0], { label: radiusLabel, offset: -34 });
       g.dimension([radius, 0, 0], [radius, 0, height], { label: heightLabel, offset: -16 });
@@ -34,7 +27,7 @@ export default ({ plane, space, panels, polar, range, scale }) => {
     space(alt, { height: 230 }, (g) => {
       const base = [O, [side, 0, 0], [side, side, 0], [0, side, 0]];
       const top = [side / 2, side / 2, height];
-      g.polygon(scale(base, top, ratio), cut);
+      g.section(scale(base, top, ratio), cut);
       g.pyramid(base, top);
       g.segment(base[0], base[1], `${side} cm`);
     });
@@ -87,7 +80,7 @@ export default ({ plane, space, panels, polar, range, scale }) => {
       'Quatre sections : trois rectangles, et un disque pour le cylindre coupé parallèlement aux bases.',
       {
         'Parallèle à une face': space((g) => {
-          g.polygon(
+          g.section(
             [
               [2, 0, 0],
               [2, 3, 0],
@@ -99,7 +92,7 @@ export default ({ plane, space, panels, polar, range, scale }) => {
           g.cuboid(5, 3, 3);
         }),
         'Parallèle à une arête': space((g) => {
-          g.polygon(
+          g.section(
             [
               [1, 0, 0],
               [3.5, 3, 0],
@@ -116,7 +109,7 @@ export default ({ plane, space, panels, polar, range, scale }) => {
         }),
         "Parallèle à l'axe": space({ height: 130 }, (g) => {
           const [near, far] = [245, 40].map((degrees) => polar([0, 0], 2, degrees));
-          g.polygon(
+          g.section(
             [
               [...near, 0],
               [...far, 0],
@@ -175,9 +168,7 @@ export default ({ plane, space, panels, polar, range, scale }) => {
       "Un cône pointe en bas, de hauteur 7 cm, surmonté d'une demi-boule de rayon 3 cm.",
       { height: 220 },
       (g) => {
-        const near = rim(3, 7, 188, 352);
-        g.polygon([O, ...near], { fill: 'amber', stroke: false });
-        g.path([near[0], O, near.at(-1)]);
+        g.cone(3, 7, { flip: true, fill: 'amber' });
         g.sphere(3, { center: [0, 0, 7], half: true, fill: 'amber' });
         g.dimension([3, 0, 0], [3, 0, 7], { label: '7 cm', offset: -16 });
       },

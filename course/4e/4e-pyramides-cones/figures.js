@@ -1,4 +1,4 @@
-export default ({ plane, space, panels, apex, polar, range, regular }) => {
+export default ({ plane, space, panels, apex, polar, regular }) => {
   const rectangle = (width, depth) => [
     [0, 0],
     [width, 0],
@@ -155,10 +155,7 @@ export default ({ plane, space, panels, apex, polar, range, regular }) => {
     silo: space(
       'Un cylindre de 4 m de diamètre et de 7 m de haut, sur un cône de 2,4 m de haut, pointe en bas.',
       (g) => {
-        // A whole cone would draw the far half of its rim solid, though the cylinder hides it.
-        const rim = range(195, 345, 5).map((degrees) => [...polar([0, 0], 2, degrees), 2.4]);
-        g.polygon([[0, 0, 0], ...rim], { fill: 'amber', stroke: false });
-        g.path([rim[0], [0, 0, 0], rim.at(-1)]);
+        g.cone(2, 2.4, { flip: true, fill: 'amber' });
         g.cylinder(2, 7, { center: [0, 0, 2.4], fill: 'amber' });
         g.dimension([-2, 0, 9.4], [2, 0, 9.4], { label: '4 m', offset: 22 });
         g.dimension([2, 0, 2.4], [2, 0, 9.4], { label: '7 m', offset: -14 });
@@ -185,7 +182,7 @@ export default ({ plane, space, panels, apex, polar, range, regular }) => {
       (g) => {
         cuboidWithAxes(g, 6, 6, 6, false);
         g.points({ I: [3, 0, 6], J: [6, 3, 6], K: [6, 0, 3] });
-        g.polygon('IJK', { color: 'orange', fill: 'orange' });
+        g.section('IJK', { color: 'orange', fill: 'orange' });
       },
     ),
     'q-cone': space(

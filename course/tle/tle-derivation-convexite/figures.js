@@ -1,7 +1,4 @@
-export default ({ plane, graph, panels, signTable, range }) => {
-  // A number that a line would cross leaves its tick and is written beside it.
-  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
-  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
+export default ({ plane, graph, panels, signTable }) => {
   const bare = { xTicks: false, yTicks: false, grid: false };
   const withChord = (f) =>
     graph({ x: [0, 4], y: [0, 4], ...bare }, (g) => {
@@ -70,10 +67,9 @@ export default ({ plane, graph, panels, signTable, range }) => {
     ),
     'inflexion-etude': graph(
       'La courbe de f traverse sa tangente T au point A(0 ; 1).',
-      { x: [-1.5, 2.5, 0.5], y: [-1, 2, 0.5], xTicks: ticks(-1, 2, -1), yTicks: [-1, 2] },
+      { x: [-1.5, 2.5, 0.5], y: [-1, 2, 0.5], xTicks: 1, yTicks: [-1, 2] },
       (g) => {
         const f = (x) => (x + 1) * Math.exp(-2 * x);
-        beside(g, [-1, 0], -1, 'nw');
         g.plot(f, { label: '$\\mathcal{C}_f$' });
         g.tangent(f, 0, '$T$');
         g.point('A', [0, 1], { mark: 'dot', at: 'ne' });
@@ -102,9 +98,8 @@ export default ({ plane, graph, panels, signTable, range }) => {
     ),
     'exercice-derivee': graph(
       'La courbe de f prime monte de (−2 ; 1) à (0 ; 2), descend par (1 ; 1) et (2 ; 0) jusqu’à (4 ; −2), puis monte jusqu’à (5 ; −1).',
-      { x: [-3, 6], y: [-3, 3], yTicks: ticks(-3, 3, 2) },
+      { x: [-3, 6], y: [-3, 3], yTicks: 1 },
       (g) => {
-        beside(g, [0, 2], 2, 'nw');
         g.spline(
           [
             [-2, 1],
@@ -146,18 +141,15 @@ export default ({ plane, graph, panels, signTable, range }) => {
     ),
     'quiz-derivee': graph(
       'La courbe de f prime est une parabole tournée vers le bas, de sommet (1 ; 2), qui coupe l’axe des abscisses en −1 et en 3.',
-      { x: [-3, 5], y: [-3, 3], xTicks: ticks(-3, 5, -1, 3) },
+      { x: [-3, 5], y: [-3, 3], xTicks: 1 },
       (g) => {
-        beside(g, [-1, 0], -1, 'nw');
-        beside(g, [3, 0], 3, 'ne');
         g.plot((x) => 2 - (x - 1) ** 2 / 2, { from: -2, to: 4, ends: true, label: "$\\mathcal{C}_{f'}$" });
       },
     ),
     'test-seconde': graph(
       'La courbe de f seconde part sous l’axe des abscisses, le traverse en −2, monte jusqu’à l’abscisse −1, redescend toucher l’axe en 1, puis remonte.',
-      { x: [-4, 4], y: [-4, 4], xTicks: ticks(-4, 4, -2) },
+      { x: [-4, 4], y: [-4, 4], xTicks: 1 },
       (g) => {
-        beside(g, [-2, 0], -2, 'nw');
         g.spline(
           [
             [-3, -3],

@@ -1,7 +1,4 @@
 export default ({ graph, panels, range }) => {
-  // A number that a line would cross leaves its tick and is written beside it.
-  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
-  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
   const square = (x) => x * x;
   const curve = '$\\mathcal{C}_f$';
   // side is 0 for heights read on the left of each strip, 1 on the right.
@@ -84,12 +81,9 @@ export default ({ graph, panels, range }) => {
     ),
     'entre-courbes': graph(
       'Le domaine entre la parabole, au-dessus, et la droite, en dessous, est colorié de −1 à 2.',
-      { x: [-3, 4], y: [-1, 5], xTicks: ticks(-3, 4, -2, 2), yTicks: ticks(-1, 5, 4) },
+      { x: [-3, 4], y: [-1, 5], xTicks: 1, yTicks: 1 },
       (g) => {
         const [top, bottom] = [(x) => 4 - x * x, (x) => 2 - x];
-        beside(g, [-2, 0], -2, 'nw');
-        beside(g, [2, 0], 2, 'sw');
-        beside(g, [0, 4], 4, 'nw');
         g.area(top, -1, 2, { under: bottom, fill: 'teal' });
         g.plot(top, { label: curve });
         g.plot(bottom, { color: 'orange', label: '$\\mathcal{C}_g$' });
@@ -165,9 +159,8 @@ export default ({ graph, panels, range }) => {
     ),
     'droite-parabole': graph(
       'Le domaine entre la droite et la parabole, de l’origine au point (2 ; 4), est colorié.',
-      { x: [-1, 3], y: [-1, 5], equal: false, origin: '' },
+      { x: [-1, 3], y: [-1, 5], equal: false },
       (g) => {
-        beside(g, [0, 0], 0, 'se');
         g.area((x) => 2 * x, 0, 2, { under: square, fill: 'teal' });
         g.plot(square);
         g.plot((x) => 2 * x, { color: 'orange' });
@@ -185,7 +178,7 @@ export default ({ graph, panels, range }) => {
     ),
     accumulation: broken(
       'Une ligne brisée relie les points (0 ; −1), (1 ; 0), (2 ; 1), (3 ; 2), (4 ; 2), (5 ; 0), (6 ; −2) et (7 ; −2).',
-      { x: [-1, 8], y: [-3, 3], xTicks: ticks(-1, 8, 5) },
+      { x: [-1, 8], y: [-3, 3], xTicks: 1 },
       [
         [0, -1],
         [3, 2],
@@ -193,7 +186,6 @@ export default ({ graph, panels, range }) => {
         [6, -2],
         [7, -2],
       ],
-      (g) => beside(g, [5, 0], 5, 'ne'),
     ),
   };
 };

@@ -15,7 +15,7 @@ export default ({ graph, signTable, range }) => {
     ),
     'asymptote-verticale': graph(
       "Une courbe qui plonge à gauche de la droite d'équation x = 2 et s'élève sans fin à sa droite.",
-      { x: [-2, 6], y: [-4, 4], xTicks: ticks(-2, 6, 2), origin: '' },
+      { x: [-2, 6], y: [-4, 4], xTicks: ticks(-2, 6, 2), origin: '', negativesAcross: 'x' },
       (g) => {
         beside(g, [2, 0], 2, 'se');
         beside(g, [0, 0], 0, 'nw');

@@ -1,7 +1,4 @@
-export default ({ graph, panels, range }) => {
-  // A number that a line would cross leaves its tick and is written beside it.
-  const beside = (g, point, text, at) => g.text(point, text, { at, size: 12.5 });
-  const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
+export default ({ graph, panels }) => {
   const colours = ['blue', 'teal', 'orange', 'purple'];
   const exponentials = (a) =>
     graph({ x: [-3, 3], y: [-4, 4], xTicks: false, yTicks: false, grid: false, origin: '' }, (g) => {
@@ -58,30 +55,23 @@ export default ({ graph, panels, range }) => {
     ),
     'famille-solutions': graph(
       'Trois courbes qui montent jusqu’à un sommet, puis descendent vers l’axe des abscisses.',
-      { x: [-3, 4], y: [-1, 4], xTicks: ticks(-3, 4, -2, -1), yTicks: ticks(-1, 4, 1), origin: '' },
+      { x: [-3, 4], y: [-1, 4], xTicks: 1, yTicks: 1 },
       (g) => {
-        beside(g, [-2, 0], -2, 'nw');
-        beside(g, [-1, 0], -1, 'nw');
-        beside(g, [0, 0], 0, 'se');
-        beside(g, [0, 1], 1, 'nw');
         [0, 1, 2].forEach((k) => g.plot((x) => (x + k) * Math.exp(-x), { color: colours[k] }));
       },
     ),
     'signe-f': graph(
       'La courbe de f est une parabole tournée vers le haut, de sommet (1 ; −2), qui coupe l’axe des abscisses en −1 et en 3.',
-      { x: [-3, 5], y: [-3, 3], xTicks: ticks(-3, 5, -1) },
+      { x: [-3, 5], y: [-3, 3], xTicks: 1 },
       (g) => {
-        beside(g, [-1, 0], -1, 'sw');
         g.plot((x) => (x - 1) ** 2 / 2 - 2, { from: -2, to: 4, ends: true, label: '$\\mathcal{C}_f$' });
       },
     ),
     'lire-equation': graph(
       'Une courbe croissante d’asymptote y = 3. Sa tangente en A(0 ; 1) passe par B(1 ; 5).',
-      { x: [-2, 5], y: [-1, 6], yTicks: ticks(-1, 6, 3), origin: '' },
+      { x: [-2, 5], y: [-1, 6], yTicks: 1 },
       (g) => {
         const f = (x) => 3 - 2 * Math.exp(-2 * x);
-        beside(g, [0, 0], 0, 'se');
-        beside(g, [0, 3], 3, 'nw');
         g.hline(3);
         g.plot(f, { label: '$\\mathcal{C}_f$' });
         g.tangent(f, 0);

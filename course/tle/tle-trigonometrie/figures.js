@@ -181,10 +181,9 @@ export default ({ plane, graph, panels, signTable, polar }) => {
     ),
     reconnaitre: graph(
       'Une sinusoïde entre −1 et 1 qui passe par l’origine en montant, puis s’annule en pi sur 2 et en pi.',
-      { x: [-PI, PI, PI / 4], y: [-2, 2], xTicks: halves, equal: false, height: 200, origin: '' },
+      { x: [-PI, PI, PI / 4], y: [-2, 2], xTicks: halves, equal: false, height: 200 },
       (g) => {
         g.plot((x) => sin(2 * x));
-        beside(g, O, 0, 'se');
         beside(g, [PI / 2, 0], '$\\frac{\\pi}{2}$', 'ne');
       },
     ),

@@ -1,4 +1,4 @@
-import { EMPTY, boxOf, corners, grow, sizeOf, union } from './boxes.js';
+import { EMPTY, boxOf, clipSegment, corners, grow, sizeOf, union } from './boxes.js';
 import { add, arcPoints, direction, distance, leftOf, pairs, step } from './geometry.js';
 import { inkUnder, overlapWarnings, placeLabels, side } from './labels.js';
 import { hasText } from './options.js';
@@ -18,11 +18,20 @@ function pathData(points, closed) {
 
 const strokeWidth = ({ width, bold, thin }) => width ?? (bold ? 2.8 : thin ? 1 : 1.7);
 
+function strokeSvg(points, style) {
+  const width = strokeWidth(style);
+  const dash = style.dashed ? ` stroke-dasharray="${round(3 + width)} ${round(2.5 + width)}"` : '';
+  const paint = `fill="none" stroke="${color(style.color ?? 'ink')}" stroke-width="${width}"${dash}`;
+  return `<path d="${pathData(points, style.closed)}" ${paint}/>`;
+}
+
 /** A page in pixels, y down, that grows with what is drawn and remembers its strokes so that labels avoid them. */
 export class Canvas {
   layers = { grid: [], clearing: [], fill: [], stroke: [], mark: [], text: [] };
   strokes = [];
   labels = [];
+  /** The points of arrowheads. */
+  tips = [];
   box = EMPTY;
   /** A box that automatic labels prefer to stay in. */
   frame = null;
@@ -34,13 +43,31 @@ export class Canvas {
 
   /** `weight` is how much a label minds crossing the stroke. */
   stroke(points, style = {}) {
-    const { closed, dashed, layer = 'stroke', weight = layer === 'grid' ? 0 : 1 } = style;
+    const { closed, layer = 'stroke', weight = layer === 'grid' ? 0 : 1 } = style;
     const width = strokeWidth(style);
-    const dash = dashed ? ` stroke-dasharray="${round(3 + width)} ${round(2.5 + width)}"` : '';
-    const paint = `fill="none" stroke="${color(style.color ?? 'ink')}" stroke-width="${width}"${dash}`;
-    this.raw(`<path d="${pathData(points, closed)}" ${paint}/>`, grow(boxOf(points), width / 2), layer);
-    if (weight)
-      pairs(closed ? [...points, points[0]] : points).forEach(([a, b]) => this.strokes.push({ a, b, weight, layer }));
+    this.raw(strokeSvg(points, style), grow(boxOf(points), width / 2), layer);
+    if (!weight) return;
+    // A rule is a level or upright line, which `interrupt` can open.
+    const isRule = layer === 'stroke' && !closed && Math.min(...sizeOf(boxOf(points))) < 0.01;
+    const rule = isRule ? { index: this.layers.stroke.length - 1, style } : undefined;
+    const parts = isRule ? [[points[0], points.at(-1)]] : pairs(closed ? [...points, points[0]] : points);
+    parts.forEach(([a, b]) => this.strokes.push({ a, b, weight, layer, width, rule }));
+  }
+
+  /** Takes out of a rule its part in the box. */
+  interrupt(rule, box) {
+    this.strokes = this.strokes.flatMap((stroke) => {
+      const inside = stroke.rule === rule && clipSegment(stroke.a, stroke.b, box);
+      if (!inside) return [stroke];
+      return [
+        { ...stroke, b: inside[0] },
+        { ...stroke, a: inside[1] },
+      ].filter(({ a, b }) => distance(a, b) > 3);
+    });
+    this.layers.stroke[rule.index] = this.strokes
+      .filter((stroke) => stroke.rule === rule)
+      .map(({ a, b }) => strokeSvg([a, b], rule.style))
+      .join('');
   }
 
   /** A see-through tint under every stroke. White hides what was drawn before it. */
@@ -93,6 +120,7 @@ export class Canvas {
     const back = direction(tip, shaft.at(-1));
     const [base, notch] = [step(tip, back, length), step(tip, back, length * 0.75)];
     const wings = [0.42, -0.42].map((k) => step(base, leftOf(back), k * length));
+    this.tips.push(tip);
     this.solid([tip, wings[0], notch, wings[1]], name);
     [
       [wings[0], tip],

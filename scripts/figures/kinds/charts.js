@@ -1,3 +1,4 @@
+import { around, clipPath, grow } from '../core/boxes.js';
 import { Canvas, STRONG } from '../core/canvas.js';
 import { kind } from '../core/figure.js';
 import { arcPoints, pairs, polar } from '../core/geometry.js';
@@ -249,16 +250,22 @@ export const pieChart = kind((room, options) => {
   let from = half ? -180 : -90;
   values.forEach((value, i) => {
     const sweep = (turn * value) / total;
-    canvas.shape([[0, 0], ...arcPoints([0, 0], radius, from, from + sweep)], {
+    const outline = [[0, 0], ...arcPoints([0, 0], radius, from, from + sweep)];
+    canvas.shape(outline, {
       fill: colors[i % colors.length],
       opacity: 0.45,
       width: 1.3,
     });
     const middle = from + sweep / 2;
     const detail = Array.isArray(show) ? show[i] : show && formats[show](value);
-    const fitsInside = hasText(detail) && (sweep * radius) / 85 > Math.min(textWidth(detail, SMALL), 34);
-    if (fitsInside) canvas.text(polar([0, 0], radius * (sweep > 70 ? 0.6 : 0.7), middle), detail, SMALL);
-    const outside = [names[i], !fitsInside && detail].filter(hasText).join('\n');
+    const isWide = hasText(detail) && (sweep * radius) / 85 > Math.min(textWidth(detail, SMALL), 34);
+    // In a narrow slice, the value moves towards the rim, or else joins the name outside.
+    const isClear = (center) =>
+      !clipPath([...outline, [0, 0]], grow(around(center, layoutText(detail, SMALL)), 3)).length;
+    const spots = [sweep > 70 ? 0.6 : 0.7, 0.75, 0.8].map((k) => polar([0, 0], radius * k, middle));
+    const inside = isWide && spots.find(isClear);
+    if (inside) canvas.text(inside, detail, SMALL);
+    const outside = [names[i], !inside && detail].filter(hasText).join('\n');
     canvas.label(outside, SMALL, (text) =>
       [0, 4, -4, 8, -8, 14, -14].map((shift) => ({
         center: beside(polar([0, 0], radius, middle + shift), polar([0, 0], 1, middle + shift), text, 9),

@@ -1,13 +1,14 @@
 import { around, grow, overlap } from '../core/boxes.js';
 import { Canvas } from '../core/canvas.js';
 import { kind } from '../core/figure.js';
-import { reflect } from '../core/geometry.js';
+import { pairs } from '../core/geometry.js';
 import { clamp, clean, multiples, niceStep } from '../core/numbers.js';
 import { checked, hasText } from '../core/options.js';
-import { widest, wrap } from '../core/text.js';
+import { layoutText, widest, wrap } from '../core/text.js';
 import { curveMethods } from '../pen/curves.js';
 import { createPen } from '../pen/pen.js';
 import { Scene, optionsAndDraw, roomFor } from '../pen/scene.js';
+import { placeAxisNumbers } from './axisNumbers.js';
 import { drawGrid } from './plane.js';
 
 const TICK_TEXT = { size: 12.5 };
@@ -31,6 +32,7 @@ function ticksOf(axis, given, scale, needs) {
   return every(step ?? axis.span).map((value) => [value, value]);
 }
 
+/** Returns the numbers that it writes, which `placeAxisNumbers` settles once the curves are drawn. */
 function drawAxes(canvas, px, { x, y, origin, notes, originIsNamed }, options, scales) {
   const [left, bottom] = px([x.min, y.min]);
   const [right, top] = px([x.max, y.max]);
@@ -51,8 +53,8 @@ function drawAxes(canvas, px, { x, y, origin, notes, originIsNamed }, options, s
     line,
   );
 
-  const taken = [];
-  const write = (point, text, style, optional) => {
+  const [taken, numbers] = [[], []];
+  const write = (point, text, style, { optional = true, ...placement } = {}) => {
     const label = canvas.text(point, text, { ...TICK_TEXT, gap: 6, ...style });
     if (!label) return;
     const box = around(label.spots[0].center, label.text);
@@ -61,8 +63,7 @@ function drawAxes(canvas, px, { x, y, origin, notes, originIsNamed }, options, s
       return;
     }
     taken.push(box);
-    // A number that a curve runs through may cross to the other side of its axis.
-    if (style.mayFlip) label.spots.push({ center: reflect(label.spots[0].center, point), cost: 22 });
+    numbers.push({ label, point, ...placement });
   };
   const axes = [
     {
@@ -80,19 +81,34 @@ function drawAxes(canvas, px, { x, y, origin, notes, originIsNamed }, options, s
       ticks: ticksOf(y, options.yTicks, scales[1], () => 17),
     },
   ];
-  for (const { name, at, sides } of axes) {
-    for (const { value, text, color, flipped, optional } of notes[name]) {
-      write(at(value), text, { at: sides[flipped ? 1 : 0], color, size: 13.5, bold: true }, optional);
+  const pitches = axes.map(({ ticks }, i) => {
+    const gaps = pairs(ticks).map(([a, b]) => Math.abs(b[0] - a[0]));
+    return scales[i] * Math.min(...gaps, options.grid === false ? Infinity : [x, y][i].step);
+  });
+  axes.forEach(({ name, at, sides }, axis) => {
+    for (const { value, text, color, flipped, optional = false } of notes[name]) {
+      // On the right of the y-axis, the end of a guide must not look like the label's minus sign.
+      const style = { at: sides[flipped ? 1 : 0], gap: flipped && axis ? 10 : 6, color, size: 13.5, bold: true };
+      write(at(value), text, style, { optional, axis, pitch: pitches[axis] });
     }
-  }
+  });
   const sharesZero = origin.every((value) => value === 0);
-  if (sharesZero && !originIsNamed) write(center, options.origin ?? 0, { at: 'sw' }, true);
-  axes.forEach(({ at, tangent, sides, ticks }, i) => {
-    const crossed = [y, x][i].min < origin[1 - i];
+  if (sharesZero && !originIsNamed) write(center, options.origin ?? 0, { at: 'sw' });
+  axes.forEach(({ name, at, tangent, sides, ticks }, axis) => {
+    const crossed = [y, x][axis].min < origin[1 - axis];
+    const isNoted = (value, text) =>
+      notes[name].some(
+        (note) =>
+          note.value === value && hasText(note.text) && layoutText(note.text).source === layoutText(text).source,
+      );
     for (const [value, text] of ticks) {
-      if (value === origin[i] && sharesZero) continue;
+      if (value === origin[axis] && sharesZero) continue;
       canvas.tick(at(value), tangent, 3, { width: 1.2 });
-      write(at(value), text, { at: value === origin[i] && crossed ? 'sw' : sides[0], mayFlip: crossed }, true);
+      if (hasText(text) && isNoted(value, text)) continue;
+      if (value === origin[axis] && crossed) write(at(value), text, { at: 'sw' });
+      else if (value < 0 && options.negativesAcross?.includes(name))
+        write(at(value), text, { at: sides[1], gap: axis ? 8 : 6 }, { axis, pitch: pitches[axis] });
+      else write(at(value), text, { at: sides[0] }, { axis, pitch: pitches[axis], mayFlip: crossed });
     }
   });
 
@@ -107,11 +123,12 @@ function drawAxes(canvas, px, { x, y, origin, notes, originIsNamed }, options, s
     const start = Math.min(center[0] - 14, right - widest([title(options.yTitle)], { size: 13 }));
     canvas.text([start, top - TIP], title(options.yTitle), { at: 'ne', size: 13, gap: 4 });
   }
+  return numbers;
 }
 
 export const graph = kind((given, ...args) => {
   const [options, draw] = optionsAndDraw(...args);
-  checked(options, 'x y xTitle yTitle xTicks yTicks grid equal origin width height', 'graph');
+  checked(options, 'x y xTitle yTitle xTicks yTicks negativesAcross grid equal origin width height', 'graph');
   const room = roomFor({ ...given, height: given.panel ? given.height : 265 }, options);
   const [x, y] = [readAxis(options.x, 'x'), readAxis(options.y, 'y')];
   const axes = {
@@ -136,8 +153,9 @@ export const graph = kind((given, ...args) => {
     const frame = [0, 0, ...px([x.max, y.min])];
     canvas.frame = grow(frame, 4);
     if (options.grid !== false) drawGrid(canvas, px, [x.min, y.min, x.max, y.max], [x.step, y.step]);
-    drawAxes(canvas, px, { ...axes, originIsNamed }, options, scales);
+    const numbers = drawAxes(canvas, px, { ...axes, originIsNamed }, options, scales);
     scene.paint(canvas, px, grow(frame, 0.01));
+    placeAxisNumbers(canvas, numbers);
     const drawing = canvas.finish();
     const excess = [drawing.width - room.width, drawing.height - room.height];
     if (attempt === 3 || excess.every((value) => value <= 0)) return drawing;

@@ -1,9 +1,13 @@
-import { boxOf, grow } from '../core/boxes.js';
+import { around, boxOf, clipPath, grow } from '../core/boxes.js';
 import { Canvas, round } from '../core/canvas.js';
 import { kind } from '../core/figure.js';
-import { add, arcPoints } from '../core/geometry.js';
+import { add, arcPoints, direction, step } from '../core/geometry.js';
+import { range } from '../core/numbers.js';
 import { checked, hasText } from '../core/options.js';
 import { SERIES, tint } from '../core/palette.js';
+import { layoutText } from '../core/text.js';
+
+const NAME = { size: 15 };
 
 // Each set is [centre, rx, ry, where its name goes]; regions give where their text goes.
 const LAYOUTS = {
@@ -58,6 +62,15 @@ const LAYOUTS = {
 
 const outlineOf = ([center, rx, ry]) => arcPoints([0, 0], 1, 0, 360).map(([x, y]) => add(center, [x * rx, y * ry]));
 
+/** Names keep their size when a diagram shrinks, so one that would touch an outline moves away from its set. */
+function nameCenter(name, planned, setCenter, outlines) {
+  if (!hasText(name)) return planned;
+  const text = layoutText(name, NAME);
+  const isClear = (center) => outlines.every((outline) => !clipPath(outline, grow(around(center, text), 3)).length);
+  const spots = range(0, 20).map((shift) => step(planned, direction(setCenter, planned), shift));
+  return spots.find(isClear) ?? planned;
+}
+
 /** Paints the points that are in the sets of `key` and in no other, by nesting one clip for each set. */
 function shadeRegion(canvas, key, outlines, frame, id) {
   const data = (points) => `M${points.map((point) => point.map(round).join(' ')).join('L')}Z`;
@@ -96,10 +109,10 @@ export const venn = kind((room, options) => {
   const zoom = Math.min(1, room.width / 290);
   const at = (point) => point.map((value) => value * zoom);
   const outlines = plan.sets.map((set) => outlineOf(set).map(at));
-  const frame = grow(
-    boxOf([...outlines.flat(), ...plan.sets.map((set) => at(set[3])), at(plan.regions.out)]),
-    14 * Math.max(zoom, 0.8),
+  const names = plan.sets.map(([center, , , planned], i) =>
+    layout === 'nested' ? at(planned) : nameCenter(sets[i], at(planned), at(center), outlines),
   );
+  const frame = grow(boxOf([...outlines.flat(), ...names, at(plan.regions.out)]), 14 * Math.max(zoom, 0.8));
   const canvas = new Canvas();
   // A nested set is also in those around it.
   const members = (key) =>
@@ -107,7 +120,7 @@ export const venn = kind((room, options) => {
   shade.forEach((key) => shadeRegion(canvas, members(key), outlines, frame, `${id}${room.width}`));
   outlines.forEach((outline, i) => {
     canvas.shape(outline, { color: SERIES[i], fill: !shade.length && SERIES[i], opacity: 0.14 });
-    canvas.text(at(plan.sets[i][3]), sets[i], { color: SERIES[i], size: 15 });
+    canvas.text(names[i], sets[i], { color: SERIES[i], ...NAME });
   });
   if (hasText(universe) || hasText(regions.out) || shade.includes('out')) canvas.rect(frame, { width: 1.3 });
   canvas.text(frame.slice(0, 2), universe, { at: 'ne', gap: 5, size: 15 });

@@ -44,9 +44,11 @@ function paintPoint(scene, view, flat, style) {
   const leaving = branches(canvas, point).filter((u, i, all) => all.findIndex((v) => distance(u, v) < 0.02) === i);
   const isVertex = leaving.some((u) => Math.abs(det(u, leaving[0])) > 0.15);
   const isCenter = scene.centers.some((center) => distance(view.px(center), point) < 0.7);
+  const isTip = canvas.tips.some((tip) => distance(tip, point) < 0.7);
   const highlighted = style.color || !style.label;
 
   if (style.mark ?? scene.mark) drawMark(canvas, point, style.mark ?? scene.mark, style.color);
+  else if (isTip && !leaving.length) canvas.dot(point, style.color, { radius: 2.6 });
   else if (!leaving.length) drawMark(canvas, point, 'cross', style.color);
   else if (isCenter || (isVertex && highlighted)) canvas.dot(point, style.color, { radius: 2.6 });
   else if (!isVertex) canvas.tick(point, leaving[0], 5, { color: style.color, width: 1.7 });

@@ -15,6 +15,7 @@ import {
 import { spotsAround } from '../core/labels.js';
 import { range } from '../core/numbers.js';
 import { checked } from '../core/options.js';
+import { isHidden, isOnSegment, polyhedronBody, revolutionBody, splitSegment } from './hidden.js';
 import { readStyle } from './scene.js';
 
 const ORIGIN = [0, 0, 0];
@@ -43,11 +44,15 @@ export function solidMethods(scene, pen, camera, used) {
     return step(step(center, camera.right, c), camera.front, -s);
   };
 
-  function edge(points, seen, { color, thin, bold, dashed }) {
+  // These fill up as the author draws and are read when the scene is painted, so the order of calls does not matter.
+  const [bodies, hiddenEdges, roundBases] = [[], [], []];
+  const hides = (point) => isHidden(point, bodies, camera.gaze);
+
+  const lineStyle = (seen, { color, thin, bold, dashed }) => ({ color, thin, bold, dashed, ...(seen ? {} : HIDDEN) });
+
+  function edge(points, seen, style) {
     const line = flat(points);
-    scene.add(line, ({ canvas, px }) =>
-      canvas.stroke(line.map(px), { color, thin, bold, dashed, ...(seen ? {} : HIDDEN) }),
-    );
+    scene.add(line, ({ canvas, px }) => canvas.stroke(line.map(px), lineStyle(seen, style)));
   }
 
   function surface(points, fill, opacity) {
@@ -60,26 +65,26 @@ export function solidMethods(scene, pen, camera, used) {
   function polyhedron(vertices, faceList, style) {
     used.add('flat');
     const middle = centroid(vertices);
-    const edges = new Map();
+    const [edges, planes] = [new Map(), []];
     for (const face of faceList) {
       const points = face.map((i) => vertices[i]);
       const raw = pairs([...points, points[0]])
         .map(([a, b]) => cross(a, b))
         .reduce(add);
       const normal = dot(raw, minus(centroid(points), middle)) < 0 ? times(raw, -1) : raw;
+      planes.push({ point: points[0], normal });
       if (faces(normal)) surface(points, style.fill, lighting(normal));
       for (const ends of pairs([...face, face[0]])) {
         const key = ends.toSorted().join();
         edges.set(key, { ends, seen: edges.get(key)?.seen || faces(normal) });
       }
     }
-    edges.forEach(({ ends, seen }) =>
-      edge(
-        ends.map((i) => vertices[i]),
-        seen,
-        style,
-      ),
-    );
+    bodies.push(polyhedronBody(vertices, planes));
+    edges.forEach(({ ends, seen }) => {
+      const points = ends.map((i) => vertices[i]);
+      if (!seen) hiddenEdges.push(points);
+      edge(points, seen, style);
+    });
     if (style.names) pen.points(style.names, vertices);
     if (style.label) pen.text(middle, style.label);
     return vertices;
@@ -103,6 +108,17 @@ export function solidMethods(scene, pen, camera, used) {
     pen.point(a, { mark: 'dot', color: 'red' });
   }
 
+  /** A solid that stands on the same circle covers the disc, and draws that circle itself with its far half dashed. */
+  function topDisc(center, r, rim, style) {
+    const outline = flat(rim);
+    scene.outlines.push(outline);
+    scene.add(outline, ({ canvas, px }) => {
+      if (roundBases.some((base) => distance(base.center, center) + Math.abs(base.r - r) < 1e-6)) return;
+      if (style.fill) canvas.fill(outline.map(px), style.fill, 0.12);
+      canvas.stroke(outline.map(px), lineStyle(true, style));
+    });
+  }
+
   /** A cylinder or a cone, between a lower and an upper radius. */
   function revolution([lower, upper], height, style) {
     used.add('round');
@@ -115,10 +131,9 @@ export function solidMethods(scene, pen, camera, used) {
     surface([...front.map((i) => rims[0][i]), ...front.map((i) => rims[1][i]).reverse()], style.fill, 0.24);
     if (first >= 0) [front[0], front.at(-1)].forEach((i) => edge([rims[0][i], rims[1][i]], true, style));
     if (lower) runsOf(rims[0], (i) => seen[i]).forEach((run) => edge(run.points, run.seen, style));
-    if (upper) {
-      surface(rims[1], style.fill, 0.12);
-      edge(rims[1], true, style);
-    }
+    if (upper) topDisc(centers[1], upper, rims[1], style);
+    if (lower) roundBases.push({ center: centers[0], r: lower });
+    bodies.push(revolutionBody(centers[0], [lower, upper], height));
     const level = upper ? 1 : 0;
     measure(centers[level], rims[level][0], style.radius, { dashed: !upper, at: upper ? 'n' : 's' });
     if (style.height && lower === upper) pen.dimension(rims[0][0], rims[1][0], { label: style.height, offset: -16 });
@@ -172,6 +187,17 @@ export function solidMethods(scene, pen, camera, used) {
     cone: (r, height, style) =>
       revolution(style?.flip ? [0, r] : [r, 0], height, readStyle(style, `${ROUND_STYLE} flip`, 'cone')),
 
+    section(points, given) {
+      const style = readStyle(given, 'fill', 'section');
+      const vertices = scene.list(points);
+      pen.polygon(vertices, { fill: style.fill, color: style.color, label: style.label, stroke: false });
+      scene.add([], ({ canvas, px }) =>
+        pairs([...vertices, vertices[0]])
+          .flatMap(([a, b]) => splitSegment(a, b, hides))
+          .forEach(({ state: hidden, ends }) => canvas.stroke(flat(ends).map(px), lineStyle(!hidden, style))),
+      );
+    },
+
     disc(point, r, given) {
       used.add('round');
       const style = readStyle(given, 'fill hidden radius', 'disc');
@@ -186,14 +212,15 @@ export function solidMethods(scene, pen, camera, used) {
       used.add('round');
       const style = readStyle(given, 'fill center radius parallels meridians axis half', 'sphere');
       const center = scene.at(style.center ?? ORIGIN);
+      if (style.half) roundBases.push({ center, r });
       // Longitude 0 faces the viewer, turned a little to the left so that its meridian is not a straight line.
       const at = (latitude, longitude) =>
         onCircle(step(center, UP, r * Math.sin(radians(latitude))), r * Math.cos(radians(latitude)), longitude - 110);
       // A sphere keeps a round outline even in cavalier perspective, which would stretch it.
       const round = (point) => camera.unproject(center, camera.upright(minus(point, center)));
-      const trace = (points, lineStyle) =>
+      const trace = (points, traceStyle) =>
         runsOf(points, (_, middle) => dot(minus(middle, center), camera.uprightGaze) < 0).forEach((run) =>
-          edge(run.points.map(round), run.seen, lineStyle),
+          edge(run.points.map(round), run.seen, traceStyle),
         );
       const outline = range(0, style.half ? 180 : 360, 2).map((degrees) =>
         camera.unproject(center, polar([0, 0], r, degrees)),
@@ -280,13 +307,22 @@ export function solidMethods(scene, pen, camera, used) {
         ticks = true,
         color = 'grey',
       } = checked(given, 'labels ticks color', 'axes');
+      const axisState = (point) =>
+        hiddenEdges.some((ends) => isOnSegment(point, ends)) ? 'edge' : hides(point) ? 'hidden' : 'seen';
       [x, y, z].forEach((length, axis) => {
-        const at = (value) => scene.project(ORIGIN.map((_, i) => (i === axis ? value : 0)));
+        const onAxis = (value) => ORIGIN.map((_, i) => (i === axis ? value : 0));
+        const at = (value) => scene.project(onAxis(value));
         scene.add([at(0), at(length)], ({ canvas, px }) => {
           const [start, end] = [px(at(0)), px(at(length))];
           const towards = unit(minus(end, start));
           const tip = step(end, towards, 12);
-          canvas.arrow([start, tip], { color, width: 1.3, head: 8 });
+          const runs = splitSegment(ORIGIN, onAxis(length), axisState);
+          // Along a hidden edge, the edge's own dashes show the axis.
+          for (const { state, ends } of runs.slice(0, -1).filter((run) => run.state !== 'edge'))
+            canvas.stroke(flat(ends).map(px), { color, width: 1.3, dashed: state === 'hidden' });
+          const last = runs.at(-1);
+          const from = last.state === 'edge' ? end : px(scene.project(last.ends[0]));
+          canvas.arrow([from, tip], { color, width: 1.3, head: 8, dashed: last.state === 'hidden' });
           if (ticks && length <= 15)
             range(1, length).forEach((value) => canvas.tick(px(at(value)), towards, 3, { color, width: 1.1 }));
           canvas.label(labels[axis], {}, spotsAround(tip, towards, 4));
