@@ -16,7 +16,8 @@ export function ProgressProvider({ storage = deviceStorage, children }) {
       storage,
       now: () => Date.now(),
       random: Math.random,
-      painted,
+      // The first frame marks an answer, and the second scrolls to its verdict.
+      painted: () => painted().then(painted),
       onTrouble: (trouble) => showToast(strings.storage[trouble]),
     }),
   );
