@@ -113,3 +113,11 @@ test('the conversion table puts each digit in its column', () => {
   assert.deepEqual(table.aliases.slice(5), ['kL', 'hL', 'daL', 'L']);
   assert.deepEqual(table.rows.map(read), ['_____0,4__', '______400']);
 });
+
+test('a multiplier is rounded as finely as its rate', () => {
+  const { results } = explain('percentages', solve('percentages', { mode: 'change', from: '300', to: '301' }));
+  assert.deepEqual(
+    results.map(({ text }) => short(text).split('≈ ')[1]),
+    ['+0,33 \\%', '1,0033'],
+  );
+});

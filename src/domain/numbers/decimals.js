@@ -1,8 +1,6 @@
 import { absolute, floorRoot } from './exact.js';
 import { isSurd, overOneDenominator } from './surd.js';
 
-const USUAL_PLACES = 2;
-
 /** A decimal is `{ scaled, places }`: the BigInt `scaled` divided by 10^places. Null when the digits never end. */
 export function toDecimal({ s, n, d }) {
   if (d === 1n) return { scaled: s * n, places: 0 };
@@ -25,9 +23,9 @@ function scaleAndRound(value, scale) {
   return top < 0n ? (top - bottom + 1n) / bottom : top / bottom;
 }
 
-/** A fraction or a surd, not zero, rounded exactly: to the hundredth, or further until two digits are significant. */
-export function roundForDisplay(value) {
-  for (let places = USUAL_PLACES; ; places += 1) {
+/** A fraction or a surd, not zero, rounded exactly: to `least` places, or further until two digits are significant. */
+export function roundForDisplay(value, least = 2) {
+  for (let places = least; ; places += 1) {
     const scaled = scaleAndRound(value, 10n ** BigInt(places));
     if (absolute(scaled) >= 10n) return { scaled, places };
   }

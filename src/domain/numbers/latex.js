@@ -129,21 +129,22 @@ export function surdTerms(value) {
 
 export const asSurd = (value) => sum(...surdTerms(value));
 
-export const rounded = (value) => writeDecimal(roundForDisplay(value));
+export const rounded = (value, places) => writeDecimal(roundForDisplay(value, places));
 
 /** What helps after the exact form `written`: ` = 0,75`, ` \approx 4,47` or nothing. */
-export function decimalTail(value, written, unit = '') {
+export function decimalTail(value, written, unit = '', places) {
   if (!isSurd(value)) {
     if (isWhole(value) || !hasFraction(written)) return '';
     const decimal = toDecimal(value);
     const isShort = decimal && (decimal.places <= LONGEST_HELPFUL_DECIMAL || absolute(decimal.scaled) < 1000n);
     if (isShort) return ` = ${writeDecimal(decimal)}${unit}`;
   }
-  return ` \\approx ${rounded(value)}${unit}`;
+  return ` \\approx ${rounded(value, places)}${unit}`;
 }
 
 /** The exact form, then the decimal where that helps. */
-export const exactly = (value, written, unit = '') => written + unit + decimalTail(value, written, unit);
+export const exactly = (value, written, unit = '', places) =>
+  written + unit + decimalTail(value, written, unit, places);
 
 /** A number, or a simple fraction, as plain text. */
 export const toPlain = (latex) =>

@@ -16,6 +16,8 @@ import {
 import { BLANK, resultRow } from './phrases.js';
 
 const PERCENT = '\\,\\%';
+// As fine as a rate rounded to the hundredth.
+const MULTIPLIER_PLACES = 4;
 
 const sayRate = (latex) => `$${latex}${PERCENT}$`;
 
@@ -140,5 +142,5 @@ export function results({ values: { result, multiplier }, mode }, write) {
     mode === 'change'
       ? resultRow('change', signedRate(result, write))
       : resultRow(mode === 'apply' ? 'newValue' : 'result', exactly(result, write(result)));
-  return [main, resultRow('multiplier', exactly(multiplier, write(multiplier)))];
+  return [main, resultRow('multiplier', exactly(multiplier, write(multiplier), '', MULTIPLIER_PLACES))];
 }
