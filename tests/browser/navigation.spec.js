@@ -162,6 +162,16 @@ test('without Skia, a still of the robot stands in', async ({ page }) => {
     .toBeGreaterThan(0);
 });
 
+test('text does not wait for its font', async ({ page }) => {
+  await page.route(/\.ttf$/, () => {});
+  await page.goto('/', { waitUntil: 'commit' });
+  await expect(heading(page, 'Choose your grade')).toBeVisible();
+  const faces = await page.evaluate(() =>
+    [...document.fonts].filter(({ family }) => family.includes('Nunito')).map(({ display }) => display),
+  );
+  expect(faces).toEqual(['swap', 'swap']);
+});
+
 test('under reduced motion the robot keeps still', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto('/');
