@@ -1,7 +1,7 @@
 /** The names of the letters, in IPA. espeak-ng would take some for words, and make liaisons with them. */
 // prettier-ignore
 const NAMES = {
-  a: 'ˈa', b: 'bˈe', c: 'sˈe', d: 'dˈe', e: 'ˈə', f: 'ˈɛf', g: 'ʒˈe', h: 'ˈaʃ', i: 'ˈi', j: 'ʒˈi', k: 'kˈa', l: 'ˈɛl',
+  a: 'ˈa', b: 'bˈe', c: 'sˈe', d: 'dˈe', e: 'ˈœ', f: 'ˈɛf', g: 'ʒˈe', h: 'ˈaʃ', i: 'ˈi', j: 'ʒˈi', k: 'kˈa', l: 'ˈɛl',
   m: 'ˈɛm', n: 'ˈɛn', o: 'ˈo', p: 'pˈe', q: 'kˈy', r: 'ˈɛʁ', s: 'ˈɛs', t: 'tˈe', u: 'ˈy', v: 'vˈe', w: 'dubləvˈe',
   x: 'ˈiks', y: 'iɡʁˈɛk', z: 'zˈɛd',
 };
@@ -16,8 +16,11 @@ export function areLetters(token, before, after) {
   return /^([A-Z]( [A-Z])*|[b-xz])$/.test(token) && !after.startsWith('’');
 }
 
-// Run together, « O I » is heard as « oui », and the E of « R E » or « E B C » is swallowed.
-const NEEDS_GAPS = /[ABCDEGIJKOPQTUVW] [EI]|E(?! F)/;
+// Run together, « O I » is heard as « oui », J as G, and the E of « R E » is swallowed.
+const NEEDS_GAPS = /[ABCDEGIJKOPQTUVW] I|^[AO] J|^S [AO]$|R E$|^E(?! F)/;
+
+/** Names that would be heard as a word or as another name: « assez », R O F, O E B C. */
+const WHOLE_NAMES = { 'A C': 'ˈaːsˈeː', 'R E F': 'ˈɛʁˈəˈɛf', 'E B C': 'ˈø bˈe sˈe' };
 
 /**
  * The voice slips a consonant into a space that comes before a vowel, so a name's letters are run together, and
@@ -25,10 +28,11 @@ const NEEDS_GAPS = /[ABCDEGIJKOPQTUVW] [EI]|E(?! F)/;
  */
 export function pronounceLetters(token, before, after) {
   const names = token.split(' ').map((letter) => NAMES[letter.toLowerCase()]);
-  const hasGaps = NEEDS_GAPS.test(token);
-  const ipa = hasGaps ? names.join('” “').replaceAll('ə', 'ø') : names.join('');
+  const hasGaps = !WHOLE_NAMES[token] && NEEDS_GAPS.test(token);
+  const ipa = hasGaps ? names.join('” “').replaceAll('œ', 'ø') : (WHOLE_NAMES[token] ?? names.join(''));
   if (hasGaps && names.length > 1) return `“${ipa}${after ? '”' : ''}`;
   if (!ipa.startsWith('ˈ')) return ipa;
   if (/\ben $/.test(before)) return `n${ipa}`;
-  return /(\d|\bet) $/.test(before) ? JOINED + ipa : ipa;
+  if (/\ba $/.test(before) && token.startsWith('A')) return `${JOINED}, ${ipa}`;
+  return /(\d|\bet|segment) $/.test(before) ? JOINED + ipa : ipa;
 }

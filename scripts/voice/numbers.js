@@ -5,6 +5,7 @@ import { FEMININE_NOUNS } from './lexicon.js';
 const FEMININE = new RegExp(`^(${FEMININE_NOUNS.join('|')})s?$`);
 const SINGULAR_NOUN = /^(an|angle|élève|étage|euro|hect\p{L}+)$/u;
 const PLURAL_NOUN = /^(?!(plus|moins|puis|dans|sans|mais|alors|après|vers|les|des|ces|ses|aux|tous)$)\p{L}+[sx]$/u;
+const NUMBER_WORDS = { six: '6', sept: '7', dix: '10' };
 const TAKES_LIAISON = /^(?!onz)([aeiouâéèêîô]|heure|habitant|hect)/;
 
 /** What a number's last sound becomes before a noun that begins with a vowel: « six euros », « vingt ans ». */
@@ -25,18 +26,47 @@ function beforeNoun(ipa, noun) {
   return liaison ? ipa.replace(...liaison) : ipa;
 }
 
-/** Said lightly, the 2 of « moins 2 x » is heard as « de », and the 1 of « fois 1 demi » as « en ». */
-function sharpen(ipa, before, nextWord) {
-  if (ipa === 'dˈø' && nextWord === 'moins' && before.endsWith('égale ')) return `${JOINED}, “dˈøː”`;
-  if (ipa === 'dˈø' && nextWord && (/(moins|égale) $/.test(before) || nextWord === 'puissance')) return '“dˈøː”';
-  return ipa === 'ˈœ̃' && nextWord && before.endsWith('fois ') ? 'ˈɛ̃' : ipa;
+/** Numbers that the voice blurs into their neighbours, and what is heard. Each pattern is matched on « … [number] … ». */
+const BLURRED = [
+  /(moins|égale) \[2\] /, // « moins de x »
+  /\[2\] neuvièmes/, // « deuxième »
+  /\] puissance/, // « dispuissance », « cette puissance »
+  /\[1\] (moins|plus|fois)/, // the 1 is lost
+  /\[7\] (\S+ièmes|fois|et|du)\b/, // « cette fois », « c’est et »
+  /\[(6|10)\] (carreaux|virages)/, // « dit carreau », « sivirage »
+  /\[17\]$/, // « dix et »
+];
+
+const isBlurred = (place) => BLURRED.some((pattern) => pattern.test(place));
+
+const setApart = (ipa) => `“${ipa === 'dˈø' ? 'dˈøː' : ipa}”`;
+
+function sharpen(ipa, place) {
+  if (/égale \[2\] moins/.test(place)) return `${JOINED}, ${setApart(ipa)}`;
+  // The two s would merge, and leave « puissant 6 ».
+  if (/puissance \[[567]\]/.test(place)) return `${JOINED}, ${ipa}`;
+  if (isBlurred(place)) return setApart(ipa);
+  // In two words, 180 is heard as « son 80 ».
+  if (place.includes('[180]')) return ipa.replace(' ', '');
+  // Said lightly, the 1 of « fois 1 demi » or « 1,2 » is heard as « en ».
+  if (/fois \[1\] |\[1,|\S \[1\]$/.test(place)) return ipa.replace(/^ˈœ̃(?!n)/, 'ˈɛ̃');
+  // Without its last e, the 15 of « 15 centimètres » is heard as « qu’un ».
+  return /\] (s|c[ei])/.test(place) ? ipa.replace(/z$/, 'zə') : ipa;
 }
 
 /** A number such as 7,031 in IPA. Its ending changes only before a noun: « six mètres », but « six plus deux ». */
-export function pronounceNumber(number, before, nextWord = '') {
+export function pronounceNumber(number, before, after) {
   const [whole, decimals] = number.split(',');
   const groups = decimals ? [whole, 'virgule', ...decimals.match(/0|[1-9]\d*/g)] : [whole];
   const ipa = groups.map((group) => espeak(group)).join(' ');
-  const isNoun = [FEMININE, SINGULAR_NOUN, PLURAL_NOUN].some((pattern) => pattern.test(nextWord));
-  return sharpen(isNoun ? beforeNoun(ipa, nextWord) : ipa, before, nextWord);
+  const nextWord = after.match(/^ (\p{L}+)/u)?.[1] ?? '';
+  const isExponent = before.endsWith('puissance ');
+  const isCount = !isExponent && [FEMININE, SINGULAR_NOUN, PLURAL_NOUN].some((pattern) => pattern.test(nextWord));
+  return sharpen(isCount ? beforeNoun(ipa, nextWord) : ipa, `${before}[${number}]${after}`);
+}
+
+/** A number written as a word, where it would be blurred. Elsewhere espeak-ng can be trusted with it. */
+export function pronounceNumberWord(word, before, after) {
+  const number = Object.hasOwn(NUMBER_WORDS, word) && NUMBER_WORDS[word];
+  return number && isBlurred(`${before}[${number}]${after}`) ? pronounceNumber(number, before, after) : undefined;
 }

@@ -1,7 +1,7 @@
 import { espeak } from './espeak.js';
 import { areLetters, JOINED, pronounceLetters } from './letters.js';
 import { RESPELLINGS, WORDS } from './lexicon.js';
-import { pronounceNumber } from './numbers.js';
+import { pronounceNumber, pronounceNumberWord } from './numbers.js';
 
 // espeak-ng reads each clause with this word in place of those that it would get wrong, so that the rest keeps
 // its liaisons and its stress.
@@ -33,11 +33,15 @@ function soundsItsS(before, after) {
 /** The IPA of a number or a word, or undefined where espeak-ng can be trusted. */
 function correct(token, before, after) {
   const word = token.toLowerCase();
-  if (/^\d/.test(token)) return pronounceNumber(token, before, after.match(/^ (\p{L}+)/u)?.[1]);
+  if (/^\d/.test(token)) return pronounceNumber(token, before, after);
   if (areLetters(token, before, after)) return pronounceLetters(token, before, after);
   if (word === 'plus') return soundsItsS(before, after) ? 'plˈys' : undefined;
+  if (word === 'pi' && before.endsWith('pour ')) return '“pˈi”';
+  // Before « cent », « moins » is heard as « mois ».
+  if (word === 'moins' && /^ 1\d\d\b/.test(after)) return 'mwˈœ̃';
   if (word === 'son' && /^ [aeioué]/.test(after)) return 'sɔ̃n';
-  return [word, word.replace(/s$/, '')].flatMap((form) => (Object.hasOwn(WORDS, form) ? WORDS[form] : []))[0];
+  const listed = [word, word.replace(/s$/, '')].find((form) => Object.hasOwn(WORDS, form));
+  return listed ? WORDS[listed] : pronounceNumberWord(word, before, after);
 }
 
 function pronounceClause(clause) {

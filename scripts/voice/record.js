@@ -7,6 +7,7 @@ import { findChapters } from '../course/paths.js';
 import { readSoundChapter } from '../course/readChapter.js';
 import { clipsOf, hashOf, readManifest, recordedNames, writeManifest } from './clips.js';
 import { encodeClip } from './encode.js';
+import { sayInPhrases } from './phrases.js';
 import { pronounce } from './pronounce.js';
 import { SETTINGS } from './settings.js';
 
@@ -66,7 +67,7 @@ async function record(clips) {
   const start = Date.now();
   for (const [index, { label, folder, name, phonemes, hashes }] of clips.entries()) {
     try {
-      encodeClip(await synthesise(phonemes), join(folder, name));
+      encodeClip(await sayInPhrases(phonemes, synthesise), join(folder, name));
       // Noted after each clip, so that an interrupted run resumes where it stopped.
       writeManifest(folder, { ...readManifest(folder), [name]: hashes });
       const minutes = (((Date.now() - start) / (index + 1)) * (clips.length - index - 1)) / 60_000;

@@ -3,7 +3,9 @@ export const SETTINGS = {
   model: 'onnx-community/Kokoro-82M-v1.0-ONNX',
   precision: 'fp32',
   voice: 'ff_siwis',
-  speed: 0.95,
+  speed: 0.9,
+  pauses: { start: 0.1, '.': 0.35, ':': 0.25, ';': 0.15 }, // seconds
   loudness: -18, // LUFS
+  maxTruePeak: -1, // dBFS
   mp3Quality: 8, // LAME's variable rate, from 0 (largest) to 9
 };

@@ -16,6 +16,8 @@ const LINES = [
   ['Il y a 12 500 habitants.', 'Il y a 12500 habitants.'],
   ['Chacun a 6,40 €.', 'Chacun a 6 euros 40.'],
   ['Chacun a 3,05 €.', 'Chacun a 3,05 euros.'],
+  ['La série 12 ; 3,5 ; 20 ; 7.', 'La série 12, puis 3,5, puis 20, puis 7.'],
+  ['Il en a 3 ; 2 sont verts.', 'Il en a 3 ; 2 sont verts.'],
   ['Le côté adjacent $[UV]$.', 'Le côté adjacent U V.'],
   ['Combien mesure $[AC]$ ?', 'Combien mesure le segment A C ?'],
   ['Le milieu de $[AB]$.', 'Le milieu du segment A B.'],

@@ -167,7 +167,7 @@ questions:
   - id: traduire-programme
     section: programmes
     prompt: |
-      On choisit un nombre $x$. On ajoute 7, on double le résultat, puis on retire $x$. Qu'obtient-on ?
+      On choisit un nombre $x$. On ajoute 7, on double le résultat, puis on retire $x$. Quelle expression obtient-on ?
     right: $x + 14$
     wrong:
       - choice: $x + 7$
@@ -180,5 +180,5 @@ questions:
         mistake: |
           $2x - x$ ne vaut pas 2, mais $x$ : on retire une fois $x$ à deux fois $x$.
     explanation: |
-      Le double de la somme $x + 7$ est $2x + 14$. En retirant $x$, il reste $x + 14$.
+      Le double de la somme $x + 7$ vaut $2x + 14$. En retirant $x$, il reste $x + 14$.
     check: 2(x + 7) - x

@@ -111,7 +111,7 @@ questions:
         mistake: |
           Après $-2x = 8$, tu as ajouté 2. Or $-2$ multiplie $x$ : on divise par $-2$.
     explanation: |
-      On soustrait 6 aux deux membres : $-2x = 8$. On les divise par $-2$ : $x = -4$.
+      On soustrait le nombre 6 aux deux membres : $-2x = 8$. On les divise par $-2$ : $x = -4$.
     check:
       solve: -2x + 6 = 14
   - id: traduire-achat

@@ -35,7 +35,7 @@ questions:
         mistake: |
           Tu as compté les carreaux. En hauteur, chacun représente 2 m.
     explanation: |
-      On part de 4 sur l'axe du temps et on monte jusqu'à la courbe. On lit 6 mètres sur l'axe vertical.
+      On part de 4 sur l'axe du temps et on monte jusqu'à la courbe. Sur l'axe vertical, on lit une hauteur de 6 mètres.
     unchecked: read on the figure
   - id: valeur-finale
     section: variables
@@ -92,7 +92,7 @@ questions:
         mistake: |
           Le graphique est une droite, mais le terme 1 l'empêche de passer par l'origine.
     explanation: |
-      Il y a proportionnalité quand on multiplie toujours par un même nombre, sans rien ajouter. C'est le cas de $y = 1,5x$.
+      Il y a proportionnalité quand on multiplie toujours par un même nombre, sans rien ajouter. Dans la formule $y = 1,5x$, ce nombre est 1,5.
     check:
       test: X(2) = 2 \times X(1) \land X(3) = 3 \times X(1)
   - id: boucle-simple
@@ -170,7 +170,7 @@ questions:
         mistake: |
           Tu as oublié l'appui sur la touche B.
     explanation: |
-      Le score part de zéro. Les trois appuis sur A le font monter à 12. La touche B le double : il vaut 24.
+      Au départ, le score vaut zéro. Les trois appuis sur A le font monter à 12. La touche B le double : il vaut 24.
     check: (0 + 4 + 4 + 4) \times 2
   - id: expression-du-script
     section: suivre

@@ -128,12 +128,12 @@ questions:
         mistake: |
           Tu as inversé les deux fractions. La première ne change pas.
     explanation: |
-      On garde la première fraction et on la multiplie par l'inverse de la deuxième : $\frac{2}{9} \times \frac{7}{5} = \frac{14}{45}$.
+      On garde la première fraction et on la multiplie par l'inverse de la deuxième. Le calcul devient $\frac{2}{9} \times \frac{7}{5} = \frac{14}{45}$.
     check: \frac{2}{9} \div \frac{5}{7}
   - id: somme-au-numerateur
     section: simplifier
     prompt: |
-      Une fraction a pour numérateur $4 + 6$ et pour dénominateur $4 + 11$. À quoi est-elle égale ?
+      Une fraction a pour numérateur $4 + 6$ et pour dénominateur $4 + 11$. Combien vaut cette fraction ?
     right: $\frac{2}{3}$
     wrong:
       - choice: $\frac{6}{11}$

@@ -150,7 +150,7 @@ questions:
         mistake: |
           Tu as divisé 30 par 6 et 42 par 7. Il faut diviser par le même nombre.
     explanation: |
-      $30 = 2 \times 3 \times 5$ et $42 = 2 \times 3 \times 7$. On simplifie par 2 et par 3 : il reste $\frac{5}{7}$.
+      $30 = 2 \times 3 \times 5$. De même, $42 = 2 \times 3 \times 7$. On simplifie par 2 et par 3 : il reste $\frac{5}{7}$.
     check:
       value: \frac{30}{42}
       form: irreducible

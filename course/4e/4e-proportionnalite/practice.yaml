@@ -132,7 +132,7 @@ questions:
   - id: energie-radiateur
     section: grandeurs-composees
     prompt: |
-      Un radiateur de 1 500 watts fonctionne pendant 4 heures. Quelle énergie consomme-t-il, en kilowattheures ?
+      La puissance d'un radiateur vaut 1 500 watts. Il fonctionne pendant 4 heures. Quelle énergie consomme-t-il, en kilowattheures ?
     right: $6$
     wrong:
       - choice: $6 000$

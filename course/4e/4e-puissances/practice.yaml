@@ -52,7 +52,7 @@ questions:
         mistake: |
           Tu as mis trois zéros après la virgule. C'est le 1 qui doit être au troisième rang.
     explanation: |
-      $10^{-3}$ est l'inverse de mille, c'est-à-dire un millième. Le 1 est au troisième rang après la virgule.
+      $10^{-3}$ est l'inverse du nombre mille, c'est-à-dire un millième. Le 1 est au troisième rang après la virgule.
     check: 10^{-3}
   - id: cube-negatif
     section: priorites
@@ -183,6 +183,6 @@ questions:
         mistake: |
           Tu as compté les deux zéros de 98 500. Or $10^2$ ne vaut que 100.
     explanation: |
-      98 500 est proche de cent mille, qui s'écrit avec un 1 suivi de cinq zéros. L'ordre de grandeur est $10^5$.
+      98 500 vaut presque cent mille, qui s'écrit avec un 1 suivi de cinq zéros. L'ordre de grandeur est $10^5$.
     check:
       test: 98500 \div 2 < X \land X < 98500 \times 2

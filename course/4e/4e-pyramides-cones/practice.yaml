@@ -127,7 +127,7 @@ questions:
         mistake: |
           Tu as pris $2 \times 3$ au lieu de $3^2$ dans l'aire de la base.
     explanation: |
-      Le rayon mesure 3 cm, donc la base a pour aire $9\pi$ cm². En multipliant par 7 et en divisant par 3, on obtient $21\pi$ cm³.
+      Le rayon mesure 3 cm, donc l'aire de la base, en cm², vaut $9 \times \pi$. On multiplie par 7, puis on divise par 3. Le volume, en cm³, vaut $21 \times \pi$.
     check: \pi \times (6/2)^2 \times 7 / 3
   - id: angle-secteur
     section: patron-cone
@@ -164,7 +164,7 @@ questions:
         mistake: |
           Tu as divisé l'aire de la base par 2, alors que c'est un rectangle.
     explanation: |
-      La hauteur est $[SO]$, perpendiculaire à la base. L'aire de la base vaut 48 cm², donc le volume est $48 \times 12 \div 3 = 192$ cm³.
+      La hauteur est $[SO]$, perpendiculaire à la base. L'aire de la base vaut 48 cm². On calcule $48 \times 12 \div 3$ : le volume vaut 192 cm³.
     check: 8 \times 6 \times 12 / 3
   - id: retrouver-hauteur
     section: volume-pyramide

@@ -3,7 +3,7 @@ questions:
   - id: cote-du-carre
     section: racine-carree
     prompt: |
-      Un carré a une aire de 144 cm². Combien mesure son côté ?
+      L'aire d'un carré vaut 144 cm². Combien mesure son côté ?
     right: 12 cm
     wrong:
       - choice: 72 cm

@@ -125,7 +125,7 @@ questions:
         mistake: |
           Tu as multiplié les deux premiers nombres, puis ajouté le dernier au lieu de multiplier.
     explanation: |
-      Il y a trois facteurs négatifs. Trois est impair, donc le produit est négatif. Comme $2 \times 3 \times 5 = 30$, il vaut $-30$.
+      Il y a trois facteurs négatifs. Trois est un nombre impair, donc le produit est négatif. Comme $2 \times 3 \times 5 = 30$, il vaut $-30$.
     check: (-2) \times (-3) \times (-5)
   - id: priorite-produit
     section: priorites

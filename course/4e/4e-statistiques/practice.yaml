@@ -108,7 +108,7 @@ questions:
         mistake: |
           Tu as divisé $10 + 20$ par 5. Multiplie d'abord chaque score par son effectif.
     explanation: |
-      Noé marque $3 \times 10 + 2 \times 20 = 70$ points en 5 lancers. Sa moyenne est $70 \div 5 = 14$.
+      Noé marque $3 \times 10 + 2 \times 20 = 70$ points. Il a fait 5 lancers. Sa moyenne est $70 \div 5 = 14$.
     check: \mean(10 ; 10 ; 10 ; 20 ; 20)
   - id: formule-somme
     section: tableur

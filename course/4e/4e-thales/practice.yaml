@@ -165,7 +165,7 @@ questions:
         mistake: |
           Tu as multiplié 6 par 8 au lieu de 6 par 12 dans le produit en croix.
     explanation: |
-      $OI$ vaut les trois quarts de $OA$. Si $OJ$ vaut les trois quarts de 12 cm, soit 9 cm, la réciproque du théorème de Thalès s'applique.
+      La longueur $OI$ vaut les trois quarts de $OA$. Si $OJ$ vaut les trois quarts de 12 cm, soit 9 cm, la réciproque du théorème de Thalès s'applique.
     check:
       solve: 6/8 = x/12
   - id: rapport-depuis-aires

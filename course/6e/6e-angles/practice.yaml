@@ -185,5 +185,5 @@ questions:
         mistake: |
           Tu n'as enlevé que l'angle de $40°$.
     explanation: |
-      Les trois angles forment un angle plat. Les deux angles connus font $95°$ ensemble. Il reste $180° - 95° = 85°$.
+      Les trois angles forment un angle plat. Les deux angles connus font $95°$ ensemble. On calcule $180° - 95° = 85°$.
     check: 180° - 40° - 55°

@@ -34,7 +34,7 @@ questions:
         mistake: |
           Tu as multiplié par 100. « Pour cent » veut dire « divisé par 100 ».
     explanation: |
-      Sept pour cent, c'est sept centièmes. Ce nombre s'écrit 0,07.
+      Sept pour cent, c'est sept fois un centième. Ce nombre s'écrit 0,07.
     check: \frac{7}{100}
   - id: reste-de-tarte
     section: meme-denominateur
@@ -142,7 +142,7 @@ questions:
         mistake: |
           Tu as compté les élèves qui ne viennent pas à pied.
     explanation: |
-      Un pour cent de 600, c'est 6. Trente pour cent, c'est 30 fois plus : 180 élèves.
+      Un pour cent de 600 élèves, cela fait 6 élèves. Trente pour cent, c'est 30 fois plus : 180 élèves.
     check: \frac{30}{100} \times 600
   - id: demi-moins-cinquieme
     section: petits-denominateurs

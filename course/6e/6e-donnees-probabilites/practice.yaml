@@ -148,7 +148,7 @@ questions:
         mistake: |
           C'est la probabilité d'un seul secteur. Deux secteurs portent un A.
     explanation: |
-      2 secteurs sur 5 portent un A. Chaque secteur représente un cinquième, soit 20 %. La probabilité est donc 40 %.
+      2 secteurs sur 5 portent la lettre A. Chaque secteur représente un cinquième, soit 20 %. La probabilité est donc 40 %.
     check: \frac{2}{5}
   - id: sans-memoire
     section: repeter
@@ -185,5 +185,5 @@ questions:
         mistake: |
           Tu as pris 5 chances sur 6. Une seule face porte le 5.
     explanation: |
-      On a une chance sur six d'obtenir 5. On s'attend donc à environ un sixième des 600 lancers, soit environ 100 fois.
+      Pour obtenir 5, on a une chance sur six. On s'attend donc à environ un sixième des 600 lancers, soit environ 100 fois.
     check: 600 \times \frac{1}{6}

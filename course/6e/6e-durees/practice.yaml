@@ -89,7 +89,7 @@ questions:
         mistake: |
           Tu as fait des paquets de 10 minutes au lieu de 60.
     explanation: |
-      Deux heures font 120 minutes. Il reste 32 minutes, car $152 - 120 = 32$. Le film dure 2 h 32 min.
+      Deux heures font 120 minutes. On calcule $152 - 120 = 32$ : il reste 32 minutes. Le film dure 2 h 32 min.
     check:
       value: 152
       unit: min

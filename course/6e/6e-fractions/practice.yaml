@@ -40,7 +40,7 @@ questions:
   - id: ecriture-decimale
     section: quotient
     prompt: |
-      Quelle est l'écriture décimale de $\frac{7}{2}$ ?
+      Quelle est l'écriture décimale de la fraction $\frac{7}{2}$ ?
     right: $3,5$
     wrong:
       - choice: $7,2$
@@ -91,7 +91,7 @@ questions:
         mistake: |
           Tu as compté les parts de tout le dessin. Le dénominateur est le nombre de parts dans une seule unité.
     explanation: |
-      L'unité est partagée en 3 parts égales. Le point M est à 5 parts de zéro : son abscisse est $\frac{5}{3}$.
+      L'unité est partagée en 3 parts égales. Le point M est à 5 parts de l'origine : son abscisse est $\frac{5}{3}$.
     unchecked: read on the figure
   - id: la-plus-grande
     section: comparer

@@ -114,7 +114,7 @@ questions:
   - id: bassin
     section: calculer-disque
     prompt: |
-      Voici un bassin rond de centre $O$. Quel est son périmètre ? Prends 3,14 pour $\pi$.
+      Voici un bassin rond de centre $O$. Quel est son périmètre ? Prends 3,14 comme valeur du nombre $\pi$.
     figure: bassin
     right: Environ 18,84 m
     wrong:

@@ -55,7 +55,7 @@ questions:
         mistake: |
           Tu as pris 4 fois l'étape 1. Or on n'ajoute que 2 carreaux par étape.
     explanation: |
-      Les étapes comptent 3, 5, puis 7 carreaux. On en ajoute 2 à chaque fois : l'étape 4 compte 9 carreaux.
+      On compte 3 carreaux, puis 5, puis 7. On en ajoute 2 à chaque fois : à l'étape 4, il y en a 9.
     check: 3 + 3 \times 2
   - id: balance-billes
     section: balance
@@ -113,7 +113,7 @@ questions:
         mistake: |
           Après la boucle, il reste un bloc à exécuter.
     explanation: |
-      Dans la boucle, le lutin avance 5 fois de 20 pas, soit 100 pas. Ensuite, il avance une seule fois de 30 pas. Total : 130 pas.
+      Dans la boucle, le lutin avance 5 fois de 20 pas, ce qui fait 100 pas. Ensuite, il avance une seule fois de 30 pas. Au total, il avance donc sur 130 pas.
     check: 5 \times 20 + 30
   - id: filles-garcons
     section: total-et-ecart

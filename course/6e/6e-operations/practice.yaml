@@ -34,7 +34,7 @@ questions:
         mistake: |
           Les chiffres n'ont glissé que d'un rang : tu as multiplié par 10.
     explanation: |
-      Chaque chiffre glisse de deux rangs vers la gauche. Les 7 unités deviennent 7 centaines, et les 5 dixièmes deviennent 5 dizaines : cela fait 750.
+      Chaque chiffre glisse de deux rangs vers la gauche. Les 7 unités deviennent 7 centaines, et les 5 dixièmes deviennent 5 dizaines. Le résultat est 750.
     check: 7,5 \times 100
   - id: somme
     section: additionner

@@ -5,6 +5,7 @@ const QUANTITY = new RegExp(`(\\d+(?:,\\d+)?)\\s?(${UNIT})`, 'g');
 const LEADING_UNIT = new RegExp(`^\\s(${UNIT})`);
 const NAMED_UNIT = new RegExp(`(\\b(?:en|de|des|les) )(${UNIT})`, 'g');
 const PRICE = /\b([1-9]\d*),([1-9]\d)\s?€/g;
+const SERIES = /\d+(?:,\d+)?(?:\s;\s\d+(?:,\d+)?){2,}/g;
 const CELL_RANGE = /^=(SOMME|MOYENNE|MEDIANE|MAX|MIN)\(([A-Z]\d+):([A-Z]\d+)\)$/;
 
 // « le côté [AB] » is said « le côté A B », not « le côté le segment A B ».
@@ -20,6 +21,8 @@ const speakProse = (text, before) =>
   text
     .replace(/(\d)\u00a0(?=\d{3}(?!\d))/g, '$1')
     .replace(/(\d\s(?:h|min)\s)0(?=\d)/g, '$1')
+    // With only a pause between them, 20 and 7 would be heard as 27.
+    .replace(SERIES, (series) => series.replace(/\s;\s/g, ', puis '))
     .replace(PRICE, (_, euros, cents) => `${euros} ${speakUnit('€', euros)} ${cents}`)
     .replace(LEADING_UNIT, (whole, unit) => (before ? ` ${speakUnit(unit, before)}` : whole))
     .replace(QUANTITY, (_, amount, unit) => `${amount} ${speakUnit(unit, amount)}`)
