@@ -3,7 +3,17 @@ import { existsSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { Launcher } from 'chrome-launcher';
 
-const installed = () => Launcher.getFirstInstallation() ?? [chromium.executablePath()].find(existsSync);
+function systemBrowser() {
+  try {
+    return Launcher.getFirstInstallation();
+  } catch (error) {
+    // On Linux, this is how chrome-launcher says that it found none.
+    if (error.code !== 'ERR_LAUNCHER_PATH_NOT_SET') throw error;
+    return undefined;
+  }
+}
+
+export const installedBrowser = () => systemBrowser() ?? [chromium.executablePath()].find(existsSync);
 
 function install() {
   const run = (command, ...words) => execFileSync(command, words, { stdio: 'inherit' });
@@ -13,11 +23,11 @@ function install() {
   } else {
     run(process.execPath, 'node_modules/@playwright/test/cli.js', 'install', 'chromium');
   }
-  return installed();
+  return installedBrowser();
 }
 
 /** Launch options for Chrome or Chromium: the one that CHROME_PATH names, one that is installed, or a new one. */
 export const launchOptions = () => ({
-  executablePath: installed() ?? install(),
+  executablePath: installedBrowser() ?? install(),
   args: ['--disable-gpu', '--disable-quic'],
 });
