@@ -1,6 +1,6 @@
 /** Words that espeak-ng gets wrong. A final s is optional. */
 export const WORDS = {
-  centième: 'sɑ̃tjˈɛm',
+  centième: 'sˈɑ̃tjˈɛːm', // said lightly, it is heard as « centime »
   cosinus: 'kosinˈys',
   ferry: 'feʁˈi',
   huitième: 'yitjˈɛm',

@@ -5,7 +5,8 @@ import { FEMININE_NOUNS } from './lexicon.js';
 const FEMININE = new RegExp(`^(${FEMININE_NOUNS.join('|')})s?$`);
 const SINGULAR_NOUN = /^(an|angle|élève|étage|euro|hect\p{L}+)$/u;
 const PLURAL_NOUN = /^(?!(plus|moins|puis|dans|sans|mais|alors|après|vers|les|des|ces|ses|aux|tous)$)\p{L}+[sx]$/u;
-const NUMBER_WORDS = { six: '6', sept: '7', dix: '10' };
+const MEASURE = /^(fois|tiers|minutes|.*mètres|.*litres|.*grammes)$/;
+const NUMBER_WORDS = { deux: '2', six: '6', sept: '7', dix: '10' };
 const TAKES_LIAISON = /^(?!onz)([aeiouâéèêîô]|heure|habitant|hect)/;
 
 /** What a number's last sound becomes before a noun that begins with a vowel: « six euros », « vingt ans ». */
@@ -29,27 +30,37 @@ function beforeNoun(ipa, noun) {
 /** Numbers that the voice blurs into their neighbours, and what is heard. Each pattern is matched on « … [number] … ». */
 const BLURRED = [
   /(moins|égale) \[2\] /, // « moins de x »
-  /\[2\] neuvièmes/, // « deuxième »
+  /\[2\] (sont|font)/, // « de fond »
   /\] puissance/, // « dispuissance », « cette puissance »
   /\[1\] (moins|plus|fois)/, // the 1 is lost
-  /\[7\] (\S+ièmes|fois|et|du)\b/, // « cette fois », « c’est et »
-  /\[(6|10)\] (carreaux|virages)/, // « dit carreau », « sivirage »
+  /\[7\] (fois|et|du|au|est)\b/, // « cette fois », « c’est et », « cette eau »
+  /\[6\] virages/, // « sivirage »
   /\[17\]$/, // « dix et »
 ];
 
-const isBlurred = (place) => BLURRED.some((pattern) => pattern.test(place));
+/** In « partage 2 brioches » or « a 7 parts », the number could be « de » or « cette ». Not so in « les 2 » or « 2 mètres ». */
+function passesForAWord(place) {
+  const noun = place.match(/(?<!\b([ldcs]es|aux) )\[[27]\] (?<noun>\p{L}+)/iu)?.groups.noun ?? '';
+  return PLURAL_NOUN.test(noun) && !TAKES_LIAISON.test(noun) && !MEASURE.test(noun);
+}
+
+const isBlurred = (place) => passesForAWord(place) || BLURRED.some((pattern) => pattern.test(place));
 
 const setApart = (ipa) => `“${ipa === 'dˈø' ? 'dˈøː' : ipa}”`;
 
 function sharpen(ipa, place) {
-  if (/égale \[2\] moins/.test(place)) return `${JOINED}, ${setApart(ipa)}`;
+  if (/égale \[2\] moins|(?<!moins) \[2\] (cinqu|neuv)ièmes/.test(place)) return `${JOINED}, ${setApart(ipa)}`;
   // The two s would merge, and leave « puissant 6 ».
   if (/puissance \[[567]\]/.test(place)) return `${JOINED}, ${ipa}`;
   if (isBlurred(place)) return setApart(ipa);
   // In two words, 180 is heard as « son 80 ».
   if (place.includes('[180]')) return ipa.replace(' ', '');
-  // Said lightly, the 1 of « fois 1 demi » or « 1,2 » is heard as « en ».
-  if (/fois \[1\] |\[1,|\S \[1\]$/.test(place)) return ipa.replace(/^ˈœ̃(?!n)/, 'ˈɛ̃');
+  // Said lightly, 200 is heard as « de 100 », 57 as « 50 c’est », and 10 as « dit ».
+  if (/\[2\d\d\]/.test(place)) return ipa.replace(/^døs/, 'dˈøːs');
+  if (/\[[2-68]7\]($| est)|fois \[7\]$/.test(place)) return `${ipa}t`;
+  if (place.includes('[10] carreaux')) return `${ipa}ː`;
+  // Said lightly, the 1 of « fois 1 demi », « 1 sixième » or « 1,2 » is heard as « en ».
+  if (/fois \[1\] |\[1\] (cinqu|six|sept)ième|\[1,|\S \[1\]$/.test(place)) return ipa.replace(/^ˈœ̃(?!n)/, 'ˈɛ̃');
   // Without its last e, the 15 of « 15 centimètres » is heard as « qu’un ».
   return /\] (s|c[ei])/.test(place) ? ipa.replace(/z$/, 'zə') : ipa;
 }

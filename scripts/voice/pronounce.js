@@ -16,11 +16,12 @@ const VOWEL_NEXT = /^ [aeiouyàâéèêîôh]/;
 const LINKS =
   /^([ldcsmt]es|aux|leurs|[nv]o(u?s)|ils|(qu)?elles|quels|deux|trois|six|dix|autres|mêmes|petits|grands|dans|sans|sous|plus|très|pas)$/;
 
-/** espeak-ng makes every optional liaison, as in « degrés‿égale » or « forment‿un », which nobody does in class. */
+/** espeak-ng makes every optional liaison, as in « degrés‿égale » or « un‿au hasard », which nobody does in class. */
 const overLinks = (token, before, after) =>
-  /(s|x|ent|[^c]et|[ae]in)$/i.test(token) &&
-  (!LINKS.test(token.toLowerCase()) || before.endsWith('-')) &&
-  VOWEL_NEXT.test(after);
+  (/^(chac)?un$/.test(token) && /^ (au|et|a|à) /.test(after)) ||
+  (/(s|x|ent|[^c]et|[ae]in|^prend)$/i.test(token) &&
+    (!LINKS.test(token.toLowerCase()) || before.endsWith('-')) &&
+    VOWEL_NEXT.test(after));
 
 /** The s is heard in a sum and in « 3 fois plus », but not in « le plus grand » or « il n’y en a plus ». */
 function soundsItsS(before, after) {
@@ -38,7 +39,7 @@ function correct(token, before, after) {
   if (word === 'plus') return soundsItsS(before, after) ? 'plˈys' : undefined;
   if (word === 'pi' && before.endsWith('pour ')) return '“pˈi”';
   // Before « cent », « moins » is heard as « mois ».
-  if (word === 'moins' && /^ 1\d\d\b/.test(after)) return 'mwˈœ̃';
+  if (word === 'moins' && /^ 1\d\d\b/.test(after)) return '“mwˈɛ̃”';
   if (word === 'son' && /^ [aeioué]/.test(after)) return 'sɔ̃n';
   const listed = [word, word.replace(/s$/, '')].find((form) => Object.hasOwn(WORDS, form));
   return listed ? WORDS[listed] : pronounceNumberWord(word, before, after);
@@ -55,7 +56,10 @@ function pronounceClause(clause) {
   });
   const ipa = espeak(masked).replace(STAND_IN.ipa, () => corrections.shift());
   if (corrections.length) throw new Error(`espeak-ng lost a word of "${clause}"`);
-  return ipa.replace(/ +/g, ' ').replaceAll(` ${JOINED}`, '').replace(/tt/g, 't');
+  return ipa
+    .replace(/ +/g, ' ')
+    .replaceAll(` ${JOINED}`, '')
+    .replace(/tt(?! |$)/g, 't');
 }
 
 const respell = (text) => RESPELLINGS.reduce((spelt, change) => spelt.replace(...change), text);

@@ -132,7 +132,7 @@ questions:
   - id: moins-parenthese
     section: parentheses
     prompt: |
-      Supprime les parenthèses, puis réduis : $10 - (x - 4)$.
+      Supprime les parenthèses dans la différence $10 - (x - 4)$, puis réduis.
     right: $14 - x$
     wrong:
       - choice: $6 - x$

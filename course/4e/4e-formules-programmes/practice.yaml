@@ -151,7 +151,7 @@ questions:
         mistake: |
           Avec des quarts de tour, le lutin trace un carré.
     explanation: |
-      Le lutin fait un tour complet en six virages identiques. Chacun mesure $360 \div 6 = 60$ degrés.
+      Le lutin fait un tour complet en six virages identiques. On calcule $360 \div 6 = 60$. Chaque virage mesure donc 60°.
     check: \frac{360}{6}
   - id: touches
     section: conditions
@@ -189,5 +189,5 @@ questions:
         mistake: |
           L'étoile désigne une multiplication par 2, pas une addition.
     explanation: |
-      La variable vaut $n$, puis $n + 7$. Toute cette somme est ensuite multipliée par 2 : il faut donc des parenthèses.
+      Au départ, la variable vaut $n$. Elle devient $n + 7$. Toute cette somme est ensuite multipliée par 2 : il faut donc des parenthèses.
     check: (n + 7) + (n + 7)

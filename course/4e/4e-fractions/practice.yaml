@@ -3,7 +3,7 @@ questions:
   - id: lire-abscisse
     section: signe
     prompt: |
-      Sur cette droite, chaque unité est partagée en tiers. Quelle est l'abscisse du point M ?
+      Sur cette droite, chaque unité est partagée en trois parts égales. Quelle est l'abscisse du point M ?
     figure: point-m
     right: $-\frac{4}{3}$
     wrong:

@@ -3,7 +3,7 @@ questions:
   - id: evenement-certain
     section: vocabulaire
     prompt: |
-      Un sac contient quatre jetons, numérotés 2, 4, 6 et 8. On en tire un. Quel évènement est certain ?
+      Un sac contient quatre jetons numérotés : le 2, le 4, le 6 et le 8. On tire un jeton. Quel évènement est certain ?
     right: Obtenir un nombre pair
     wrong:
       - choice: Obtenir un nombre impair
@@ -124,7 +124,7 @@ questions:
         mistake: |
           Tu n'as compté que la carte 4. Il y a aussi 8 et 12.
     explanation: |
-      Les issues favorables sont 4, 8 et 12. La probabilité est $\frac{3}{15} = \frac{1}{5}$.
+      Les issues favorables sont 4, 8 et 12. La probabilité est $\frac{3}{15}$, c'est-à-dire $\frac{1}{5}$.
     check: \frac{\lfloor 15/4 \rfloor}{15}
   - id: issue-manquante
     section: issues-inegales

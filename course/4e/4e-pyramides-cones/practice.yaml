@@ -90,7 +90,7 @@ questions:
         mistake: |
           Tu as utilisé le périmètre de la base, 20 cm, à la place de son aire.
     explanation: |
-      La base a une aire de 25 cm². On multiplie par 12, puis on divise par 3 : le volume est 100 cm³.
+      L'aire de la base vaut 25 cm². On multiplie par 12, puis on divise par 3 : le volume est 100 cm³.
     check: 5^2 \times 12 / 3
   - id: lire-sommet
     section: reperage

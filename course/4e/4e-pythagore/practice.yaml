@@ -58,7 +58,7 @@ questions:
   - id: entre-huit-et-neuf
     section: encadrer
     prompt: |
-      Essaie de tête : entre quels entiers se trouve $\sqrt{70}$ ?
+      Cherche de tête. Entre quels entiers se trouve le nombre $\sqrt{70}$ ?
     right: Entre 8 et 9
     wrong:
       - choice: Entre 7 et 8

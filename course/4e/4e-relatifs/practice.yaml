@@ -16,7 +16,7 @@ questions:
         mistake: |
           C'est le produit des deux nombres. Une somme est le résultat d'une addition.
     explanation: |
-      Les deux termes sont négatifs. On garde le signe moins et on additionne 7 et 5 : la somme vaut $-12$.
+      Les deux termes sont négatifs. Leur somme est donc négative. On additionne 7 et 5 : la somme vaut $-12$.
     check: -7 + (-5)
   - id: difference
     section: additionner
@@ -57,7 +57,7 @@ questions:
   - id: quotient
     section: diviser
     prompt: |
-      Divise $-48$ par 8. Qu'obtiens-tu ?
+      Calcule le quotient de $-48$ par 8.
     right: $-6$
     wrong:
       - choice: $6$
@@ -70,7 +70,7 @@ questions:
         mistake: |
           Tu as multiplié par 8 au lieu de diviser.
     explanation: |
-      Les signes sont contraires, donc le quotient est négatif. Comme $48 \div 8 = 6$, il vaut $-6$.
+      Les signes sont contraires, donc le quotient est négatif. On calcule $48 \div 8 = 6$. Le quotient vaut donc $-6$.
     check: -48 \div 8
   - id: somme-quatre-termes
     section: longue-somme

@@ -89,7 +89,7 @@ questions:
         mistake: |
           Tu as utilisé le morceau $MB = 6$ cm à la place du côté entier $AB$.
     explanation: |
-      D'après le théorème de Thalès, $\frac{4}{10} = \frac{MN}{15}$. On multiplie 4 par 15, puis on divise par 10 : $MN = 6$ cm.
+      D'après le théorème de Thalès, $\frac{4}{10} = \frac{MN}{15}$. On multiplie 4 par 15, puis on divise par 10. On trouve $MN = 6$ cm.
     check:
       solve: 4/10 = x/15
   - id: aire-logo
@@ -127,7 +127,7 @@ questions:
         mistake: |
           Tu as réduit $[GH]$ au lieu de l'agrandir.
     explanation: |
-      Le côté entier $[DE]$ mesure 8 cm, soit 4 fois $DG$. D'après le théorème de Thalès, $EF = 4 \times 3 = 12$ cm.
+      Dans le grand triangle, le côté $[DE]$ mesure $2 + 6 = 8$ cm, soit 4 fois $DG$. D'après le théorème de Thalès, la longueur $EF$ vaut $4 \times 3 = 12$ cm.
     check:
       solve: 2x = 3(2 + 6)
   - id: volume-bougie

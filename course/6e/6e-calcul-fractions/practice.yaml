@@ -34,7 +34,7 @@ questions:
         mistake: |
           Tu as multiplié par 100. « Pour cent » veut dire « divisé par 100 ».
     explanation: |
-      Sept pour cent, c'est sept fois un centième. Ce nombre s'écrit 0,07.
+      Sept pour cent, c'est la fraction $\frac{7}{100}$. Ce nombre s'écrit 0,07.
     check: \frac{7}{100}
   - id: reste-de-tarte
     section: meme-denominateur

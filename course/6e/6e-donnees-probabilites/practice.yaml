@@ -3,7 +3,7 @@ questions:
   - id: effectif
     section: recueillir
     prompt: |
-      Voici les pointures de huit enfants : 36 ; 35 ; 36 ; 38 ; 37 ; 36 ; 35 ; 38. Quel est l'effectif de la pointure 36 ?
+      On demande leur pointure à huit enfants. Ils répondent 36 ; 35 ; 36 ; 38 ; 37 ; 36 ; 35 ; 38. Quel est l'effectif de la pointure 36 ?
     right: $3$
     wrong:
       - choice: $8$
@@ -129,7 +129,7 @@ questions:
         mistake: |
           C'est la probabilité de prendre un feutre noir.
     explanation: |
-      Il y a 9 feutres en tout, et 2 sont verts. On a donc 2 chances sur 9 : la probabilité est $\frac{2}{9}$.
+      En tout, la trousse contient 9 feutres, et 2 sont verts. On a donc 2 chances sur 9 : la probabilité est $\frac{2}{9}$.
     check: \frac{2}{2 + 7}
   - id: roue-lots
     section: roue
@@ -153,7 +153,7 @@ questions:
   - id: sans-memoire
     section: repeter
     prompt: |
-      Avec un dé équilibré à six faces, Lina vient d'obtenir un 6 trois fois de suite. Quelle est la probabilité d'obtenir 6 au lancer suivant ?
+      Avec un dé équilibré à six faces, Lina vient d'obtenir trois fois de suite le 6. Quelle est la probabilité d'obtenir 6 au lancer suivant ?
     right: $\frac{1}{6}$
     wrong:
       - choice: $0$

@@ -96,7 +96,7 @@ questions:
   - id: trajet-decimal
     section: heures-decimales
     prompt: |
-      Une traversée en bateau dure 3,5 heures. Comment s'écrit cette durée en heures et minutes ?
+      Une traversée en bateau dure 3,5 heures. Combien cela fait-il d'heures et de minutes ?
     right: 3 h 30 min
     wrong:
       - choice: 3 h 50 min

@@ -126,7 +126,7 @@ questions:
         mistake: |
           C'est le 3 que tu as placé aux millièmes. Il faut y placer le dernier chiffre, le 1.
     explanation: |
-      31 millièmes, c'est 3 centièmes et 1 millième, sans aucun dixième. Avec les 7 unités, on obtient 7,031.
+      Les millièmes sont au troisième rang après la virgule, donc 31 millièmes font 0,031. Avec les 7 unités, on obtient 7,031.
     check: 7 + \frac{31}{1000}
   - id: entre-deux
     section: encadrer-intercaler

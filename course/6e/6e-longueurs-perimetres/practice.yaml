@@ -3,7 +3,7 @@ questions:
   - id: kilometres
     section: convertir
     prompt: |
-      Un sentier mesure 3,6 km. Quelle est sa longueur en mètres ?
+      Un chemin de randonnée mesure 3,6 km. Quelle est sa longueur en mètres ?
     right: 3 600 m
     wrong:
       - choice: 360 m
@@ -16,7 +16,7 @@ questions:
         mistake: |
           Tu as divisé par 1 000. Le mètre est plus petit que le kilomètre : il en faut davantage.
     explanation: |
-      Un kilomètre vaut 1 000 mètres. On calcule $3,6 \times 1000 = 3600$. Le sentier mesure 3 600 m.
+      Un kilomètre vaut 1 000 mètres. On calcule $3,6 \times 1000 = 3600$. Le chemin mesure 3 600 m.
     check:
       value: 3,6
       unit: km
@@ -170,7 +170,7 @@ questions:
   - id: demi-disque
     section: avec-demi-cercle
     prompt: |
-      Quel est le périmètre de ce demi-disque de 10 cm de diamètre ? Prends 3,14 pour $\pi$.
+      Ce demi-disque a un diamètre de 10 cm. En prenant 3,14 pour $\pi$, quel est son périmètre ?
     figure: demi-disque
     right: Environ 25,7 cm
     wrong:

@@ -150,7 +150,7 @@ questions:
   - id: prix-tomates
     section: multiplier
     prompt: |
-      Un kilogramme de tomates coûte 3,40 €. Combien coûtent 2,5 kilogrammes de ces tomates ?
+      Les tomates sont vendues 3,40 € le kilogramme. Combien coûtent 2,5 kilogrammes de ces tomates ?
     right: 8,50 €
     wrong:
       - choice: 6,20 €
@@ -163,7 +163,7 @@ questions:
         mistake: |
           La virgule est mal placée : 3 kg coûteraient seulement 10,20 €.
     explanation: |
-      On multiplie 3,40 par 2,5. Deux kilogrammes coûtent 6,80 €, et un demi-kilogramme coûte 1,70 €. Le total est 8,50 €.
+      On multiplie 3,40 par 2,5. Deux kilogrammes coûtent 6,80 €, et la moitié d'un kilogramme coûte 1,70 €. Le total est 8,50 €.
     check: 3,40 \times 2,5
   - id: bon-calcul
     section: probleme

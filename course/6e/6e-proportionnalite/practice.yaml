@@ -34,7 +34,7 @@ questions:
         mistake: |
           Ils prennent chacun un an par an. Mais quand l'âge de la fille double, celui du père ne double pas.
     explanation: |
-      Chaque vélo a 2 roues. On multiplie donc toujours le nombre de vélos par le même nombre, 2, pour obtenir le nombre de roues.
+      Chaque vélo a 2 roues. On multiplie donc toujours le nombre de vélos par le même nombre, qui est 2, pour obtenir le nombre de roues.
   - id: oranges
     section: multiplier
     prompt: |
