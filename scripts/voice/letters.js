@@ -1,7 +1,7 @@
 /** The names of the letters, in IPA. espeak-ng would take some for words, and make liaisons with them. */
 // prettier-ignore
 const NAMES = {
-  a: 'ˈa', b: 'bˈe', c: 'sˈe', d: 'dˈe', e: 'ˈœ', f: 'ˈɛf', g: 'ʒˈe', h: 'ˈaʃ', i: 'ˈi', j: 'ʒˈi', k: 'kˈa', l: 'ˈɛl',
+  a: 'ˈa', b: 'bˈe', c: 'sˈe', d: 'dˈe', e: 'ˈœ', f: 'ˈɛf', g: 'ʒˈe', h: 'ˈaʃ', i: 'ˈi', j: 'ʒˈij', k: 'kˈa', l: 'ˈɛl',
   m: 'ˈɛm', n: 'ˈɛn', o: 'ˈo', p: 'pˈe', q: 'kˈy', r: 'ˈɛʁ', s: 'ˈɛs', t: 'tˈe', u: 'ˈy', v: 'vˈe', w: 'dubləvˈe',
   x: 'ˈiks', y: 'iɡʁˈɛk', z: 'zˈɛd',
 };
@@ -20,7 +20,7 @@ export function areLetters(token, before, after) {
 const NEEDS_GAPS = /[ABCDEGIJKOPQTUVW] I|^[AO] J|^S [AO]$|R E$|^E(?! F)/;
 
 /** Names that would be heard as a word or as another name: « assez », R O F, O E B C. */
-const WHOLE_NAMES = { 'A C': 'ˈaːsˈeː', 'R E F': 'ˈɛʁˈəˈɛf', 'E B C': 'ˈø bˈe sˈe' };
+const WHOLE_NAMES = { 'A C': 'ˈaːsˈeː', 'R E F': 'ˈɛʁˈəˈɛf', 'E B C': 'ˈø bˈe sˈe', 'D E F': 'dˈe, ˈøːˈɛf' };
 
 /**
  * The voice slips a consonant into a space that comes before a vowel, so a name's letters are run together, and
@@ -33,6 +33,8 @@ export function pronounceLetters(token, before, after) {
   if (hasGaps && names.length > 1) return `“${ipa}${after ? '”' : ''}`;
   if (!ipa.startsWith('ˈ')) return ipa;
   if (/\ben $/.test(before)) return `n${ipa}`;
+  // Without a break, the first letter melts into the word before it.
   if (/\ba $/.test(before) && token.startsWith('A')) return `${JOINED}, ${ipa}`;
+  if (before && token.startsWith('E F')) return `${JOINED}, ${ipa.replace('œ', 'øː')}`;
   return /(\d|\bet|segment) $/.test(before) ? JOINED + ipa : ipa;
 }

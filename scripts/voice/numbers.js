@@ -5,7 +5,7 @@ import { FEMININE_NOUNS } from './lexicon.js';
 const FEMININE = new RegExp(`^(${FEMININE_NOUNS.join('|')})s?$`);
 const SINGULAR_NOUN = /^(an|angle|élève|étage|euro|hect\p{L}+)$/u;
 const PLURAL_NOUN = /^(?!(plus|moins|puis|dans|sans|mais|alors|après|vers|les|des|ces|ses|aux|tous)$)\p{L}+[sx]$/u;
-const MEASURE = /^(fois|tiers|minutes|.*mètres|.*litres|.*grammes)$/;
+const MEASURE = /^(fois|tiers|degrés|minutes|.*mètres|.*litres|.*grammes)$/;
 const NUMBER_WORDS = { deux: '2', six: '6', sept: '7', dix: '10' };
 const TAKES_LIAISON = /^(?!onz)([aeiouâéèêîô]|heure|habitant|hect)/;
 
