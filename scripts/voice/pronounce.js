@@ -17,11 +17,14 @@ const LINKS =
   /^([ldcsmt]es|aux|leurs|[nv]o(u?s)|ils|(qu)?elles|quels|deux|trois|six|dix|autres|mêmes|petits|grands|dans|sans|sous|plus|très|pas)$/;
 
 /** espeak-ng makes every optional liaison, as in « degrés‿égale » or « un‿au hasard », which nobody does in class. */
-const overLinks = (token, before, after) =>
-  (/^(chac)?un$/.test(token) && /^ (au|et|a|à) /.test(after)) ||
-  (/(s|x|ent|[^c]et|[ae]in|^prend)$/i.test(token) &&
+function overLinks(token, before, after) {
+  if (/^(chac)?un$/.test(token)) return /^ (au|et|a|à) /.test(after);
+  return (
+    /(s|x|ent|[^c]et|[ae]in|^prend)$/i.test(token) &&
     (!LINKS.test(token.toLowerCase()) || before.endsWith('-')) &&
-    VOWEL_NEXT.test(after));
+    VOWEL_NEXT.test(after)
+  );
+}
 
 /** The s is heard in a sum and in « 3 fois plus », but not in « le plus grand » or « il n’y en a plus ». */
 function soundsItsS(before, after) {
@@ -56,10 +59,7 @@ function pronounceClause(clause) {
   });
   const ipa = espeak(masked).replace(STAND_IN.ipa, () => corrections.shift());
   if (corrections.length) throw new Error(`espeak-ng lost a word of "${clause}"`);
-  return ipa
-    .replace(/ +/g, ' ')
-    .replaceAll(` ${JOINED}`, '')
-    .replace(/tt(?! |$)/g, 't');
+  return ipa.replace(/ +/g, ' ').replaceAll(` ${JOINED}`, '');
 }
 
 const respell = (text) => RESPELLINGS.reduce((spelt, change) => spelt.replace(...change), text);
