@@ -144,7 +144,7 @@ questions:
         mistake: |
           Tu as ajouté le reste au quotient. Les deux derniers enfants tiennent dans une seule tente.
     explanation: |
-      La division de 50 par 8 a pour quotient 6 et pour reste 2. Les deux derniers enfants ont besoin d'une tente de plus : il en faut 7.
+      La division euclidienne de 50 par 8 a pour quotient 6 et pour reste 2. Les deux derniers enfants ont besoin d'une tente de plus : il en faut 7.
     check: \lfloor (50 + 7) \div 8 \rfloor
   - id: reste-par-quatorze
     section: poser

@@ -170,7 +170,7 @@ questions:
   - id: demi-disque
     section: avec-demi-cercle
     prompt: |
-      Ce demi-disque a un diamètre de 10 cm. En prenant 3,14 pour $\pi$, quel est son périmètre ?
+      Ce demi-disque a un diamètre de 10 cm. Calcule son périmètre, en prenant 3,14 pour $\pi$.
     figure: demi-disque
     right: Environ 25,7 cm
     wrong:
