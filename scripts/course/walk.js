@@ -31,9 +31,15 @@ export const entriesOf = (source) => [
   })),
 ];
 
+const essentialsOf = ({ chapter }) => ({
+  file: 'chapter.yaml',
+  entry: { id: 'chapter' },
+  texts: { essentials: chapter.essentials },
+});
+
 /** Every text of a chapter that holds markup, parsed. */
 export const textsOf = (source) =>
-  entriesOf(source).flatMap(({ file, entry, texts }) =>
+  [essentialsOf(source), ...entriesOf(source)].flatMap(({ file, entry, texts }) =>
     Object.entries(texts).flatMap(([field, list]) =>
       list.map((text) => ({ file, item: `${entry.id} › ${field}`, field, text, blocks: parseMarkup(text) })),
     ),
