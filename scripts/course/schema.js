@@ -48,6 +48,7 @@ export const FILE_SCHEMAS = {
       steps: v.optional(v.array(text), []),
       mood: v.optional(v.picklist(['explaining', 'thinking', 'warning']), 'explaining'),
       tutor: text,
+      keywords: v.optional(v.array(text), []),
     }),
   ),
   exercises: v.array(
