@@ -5,7 +5,7 @@ import globals from 'globals';
 
 // Each device library has one file of services/. Skia draws, so its one file sits with the robot.
 const DEVICE_LIBRARIES = {
-  '@react-native-async-storage/async-storage': 'src/services/storage.js',
+  '@react-native-async-storage/async-storage': 'src/services/deviceStore.js',
   '@react-native-community/netinfo': 'src/services/network.js',
   'expo-av': 'src/services/audio.js',
   'expo-font': 'src/services/fonts.js',

@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHAPTER_QUIZ, chapterQuizId, practiceQuizId } from '../../src/config/course.js';
 import { typeset } from '../../src/domain/maths/typeset.js';
-import { setProse } from '../../src/domain/text/typography.js';
+import { setProse } from '../../src/domain/text/frenchSpacing.js';
 import { answerKeyPath, worksheetPath } from '../website/addresses.js';
 import { choicesOf, formulasOf, textsOf } from './walk.js';
 

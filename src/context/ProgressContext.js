@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { createProgress } from '../domain/progress/progress';
 import { settingOf } from '../domain/progress/selectors';
 import { painted } from '../services/frames';
-import { deviceStorage } from '../services/storage';
+import { deviceStorage } from '../services/deviceStore';
 import { strings } from '../strings';
 import { useToast } from './ToastContext';
 

@@ -5,7 +5,7 @@ import { toFrenchNotation } from '../../src/domain/maths/notation.js';
 import { formulaOutline, shapes, typeset } from '../../src/domain/maths/typeset.js';
 import { flowUnits } from '../../src/domain/text/flow.js';
 import { parseMarkup, parseSpans } from '../../src/domain/text/markup.js';
-import { setProse } from '../../src/domain/text/typography.js';
+import { setProse } from '../../src/domain/text/frenchSpacing.js';
 import { createHtmlWriter } from '../../scripts/website/htmlWriter.js';
 
 test('markup is read as blocks, and listings keep their indentation', () => {

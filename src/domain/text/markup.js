@@ -1,4 +1,4 @@
-import { setProse } from './typography.js';
+import { setProse } from './frenchSpacing.js';
 
 const SPAN = /(\$[^$]+\$|`[^`]+`|\*\*)/;
 const LIST_ITEM = /^(-|\d{1,2}\.|[a-h]\.) (.+)$/;
