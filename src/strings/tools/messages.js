@@ -1,4 +1,4 @@
-import { setProse } from '../../domain/text/typography';
+import { setProse } from '../../domain/text/frenchSpacing';
 import { toolStrings } from './index';
 
 const LONGEST_QUOTE = 24;
