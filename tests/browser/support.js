@@ -1,11 +1,20 @@
 import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { generated } from '../support/generated.js';
+import { spaceTaps } from '../support/spaceTaps.js';
 
 export { expect, generated };
 
-/** Every test fails on an uncaught error in the page. */
+/**
+ * Every test fails on an uncaught error in the page. Its taps count as deliberate however fast they come, except
+ * `dblclick()`; `test.use({ hasRealTapTimes: true })` leaves them their real times.
+ */
 export const test = base.extend({
+  hasRealTapTimes: [false, { option: true }],
+  context: async ({ context, hasRealTapTimes }, run) => {
+    if (!hasRealTapTimes) await context.addInitScript(spaceTaps);
+    await run(context);
+  },
   page: async ({ page }, run) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));

@@ -4,12 +4,10 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { ScoreTile } from '../../components/ui/ScoreTile';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Words } from '../../components/ui/Words';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 
 export function ChallengeSummary({ summary: { points, correct, bestStreak, isRecord }, onRetry, onLevels }) {
-  const once = useSingleTap({ armed: true });
   const words = strings.challenge;
   return (
     <ScreenFrame title={words.title}>
@@ -23,8 +21,8 @@ export function ChallengeSummary({ summary: { points, correct, bestStreak, isRec
         <ScoreTile icon="flash" tint="blue" value={points} label={words.points} />
         <ScoreTile icon="flame" tint="orange" value={bestStreak} label={words.bestStreak} />
       </View>
-      <ActionButton icon="refresh" label={strings.retry} onPress={once(onRetry)} />
-      <ActionButton variant="outlined" label={words.otherLevel} onPress={once(onLevels)} />
+      <ActionButton icon="refresh" label={strings.retry} onPress={onRetry} />
+      <ActionButton variant="outlined" label={words.otherLevel} onPress={onLevels} />
     </ScreenFrame>
   );
 }

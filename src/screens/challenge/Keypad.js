@@ -30,6 +30,7 @@ export const Keypad = memo(function Keypad({ symbols, onKey }) {
       {keys.map((key) => (
         <Touch
           key={key}
+          isKey
           aria-label={strings.challenge.keys[key]}
           onPress={() => onKey(key)}
           style={[styles.key, key === 'submit' && styles.submit, key === 'submit' && symbols !== '' && styles.wide]}

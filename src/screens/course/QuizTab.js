@@ -9,7 +9,6 @@ import { useProgress, useProgressActions } from '../../context/ProgressContext';
 import { formatScore } from '../../domain/numbers/figures';
 import { bestOf, openAttemptOf } from '../../domain/progress/selectors';
 import { maxScoreOf } from '../../domain/quiz/attempt';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 
@@ -17,7 +16,6 @@ import { wrappingRow } from '../../styles/theme';
 export function QuizTab({ quiz }) {
   const navigation = useNavigation();
   const { startQuiz } = useProgressActions();
-  const once = useSingleTap();
   const isTest = quiz.kind === 'chapter20';
   const score = useProgress(bestOf, quiz.id);
   const openId = useProgress((state) => (isTest ? openAttemptOf(state, quiz.id)?.id : undefined));
@@ -42,7 +40,7 @@ export function QuizTab({ quiz }) {
       <RobotSays centred mood={isTest ? 'explaining' : 'greeting'}>
         <Words>{isTest ? words.testIntro : words.practiceIntro}</Words>
       </RobotSays>
-      <ActionButton icon="play" label={openId ? strings.home.resume : startLabel} onPress={once(start)} />
+      <ActionButton icon="play" label={openId ? strings.home.resume : startLabel} onPress={start} />
     </Panel>
   );
 }

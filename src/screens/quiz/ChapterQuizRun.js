@@ -10,7 +10,6 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useProgressActions } from '../../context/ProgressContext';
 import { formatPoints } from '../../domain/numbers/figures';
 import { BLANK } from '../../domain/quiz/attempt';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 import { ChoiceList } from './ChoiceList';
@@ -22,7 +21,6 @@ import { QuizClock } from './QuizClock';
 export function ChapterQuizRun({ attempt, paper }) {
   const { quiz, questions } = paper;
   const progress = useProgressActions();
-  const once = useSingleTap();
   const [index, setIndex] = useState(() => Math.max(0, attempt.answers.indexOf(BLANK)));
   const [isLate, setLate] = useState(false);
   const [isAsking, setAsking] = useState(false);
@@ -31,8 +29,8 @@ export function ChapterQuizRun({ attempt, paper }) {
   const words = strings.quiz;
 
   const finish = () => progress.finishQuiz(attempt.id, quiz, questions);
-  const submit = once(() => (blanks ? setAsking(true) : finish()));
-  const go = (step) => once(() => setIndex(index + step));
+  const submit = () => (blanks ? setAsking(true) : finish());
+  const go = (step) => () => setIndex(index + step);
   const pick = useLatestCallback((choice) => progress.answer(attempt.id, index, choice));
 
   const badgesOf = (at) => (

@@ -6,7 +6,6 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useProgressActions } from '../../context/ProgressContext';
 import { isChapterQuiz, weakestSectionId } from '../../domain/quiz/attempt';
 import { useGradualCount } from '../../hooks/useGradualCount';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 import { CorrectedItem } from './CorrectedItem';
@@ -15,7 +14,6 @@ import { ScorePanel } from './ScorePanel';
 export function QuizResults({ attempt, paper: { quiz, questions }, content }) {
   const navigation = useNavigation();
   const { startQuiz } = useProgressActions();
-  const once = useSingleTap({ armed: true });
   const sectionOf = (id) => content.sections.find((section) => section.id === id);
 
   // A chapter quiz is corrected item by item. A practice quiz already was, so only its misses come back.
@@ -30,11 +28,11 @@ export function QuizResults({ attempt, paper: { quiz, questions }, content }) {
       title={strings.results.title}
       footer={
         <View style={wrappingRow}>
-          <ActionButton variant="outlined" label={strings.back} onPress={once(() => navigation.goBack())} grows />
+          <ActionButton variant="outlined" label={strings.back} onPress={() => navigation.goBack()} grows />
           <ActionButton
             icon="refresh"
             label={strings.retry}
-            onPress={once(() => navigation.setParams({ attemptId: startQuiz(quiz) }))}
+            onPress={() => navigation.setParams({ attemptId: startQuiz(quiz) })}
             grows
           />
         </View>

@@ -6,7 +6,6 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { findGrade } from '../../config/course';
 import { allChapters } from '../../content/catalogue';
 import { useSetting } from '../../context/ProgressContext';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { toolStrings } from '../../strings/tools';
 import { themeLooks } from '../../styles/looks';
 
@@ -24,7 +23,6 @@ function byNearness(chapters, gradeCode) {
 
 export const LessonLinks = memo(function LessonLinks({ toolId }) {
   const navigation = useNavigation();
-  const once = useSingleTap();
   const [preferredGrade] = useSetting('preferredGrade');
   const [showsAll, setShowsAll] = useState(false);
   const chapters = byNearness(
@@ -42,7 +40,7 @@ export const LessonLinks = memo(function LessonLinks({ toolId }) {
           {...themeLooks[theme]}
           title={title}
           detail={findGrade(gradeCode).label}
-          onPress={once(() => navigation.push('Chapter', { chapterId: id }))}
+          onPress={() => navigation.push('Chapter', { chapterId: id })}
         />
       ))}
       {!showsAll && chapters.length > FIRST_SHOWN && (

@@ -6,14 +6,12 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { TOOL_IDS } from '../../config/course';
 import { typesetLoader } from '../../content/typesetLoader';
 import { WELCOME } from '../../domain/tools/wording/phrases';
-import { useSingleTap } from '../../hooks/useSingleTap';
 import { strings } from '../../strings';
 import { toolStrings } from '../../strings/tools';
 import { GUTTER } from '../../styles/theme';
 import { ToolTile } from './ToolTile';
 
 export function ToolsScreen({ navigation }) {
-  const once = useSingleTap();
   useEffect(() => {
     typesetLoader.load().catch((error) => console.warn('Formulas could not load ahead:', error));
   }, []);
@@ -25,7 +23,7 @@ export function ToolsScreen({ navigation }) {
       </RobotSays>
       <View style={styles.grid}>
         {TOOL_IDS.map((toolId) => (
-          <ToolTile key={toolId} toolId={toolId} onPress={once(() => navigation.navigate('Tool', { toolId }))} />
+          <ToolTile key={toolId} toolId={toolId} onPress={() => navigation.navigate('Tool', { toolId })} />
         ))}
       </View>
     </ScreenFrame>

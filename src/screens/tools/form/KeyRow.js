@@ -16,6 +16,7 @@ export function KeyRow({ fields, onKey, canCalculate, onCalculate }) {
       {keys.map((key) => (
         <Touch
           key={key}
+          isKey
           aria-label={toolStrings.keys[key]}
           onMouseDown={keepFocus}
           onPress={() => onKey(key)}

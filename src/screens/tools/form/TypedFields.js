@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../../../components/ui/ActionButton';
-import { useSingleTap } from '../../../hooks/useSingleTap';
 import { toolStrings } from '../../../strings/tools';
 import { errorMessage } from '../../../strings/tools/messages';
 import { useTextScale } from '../../../hooks/useTextScale';
@@ -12,7 +11,6 @@ import { TypedField } from './TypedField';
 /** Fields side by side. Their errors come under the row, where a sentence has room. */
 export function TypedFields({ fields, form, caret, onSubmit }) {
   const navigation = useNavigation();
-  const once = useSingleTap();
   const id = useId();
   const { input, errors } = form;
   const narrowest = (fields.length === 3 ? 72 : 120) * useTextScale();
@@ -47,12 +45,7 @@ export function TypedFields({ fields, form, caret, onSubmit }) {
           ),
       )}
       {errors.a?.error === 'notQuadratic' && (
-        <ActionButton
-          variant="outlined"
-          icon="arrow-forward"
-          label={toolStrings.toEquations}
-          onPress={once(openEquations)}
-        />
+        <ActionButton variant="outlined" icon="arrow-forward" label={toolStrings.toEquations} onPress={openEquations} />
       )}
     </View>
   );
