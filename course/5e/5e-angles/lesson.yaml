@@ -1,10 +1,13 @@
 - id: adjacents
   kind: definition
   title: Angles adjacents et supplémentaires
+  keywords: [angle plat, points alignés]
   body: |
     Deux angles sont **adjacents** s'ils ont le même sommet, un côté commun, et s'ils sont de part et d'autre de ce côté. Leurs mesures s'ajoutent pour donner celle du grand angle qu'ils forment.
     Deux angles sont **supplémentaires** si la somme de leurs mesures est $180°$.
-    Ici, $A$, $O$ et $B$ sont alignés : $\widehat{AOB}$ est plat. Donc $\widehat{AOC} = 180° - 50° = 130°$.
+    Par exemple, si l'un vaut le double de l'autre, cela fait 3 parts égales : le petit mesure $180° \div 3 = 60°$, et le grand $120°$.
+    Sur la figure, $A$, $O$ et $B$ sont alignés : $\widehat{AOB}$ est plat. Donc $\widehat{AOC} = 180° - 50° = 130°$.
+    À l'inverse, deux angles adjacents de $125°$ et $53°$ font $178°$ : leurs côtés extérieurs ne sont pas alignés.
   figure: supplementaires
   tutor: |
     Ouvre un livre bien à plat et soulève une page. Ce que l'angle gagne d'un côté, il le perd de l'autre : le total reste $180°$.
@@ -14,12 +17,14 @@
   body: |
     Deux angles sont **opposés par le sommet** s'ils ont le même sommet et si les côtés de l'un prolongent ceux de l'autre.
     Deux angles opposés par le sommet ont **la même mesure**. En effet, ils sont symétriques par rapport à leur sommet.
+    **Exemple.** Deux droites se coupent en formant un angle de $28°$. L'angle d'en face mesure aussi $28°$, et chacun des deux autres $180° - 28° = 152°$.
   figure: opposes
   tutor: |
     Quand deux droites se croisent, un seul angle te donne les quatre. Celui d'en face est son jumeau, et ses deux voisins le complètent à $180°$.
 - id: alternes
   kind: diagram
   title: Angles alternes-internes
+  keywords: [sécante, angles en Z]
   body: |
     Une droite qui en coupe deux autres, en deux points distincts, est une **sécante** à ces droites.
     Deux angles, un à chaque croisement, sont **alternes-internes** s'ils sont :
@@ -85,12 +90,15 @@
       $G$, $B$ et $H$ sont alignés, donc $\widehat{ABG}$ et $\widehat{ABH}$ sont supplémentaires.
     - |
       Ainsi, $\widehat{ABG} = 180° - 112° = 68°$.
+    - |
+      **Et avec un zigzag entre deux parallèles ?** On trace une troisième parallèle, par sa pointe. Elle y coupe l'angle en deux morceaux, chacun alterne-interne avec un angle du bord. Si ceux du bord mesurent $20°$ et $45°$, l'angle de la pointe mesure $20° + 45° = 65°$.
   mood: thinking
   tutor: |
     Je traverse comme sur les pierres d'une rivière : un angle après l'autre. Note chaque mesure trouvée sur ton croquis.
 - id: demontrer
   kind: method
   title: Démontrer que des droites sont parallèles
+  keywords: [réciproque, prouver le parallélisme]
   body: |
     La propriété s'utilise aussi dans l'autre sens : c'est sa **réciproque**.
     Si deux droites coupées par une sécante forment deux angles alternes-internes **de même mesure**, alors elles sont **parallèles**. C'est vrai aussi avec deux angles correspondants.

@@ -1,17 +1,21 @@
 - id: formule
   kind: diagram
   title: Une lettre pour tous les cas
+  keywords: [expression littérale, formule, motif]
   body: |
     Une **expression littérale** contient une lettre, qui représente un nombre.
     Pour former ces rangées de carrés, il faut une allumette au départ, puis 3 allumettes par carré. Pour $n$ carrés, il en faut donc $3 \times n + 1$.
     On peut **supprimer le signe $\times$** devant une lettre ou une parenthèse : cette formule s'écrit $3n + 1$. De même, $1 \times n$ s'écrit $n$, et $n \times n$ s'écrit $n^2$.
+    Pour 50 carrés, on remplace $n$ par 50 : il faut $3 \times 50 + 1 = 151$ allumettes.
   figure: allumettes
   tutor: |
     La lettre est une case vide, où tu glisses le nombre que tu veux. Une seule formule, et tu n'as plus besoin de dessiner cent carrés.
 - id: substituer
   kind: method
   title: Remplacer la lettre et tester une égalité
+  keywords: [substituer, valeur d'une expression]
   body: |
+    Pour calculer une expression, on remplace la lettre par sa valeur, partout. Pour $x = 3$, l'expression $4x^2 - x$ vaut $4 \times 3^2 - 3 = 36 - 3 = 33$.
     Une égalité peut être vraie pour une valeur de la lettre, et fausse pour une autre. Testons $5x - 3 = 2x + 9$ pour $x = 4$.
   steps:
     - |
@@ -26,20 +30,24 @@
 - id: developper
   kind: definition
   title: Développer et factoriser
+  keywords: [distributivité, facteur commun]
   body: |
     L'expression $k(a + b)$ est un **produit**, car on multiplie en dernier. L'expression $ka + kb$ est une **somme**. Pour tous nombres $k$, $a$ et $b$ :
     $$k(a + b) = ka + kb$$
     $$k(a - b) = ka - kb$$
     **Développer**, c'est transformer un produit en somme ou en différence : $4(x + 3) = 4x + 12$.
-    **Factoriser**, c'est faire le chemin inverse : $7x - 14 = 7(x - 2)$.
+    **Factoriser**, c'est faire le chemin inverse. On fait apparaître un **facteur commun** aux deux termes.
+    $$7x - 14 = 7 \times x - 7 \times 2 = 7(x - 2)$$
+    $$10x + 5 = 5 \times 2x + 5 \times 1 = 5(2x + 1)$$
   figure: aire-partagee
   tutor: |
     Quatre menus « sandwich et jus », c'est quatre sandwichs et quatre jus. Développer, c'est déballer les menus ; factoriser, c'est les remballer.
 - id: reduire
   kind: method
   title: Réduire une expression
+  keywords: [simplifier une expression]
   body: |
-    **Réduire**, c'est écrire une expression avec le moins de termes possible. Réduisons :
+    **Réduire**, c'est écrire une expression avec le moins de termes possible. Ainsi, un triangle de côtés $x$, $x$ et 5 a pour périmètre $x + x + 5 = 2x + 5$. Réduisons :
     $$A = 2(3x + 4) + x - 5$$
   steps:
     - |
@@ -83,6 +91,7 @@
 - id: equation
   kind: method
   title: Résoudre une équation
+  keywords: [trouver x, inconnue]
   body: |
     Une **équation** est une égalité où figure un nombre inconnu. La **résoudre**, c'est trouver les valeurs qui la rendent vraie. Résolvons $x + 7 = 19$, puis $6x = 15$.
   figure: defaire
@@ -93,6 +102,8 @@
       Fais **l'opération inverse**. Pour la première : $x = 19 - 7 = 12$. Pour la seconde : $x = 15 \div 6 = 2,5$.
     - |
       Vérifie : $12 + 7 = 19$ et $6 \times 2,5 = 15$.
+    - |
+      Garde la valeur exacte, même si elle est négative ou ne tombe pas juste : $x + 6 = 1$ donne $x = 1 - 6 = -5$, et $7x = 4$ donne $x = \frac{4}{7}$.
   mood: warning
   tutor: |
     Dans $6x = 15$, ne retire pas 6 ! Personne n'a ajouté 6 : on a multiplié. Pour défaire une multiplication, il faut une division.
@@ -110,5 +121,7 @@
       On la résout : $c = 42 \div 5 = 8,4$.
     - |
       On répond par une phrase : un côté mesure 8,4 m.
+    - |
+      **S'il faut d'abord réduire.** Un livre coûte le triple d'un magazine, et les deux coûtent 18 € ensemble. Avec $m$ le prix du magazine : $m + 3m = 18$, donc $4m = 18$ et $m = 4,5$. Le livre coûte $3 \times 4,5 = 13,50$ €.
   tutor: |
     Fais comme si tu connaissais déjà la réponse, et écris le calcul qui servirait à la vérifier. Ce calcul, c'est ton équation.

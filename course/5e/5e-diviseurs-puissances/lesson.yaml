@@ -1,6 +1,7 @@
 - id: multiple-diviseur
   kind: definition
   title: Multiples et diviseurs
+  keywords: [division euclidienne, quotient, reste]
   body: |
     Dans la **division euclidienne** de 87 par 7, le quotient est 12 et le reste est 3 : $87 = 7 \times 12 + 3$. Le reste est toujours plus petit que le diviseur.
     Pour 84, le reste est nul : $84 = 7 \times 12$. On peut alors le dire de trois façons.
@@ -8,6 +9,7 @@
     - 7 est un **diviseur** de 84.
     - 84 est **divisible** par 7.
     Ces mots s'emploient pour des nombres **entiers**, quand le reste de la division euclidienne est nul.
+    **Le reste sert aussi.** Une guirlande répète un motif de 7 ampoules. Comme $87 = 7 \times 12 + 3$, l'ampoule numéro 87 arrive après 12 motifs complets : c'est la troisième du motif.
   mood: warning
   tutor: |
     Ne confonds pas les deux mots. Le multiple est le résultat de la **multipli**cation : c'est le gâteau entier. Le diviseur, c'est le nombre de parts.
@@ -29,6 +31,7 @@
 - id: criteres
   kind: definition
   title: Les critères de divisibilité
+  keywords: [divisible par 3, divisible par 9]
   body: |
     Un entier est divisible :
     - **par 2** si son chiffre des unités est 0, 2, 4, 6 ou 8 ;
@@ -37,6 +40,7 @@
     - **par 3** si la somme de ses chiffres est divisible par 3 ;
     - **par 9** si la somme de ses chiffres est divisible par 9.
     Sinon, il ne l'est pas.
+    **Un chiffre à trouver.** Un nombre de trois chiffres commence par 58, et il est divisible par 9. On a déjà $5 + 8 = 13$ ; il manque 5 pour atteindre 18. C'est donc 585.
   mood: warning
   tutor: |
     Finir par 3 ne rend pas divisible par 3 : essaie de partager 13 bonbons entre trois amis ! Pour 3 et pour 9, additionne toujours les chiffres.
@@ -58,10 +62,13 @@
 - id: carre
   kind: diagram
   title: Le carré d'un nombre
+  keywords: [exposant, puissance 2, carrés parfaits]
   body: |
     Le **carré** d'un nombre est le produit de ce nombre par lui-même. On écrit $4^2$, on lit « 4 au carré », et le petit 2 s'appelle l'**exposant**.
     $$4^2 = 4 \times 4 = 16$$
-    C'est l'aire d'un carré de côté 4. Les premiers carrés sont à connaître par cœur.
+    C'est l'aire d'un carré de côté 4. Si l'on y découpe un carré de côté 3, l'aire restante est $4^2 - 3^2 = 16 - 9 = 7$.
+    Un décimal a aussi un carré : $0,3^2 = 0,3 \times 0,3 = 0,09$.
+    Les premiers carrés sont à connaître par cœur.
     | Nombre | 1 | 2 | 3 | 4 | 5 | 6 |
     | Carré | 1 | 4 | 9 | 16 | 25 | 36 |
     Et la suite :
@@ -74,11 +81,13 @@
 - id: cube
   kind: diagram
   title: Le cube d'un nombre
+  keywords: [puissance 3]
   body: |
     Le **cube** d'un nombre est le produit de trois facteurs égaux à ce nombre. On écrit $3^3$ et on lit « 3 au cube ».
     $$3^3 = 3 \times 3 \times 3 = 27$$
     C'est le nombre de petits cubes dans un grand cube d'arête 3. Retiens aussi :
     $$10^3 = 10 \times 10 \times 10 = 1 000$$
+    Avec 40 petits cubes, on ne peut pas construire de cube plein plus grand que celui de la figure, car $4^3$ dépasse 40. Il en reste $40 - 27 = 13$.
   figure: cube-de-trois
   tutor: |
     L'exposant ne participe pas au calcul : il compte seulement combien de fois on écrit le nombre. Ici, une fois pour la longueur, une pour la largeur, une pour la hauteur.
@@ -109,5 +118,7 @@
       On cherche parmi les carrés connus : $11^2 = 121$ convient, mais $12^2 = 144$ est trop grand.
     - |
       Elle forme un carré de 11 dalles de côté. Il lui reste $130 - 121 = 9$ dalles.
+    - |
+      Pour entourer ce carré d'une rangée, le côté gagnerait une dalle **à chaque bout**. La bordure compterait $13^2 - 11^2 = 169 - 121 = 48$ dalles.
   tutor: |
     Apprends tes carrés dans les deux sens, comme du vocabulaire : de 11 vers 121, et de 121 vers 11.

@@ -4,6 +4,7 @@
   body: |
     Une fraction ne change pas de valeur quand on multiplie ou divise **son numérateur et son dénominateur par un même nombre** non nul.
     $$\frac{2}{3} = \frac{2 \times 4}{3 \times 4} = \frac{8}{12}$$
+    Pour compléter $\frac{2}{3} = \frac{?}{12}$, on cherche donc comment passer de 3 à 12 : on multiplie par 4. On fait de même en haut.
   figure: tiers-douziemes
   mood: warning
   tutor: |
@@ -12,7 +13,7 @@
   kind: method
   title: Simplifier une fraction
   body: |
-    **Simplifier**, c'est écrire une fraction égale avec des entiers plus petits. Simplifions $\frac{42}{60}$ le plus possible.
+    **Simplifier**, c'est écrire une fraction égale avec des entiers plus petits. Une durée de 42 min, c'est $\frac{42}{60}$ d'une heure : simplifions cette fraction le plus possible.
   steps:
     - |
       Cherche un diviseur commun avec les critères de divisibilité. Les deux nombres sont pairs : $\frac{42}{60} = \frac{21}{30}$.
@@ -25,6 +26,7 @@
 - id: comparer
   kind: method
   title: Comparer deux fractions
+  keywords: [ranger des fractions]
   body: |
     De deux fractions de **même dénominateur**, la plus grande a le plus grand numérateur. Comparons $\frac{3}{4}$ et $\frac{7}{10}$.
   steps:
@@ -34,6 +36,8 @@
       Écris les deux fractions avec ce dénominateur : $\frac{3}{4} = \frac{15}{20}$ et $\frac{7}{10} = \frac{14}{20}$.
     - |
       Compare les numérateurs, puis conclus : $15 > 14$, donc $\frac{3}{4} > \frac{7}{10}$.
+    - |
+      Pour trouver une fraction **entre les deux**, recoupe les parts : entre $\frac{28}{40}$ et $\frac{30}{40}$, il y a $\frac{29}{40}$.
   mood: warning
   tutor: |
     Sept parts ne font pas toujours plus que trois : tout dépend de leur taille ! Parfois, il y a un raccourci : si une fraction dépasse 1 et pas l'autre, c'est déjà gagné.
@@ -51,6 +55,7 @@
 - id: additionner
   kind: method
   title: Additionner ou soustraire deux fractions
+  keywords: [dénominateur commun, mettre au même dénominateur, réduire au même dénominateur]
   body: |
     Calculons $A = \frac{5}{6} - \frac{3}{8}$.
   steps:
@@ -75,6 +80,9 @@
       On soustrait : $3 - \frac{4}{5} = \frac{15}{5} - \frac{4}{5} = \frac{11}{5}$.
     - |
       Il reste $\frac{11}{5}$ L, c'est-à-dire 2,2 L.
+    - |
+      **Avec des parenthèses**, on commence par elles.
+      $$2 - (\frac{1}{2} - \frac{1}{5}) = 2 - \frac{3}{10} = \frac{20}{10} - \frac{3}{10} = \frac{17}{10}$$
   tutor: |
     Pour payer en pièces, il faut d'abord faire la monnaie de ton billet. Change l'entier en cinquièmes, et le calcul devient facile.
 - id: trois-ecritures
@@ -86,6 +94,7 @@
     | $\frac{1}{2}$ | 0,5 | 50 % |
     | $\frac{1}{4}$ | 0,25 | 25 % |
     | $\frac{1}{5}$ | 0,2 | 20 % |
+    Dans l'autre sens, $45\% = \frac{45}{100} = \frac{9}{20}$. Pour comparer, on choisit une seule écriture : $\frac{3}{8}$ dépasse 35 %, car $0,375 > 0,35$.
     Certaines divisions ne s'arrêtent jamais. Ainsi, $\frac{1}{3}$ n'a pas d'écriture décimale : 0,33 n'en est qu'une valeur approchée.
   mood: thinking
   tutor: |
@@ -93,6 +102,7 @@
 - id: probleme
   kind: example
   title: Trouver la part qui reste
+  keywords: [fraction d'une quantité, fraction d'un nombre]
   body: |
     Sur un trajet de 120 km, Élio parcourt les $\frac{2}{5}$ de la distance le matin, et $\frac{1}{3}$ de la distance l'après-midi. Combien de kilomètres lui reste-t-il ?
   steps:
@@ -103,5 +113,7 @@
       ![](trajet)
     - |
       Un quinzième de 120 km vaut $120 \div 15 = 8$ km. Il reste $4 \times 8 = 32$ km.
+    - |
+      **Et pour retrouver le tout ?** Sur un autre trajet, les $\frac{4}{15}$ restants font 20 km. Un quinzième vaut $20 \div 4 = 5$ km, donc le trajet mesure $15 \times 5 = 75$ km.
   tutor: |
     Le nombre le plus utile de ce problème n'est pas écrit dans l'énoncé : c'est 1, le trajet tout entier.

@@ -11,12 +11,17 @@
 - id: proprietes
   kind: diagram
   title: Côtés, diagonales et angles
+  keywords: [propriétés du parallélogramme, centre de symétrie]
   body: |
     Le point d'intersection des diagonales d'un parallélogramme est son **centre de symétrie**. Par conséquent, dans un parallélogramme :
     - les diagonales se coupent **en leur milieu** ;
     - les côtés opposés ont **la même longueur** ;
     - les angles opposés ont **la même mesure**.
     De plus, comme les côtés opposés sont parallèles, deux angles qui se suivent sont **supplémentaires**.
+    **Exemple.** $MNPQ$ est un parallélogramme de centre $I$.
+    - Si $MN = 6$ cm et $NP = 4$ cm, son périmètre est $2 \times (6 + 4) = 20$ cm.
+    - Si $MP = 9$ cm, alors $IM = 9 \div 2 = 4,5$ cm.
+    - Si l'angle en $M$ mesure $55°$, celui en $N$ mesure $180° - 55° = 125°$.
   figure: proprietes
   mood: warning
   tutor: |
@@ -24,6 +29,7 @@
 - id: construire
   kind: method
   title: Construire le quatrième sommet
+  keywords: [tracer un parallélogramme]
   body: |
     On connaît trois points non alignés $A$, $B$ et $C$. On cherche $D$ pour que $ABCD$ soit un parallélogramme.
     Voici la méthode au compas. On peut aussi tracer deux parallèles, ou construire le symétrique de $B$ par rapport au milieu de $[AC]$.
@@ -37,6 +43,8 @@
       Trace un arc de centre $C$ et de rayon $AB$.
     - |
       Place $D$ à l'intersection des arcs, de l'autre côté de $(AC)$ par rapport à $B$. Trace $[AD]$ et $[CD]$.
+    - |
+      **Sur un quadrillage**, refais à partir de $A$ le trajet qui va de $B$ à $C$. De $B(5 ; 0)$ à $C(7 ; 3)$, on fait 2 pas à droite et 3 vers le haut. Depuis $A(1 ; 0)$, on arrive en $D(3 ; 3)$.
   tutor: |
     Chaque nouveau côté copie celui d'en face. Si ton dessin ressemble à un nœud papillon, vérifie l'ordre des lettres.
 - id: reconnaitre
@@ -61,11 +69,13 @@
 - id: particuliers
   kind: diagram
   title: Rectangle, losange et carré
+  keywords: [quadrilatères particuliers]
   body: |
     Ces trois quadrilatères sont des parallélogrammes particuliers. Leurs diagonales ont donc le même milieu.
     - Un **rectangle** a quatre angles droits. Ses diagonales ont **la même longueur**.
     - Un **losange** a quatre côtés de même longueur. Ses diagonales sont **perpendiculaires**.
     - Un **carré** est à la fois un rectangle et un losange. Il a toutes leurs propriétés.
+    **Exemple.** Dans un rectangle $ABCD$ de centre $O$, on a $OA = OB$ : le triangle $OAB$ est isocèle en $O$. Si $\widehat{OAB} = 35°$, alors $\widehat{AOB} = 180° - 2 \times 35° = 110°$.
   figure: particuliers
   mood: warning
   tutor: |
@@ -82,6 +92,7 @@
     | des diagonales perpendiculaires | losange |
     Deux côtés **consécutifs** sont deux côtés qui se suivent.
     Pour obtenir un **carré**, il faut une condition du rectangle et une condition du losange.
+    **Exemple.** Dans un parallélogramme $ABCD$ de centre $O$, $\widehat{OAB} = 25°$ et $\widehat{OBA} = 65°$. Alors $\widehat{AOB} = 180° - 25° - 65° = 90°$. Les diagonales sont perpendiculaires : c'est un losange.
   mood: thinking
   tutor: |
     Ne saute pas la première marche. Un cerf-volant a des diagonales perpendiculaires, et pourtant ce n'est pas toujours un losange.
@@ -110,6 +121,7 @@
     $$\text{Aire} = b \times h$$
     En effet, en déplaçant le triangle orange, on obtient un rectangle de mêmes base et hauteur.
     Avec $b = 6$ cm et $h = 3$ cm, l'aire est $6 \times 3 = 18$ cm².
+    L'autre côté, pris comme base, donne la même aire. S'il mesure 4 cm, sa hauteur associée mesure $18 \div 4 = 4,5$ cm.
   figure: aire
   mood: warning
   tutor: |
@@ -117,6 +129,7 @@
 - id: conversions
   kind: method
   title: Convertir des aires
+  keywords: [hectare, mètre carré, unités d'aire]
   body: |
     Un carré de 1 m de côté contient $10 \times 10 = 100$ carrés de 1 dm de côté.
     - 1 m² = 100 dm² = 10 000 cm², et 1 cm² = 100 mm².
@@ -129,6 +142,8 @@
       Multiplie par 100 à chaque étape vers une unité plus petite. Dans l'autre sens, divise par 100.
     - |
       $0,45 \times 100 \times 100 = 4500$, donc 0,45 m² = 4500 cm².
+    - |
+      Dans la même unité, tu peux diviser deux aires : pour couvrir 0,45 m² avec des carreaux de 50 cm², il en faut $4500 \div 50 = 90$.
   tutor: |
     Dix fois plus de carreaux en largeur, dix fois plus en hauteur : voilà pourquoi les aires avancent de 100 en 100.
 - id: composee
@@ -146,5 +161,7 @@
       Aire du triangle, de même base : $2 \times 0,5 \div 2 = 0,5$ m².
     - |
       Aire totale : $1,6 + 0,5 = 2,1$ m².
+    - |
+      **Avec un trou**, on soustrait. Si l'on découpe un carré de 0,3 m de côté, il reste $2,1 - 0,3 \times 0,3 = 2,01$ m².
   tutor: |
     Découpe en morceaux que tu connais, puis additionne. Et s'il y a un trou ? Calcule tout, puis retire le trou.

@@ -1,6 +1,7 @@
 - id: sans-parentheses
   kind: definition
   title: La multiplication passe devant
+  keywords: [priorités opératoires, ordre des opérations, PEMDAS]
   body: |
     Dans un calcul sans parenthèses, on effectue **les multiplications et les divisions avant les additions et les soustractions**. On dit qu'elles sont **prioritaires**.
     $$2 + 6 \times 3 = 2 + 18 = 20$$
@@ -42,17 +43,20 @@
 - id: nommer
   kind: diagram
   title: Somme ou produit ?
+  keywords: [terme, facteur, différence, quotient]
   body: |
     On ajoute ou on soustrait des **termes** : le résultat est une **somme** ou une **différence**. On multiplie des **facteurs** : le résultat est un **produit**. Une division donne un **quotient**.
     Une expression porte le nom de **la dernière opération** effectuée.
     - $7 + 3 \times 5$ est la somme de 7 et du produit de 3 par 5.
     - $(7 + 3) \times 5$ est le produit de la somme de 7 et 3 par 5.
+    Dans l'autre sens, « le quotient de 40 par la différence entre 9 et 4 » s'écrit $40 \div (9 - 4)$, et vaut 8.
   figure: deux-arbres
   tutor: |
     C'est une course où le dernier arrivé gagne ! L'opération que tu fais à la toute fin, en bas de l'arbre, donne son nom à l'expression entière.
 - id: une-expression
   kind: example
   title: Écrire une seule expression
+  keywords: [programme de calcul]
   body: |
     Trois amis achètent 2 pizzas à 9,50 € et une bouteille à 2 €. Ils partagent la dépense. Écrivons une seule expression qui donne la part de chacun.
   steps:
@@ -62,6 +66,8 @@
       C'est **toute** cette dépense que l'on divise par 3. On l'entoure de parenthèses : $(2 \times 9,5 + 2) \div 3$.
     - |
       On calcule : $(19 + 2) \div 3 = 21 \div 3 = 7$. Chacun paie 7 €.
+    - |
+      **Avec un programme de calcul.** « Choisis 5, ajoute 2, multiplie le résultat par 4, puis retire 1 » s'écrit $(5 + 2) \times 4 - 1$, et donne 27.
   mood: thinking
   tutor: |
     Sans les parenthèses, seule la bouteille serait partagée, et chacun paierait les deux pizzas. Un programme de calcul se traduit de la même façon : emballe ce qui doit être fini d'abord.
@@ -79,6 +85,7 @@
 - id: calcul-malin
   kind: example
   title: Calculer de tête grâce à la distributivité
+  keywords: [calcul mental, calcul astucieux]
   body: |
     Calculons de tête $B = 34 \times 99$ et $C = 17 \times 6,5 + 17 \times 3,5$.
   steps:
@@ -94,14 +101,14 @@
   kind: method
   title: Diviser par un nombre décimal
   body: |
-    Un quotient ne change pas quand on multiplie **ses deux nombres** par 10, par 100 ou par 1 000. Calculons $4,8 \div 0,15$.
+    Un quotient ne change pas quand on multiplie **ses deux nombres** par 10, par 100 ou par 1 000. Un sachet de 0,15 kg de thé coûte 4,80 €. Pour connaître le prix d'un kilogramme, calculons $4,8 \div 0,15$.
   steps:
     - |
       Regarde le diviseur. Pour rendre 0,15 entier, il faut le multiplier par 100.
     - |
       Multiplie aussi le dividende par 100 : $4,8 \div 0,15 = 480 \div 15$.
     - |
-      Effectue cette division : $480 \div 15 = 32$.
+      Effectue cette division : $480 \div 15 = 32$. Le kilogramme coûte 32 €.
     - |
       Vérifie que c'est vraisemblable. Le diviseur est entre 0 et 1, donc le quotient doit dépasser 4,8. Et on a bien $32 \times 0,15 = 4,8$.
   mood: warning

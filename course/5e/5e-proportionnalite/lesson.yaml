@@ -1,11 +1,12 @@
 - id: coefficient
   kind: definition
   title: Le coefficient de proportionnalité
+  keywords: [retour à l'unité, règle de trois, quatrième proportionnelle]
   body: |
     Deux grandeurs sont **proportionnelles** quand on obtient les valeurs de l'une en multipliant celles de l'autre **toujours par le même nombre**, le **coefficient de proportionnalité**.
     | Cerises (kg) | 2 | 3 | 4,5 |
     | Prix (€) | 12 | 18 | 27 |
-    Ici, le coefficient est 6 : c'est le prix d'un kilogramme.
+    Ici, le coefficient est $12 \div 2 = 6$ : c'est le prix d'un kilogramme. Ainsi, 7 kg coûtent $7 \times 6 = 42$ €, et avec 30 € on achète $30 \div 6 = 5$ kg.
     Deux grandeurs qui augmentent ensemble ne sont pas toujours proportionnelles : à 24 ans, on n'est pas deux fois plus grand qu'à 12 ans.
   tutor: |
     Le coefficient répond à la question « combien pour un seul ? ». Quand tu le connais, tu as la clé de toutes les colonnes.
@@ -22,7 +23,7 @@
     - |
       Compare les quotients : $5 \div 2 = 2,5$, $10 \div 4 = 2,5$, mais $22 \div 10 = 2,2$.
     - |
-      Conclus : ils ne sont pas tous égaux, donc le prix n'est pas proportionnel au nombre de tours.
+      Conclus : ils ne sont pas tous égaux, donc le prix n'est pas proportionnel au nombre de tours. Le plus petit quotient donne le tarif le plus avantageux : 2,20 € le tour.
   mood: warning
   tutor: |
     Ne t'arrête pas après deux colonnes ! L'intrus se cache souvent au fond, là où le marchand fait un prix de gros.
@@ -50,11 +51,14 @@
       Dans l'autre sens, on divise par le coefficient : $72 \div 18 = 4$ h.
       | Durée (h) | 3 | 2,5 | 4 |
       | Distance (km) | 54 | 45 | 72 |
+    - |
+      **Avec des minutes**, on convertit d'abord en heures. Pour 5 km en 15 min : $15 \div 60 = 0,25$ h, donc la vitesse est $5 \div 0,25 = 20$ km/h.
   tutor: |
     Dans le tableau, le coefficient est un ascenseur : on multiplie pour descendre, on divise pour remonter.
 - id: echelle
   kind: method
   title: Utiliser une échelle
+  keywords: [carte, plan, maquette]
   body: |
     Sur un plan, les longueurs sont proportionnelles aux longueurs réelles. L'**échelle** est le quotient d'une longueur du plan par la longueur réelle, **dans la même unité**.
     Sur une carte à l'échelle $\frac{1}{50 000}$, un sentier mesure 7 cm. Quelle est sa longueur réelle ?
@@ -65,6 +69,10 @@
       Multiplie, en restant en centimètres : $7 \times 50 000 = 350 000$ cm.
     - |
       Convertis à la fin : 350 000 cm font 3 500 m, soit 3,5 km.
+    - |
+      **Du terrain à la carte**, divise : 2 km font 200 000 cm, et $200 000 \div 50 000 = 4$ cm.
+    - |
+      **Pour trouver une échelle**, prends une seule unité. Si 5 cm représentent 10 m, soit 1 000 cm, elle vaut $\frac{5}{1 000} = \frac{1}{200}$.
   mood: warning
   tutor: |
     Une échelle ne change jamais d'unité toute seule. Si 1 cm représente 2 km, elle ne vaut pas un demi, sinon ton plan serait large comme la moitié de la ville !
@@ -74,12 +82,14 @@
   body: |
     Un chocolat à **70 %** de cacao contient 70 g de cacao pour 100 g de chocolat, et la même proportion dans n'importe quel morceau.
     Prendre 70 % d'une quantité, c'est la multiplier par $\frac{70}{100}$, donc par 0,7. Dans 250 g de ce chocolat, il y a $250 \times 0,7 = 175$ g de cacao.
+    Pour **retrouver le tout**, on passe par 1 %. Si 70 % font 175 g, alors 1 % fait $175 \div 70 = 2,5$ g, et 100 % font 250 g.
   figure: tablette
   tutor: |
-    De tête, passe par 10 % : il suffit de diviser par 10. Ici, cela fait 25 g, et 70 %, c'est sept fois plus.
+    De tête, passe par 10 % : il suffit de diviser par 10. Pour 250 g, cela fait 25 g, et 70 %, c'est sept fois plus.
 - id: calculer-pourcentage
   kind: example
   title: Comparer deux proportions
+  keywords: [calculer un pourcentage]
   body: |
     En 5e A, 15 élèves sur 25 viennent à pied. En 5e B, ils sont 13 sur 20. Dans quelle classe la proportion de piétons est-elle la plus grande ?
   steps:
@@ -89,12 +99,15 @@
       En 5e B : $\frac{13}{20} = \frac{65}{100}$, soit 65 %.
     - |
       La proportion est plus grande en 5e B, alors que les piétons y sont moins nombreux.
+    - |
+      **Pour les deux classes réunies**, on additionne les effectifs, jamais les pourcentages : $\frac{15 + 13}{25 + 20} = \frac{28}{45}$, soit environ 62 %.
   mood: thinking
   tutor: |
     Un pourcentage met tout le monde sur la même ligne de départ : on fait comme si chaque classe avait cent élèves.
 - id: remise
   kind: example
   title: Calculer un prix soldé
+  keywords: [réduction, remise, soldes, augmentation]
   body: |
     Un sac à 45 € est vendu avec une remise de 20 %. Quel est son nouveau prix ?
   steps:
@@ -104,5 +117,7 @@
       On la retire du prix de départ : $45 - 9 = 36$ €.
     - |
       Le sac coûte maintenant 36 €.
+    - |
+      Pour une **hausse** de 20 %, on ajouterait au lieu de retirer : $45 + 9 = 54$ €.
   tutor: |
     Relis la question avant de poser ton stylo. Les 9 €, c'est ce que tu gardes dans ta poche, pas ce que tu donnes à la caisse.

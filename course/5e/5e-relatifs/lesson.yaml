@@ -1,6 +1,7 @@
 - id: signes
   kind: definition
   title: Des nombres des deux côtés de zéro
+  keywords: [nombre négatif, nombre positif]
   body: |
     Un **nombre relatif** peut être positif ou négatif.
     - Un nombre **positif** est supérieur ou égal à 0. On l'écrit avec le signe $+$ ou sans signe : $+4$, c'est 4.
@@ -16,19 +17,22 @@
 - id: droite
   kind: diagram
   title: La droite graduée
+  keywords: [abscisse]
   body: |
     Une **droite graduée** a une origine, un sens et une unité. Chaque point y est repéré par un nombre relatif, son **abscisse**.
     Ici, le point A a pour abscisse $-3$ et le point B a pour abscisse 2. On écrit $A(-3)$ et $B(2)$.
+    La droite aide à compter. Entre $-3,5$ et 1,5, on rencontre cinq entiers relatifs, sans oublier zéro : $-3$, $-2$, $-1$, 0 et 1.
   figure: premiers-points
   tutor: |
     C'est ta règle graduée, avec un miroir posé sur le zéro. Dans le miroir, on lit 1, 2, 3 en allant vers la gauche, avec un signe moins.
 - id: oppose
   kind: definition
   title: Valeur absolue et opposé
+  keywords: [distance à zéro]
   body: |
     La **valeur absolue** d'un nombre est sa **distance à zéro**. Elle est toujours positive : celle de $-2,5$ est 2,5, et celle de 7 est 7.
     Deux nombres sont **opposés** quand ils ont la même valeur absolue et des signes contraires. L'opposé de $-2,5$ est 2,5, et l'opposé de 0 est 0.
-    Sur une droite graduée, leurs points sont symétriques par rapport à l'origine.
+    Sur une droite graduée, leurs points sont symétriques par rapport à l'origine. S'ils sont à 5 unités l'un de l'autre, chacun est donc à $5 \div 2 = 2,5$ unités de zéro.
   figure: opposes
   tutor: |
     Pour la valeur absolue, j'efface le signe. Pour l'opposé, je le retourne. Sur un nombre négatif, cela revient au même ; sur 7, pas du tout !
@@ -45,6 +49,8 @@
       Le nombre est négatif : pars de zéro vers la gauche, jusqu'à $-2$.
     - |
       **Continue dans le même sens** de 0,4, soit deux graduations. Le point M est entre $-3$ et $-2$.
+    - |
+      Pour **lire** une abscisse, compte de la même façon. Un point situé quatre graduations à gauche de $-2$ a pour abscisse $-2,8$, car $4 \times 0,2 = 0,8$.
   mood: warning
   tutor: |
     Ne fais pas demi-tour à la virgule ! Le nombre $-2,4$ est plus loin de zéro que $-2$. Il ne peut donc pas se trouver entre $-2$ et $-1$.
@@ -56,6 +62,7 @@
     - Un nombre strictement négatif est plus petit que tout nombre positif : $-50 < 1$.
     - De deux nombres positifs, le plus petit a la plus petite valeur absolue : $2 < 7$.
     - De deux nombres négatifs, le plus petit a **la plus grande** valeur absolue : $-7 < -2$.
+    Pour trouver un nombre **entre** $-0,7$ et $-0,6$, on ajoute une décimale : $-0,70 < -0,64 < -0,60$.
   figure: deux-froids
   mood: warning
   tutor: |
@@ -63,6 +70,7 @@
 - id: ranger
   kind: example
   title: Ranger une liste
+  keywords: [ordre croissant, ordre décroissant]
   body: |
     Rangeons dans l'ordre croissant : $1,5$ ; $-3,2$ ; $0,8$ ; $-3,15$ ; $-0,9$.
   steps:
@@ -78,8 +86,10 @@
 - id: coordonnees
   kind: method
   title: Lire les coordonnées d'un point
+  keywords: [abscisse, ordonnée, repérage dans le plan]
   body: |
     Un **repère** du plan est formé de deux droites graduées de même origine, ici perpendiculaires. Un point y est repéré par deux nombres, ses **coordonnées**.
+    Regarde d'abord ce que vaut un carreau sur chaque axe. S'il vaut 5, trois carreaux sous l'origine se lisent $-15$.
   figure: lire-p
   steps:
     - |
@@ -104,6 +114,8 @@
     - |
       Pour G : aucun pas de côté, puis 2 unités vers le haut. Son abscisse est nulle, donc il est sur l'axe des ordonnées.
       ![](trois-points)
+    - |
+      Deux points d'une même verticale ont la même abscisse ; sur une même horizontale, ils ont la même ordonnée. Le point situé à la verticale de F et à la hauteur de E est donc $(-4 ; -3)$.
   mood: thinking
   tutor: |
     Un zéro n'est pas une coordonnée qui manque. C'est un ordre comme un autre : « dans cette direction, ne bouge pas ».

@@ -1,11 +1,13 @@
 - id: prisme
   kind: definition
   title: Le prisme droit
+  keywords: [faces, arêtes, sommets]
   body: |
     Un **prisme droit** est un solide qui a :
     - deux **bases** : des faces parallèles, en forme de polygones superposables ;
     - des **faces latérales** rectangulaires, une pour chaque côté d'une base.
     Les arêtes qui relient les deux bases ont toutes la même longueur : c'est la **hauteur** du prisme.
+    Avec des bases à 7 côtés, on compte $7 + 2 = 9$ faces, $2 \times 7 = 14$ sommets et $3 \times 7 = 21$ arêtes : 7 par base, et 7 entre les deux.
     Le **pavé droit** est un prisme droit à bases rectangulaires. Le **cube** est un pavé dont les six faces sont des carrés.
   figure: prismes
   mood: warning
@@ -47,12 +49,14 @@
   body: |
     Un **cylindre de révolution** s'obtient en faisant tourner un rectangle autour d'un de ses côtés. Il a pour bases deux disques parallèles de même rayon $r$. Sa hauteur $h$ est la distance entre leurs centres. En perspective, les disques sont souvent dessinés ovales.
     Son patron est formé des deux disques et d'un rectangle. Un côté du rectangle est la hauteur. L'autre est le **périmètre** d'une base : $2 \times \pi \times r$.
+    Pour un rayon de 2 cm, ce côté mesure $2 \times \pi \times 2 \approx 12,6$ cm.
   figure: cylindre
   tutor: |
     Décolle l'étiquette d'une boîte de conserve : c'est un rectangle, juste assez long pour faire le tour du couvercle.
 - id: volume-prisme
   kind: definition
   title: Volume du pavé et du prisme droit
+  keywords: [volume du cube, parallélépipède rectangle]
   body: |
     Le **volume** mesure la place qu'occupe un solide. Un cube de 1 cm d'arête a un volume de 1 cm³.
     - **Pavé droit** de longueur $L$, de largeur $\ell$ et de hauteur $h$ : $V = L \times \ell \times h$.
@@ -76,16 +80,20 @@
       Repère la hauteur du prisme, c'est-à-dire la distance entre les bases : 5 cm.
     - |
       Multiplie, puis conclus avec l'unité : $V = 12 \times 5 = 60$ cm³.
+    - |
+      **Si la base est composée**, découpe-la. Avec un rectangle de 8 cm sur 2 cm sous chaque triangle, son aire serait $16 + 12 = 28$ cm², et le volume $28 \times 5 = 140$ cm³.
   tutor: |
     Il y a deux « hauteurs » ici : celle du triangle et celle du prisme. Calcule l'aire sur une ligne à part, et tu ne les mélangeras pas.
 - id: disque
   kind: definition
   title: L'aire d'un disque
+  keywords: [aire d'un cercle, pi]
   body: |
     L'aire d'un disque de rayon $r$ est :
     $$\pi \times r \times r = \pi \times r^2$$
     Pour un rayon de 3 cm, elle vaut $\pi \times 3^2 = 9\pi$ cm². C'est la **valeur exacte**. La touche $\pi$ de la calculatrice donne une valeur approchée : $9\pi \approx 28,3$.
-    Le disque couvre un peu plus de trois fois le carré construit sur son rayon.
+    Si l'on y perce un trou de 2 cm de rayon, il reste $9\pi - 4\pi = 5\pi$ cm², soit environ 15,7 cm².
+    Un disque entier couvre un peu plus de trois fois le carré construit sur son rayon.
   figure: disque
   mood: warning
   tutor: |
@@ -112,6 +120,7 @@
 - id: unites
   kind: definition
   title: Volumes et contenances
+  keywords: [convertir des volumes, litre, mètre cube, capacité]
   body: |
     Un cube de 1 dm d'arête contient $10 \times 10 \times 10 = 1000$ cubes de 1 cm d'arête. D'une unité de volume à la suivante, plus petite, on multiplie donc par **1000**.
     | Volume | Équivaut à | Contenance |
@@ -119,6 +128,7 @@
     | 1 dm³ | 1000 cm³ | 1 L |
     | 1 cm³ | 1000 mm³ | 1 mL |
     Les unités de contenance vont de 10 en 10 : 1 L = 10 dL = 100 cL = 1000 mL.
+    **Exemples.** 0,35 m³ font $0,35 \times 1000 = 350$ dm³, donc 350 L. Et 620 cm³ font $620 \div 1000 = 0,62$ dm³, donc 0,62 L, ou 62 cL.
   mood: warning
   tutor: |
     Ni 10, ni 100 ! Un cube grandit dans trois directions à la fois. Le petit 3 de « cm³ » te rappelle les trois zéros de 1000.
@@ -136,5 +146,7 @@
       Son volume est $12 \times 5 \times 4 = 240$ dm³.
     - |
       Il peut contenir 240 L.
+    - |
+      **Et si l'on verse 150 L ?** La hauteur d'eau est le volume divisé par l'aire du fond, $12 \times 5 = 60$ dm². L'eau monte à $150 \div 60 = 2,5$ dm, soit 25 cm.
   tutor: |
     On te demande des litres ? Passe en décimètres dès le départ : le résultat sortira tout prêt.

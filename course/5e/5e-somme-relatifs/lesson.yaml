@@ -11,6 +11,7 @@
 - id: meme-signe
   kind: definition
   title: Deux nombres de même signe
+  keywords: [addition de relatifs, nombres négatifs]
   body: |
     Pour additionner deux nombres de **même signe**, on garde ce signe et on **additionne les valeurs absolues**.
     $$-4 + (-2,5) = -6,5$$
@@ -35,17 +36,20 @@
 - id: soustraire
   kind: definition
   title: Soustraire, c'est ajouter l'opposé
+  keywords: [soustraction de relatifs, moins moins]
   body: |
     **Soustraire un nombre revient à ajouter son opposé.** Le premier terme ne change pas.
     $$3 - 10 = 3 + (-10) = -7$$
     $$5 - (-2) = 5 + 2 = 7$$
     On peut vérifier comme pour toute soustraction : en ajoutant $-2$ à 7, on retrouve bien 5.
+    La soustraction donne aussi un **terme manquant**. Que faut-il ajouter à 3 pour obtenir $-5$ ? C'est $-5 - 3 = -5 + (-3) = -8$.
   mood: warning
   tutor: |
     Dans une montgolfière, un sac de sable tire vers le bas. **Enlève** un sac : tu montes ! Retirer un nombre négatif fait donc augmenter.
 - id: alleger
   kind: method
   title: Supprimer les parenthèses inutiles
+  keywords: [simplifier l'écriture, écriture simplifiée]
   body: |
     Allégeons l'écriture de :
     $$A = (-6) + (+9) - (-4) - (+1)$$
@@ -57,12 +61,13 @@
       Il n'y a plus que des additions. Écris les nombres à la suite, chacun avec son signe.
       $$A = -6 + 9 + 4 - 1$$
     - |
-      Calcule : $A = 13 - 7 = 6$.
+      Calcule de gauche à droite : $-6 + 9 = 3$, puis $3 + 4 = 7$, et enfin $7 - 1 = 6$. Donc $A = 6$.
   tutor: |
     Maintenant, ton calcul se lit comme un relevé de points : 6 perdus, 9 gagnés, 4 gagnés, 1 perdu.
 - id: enchainer
   kind: example
   title: Calculer une longue somme
+  keywords: [somme algébrique]
   body: |
     Calculons $B = 7,5 - 12 + 4 - 7,5 - 3 + 6$.
   steps:
@@ -74,12 +79,16 @@
       $$B = 4 + 6 - 12 - 3 = 10 - 15$$
     - |
       On termine : $B = -5$.
+    - |
+      **Si des parenthèses contiennent un calcul**, on l'effectue d'abord.
+      $$1 - (2 - 8) = 1 - (-6) = 7$$
   mood: thinking
   tutor: |
     Chaque nombre porte son signe comme un sac à dos. S'il change de place, il l'emporte avec lui.
 - id: ecart
   kind: diagram
   title: L'écart entre deux nombres
+  keywords: [distance entre deux points]
   body: |
     L'**écart** entre deux nombres est **le plus grand moins le plus petit**. C'est la distance entre leurs points sur une droite graduée : il est toujours positif.
     Entre $-4$ et 3, l'écart est :
@@ -99,5 +108,7 @@
       On calcule : $-9 - (-2) = -9 + 2 = -7$.
     - |
       La variation est de $-7$ °C. Elle est négative : la température a baissé de 7 °C.
+    - |
+      **Pour retrouver le départ**, on soustrait la variation de la valeur finale. S'il fait $-1$ °C après une hausse de 5 °C, il faisait $-1 - 5 = -6$ °C.
   tutor: |
     L'écart dit seulement « de combien ». La variation dit aussi « dans quel sens », grâce à son signe. Avant de calculer, devine ce signe : ça monte ou ça descend ?

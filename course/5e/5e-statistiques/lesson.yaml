@@ -6,6 +6,7 @@
     | Livres lus | 0 | 1 | 2 | 3 |
     | Effectif | 3 | 8 | 5 | 4 |
     L'**effectif total** est la somme des effectifs : $3 + 8 + 5 + 4 = 20$.
+    Le nombre de livres lus en tout est différent : $3 \times 0 + 8 \times 1 + 5 \times 2 + 4 \times 3 = 30$.
     Pour remplir un tel tableau, on parcourt la liste des réponses une seule fois, en barrant chacune dès qu'elle est comptée.
   mood: warning
   tutor: |
@@ -22,23 +23,26 @@
       Écris le quotient sous la forme demandée : fraction, décimal ou pourcentage.
       $$\frac{8}{20} = 0,4 = 40\%$$
     - |
-      Contrôle : une fréquence est entre 0 et 1, et la somme de toutes les fréquences vaut 1, soit 100 %.
+      Contrôle : une fréquence est entre 0 et 1, et la somme de toutes les fréquences vaut 1, soit 100 %. Il reste donc $1 - 0,4 = 0,6$ pour les autres réponses.
   tutor: |
     Huit élèves, est-ce beaucoup ? Dans une classe, oui ; dans tout un collège, non. La fréquence répond à cette question, l'effectif seul ne le peut pas.
 - id: choisir
   kind: diagram
   title: Quel diagramme choisir ?
+  keywords: [diagramme en barres, diagramme en bâtons]
   body: |
     - Un **diagramme en barres** sert à comparer des effectifs. La hauteur de chaque barre est proportionnelle à l'effectif.
     - Un **diagramme circulaire** montre comment un tout se partage.
     - Un **graphique** fait de points reliés montre une évolution dans le temps.
     Pour tracer un diagramme en barres, on gradue régulièrement l'axe vertical à partir de zéro, et on donne un titre à chaque axe.
+    Combien d'élèves ont lu **au moins** 2 livres ? On additionne les hauteurs des barres « 2 » et « 3 » : $5 + 4 = 9$ élèves.
   figure: livres
   tutor: |
     « Qui a le plus ? » : des barres. « Quelle part du gâteau ? » : un disque. « Ça monte ou ça descend ? » : une courbe.
 - id: circulaire
   kind: method
   title: Construire un diagramme circulaire
+  keywords: [camembert, angle d'un secteur]
   body: |
     L'angle de chaque secteur est **proportionnel à l'effectif**, et le disque entier mesure 360°. Représentons les 24 desserts choisis par une classe : 12 fruits, 6 yaourts, 4 gâteaux et 2 glaces.
   figure: desserts
@@ -49,12 +53,17 @@
       Multiplie chaque effectif par 15 : tu obtiens 180°, 90°, 60° et 30°. Vérifie que la somme fait 360°.
     - |
       Trace un rayon, puis reporte les angles au rapporteur, chacun à partir du rayon précédent. Ajoute une légende.
+    - |
+      **Avec un pourcentage**, prends cette part de 360° : pour 15 %, l'angle mesure $0,15 \times 360° = 54°$.
+    - |
+      **Pour lire le diagramme**, divise par l'angle d'un dessert : le secteur de 60° représente $60 \div 15 = 4$ desserts.
   mood: warning
   tutor: |
     Les yaourts font 25 % des desserts, mais leur angle ne mesure pas 25° ! Un tour complet compte 360 degrés, et non 100 : un quart de tour, c'est 90°.
 - id: esprit-critique
   kind: example
   title: Ne pas se laisser tromper
+  keywords: [graphique trompeur]
   body: |
     Une publicité montre ce diagramme et annonce : « Notre pile dure trois fois plus longtemps ! » Est-ce vrai ?
   figure: piles
@@ -64,7 +73,7 @@
     - |
       On lit les nombres : 50 h pour l'autre pile, 54 h pour celle de la publicité.
     - |
-      Elle ne dure que 4 h de plus. Pour durer trois fois plus longtemps, il lui faudrait 150 h.
+      Elle ne dure que 4 h de plus : la durée est multipliée par $54 \div 50 = 1,08$. Pour durer trois fois plus longtemps, il lui faudrait 150 h.
   mood: thinking
   tutor: |
     Avant de regarder le dessin, mène l'enquête : le titre, les unités, et le premier nombre de chaque axe.
@@ -91,6 +100,8 @@
       On compte **toutes** les valeurs : il y a 7 jours.
     - |
       On divise : $21 \div 7 = 3$. Il est tombé en moyenne 3 mm de pluie par jour.
+    - |
+      **Des valeurs négatives** gardent leur signe. Pour $-3$ °C, 0 °C et 9 °C, la somme est 6 et la moyenne $6 \div 3 = 2$ °C.
   mood: warning
   tutor: |
     Un zéro n'ajoute rien à la somme, mais il compte dans le partage. Un jour sans pluie reste un jour de la semaine !
@@ -106,5 +117,7 @@
       Elle a déjà $14 + 9 + 11 = 34$ points.
     - |
       Il lui faut $52 - 34 = 18$ points.
+    - |
+      **Si une valeur change**, on corrige le total. Avec 8 points de plus sur un lancer, il passerait de 52 à 60, et la moyenne à $60 \div 4 = 15$.
   tutor: |
     Derrière chaque moyenne se cache un total. Dès que tu bloques, fais-le sortir de sa cachette avec une multiplication.

@@ -1,6 +1,7 @@
 - id: demi-tour
   kind: diagram
   title: Faire un demi-tour
+  keywords: [symétrie par rapport à un point]
   body: |
     Décalque le drapeau vert, pique ton compas en $O$, puis fais tourner le calque d'un **demi-tour**, soit $180°$. Le dessin vient se poser sur le drapeau orange.
     Deux figures sont **symétriques par rapport à un point** $O$ lorsqu'elles se superposent par un demi-tour autour de $O$.
@@ -15,6 +16,7 @@
     Soit $M$ un point distinct de $O$. Le **symétrique** de $M$ par rapport à $O$ est le point $M'$ tel que $O$ est le **milieu** du segment $[MM']$.
     Les points $M$, $O$ et $M'$ sont donc alignés, et $OM = OM'$. La longueur $MM'$ est le double de $OM$.
     Le symétrique du centre $O$ est $O$ lui-même : c'est le seul point qui ne bouge pas.
+    **Sur une droite graduée**, si $M$ a pour abscisse 2 et $O$ pour abscisse 6, on avance de 4 pour aller de $M$ à $O$. On avance encore de 4 : $M'$ a pour abscisse 10.
   figure: point
   mood: warning
   tutor: |
@@ -34,11 +36,14 @@
       Sans changer l'écartement, trace un arc qui coupe la demi-droite de l'autre côté de $O$. Nomme ce point $A'$.
     - |
       Code les longueurs égales $OA$ et $OA'$.
+    - |
+      **Pour retrouver le centre**, prends le milieu de $[AA']$. Si $A$ et $A'$ ont pour abscisses 3 et 10, alors $AA' = 7$, et le centre a pour abscisse $3 + 7 \div 2 = 6,5$.
   tutor: |
-    La pointe du compas reste toujours sur le centre. Et si tu connais $A$ et $A'$ mais pas le centre ? Prends le milieu de $[AA']$.
+    La pointe du compas reste toujours sur le centre. C'est la mine qui fait le demi-tour, de $A$ jusqu'à $A'$.
 - id: figure
   kind: method
   title: Construire l'image d'une figure
+  keywords: [quadrillage, symétrique d'un triangle]
   body: |
     Pour un polygone, on construit l'image de chaque sommet. Sur un quadrillage, on peut compter les carreaux. Sur une feuille blanche, on utilise le compas.
   figure: triangle
@@ -57,6 +62,7 @@
 - id: conservation
   kind: definition
   title: Ce que le demi-tour conserve
+  keywords: [propriétés de la symétrie centrale, conservation]
   body: |
     Une figure et son image sont superposables. La symétrie centrale **conserve** donc :
     - les **longueurs**, et par suite les périmètres ;
@@ -64,6 +70,7 @@
     - les **aires** ;
     - l'**alignement** des points et les milieux.
     L'image d'un cercle est un cercle **de même rayon**. Les centres des deux cercles sont symétriques.
+    **Exemple.** Un cercle de rayon 1 cm a son centre à 4 cm du centre de la symétrie. Son image a aussi 1 cm de rayon. Leurs centres sont à $2 \times 4 = 8$ cm l'un de l'autre, et il reste $8 - 1 - 1 = 6$ cm entre les deux cercles.
   tutor: |
     Tourne ton cahier tête en bas. Tes dessins ont-ils grandi ? Non ! Tu connais donc les mesures de l'image sans sortir ta règle.
 - id: droite
@@ -72,7 +79,7 @@
   body: |
     L'image d'une droite par une symétrie centrale est une droite qui lui est **parallèle**. Pour la tracer, il suffit de construire les images de deux de ses points.
     L'image d'un segment est un segment parallèle et de même longueur.
-    Si une droite passe par le centre, elle est sa propre image.
+    Si une droite passe par le centre, elle est sa propre image. Si elle passe à 2 cm du centre, son image passe à 2 cm de l'autre côté : elles sont écartées de 4 cm.
   figure: droite
   mood: thinking
   tutor: |
@@ -125,5 +132,7 @@
       On vérifie les autres sommets en comptant les carreaux : $O$ est aussi le milieu de $[BF]$, de $[CG]$ et de $[DH]$.
     - |
       Chaque côté a pour image un autre côté du logo. Donc $O$ est son centre de symétrie.
+    - |
+      **Pour compléter un motif**, on donne à chaque case sa partenaire. Une case à 2 carreaux à droite du centre et 1 au-dessus en réclame une à 2 carreaux à gauche et 1 en dessous.
   tutor: |
     Mon test express : je regarde la figure tête en bas. Si je vois le même dessin, je cherche son centre. Sinon, inutile de chercher.
