@@ -15,7 +15,7 @@ function inThrees(digits, firstGroup) {
   return grouped;
 }
 
-function writeDecimal(decimal) {
+export function writeDecimal(decimal) {
   const [whole, places] = digitsOf(decimal);
   const tail = places && `,${places.length > 4 ? inThrees(places, 3) : places}`;
   return (decimal.scaled < 0n ? '-' : '') + inThrees(whole, whole.length % 3 || 3) + tail;
