@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { en } from '../../src/strings/en.js';
+import { en as entryEn } from '../../src/strings/entry/en.js';
+import { fr as entryFr } from '../../src/strings/entry/fr.js';
 import { fr } from '../../src/strings/fr.js';
 
 const shapeOf = (value) =>
@@ -9,3 +11,5 @@ const shapeOf = (value) =>
     : typeof value;
 
 test('French and English have the same labels', () => assert.deepEqual(shapeOf(en), shapeOf(fr)));
+
+test('so do their keypads', () => assert.deepEqual(shapeOf(entryEn), shapeOf(entryFr)));

@@ -1,7 +1,7 @@
 import { MathsSource } from '../../components/maths/MathsSource';
 import { TOOL_IDS } from '../../config/course';
 import { MissingScreen } from '../MissingScreen';
-import { useLiveMaths } from './useLiveMaths';
+import { useLiveMaths } from '../../hooks/useLiveMaths';
 import { Workbench } from './Workbench';
 
 /** Every tool. The route's other parameters fill the fields of the same name. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { typesetLoader } from '../../content/typesetLoader';
-import { createRecent } from '../../domain/recent';
-import { useLoaded } from '../../hooks/useLoaded';
+import { typesetLoader } from '../content/typesetLoader';
+import { createRecent } from '../domain/recent';
+import { useLoaded } from './useLoaded';
 
 const recent = createRecent(400);
 

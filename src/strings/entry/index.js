@@ -1,0 +1,9 @@
+import { setProse } from '../../domain/text/typography';
+import { language } from '../index';
+import { en } from './en';
+import { fr } from './fr';
+
+export const entryStrings = { en, fr }[language];
+
+/** A refusal of typed maths, in words. */
+export const refusalMessage = ({ error }) => setProse(entryStrings.errors[error]);
