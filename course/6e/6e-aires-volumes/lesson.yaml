@@ -39,6 +39,7 @@
 - id: rectangle
   kind: method
   title: L'aire du rectangle et du carré
+  keywords: [surface, superficie, formule de l'aire]
   body: |
     Un **centimètre carré** (1 cm²) est l'aire d'un carré de 1 cm de côté. De même, 1 dm² et 1 m² sont les aires de carrés de 1 dm et de 1 m de côté.
     L'aire $A$ d'un **rectangle** de longueur $L$ et de largeur $\ell$ est :
@@ -60,6 +61,7 @@
 - id: convertir
   kind: method
   title: Convertir des aires
+  keywords: [conversion, mètre carré, unités d'aire]
   body: |
     Un carré de 1 m de côté contient 10 rangées de 10 carrés de 1 dm de côté. Donc :
     - **1 m² = 100 dm²**, et 1 dm² = 0,01 m² ;
@@ -72,6 +74,8 @@
       Des cm² aux dm², ou des dm² aux m², **divise par 100**. Ainsi, 60 cm² = 0,6 dm².
     - |
       Entre les m² et les cm², fais deux étapes : 2 m² = 200 dm² = 20 000 cm².
+    - |
+      Dans un problème, convertis avant de calculer. Combien d'étiquettes de 20 cm² pour recouvrir 3 dm², sans perte ? 3 dm² = 300 cm² et $300 \div 20 = 15$ : il en faut 15.
   mood: warning
   tutor: |
     Non, 1 m² ne fait pas 10 dm² ! Avec 10 petits carrés, tu ne remplis que la rangée du bas. Il t'en reste 9 autres à carreler.
@@ -97,6 +101,7 @@
 - id: solides
   kind: definition
   title: Les solides usuels
+  keywords: [cube, pavé droit, prisme, pyramide, cylindre, cône, boule, arêtes]
   body: |
     Les **faces** d'un solide comme le cube sont des polygones. Leurs côtés sont les **arêtes**, qui se rejoignent aux **sommets**.
     - Le **cube** a 6 faces carrées. Le **pavé droit** a 6 faces rectangulaires. Chacun a 12 arêtes et 8 sommets.
@@ -105,6 +110,7 @@
     - Le **cylindre** a deux bases en forme de disque. Le **cône** en a une seule, et une pointe.
     - La **boule** n'a aucune partie plate.
     Sur un dessin, les arêtes cachées sont en pointillés.
+    Comptons les arêtes d'une pyramide dont la base a 5 côtés : 5 bordent la base et 5 montent vers la pointe, soit 10 arêtes.
   figure: solides
   tutor: |
     Ils sont tous dans ta cuisine ! La brique de lait est un pavé droit, la boîte de conserve un cylindre, le cornet de glace un cône, et l'orange presque une boule.
@@ -113,7 +119,7 @@
   title: Les vues d'un assemblage
   body: |
     Une **vue** est le dessin à plat de ce que l'on voit en se plaçant bien en face d'un côté de l'assemblage.
-    - La **vue de face** montre, de gauche à droite, la pile la plus haute de chaque colonne.
+    - La **vue de face** montre, de gauche à droite, la pile la plus haute de chaque colonne. Une pile de 2 cubes devant une pile de 5 cubes donne 5 carrés, et non 7.
     - La **vue de dessus** montre les cases occupées au sol. L'avant de l'assemblage est en bas du dessin.
     - La **vue de droite** s'obtient en se plaçant à droite. L'avant de l'assemblage est alors à gauche du dessin.
     Une seule vue ne suffit pas pour compter les cubes : certains en cachent d'autres.

@@ -12,6 +12,7 @@
 - id: degre
   kind: definition
   title: Mesurer une ouverture
+  keywords: [degré]
   body: |
     La **mesure** d'un angle dit à quel point il est ouvert. Son unité est le **degré** : un angle droit mesure $90°$.
     Deux angles que l'on peut superposer ont la même mesure. On les code avec la même marque.
@@ -23,6 +24,7 @@
 - id: natures
   kind: diagram
   title: Les familles d'angles
+  keywords: [angle aigu, angle obtus, angle droit, angle plat, nature d'un angle]
   body: |
     | Angle | Mesure |
     | nul | $0°$ |
@@ -31,7 +33,7 @@
     | obtus | entre $90°$ et $180°$ |
     | plat | $180°$ |
     | plein | $360°$ |
-    Un angle plat est un demi-tour, un angle plein est un tour complet.
+    Un angle plat est un demi-tour, un angle plein est un tour complet. Si l'on retire deux parts de $100°$ d'une pizza ronde, il reste $360° - 200° = 160°$.
     Si $\widehat{AOB}$ est plat, les points $A$, $O$ et $B$ sont **alignés** dans cet ordre.
     Un angle plus petit qu'un angle plat est dit **saillant**. Sans autre précision, c'est lui que l'on mesure.
   figure: familles
@@ -54,12 +56,15 @@
       Pars de ce zéro et suis sa graduation jusqu'au côté $[OB)$. Prolonge ce côté s'il est trop court.
     - |
       Écris $\widehat{AOB} = 60°$. C'est bien la mesure d'un angle aigu.
+    - |
+      Et si aucun côté ne passe par un zéro ? Lis les deux nombres sur la **même graduation**, puis soustrais. Des côtés sur 25 et sur 70 forment un angle de $70° - 25° = 45°$.
   mood: warning
   tutor: |
     Deux nombres te tendent un piège : 60 et 120. Pose ton doigt sur le zéro du premier côté et reste sur sa piste. Un angle aigu de $120°$, ça n'existe pas !
 - id: tracer
   kind: method
   title: Tracer un angle de mesure donnée
+  keywords: [construire un angle, rapporteur]
   body: |
     Traçons un angle $\widehat{RST}$ de $110°$.
   figure: tracer
@@ -73,7 +78,7 @@
     - |
       Trace la demi-droite qui part de $S$ et passe par le repère. Place $T$ dessus.
     - |
-      Contrôle : $110°$ dépasse $90°$, donc ton angle doit être obtus.
+      Contrôle : $110°$ dépasse $90°$, donc ton angle doit être obtus. Avec la mauvaise graduation, tu aurais tracé $180° - 110° = 70°$.
   tutor: |
     Avant de tracer, mime l'angle avec tes bras. Les miens grincent un peu, mais ça marche : pour $110°$, ouvre un peu plus qu'un coin de cahier.
 - id: adjacents
@@ -81,7 +86,7 @@
   title: Angles adjacents, angles supplémentaires
   body: |
     Deux angles sont **adjacents** s'ils ont le même sommet, un côté commun, et s'ils sont de part et d'autre de ce côté.
-    Leurs mesures s'ajoutent. Sur la figure 1, le grand angle mesure $25° + 45° = 70°$.
+    Leurs mesures s'ajoutent. Sur la figure 1, le grand angle mesure $25° + 45° = 70°$. Quand on connaît le grand angle et un des deux petits, on soustrait : $70° - 25° = 45°$.
     Deux angles sont **supplémentaires** si la somme de leurs mesures est $180°$.
     Deux angles adjacents qui forment un angle plat sont supplémentaires. Sur la figure 2, $120° + 60° = 180°$.
   figure: adjacents
@@ -113,6 +118,8 @@
       $$\widehat{GKF} = 180° - 42° = 138°$$
     - |
       Les angles $\widehat{FKH}$ et $\widehat{EKG}$ sont opposés par le sommet. Ils ont donc la même mesure : $\widehat{FKH} = 42°$.
+    - |
+      On raisonne de même avec un angle plat partagé en trois. Si l'un des angles mesure $80°$, il reste $180° - 80° = 100°$ pour les deux autres. S'ils sont égaux, chacun mesure $50°$.
   tutor: |
     À ce carrefour, un seul angle te donne les trois autres. Celui d'en face est son jumeau. Celui d'à côté complète le demi-tour.
 - id: bissectrice

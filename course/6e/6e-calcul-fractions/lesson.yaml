@@ -1,19 +1,23 @@
 - id: meme-denominateur
   kind: definition
   title: Ajouter ou enlever des parts de même taille
+  keywords: [additionner des fractions, soustraire des fractions]
   body: |
     Pour additionner deux fractions de **même dénominateur**, on additionne les numérateurs et on **garde le dénominateur**.
     $$\frac{2}{7} + \frac{3}{7} = \frac{2 + 3}{7} = \frac{5}{7}$$
     Pour les soustraire, on soustrait les numérateurs et on garde le dénominateur.
     $$\frac{8}{9} - \frac{4}{9} = \frac{8 - 4}{9} = \frac{4}{9}$$
-    Un nombre entier peut s'écrire comme une fraction. Par exemple, une unité vaut 5 cinquièmes.
+    Un nombre entier peut s'écrire comme une fraction. Par exemple, une unité vaut 5 cinquièmes, et 4 unités valent 20 cinquièmes.
     $$1 - \frac{2}{5} = \frac{5}{5} - \frac{2}{5} = \frac{3}{5}$$
+    Pour savoir ce qui manque à $\frac{7}{5}$ pour atteindre 4, on soustrait aussi.
+    $$4 - \frac{7}{5} = \frac{20}{5} - \frac{7}{5} = \frac{13}{5}$$
   figure: septiemes
   tutor: |
     2 billes plus 3 billes font 5 billes. De même, 2 septièmes plus 3 septièmes font 5 septièmes. Le dénominateur est le nom de ce que tu comptes !
 - id: denominateur-multiple
   kind: method
   title: Quand un dénominateur est un multiple de l'autre
+  keywords: [mettre au même dénominateur]
   body: |
     Calculons $\frac{1}{4} + \frac{3}{8}$. Les parts n'ont pas la même taille : il faut d'abord recouper les plus grosses. La méthode est la même pour une soustraction.
   figure: quarts-huitiemes
@@ -31,6 +35,7 @@
 - id: petits-denominateurs
   kind: example
   title: Quand il faut transformer les deux fractions
+  keywords: [dénominateur commun]
   body: |
     Gabin mange la moitié d'une tablette de chocolat, et sa sœur en mange le tiers. Quelle fraction de la tablette ont-ils mangée à eux deux ?
   steps:
@@ -76,6 +81,8 @@
       $$\frac{3}{4} \times 28 = (28 \div 4) \times 3 = 21$$
     - |
       Si la division ne tombe pas juste, multiplie d'abord. Les deux tiers de 5 m font $\frac{2}{3} \times 5 = \frac{10}{3}$ m.
+    - |
+      Si l'énoncé dit « **de ce qui reste** », calcule d'abord ce reste. Dans la classe, il reste $28 - 21 = 7$ élèves. Si les $\frac{2}{7}$ de ce reste rentrent à vélo, cela fait $(7 \div 7) \times 2 = 2$ élèves.
   tutor: |
     Dessine une barre, c'est mon astuce préférée. Coupe-la en parts égales et écris ce que vaut une part. La réponse apparaît presque toute seule.
 - id: pourcentage
@@ -108,7 +115,7 @@
     - |
       Conclus : « 45 % des enfants du club portent des lunettes. »
     - |
-      Parfois, il faut d'abord diviser. Pour 12 enfants sur 30, écris $\frac{12}{30} = \frac{4}{10} = \frac{40}{100}$, soit 40 %.
+      Parfois, il faut d'abord diviser. Pour 12 enfants sur 30, écris $\frac{12}{30} = \frac{4}{10} = \frac{40}{100}$, soit 40 %. C'est moins que 45 % : la proportion 12 sur 30 est plus petite que 9 sur 20.
   mood: thinking
   tutor: |
     Le club n'a pas 100 enfants ? Je l'imagine copié 5 fois. J'ai alors 100 enfants, et je n'ai plus qu'à compter les lunettes.
@@ -132,6 +139,7 @@
 - id: reduction
   kind: example
   title: Calculer un prix après une réduction
+  keywords: [soldes, remise, promotion]
   body: |
     Un blouson coûte 45 €. Le magasin fait une réduction de 20 %. Quel est le nouveau prix ?
   steps:

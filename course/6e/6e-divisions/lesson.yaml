@@ -12,13 +12,15 @@
 - id: division-euclidienne
   kind: definition
   title: La division euclidienne
+  keywords: [dividende, diviseur, quotient, reste]
   body: |
     On divise un nombre entier, le **dividende**, par un nombre entier autre que 0, le **diviseur**. Effectuer la **division euclidienne**, c'est trouver deux nombres entiers, le **quotient** et le **reste**, qui respectent ces deux règles :
     - le dividende est égal au diviseur multiplié par le quotient, plus le reste ;
     - le reste est **plus petit que le diviseur**.
     Pour le dividende 23 et le diviseur 5, le quotient est 4 et le reste est 3.
     On écrit $23 = (5 \times 4) + 3$, avec $3 < 5$.
-    L'égalité $23 = (5 \times 3) + 8$ est vraie aussi. Mais elle ne donne pas la division euclidienne de 23 par 5, car 8 dépasse 5.
+    L'égalité $23 = (5 \times 3) + 8$ est vraie aussi. Mais elle ne donne pas la division euclidienne de 23 par 5, car 8 dépasse 5. On la corrige en faisant un paquet de plus : le quotient passe de 3 à 4, et il reste $8 - 5 = 3$.
+    Dans une division par 5, le plus grand reste possible est 4. Avec ce reste et un quotient de 9, le dividende est $(5 \times 9) + 4 = 49$.
   mood: warning
   tutor: |
     Il te reste 8 billes et tu fais des sacs de 5 ? Alors tu peux encore remplir un sac ! Un reste trop grand veut dire que ton quotient est trop petit.
@@ -75,6 +77,7 @@
 - id: criteres
   kind: definition
   title: Divisible par 2, par 5 ou par 10
+  keywords: [critères de divisibilité, pair, impair]
   body: |
     Pour savoir si un nombre entier est divisible par 2, par 5 ou par 10, il suffit de regarder son **chiffre des unités**. Ces règles sont des **critères de divisibilité**.
     | Divisible par | Chiffre des unités |
@@ -89,6 +92,7 @@
 - id: division-decimale
   kind: method
   title: Poser une division décimale
+  keywords: [division à virgule]
   body: |
     Dans une **division décimale**, on continue à partager le reste, en dixièmes, puis en centièmes… Divisons 29,4 par 4.
   figure: division-decimale
@@ -121,16 +125,18 @@
   kind: example
   title: Une division, plusieurs réponses
   body: |
-    Selon la question, la réponse est le quotient, le reste, ou le quotient plus 1. Voici quatre problèmes qui utilisent $75 = (6 \times 12) + 3$.
+    Selon la question, la réponse est le quotient, le reste, ou le quotient plus 1. Voici cinq problèmes qui utilisent $75 = (6 \times 12) + 3$.
   steps:
     - |
       **On range 75 œufs par boîtes de 6. Combien de boîtes sont pleines ?** C'est le quotient : 12 boîtes.
     - |
       **Combien d'œufs sont en dehors des boîtes pleines ?** C'est le reste : 3 œufs.
     - |
-      **75 skieurs attendent des cabines de 6 places. Combien en faut-il au minimum ?** Après 12 cabines, 3 skieurs attendent encore. Il faut donc 13 cabines.
+      **75 skieurs attendent des cabines de 6 places. Combien en faut-il au minimum ?** Après 12 cabines, 3 skieurs attendent encore. Il faut donc 13 cabines. Elles offrent $13 \times 6 = 78$ places, dont $78 - 75 = 3$ restent libres.
     - |
       **6 amis se partagent équitablement 75 €. Combien reçoit chacun ?** Les euros se partagent en centimes, donc on poursuit la division : $75 \div 6 = 12,5$. Chacun reçoit 12,50 €.
+    - |
+      **Une guirlande répète 6 couleurs dans le même ordre. Quelle est celle de l'ampoule numéro 75 ?** Après 12 séries complètes, on compte encore 3 ampoules : c'est la troisième couleur.
   mood: thinking
   tutor: |
     À la fin, je me demande toujours ce que devient le reste. On peut couper une ficelle ou partager un euro. Mais on ne laisse pas trois skieurs dans la neige !

@@ -1,6 +1,7 @@
 - id: recueillir
   kind: method
   title: Ranger une enquête dans un tableau
+  keywords: [effectif, statistiques, tableau à double entrée]
   body: |
     Pour mener une enquête, on choisit une question précise et on note une réponse par personne. Ces réponses sont les **données**.
     On a demandé à 10 élèves : « Comment viens-tu au collège ? » Voici leurs réponses :
@@ -14,6 +15,12 @@
       | Effectif | 5 | 2 | 3 |
     - |
       Vérifie l'**effectif total** : $5 + 2 + 3 = 10$. On retrouve bien les 10 élèves interrogés.
+    - |
+      Un tableau **à double entrée** croise deux questions. Une case vide se retrouve grâce à un total.
+      | Élèves | Bus | Vélo | À pied |
+      | Filles | 3 | 1 | 2 |
+      | Garçons | ? | 1 | 1 |
+      5 élèves prennent le bus, dont 3 filles. Il y a donc $5 - 3 = 2$ garçons dans le bus.
   tutor: |
     Je fais un petit bâton par réponse, et je les attache par paquets de cinq. Si mon total est faux, c'est qu'une réponse s'est échappée !
 - id: filtrer
@@ -42,6 +49,7 @@
 - id: barres
   kind: method
   title: Lire un diagramme en barres
+  keywords: [diagramme en bâtons, graphique]
   body: |
     Dans un **diagramme en barres**, la hauteur de chaque barre est proportionnelle au nombre qu'elle représente.
     Combien de mangas ont été empruntés au CDI ?
@@ -62,29 +70,34 @@
 - id: circulaire
   kind: diagram
   title: Le diagramme circulaire
+  keywords: [camembert]
   body: |
     Dans un **diagramme circulaire**, le disque entier représente l'effectif total. Chaque part, appelée **secteur**, est d'autant plus grande que son effectif est grand.
     Ici, 40 élèves ont choisi leur fruit préféré.
     - La fraise occupe la **moitié** du disque, soit 50 %. Elle a été choisie par $40 \div 2 = 20$ élèves.
     - La pomme occupe le **quart** du disque, soit 25 %. Elle a été choisie par $40 \div 4 = 10$ élèves.
     - Le kiwi et la poire se partagent le dernier quart à égalité : 5 élèves chacun.
+    Une part permet aussi de retrouver le total. Le secteur du kiwi, 5 élèves, tient 8 fois dans le disque : il y a $8 \times 5 = 40$ élèves.
   figure: fruits
   tutor: |
     C'est une tarte aux réponses ! Cherche d'abord les parts faciles : un angle plat, c'est la moitié de la tarte. Un angle droit, c'est le quart.
 - id: courbe
   kind: diagram
   title: Lire une courbe
+  keywords: [graphique]
   body: |
     Une **courbe** montre comment une grandeur évolue, souvent au cours du temps.
-    Pour lire la température à 10 h, on part de 10 sur l'axe horizontal. On monte jusqu'à la courbe, puis on va horizontalement jusqu'à l'axe vertical. On lit **12 °C**.
+    Pour lire la température à 10 h, on part de 10 sur l'axe horizontal. On monte jusqu'à la courbe, puis on va horizontalement jusqu'à l'axe vertical. On lit **12 °C**. Pour savoir quand la température atteint 12 °C pour la première fois, on fait le chemin inverse : de 12 sur l'axe vertical jusqu'à la courbe, puis on descend lire 10 h.
     - Quand la courbe monte, la température augmente. Quand elle descend, la température diminue.
     - Le point le plus haut donne la température maximale : 18 °C, à 14 h.
+    Pour une durée, on lit deux heures et on soustrait : la température met $14 - 10 = 4$ h pour passer de 12 °C à 18 °C.
   figure: temperatures
   tutor: |
     Je me déplace comme la tour aux échecs : tout droit vers le haut, puis tout droit sur le côté. Jamais en diagonale !
 - id: probabilite
   kind: definition
   title: Une probabilité, entre 0 et 1
+  keywords: [hasard, chance, issue, évènement, expérience aléatoire]
   body: |
     Quand on lance un dé, on connaît les résultats possibles, mais on ne peut pas prévoir lequel sortira. C'est une **expérience aléatoire**. Ses résultats possibles sont les **issues**.
     Un **évènement** est quelque chose qui peut se réaliser ou non, comme « obtenir un nombre pair ».
@@ -111,6 +124,8 @@
       Écris la fraction : les issues favorables au numérateur, toutes les issues au dénominateur.
     - |
       Conclus : « Il y a 3 chances sur 10 de tirer une boule rouge. La probabilité est $\frac{3}{10}$, soit 0,3 ou 30 %. »
+    - |
+      Si le contenu du sac change, recompte tout. Une fois une boule rouge retirée, il reste 2 rouges sur 9 boules : la probabilité devient $\frac{2}{9}$.
   mood: warning
   tutor: |
     « Rouge ou bleue, donc une chance sur deux » ? Eh non ! Au loto aussi, on gagne ou on perd, et pourtant on perd presque toujours. Compte les boules, pas les couleurs.
@@ -129,6 +144,8 @@
       La probabilité de gagner est $\frac{2}{8} = \frac{1}{4}$, soit 0,25 ou 25 %.
     - |
       Les 6 autres issues font perdre. La probabilité de perdre est $\frac{6}{8} = \frac{3}{4}$, soit 75 %.
+    - |
+      Et si l'on tourne deux fois une roue à deux secteurs identiques, A et B ? L'ordre compte : les issues sont AA, AB, BA et BB. On a 2 chances sur 4 d'obtenir deux lettres différentes.
   mood: thinking
   tutor: |
     J'écris toujours la liste des issues, puis j'entoure celles qui me font gagner. Je n'ai plus qu'à lire : « tant d'entourées sur tant d'écrites ».
@@ -149,6 +166,9 @@
     - |
       Sur un **très grand nombre** d'essais, la proportion observée est en général **proche de la probabilité**. Elle lui est rarement égale.
       Mais on ne peut jamais prévoir le lancer suivant : à chaque lancer, la probabilité d'obtenir pile reste 0,5.
+    - |
+      On peut donc faire des estimations. Avec une chance sur 4 de gagner, on s'attend à environ $800 \div 4 = 200$ victoires en 800 parties.
+      À l'inverse, une roue à 10 secteurs identiques fait gagner 703 fois sur 1 000. C'est environ 7 fois sur 10 : elle a sans doute 7 secteurs gagnants.
   mood: warning
   tutor: |
     Cinq fois pile de suite, alors face « doit » sortir ? Pas du tout. Moi, j'ai une mémoire, mais la pièce n'en a pas ! C'est toujours une chance sur deux.

@@ -1,6 +1,7 @@
 - id: notations
   kind: definition
   title: Droite, demi-droite et segment
+  keywords: [appartient, points alignés, crochets, notations]
   body: |
     Par deux points distincts $A$ et $B$, il passe une seule droite.
     - La **droite** $(AB)$ est illimitée des deux côtés.
@@ -17,7 +18,7 @@
   body: |
     La **distance** entre $A$ et $B$ est la longueur du segment $[AB]$. On la note $AB$, sans crochets ni parenthèses.
     Le segment est **le plus court chemin** de $A$ à $B$.
-    - Si $M$ est sur le segment $[AB]$, alors $AM + MB = AB$.
+    - Si $M$ est sur le segment $[AB]$, alors $AM + MB = AB$. Par exemple, avec $AB = 9$ cm et $AM = 4$ cm, on trouve $MB = 9 - 4 = 5$ cm.
     - Si $C$ n'est pas sur ce segment, passer par $C$ est un détour : $AC + CB > AB$.
   figure: detour
   mood: warning
@@ -39,18 +40,21 @@
 - id: paralleles-perpendiculaires
   kind: definition
   title: Perpendiculaires et parallèles
+  keywords: [droites sécantes]
   body: |
     - Deux droites **sécantes** se coupent en un seul point.
     - Deux droites **perpendiculaires** se coupent en formant un angle droit. On note $(d_1) \perp (d)$.
     - Deux droites **parallèles** ne sont pas sécantes. On note $(d_1) \parallel (d_2)$.
     **Propriété 1.** Si deux droites sont perpendiculaires à une même droite, alors elles sont parallèles.
     **Propriété 2.** Si deux droites sont parallèles, toute droite perpendiculaire à l'une est perpendiculaire à l'autre.
+    Par exemple, si l'on sait que $(d_1) \parallel (d_2)$ et que $(d) \perp (d_1)$, la propriété 2 donne $(d) \perp (d_2)$.
   figure: echelle
   tutor: |
     Pense à une échelle : chaque barreau fait un angle droit avec le montant, alors les barreaux sont parallèles. Et si deux traits ne se touchent pas, prolonge-les : ils se coupent peut-être plus loin.
 - id: equerre
   kind: method
   title: Tracer avec l'équerre
+  keywords: [tracer une perpendiculaire, tracer une parallèle]
   body: |
     On a une droite $(d)$ et un point $A$ hors de cette droite. On veut tracer la perpendiculaire, puis la parallèle à $(d)$ qui passent par $A$.
   figure: equerre
@@ -84,6 +88,7 @@
 - id: cercle
   kind: definition
   title: Le cercle et son vocabulaire
+  keywords: [rayon, diamètre, corde, compas]
   body: |
     Le **cercle** de centre $O$ et de rayon 3 cm est l'ensemble de tous les points situés à 3 cm de $O$.
     - Un **rayon** joint le centre à un point du cercle, comme $[OM]$.
@@ -123,6 +128,8 @@
       $M$ est le milieu de $[ST]$, donc $SM$ est la moitié de $ST$ : $SM = 4$ cm.
     - |
       $S$ appartient à $[RM]$, donc $RM = RS + SM$. Comme $3 + 4 = 7$, on a $RM = 7$ cm.
+    - |
+      Avec des cercles, pense aux **rayons**. Deux roues de diamètres 8 cm et 14 cm se touchent, côte à côte. Le segment qui joint leurs centres est fait d'un rayon de chacune : il mesure $4 + 7 = 11$ cm.
   tutor: |
     Écris chaque longueur sur ton schéma dès que tu la trouves. C'est comme un puzzle : chaque pièce posée t'aide à placer la suivante.
 - id: zones
@@ -140,6 +147,8 @@
       ![](arroseurs)
     - |
       Les cercles se coupent en $E$ et $F$. Ce sont les deux seuls points situés exactement à 4 m de $A$ et à 3 m de $B$.
+    - |
+      Et les points à moins de 4 m de $A$, mais à plus de 3 m de $B$ ? Ils sont à l'intérieur du cercle de centre $A$ et à l'extérieur de l'autre : seul $A$ les arrose.
   mood: thinking
   tutor: |
     Voici mon traducteur. « À 4 m de $A$ » : sur le cercle. « À moins de 4 m » : dedans. « À plus de 4 m » : dehors.

@@ -1,6 +1,7 @@
 - id: lire-heure
   kind: diagram
   title: Lire l'heure
+  keywords: [horloge, montre, aiguilles]
   body: |
     Un **horaire** repère un instant de la journée. Sur une horloge :
     - la **petite aiguille** donne les heures : on lit le dernier nombre qu'elle a atteint ;
@@ -13,6 +14,7 @@
 - id: unites
   kind: definition
   title: De la seconde au millénaire
+  keywords: [unités de temps, siècle, année bissextile]
   body: |
     Une **durée** est le temps qui s'écoule entre deux instants. On la mesure en secondes (s), en minutes (min), en heures (h) ou avec des unités plus grandes.
     | Unité | Elle vaut |
@@ -30,6 +32,7 @@
 - id: vers-petite-unite
   kind: method
   title: Convertir dans une unité plus petite
+  keywords: [heures en minutes, minutes en secondes, conversion]
   body: |
     Pour passer des heures aux minutes, ou des minutes aux secondes, on **multiplie par 60**.
     Convertissons 3 h 25 min en minutes.
@@ -40,11 +43,14 @@
       Ajoute les minutes qui étaient déjà là : $180 + 25 = 205$.
     - |
       Conclus avec les unités : 3 h 25 min = 205 min.
+    - |
+      Pour aller jusqu'aux secondes, multiplie encore par 60. Ainsi, 2 h 3 min 10 s = 123 min 10 s, soit $(123 \times 60) + 10 = 7390$ s.
   tutor: |
     Imagine chaque heure comme une boîte de 60 billes. Ouvre les 3 boîtes, puis ajoute les 25 billes qui traînent sur la table.
 - id: vers-grande-unite
   kind: method
   title: Convertir dans une unité plus grande
+  keywords: [minutes en heures, secondes en minutes, conversion]
   body: |
     Pour passer des secondes aux minutes, ou des minutes aux heures, on fait une **division euclidienne par 60**.
     Convertissons 500 s en minutes et secondes.
@@ -56,6 +62,8 @@
       Le quotient, 8, est le nombre de minutes. Le reste, 20, est le nombre de secondes.
     - |
       Vérifie que le reste est plus petit que 60, puis conclus : 500 s = 8 min 20 s.
+    - |
+      Des heures aux jours, divise par 24. Comme $80 = (24 \times 3) + 8$, 80 h font 3 jours et 8 h.
   tutor: |
     La table de 60, tu la connais déjà : c'est celle de 6 avec un zéro. 60, 120, 180, 240… Pour passer des heures aux jours, fais des paquets de 24.
 - id: fractions-heure
@@ -74,6 +82,7 @@
 - id: heures-decimales
   kind: example
   title: Une durée avec une virgule
+  keywords: [heures décimales]
   body: |
     Dans une durée comme 1,5 h, la partie décimale est une **fraction d'heure**.
     | En heures | Fraction | En minutes |
@@ -95,6 +104,7 @@
 - id: horaire-fin
   kind: method
   title: Trouver un horaire de fin
+  keywords: [additionner des durées, heure d'arrivée]
   body: |
     Pour trouver la fin, on **ajoute** la durée à l'horaire de début. On additionne deux durées de la même façon.
     Un spectacle commence à 14 h 45 et dure 1 h 35 min.
@@ -107,6 +117,8 @@
       80 min = 1 h 20 min, donc 15 h 80 min = 16 h 20 min.
     - |
       Réponds par une phrase : le spectacle se termine à 16 h 20.
+    - |
+      Les autres unités s'échangent de la même façon : 2 min 40 s + 1 min 35 s = 3 min 75 s, soit 4 min 15 s. Et après minuit, enlève 24 h : 3 h après 23 h 20, il est 2 h 20, et non 26 h 20.
   mood: warning
   tutor: |
     Avec le temps, la retenue arrive à 60, pas à 100. Tu as déjà vu un réveil afficher 15 h 80 ? Moi non plus, et j'ai des cousins réveils !
@@ -125,11 +137,14 @@
       Termine le chemin : de 11 h à 11 h 15, il y a 15 min.
     - |
       Additionne les bonds : 20 min + 2 h + 15 min = 2 h 35 min. Le trajet dure 2 h 35 min.
+    - |
+      Pour un train de nuit, fais étape à minuit. De 22 h 30 à minuit, il y a 1 h 30 min. S'il arrive à 5 h 10, ajoute 5 h 10 min : il a roulé 6 h 40 min.
   tutor: |
     Les heures rondes sont comme des pierres pour traverser une rivière. Et si ton trajet passe par minuit, pose aussi un pied dessus : 24 h, c'est 0 h le lendemain.
 - id: horaire-debut
   kind: example
   title: Retrouver un horaire de début
+  keywords: [soustraire des durées, heure de départ]
   body: |
     Une randonnée s'est terminée à 17 h 10. Elle a duré 2 h 25 min. À quelle heure a-t-elle commencé ?
     On **recule** de 2 h 25 min à partir de l'horaire de fin.

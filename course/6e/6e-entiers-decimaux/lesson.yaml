@@ -1,6 +1,7 @@
 - id: grands-nombres
   kind: definition
   title: Les grands nombres entiers
+  keywords: [millions, milliards, écrire en chiffres, numération]
   body: |
     Avec dix **chiffres**, de 0 à 9, on écrit tous les **nombres** entiers. La valeur d'un chiffre dépend de son **rang**, c'est-à-dire de sa place.
     Pour lire un grand nombre, on groupe ses chiffres par trois à partir de la droite. Chaque groupe est une **classe**, avec ses centaines, ses dizaines et ses unités.
@@ -18,14 +19,16 @@
     - Avec 10 parts, chacune est un **dixième** : $\frac{1}{10} = 0,1$.
     - Avec 100 parts, chacune est un **centième** : $\frac{1}{100} = 0,01$.
     - Avec 1 000 parts, chacune est un **millième** : $\frac{1}{1000} = 0,001$.
-    Un dixième vaut donc 10 centièmes, et un centième vaut 10 millièmes.
+    Un dixième vaut donc 10 centièmes, et un centième vaut 10 millièmes. Et **10 dixièmes font une unité** : en ajoutant un dixième à 5,9, on obtient 5 unités et 10 dixièmes, soit 6, et non 5,10.
     Ici, le grand carré est l'unité. On a colorié 4 dixièmes et 7 centièmes, soit 47 centièmes en tout : c'est le nombre 0,47.
+    Avec 16 dixièmes de plus, on aurait 20 dixièmes et 7 centièmes. Or 20 dixièmes font 2 unités : ce serait le nombre 2,07.
   figure: carre-unite
   tutor: |
     Pense à ta tirelire. Si l'unité est 1 €, la pièce de 10 centimes est un dixième, et la petite pièce de 1 centime est un centième.
 - id: rangs
   kind: definition
   title: La valeur de chaque chiffre
+  keywords: [partie entière, partie décimale, tableau de numération, nombre à virgule]
   body: |
     Dans une **écriture décimale**, la virgule se place juste après le chiffre des unités. Chaque rang vaut dix fois moins que son voisin de gauche. Observons 352,681.
     | Chiffre | Rang | Valeur |
@@ -38,12 +41,14 @@
     Sa **partie entière** est 352 et sa **partie décimale** est 0,681.
     Son **chiffre** des dizaines est 5. Mais son **nombre** de dizaines est 35 : on compte aussi les 30 dizaines contenues dans les 3 centaines.
     Après la virgule, un zéro placé tout à la fin ne change rien : $7,4 = 7,40$. Mais un zéro suivi d'un chiffre autre que 0 est indispensable : $7,04 \ne 7,4$.
+    Pour écrire 4 dizaines et 9 centièmes, on met donc des zéros aux rangs vides : 40,09.
   mood: warning
   tutor: |
     Dizaine et dixième se ressemblent, mais quelle différence ! Une dizaine de gâteaux, c'est dix gâteaux entiers. Un dixième de gâteau, c'est une toute petite part.
 - id: ecritures
   kind: method
   title: Passer d'une écriture à une autre
+  keywords: [fraction décimale, décomposer, nombre mixte]
   body: |
     Une **fraction décimale** a un nombre entier en haut, et 1, 10, 100, 1 000… en bas. Un **nombre décimal** est un nombre qui peut s'écrire ainsi. Les entiers sont donc aussi des nombres décimaux : $6 = \frac{60}{10}$.
     Cherchons d'autres écritures de 5,83.
@@ -67,11 +72,13 @@
 - id: demi-droite
   kind: diagram
   title: Se repérer sur une demi-droite graduée
+  keywords: [abscisse]
   body: |
     Sur une demi-droite graduée, chaque point est repéré par un nombre : son **abscisse**. L'**origine** a pour abscisse 0.
     Pour lire ou placer un nombre, cherche d'abord ce que vaut un petit intervalle. Ici, l'unité est partagée en 10 : on avance de dixième en dixième. L'abscisse de A est 1,3.
     ![](dixiemes)
     Agrandissons le morceau entre 1,3 et 1,4. Ce dixième est partagé en 10 : on avance de centième en centième. Pour placer B, d'abscisse 1,36, on compte 6 intervalles après 1,3.
+    En partageant encore en 10 le morceau entre 1,36 et 1,37, on avancerait de millième en millième : 1,361 ; 1,362…
   figure: centiemes
   mood: thinking
   tutor: |
@@ -96,6 +103,7 @@
 - id: ranger
   kind: example
   title: Ranger une liste de nombres
+  keywords: [ordre croissant, ordre décroissant]
   body: |
     L'ordre **croissant** va du plus petit au plus grand. L'ordre **décroissant** va du plus grand au plus petit.
     Quatre chatons pèsent 1,2 kg ; 0,98 kg ; 1,085 kg et 1,19 kg. Range ces masses dans l'ordre croissant.
@@ -127,6 +135,7 @@
 - id: arrondir
   kind: method
   title: Arrondir un nombre
+  keywords: [valeur approchée]
   body: |
     L'**arrondi à l'unité** d'un nombre est l'entier le plus proche de lui. De même, on peut arrondir **au dixième** ou **au centième** le plus proche. Arrondissons 6,472 au dixième.
   figure: arrondi
@@ -139,6 +148,8 @@
       Si c'est 0, 1, 2, 3 ou 4, garde le plus petit nombre de l'encadrement. Si c'est 5, 6, 7, 8 ou 9, prends le plus grand.
     - |
       Conclus : « L'arrondi au dixième de 6,472 est 6,5. » On écrit $6,472 \approx 6,5$. Ce signe se lit « est environ égal à ».
+    - |
+      À l'envers, quels nombres ont pour arrondi au dixième 6,5 ? Avec deux chiffres après la virgule, ce sont ceux de 6,45 à 6,54. En effet, 6,44 donne 6,4 et 6,55 donne 6,6.
   tutor: |
     Il pleut, et ton nombre est entre deux abris : il court vers le plus proche. S'il est pile au milieu, on a décidé qu'il irait vers le plus grand.
 - id: trois-arrondis
@@ -153,6 +164,8 @@
       **Au dixième.** Il est entre 12,4 et 12,5. Son chiffre des centièmes est 9, donc l'arrondi est 12,5.
     - |
       **Au centième.** Il est entre 12,49 et 12,50, car après 49 centièmes viennent 50 centièmes. Son chiffre des millièmes est 6, donc l'arrondi est 12,50.
+    - |
+      **Avec une retenue.** Arrondissons maintenant 3,97 au dixième. Un dixième de plus que 3,9, c'est 3 unités et 10 dixièmes, soit 4,0. Donc $3,9 < 3,97 < 4,0$ et, à cause du 7, l'arrondi est 4,0.
   mood: warning
   tutor: |
     Repars toujours du nombre de départ. Si tu arrondis d'abord à 12,5, puis à 13, tu te trompes d'abri : 12,496 est plus près de 12.

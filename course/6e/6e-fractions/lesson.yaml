@@ -1,6 +1,7 @@
 - id: partage
   kind: definition
   title: Une fraction pour partager
+  keywords: [numérateur, dénominateur]
   body: |
     On partage une unité en 8 **parts égales** : chaque part est un huitième de l'unité. Si on prend 3 de ces parts, on a trois huitièmes de l'unité. On écrit la **fraction** $\frac{3}{8}$.
     - Le nombre du bas est le **dénominateur**. Il indique en combien de parts égales l'unité est partagée.
@@ -45,15 +46,18 @@
 - id: demi-droite
   kind: diagram
   title: Les fractions sur une demi-droite graduée
+  keywords: [abscisse, placer une fraction]
   body: |
     Pour placer $\frac{7}{4}$, on partage **chaque unité** en 4 parts égales, puis on compte 7 parts à partir de 0. On arrive au point A : on dit que l'**abscisse** de A est $\frac{7}{4}$.
     Pour lire l'abscisse du point B, on compte les parts entre 0 et 1 : il y en a 4, c'est le dénominateur. Puis on compte les parts entre 0 et B : il y en a 9, c'est le numérateur. L'abscisse de B est $\frac{9}{4}$.
+    Si le 0 n'est pas dessiné, on part d'un entier. B est un quart après 2, et 2 unités font 8 quarts : on retrouve 9 quarts.
   figure: quarts
   tutor: |
     Fais comme une grenouille : pars de 0 et compte tes bonds, pas les traits. Ici, il lui faut 4 bonds pour arriver à 1. Chaque bond vaut donc un quart.
 - id: fractions-egales
   kind: definition
   title: Des fractions égales
+  keywords: [simplifier une fraction, fractions équivalentes]
   body: |
     Une fraction ne change pas de valeur quand on **multiplie** son numérateur et son dénominateur par **un même nombre**, autre que 0.
     $$\frac{2}{3} = \frac{2 \times 4}{3 \times 4} = \frac{8}{12}$$
@@ -77,6 +81,9 @@
     - |
       Rédige en montrant les deux opérations.
       $$\frac{4}{7} = \frac{4 \times 3}{7 \times 3} = \frac{12}{21}$$
+    - |
+      Parfois, il faut diviser, puis multiplier. Pour écrire $\frac{6}{9}$ avec le dénominateur 15, passe par des tiers.
+      $$\frac{6}{9} = \frac{2}{3} = \frac{10}{15}$$
   tutor: |
     Le numérateur et le dénominateur sont des jumeaux très jaloux. Tu multiplies l'un par 3 ? L'autre réclame aussitôt la même chose !
 - id: comparer
@@ -119,6 +126,7 @@
 - id: ranger
   kind: example
   title: Ranger des fractions et des nombres mixtes
+  keywords: [ordre croissant, intercaler]
   body: |
     Range dans l'ordre croissant $\frac{11}{4}$ ; $\frac{5}{6}$ ; $2 + \frac{5}{8}$ et $\frac{4}{3}$.
   steps:
@@ -131,6 +139,8 @@
     - |
       On conclut avec les écritures de l'énoncé.
       $$\frac{5}{6} < \frac{4}{3} < 2 + \frac{5}{8} < \frac{11}{4}$$
+    - |
+      Pour glisser une fraction entre $\frac{5}{8}$ et $\frac{6}{8}$, on recoupe les parts en deux. Ces fractions deviennent $\frac{10}{16}$ et $\frac{12}{16}$, donc $\frac{11}{16}$ convient.
   mood: thinking
   tutor: |
     Je range d'abord les nombres par étage : entre 0 et 1, entre 1 et 2, entre 2 et 3. Ensuite, il ne me reste qu'à comparer les voisins de palier.

@@ -1,6 +1,7 @@
 - id: prefixes
   kind: definition
   title: Le mètre et ses préfixes
+  keywords: [unités de longueur, gramme, litre, masse, contenance]
   body: |
     L'unité de longueur de référence est le **mètre** (m). Les autres unités se forment avec un **préfixe**.
     | Unité | Symbole | Valeur |
@@ -11,13 +12,14 @@
     | décimètre | dm | 0,1 m |
     | centimètre | cm | 0,01 m |
     | millimètre | mm | 0,001 m |
-    Chaque unité vaut **10 fois** celle de la ligne suivante. Ainsi, 1 m = 10 dm = 100 cm = 1 000 mm.
-    Les préfixes gardent leur sens avec le **gramme** (g), pour les masses, et le **litre** (L), pour les contenances : 1 kg = 1 000 g et 1 L = 100 cL.
+    Chaque unité vaut **10 fois** celle de la ligne suivante. Ainsi, 1 m = 10 dm = 100 cm = 1 000 mm. Pour comparer 3 hm et 25 dam, on les écrit en mètres : 300 m, c'est plus que 250 m.
+    Les préfixes gardent leur sens avec le **gramme** (g), pour les masses, et le **litre** (L), pour les contenances : 1 kg = 1 000 g et 1 L = 100 cL. Ainsi, 40 cL sont 40 centièmes de litre, soit 0,4 L.
   tutor: |
     Mes repères : une pièce de monnaie a 2 mm d'épaisseur environ. Ton doigt est large d'un bon centimètre. Un très grand pas fait 1 m, et un quart d'heure de marche fait 1 km.
 - id: convertir
   kind: method
   title: Changer d'unité
+  keywords: [convertir, tableau de conversion]
   body: |
     **Convertir**, c'est écrire la même longueur, la même masse ou la même contenance dans une autre unité.
   figure: unites
@@ -66,6 +68,7 @@
 - id: carre-rectangle
   kind: definition
   title: Le carré et le rectangle
+  keywords: [périmètre du carré, périmètre du rectangle]
   body: |
     Un **carré** a quatre côtés de même longueur $c$. Son périmètre $P$ est donné par la formule :
     $$P = 4 \times c$$
@@ -74,6 +77,7 @@
     - Un carré de côté 3 cm a un périmètre de $4 \times 3 = 12$ cm.
     - Un rectangle de 5 cm sur 3 cm a un périmètre de $2 \times (5 + 3) = 16$ cm.
     On peut aussi faire le chemin inverse. Si un carré a un périmètre de 28 cm, son côté mesure $28 \div 4 = 7$ cm.
+    Si un rectangle a un périmètre de 30 cm, une longueur et une largeur font ensemble $30 \div 2 = 15$ cm. Avec une longueur de 9 cm, sa largeur est $15 - 9 = 6$ cm.
   figure: carre-rectangle
   tutor: |
     Quand j'ai roulé sur une longueur et une largeur, j'arrive au coin opposé. Je n'ai fait que la moitié du tour ! Voilà d'où vient le « fois 2 ».
@@ -94,6 +98,7 @@
 - id: calculer-disque
   kind: method
   title: Calculer le périmètre d'un disque
+  keywords: [circonférence, longueur du cercle, périmètre du cercle]
   body: |
     Le diamètre est le double du rayon $R$. On peut donc aussi écrire :
     $$P = 2 \times \pi \times R$$
@@ -109,6 +114,8 @@
       $$3,14 \times 8 = 25,12$$
     - |
       Conclus : « Le périmètre du disque est d'environ 25,1 cm. » C'est bien un peu plus que 3 fois 8 cm.
+    - |
+      Une roue avance de son périmètre à chaque tour. En 10 tours, une roulette de rayon 4 cm parcourt donc environ $10 \times 25,1 = 251$ cm.
   mood: warning
   tutor: |
     Si tu multiplies $\pi$ par le rayon, tu t'arrêtes au milieu du tour ! Avant de calculer, demande-toi : « Mon segment traverse-t-il tout le disque ? »

@@ -46,18 +46,22 @@
       On partage : $240 \div 2 = 120$. Une boîte pèse **120 g**.
     - |
       On vérifie. À gauche : $(3 \times 120) + 50 = 410$ g. À droite : $120 + 290 = 410$ g.
+    - |
+      La même idée sert pour des prix. Une gomme et 2 stylos coûtent 7 € ; une gomme et 5 stylos coûtent 16 €. Les 3 stylos en plus coûtent $16 - 7 = 9$ €, soit 3 € chacun. La gomme coûte donc $7 - (2 \times 3) = 1$ €.
   mood: thinking
   tutor: |
-    Les deux plateaux sont des jumeaux très jaloux. Ce que tu prends à l'un, prends-le à l'autre, sinon tout bascule !
+    Pense à la balançoire à bascule du parc. Si quelqu'un descend d'un seul côté, boum ! Ce que tu enlèves à gauche, enlève-le aussi à droite.
 - id: motif
   kind: definition
   title: Un motif qui grandit
+  keywords: [pattern, suite de figures, motif évolutif]
   body: |
     Un **motif évolutif** est une suite de figures, construites étape après étape en suivant toujours la même **règle**.
     Pour le décrire, on dit comment il commence et ce qui change d'une étape à la suivante.
     Ici, l'étape 1 compte 4 allumettes. À chaque nouvelle étape, on **ajoute 3 allumettes** pour fermer un carré de plus.
     | Étape | 1 | 2 | 3 | 4 |
     | Allumettes | 4 | 7 | 10 | 13 |
+    À quelle étape y a-t-il 25 allumettes ? On en a ajouté $25 - 4 = 21$, soit $21 \div 3 = 7$ ajouts après l'étape 1. C'est l'étape 8.
   figure: allumettes
   tutor: |
     Joue au jeu des différences entre deux étapes voisines. Colorie ce qui est nouveau : la règle te saute aux yeux.
@@ -84,6 +88,7 @@
 - id: programme
   kind: example
   title: Suivre des instructions
+  keywords: [programme de calcul, algorithme]
   body: |
     Une **instruction** est un ordre précis. Un **programme** est une suite d'instructions, que l'on exécute **dans l'ordre**.
     Voici un programme de calcul :
@@ -124,10 +129,12 @@
 - id: boucle
   kind: definition
   title: Le bloc « répéter »
+  keywords: [Scratch, boucle, lutin]
   body: |
     Une **boucle** fait exécuter plusieurs fois les mêmes instructions. Dans Scratch, c'est le bloc **répéter**.
     Seuls les blocs placés **à l'intérieur** de la boucle sont répétés. Ceux qui sont avant ou après ne sont exécutés qu'une fois.
     Le personnage, appelé **lutin**, laisse une trace quand son stylo est en position d'écriture. Ici, il avance de 50 pas, tourne d'un quart de tour à droite, et fait cela 4 fois en tout. Il trace un **carré** de 50 pas de côté.
+    Il parcourt $4 \times 50 = 200$ pas. Avec un bloc « avancer de 15 pas » après la boucle, il en ferait 215. Pour retrouver le nombre de tours à partir de ce total, on calcule $(215 - 15) \div 50 = 4$.
   figure: script-carre
   tutor: |
     Une boucle, c'est le refrain d'une chanson. On l'écrit une seule fois, et on note à côté combien de fois il faut le chanter.

@@ -1,6 +1,7 @@
 - id: vocabulaire
   kind: definition
   title: Somme, différence et produit
+  keywords: [termes, facteurs, parenthèses, calcul astucieux]
   body: |
     - Le résultat d'une addition est une **somme**. Dans $8 + 3 = 11$, les nombres 8 et 3 sont les **termes**.
     - Le résultat d'une soustraction est une **différence**. Dans $8 - 3 = 5$, les nombres 8 et 3 s'appellent aussi les termes.
@@ -8,11 +9,13 @@
     Dans une somme ou dans un produit, on peut changer l'ordre des nombres et les regrouper. Ce n'est pas permis dans une différence.
     Un calcul **entre parenthèses** s'effectue en premier.
     $$4 \times 7 \times 25 = (4 \times 25) \times 7 = 100 \times 7 = 700$$
+    « Le produit de 5 par la somme de 2 et 4 » s'écrit $5 \times (2 + 4)$. Il vaut $5 \times 6 = 30$.
   tutor: |
     Avant de calculer, je cherche les nombres qui vont bien ensemble. 4 et 25 sont de grands amis : multipliés, ils font 100. Le reste se fait de tête !
 - id: additionner
   kind: method
   title: Additionner des nombres décimaux
+  keywords: [poser une addition, retenue]
   body: |
     On ajoute les centièmes aux centièmes, les dixièmes aux dixièmes, les unités aux unités. Calculons $2,7 + 1,45$.
   figure: addition
@@ -31,6 +34,7 @@
 - id: soustraire
   kind: example
   title: Soustraire des nombres décimaux
+  keywords: [poser une soustraction, retenue]
   body: |
     Une bobine contient 15,2 m de fil. On en coupe 6,75 m. Quelle longueur reste-t-il ?
   steps:
@@ -74,6 +78,7 @@
 - id: multiplier
   kind: method
   title: Multiplier deux nombres décimaux
+  keywords: [poser une multiplication, multiplication à virgule]
   body: |
     Calculons $3,26 \times 2,4$. On se ramène à un produit de nombres entiers : il est inutile d'aligner les virgules.
   figure: multiplication
@@ -104,6 +109,7 @@
 - id: ordre-de-grandeur
   kind: method
   title: Contrôler avec un ordre de grandeur
+  keywords: [estimation]
   body: |
     Un **ordre de grandeur** d'un résultat est un nombre proche de ce résultat, que l'on trouve de tête. Léon a écrit $\false 19,7 \times 5,2 = 1024,4$. Est-ce possible ?
   steps:

@@ -42,6 +42,7 @@
 - id: multiplier
   kind: method
   title: Multiplier ou diviser les deux grandeurs
+  keywords: [recette, linéarité]
   body: |
     Quand deux grandeurs sont proportionnelles, on peut multiplier ou diviser leurs valeurs **par un même nombre**, différent de zéro.
     Il faut 6 œufs pour un gâteau de 8 parts. Combien en faut-il pour 24 parts ?
@@ -56,6 +57,8 @@
     - |
       Rédige : « Pour 3 fois plus de parts, il faut 3 fois plus d'œufs, soit 18 œufs. »
       Pour 4 parts, il en faudrait 2 fois moins que pour 8 parts, soit 3 œufs.
+    - |
+      Tu peux enchaîner deux étapes. Pour 20 parts, passe par 4 parts et leurs 3 œufs. Il en faut 5 fois plus : $3 \times 5 = 15$ œufs.
   mood: warning
   tutor: |
     « 16 parts de plus, donc 16 œufs de plus » ? Surtout pas, tu ferais une omelette ! Ajouter le même nombre aux deux grandeurs abîme la recette.
@@ -81,6 +84,7 @@
 - id: unite
   kind: method
   title: Passer par l'unité
+  keywords: [règle de trois, retour à l'unité, prix unitaire]
   body: |
     Parfois, aucun lien simple n'apparaît entre les nombres. On cherche alors la valeur pour **une seule unité** : c'est le **retour à l'unité**.
     4 cahiers identiques coûtent 10 €. Combien coûtent 7 de ces cahiers, sans promotion ?
@@ -95,6 +99,8 @@
       Conclus avec l'unité : « 7 cahiers coûtent 17,50 €. »
     - |
       Contrôle : 7 cahiers, c'est un peu moins que le double de 4 cahiers. On trouve bien un peu moins de 20 €.
+    - |
+      L'unité sert aussi à comparer des offres. Dans un lot de 5 cahiers à 12 €, un cahier revient à $12 \div 5 = 2,40$ €. C'est moins cher que 2,50 €.
   mood: thinking
   tutor: |
     C'est comme un ascenseur : je descends à l'étage 1, puis je monte à l'étage que je veux. Pour savoir quoi diviser, je me dis : « Je partage les euros entre les cahiers. »
@@ -129,6 +135,7 @@
 - id: utiliser-echelle
   kind: example
   title: De la carte au terrain, et retour
+  keywords: [échelle, maquette, distance réelle]
   body: |
     Sur une carte, 1 cm représente 4 km. Deux villages y sont séparés par 3,5 cm. Quelle est leur distance réelle ? Et combien mesure, sur la carte, un canal de 36 km ?
   steps:
@@ -144,6 +151,8 @@
       On peut ranger les résultats dans un tableau.
       | Carte (cm) | 1 | 3,5 | 9 |
       | Réalité (km) | 4 | 14 | 36 |
+    - |
+      Si l'échelle n'est pas donnée, on cherche d'abord ce que représente 1 cm. Une tour de 60 m mesure 20 cm sur une maquette : 1 cm représente $60 \div 20 = 3$ m.
   mood: thinking
   tutor: |
     À la fin, je regarde toujours si ma réponse est raisonnable. Un trait de 144 cm sur ma carte ? Il dépasserait de la table : j'ai dû multiplier au lieu de diviser.

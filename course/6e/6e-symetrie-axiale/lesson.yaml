@@ -13,9 +13,10 @@
 - id: egale-distance
   kind: definition
   title: À égale distance des extrémités
+  keywords: [équidistant, propriété de la médiatrice]
   body: |
     **Propriété 1.** Si un point est sur la médiatrice d'un segment, alors il est à la même distance des deux extrémités.
-    Sur la figure, $M$ est sur la médiatrice de $[AB]$, donc $MA = MB$.
+    Sur la figure, $M$ est sur la médiatrice de $[AB]$, donc $MA = MB$. Si $MA = 4$ cm, on sait sans mesurer que $MB = 4$ cm : dans un périmètre, on peut remplacer une de ces longueurs par l'autre.
     **Propriété 2.** Si un point est à la même distance des deux extrémités d'un segment, alors il est sur sa médiatrice.
     Si l'on sait que $NA = NB$, on en déduit que $N$ est sur la médiatrice de $[AB]$.
     On dit que ces points sont **équidistants** de $A$ et de $B$.
@@ -43,6 +44,7 @@
 - id: figures-symetriques
   kind: diagram
   title: Deux figures symétriques
+  keywords: [miroir, pliage, reflet]
   body: |
     Deux figures sont **symétriques par rapport à une droite** $(d)$ si elles se superposent quand on plie le long de $(d)$. Cette droite est l'**axe** de la symétrie.
     Le **symétrique** d'un point $A$ qui n'est pas sur $(d)$ est le point $A'$ tel que $(d)$ soit la **médiatrice** de $[AA']$. On lit « A prime ».
@@ -67,6 +69,8 @@
       Avec le compas, reporte la longueur $MH$ à partir de $H$, de l'autre côté. Tu obtiens $M'$.
     - |
       Code l'angle droit et les longueurs égales $MH$ et $HM'$.
+    - |
+      Contrôle : $H$ est le milieu de $[MM']$. Si $M$ est à 2,5 cm de l'axe, alors $MM' = 2 \times 2,5 = 5$ cm.
   tutor: |
     Le point traverse l'axe comme un piéton prudent : tout droit, par le plus court chemin. Puis il fait autant de pas de l'autre côté.
 - id: quadrillage
@@ -90,12 +94,14 @@
 - id: conservation
   kind: definition
   title: Ce que la symétrie conserve
+  keywords: [propriétés de la symétrie, conservation]
   body: |
     La symétrie axiale ne déforme pas les figures. Elle **conserve** :
     - les **longueurs**, donc aussi les périmètres et les milieux ;
     - les **mesures des angles** ;
     - l'**alignement** des points.
     Le symétrique d'un cercle est un cercle **de même rayon**. Leurs centres sont symétriques.
+    Un pliage est une symétrie dont l'axe est le pli. Un bord qui fait $30°$ avec le pli fait encore $30°$ avec lui une fois rabattu.
   figure: conservation
   tutor: |
     Dans le miroir, mon antenne n'est ni plus longue ni plus tordue. Pour connaître une mesure du reflet, il suffit donc de la lire sur l'original.
@@ -114,6 +120,8 @@
       L'angle $\widehat{RST}$ est le symétrique de l'angle $\widehat{EFG}$.
     - |
       Or la symétrie axiale conserve les mesures des angles. Donc $\widehat{RST} = 55°$.
+    - |
+      Cas particulier : un angle de $25°$ a un côté sur l'axe. Son symétrique mesure aussi $25°$ et se colle à lui, de l'autre côté de l'axe. Ensemble, ils forment un angle de $50°$.
   mood: thinking
   tutor: |
     Je note d'abord les paires : $E$ avec $R$, $F$ avec $S$, $G$ avec $T$. Ensuite, je remplace lettre par lettre, comme dans un message codé.
@@ -121,7 +129,7 @@
   kind: diagram
   title: Les axes de symétrie d'une figure
   body: |
-    Une droite est un **axe de symétrie** d'une figure si, en pliant le long de cette droite, les deux parties se superposent.
+    Une droite est un **axe de symétrie** d'une figure si, en pliant le long de cette droite, les deux parties se superposent. Pour compléter un dessin, on donne donc à chaque case coloriée sa jumelle : la deuxième case à gauche d'un axe vertical va avec la deuxième à droite, sur la même ligne.
     - Un **rectangle** non carré en a 2 : les médiatrices de ses côtés.
     - Un **losange** non carré en a 2 : les droites qui portent ses diagonales.
     - Un **carré** en a 4.

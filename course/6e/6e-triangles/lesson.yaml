@@ -1,6 +1,7 @@
 - id: trois-longueurs
   kind: method
   title: Construire avec trois longueurs
+  keywords: [tracer un triangle, compas]
   body: |
     Un **triangle** a trois sommets non alignés, trois côtés et trois angles.
     Construisons le triangle $ABC$ tel que $AB = 6$ cm, $AC = 4$ cm et $BC = 5$ cm.
@@ -21,10 +22,11 @@
 - id: triangle-impossible
   kind: diagram
   title: Quand le triangle n'existe pas
+  keywords: [inégalité triangulaire, triangle constructible, triangle aplati]
   body: |
     Avec 8 cm, 3 cm et 4 cm, les arcs ne se coupent pas : le triangle est impossible.
     Pour le prévoir, compare **la plus grande longueur** à **la somme des deux autres**.
-    - Si elle est plus petite que cette somme, on peut construire le triangle.
+    - Si elle est plus petite que cette somme, on peut construire le triangle. C'est le cas avec 8 cm, 5 cm et 4 cm, car $8 < 5 + 4$.
     - Si elle est plus grande, c'est impossible. Ici, $8 > 3 + 4$.
     - Si elle est égale à cette somme, les trois points sont alignés. Ce n'est pas un vrai triangle : on parle de triangle **aplati**.
   figure: triangle-impossible
@@ -47,6 +49,8 @@
       Centre-le sur $E$ et trace, du même côté du segment, une demi-droite qui fait $65°$ avec $[ED)$.
     - |
       Prolonge les deux demi-droites : elles se coupent en $F$.
+    - |
+      Et si l'on te donne l'angle en $F$, $75°$, au lieu de l'angle en $E$ ? Les trois angles font $180°$, comme tu vas le voir. Calcule d'abord l'angle en $E$ : $180° - (40° + 75°) = 65°$.
   tutor: |
     Deux projecteurs s'allument, l'un en $D$, l'autre en $E$. La vedette $F$ se tient là où leurs rayons se croisent.
 - id: somme
@@ -80,11 +84,13 @@
 - id: particuliers
   kind: definition
   title: Les triangles particuliers
+  keywords: [isocèle, équilatéral, triangle rectangle, nature d'un triangle]
   body: |
-    Un triangle **rectangle** a un angle droit. Ses deux angles aigus font $90°$ à eux deux.
+    Un triangle **rectangle** a un angle droit. Ses deux angles aigus font $90°$ à eux deux : si l'un mesure $20°$, l'autre mesure $90° - 20° = 70°$.
     Un triangle **isocèle** a deux côtés de même longueur. Ils partent du **sommet principal**, et le troisième côté est la **base**. Ses deux **angles à la base** sont égaux.
     Un triangle **équilatéral** a trois côtés de même longueur. Ses trois angles sont égaux : chacun mesure $180° \div 3 = 60°$.
     Dans l'autre sens, un triangle qui a deux angles égaux est isocèle. S'il en a trois, il est équilatéral.
+    Par exemple, avec $100°$ en $A$ et $40°$ en $B$, il reste $180° - 140° = 40°$ en $C$. Les angles en $B$ et en $C$ sont égaux : le triangle est isocèle en $A$.
   figure: particuliers
   tutor: |
     Le petit mot « en » t'indique où regarder. « Rectangle en $A$ » : l'angle droit est en $A$. « Isocèle en $A$ » : les deux côtés jumeaux partent de $A$.
@@ -110,6 +116,7 @@
 - id: circonscrit
   kind: method
   title: Tracer le cercle circonscrit
+  keywords: [médiatrices concourantes]
   body: |
     **Propriété.** Les trois médiatrices des côtés d'un triangle passent par un même point : elles sont **concourantes**.
     Ce point est à la même distance des trois sommets. C'est le centre du **cercle circonscrit**, le cercle qui passe par les trois sommets.
@@ -133,6 +140,7 @@
     - Avec **trois angles aigus**, il est à l'intérieur.
     - Avec **un angle droit**, il est au milieu du plus long côté.
     - Avec **un angle obtus**, il est à l'extérieur.
+    Un triangle a des angles de $25°$ et de $40°$ ? Le troisième mesure $180° - 65° = 115°$. Il est obtus, donc le centre est à l'extérieur.
   figure: position-centre
   mood: warning
   tutor: |
