@@ -1,6 +1,7 @@
 - id: ecritures
   kind: definition
   title: Écrire avec des lettres
+  keywords: [expression littérale, simplifier une écriture]
   body: |
     Une **expression littérale** contient des lettres qui désignent des nombres. On peut supprimer le signe $\times$ devant une lettre ou une parenthèse.
     | On calcule | On écrit |
@@ -22,6 +23,7 @@
     - Dans $4x + 7$, on termine par l'addition. C'est une **somme**, dont les **termes** sont $4x$ et 7.
     - Dans $4(x + 7)$, on termine par la multiplication. C'est un **produit**, dont les **facteurs** sont 4 et $x + 7$.
     Une différence peut se voir comme une somme : $4x - 7 = 4x + (-7)$.
+    Dans l'autre sens, le premier mot d'une phrase annonce la dernière opération. « La somme de 8 et du produit de 2 par $x + 5$ » s'écrit $8 + 2(x + 5)$.
   mood: thinking
   tutor: |
     Imagine que $x$ vaut 10 et fais le calcul dans ta tête. Quelle opération arrive en dernier ? C'est elle qui donne son nom à toute l'expression.
@@ -46,6 +48,7 @@
 - id: distributivite
   kind: diagram
   title: La distributivité
+  keywords: [simple distributivité]
   body: |
     Le grand rectangle a pour côtés 3 et $x + 2$. Son aire est $3(x + 2)$. C'est aussi la somme des aires des deux morceaux, $3x + 6$.
     Plus généralement, pour tous les nombres relatifs $k$, $a$ et $b$ :
@@ -77,6 +80,7 @@
 - id: parentheses
   kind: example
   title: Un signe moins devant des parenthèses
+  keywords: [supprimer les parenthèses, développer et réduire]
   body: |
     Prendre l'opposé, c'est multiplier par $-1$. Pour soustraire une somme, on change donc **le signe de chacun de ses termes**.
     $$-(a + b) = -a - b$$
@@ -93,12 +97,16 @@
     - |
       On réduit.
       $$C = 5x + 10$$
+    - |
+      Avec un facteur devant les parenthèses, on le distribue **avec son signe**. Ici, c'est $-3$.
+      $$7x - 3(x - 4) = 7x - 3x + 12 = 4x + 12$$
   mood: warning
   tutor: |
     Ce moins est un courant d'air : il retourne tous les signes de la parenthèse. Le piège, c'est de changer le premier et d'oublier le suivant.
 - id: factoriser
   kind: method
   title: Factoriser par un facteur commun
+  keywords: [factorisation, mettre en facteur]
   body: |
     On lit la distributivité dans l'autre sens : $ka + kb = k(a + b)$. Le **facteur commun** $k$ peut être un nombre, une lettre ou un produit des deux.
     Factorisons $D = 10x^2 - 15x$.
@@ -113,11 +121,14 @@
       $$D = 5x(2x - 3)$$
     - |
       Développe de tête : tu dois retrouver l'expression de départ.
+    - |
+      Factoriser sert aussi à démontrer. Trois entiers consécutifs s'écrivent $n$, $n + 1$ et $n + 2$. Leur somme vaut $3n + 3 = 3(n + 1)$. Comme $n + 1$ est entier, c'est toujours un **multiple** de 3.
   tutor: |
     Parfois, un 1 joue à cache-cache. Dans $7x + 7$, le dernier terme est $7 \times 1$. On obtient donc $7(x + 1)$ : le 1 garde la place.
 - id: prouver
   kind: definition
   title: Tester n'est pas prouver
+  keywords: [contre-exemple]
   body: |
     Deux expressions sont **égales** lorsqu'elles donnent le même résultat pour **toutes** les valeurs de la lettre.
     - Pour prouver qu'elles sont égales, on les transforme par le calcul littéral jusqu'à obtenir la même écriture.
@@ -133,6 +144,7 @@
 - id: programmes
   kind: example
   title: Prouver que deux programmes sont équivalents
+  keywords: [programme de calcul]
   body: |
     Deux programmes de calcul sont **équivalents** s'ils donnent le même résultat quel que soit le nombre choisi. Est-ce le cas de ces deux-là ?
   figure: deux-programmes

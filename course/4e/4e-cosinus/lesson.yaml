@@ -27,6 +27,7 @@
 - id: cosinus
   kind: definition
   title: Le cosinus d'un angle aigu
+  keywords: [trigonométrie, trigo, cos, CAH, adjacent sur hypoténuse]
   body: |
     Dans un triangle **rectangle**, le **cosinus** d'un angle aigu est le quotient de la longueur de son côté adjacent par celle de l'hypoténuse.
     Si $ABC$ est rectangle en $A$ :
@@ -39,6 +40,7 @@
 - id: calculatrice
   kind: method
   title: Utiliser la calculatrice
+  keywords: [arccos, mode degré]
   body: |
     La calculatrice passe de l'angle à son cosinus, et du cosinus à l'angle. Plus l'angle aigu est grand, plus son cosinus est petit, mais ce n'est pas une situation de proportionnalité.
     | Angle | $20°$ | $40°$ | $60°$ | $80°$ |
@@ -109,6 +111,8 @@
       Tape `arccos(5 ÷ 8)`. La calculatrice affiche 51,317…
     - |
       Conclus : $\widehat{LKM} \approx 51°$.
+    - |
+      Si l'hypoténuse manque, commence par le théorème de Pythagore. Avec des côtés de l'angle droit de 24 cm et 7 cm, elle mesure $\sqrt{24^2 + 7^2} = 25$ cm. L'angle aigu dont le côté adjacent mesure 24 cm a pour cosinus $\frac{24}{25}$ : il mesure environ $16°$.
   mood: warning
   tutor: |
     $\frac{5}{8}$ donne 0,625, mais l'angle ne mesure pas $0,625°$ : tu ne le verrais même pas ! Ce nombre est son cosinus. Il reste une touche à presser.
@@ -146,6 +150,8 @@
       $$\cos \widehat{SAH} = \frac{AH}{AS} = \frac{4,5}{5} = 0,9$$
     - |
       La calculatrice donne $\widehat{SAH} \approx 26°$. Le toit est incliné d'environ $26°$.
+    - |
+      Les angles à la base étant égaux, on en déduit l'angle au sommet. On reprend une valeur plus précise, $25,84°$, pour n'arrondir qu'à la fin : $\widehat{ASB} \approx 180° - 2 \times 25,84° \approx 128°$.
   mood: warning
   tutor: |
     Sans angle droit, il n'y a pas d'hypoténuse, donc pas de formule. Diviser 5 par 9 ne donnerait rien de bon ici. Cherche un triangle rectangle, ou fabrique-le.

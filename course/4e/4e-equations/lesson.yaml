@@ -37,6 +37,7 @@
 - id: regles
   kind: definition
   title: Les deux règles pour résoudre
+  keywords: [isoler x, changer de côté]
   body: |
     **Règle 1.** On ne change pas les solutions d'une équation quand on **ajoute** ou quand on **soustrait** un même nombre à ses deux membres.
     Dans $x - 6 = -2$, on ajoute 6 aux deux membres : $x = -2 + 6$, donc $x = 4$.
@@ -49,6 +50,7 @@
 - id: deux-etapes
   kind: method
   title: Résoudre en deux étapes
+  keywords: [résoudre une équation, trouver x]
   body: |
     Pour résoudre une équation de la forme $ax + b = c$, on isole d'abord le terme en $x$, puis $x$ lui-même. Résolvons $6x - 5 = 13$.
   steps:
@@ -63,6 +65,8 @@
       Vérifie dans l'équation de départ : $6 \times 3 - 5 = 13$.
     - |
       Conclus : « La solution de l'équation est 3. »
+    - |
+      Si $x$ est divisé par un nombre, termine par une multiplication. $\frac{x}{5} + 2 = 6$ donne $\frac{x}{5} = 4$, puis $x = 4 \times 5 = 20$.
   tutor: |
     Le matin, tu mets tes chaussettes, puis tes chaussures. Le soir, tu retires d'abord les chaussures. Ici aussi, on défait en premier ce qui a été fait en dernier : le « moins 5 ».
 - id: solution-fraction
@@ -79,12 +83,15 @@
       La division de 3 par 7 ne s'arrête jamais. On garde donc la fraction : 0,43 ne serait qu'une valeur approchée.
     - |
       On vérifie : $7 \times \frac{3}{7} + 8 = 3 + 8 = 11$. La solution est $\frac{3}{7}$.
+    - |
+      Si le nombre qui multiplie $x$ est négatif, il garde son signe. $4 - 3x = 9$ donne $-3x = 5$, puis $x = -\frac{5}{3}$.
   mood: warning
   tutor: |
     $5x = 2$ ne donne pas $\frac{5}{2}$ ! Si 5 bonbons coûtent 2 €, un bonbon coûte $\frac{2}{5}$ €. Le nombre qui multiplie $x$ va au dénominateur, même quand c'est le plus grand.
 - id: deux-membres
   kind: method
   title: L'inconnue dans les deux membres
+  keywords: [x des deux côtés]
   body: |
     Pour résoudre une équation de la forme $ax + b = cx + d$, on regroupe les termes en $x$ dans un seul membre. Résolvons $8x + 3 = 5x - 12$.
   steps:
@@ -122,6 +129,7 @@
 - id: mise-en-equation
   kind: method
   title: Mettre un problème en équation
+  keywords: [mise en équation]
   body: |
     Le rectangle et le triangle équilatéral de la figure ont le même périmètre. Les longueurs sont en centimètres. Combien mesure un côté du triangle ?
   figure: memes-perimetres
@@ -136,6 +144,8 @@
       **Vérifie avec l'énoncé.** Triangle : $3 \times 7 = 21$. Rectangle : $2 \times 7 + 2 \times 3,5 = 21$.
     - |
       **Réponds par une phrase.** Un côté du triangle mesure 7 cm.
+    - |
+      **S'il y a deux quantités inconnues**, écris-les avec la même lettre. Deux colis pèsent 31 kg en tout, et l'un pèse 5 kg de plus que l'autre : $x + (x + 5) = 31$. Donc $2x = 26$ et $x = 13$. Ils pèsent 13 kg et 18 kg.
   tutor: |
     Dans l'énoncé, je chasse les mots « même », « autant », « en tout ». C'est là que se cache le signe égal.
 - id: interpreter

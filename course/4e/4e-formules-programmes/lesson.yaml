@@ -1,6 +1,7 @@
 - id: formule
   kind: method
   title: Écrire une formule
+  keywords: [en fonction de]
   body: |
     Exprimer une grandeur **en fonction** d'une autre, c'est écrire une formule qui permet de calculer la première quand on connaît la seconde.
     Un arrosoir contient déjà 4 L d'eau. Un robinet y verse 2 L par minute. Exprimons le volume d'eau en fonction de la durée, tant que l'arrosoir n'est pas plein.
@@ -13,11 +14,14 @@
       Remplace le nombre qui change par sa lettre : $V = 4 + 2t$.
     - |
       Utilise la formule. Pour $t = 2,5$, on obtient $V = 4 + 2 \times 2,5 = 9$ : l'arrosoir contient 9 L.
+    - |
+      Si la grandeur diminue régulièrement, soustrais. Un seau contient 12 L et perd 3 L toutes les 10 min, soit 0,3 L par minute : $V = 12 - 0,3t$, tant qu'il reste de l'eau.
   tutor: |
     J'écris deux ou trois calculs l'un sous l'autre, sans les effectuer. Puis je joue au jeu des différences : le seul nombre qui bouge, c'est ma lettre !
 - id: tracer
   kind: method
   title: Tracer le graphique d'une formule
+  keywords: [tableau de valeurs, représentation graphique]
   body: |
     Représentons le volume $V = 4 + 2t$ en fonction de la durée $t$, de 0 à 4 minutes.
   steps:
@@ -32,6 +36,8 @@
     - |
       Relie les points si les valeurs intermédiaires ont un sens. C'est le cas ici, car l'eau coule sans interruption.
       ![](arrosoir)
+    - |
+      Une droite permet aussi de retrouver la formule. Lis la valeur de départ, 4 L, puis la hausse en 1 min, 2 L. Si rien ne change, tu peux prévoir qu'à 5 min il y aura $4 + 2 \times 5 = 14$ L.
   mood: warning
   tutor: |
     Une formule ne donne pas toujours une proportionnalité ! Ici, 6 L après 1 min, mais pas 12 L après 2 min. Les 4 L du départ empêchent la droite de passer par l'origine.
@@ -50,6 +56,7 @@
 - id: variables
   kind: definition
   title: Les variables d'un programme
+  keywords: [Scratch, algorithme, mettre à, ajouter à]
   body: |
     Dans un programme, une **variable** porte un nom et garde en mémoire une valeur, qui peut changer. Les blocs s'exécutent l'un après l'autre, de haut en bas.
     - « **Mettre** score **à** 5 » remplace l'ancienne valeur par 5.
@@ -74,11 +81,14 @@
       On calcule $4 \times 5$ avec sa valeur actuelle, puis on range le résultat dans $x$. Le lutin dit 20.
     - |
       Avec un nombre $n$, la variable vaut $n$, puis $n - 2$, puis $5(n - 2)$. Le programme calcule donc $5(n - 2)$.
+    - |
+      Pour retrouver le nombre saisi, on résout une équation. Si le lutin dit 35, alors $5(n - 2) = 35$, donc $n - 2 = 7$ : on a saisi 9.
   tutor: |
     Fais comme moi : sois un robot ! Un bloc à la fois, et note la nouvelle valeur après chacun. Seule la dernière valeur écrite sert pour la suite.
 - id: boucles
   kind: example
   title: Répéter avec une boucle
+  keywords: [Scratch, répéter jusqu'à]
   body: |
     Une **boucle** répète les blocs placés à l'intérieur. « Répéter 3 fois » fixe le nombre de tours. « Répéter jusqu'à ce que » teste une condition avant chaque tour et s'arrête dès qu'elle est vraie.
     Que dit le lutin à la fin de ce script ?
@@ -97,6 +107,7 @@
 - id: conditions
   kind: definition
   title: Évènements et conditions
+  keywords: [si alors sinon, instruction conditionnelle]
   body: |
     Un **évènement** déclenche un script : un clic sur le drapeau vert, un appui sur une touche… Un programme peut contenir plusieurs scripts, qui partagent leurs variables.
     Le bloc « **si** … **alors** … **sinon** » teste une **condition**. Si elle est vraie, seule la première partie s'exécute. Si elle est fausse, seule la partie « sinon » s'exécute.
@@ -107,10 +118,12 @@
 - id: angle-exterieur
   kind: diagram
   title: De combien le lutin tourne-t-il ?
+  keywords: [polygone régulier, angle extérieur]
   body: |
     Le bloc « tourner » fait pivoter le lutin **par rapport à la direction qu'il suivait**. Pour dessiner un angle de 60°, il doit tourner de $180 - 60 = 120$ degrés.
     En traçant un **polygone régulier**, dont les côtés sont de même longueur et les angles de même mesure, le lutin fait un tour complet, soit 360°.
     Pour $n$ côtés, il tourne donc de $\frac{360}{n}$ degrés à chaque sommet : 120° pour un triangle équilatéral, 90° pour un carré.
+    Si chaque angle du polygone mesure 140°, le lutin tourne de $180 - 140 = 40$ degrés. Il lui faut $360 \div 40 = 9$ répétitions.
   figure: virage
   mood: warning
   tutor: |

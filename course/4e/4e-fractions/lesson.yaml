@@ -1,6 +1,7 @@
 - id: signe
   kind: definition
   title: Des fractions avec des signes
+  keywords: [nombre rationnel, fraction négative]
   body: |
     Un **nombre rationnel** est un nombre qui peut s'écrire $\frac{a}{b}$, où $a$ et $b$ sont des entiers relatifs et $b \ne 0$. C'est un quotient : la règle des signes s'applique.
     $$\frac{-3}{4} = \frac{3}{-4} = -\frac{3}{4}$$
@@ -24,11 +25,14 @@
     - |
       Conclus avec les nombres de l'énoncé.
       $$\frac{5}{-6} < -\frac{1}{2} < \frac{1}{3}$$
+    - |
+      Contrôle sur la droite. Chaque unité est partagée en 6 : le point situé 5 intervalles **à gauche** de 0 a pour abscisse $-\frac{5}{6}$. C'est bien le plus à gauche des trois.
   tutor: |
     Chez les négatifs, pense à un plongeur : plus il est loin de la surface, plus il est bas. Le nombre négatif le plus éloigné de zéro est donc le plus petit.
 - id: additionner
   kind: method
   title: Additionner et soustraire
+  keywords: [dénominateur commun, réduire au même dénominateur]
   body: |
     Quand deux fractions ont **le même dénominateur**, on additionne ou on soustrait leurs numérateurs, et on garde ce dénominateur. Pour $c \ne 0$ :
     $$\frac{a}{c} + \frac{b}{c} = \frac{a + b}{c}$$
@@ -97,6 +101,7 @@
     | Nombre | Inverse | Opposé |
     | $4$ | $\frac{1}{4}$ | $-4$ |
     | $-\frac{2}{9}$ | $-\frac{9}{2}$ | $\frac{2}{9}$ |
+    Pour l'inverse d'une somme, on calcule d'abord la somme : $\frac{1}{3} + \frac{1}{4} = \frac{7}{12}$ a pour inverse $\frac{12}{7}$, et non $3 + 4$.
   mood: warning
   tutor: |
     Inverse et opposé ne sont pas jumeaux ! L'inverse fait le poirier et garde son signe. L'opposé reste debout et change de signe.
@@ -117,12 +122,15 @@
     - |
       Trouve le signe, simplifie et termine.
       $$C = -\frac{5 \times 3 \times 3}{2 \times 3 \times 2 \times 5} = -\frac{3}{4}$$
+    - |
+      Une division donne aussi un facteur manquant. Le nombre qui, multiplié par $\frac{3}{5}$, donne $\frac{2}{7}$ est $\frac{2}{7} \div \frac{3}{5} = \frac{2}{7} \times \frac{5}{3} = \frac{10}{21}$.
   mood: warning
   tutor: |
     La première fraction ne bouge pas d'un boulon ! Seule la deuxième se retourne. Si tu te trompes de fraction, tu obtiens l'inverse de la bonne réponse.
 - id: enchainer
   kind: example
   title: Enchaîner les opérations
+  keywords: [priorités opératoires]
   body: |
     Les priorités restent les mêmes : les parenthèses, puis les multiplications et les divisions, enfin les additions et les soustractions.
     Calculons $D = \frac{1}{4} - \frac{3}{4} \div \left(2 - \frac{1}{2}\right)$.

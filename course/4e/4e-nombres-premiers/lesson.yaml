@@ -10,7 +10,7 @@
     - **par 5** si son chiffre des unités est 0 ou 5 ;
     - **par 3** si la somme de ses chiffres est divisible par 3 ;
     - **par 9** si la somme de ses chiffres est divisible par 9.
-    Dans les autres cas, il ne l'est pas.
+    Si la condition n'est pas remplie, l'entier n'est pas divisible par ce nombre. Pour 258, on calcule $2 + 5 + 8 = 15$ : il est divisible par 3, mais pas par 9.
   tutor: |
     Je cherche toujours les diviseurs par deux, comme les chaussettes. Pour 20 : 1 va avec 20, 2 avec 10, et 4 avec 5. Ainsi, je n'en perds aucun !
 - id: nombre-premier
@@ -30,6 +30,7 @@
 - id: crible
   kind: diagram
   title: Les nombres premiers jusqu'à 100
+  keywords: [crible d'Ératosthène, liste des nombres premiers]
   body: |
     Le **crible d'Ératosthène** permet de tous les trouver. On écarte 1. On garde 2 et on écarte ses autres multiples. On fait de même avec 3, puis 5, puis 7.
     Il reste **25 nombres premiers**, entourés dans la grille.
@@ -65,6 +66,7 @@
     Pour décomposer 36, on peut partir de $4 \times 9$, puis décomposer 4 et 9.
     $$36 = 2 \times 2 \times 3 \times 3$$
     On peut aussi écrire $36 = 2^2 \times 3^2$. En partant de $6 \times 6$, on trouverait les mêmes facteurs premiers.
+    Pour décomposer un produit, inutile de l'effectuer. Comme $10 = 2 \times 5$ et $35 = 5 \times 7$, on a $10 \times 35 = 2 \times 5^2 \times 7$.
   figure: arbre-36
   mood: warning
   tutor: |
@@ -72,6 +74,7 @@
 - id: decomposer
   kind: method
   title: Décomposer par divisions successives
+  keywords: [décomposition en facteurs premiers]
   body: |
     Décomposons 924 en produit de facteurs premiers.
   steps:
@@ -89,6 +92,7 @@
 - id: simplifier
   kind: method
   title: Simplifier une fraction
+  keywords: [fraction irréductible]
   body: |
     On ne change pas la valeur d'une fraction en divisant son numérateur et son dénominateur par un même nombre non nul. Les décompositions montrent **tous les facteurs communs**.
     Simplifions le plus possible $\frac{84}{126}$.
@@ -118,11 +122,14 @@
       $$\frac{66}{110} = \frac{2 \times 3 \times 11}{2 \times 5 \times 11} = \frac{3}{5}$$
     - |
       Les deux fractions sont égales à $\frac{3}{5}$, donc elles sont égales entre elles.
+    - |
+      La forme simplifiée permet aussi de compléter une égalité. Pour avoir $\frac{39}{65} = \frac{n}{35}$, on écrit $\frac{3}{5} = \frac{3 \times 7}{5 \times 7} = \frac{21}{35}$ : donc $n = 21$.
   tutor: |
     Une fraction a des tas de costumes. Simplifie-la jusqu'au bout et tu verras son vrai visage. Il devient alors facile de la reconnaître !
 - id: partage
   kind: example
   title: Résoudre un problème de partage
+  keywords: [diviseur commun, PGCD]
   body: |
     Une fleuriste a 42 roses et 70 tulipes. Elle veut composer le plus grand nombre possible de bouquets identiques, en utilisant toutes les fleurs. Combien en fera-t-elle ?
   steps:
@@ -133,7 +140,7 @@
       $$42 = 2 \times 3 \times 7$$
       $$70 = 2 \times 5 \times 7$$
     - |
-      À part 1, les diviseurs d'un nombre sont ses facteurs premiers et les produits que l'on peut former avec eux, sans prendre un facteur plus de fois qu'il n'apparaît. Les diviseurs communs sont donc 1, 2, 7 et $2 \times 7 = 14$.
+      À part 1, les diviseurs d'un nombre sont ses facteurs premiers et les produits que l'on peut former avec eux, sans prendre un facteur plus de fois qu'il n'apparaît. Ainsi, 42 a huit diviseurs : 1, puis 2, 3 et 7, puis 6, 14 et 21, et enfin 42. Ceux qui divisent aussi 70 sont 1, 2, 7 et $2 \times 7 = 14$.
     - |
       Elle fera **14 bouquets**. Chacun aura $42 \div 14 = 3$ roses et $70 \div 14 = 5$ tulipes.
   tutor: |
@@ -141,6 +148,7 @@
 - id: rendez-vous
   kind: example
   title: Résoudre un problème de rendez-vous
+  keywords: [multiple commun, PPCM, engrenages]
   body: |
     Un phare lance un éclat toutes les 10 secondes, un autre toutes les 14 secondes. Ils viennent de briller ensemble. Dans combien de temps cela se reproduira-t-il pour la première fois ?
   steps:

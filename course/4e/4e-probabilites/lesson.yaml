@@ -1,6 +1,7 @@
 - id: vocabulaire
   kind: definition
   title: Issues et évènements
+  keywords: [expérience aléatoire, hasard, certain, impossible]
   body: |
     Une **expérience aléatoire** est une expérience dont on connaît les résultats possibles, sans pouvoir prévoir lequel se produira. Ces résultats sont les **issues**.
     On lance un dé à six faces, numérotées de 1 à 6. Il y a six issues : 1, 2, 3, 4, 5 et 6.
@@ -24,6 +25,7 @@
 - id: calculer
   kind: method
   title: Calculer une probabilité
+  keywords: [équiprobabilité, cas favorables]
   body: |
     Quand toutes les issues ont la même probabilité, on dit qu'il y a **équiprobabilité**. La probabilité d'un évènement est alors le nombre d'issues qui le réalisent, dites **favorables**, divisé par le nombre total d'issues.
     On fait tourner cette roue équilibrée. Quelle est la probabilité de l'évènement $A$ : « obtenir un diviseur de 6 » ?
@@ -57,6 +59,10 @@
       Sous forme de **pourcentage** : $0,35 = \frac{35}{100}$, soit 35 %.
     - |
       Quand la division ne s'arrête pas, comme pour $\frac{1}{3}$, on garde la fraction : 0,33 et 33 % ne sont que des valeurs approchées.
+    - |
+      Dans l'autre sens, une probabilité donne un effectif. Si elle vaut aussi 0,35 dans une urne de 60 boules, il y a $0,35 \times 60 = 21$ rouges. Avec cette même probabilité et 28 rouges, l'urne contiendrait $28 \div 0,35 = 80$ boules en tout.
+    - |
+      Si l'on retire 2 boules rouges et 3 bleues de l'urne de départ, on recompte tout : il reste 5 rouges sur 15 boules. La probabilité devient $\frac{5}{15} = \frac{1}{3}$.
   mood: thinking
   tutor: |
     Trois couleurs, donc une chance sur trois ? Eh non : ta main attrape une boule, pas une couleur. Ce sont les boules qu'il faut compter.
@@ -108,6 +114,7 @@
 - id: issues-inegales
   kind: example
   title: Quand les issues n'ont pas la même probabilité
+  keywords: [dé truqué]
   body: |
     Un dé à quatre faces est truqué. Le tableau donne les probabilités de trois issues. Quelle est la probabilité d'obtenir un nombre pair ?
     | Issue | 1 | 2 | 3 | 4 |
@@ -119,15 +126,21 @@
       La somme des probabilités vaut 1. Celle de l'issue 4 est donc $1 - (0,1 + 0,25 + 0,2) = 0,45$.
     - |
       L'évènement « obtenir un nombre pair » est réalisé par 2 et par 4. Sa probabilité est $0,25 + 0,45 = 0,7$.
+    - |
+      Sur un autre dé à quatre faces, le 4 est deux fois plus probable que chacune des autres issues. On compte des parts : $1 + 1 + 1 + 2 = 5$. Le 4 a pour probabilité $\frac{2}{5}$.
+    - |
+      Sur une roue équilibrée aux secteurs inégaux, ce sont les angles qui comptent. Un secteur de $72°$ a pour probabilité $\frac{72}{360} = 0,2$.
   tutor: |
     Les issues se partagent un seul gâteau. Les parts peuvent être inégales, mais il ne reste jamais une miette : c'est ainsi que je retrouve la part manquante.
 - id: frequences
   kind: diagram
   title: Ce qu'une probabilité permet de prévoir
+  keywords: [fréquence, simulation]
   body: |
     Quand on répète **un très grand nombre de fois** une expérience aléatoire, la fréquence d'un évènement tend à se stabiliser autour de sa probabilité.
     Le graphique montre une simulation de 500 lancers d'une pièce équilibrée. La fréquence de « pile » varie beaucoup au début, puis reste proche de 0,5.
     Sur 1 000 lancers, on s'attend donc à **environ** 500 « pile », mais pas forcément à 500 exactement.
+    On multiplie la probabilité par le nombre d'essais. En 900 lancers d'un dé équilibré à six faces, on attend environ $\frac{1}{6} \times 900 = 150$ fois le 6.
   figure: lancers
   mood: thinking
   tutor: |

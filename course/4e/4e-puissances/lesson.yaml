@@ -1,9 +1,11 @@
 - id: puissance
   kind: definition
   title: Les puissances d'un nombre
+  keywords: [exposant]
   body: |
     Pour un nombre $a$ et un entier $n$ supérieur ou égal à 2, on note $a^n$ le **produit de $n$ facteurs égaux à $a$**. On lit « $a$ exposant $n$ » ou « $a$ puissance $n$ ». L'entier $n$ est **l'exposant**.
     $$2^5 = 2 \times 2 \times 2 \times 2 \times 2 = 32$$
+    Les puissances servent à compter. Un code de 3 lettres, chacune choisie parmi 6, offre $6^3 = 216$ possibilités. Et 20 cellules qui doublent 4 fois deviennent $20 \times 2^4 = 320$ cellules.
     Par convention, $a^1 = a$ et, si $a$ n'est pas nul, $a^0 = 1$.
     Sur le dessin, le nombre de points double à chaque ligne.
   figure: doublements
@@ -33,6 +35,7 @@
 - id: puissances-de-dix
   kind: definition
   title: Les puissances de 10
+  keywords: [exposant négatif, puissances de dix]
   body: |
     Soit $n$ un entier strictement positif.
     Le nombre $10^n$ s'écrit avec un 1 suivi de $n$ zéros.
@@ -60,6 +63,9 @@
     - |
       Pour une somme, on ne peut pas compter les facteurs. On passe par les écritures décimales.
       $$10^2 + 10^3 = 100 + 1000 = 1100$$
+    - |
+      Avec d'autres facteurs, on regroupe les puissances de 10. Pour multiplier $4 \times 10^2$ par $8 \times 10^3$, on calcule $4 \times 8 = 32$ et $10^2 \times 10^3 = 10^5$.
+      $$32 \times 10^5 = 3,2 \times 10 \times 10^5 = 3,2 \times 10^6$$
   mood: thinking
   tutor: |
     Une puissance, c'est un accordéon replié. Au moindre doute, déplie-le, compte les facteurs, puis replie. Cela marche aussi avec des 2, des 3 ou des 7 !
@@ -83,6 +89,7 @@
 - id: notation-scientifique
   kind: definition
   title: La notation scientifique
+  keywords: [écriture scientifique]
   body: |
     La **notation scientifique** d'un nombre décimal strictement positif est son unique écriture de la forme $a \times 10^n$, où :
     - $a$ est un nombre décimal tel que $1 \le a < 10$ ;
@@ -108,6 +115,9 @@
     - |
       S'il y a déjà une puissance de 10, tu peux repasser par l'écriture décimale.
       $$520 \times 10^3 = 520000 = 5,2 \times 10^5$$
+    - |
+      Avec un exposant négatif, raisonne par compensation. Dans $73 \times 10^{-6}$, remplacer 73 par 7,3 divise par 10. Il faut donc une puissance 10 fois plus grande.
+      $$73 \times 10^{-6} = 7,3 \times 10^{-5}$$
   tutor: |
     Voici mon contrôle express, pour un nombre positif. Plus petit que 1 ? L'exposant doit être négatif. Plus grand que 10 ? Il doit être positif.
 - id: comparer
@@ -129,6 +139,7 @@
 - id: prefixes
   kind: diagram
   title: Les préfixes, de nano à giga
+  keywords: [kilo, méga, milli, micro, octets]
   body: |
     Un **préfixe** placé devant une unité la multiplie par une puissance de 10.
     | Préfixe | Symbole | Valeur |
@@ -140,6 +151,7 @@
     | nano | n | $10^{-9}$ |
     Tu connais aussi hecto ($10^2$), déca ($10^1$), déci ($10^{-1}$) et centi ($10^{-2}$).
     Pour convertir, on remplace le préfixe par sa valeur : 4 gigaoctets (Go) font $4 \times 10^9$ octets, et 3 micromètres font $3 \times 10^{-6}$ m.
+    Avant de diviser, on choisit une seule unité. 4 Go font 4 000 mégaoctets (Mo) : on y range $4000 \div 50 = 80$ vidéos de 50 Mo.
   figure: longueurs
   tutor: |
     Milli, micro, nano : à chaque mot, je rétrécis mille fois. Kilo, méga, giga : à chaque mot, je grandis mille fois. Et gare à la majuscule : M et m n'ont rien à voir !
@@ -158,6 +170,8 @@
       On les divise.
       $$\frac{10^6}{10^4} = \frac{1000000}{10000} = 100$$
       Le diamètre du Soleil est environ **100 fois** celui de la Terre.
+    - |
+      On compare de même de très petits nombres. De $10^{-6}$ m à $10^{-2}$ m, on multiplie quatre fois par 10 : la seconde longueur est $10^4$ fois plus grande.
   mood: thinking
   tutor: |
     Et pour $9,7 \times 10^4$ ? Comme 9,7 est presque 10, je monte à $10^5$. C'est comme un prix de 97 € : tu penses « environ 100 € ».

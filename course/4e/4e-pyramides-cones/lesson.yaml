@@ -1,11 +1,13 @@
 - id: pyramide
   kind: definition
   title: La pyramide
+  keywords: [tétraèdre, arêtes, faces, perspective cavalière]
   body: |
     Une **pyramide** est un solide dont une face, la **base**, est un polygone. Ses autres faces, les **faces latérales**, sont des triangles qui ont un point commun : le **sommet** de la pyramide.
     Sa **hauteur** est le segment qui joint le sommet au plan de la base, perpendiculairement à ce plan. Le mot désigne aussi la longueur de ce segment.
     Une pyramide est **régulière** si sa base a tous ses côtés égaux et tous ses angles égaux, comme un carré, et si sa hauteur passe par le centre de la base. Ses **arêtes latérales** ont alors la même longueur.
     Une pyramide à base triangulaire s'appelle un **tétraèdre**.
+    Avec une base à 7 côtés, il y a 7 arêtes de base et 7 arêtes latérales, soit 14 arêtes, et $7 + 1 = 8$ faces.
     En perspective cavalière, les arêtes cachées sont en pointillés et une base carrée posée à plat est dessinée comme un parallélogramme.
   figure: pyramide
   tutor: |
@@ -13,6 +15,7 @@
 - id: cone
   kind: definition
   title: Le cône de révolution
+  keywords: [génératrice]
   body: |
     Un **cône de révolution** est le solide obtenu en faisant tourner un triangle rectangle autour d'un côté de son angle droit.
     - Sa **base** est un disque, dessiné comme un ovale en perspective.
@@ -48,6 +51,8 @@
       L'angle du secteur est proportionnel à la longueur de l'arc : il mesure $360° \div 3 = 120°$.
     - |
       Trace un secteur de rayon 6 cm et d'angle $120°$, puis un disque de rayon 2 cm qui touche son arc.
+    - |
+      Dans l'autre sens, l'angle donne le rayon de la base. Un secteur de rayon 10 cm et d'angle $144°$ a un arc de $\frac{144}{360} \times 20\pi = 8\pi$ cm. C'est le tour d'un disque de rayon 4 cm.
   mood: thinking
   tutor: |
     Découpe un chapeau pointu du bord jusqu'à la pointe et aplatis-le. Surprise : tu n'obtiens pas un triangle, mais un éventail !
@@ -61,6 +66,7 @@
     Pour un cône de rayon $r$, la base a pour aire $\pi \times r^2$, donc :
     $$V = \frac{\pi \times r^2 \times h}{3}$$
     Avec des longueurs en cm, le volume est en cm³. Rappel : 1 dm³ = 1 L et 1 cm³ = 1 mL.
+    Pour un solide composé, on additionne les volumes. Une tour de 10 m est un pavé de 6 m de haut, coiffé d'une pyramide de même base, d'aire 9 m². La pyramide a une hauteur de $10 - 6 = 4$ m, d'où $V = 9 \times 6 + \frac{9 \times 4}{3} = 66$ m³.
   figure: un-tiers
   mood: warning
   tutor: |
@@ -81,11 +87,14 @@
       $$V = \frac{15 \times 7}{3} = 35$$
     - |
       Conclus avec une unité de volume : « Le volume de la pyramide est 35 cm³. »
+    - |
+      Pour retrouver une hauteur, remonte la formule. Avec un volume de 56 cm³ et une base de 21 cm², on a $21 \times h = 3 \times 56 = 168$, donc $h = 8$ cm.
   tutor: |
     Deux divisions, deux raisons : par 2 parce que la base est un triangle, par 3 parce que le solide est une pyramide. L'une ne remplace pas l'autre.
 - id: volume-cone
   kind: example
   title: La contenance d'un cornet
+  keywords: [volume d'un cône]
   body: |
     Un cornet de frites est un cône de 10 cm de diamètre et de 18 cm de hauteur. Calculons son volume exact, puis son arrondi au cm³.
   figure: cornet
@@ -117,13 +126,14 @@
       $$V = \frac{\pi \times 8^2 \times 15}{3} = 320\pi \approx 1005$$
       Le volume est d'environ 1005 cm³.
     - |
-      Dans une pyramide régulière à base carrée, on fait de même avec le triangle formé par la hauteur, une arête latérale et une **demi-diagonale** de la base.
+      Dans une pyramide régulière à base carrée, on fait de même avec le triangle formé par la hauteur, une arête latérale et une **demi-diagonale** de la base. Si la diagonale mesure 14 cm et l'arête latérale 25 cm, alors $h^2 = 25^2 - 7^2 = 576$, donc $h = 24$ cm.
   mood: warning
   tutor: |
-    Pour te mesurer, tu te tiens droit, pas penché. C'est pareil ici : une génératrice ou une arête en pente est plus longue que la hauteur. Elle n'entre pas dans la formule du volume.
+    Pour te mesurer, tu gardes le dos droit, sans te pencher. C'est pareil ici : une génératrice ou une arête en pente est plus longue que la hauteur. Elle n'entre pas dans la formule du volume.
 - id: reperage
   kind: definition
   title: Se repérer dans un pavé droit
+  keywords: [abscisse, ordonnée, altitude, coordonnées dans l'espace]
   body: |
     On choisit un sommet du pavé comme **origine**, et les trois arêtes qui en partent portent trois axes gradués.
     Tout point est alors repéré par trois **coordonnées**, toujours dans cet ordre :
@@ -131,6 +141,7 @@
     - son **ordonnée**, lue sur l'axe $y$ ;
     - son **altitude**, lue sur l'axe $z$.
     Sur la figure, l'origine est $A(0 ; 0 ; 0)$. On lit $B(5 ; 0 ; 0)$, $D(0 ; 4 ; 0)$, $E(0 ; 0 ; 3)$ et $G(5 ; 4 ; 3)$.
+    Parallèlement à un axe, une longueur s'obtient par une soustraction. Du point $(2 ; 1 ; 1)$ au point $(2 ; 1 ; 3)$, on monte de $3 - 1 = 2$ unités.
   figure: repere
   tutor: |
     Pense à un drone dans une salle. Deux nombres disent au-dessus de quel carreau il vole, le troisième dit à quelle hauteur. Posé au sol, son altitude vaut 0.
@@ -149,6 +160,8 @@
       Monte parallèlement à l'axe $z$ : l'altitude est 3.
     - |
       Écris les trois nombres dans l'ordre : $M(5 ; 2 ; 3)$. Pour placer un point, suis le même trajet.
+    - |
+      Pour le centre d'une face, arrête-toi à mi-chemin dans deux directions. Celui de la face du dessus est $(2,5 ; 2 ; 3)$.
   mood: warning
   tutor: |
     D'abord le couloir, ensuite l'allée, et l'ascenseur en dernier. Regarde bien le nom des axes avant de partir : ils ne sont pas disposés pareil dans tous les livres.

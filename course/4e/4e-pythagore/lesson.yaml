@@ -1,10 +1,11 @@
 - id: racine-carree
   kind: definition
   title: Carré et racine carrée
+  keywords: [carrés parfaits]
   body: |
     Le **carré** d'un nombre est le produit de ce nombre par lui-même : $7^2 = 7 \times 7 = 49$.
     La **racine carrée** d'un nombre positif $a$ est le nombre **positif** dont le carré est $a$. On la note $\sqrt{a}$.
-    Ainsi $\sqrt{49} = 7$, car 7 est positif et $7^2 = 49$.
+    Ainsi $\sqrt{49} = 7$, car 7 est positif et $7^2 = 49$. Un carré d'aire 49 cm² a donc des côtés de 7 cm.
     Le carré d'un entier s'appelle un **carré parfait**. Voici ceux à connaître par cœur, avec $0^2 = 0$.
     | Nombre | Carré | Nombre | Carré |
     | 1 | 1 | 7 | 49 |
@@ -47,6 +48,7 @@
 - id: theoreme
   kind: diagram
   title: Le théorème de Pythagore
+  keywords: [égalité de Pythagore, formule de Pythagore]
   body: |
     **Théorème.** Si un triangle est rectangle, alors le carré de la longueur de son hypoténuse est égal à la somme des carrés des longueurs des deux autres côtés.
     Si $ABC$ est rectangle en $A$, on a donc l'**égalité de Pythagore** :
@@ -59,6 +61,7 @@
 - id: calculer-hypotenuse
   kind: method
   title: Calculer l'hypoténuse
+  keywords: [diagonale d'un rectangle]
   body: |
     Le triangle $RST$ est rectangle en $S$, avec $RS = 8$ cm et $ST = 6$ cm. On cherche $RT$.
     Avant de calculer, vérifie que les longueurs sont dans la même unité.
@@ -75,6 +78,8 @@
       $$RT = \sqrt{100} = 10$$
     - |
       Conclus avec l'unité : « Le segment $[RT]$ mesure 10 cm. »
+    - |
+      Ce triangle se cache dans d'autres figures. La **diagonale d'un rectangle** de 8 cm sur 6 cm mesure 10 cm. Le **côté d'un losange** de diagonales 16 cm et 12 cm aussi, car elles se coupent à angle droit en leur milieu.
   mood: warning
   tutor: |
     Ne t'arrête pas à 100 ! Un côté de 100 cm à côté de 6 cm et 8 cm, ça ne tient pas debout. Tant qu'il reste un petit 2 sur $RT$, il manque la racine carrée.
@@ -96,6 +101,10 @@
       $$KM^2 = 9^2 - 7^2 = 81 - 49 = 32$$
     - |
       Prends la racine carrée et conclus : $KM = \sqrt{32}$ cm. C'est la **valeur exacte**. La calculatrice donne $\sqrt{32} \approx 5,7$, donc $[KM]$ mesure environ 5,7 cm.
+    - |
+      Si $[KM]$ sert ensuite dans un second triangle rectangle, réutilise $KM^2 = 32$, et non l'arrondi. Avec un autre côté de l'angle droit de 2 cm, l'hypoténuse mesure exactement $\sqrt{32 + 4} = 6$ cm.
+    - |
+      Dans un triangle **isocèle**, la hauteur issue du sommet principal coupe la base en son milieu. Avec deux côtés de 17 cm et une base de 16 cm, elle mesure $\sqrt{17^2 - 8^2} = 15$ cm.
   mood: warning
   tutor: |
     Si tu additionnes ici, tu trouves environ 11,4 cm : plus long que l'hypoténuse, c'est impossible. Pour le grand côté, on additionne. Pour un petit côté, on soustrait.
@@ -122,6 +131,7 @@
 - id: reciproque
   kind: definition
   title: Reconnaître un triangle rectangle
+  keywords: [réciproque de Pythagore, contraposée]
   body: |
     Quand on connaît les trois longueurs d'un triangle, on peut savoir s'il est rectangle.
     **Réciproque du théorème de Pythagore.** Si le carré de la longueur du plus grand côté est égal à la somme des carrés des longueurs des deux autres, alors le triangle est rectangle. Ce plus grand côté est son hypoténuse.
@@ -150,6 +160,7 @@
 - id: etagere
   kind: example
   title: L'étagère est-elle bien posée ?
+  keywords: [triangle non rectangle, contraposée]
   body: |
     Maëlle a fixé une étagère $[AB]$ sur un mur $(AC)$. Elle mesure $AB = 40$ cm, $AC = 70$ cm et $BC = 80$ cm. L'étagère est-elle perpendiculaire au mur ?
   figure: etagere

@@ -1,6 +1,7 @@
 - id: additionner
   kind: definition
   title: Additionner et soustraire
+  keywords: [nombres négatifs, opposé]
   body: |
     Un nombre relatif a un **signe** et une **distance à zéro**. Pour additionner deux nombres relatifs :
     - s'ils ont **le même signe**, on garde ce signe et on additionne les distances à zéro : $-6 + (-2) = -8$ ;
@@ -14,6 +15,7 @@
 - id: longue-somme
   kind: example
   title: Calculer une longue somme
+  keywords: [somme algébrique]
   body: |
     Calculons $A = -8 + 3,5 - (-6) - 4,5 + (-2)$.
   steps:
@@ -48,6 +50,7 @@
 - id: multiplier
   kind: definition
   title: La règle des signes
+  keywords: [moins par moins, multiplier des relatifs]
   body: |
     Pour **multiplier** deux nombres relatifs, on multiplie leurs distances à zéro et on applique la **règle des signes** :
     - le produit de deux nombres **de même signe** est **positif** ;
@@ -74,6 +77,8 @@
       $$\frac{-9}{-2} = 4,5$$
     - |
       Vérifie en multipliant : $(-7) \times 6 = -42$ et $4,5 \times (-2) = -9$.
+    - |
+      Un facteur manquant se trouve par une division. Le nombre qui, multiplié par $-0,2$, donne 3 est $\frac{3}{-0,2} = -\frac{30}{2} = -15$.
   mood: warning
   tutor: |
     La règle des signes sert à multiplier et à diviser, jamais à additionner ! Perdre 9 billes puis en perdre 2 ne te fait rien gagner : $-9 + (-2) = -11$. Regarde toujours l'opération en premier.
@@ -99,6 +104,7 @@
 - id: priorites
   kind: example
   title: Respecter les priorités
+  keywords: [priorités opératoires]
   body: |
     On effectue dans l'ordre :
     1. les calculs entre parenthèses ;
@@ -127,12 +133,15 @@
     $$(-3)^2 = (-3) \times (-3) = 9$$
     Sans parenthèses, le carré ne porte que sur 3. L'écriture $-3^2$ désigne **l'opposé du carré** de 3.
     $$-3^2 = -(3 \times 3) = -9$$
+    Dans une fraction, on calcule le haut et le bas avant de diviser.
+    $$\frac{-4^2 + 2}{1 - 3} = \frac{-16 + 2}{-2} = \frac{-14}{-2} = 7$$
   mood: warning
   tutor: |
     Le petit 2 est myope : il ne voit que ce qui est collé à lui. Sans parenthèses, il ne voit pas le signe moins. Voilà pourquoi $\false -3^2 = 9$ est faux.
 - id: substituer
   kind: method
   title: Remplacer une lettre par un nombre négatif
+  keywords: [substitution, valeur d'une expression]
   body: |
     Calculons $D = 2x^2 - 5x + 1$ pour $x = -4$.
   steps:

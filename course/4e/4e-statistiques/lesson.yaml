@@ -6,13 +6,14 @@
     | Livres lus | 0 | 1 | 2 | 5 |
     | Effectif | 3 | 8 | 7 | 2 |
     L'**effectif** d'une valeur est le nombre de fois où elle apparaît. L'**effectif total** est le nombre de données : ici, 20.
-    La **fréquence** d'une valeur est le quotient de son effectif par l'effectif total. La fréquence de la valeur 2 est $\frac{7}{20} = 0,35$, soit 35 %.
+    La **fréquence** d'une valeur est le quotient de son effectif par l'effectif total. La fréquence de la valeur 2 est $\frac{7}{20} = 0,35$, soit 35 %. Pour « au moins 2 livres », on réunit deux effectifs : $\frac{7 + 2}{20} = 0,45$, soit 45 %.
     Une fréquence est comprise entre 0 et 1. La somme de toutes les fréquences vaut 1, soit 100 %.
   tutor: |
     Je lis chaque colonne comme une phrase : « 8 élèves ont lu 1 livre. » Ainsi, je ne mélange jamais ce qu'on a répondu et combien de personnes l'ont répondu.
 - id: moyenne-ponderee
   kind: method
   title: Calculer une moyenne avec des effectifs
+  keywords: [moyenne pondérée, coefficients]
   body: |
     La **moyenne** d'une série est la somme de toutes les données divisée par l'effectif total. Quand on la calcule à l'aide des effectifs, on parle de **moyenne pondérée**.
     Reprenons la série des livres lus.
@@ -28,12 +29,15 @@
       Divise : $\frac{32}{20} = 1,6$.
     - |
       Conclus : « Ces élèves ont lu en moyenne 1,6 livre. » Contrôle que le résultat est entre la plus petite et la plus grande valeur.
+    - |
+      Une moyenne redonne le total : $1,6 \times 20 = 32$ livres. Si 5 autres élèves ont lu en moyenne 3,6 livres, soit 18 livres, la moyenne des 25 élèves est $\frac{32 + 18}{25} = 2$.
   mood: warning
   tutor: |
     Additionner 0, 1, 2 et 5, puis diviser par 4 ? Ce serait n'écouter que quatre élèves. Ils sont vingt ! Chaque valeur compte autant de fois que son effectif.
 - id: moyenne-diagramme
   kind: example
   title: Une moyenne à partir d'un diagramme
+  keywords: [diagramme en bâtons, diagramme en barres]
   body: |
     Le diagramme donne les âges des membres d'un club de théâtre. Quel est leur âge moyen ?
   figure: ages-theatre
@@ -46,6 +50,8 @@
       La somme des âges est $12 \times 5 + 13 \times 9 + 14 \times 7 + 15 \times 4 = 335$.
     - |
       L'âge moyen est $\frac{335}{25} = 13,4$ ans.
+    - |
+      Le professeur se joint au groupe, et l'âge moyen passe à 14 ans. La somme des 26 âges vaut alors $14 \times 26 = 364$ : il a $364 - 335 = 29$ ans.
   tutor: |
     Personne n'a répondu « 13,4 ans », et ce n'est pas grave. La moyenne, c'est la part de chacun si l'on met tout en commun avant de partager équitablement.
 - id: mediane
@@ -74,6 +80,11 @@
       Calcule leur moyenne : $\frac{12 + 15}{2} = 13,5$.
     - |
       Interprète : « La durée médiane est de 13,5 min. Au moins la moitié des trajets durent 13,5 min ou moins. »
+    - |
+      Avec un tableau, additionne les effectifs jusqu'à atteindre le rang du milieu.
+      | Durée (min) | 5 | 10 | 20 | 30 |
+      | Effectif | 6 | 4 | 3 | 2 |
+      Sur 15 données, la médiane est la 8e. Les 6 premières valent 5 et les 4 suivantes valent 10 : la médiane est 10 min.
   mood: warning
   tutor: |
     Range d'abord ! Dans la liste de départ, 30 et 10 sont au milieu par pur hasard. Barre chaque nombre quand tu le recopies, pour n'en perdre aucun.
@@ -98,10 +109,12 @@
 - id: lire-circulaire
   kind: diagram
   title: Lire un diagramme circulaire
+  keywords: [camembert]
   body: |
     Dans un **diagramme circulaire**, les angles des secteurs sont **proportionnels** aux effectifs. Le disque entier, 360°, représente l'effectif total.
     Ce diagramme montre comment 240 élèves viennent au collège. Le secteur « Vélo » mesure 54°.
     Sa fréquence est $\frac{54}{360} = 0,15$, soit 15 %. Son effectif est donc $0,15 \times 240 = 36$ élèves.
+    Un seul secteur permet de retrouver le total : si 54° représentent 36 élèves, alors 360° en représentent $\frac{36 \times 360}{54} = 240$.
   figure: transports
   mood: thinking
   tutor: |
@@ -109,6 +122,7 @@
 - id: construire-circulaire
   kind: method
   title: Construire un diagramme circulaire
+  keywords: [camembert]
   body: |
     Un refuge accueille 20 chats, 14 chiens et 6 lapins. Représentons cette répartition.
   steps:
@@ -129,6 +143,7 @@
 - id: tableur
   kind: definition
   title: Lire une formule de tableur
+  keywords: [Excel, cellule, feuille de calcul]
   body: |
     Dans un tableur, une **cellule** est repérée par sa colonne et sa ligne : `B2` est dans la colonne B, à la ligne 2. Une **formule** commence toujours par `=`. On multiplie avec `*` et on divise avec `/`.
     L'écriture `B2:B5` désigne **toutes** les cellules de `B2` à `B5`. Dans la feuille ci-dessous :

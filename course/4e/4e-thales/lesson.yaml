@@ -1,6 +1,7 @@
 - id: agrandir-reduire
   kind: definition
   title: Agrandissement et réduction
+  keywords: [rapport, coefficient d'agrandissement]
   body: |
     Agrandir ou réduire une figure, c'est multiplier **toutes ses longueurs** par un même nombre $k$ strictement positif, appelé le **rapport**.
     - Si $k > 1$, c'est un **agrandissement**.
@@ -32,6 +33,7 @@
 - id: theoreme
   kind: diagram
   title: Le théorème de Thalès
+  keywords: [triangles emboîtés, égalité de Thalès]
   body: |
     **Théorème.** Dans un triangle $ABC$, si $M$ est un point du côté $[AB]$, si $N$ est un point du côté $[AC]$ et si les droites $(MN)$ et $(BC)$ sont **parallèles**, alors :
     $$\frac{AM}{AB} = \frac{AN}{AC} = \frac{MN}{BC}$$
@@ -80,6 +82,10 @@
       $$OV = \frac{3 \times 10}{4} = 7,5$$
     - |
       On retire la partie $[OL]$ : $LV = 7,5 - 3 = 4,5$ cm.
+    - |
+      Parfois, l'inconnue apparaît deux fois. Dans une autre figure du même type, $KU = 2$ cm, $KL = 5$ cm et $UV = 7,5$ cm. On pose $OK = x$, donc $OU = x + 2$.
+      $$\frac{x}{x + 2} = \frac{5}{7,5}$$
+      Les produits en croix donnent $7,5x = 5x + 10$, puis $2,5x = 10$ : ainsi $OK = 4$ cm.
   mood: warning
   tutor: |
     Le 6 te fait de l'œil, mais $[KU]$ n'est le côté d'aucun des deux triangles. Dans les deux premiers quotients, toutes les longueurs partent du sommet commun.
@@ -105,11 +111,13 @@
 - id: reciproque
   kind: definition
   title: Reconnaître des droites parallèles
+  keywords: [réciproque de Thalès, contraposée]
   body: |
     On considère un triangle $ABC$, un point $M$ du côté $[AB]$ et un point $N$ du côté $[AC]$, distincts des sommets.
     **Réciproque du théorème de Thalès.** Si $\frac{AM}{AB} = \frac{AN}{AC}$, alors les droites $(MN)$ et $(BC)$ sont parallèles.
     **Si ces deux quotients sont différents**, alors les droites ne sont pas parallèles. En effet, si elles l'étaient, le théorème de Thalès donnerait l'égalité.
     Le quotient $\frac{MN}{BC}$ ne sert pas à démontrer un parallélisme.
+    Par exemple, avec $AM = 2$ cm, $AB = 5$ cm et $AC = 15$ cm, les droites sont parallèles lorsque $\frac{AN}{15} = \frac{2}{5}$, c'est-à-dire pour $AN = 6$ cm.
   mood: thinking
   tutor: |
     Deux fourmis partent de $A$, l'une vers $B$, l'autre vers $C$. Si elles ont fait la même fraction de leur trajet, le fil tendu entre elles est parallèle à $(BC)$.
@@ -130,6 +138,8 @@
       Compare leurs valeurs exactes. Tu peux aussi comparer les produits en croix : $4 \times 7,5 = 30$ et $6 \times 5 = 30$.
     - |
       Conclus : « Les quotients sont égaux. D'après la réciproque du théorème de Thalès, $(CD)$ et $(AB)$ sont parallèles. »
+    - |
+      Avec $SB = 8$ cm, tu comparerais $\frac{4}{6}$ et $\frac{5}{8}$. Comme $4 \times 8 = 32$ et $6 \times 5 = 30$, les quotients seraient différents : les droites **ne seraient pas parallèles**.
   mood: warning
   tutor: |
     Méfie-toi des arrondis : $\frac{2}{3}$ et $\frac{7}{10}$ donnent tous les deux 0,7 au dixième, et pourtant ils sont différents. Garde les fractions.
@@ -142,6 +152,7 @@
     - les **aires** sont multipliées par $k^2$ ;
     - les **volumes** sont multipliés par $k^3$.
     Sur la figure, $k = 2$. Chaque face du grand cube contient $2^2 = 4$ petits carrés, et le grand cube contient $2^3 = 8$ petits cubes.
+    Pour retrouver $k$ à partir des aires, on prend une racine carrée. Si une aire passe de 7 cm² à 63 cm², alors $k^2 = \frac{63}{7} = 9$, donc $k = 3$.
   figure: cubes
   mood: warning
   tutor: |
@@ -149,6 +160,7 @@
 - id: maquette
   kind: example
   title: Un aquarium en modèle réduit
+  keywords: [maquette, échelle]
   body: |
     Un aquarium de 90 cm de long contient 216 L d'eau. Sa vitre avant a une aire de 5400 cm². On fabrique une réduction de cet aquarium, longue de 30 cm. Quelle est l'aire de la petite vitre avant ? Quelle est la contenance du petit aquarium ?
   steps:

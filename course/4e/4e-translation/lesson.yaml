@@ -1,6 +1,7 @@
 - id: translation
   kind: definition
   title: Faire glisser une figure
+  keywords: [image, glissement]
   body: |
     Transformer une figure par **translation**, c'est la faire glisser en ligne droite, sans la tourner ni la déformer.
     La **translation qui transforme $A$ en $B$** déplace tous les points de la même façon :
@@ -14,6 +15,7 @@
 - id: quadrillage
   kind: method
   title: Construire une image sur un quadrillage
+  keywords: [coordonnées, repère]
   body: |
     On veut construire l'image du triangle $RST$ par la translation qui transforme $A$ en $B$.
   figure: methode-quadrillage
@@ -26,6 +28,8 @@
       Recommence à partir de $S$ et de $T$, puis relie $R'$, $S'$ et $T'$.
     - |
       Dans un repère, c'est pareil : ce trajet ajoute 5 à chaque abscisse et 2 à chaque ordonnée. Un trajet vers la gauche ou vers le bas donnerait une soustraction.
+    - |
+      Par exemple, l'image de $(-3 ; 4)$ est $(2 ; 6)$. Ces deux points redonnent le trajet : $2 - (-3) = 5$ et $6 - 4 = 2$. Pour revenir d'une image à son point de départ, fais le trajet à l'envers : $(9 ; 1)$ est l'image de $(4 ; -1)$.
   mood: warning
   tutor: |
     « Qui transforme $A$ en $B$ » : le départ, c'est $A$ ! Dessine la flèche avant de compter, sinon tu risques de prendre le bon train dans le mauvais sens.
@@ -46,6 +50,8 @@
       Trace un arc de cercle de centre $B$ et de rayon $AM$.
     - |
       Place $M'$ à l'intersection des arcs, dans la zone prévue. Vérifie que $ABM'M$ n'est pas croisé.
+    - |
+      Dans un repère, la propriété donne le quatrième sommet. De $A(1 ; 1)$ à $B(4 ; 2)$, on ajoute 3 à l'abscisse et 1 à l'ordonnée. Avec $M(0 ; 5)$, $ABM'M$ est un parallélogramme pour $M'(3 ; 6)$.
   mood: thinking
   tutor: |
     Pour nommer le parallélogramme, fais-en le tour : tu suis la première flèche à l'aller, puis tu remontes la seconde au retour. Voilà pourquoi $M'$ vient avant $M$.
@@ -81,7 +87,7 @@
   kind: diagram
   title: Frises et pavages
   body: |
-    Une **frise** est une bande dans laquelle un motif se répète, toujours par la même translation.
+    Une **frise** est une bande dans laquelle un motif se répète, toujours par la même translation. Avec un glissement de 4 cm, on va du premier motif au dixième en 9 glissements, soit 36 cm. Si un motif est large de 3 cm, les dix occupent $36 + 3 = 39$ cm.
     Un **pavage** recouvre le plan sans trou ni chevauchement. On en obtient un, par exemple, en répétant un motif bien choisi par deux translations de directions différentes.
     Dans le pavage ci-dessous, les flèches représentent deux translations : l'une transforme le motif 1 en motif 2, et l'autre transforme le motif 1 en motif 3.
   figure: frise-et-pavage
@@ -91,9 +97,10 @@
 - id: triangles-egaux
   kind: definition
   title: Triangles égaux
+  keywords: [triangles isométriques, superposables, homologues]
   body: |
     Deux triangles sont **égaux** lorsqu'ils sont superposables, quitte à tourner ou à retourner l'un d'eux. Leurs côtés sont alors deux à deux de même longueur, et leurs angles deux à deux de même mesure.
-    Les sommets, côtés ou angles qui se superposent sont dits **homologues**. Sur la figure, $A$ et $D$ sont homologues, ainsi que $B$ et $E$, puis $C$ et $F$.
+    Les sommets, côtés ou angles qui se superposent sont dits **homologues**. Sur la figure, $A$ et $D$ sont homologues, ainsi que $B$ et $E$, puis $C$ et $F$. On en déduit, par exemple, que $EF = BC$ et que $\widehat{DEF} = \widehat{ABC}$.
     Un triangle et son image par une translation ou par une symétrie sont toujours égaux.
   figure: homologues
   tutor: |
