@@ -1,6 +1,7 @@
 - id: variables
   kind: method
   title: Suivre les variables d'un script
+  keywords: [Scratch, algorithme]
   body: |
     Un **algorithme** est une suite d'instructions. Dans Scratch, on l'écrit avec des blocs, assemblés en un **script** qui se lit de haut en bas.
     Une **variable** garde une seule valeur à la fois. « Mettre … à » remplace cette valeur ; « ajouter … à » lui ajoute un nombre. Les signes `*` et `/` servent à multiplier et à diviser.
@@ -24,6 +25,7 @@
 - id: repeter
   kind: definition
   title: Répéter un nombre de fois connu
+  keywords: [boucle, Scratch]
   body: |
     La **boucle** « répéter … fois » exécute les blocs qu'elle entoure autant de fois qu'indiqué. Chaque passage s'appelle un **tour**, et repart des valeurs laissées par le précédent.
     Les blocs placés avant ou après la boucle ne sont exécutés qu'une fois.
@@ -38,6 +40,7 @@
 - id: imbriquees
   kind: example
   title: Une boucle dans une boucle
+  keywords: [boucles imbriquées]
   body: |
     Deux boucles sont **imbriquées** quand l'une est à l'intérieur de l'autre. À chaque tour de la grande, la petite fait **tous** ses tours.
     Que dit le lutin ?
@@ -49,11 +52,14 @@
       Second tour. La petite boucle recommence en entier : $n$ vaut 26. Puis on ajoute $-4$ : $n$ vaut 22.
     - |
       Le lutin dit 22. Le bloc « ajouter 5 » a été exécuté $2 \times 3 = 6$ fois, et le bloc « ajouter $-4$ » seulement 2 fois.
+    - |
+      **Si le nombre de tours est une variable**, on la relit à chaque entrée dans la petite boucle. Si elle vaut 3 la première fois et 4 la seconde, « ajouter 5 » est exécuté $3 + 4 = 7$ fois.
   tutor: |
     En sport, deux séries de trois pompes font six pompes, pas cinq. Et tu ne souffles qu'une fois par série : c'est le bloc placé juste sous la petite boucle.
 - id: jusqua
   kind: example
   title: Répéter jusqu'à ce que
+  keywords: [compteur, modulo, boucle conditionnelle]
   body: |
     Avec « **répéter jusqu'à ce que** », le nombre de tours n'est pas fixé. La condition est testée **avant chaque tour** : si elle est fausse, on fait un tour complet ; si elle est vraie, on sort.
     Dans ce script, la variable « tours » sert de **compteur**. Que dit le lutin ?
@@ -67,18 +73,22 @@
       25 n'est pas **strictement** inférieur à 25. On refait un tour : $n$ vaut 12,5 et le compteur vaut 3.
     - |
       Cette fois, $12,5 < 25$. On sort de la boucle et le lutin dit 3.
+    - |
+      **Un test fréquent dans ces boucles** utilise « modulo », le reste de la division euclidienne. Ainsi, « 50 modulo 2 » vaut 0, car 50 est pair, et « 25 modulo 2 » vaut 1.
   mood: warning
   tutor: |
     La condition est un feu rouge. Dès qu'il est allumé, pas de « dernier petit tour » ! Et s'il est déjà rouge quand tu arrives, la boucle ne tourne pas du tout.
 - id: conditions
   kind: definition
   title: Choisir avec une condition
+  keywords: [si alors sinon, test]
   body: |
     Le bloc « **si** … **alors** … **sinon** » teste une condition une seule fois, puis exécute **une seule** de ses deux branches : la première si la condition est vraie, la seconde si elle est fausse. Sans « sinon », une condition fausse fait simplement passer à la suite.
     Avec ce script, si l'on saisit 12, le lutin dit 4. Si l'on saisit 10, la condition est fausse et il dit 20.
     On peut combiner deux conditions :
     - « A **et** B » est vraie quand les deux sont vraies ;
     - « A **ou** B » est vraie quand l'une au moins est vraie.
+    Pour $n = 8$, « $n < 3$ ou $n > 6$ » est vraie, mais « $n < 3$ et $n > 6$ » est fausse.
   figure: aiguillage
   mood: warning
   tutor: |
@@ -108,6 +118,7 @@
 - id: blocs
   kind: example
   title: Créer son propre bloc
+  keywords: [bloc personnalisé, paramètre]
   body: |
     Un **bloc personnalisé** donne un nom à une suite d'instructions. On l'écrit une fois sous « définir », puis on l'**appelle** autant de fois que l'on veut. Il peut avoir un **paramètre**, dont la valeur est donnée à chaque appel.
     Que dessine ce programme ?
@@ -144,6 +155,7 @@
 - id: corriger
   kind: method
   title: Compléter ou corriger un dessin
+  keywords: [frise, polygone régulier, lutin]
   body: |
     On veut tracer ces triangles équilatéraux. Le lutin part de D, tourné vers la droite.
     ![](frise-voulue)
@@ -159,5 +171,7 @@
     - |
       Écris le script corrigé et suis-le au crayon.
       ![](frise-corrigee)
+    - |
+      Pour **espacer** les motifs, ajoute l'espace voulu à leur largeur : avec un motif large de 50 pas et 10 pas d'espace, le lutin avance de 60 pas, stylo relevé.
   tutor: |
     Parole de robot : nous faisons ce qui est écrit, pas ce que tu voulais dire. Exécute le script sans rien deviner. Là où ton crayon quitte le modèle, tu tiens l'erreur.

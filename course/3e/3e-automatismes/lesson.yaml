@@ -1,6 +1,7 @@
 - id: calcul
   kind: definition
   title: Décimaux, relatifs et carrés
+  keywords: [calcul mental, brevet, DNB, règle des signes]
   body: |
     Au brevet, les automatismes sont des questions courtes, **sans calculatrice**.
     - **Priorités** : parenthèses, puissances, multiplications et divisions, puis additions et soustractions. Ainsi, $4 - 3 \times 5 = -11$.
@@ -26,7 +27,7 @@
       Pour diviser, multiplie par l'inverse.
       $$\frac{2}{5} \div \frac{3}{4} = \frac{2}{5} \times \frac{4}{3} = \frac{8}{15}$$
     - |
-      Pour prendre les $\frac{2}{3}$ de 24, divise puis multiplie : $24 \div 3 \times 2 = 16$.
+      Pour prendre les $\frac{2}{3}$ de 24, divise puis multiplie : $24 \div 3 \times 2 = 16$. Le quart **du reste** se calcule ensuite sur $24 - 16 = 8$ : il vaut 2.
   tutor: |
     Un doute sur l'addition ? Teste avec deux demi-pizzas. Tu dois trouver une pizza entière, pas deux quarts !
 - id: pourcentages
@@ -46,6 +47,8 @@
       La remise est de $6 + 3 = 9$ €.
     - |
       On paie $60 - 9 = 51$ €.
+    - |
+      **Une seconde baisse** se calcule sur le nouveau prix. Avec encore 10 % de moins, on paierait $51 - 5,10 = 45,90$ €.
   mood: warning
   tutor: |
     Un sac à 9 €, quelle affaire ! Hélas, 9 €, c'est la remise. Relis les derniers mots de la question : demande-t-on ce qu'on économise ou ce qu'on paie ?
@@ -64,6 +67,8 @@
       Pour **résoudre** $5x + 4 = 19$, soustrais 4 aux deux membres : $5x = 15$. Puis divise par 5 : $x = 3$.
     - |
       Vérifie la solution : $5 \times 3 + 4 = 19$.
+    - |
+      Avec des $x$ **des deux côtés**, regroupe-les d'abord. Pour $7x - 6 = 4x + 9$, soustrais $4x$ et ajoute 6 : $3x = 15$, donc $x = 5$.
   tutor: |
     Entre le 5 et le $x$ se cache un signe fois. Pour t'en débarrasser, tu divises : soustraire 5 ne servirait à rien.
 - id: conversions
@@ -82,12 +87,15 @@
       Il parcourt $18 \times 1,5 = 27$ km.
     - |
       Sa pause dure $0,2 \times 60 = 12$ min.
+    - |
+      **Pour trouver une durée**, on divise la distance par la vitesse. Pour 45 km, il lui faut $45 \div 18 = 2,5$ h, soit 2 h 30 min. Parti à 9 h 40, il arriverait à 12 h 10.
   mood: warning
   tutor: |
     Une heure n'a pas 100 minutes ! Donc 1 h 30 min ne s'écrit pas 1,30 h. Garde en tête un cadran : un quart d'heure, c'est 0,25 h.
 - id: mesures
   kind: definition
   title: Périmètres, aires et volumes
+  keywords: [formulaire, formules]
   body: |
     | Figure | Périmètre | Aire |
     | Rectangle | $2(L + l)$ | $L \times l$ |
@@ -97,12 +105,14 @@
     - pavé, prisme droit, cylindre : $B \times h$ ;
     - pyramide, cône : $\frac{B \times h}{3}$ ;
     - boule : $\frac{4}{3}\pi r^3$.
+    **Exemple.** Les côtés de l'angle droit d'un triangle rectangle mesurent 6 cm et 8 cm. D'après le théorème de Pythagore, le carré de l'hypoténuse vaut $36 + 64 = 100$ : elle mesure 10 cm. Le périmètre est $6 + 8 + 10 = 24$ cm.
   mood: warning
   tutor: |
     Une clôture s'achète en m, une pelouse en m², du sable en m³. Un périmètre en cm², c'est donc faux, même avec le bon nombre.
 - id: geometrie
   kind: diagram
   title: Lire une figure et choisir son théorème
+  keywords: [Pythagore, Thalès, coordonnées]
   body: |
     Dans un repère, on lit l'**abscisse** sur l'axe horizontal, puis l'**ordonnée** sur l'axe vertical.
     Les angles d'un triangle ont pour somme $180°$. Ici, le codage montre que $ABC$ est isocèle en $A$ : ses angles à la base sont égaux, donc $\widehat{BAC} = 180° - 2 \times 50° = 80°$.
@@ -129,11 +139,14 @@
       **Fréquence** des nombres pairs : 2 cartes sur 5, soit $\frac{2}{5} = 0,4$, ou 40 %.
     - |
       **Probabilité** de tirer au hasard un nombre impair : 3 issues favorables sur 5 équiprobables, soit $\frac{3}{5}$.
+    - |
+      **Avec des effectifs**, lus dans un tableau ou sur des barres, chaque valeur compte plusieurs fois. Trois cartes « 2 » et deux cartes « 7 » ont pour moyenne $(3 \times 2 + 2 \times 7) \div 5 = 4$.
   tutor: |
     Pas de médiane sans rangement ! Ensuite, barre une valeur à chaque bout, et recommence : le milieu apparaît tout seul.
 - id: graphique
   kind: diagram
   title: Lire un graphique
+  keywords: [image, antécédent]
   body: |
     Regarde d'abord ce que porte chaque axe et ce que vaut un carreau.
     - Pour l'**image** de 2, pars de 2 sur l'axe horizontal, rejoins la courbe et lis l'ordonnée : ici, $f(2) = 3$.
@@ -145,6 +158,7 @@
 - id: programme
   kind: method
   title: Suivre un petit programme
+  keywords: [Scratch]
   body: |
     Que dit le lutin à la fin de ce script ?
   figure: script

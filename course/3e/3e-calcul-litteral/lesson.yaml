@@ -14,6 +14,7 @@
 - id: oppose
   kind: definition
   title: L'opposé d'une expression
+  keywords: [supprimer les parenthèses, moins devant une parenthèse]
   body: |
     L'**opposé** d'une somme est la somme des opposés de ses termes. Pour tous nombres $a$ et $b$ :
     $$-(a + b) = -a - b$$
@@ -57,6 +58,7 @@
 - id: double
   kind: method
   title: Développer un produit de deux parenthèses
+  keywords: [double distributivité]
   body: |
     Développons et réduisons $B = (3x - 2)(x - 4)$.
   steps:
@@ -70,8 +72,11 @@
       $$B = 3x^2 - 14x + 8$$
     - |
       Contrôle avec une valeur. Pour $x = 2$, l'énoncé donne $4 \times (-2) = -8$ et ton résultat donne $12 - 28 + 8 = -8$.
+    - |
+      **Si ce produit est soustrait**, garde son développement entre parenthèses. Pour $5x^2 - (3x - 2)(x - 4)$ :
+      $$5x^2 - (3x^2 - 14x + 8) = 5x^2 - 3x^2 + 14x - 8 = 2x^2 + 14x - 8$$
   tutor: |
-    Un signe moins devant le produit ? Développe d'abord à l'abri d'une parenthèse, et change les signes ensuite : $-(3x^2 - 14x + 8)$ devient $-3x^2 + 14x - 8$.
+    Un signe moins devant le produit ? Développe d'abord à l'abri d'une parenthèse, et change les signes ensuite. En faisant les deux à la fois, on en oublie vite un.
 - id: carre
   kind: example
   title: Développer un carré
@@ -95,6 +100,7 @@
 - id: facteur-commun
   kind: method
   title: Factoriser avec un facteur commun
+  keywords: [factorisation, mettre en facteur]
   body: |
     On lit la distributivité dans l'autre sens : $ka + kb = k(a + b)$ et $ka - kb = k(a - b)$.
     Le facteur commun $k$ peut être un nombre, une lettre, ou un produit : $10x^2 - 5x = 5x(2x - 1)$.
@@ -116,6 +122,7 @@
 - id: identite
   kind: definition
   title: La différence de deux carrés
+  keywords: [identités remarquables]
   body: |
     Pour tous nombres $a$ et $b$, on a l'**identité remarquable** :
     $$(a - b)(a + b) = a^2 - b^2$$
@@ -129,6 +136,7 @@
 - id: factoriser-carres
   kind: example
   title: Factoriser une différence de deux carrés
+  keywords: [identités remarquables, factorisation]
   body: |
     Sans facteur commun, on cherche la forme $a^2 - b^2$, qui se factorise en $(a - b)(a + b)$.
     Factorisons $F = 9x^2 - 64$, puis $G = (x + 3)^2 - 25$.
@@ -144,12 +152,16 @@
     - |
       On réduit chaque facteur.
       $$G = (x - 2)(x + 8)$$
+    - |
+      **Avec des nombres**, factoriser évite de calculer les carrés.
+      $$52^2 - 48^2 = (52 - 48)(52 + 48) = 4 \times 100 = 400$$
   mood: warning
   tutor: |
     Demande-toi « c'est le carré de quoi ? ». Pour 64, c'est 8, et non sa moitié 32. Vérifie aussi le signe moins : avec $9x^2 + 64$, l'identité ne s'applique pas.
 - id: prouver
   kind: method
   title: Prouver un résultat général
+  keywords: [conjecture, contre-exemple, démontrer]
   body: |
     Pour prouver qu'une affirmation est vraie pour tous les nombres, on calcule avec une lettre. Pour prouver qu'elle est fausse, un seul **contre-exemple** suffit.
     Si $n$ est un entier, le suivant s'écrit $n + 1$. Un nombre pair s'écrit $2n$, un nombre impair $2n + 1$, un multiple de 3 s'écrit $3n$.
@@ -164,6 +176,8 @@
       $$(n + 1)(n + 1) - n^2 = n^2 + n + n + 1 - n^2 = 2n + 1$$
     - |
       Conclus : « Comme $n$ est entier, $2n + 1$ est impair. L'affirmation est donc toujours vraie. »
+    - |
+      Pour prouver qu'un résultat est **un multiple** de 4, mets 4 en facteur. Ainsi, la somme de deux impairs consécutifs est $(2n + 1) + (2n + 3) = 4(n + 1)$, et $n + 1$ est entier.
   mood: thinking
   tutor: |
     Même moi, avec un million d'essais par seconde, je n'arriverais jamais au bout des entiers. Ta lettre $n$, elle, les teste tous en une ligne.

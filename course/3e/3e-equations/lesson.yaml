@@ -13,6 +13,7 @@
 - id: premier-degre
   kind: method
   title: Résoudre une équation du premier degré
+  keywords: [trouver x, isoler x]
   body: |
     Une équation du **premier degré** se ramène à la forme $ax = b$, avec $a$ non nul. Elle a une seule solution, $\frac{b}{a}$.
     Résolvons $2x + 11 = 7x - 4$.
@@ -47,12 +48,15 @@
       $$5x + 10 = 2x$$
     - |
       On obtient $3x = -10$. La solution est $-\frac{10}{3}$.
+    - |
+      **Dans un problème.** Tu lis la moitié d'un livre de $x$ pages, puis le cinquième du livre, et il reste 36 pages : $\frac{x}{2} + \frac{x}{5} + 36 = x$. En multipliant par 10, on obtient $7x + 360 = 10x$, donc $x = 120$.
   mood: thinking
   tutor: |
     Quand tu multiplies pour chasser les dénominateurs, tout le monde y passe, même le petit 1 qui n'avait rien demandé.
 - id: produit-nul
   kind: definition
   title: Quand un produit est nul
+  keywords: [équation produit]
   body: |
     **Propriété.** Si un produit est nul, alors l'un au moins de ses facteurs est nul. Réciproquement, si l'un des facteurs est nul, alors le produit est nul.
     Autrement dit, $A \times B = 0$ signifie : $A = 0$ **ou** $B = 0$.
@@ -60,6 +64,7 @@
     - $(x - 1)(x + 4) = 0$ en est une.
     - $(x - 1) + (x + 4) = 0$ n'en est pas une : c'est une somme.
     - $(x - 1)(x + 4) = 12$ non plus : le produit ne vaut pas 0.
+    Si le produit ne vaut pas 0, on développe et on essaie de s'y ramener. Ainsi, $(x - 2)(x + 2) = 32$ devient $x^2 - 4 = 32$, puis $x^2 - 36 = 0$, soit $(x - 6)(x + 6) = 0$. Les solutions sont 6 et $-6$.
   mood: warning
   tutor: |
     Ce pouvoir n'appartient qu'à zéro. Un produit égal à 12 peut être $3 \times 4$, $2 \times 6$ ou $0,5 \times 24$ : rien n'oblige un facteur à valoir 12.
@@ -97,12 +102,15 @@
       $$(x - 5)(x + 1) = 0$$
     - |
       Donc $x - 5 = 0$ ou $x + 1 = 0$. Les solutions sont 5 et $-1$.
+    - |
+      **Une parenthèse** peut aussi être le facteur commun. Ainsi, $x(x + 1) - 7(x + 1) = 0$ s'écrit $(x + 1)(x - 7) = 0$ : les solutions sont $-1$ et 7.
   mood: warning
   tutor: |
     C'est tentant de tout diviser par $x$. Mais $x$ vaut peut-être 0, et on ne divise jamais par 0. Tu perdrais une solution en route.
 - id: carre
   kind: definition
   title: Les équations où l'on connaît le carré
+  keywords: [équation carrée, x au carré, racine carrée]
   body: |
     Le nombre de solutions de l'équation $x^2 = a$ dépend du signe de $a$.
     - Si $a > 0$, il y a **deux solutions** opposées : $-\sqrt{a}$ et $\sqrt{a}$.
@@ -144,6 +152,7 @@
 - id: probleme
   kind: method
   title: Mettre un problème en équation
+  keywords: [mise en équation]
   body: |
     On allonge de 3 m chaque côté d'un potager carré. Son aire augmente alors de 51 m². Combien mesurait son côté ?
   figure: carre-agrandi

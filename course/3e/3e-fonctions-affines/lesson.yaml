@@ -6,7 +6,7 @@
     Elle modélise une situation de **proportionnalité** : $a$ est le coefficient de proportionnalité.
     - Des pommes coûtent 3 € le kilo. Le prix de $x$ kg, en euros, est $3x$.
     - À 80 km/h, la distance parcourue en $x$ heures est $80x$ kilomètres.
-    - Après une baisse de 30 %, un prix $x$ devient $0,7x$.
+    - Après une baisse de 30 %, un prix $x$ devient $0,7x$. Un article soldé 28 € coûtait donc $28 \div 0,7 = 40$ €.
     Une seule image suffit pour trouver le coefficient, si ce n'est pas celle de 0. Si $f$ est linéaire et $f(4) = 10$, alors $a = 10 \div 4 = 2,5$ et $f(x) = 2,5x$.
   tutor: |
     Tu connais ces fonctions depuis l'école primaire ! C'est la flèche « fois 3 » au bord d'un tableau de proportionnalité. Elle a simplement reçu un nom.
@@ -32,6 +32,7 @@
     | 9 | 0 | 9 |
     Si $b = 0$, la fonction affine est **linéaire**. Si $a = 0$, elle est **constante**.
     Il faut parfois développer pour reconnaître la forme : $2(x + 3) = 2x + 6$. En revanche, $x \mapsto x^2 + 1$ et $x \mapsto \frac{5}{x}$ ne sont pas affines.
+    Une **part fixe** ajoutée à une part proportionnelle donne une fonction affine. Un guide payé 50 €, plus 10 % d'une recette de $x$ euros, gagne $0,1x + 50$ euros.
   mood: warning
   tutor: |
     Affine ne veut pas dire proportionnel ! Un taxi prend 4 € au départ, puis 2 € par kilomètre. Tu paies 14 € pour 5 km, mais 24 € pour 10 km, pas 28 € : le départ ne se paie qu'une fois.
@@ -56,6 +57,7 @@
 - id: coefficients
   kind: diagram
   title: Ce que disent les deux coefficients
+  keywords: [coefficient directeur, ordonnée à l'origine, pente]
   body: |
     Considérons la droite qui représente $f : x \mapsto ax + b$.
     Le nombre $b$ est son **ordonnée à l'origine**. Comme $f(0) = b$, la droite coupe l'axe des ordonnées au point $(0 ; b)$.
@@ -69,6 +71,7 @@
 - id: lire-expression
   kind: method
   title: Lire l'expression sur un graphique
+  keywords: [coefficient directeur, pente, équation de droite]
   body: |
     Cette droite représente une fonction affine $g$. Cherchons l'expression de $g(x)$.
   figure: lire-pente
@@ -103,12 +106,15 @@
       Vérifie en calculant l'image : $-4 \times (-1,5) + 5 = 11$.
     - |
       Conclus : « L'antécédent de 11 par $h$ est $-1,5$. »
+    - |
+      Pour savoir où la droite **coupe l'axe des abscisses**, cherche l'antécédent de 0. Ici, $-4x + 5 = 0$ donne $x = 1,25$ : c'est au point $(1,25 ; 0)$.
   mood: thinking
   tutor: |
     « Combien vais-je payer ? », c'est une image. « Que puis-je avoir avec 11 € ? », c'est un antécédent : le résultat est connu, alors je pose une équation.
 - id: deux-valeurs
   kind: example
   title: Retrouver et interpréter les coefficients
+  keywords: [déterminer une fonction affine, trouver a et b]
   body: |
     La hauteur d'une bougie, en centimètres, est une fonction affine $h$ de la durée de combustion $x$, en heures. Elle mesure 17 cm au bout de 2 h, et 11 cm au bout de 6 h. Quelle est l'expression de $h(x)$ ?
   steps:
@@ -125,6 +131,7 @@
 - id: tarifs
   kind: example
   title: Comparer deux tarifs
+  keywords: [point d'intersection, abonnement, forfait]
   body: |
     Une patinoire propose deux tarifs. **Tarif A** : 5 € l'entrée. **Tarif B** : une carte annuelle à 18 €, puis 2 € l'entrée. Lequel choisir ?
   steps:
@@ -134,7 +141,7 @@
       On trace les deux droites. Pour un nombre d'entrées donné, le tarif le moins cher est celui dont la droite est **en dessous**.
       ![](patinoire)
     - |
-      Au point d'intersection, les prix sont égaux. On résout $5x = 2x + 18$ : $3x = 18$, donc $x = 6$. Les deux tarifs coûtent alors 30 €.
+      Au point d'intersection, les prix sont égaux. On résout $5x = 2x + 18$ : $3x = 18$, donc $x = 6$. Les deux tarifs coûtent alors $5 \times 6 = 30$ € : les droites se coupent en $(6 ; 30)$.
     - |
       Le tarif A est moins cher de 1 à 5 entrées. Pour 6 entrées, les deux se valent. Le tarif B est moins cher à partir de 7 entrées.
   mood: thinking

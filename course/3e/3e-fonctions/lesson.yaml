@@ -1,6 +1,7 @@
 - id: fonction
   kind: definition
   title: Une fonction et ses notations
+  keywords: [f de x, notion de fonction]
   body: |
     Une **fonction** est un procédé qui, à un nombre, associe un **unique** nombre. On la nomme souvent par une lettre : $f$, $g$, $h$…
     Appelons $f$ la fonction qui, à un nombre $x$, associe son carré augmenté de 1. On peut l'écrire de deux façons :
@@ -18,7 +19,7 @@
     - $b$ est **l'image** de $a$ par la fonction $f$ ;
     - $a$ est **un antécédent** de $b$ par la fonction $f$.
     Avec $f(x) = x^2 + 1$, l'égalité $f(3) = 10$ signifie que 10 est l'image de 3, et que 3 est un antécédent de 10.
-    Un nombre n'a jamais deux images. En revanche, il peut avoir **zéro, un ou plusieurs antécédents**. Ici, $-3$ est un autre antécédent de 10. Et 0 n'en a aucun, car $x^2 + 1$ vaut toujours au moins 1.
+    Un nombre n'a jamais deux images. En revanche, il peut avoir **zéro, un ou plusieurs antécédents**. Ici, $-3$ est un autre antécédent de 10, car $f(-3) = (-3)^2 + 1 = 10$. Et 0 n'en a aucun, car $x^2 + 1$ vaut toujours au moins 1.
   figure: machine
   mood: warning
   tutor: |
@@ -44,6 +45,7 @@
 - id: programme
   kind: example
   title: Du programme de calcul à la formule
+  keywords: [calculer un antécédent]
   body: |
     Voici un programme : choisir un nombre, lui soustraire 4, multiplier le résultat par 3, puis ajouter 5.
     On note $p$ la fonction qui associe le résultat au nombre choisi. Cherchons l'expression de $p(x)$, puis un antécédent de 20.
@@ -76,11 +78,14 @@
       Pour les antécédents, on cherche 4 dans la ligne des $h(x)$. Il y figure deux fois. On lit au-dessus : $-2$ et 7 sont des antécédents de 4.
     - |
       Le tableau ne dit rien des autres nombres : on ne connaît pas $h(1)$, et 4 a peut-être d'autres antécédents.
+    - |
+      **Une formule proposée** doit convenir à toutes les colonnes. L'expression $x + 7$ donne bien 7 pour $x = 0$, mais 11 pour $x = 4$, au lieu de $-1$ : ce n'est pas $h(x)$.
   tutor: |
     Le tableau est un immeuble à deux niveaux. Pour une image, je descends. Pour un antécédent, je monte.
 - id: courbe
   kind: method
   title: De la formule à la courbe
+  keywords: [représentation graphique, courbe représentative, tableur]
   body: |
     Dans un repère, la **courbe représentative** d'une fonction $k$, notée $\mathcal{C}_k$, est formée de tous les points de coordonnées $(x ; k(x))$.
     Traçons celle de $k : x \mapsto x^2 - 2x$, pour $x$ compris entre $-1$ et 3.
@@ -101,6 +106,7 @@
 - id: lire-image
   kind: diagram
   title: Lire une image sur un graphique
+  keywords: [lecture graphique]
   body: |
     Voici la courbe d'une fonction $u$. Pour lire l'image de $-1$ :
     1. on repère $-1$ sur l'**axe des abscisses** ;
@@ -119,6 +125,7 @@
     2. on trace la droite horizontale qui passe par cette graduation ;
     3. on lit l'**abscisse** de chaque point où elle rencontre la courbe.
     Le nombre 1 a trois antécédents : $-2$, 1 et 3. Le nombre 5 n'en a aucun, car la courbe ne monte pas aussi haut.
+    Entre les antécédents $-2$ et 1, la courbe est au-dessus de la droite : $u(x)$ **dépasse** 1. Si $x$ était un temps en heures, cela durerait $1 - (-2) = 3$ h.
   figure: lire-antecedents
   mood: warning
   tutor: |
@@ -126,6 +133,7 @@
 - id: modeliser
   kind: method
   title: Modéliser une situation
+  keywords: [maximum, en fonction de x]
   body: |
     Avec 12 m de grillage, on ferme les trois côtés d'un enclos rectangulaire adossé à un mur. Comment obtenir la plus grande aire ?
   figure: enclos

@@ -14,11 +14,17 @@
     - |
       Termine avec un dénominateur commun, et donne une fraction irréductible.
       $$A = \frac{10}{12} - \frac{15}{12} = -\frac{5}{12}$$
+    - |
+      **Des parenthèses** passeraient avant la division.
+      $$(\frac{5}{6} - \frac{7}{6}) \div \frac{14}{15} = -\frac{1}{3} \times \frac{15}{14} = -\frac{5}{14}$$
+    - |
+      Pour une **fraction du reste**, multiplie. Si tu dépenses le tiers d'une somme, il en reste $\frac{2}{3}$. Le cinquième de ce reste représente $\frac{1}{5} \times \frac{2}{3} = \frac{2}{15}$ de la somme.
   tutor: |
     Les deux dénominateurs 6 te font de l'œil pour que tu soustraies tout de suite. Résiste : les priorités sont les mêmes qu'avec des entiers.
 - id: exposants
   kind: definition
   title: Exposants positifs et négatifs
+  keywords: [puissances, puissance négative]
   body: |
     Pour un entier $n \ge 1$, $a^n$ est le produit de $n$ facteurs égaux à $a$. Si $a \ne 0$, on pose $a^0 = 1$, et $a^{-n}$ est **l'inverse** de $a^n$ :
     $$a^{-n} = \frac{1}{a^n}$$
@@ -31,12 +37,14 @@
   title: L'escalier des puissances
   body: |
     Quand l'exposant diminue de 1, une puissance de 2 est divisée par 2. En continuant ainsi, on retrouve $2^0 = 1$, puis les exposants négatifs. Les résultats se rapprochent de zéro, en restant positifs.
+    Diviser par 4, c'est donc descendre deux marches : $2^{15} \div 4 = 2^{13}$.
   figure: moities
   tutor: |
     Plie une feuille en deux, encore et encore. Sa surface visible devient minuscule, mais elle ne passe jamais sous zéro.
 - id: simplifier
   kind: method
   title: Simplifier en revenant à la définition
+  keywords: [règles des puissances, puissance de puissance, produit de puissances]
   body: |
     Écrivons $B = \frac{7^2 \times 7^3}{7^8}$ sous la forme d'une seule puissance.
   steps:
@@ -48,17 +56,26 @@
       $$B = \frac{7^5}{7^5 \times 7^3} = \frac{1}{7^3}$$
     - |
       Conclus avec un exposant négatif : $B = 7^{-3}$.
+    - |
+      Pour une **puissance de puissance**, compte les paquets : deux paquets de quatre facteurs en font huit.
+      $$(7^4)^2 = 7^4 \times 7^4 = 7^8$$
+    - |
+      Avec un **exposant négatif**, reviens à un quotient : $7^6 \times 7^{-2} = \frac{7^6}{7^2} = 7^4$.
+    - |
+      Avec le **même exposant**, groupe les facteurs par deux : $3^2 \times 5^2 = (3 \times 5) \times (3 \times 5) = 15^2$.
   mood: warning
   tutor: |
     Pour $3^2 \times 3^4$, ne multiplie pas les exposants. Deux wagons accrochés à quatre wagons font un train de six, pas de huit.
 - id: scientifique
   kind: definition
   title: La notation scientifique
+  keywords: [écriture scientifique, puissances de 10]
   body: |
     La **notation scientifique** d'un nombre décimal strictement positif est son écriture $a \times 10^n$, avec $1 \le a < 10$ et $n$ entier relatif.
     $$384 000 = 3,84 \times 10^5$$
     $$0,00072 = 7,2 \times 10^{-4}$$
     Pour comparer deux nombres écrits ainsi, on compare d'abord les exposants.
+    **Exemple.** L'écriture $250 \times 10^{-7}$ n'est pas scientifique. Elle devient $2,5 \times 10^2 \times 10^{-7} = 2,5 \times 10^{-5}$. Ce nombre est plus petit que $7,2 \times 10^{-4}$, car $-5 < -4$.
   tutor: |
     C'est une balance à deux plateaux. Si tu rends le premier facteur dix fois plus petit, rends la puissance de 10 dix fois plus grande.
 - id: calcul-scientifique
@@ -74,12 +91,19 @@
       On calcule chaque quotient : $t = 0,5 \times 10^3$.
     - |
       On ajuste l'écriture : $t = 5 \times 10^2$ s. Il lui faut 500 s, soit 8 min 20 s.
+    - |
+      **Un produit** se trie de la même façon. En $7 \times 10^{-3}$ s, la lumière parcourt, en kilomètres :
+      $$3 \times 7 \times 10^5 \times 10^{-3} = 21 \times 10^2 = 2,1 \times 10^3$$
+    - |
+      **Une somme** demande la même puissance de 10.
+      $$6 \times 10^4 + 8 \times 10^3 = 6 \times 10^4 + 0,8 \times 10^4 = 6,8 \times 10^4$$
   mood: thinking
   tutor: |
-    Ce tri ne marche que pour les produits et les quotients. Pour une somme, écris d'abord les deux nombres avec la même puissance de 10.
+    Ce tri ne marche que pour les produits et les quotients. Dans une somme, la puissance de 10 joue le rôle d'une unité : 6 mètres et 8 décimètres ne font pas 14 mètres.
 - id: racine
   kind: definition
   title: La racine carrée
+  keywords: [radical, encadrer une racine]
   body: |
     La **racine carrée** d'un nombre positif $a$ est le nombre **positif** dont le carré vaut $a$. On la note $\sqrt{a}$ : c'est le côté d'un carré d'aire $a$.
     Ainsi $\sqrt{36} = 6$ et $(\sqrt{20})^2 = 20$. Un nombre strictement négatif n'a pas de racine carrée.

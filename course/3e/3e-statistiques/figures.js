@@ -9,6 +9,13 @@ export default ({ histogram, barChart }) => ({
       showValues: true,
     },
   ),
+  'buts-mediane': barChart('3 matchs à 0 but, 7 à 1 but, 6 à 2 buts et 4 à 3 buts.', {
+    labels: ['0', '1', '2', '3'],
+    values: [3, 7, 6, 4],
+    xTitle: 'Buts',
+    yTitle: 'Matchs',
+    step: 1,
+  }),
   'petits-pois': barChart('3 gousses de 4 pois, 5 de 5 pois, 7 de 6 pois, 10 de 7 pois et 5 de 8 pois.', {
     labels: ['4', '5', '6', '7', '8'],
     values: [3, 5, 7, 10, 5],

@@ -1,6 +1,7 @@
 - id: theoreme
   kind: diagram
   title: Un théorème, deux configurations
+  keywords: [théorème de Thalès]
   body: |
     **Théorème de Thalès.** Si deux droites $(BM)$ et $(CN)$ sont sécantes en $A$, et si les droites $(MN)$ et $(BC)$ sont **parallèles**, alors :
     $$\frac{AM}{AB} = \frac{AN}{AC} = \frac{MN}{BC}$$
@@ -13,6 +14,7 @@
 - id: emboites
   kind: method
   title: Calculer dans des triangles emboîtés
+  keywords: [Thalès, produit en croix, calculer une longueur]
   body: |
     Le point $D$ est sur $[RS]$, le point $E$ est sur $[RT]$, et $(DE)$ est parallèle à $(ST)$. On donne $RD = 4$ cm, $DS = 3$ cm et $DE = 4,8$ cm. On cherche $ST$.
   figure: emboites
@@ -34,6 +36,7 @@
 - id: papillon
   kind: example
   title: Calculer dans un papillon
+  keywords: [Thalès, sablier]
   body: |
     Les segments $[EG]$ et $[FH]$ se coupent en $O$, et $(EF)$ est parallèle à $(GH)$. On donne $OE = 3$ cm, $OF = 4$ cm, $OG = 4,5$ cm et $GH = 6,6$ cm. Calculons $OH$ et $EF$.
   figure: papillon
@@ -48,12 +51,15 @@
       Les deux premiers quotients donnent $OH = \frac{4,5 \times 4}{3} = 6$ cm.
     - |
       Le premier et le dernier donnent $EF = \frac{3 \times 6,6}{4,5} = 4,4$ cm.
+    - |
+      Les **hauteurs** issues de $O$ sont dans le même rapport que les côtés, ici $4,5 \div 3 = 1,5$ : le point $O$ est 1,5 fois plus loin de $(GH)$ que de $(EF)$.
   mood: warning
   tutor: |
     Ne marie pas $OE$ avec $OH$ parce qu'ils sont tous les deux à gauche ! Pars de $E$, traverse $O$ sans tourner : tu arrives en $G$. Le partenaire de $OE$, c'est $OG$.
 - id: reciproque
   kind: definition
   title: La réciproque du théorème
+  keywords: [réciproque de Thalès]
   body: |
     **Réciproque du théorème de Thalès.** Deux droites $(BM)$ et $(CN)$ sont sécantes en $A$. On suppose que :
     - les points $A$, $M$, $B$ d'une part, et $A$, $N$, $C$ d'autre part, sont alignés **dans le même ordre** ;
@@ -81,11 +87,14 @@
       Précise l'ordre : « Les points $K$, $I$, $M$ et les points $L$, $I$, $N$ sont alignés dans le même ordre. »
     - |
       Conclus : « D'après la réciproque du théorème de Thalès, $(KL)$ et $(MN)$ sont parallèles. »
+    - |
+      **S'il manque une longueur** pour obtenir des parallèles, impose l'égalité des quotients. Sans connaître $IL$, tu écrirais $\frac{IL}{5,5} = 0,6$, d'où $IL = 0,6 \times 5,5 = 3,3$ cm.
   tutor: |
     Tu es l'arbitre : chaque quotient passe son épreuve tout seul. Tu n'écris le signe égal entre les deux qu'après avoir vu les résultats.
 - id: non-paralleles
   kind: example
   title: Prouver que deux droites ne sont pas parallèles
+  keywords: [contraposée de Thalès]
   body: |
     Dans un triangle $PQR$, $U$ est sur $[PQ]$ et $V$ est sur $[PR]$. On donne $PU = 5$ cm, $PQ = 8$ cm, $PV = 7$ cm et $PR = 11$ cm. Les droites $(UV)$ et $(QR)$ sont-elles parallèles ?
   figure: presque
@@ -128,12 +137,15 @@
       Calcule les **trois** quotients : $\frac{10}{4} = 2,5$, puis $\frac{15}{6} = 2,5$ et $\frac{17,5}{7} = 2,5$.
     - |
       Conclus : les longueurs sont proportionnelles, donc les triangles sont semblables. Le second est un agrandissement du premier, de **rapport** 2,5.
+    - |
+      Entre deux triangles semblables, les **périmètres** donnent aussi le rapport : $42,5 \div 17 = 2,5$.
   mood: thinking
   tutor: |
     Comme pour une photo de classe, range d'abord tout le monde par taille. Le plus petit va avec le plus petit, le plus grand avec le plus grand.
 - id: rapport
   kind: example
   title: Utiliser le rapport
+  keywords: [agrandissement, réduction, côtés homologues]
   body: |
     Quand on passe d'un triangle à un triangle semblable avec un rapport $k$, les longueurs sont multipliées par $k$ et l'aire par $k^2$.
     On sait que $\widehat{GHI} = \widehat{KLJ}$ et $\widehat{HGI} = \widehat{LKJ}$. De plus, $GH = 5$ cm, $GI = 3$ cm et $KL = 8$ cm. Calculons $KJ$.

@@ -5,6 +5,7 @@
     **Théorème de Pythagore.** Si un triangle $ABC$ est rectangle en $A$, alors :
     $$BC^2 = AB^2 + AC^2$$
     Avec $AB = 4,8$ cm et $AC = 2$ cm, on obtient $BC^2 = 27,04$, donc $BC = \sqrt{27,04} = 5,2$ cm.
+    Pour un côté de l'angle droit, on soustrait. Si $BC = 6,1$ cm et $AC = 1,1$ cm, alors $AB^2 = 6,1^2 - 1,1^2 = 36$, donc $AB = 6$ cm.
     **Réciproque.** Si le carré du plus grand côté d'un triangle est égal à la somme des carrés des deux autres, alors ce triangle est rectangle. Ce plus grand côté est son hypoténuse.
     Si l'égalité est fausse, le triangle n'est pas rectangle.
   figure: pythagore
@@ -13,6 +14,7 @@
 - id: cotes
   kind: diagram
   title: Nommer les côtés
+  keywords: [hypoténuse, côté adjacent, côté opposé]
   body: |
     Dans un triangle rectangle, on choisit un angle aigu.
     - L'**hypoténuse** est le côté situé en face de l'angle droit.
@@ -25,6 +27,7 @@
 - id: formules
   kind: definition
   title: Cosinus, sinus et tangente
+  keywords: [SOH CAH TOA, CAH SOH TOA, SOHCAHTOA, trigo]
   body: |
     Dans un triangle rectangle, pour un angle aigu de mesure $a$ :
     $$\cos a = \frac{\text{côté adjacent}}{\text{hypoténuse}}$$
@@ -53,6 +56,8 @@
       Nomme, par rapport à cet angle, les deux côtés connus ou cherchés.
     - |
       Écris la formule avec les lettres, puis avec les nombres.
+    - |
+      Par exemple, $ABC$ est rectangle en $A$ ; tu connais $\widehat{ABC} = 50°$ et $BC = 7$ cm, et tu cherches $AB$. L'adjacent et l'hypoténuse appellent le cosinus : $\cos \widehat{ABC} = \frac{AB}{BC}$, soit $\cos 50° = \frac{AB}{7}$. Donc $AB = 7 \times \cos 50° \approx 4,5$ cm.
   mood: thinking
   tutor: |
     Cherche plutôt le côté qui ne sert à rien, et barre-le. Tu as barré l'hypoténuse ? Il ne reste que la tangente.
@@ -97,6 +102,7 @@
 - id: angle
   kind: method
   title: Calculer un angle
+  keywords: [arccos, arcsin, arctan, pente]
   body: |
     Le triangle $UVW$ est rectangle en $U$, avec $UW = 5$ cm et $VW = 7$ cm. On cherche $\widehat{UVW}$, au degré près.
   figure: angle
@@ -110,9 +116,13 @@
       Tape `arcsin(5 ÷ 7)`. La touche est parfois notée $\sin^{-1}$. Pour un cosinus, on utilise `arccos` ; pour une tangente, `arctan`.
     - |
       Conclus : $\widehat{UVW} \approx 46°$.
+    - |
+      **Une pente** est une tangente. À 10 %, on monte de 10 m pour 100 m à l'horizontale : $\tan a = 0,1$, donc $a \approx 6°$.
+    - |
+      **Dans un triangle isocèle**, l'axe de symétrie crée deux triangles rectangles. Avec deux côtés de 5 cm et une base de 4 cm, la moitié de l'angle au sommet a pour sinus $\frac{2}{5}$. Elle mesure environ $23,6°$, et l'angle entier environ $47°$.
   mood: warning
   tutor: |
-    Le quotient vaut environ 0,71, mais l'angle ne mesure pas $0,71°$ : il serait fin comme un cheveu ! Le sinus est un code. Il reste à le décoder avec la calculatrice.
+    Le quotient $\frac{5}{7}$ vaut environ 0,71, mais l'angle ne mesure pas $0,71°$ : il serait fin comme un cheveu ! Le sinus est un code. Il reste à le décoder avec la calculatrice.
 - id: enchainer
   kind: example
   title: Prouver l'angle droit, puis calculer
@@ -142,5 +152,7 @@
       On a $\tan 33° = \frac{HS}{40}$, donc $HS = 40 \times \tan 33°$, soit environ 26,0 m.
     - |
       On ajoute la hauteur de l'œil : le phare mesure environ 27,7 m.
+    - |
+      **Avec deux visées**, on calcule dans deux triangles rectangles, puis on soustrait les longueurs. Une fenêtre vue sous $20°$ est à $40 \times \tan 33° - 40 \times \tan 20° \approx 11,4$ m sous le sommet.
   tutor: |
     Une verticale et une horizontale, et voilà un triangle rectangle gratuit ! Relis la question à la fin : ton triangle ne descend pas toujours jusqu'au sol.
