@@ -71,6 +71,8 @@
       On appelle $x$ le nombre choisi. Le résultat s'écrit $2(x + 5) - 10$.
     - |
       On développe et on réduit : $2x + 10 - 10 = 2x$. Le magicien a raison, quel que soit le nombre choisi.
+    - |
+      **Des entiers consécutifs** s'écrivent $n$, $n + 1$, $n + 2$. La somme de ces trois-là vaut $3n + 3 = 3(n + 1)$ : c'est toujours un multiple de 3.
   tutor: |
     Tu ne pourras jamais essayer tous les nombres. La lettre, elle, les essaie tous d'un coup.
 - id: contre-exemple

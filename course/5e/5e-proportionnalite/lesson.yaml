@@ -33,6 +33,7 @@
   body: |
     Pour représenter un tableau, on place un point par colonne : la première ligne donne l'abscisse, la seconde l'ordonnée.
     Les grandeurs sont proportionnelles exactement quand les points sont **alignés avec l'origine** du repère. C'est le cas du graphique 1 seulement.
+    Un point bien lisible donne alors le coefficient. Si une telle droite passe par $(4 ; 14)$, il vaut $14 \div 4 = 3,5$. À l'abscisse 20, même hors du dessin, correspond $20 \times 3,5 = 70$.
   figure: trois-graphiques
   mood: warning
   tutor: |
@@ -73,6 +74,8 @@
       **Du terrain à la carte**, divise : 2 km font 200 000 cm, et $200 000 \div 50 000 = 4$ cm.
     - |
       **Pour trouver une échelle**, prends une seule unité. Si 5 cm représentent 10 m, soit 1 000 cm, elle vaut $\frac{5}{1 000} = \frac{1}{200}$.
+    - |
+      **Pour une aire réelle**, calcule d'abord les longueurs réelles. À l'échelle $\frac{1}{200}$, un rectangle de 3 cm sur 2 cm représente 6 m sur 4 m, soit 24 m².
   mood: warning
   tutor: |
     Une échelle ne change jamais d'unité toute seule. Si 1 cm représente 2 km, elle ne vaut pas un demi, sinon ton plan serait large comme la moitié de la ville !

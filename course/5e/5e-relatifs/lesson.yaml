@@ -22,6 +22,7 @@
     Une **droite graduée** a une origine, un sens et une unité. Chaque point y est repéré par un nombre relatif, son **abscisse**.
     Ici, le point A a pour abscisse $-3$ et le point B a pour abscisse 2. On écrit $A(-3)$ et $B(2)$.
     La droite aide à compter. Entre $-3,5$ et 1,5, on rencontre cinq entiers relatifs, sans oublier zéro : $-3$, $-2$, $-1$, 0 et 1.
+    Une graduation ne vaut pas toujours 1. Sur une frise où 4 intervalles séparent 0 de 200, chacun vaut $200 \div 4 = 50$. Trois graduations à gauche de zéro, on lit $-150$.
   figure: premiers-points
   tutor: |
     C'est ta règle graduée, avec un miroir posé sur le zéro. Dans le miroir, on lit 1, 2, 3 en allant vers la gauche, avec un signe moins.

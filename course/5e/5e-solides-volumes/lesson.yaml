@@ -41,6 +41,8 @@
       Construis une base au-dessus de cette bande, et l'autre en dessous.
     - |
       Vérifie que les côtés qui se colleront ensemble ont la même longueur.
+    - |
+      **Pour lire un patron**, cherche d'abord les deux bases. Deux rectangles de 4 cm sur 3 cm, de part et d'autre d'une bande haute de 6 cm, donnent un pavé de 4 cm sur 3 cm sur 6 cm.
   tutor: |
     Plie dans ta tête : la bande fait les murs. Il faut un plancher d'un côté et un toit de l'autre, pas deux toits !
 - id: cylindre

@@ -16,7 +16,7 @@
     Soit $M$ un point distinct de $O$. Le **symétrique** de $M$ par rapport à $O$ est le point $M'$ tel que $O$ est le **milieu** du segment $[MM']$.
     Les points $M$, $O$ et $M'$ sont donc alignés, et $OM = OM'$. La longueur $MM'$ est le double de $OM$.
     Le symétrique du centre $O$ est $O$ lui-même : c'est le seul point qui ne bouge pas.
-    **Sur une droite graduée**, si $M$ a pour abscisse 2 et $O$ pour abscisse 6, on avance de 4 pour aller de $M$ à $O$. On avance encore de 4 : $M'$ a pour abscisse 10.
+    **Sur une demi-droite graduée**, si $M$ a pour abscisse 2 et $O$ pour abscisse 6, on avance de 4 pour aller de $M$ à $O$. On avance encore de 4 : $M'$ a pour abscisse 10.
   figure: point
   mood: warning
   tutor: |

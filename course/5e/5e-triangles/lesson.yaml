@@ -3,11 +3,12 @@
   title: La somme des angles, démontrée
   keywords: [180 degrés]
   body: |
-    Dans tout triangle, la somme des mesures des trois angles est $180°$. Si deux angles mesurent $45°$ et $75°$, le troisième mesure donc $180° - 45° - 75° = 60°$.
+    Dans tout triangle, la somme des mesures des trois angles est $180°$.
     **Démonstration.** On trace la parallèle à $(BC)$ passant par $A$.
     - Les angles verts sont alternes-internes entre deux parallèles : ils sont égaux.
     - Les angles orange sont égaux pour la même raison.
     - En $A$, les angles vert, violet et orange forment un angle plat. Leur somme est donc $180°$, comme celle des angles du triangle.
+    **Exemple.** Si deux angles d'un triangle mesurent $45°$ et $75°$, le troisième mesure $180° - 45° - 75° = 60°$.
   figure: somme
   tutor: |
     Mesurer cent triangles ne dirait rien du cent unième. Cette preuve n'utilise aucune mesure : elle marche pour tous d'un coup !
