@@ -1,6 +1,7 @@
 - id: multiples
   kind: definition
   title: Multiples, nombres pairs et impairs
+  keywords: [diviseur, divisibilité, nombre premier, parité]
   body: |
     Soit $a$ et $b$ deux entiers relatifs. On dit que $a$ est un **multiple** de $b$ s'il existe un entier $k$ tel que $a = kb$. Si $b \ne 0$, on dit aussi que $b$ est un **diviseur** de $a$, ou que $a$ est **divisible** par $b$.
     Ainsi, $-56$ est un multiple de 7, car $-56 = -8 \times 7$.
@@ -27,6 +28,8 @@
       Vérifie que le facteur obtenu est entier : « $k + p$ est une somme d'entiers, donc un entier. »
     - |
       Conclus : « $m + n$ est donc un multiple de $a$. »
+    - |
+      Des entiers **consécutifs** s'écrivent, eux, avec une seule lettre. Trois impairs qui se suivent sont $2k + 1$, $2k + 3$ et $2k + 5$. Leur somme $6k + 9 = 3(2k + 3)$ est toujours un multiple de 3.
   mood: warning
   tutor: |
     Tu as essayé dix exemples et tout marche ? Il en reste une infinité ! Des exemples donnent une idée, pas une preuve. Les lettres, elles, traitent tous les cas d'un coup.
@@ -55,6 +58,7 @@
 - id: irreductible
   kind: method
   title: Rendre une fraction irréductible
+  keywords: [simplifier une fraction, décomposition en facteurs premiers]
   body: |
     Une fraction est **irréductible** si son numérateur et son dénominateur n'ont pas d'autre diviseur positif commun que 1. Simplifions $\frac{168}{180}$.
   steps:
@@ -74,12 +78,14 @@
 - id: et-ou
   kind: diagram
   title: Les mots « et » et « ou »
+  keywords: [connecteurs logiques, ou inclusif]
   body: |
     Une **proposition** est un énoncé qui est soit vrai, soit faux. Soit $P$ et $Q$ deux propositions.
     - « $P$ **et** $Q$ » est vraie lorsque les deux sont vraies, et seulement dans ce cas.
     - « $P$ **ou** $Q$ » est vraie lorsque **l'une au moins** est vraie, et seulement dans ce cas.
     Sur la figure, $A$ est l'ensemble des multiples de 2 et $B$ celui des multiples de 3. La zone colorée est $A \cup B$ : les multiples de 2 **ou** de 3. Elle contient 4, 9 et aussi 6.
     Parmi les quatre nombres placés, seul 6 est multiple de 2 **et** de 3 : il appartient à $A \cap B$.
+    **Compter.** De 1 à 30, il y a 15 multiples de 2 et 10 multiples de 3. Les 5 multiples de 6 sont dans les deux listes. Il y a donc $15 + 10 - 5 = 20$ multiples de 2 ou de 3.
   figure: ou
   mood: warning
   tutor: |
@@ -95,6 +101,7 @@
     | $P$ ou $Q$ | (non $P$) et (non $Q$) |
     | Tous sont pairs | Au moins un est impair |
     | Au moins un est pair | Tous sont impairs |
+    Par exemple, la négation de « $x \ge 1$ et $x < 8$ » est « $x < 1$ ou $x \ge 8$ ».
     Pour prouver qu'une affirmation commençant par « pour tout » est fausse, il suffit d'un cas où elle échoue : un **contre-exemple**.
     Ainsi, « tout nombre premier est impair » est faux, car 2 est premier et pair.
   mood: thinking
@@ -103,6 +110,7 @@
 - id: implication
   kind: diagram
   title: Implication, réciproque et contraposée
+  keywords: [si alors]
   body: |
     L'**implication** « si $P$, alors $Q$ » affirme que $Q$ est vraie chaque fois que $P$ est vraie. Un contre-exemple est un cas où $P$ est vraie et $Q$ fausse.
     Prenons : « Si un entier est multiple de 10, alors il est multiple de 5. » C'est vrai : l'ensemble $A$ des multiples de 10 est inclus dans l'ensemble $B$ des multiples de 5.
@@ -116,6 +124,7 @@
 - id: equivalence
   kind: example
   title: Démontrer une équivalence
+  keywords: [si et seulement si, ssi, double implication]
   body: |
     Lorsqu'une implication et sa réciproque sont vraies, $P$ et $Q$ sont **équivalentes**. On dit « $P$ **si et seulement si** $Q$ » et on note $P \Leftrightarrow Q$. Une simple implication se note $P \Rightarrow Q$.
     Démontrons qu'un entier $n$ est pair si et seulement si $n^2$ est pair.
@@ -142,11 +151,14 @@
       **Si $n$ est impair**, alors $n = 2k + 1$ avec $k$ entier, et $n + 1 = 2(k + 1)$. Le produit vaut $2(k + 1)(2k + 1)$ : c'est encore le double d'un entier.
     - |
       Tout entier est pair ou impair. Dans tous les cas, $n(n + 1)$ est pair.
+    - |
+      Les cas servent aussi à trouver un **reste**. Si $n = 2k$, alors $n^2 = 4k^2$. Si $n = 2k + 1$, alors $n^2 = 4(k^2 + k) + 1$. Dans la division par 4, un carré a donc pour reste 0 ou 1.
   tutor: |
     Tu ne sais pas par quelle porte $n$ va entrer ? Surveille toutes les portes. La preuve ne tient que si tu n'en oublies aucune.
 - id: absurde
   kind: method
   title: Raisonner par l'absurde
+  keywords: [racine de 2 irrationnel, contradiction]
   body: |
     Pour démontrer une proposition **par l'absurde**, on suppose qu'elle est fausse et on en déduit une contradiction.
     **Le nombre $\frac{1}{3}$ n'est pas décimal.** Supposons qu'il le soit : $\frac{1}{3} = \frac{a}{10^n}$, avec $a$ et $n$ entiers naturels. Alors $10^n = 3a$ est un multiple de 3. Or la somme de ses chiffres vaut 1, qui n'est pas un multiple de 3. C'est contradictoire, donc $\frac{1}{3}$ n'est pas décimal.

@@ -1,28 +1,31 @@
 - id: puissances
   kind: definition
   title: Calculer avec des puissances
+  keywords: [exposant négatif, puissance de puissance]
   body: |
     Soit $a$ un réel non nul et $n$ un entier naturel non nul. Le nombre $a^n$ est le produit de $n$ facteurs égaux à $a$. On pose $a^0 = 1$ et $a^{-n} = \frac{1}{a^n}$.
-    Pour tous réels non nuls $a$ et $b$, et tous entiers relatifs $n$ et $p$ :
+    **Propriétés admises.** Pour tous réels non nuls $a$ et $b$, et tous entiers relatifs $n$ et $p$ :
     $$a^n \times a^p = a^{n + p}$$
     $$\frac{a^n}{a^p} = a^{n - p}$$
     $$(a^n)^p = a^{np}$$
     $$(ab)^n = a^n b^n$$
     $$\left(\frac{a}{b}\right)^n = \frac{a^n}{b^n}$$
     Par exemple, $\frac{(5^2)^3}{5^{-1}} = 5^{6 + 1} = 5^7$.
+    Avec des nombres différents, cherche une base commune : $9^4 \times 27^{-1} = (3^2)^4 \times 3^{-3} = 3^5$.
     Attention aux parenthèses : $(-3)^2 = 9$, mais $-3^2 = -9$.
   tutor: |
     Un trou de mémoire ? Compte les facteurs. Dans $a^2 \times a^3$, il y en a deux, puis trois : cinq en tout. Et un exposant négatif ne change pas le signe, il fait passer à l'inverse.
 - id: racines
   kind: definition
   title: La racine carrée
+  keywords: [radical]
   body: |
     Pour $a \ge 0$, $\sqrt{a}$ est l'unique réel **positif** dont le carré vaut $a$.
-    Pour **tout réel** $a$, on a $\sqrt{a^2} = |a|$. Ainsi, $\sqrt{(-4)^2} = 4$.
+    Pour **tout réel** $a$, on a $\sqrt{a^2} = |a|$, car $|a|$ est positif et a pour carré $a^2$. Ainsi, $\sqrt{(-4)^2} = 4$. De même, $1 - \sqrt{3}$ est négatif, donc $\sqrt{(1 - \sqrt{3})^2} = \sqrt{3} - 1$.
     **Produit.** Pour $a \ge 0$ et $b \ge 0$ :
     $$\sqrt{ab} = \sqrt{a} \times \sqrt{b}$$
     **Démonstration.** Le réel $\sqrt{a} \times \sqrt{b}$ est positif, et son carré vaut $(\sqrt{a})^2 \times (\sqrt{b})^2 = ab$. C'est donc la racine carrée de $ab$.
-    **Quotient.** Pour $a \ge 0$ et $b > 0$ :
+    **Quotient.** On démontre de même que, pour $a \ge 0$ et $b > 0$ :
     $$\sqrt{\frac{a}{b}} = \frac{\sqrt{a}}{\sqrt{b}}$$
   mood: warning
   tutor: |
@@ -47,12 +50,14 @@
 - id: identites
   kind: diagram
   title: Les trois identités remarquables
+  keywords: [double produit, différence de deux carrés]
   body: |
     Pour tous réels $a$ et $b$ :
     $$(a + b)^2 = a^2 + 2ab + b^2$$
     $$(a - b)^2 = a^2 - 2ab + b^2$$
     $$(a + b)(a - b) = a^2 - b^2$$
     On les démontre par double distributivité. Par exemple, $(a + b)(a + b) = a^2 + ab + ba + b^2$. Le terme $2ab$ s'appelle le **double produit**.
+    Si on allonge de 3 le côté $x$ d'un carré, son aire devient $(x + 3)^2 = x^2 + 6x + 9$ : elle augmente de $6x + 9$.
     Pour $a$ et $b$ strictement positifs, la première identité se voit sur ce carré de côté $a + b$ : les deux rectangles forment le double produit.
   figure: carre
   mood: warning
@@ -61,6 +66,7 @@
 - id: developper
   kind: example
   title: Développer et réduire
+  keywords: [distributivité, développement]
   body: |
     **Développer**, c'est transformer un produit en somme. Développons :
     $$B = (3x - 2)^2 - (x + 4)(x - 4)$$
@@ -81,6 +87,7 @@
 - id: factoriser
   kind: method
   title: Factoriser
+  keywords: [facteur commun, factorisation]
   body: |
     **Factoriser**, c'est transformer une somme en produit. Essaie ces pistes dans l'ordre.
   steps:
@@ -97,6 +104,7 @@
 - id: fractions
   kind: example
   title: Les expressions fractionnaires
+  keywords: [même dénominateur, simplifier un quotient]
   body: |
     Un quotient n'existe que si son dénominateur n'est pas nul. Les règles sont celles des fractions : on simplifie par un **facteur** commun non nul, et on additionne avec un même dénominateur.
     Simplifions $C = \frac{x^2 + 5x}{2x}$, puis écrivons $D = 3 - \frac{x - 1}{x + 2}$ comme un seul quotient.
@@ -110,12 +118,16 @@
     - |
       Le signe moins porte sur tout $x - 1$ : le numérateur vaut $3x + 6 - x + 1$.
       $$D = \frac{2x + 7}{x + 2}$$
+    - |
+      Avec deux dénominateurs différents, on prend leur produit. Pour $x \ne 0$ et $x \ne -1$ :
+      $$\frac{4}{x} - \frac{3}{x + 1} = \frac{4(x + 1) - 3x}{x(x + 1)} = \frac{x + 4}{x(x + 1)}$$
   mood: warning
   tutor: |
     Dans $\frac{x + 2}{x}$, ne barre pas les $x$ ! En haut, $x$ est ajouté, pas multiplié. Pour $x = 10$, ce quotient vaut 1,2 : ni 2, ni 3.
 - id: isoler
   kind: method
   title: Isoler une variable dans une formule
+  keywords: [exprimer en fonction de, transformer une formule]
   body: |
     Le volume d'un cône de rayon $r > 0$ et de hauteur $h > 0$ est $V = \frac{\pi r^2 h}{3}$. Exprimons $r$ en fonction de $V$ et de $h$.
   steps:
@@ -130,6 +142,8 @@
     - |
       Comme $r$ est positif, prends la racine carrée.
       $$r = \sqrt{\frac{3V}{\pi h}}$$
+    - |
+      **Si la lettre est au dénominateur**, forme un seul quotient avant de passer à l'inverse. Pour $y > 0$, l'égalité $\frac{1}{x} = \frac{1}{y} + 2$ devient $\frac{1}{x} = \frac{1 + 2y}{y}$, d'où $x = \frac{y}{1 + 2y}$.
   tutor: |
     Le matin, tu mets tes chaussettes, puis tes chaussures. Le soir, tu les enlèves dans l'ordre inverse. Fais pareil avec les opérations qui habillent ta lettre.
 - id: choisir

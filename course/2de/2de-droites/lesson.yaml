@@ -12,10 +12,12 @@
 - id: cartesienne
   kind: definition
   title: Équation cartésienne
+  keywords: [équation de droite, ax + by + c = 0]
   body: |
     **Théorème.** Toute droite a une **équation cartésienne** de la forme suivante, où $a$ et $b$ ne sont pas tous les deux nuls :
     $$ax + by + c = 0$$
     Un point appartient à la droite si et seulement si ses coordonnées vérifient cette équation.
+    Ainsi, $(3 ; -1)$ est sur la droite $2x + 5y - 1 = 0$, car $2 \times 3 + 5 \times (-1) - 1 = 0$.
     **Démonstration.** Soit $A$ un point de la droite et $\vec{u}(r ; s)$ un vecteur directeur. Le point $M(x ; y)$ est sur la droite si et seulement si $\det(\vec{AM} ; \vec{u}) = 0$, soit :
     $$s(x - x_A) - r(y - y_A) = 0$$
     En développant, on obtient la forme annoncée avec $a = s$ et $b = -r$, non tous deux nuls car $\vec{u} \ne \vec{0}$.
@@ -48,11 +50,13 @@
 - id: reduite
   kind: diagram
   title: Équation réduite et pente
+  keywords: [coefficient directeur, ordonnée à l'origine, y = mx + p, y = ax + b]
   body: |
     Une droite **non parallèle à l'axe des ordonnées** a une unique **équation réduite** :
     $$y = mx + p$$
     Le réel $m$ est sa **pente**, ou coefficient directeur, et $p$ son **ordonnée à l'origine**. La droite coupe l'axe des ordonnées en $(0 ; p)$, et le vecteur $(1 ; m)$ la dirige : quand $x$ augmente de 1, $y$ varie de $m$. Si $m = 0$, la droite est horizontale.
     On obtient cette équation en isolant $y$. Ainsi $4x - 2y - 2 = 0$ s'écrit $2y = 4x - 2$, soit $y = 2x - 1$.
+    **Sur un graphique**, si une droite passe par $(0 ; 2)$, puis monte de 3 quand on avance de 4, on lit $p = 2$ et $m = \frac{3}{4}$.
     Une droite **parallèle à l'axe des ordonnées** a une équation de la forme $x = k$. Elle est dirigée par $(0 ; 1)$ et n'a pas de pente.
   figure: trois-droites
   mood: warning
@@ -61,10 +65,11 @@
 - id: pente
   kind: method
   title: Déterminer une équation réduite
+  keywords: [calculer le coefficient directeur, calculer la pente]
   body: |
     **Propriété.** Si $x_A \ne x_B$, la pente de la droite $(AB)$ est :
     $$m = \frac{y_B - y_A}{x_B - x_A}$$
-    De même, une droite dirigée par $(r ; s)$, avec $r \ne 0$, a pour pente $\frac{s}{r}$.
+    En effet, en soustrayant $y_A = mx_A + p$ de $y_B = mx_B + p$, on obtient $y_B - y_A = m(x_B - x_A)$. De même, une droite dirigée par $(r ; s)$, avec $r \ne 0$, a pour pente $\frac{s}{r}$.
     Cherchons l'équation réduite de la droite passant par $A(1 ; 4)$ et $B(5 ; 1)$.
   figure: pente
   steps:
@@ -114,11 +119,13 @@
 - id: paralleles
   kind: definition
   title: Droites parallèles ou sécantes
+  keywords: [position relative, droites confondues]
   body: |
-    **Propriété.** Deux droites sont **parallèles** si et seulement si leurs vecteurs directeurs sont colinéaires. Sinon, elles sont **sécantes**.
+    **Propriétés admises.** Deux droites sont **parallèles** si et seulement si leurs vecteurs directeurs sont colinéaires. Sinon, elles sont **sécantes**.
     - Les droites $y = mx + p$ et $y = m'x + p'$ sont parallèles si et seulement si $m = m'$.
     - Les droites $ax + by + c = 0$ et $a'x + b'y + c' = 0$ sont parallèles si et seulement si $ab' - a'b = 0$.
     Deux droites parallèles sont **confondues** si elles ont un point commun, et **strictement parallèles** sinon.
+    **Exemple.** La droite $8x - 2y + 6 = 0$ s'écrit $y = 4x + 3$. Elle a la pente de $y = 4x - 1$, mais pas son ordonnée à l'origine : elles sont strictement parallèles. Elle est parallèle à $kx + y = 0$ lorsque $8 \times 1 - k \times (-2) = 0$, soit $k = -4$.
     Le **système** formé par les équations de deux droites a donc un seul couple solution (sécantes), aucun (strictement parallèles) ou une infinité (confondues).
   figure: positions
   mood: thinking
@@ -127,6 +134,7 @@
 - id: intersection
   kind: method
   title: Calculer une intersection par substitution
+  keywords: [système d'équations, point d'intersection]
   body: |
     Le point d'intersection de deux droites sécantes est celui dont les coordonnées vérifient **les deux équations à la fois**.
     Cherchons celui de $d : y = 2x - 3$ et $d' : x + 2y - 9 = 0$.
@@ -143,11 +151,16 @@
       Calcule l'autre coordonnée : $y = 2 \times 3 - 3 = 3$.
     - |
       Vérifie dans l'équation de $d'$ et conclus : « Les droites se coupent en $K(3 ; 3)$. »
+    - |
+      L'axe des abscisses est la droite $y = 0$. Pour savoir où $d'$ le coupe, remplace $y$ par 0 : tu trouves le point $(9 ; 0)$.
+    - |
+      **Sans repère dans l'énoncé**, choisis le tien. Dans un rectangle $ABCD$ de 6 sur 3, pose $A(0 ; 0)$, $B(6 ; 0)$ et $D(0 ; 3)$. Alors $(BD)$ a pour équation $y = -0,5x + 3$. Elle coupe en $(2 ; 2)$ la droite $y = x$, qui joint $A$ au milieu de $[DC]$.
   tutor: |
     Quand tu remplaces $y$, emballe son expression dans des parenthèses. Et ne t'arrête pas à $x$ : un point a deux coordonnées.
 - id: combinaison
   kind: example
   title: Résoudre un système par combinaison
+  keywords: [deux équations à deux inconnues, élimination]
   body: |
     Au foyer du lycée, 2 jus et 3 crêpes coûtent 9 €, tandis que 5 jus et 2 crêpes coûtent 11,50 €. Quel est le prix de chaque produit ?
   steps:

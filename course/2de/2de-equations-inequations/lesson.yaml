@@ -1,6 +1,7 @@
 - id: premier-degre
   kind: method
   title: Résoudre une équation du premier degré
+  keywords: [trouver x, équation avec des fractions]
   body: |
     **Résoudre** une équation dans $\R$, c'est trouver tous les réels qui rendent l'égalité vraie. On note $S$ leur ensemble.
     On garde les mêmes solutions en ajoutant un même nombre aux deux membres, ou en les multipliant par un même nombre **non nul**. Les équations obtenues sont dites **équivalentes**.
@@ -14,13 +15,16 @@
       Divise par $-4$ : $x = -2,5$.
     - |
       Vérifie : les deux membres de départ valent $-13,5$. Conclus : $S = \{-2,5\}$.
+    - |
+      **Avec des fractions**, multiplie d'abord tout par un dénominateur commun. Multipliée par 12, l'équation $\frac{x}{3} - \frac{x - 1}{4} = 1$ devient $4x - 3(x - 1) = 12$, d'où $x = 9$.
   tutor: |
     Une équation est une balance : tout ce que tu fais à gauche, fais-le à droite. Et si les $x$ disparaissent ? Une égalité fausse signifie aucune solution. Une égalité vraie signifie que tout réel convient.
 - id: produit
   kind: method
   title: Se ramener à un produit nul
+  keywords: [équation produit nul]
   body: |
-    **Propriété.** Un produit de réels est nul si et seulement si l'un au moins de ses facteurs est nul.
+    **Propriété admise.** Un produit de réels est nul si et seulement si l'un au moins de ses facteurs est nul.
     Résolvons $2x^2 = 7x$.
   steps:
     - |
@@ -37,6 +41,7 @@
 - id: carre
   kind: definition
   title: L'équation « carré égal à un nombre »
+  keywords: [x² = a, équation x carré]
   body: |
     Soit $a$ un réel. L'équation $x^2 = a$ possède :
     - **deux solutions** si $a > 0$, qui sont $-\sqrt{a}$ et $\sqrt{a}$ ;
@@ -51,9 +56,10 @@
 - id: quotient
   kind: example
   title: Résoudre une équation quotient
+  keywords: [valeur interdite, quotient nul]
   body: |
     Un réel qui annule un dénominateur est une **valeur interdite**.
-    **Propriété.** Un quotient est nul si et seulement si son numérateur est nul et son dénominateur non nul. De plus, pour $B \ne 0$, $\frac{A}{B} = k$ équivaut à $A = kB$.
+    **Propriété admise.** Un quotient est nul si et seulement si son numérateur est nul et son dénominateur non nul. De plus, pour $B \ne 0$, $\frac{A}{B} = k$ équivaut à $A = kB$.
     Résolvons $\frac{x^2 - 9}{x - 3} = 0$, puis $\frac{x + 7}{x - 3} = 2$.
   steps:
     - |
@@ -64,19 +70,22 @@
       Pour $x \ne 3$, la seconde équivaut à $x + 7 = 2(x - 3)$, soit $x + 7 = 2x - 6$.
     - |
       On trouve $x = 13$, qui n'est pas interdit : $S = \{13\}$.
+    - |
+      **Dans un problème.** Un sac contient 10 billes, dont 4 rouges. Combien de rouges ajouter pour en avoir 60 % ? On résout $\frac{4 + n}{10 + n} = 0,6$, soit $4 + n = 6 + 0,6n$ : il en faut 5.
   mood: warning
   tutor: |
     Note les valeurs interdites en premier, et relis cette liste en dernier. Même si ton calcul en fait sortir une, elle n'entre pas dans $S$.
 - id: ordre
   kind: diagram
   title: Inégalités et opérations
+  keywords: [changer le sens d'une inégalité]
   body: |
     Soit $a$, $b$, $c$ et $d$ des réels, avec $a < b$.
     - **Ajouter** un même réel conserve le sens : $a + c < b + c$.
     - **Multiplier** ou diviser par $c > 0$ conserve le sens : $ac < bc$.
     - **Multiplier** ou diviser par $c < 0$ **change le sens** : $ac > bc$.
     - On peut **additionner** deux inégalités de même sens : si de plus $c < d$, alors $a + c < b + d$.
-    Ces règles restent vraies avec des inégalités larges.
+    Ces règles sont admises. Elles restent vraies avec des inégalités larges.
     Sur la figure, $a < b$. Après multiplication par $-1$, on voit que $-a > -b$.
   figure: opposes
   tutor: |
@@ -121,6 +130,7 @@
 - id: modeliser
   kind: example
   title: Modéliser par une inéquation
+  keywords: [mise en inéquation, comparer des tarifs]
   body: |
     Une salle d'escalade propose l'entrée à 12 €, ou une carte à 50 € qui met l'entrée à 8 €. À partir de combien d'entrées la carte est-elle plus avantageuse ?
   steps:
@@ -146,7 +156,7 @@
     - |
       Avec des sommes, choisis la différence. Pour $A = x^2 + 9$ et $B = 6x$, on trouve $A - B = (x - 3)^2$.
     - |
-      Étudie son signe. Un carré est positif, donc $A \ge B$ pour tout réel $x$.
+      Étudie son signe. Un carré est positif, donc $A \ge B$ pour tout réel $x$. Parfois, le signe dépend de $x$ : comme $(x + 1)^2 - x(x + 4) = 1 - 2x$, on a $(x + 1)^2 > x(x + 4)$ seulement pour $x < 0,5$.
     - |
       Avec des produits ou des puissances, choisis le quotient. Pour $C = 5 \times 3^{10}$ et $D = 3^{12}$, on trouve $\frac{C}{D} = \frac{5}{9}$.
     - |

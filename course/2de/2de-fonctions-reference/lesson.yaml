@@ -1,6 +1,7 @@
 - id: carre
   kind: diagram
   title: La fonction carré
+  keywords: [parabole, x²]
   body: |
     La **fonction carré** est définie sur $\R$ par $x \mapsto x^2$. Elle est positive et ne s'annule qu'en 0.
     Sa courbe est une **parabole** de sommet l'origine. Comme $(-x)^2 = x^2$, elle est symétrique par rapport à l'axe des ordonnées, dans un repère orthogonal.
@@ -31,12 +32,16 @@
     - |
       Pour $x^2 \ge 9$, tu garderais au contraire les deux parties extérieures.
       $$S = ]-\infty ; -3] \cup [3 ; +\infty[$$
+    - |
+      Pour $1 \le x^2 < 9$, garde les points situés entre les droites d'ordonnées 1 et 9. Il y a un morceau de chaque côté.
+      $$S = ]-3 ; -1] \cup [1 ; 3[$$
   mood: warning
   tutor: |
     $x^2 < 9$ ne veut pas dire $x < 3$. Essaie $-10$ : il est bien inférieur à 3, mais son carré vaut 100. La parabole remonte aussi à gauche !
 - id: inverse
   kind: diagram
   title: La fonction inverse
+  keywords: [hyperbole, 1/x]
   body: |
     La **fonction inverse** est définie par $x \mapsto \frac{1}{x}$ sur l'ensemble des réels non nuls, noté $\R^*$. Le nombre $\frac{1}{x}$ a le signe de $x$ et n'est jamais nul.
     Sa courbe est une **hyperbole**, symétrique par rapport à l'origine.
@@ -45,6 +50,7 @@
     **Démonstration.** Soit $a < b$ deux réels non nuls et de même signe.
     $$\frac{1}{a} - \frac{1}{b} = \frac{b - a}{ab}$$
     On a $b - a > 0$ et $ab > 0$, donc $\frac{1}{a} > \frac{1}{b}$.
+    **Exemple.** Parcourir 60 km à $v$ km/h prend $\frac{60}{v}$ heures. Si $15 \le v \le 20$, alors $\frac{1}{20} \le \frac{1}{v} \le \frac{1}{15}$ : le trajet dure entre 3 h et 4 h.
     Dans le tableau, la double barre signale la valeur interdite.
   figure: variations-inverse
   mood: warning
@@ -67,6 +73,8 @@
     - |
       Réunis les deux résultats, en excluant toujours 0.
       $$S = ]-\infty ; 0[ \cup \left]\frac{1}{2} ; +\infty\right[$$
+    - |
+      Avec un nombre négatif, c'est la branche de gauche qui est coupée. Pour $\frac{1}{x} > -4$, garde $x < -\frac{1}{4}$ et toute la branche de droite, $x > 0$.
   mood: thinking
   tutor: |
     Envie de tout multiplier par $x$ ? Tu ne connais pas son signe, donc tu ne sais pas si l'inégalité se retourne. Le croquis t'oblige à penser aux deux branches.
@@ -75,12 +83,13 @@
   title: La fonction valeur absolue
   body: |
     La **fonction valeur absolue** est définie sur $\R$ par $x \mapsto |x|$, avec $|x| = x$ si $x \ge 0$ et $|x| = -x$ si $x < 0$. Elle est positive et ne s'annule qu'en 0.
-    Elle est strictement décroissante sur $]-\infty ; 0]$ et strictement croissante sur $[0 ; +\infty[$. Sa courbe est formée de deux demi-droites.
+    Elle est strictement décroissante sur $]-\infty ; 0]$, où elle vaut $-x$, et strictement croissante sur $[0 ; +\infty[$, où elle vaut $x$. Sa courbe est formée de deux demi-droites.
     Pour $k > 0$ :
     - $|x| = k$ équivaut à $x = -k$ ou $x = k$ ;
     - $|x| < k$ équivaut à $-k < x < k$ ;
     - $|x| > k$ équivaut à $x < -k$ ou $x > k$.
     Pour $k < 0$, ni $|x| = k$ ni $|x| < k$ n'ont de solution.
+    Isole toujours $|x|$ : l'équation $1 - 3|x| = -5$ donne $|x| = 2$, donc $x = -2$ ou $x = 2$.
   figure: absolue
   tutor: |
     Lis $|x|$ comme « la distance de $x$ à zéro ». Et ne crois pas que $-x$ soit forcément négatif : si $x$ vaut $-7$, alors $-x$ vaut 7.
@@ -88,13 +97,13 @@
   kind: definition
   title: La fonction racine carrée
   body: |
-    La **fonction racine carrée** est définie sur $[0 ; +\infty[$ par $x \mapsto \sqrt{x}$. Elle est positive et **strictement croissante** sur cet intervalle.
+    La **fonction racine carrée** est définie sur $[0 ; +\infty[$ par $x \mapsto \sqrt{x}$. Elle est positive et **strictement croissante** sur cet intervalle. En effet, les réels positifs $\sqrt{a}$ et $\sqrt{b}$ sont rangés comme leurs carrés $a$ et $b$.
     Pour $k > 0$ :
     - $\sqrt{x} = k$ équivaut à $x = k^2$ ;
     - $\sqrt{x} < k$ équivaut à $0 \le x < k^2$ ;
     - $\sqrt{x} > k$ équivaut à $x > k^2$.
     Pour $k < 0$, ni $\sqrt{x} = k$ ni $\sqrt{x} < k$ n'ont de solution.
-    Par exemple, $\sqrt{x} < 2$ a pour ensemble de solutions $[0 ; 4[$.
+    Par exemple, $11 - 4\sqrt{x} > 3$ équivaut à $-4\sqrt{x} > -8$, puis à $\sqrt{x} < 2$, qui a pour ensemble de solutions $[0 ; 4[$.
   figure: racine
   mood: warning
   tutor: |
@@ -102,10 +111,12 @@
 - id: cube
   kind: definition
   title: La fonction cube
+  keywords: [x³, x au cube]
   body: |
-    La **fonction cube** est définie sur $\R$ par $x \mapsto x^3$. Elle est **strictement croissante** sur $\R$, et $x^3$ a le signe de $x$. Sa courbe est symétrique par rapport à l'origine.
-    Pour tout réel $k$, l'équation $x^3 = k$ a **une seule** solution. Si on la note $a$, alors $x^3 < k$ équivaut à $x < a$.
+    La **fonction cube** est définie sur $\R$ par $x \mapsto x^3$. On admet qu'elle est **strictement croissante** sur $\R$. Le nombre $x^3$ a le signe de $x$. Sa courbe est symétrique par rapport à l'origine.
+    On admet aussi que, pour tout réel $k$, l'équation $x^3 = k$ a **une seule** solution. Si on la note $a$, alors $x^3 < k$ équivaut à $x < a$.
     Par exemple, $(-2)^3 = -8$. L'équation $x^3 = -8$ a donc pour solution $-2$, et l'inéquation $x^3 < -8$ a pour ensemble de solutions $]-\infty ; -2[$.
+    Pour $5 - 3x^3 < 29$, on isole le cube : $-3x^3 < 24$, donc $x^3 > -8$, soit $x > -2$.
   figure: cube
   tutor: |
     Le cube est plus simple que le carré : il garde le signe et il garde l'ordre, partout. Apprends à reconnaître 8, 27, 64, 125 et 1000, les cubes de 2, 3, 4, 5 et 10.
@@ -124,6 +135,8 @@
     - |
       Conclus, en changeant le sens de l'inégalité puisque la fonction est décroissante.
       $$\frac{1}{-\pi} > \frac{1}{-3}$$
+    - |
+      Avec deux fonctions, avance en deux temps. De $-\pi < -3 < 0$, le carré donne $\pi^2 > 9$. Ces nombres sont strictement positifs, donc l'inverse donne $\frac{1}{\pi^2} < \frac{1}{9}$.
   mood: thinking
   tutor: |
     Et si les deux nombres sont de part et d'autre de zéro ? Pour les inverses, le signe suffit à trancher. Pour les carrés, remplace le négatif par son opposé : son carré ne change pas.
@@ -142,12 +155,16 @@
       Si $0 \le x \le 2$, elle est croissante, donc $0 \le x^2 \le 4$.
     - |
       Dans tous les cas, $0 \le x^2 \le 9$. Les deux bornes sont atteintes, en 0 et en $-3$ : on ne peut pas faire mieux.
+    - |
+      On peut poursuivre, une opération à la fois : $1 \le x^2 + 1 \le 10$. La fonction inverse est décroissante sur $]0 ; +\infty[$, donc :
+      $$\frac{1}{10} \le \frac{1}{x^2 + 1} \le 1$$
   mood: warning
   tutor: |
     En élevant seulement les bornes au carré, tu répondrais « entre 4 et 9 ». Mais pour aller de $-3$ à 2, on passe par le fond de la parabole.
 - id: positions
   kind: diagram
   title: Comparer un nombre positif et son carré
+  keywords: [position relative des courbes]
   body: |
     **Propriété.** Soit $x$ un réel positif.
     - Si $0 < x < 1$, alors $x^2 < x$.
@@ -157,6 +174,7 @@
     $$x^2 - x = x(x - 1)$$
     Elle est nulle en 0 et en 1. Pour $x > 0$, elle a le signe de $x - 1$ : négative avant 1, positive après.
     En multipliant ces inégalités par $x > 0$, on obtient aussi $x^3 < x^2$ sur $]0 ; 1[$ et $x^3 > x^2$ sur $]1 ; +\infty[$.
+    Enfin, la racine carrée conserve l'ordre : sur $]0 ; 1[$, $x^2 < x$ donne $x < \sqrt{x}$.
   figure: positions
   tutor: |
     Élever au carré n'agrandit pas toujours. La moitié d'une moitié de pizza, c'est un quart de pizza : $0,5^2 = 0,25$.

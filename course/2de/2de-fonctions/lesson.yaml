@@ -1,12 +1,14 @@
 - id: vocabulaire
   kind: definition
   title: Fonction et ensemble de définition
+  keywords: [domaine de définition, valeur interdite, image, antécédent]
   body: |
     Définir une **fonction** $f$ sur un ensemble $D$ de réels, c'est associer à chaque réel $x$ de $D$ un **unique** réel, noté $f(x)$. On dit que $D$ est l'**ensemble de définition** de $f$.
     Si $f(a) = b$, alors $b$ est **l'image** de $a$, et $a$ est **un antécédent** de $b$.
     Quand $D$ n'est pas donné, on prend tous les réels pour lesquels le calcul est possible.
     - Un dénominateur ne doit pas être nul : $x \mapsto \frac{1}{x - 4}$ est définie sur $\R$ privé de 4, noté $\R \setminus \{4\}$.
     - Sous une racine carrée, il faut un nombre positif ou nul : $x \mapsto \sqrt{x + 2}$ est définie sur $[-2 ; +\infty[$.
+    Les conditions se cumulent : $\frac{\sqrt{3 - x}}{x - 3}$ demande $x \le 3$ et $x \ne 3$, donc $x \in ]-\infty ; 3[$.
     Dans un problème, le contexte compte aussi : une longueur n'est pas négative.
   tutor: |
     À chaque heure de la journée, le thermomètre indique une seule température : c'est l'image. Mais il peut faire 15 °C deux fois, ou jamais. Un nombre peut avoir plusieurs antécédents, ou aucun.
@@ -31,6 +33,7 @@
 - id: courbe
   kind: method
   title: Savoir si un point est sur une courbe
+  keywords: [courbe représentative, représentation graphique]
   body: |
     Dans un repère, la **courbe représentative** de $f$, notée $\mathcal{C}_f$, est l'ensemble des points $M(x ; y)$ tels que $x \in D$ et $y = f(x)$.
     Soit $f$ définie sur $[-2 ; 3]$ par $f(x) = 0,5x^2 - 1$. Les points $A(2 ; 1)$ et $B(-1,5 ; 0)$ sont-ils sur sa courbe ?
@@ -42,11 +45,14 @@
       Calcule l'image de l'abscisse : $f(2) = 1$ et $f(-1,5) = 0,125$.
     - |
       Compare avec l'ordonnée et conclus : « $f(2) = 1$, donc $A \in \mathcal{C}_f$. En revanche, $f(-1,5) \ne 0$, donc $B \notin \mathcal{C}_f$. »
+    - |
+      Un point connu peut aussi donner un coefficient. Si la courbe de $x \mapsto ax^2 + 2$ passe par $(-3 ; 38)$, alors $9a + 2 = 38$, donc $a = 4$.
   tutor: |
     Sur le dessin, $B$ frôle la courbe. Un trait a une épaisseur, alors qu'un calcul n'en a pas : quand tu as la formule, c'est elle qui décide.
 - id: resoudre
   kind: method
   title: Résoudre graphiquement une équation, une inéquation
+  keywords: [lecture graphique, résolution graphique]
   body: |
     Voici la courbe d'une fonction $f$ définie sur $[-4 ; 5]$. Pour lire une image, on part de l'axe des abscisses et on rejoint la courbe : $f(-1) = 3$.
     Résolvons $f(x) = 2$, puis $f(x) < 2$, avec la précision que permet le graphique.
@@ -68,6 +74,7 @@
 - id: deux-courbes
   kind: diagram
   title: Comparer deux fonctions
+  keywords: [position relative, intersection de deux courbes]
   body: |
     Soit $f$ et $g$ deux fonctions définies sur un même ensemble.
     - Les solutions de $f(x) = g(x)$ sont les abscisses des **points d'intersection** de leurs courbes.
@@ -80,11 +87,13 @@
 - id: variations
   kind: definition
   title: Fonction croissante, fonction décroissante
+  keywords: [sens de variation, monotone]
   body: |
     Soit $f$ une fonction définie sur un intervalle $I$.
     $f$ est **croissante** sur $I$ si, pour tous réels $a$ et $b$ de $I$ tels que $a < b$, on a $f(a) \le f(b)$. Elle **conserve l'ordre**.
     $f$ est **décroissante** sur $I$ si, pour tous réels $a$ et $b$ de $I$ tels que $a < b$, on a $f(a) \ge f(b)$. Elle **inverse l'ordre**.
     Avec des inégalités strictes entre les images, on dit **strictement** croissante ou décroissante. Une fonction est **monotone** sur $I$ si elle est croissante sur $I$, ou décroissante sur $I$.
+    **Pour le démontrer**, on étudie le signe de $f(b) - f(a)$. Avec $f(x) = x^2 + 2x$, cette différence se factorise en $(b - a)(a + b + 2)$. Si $-1 \le a < b$, les deux facteurs sont strictement positifs : $f$ est strictement croissante sur $[-1 ; +\infty[$.
   figure: sens
   mood: warning
   tutor: |
@@ -96,7 +105,7 @@
     Un **tableau de variations** résume une courbe, lue de gauche à droite.
     ![](courbe-f)
     Sur la première ligne, on place les bornes de l'ensemble de définition et les abscisses où le sens change. En dessous, chaque flèche indique un sens de variation strict, avec les images à ses extrémités.
-    Ici, $f$ est croissante sur $[-4 ; -1]$, décroissante sur $[-1 ; 2]$, puis croissante sur $[2 ; 5]$.
+    Ici, $f$ est croissante sur $[-4 ; -1]$, décroissante sur $[-1 ; 2]$, puis croissante sur $[2 ; 5]$. La plus petite image écrite est $-2$ et la plus grande est 4 : pour tout $x$ de $[-4 ; 5]$, $f(x) \in [-2 ; 4]$.
     Inversement, pour dessiner une courbe à partir d'un tableau, on place les points connus et on les relie en suivant les flèches. Plusieurs courbes conviennent.
   figure: tableau-f
   tutor: |
@@ -115,18 +124,30 @@
     - |
       Conclus : « $g$ est strictement décroissante sur $[-3 ; 1]$, donc $g(-2) > g(0)$. »
     - |
-      S'il n'existe pas de tel intervalle, encadre chaque image. Ainsi $g(0)$ est entre $-2$ et 5, et $g(4)$ entre $-2$ et 3 : le tableau ne permet pas de les comparer.
+      S'il n'existe pas de tel intervalle, encadre chaque image. Ainsi $g(0)$ est entre $-2$ et 5, et $g(4)$ entre $-2$ et 3 : le tableau ne permet pas de les comparer. En revanche, $g(4) \le 3$ et $g(-3) = 5$, donc $g(4) < g(-3)$.
   mood: thinking
   tutor: |
     Écris tes deux nombres dans la ligne des $x$. Sont-ils au-dessus de la même flèche ? Alors suis-la. Sinon, « on ne peut pas savoir » est parfois la bonne réponse.
 - id: extremums
   kind: definition
   title: Maximum et minimum
+  keywords: [extremum, balayage]
   body: |
     Soit $f$ une fonction définie sur un intervalle $I$, et $a$ un réel de $I$.
     - $f(a)$ est le **maximum** de $f$ sur $I$ si $f(x) \le f(a)$ pour tout $x$ de $I$.
     - $f(a)$ est le **minimum** de $f$ sur $I$ si $f(x) \ge f(a)$ pour tout $x$ de $I$.
     On dit que cet **extremum** est **atteint en** $a$.
+    Un **balayage** essaie des valeurs et garde la meilleure. Parmi les entiers de 0 à 6, c'est 3 qui donne à $x(6 - x)$ sa plus grande valeur, 9 :
+    ```python
+    a = 0
+    for k in range(7):
+        if k * (6 - k) > a * (6 - a):
+            a = k
+    print(a, a * (6 - a))
+    ```
+    ```output
+    3 9
+    ```
     Sur la figure, le maximum de $f$ sur $[-4 ; 5]$ est 4, atteint en 5, et son minimum est $-2$, atteint en $-4$. L'intervalle compte : sur $[-4 ; 2]$, le maximum est 3, atteint en $-1$.
   figure: extremums
   mood: warning

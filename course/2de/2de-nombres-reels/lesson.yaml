@@ -1,6 +1,7 @@
 - id: ensembles
   kind: definition
   title: Cinq ensembles de nombres
+  keywords: [entiers naturels, entiers relatifs, décimaux, rationnels, irrationnels, N Z D Q R]
   body: |
     - $\N$ est l'ensemble des **entiers naturels** : 0, 1, 2, 3…
     - $\Z$ est l'ensemble des **entiers relatifs** : les entiers naturels et leurs opposés.
@@ -8,12 +9,14 @@
     - $\Q$ est l'ensemble des **rationnels** : les nombres qui peuvent s'écrire $\frac{a}{b}$, avec $a$ et $b$ entiers relatifs et $b \ne 0$.
     - $\R$ est l'ensemble des **réels** : les abscisses de tous les points d'une droite graduée.
     Un réel qui n'est pas rationnel est dit **irrationnel**. C'est le cas de $\pi$ et de $\sqrt{2}$. On admet que, si un entier naturel n'est pas le carré d'un entier, sa racine carrée est irrationnelle.
+    Ainsi, $\sqrt{1 + 9} = \sqrt{10}$ est irrationnel, car 10 est strictement compris entre $3^2$ et $4^2$.
   mood: warning
   tutor: |
     Ta calculatrice affiche quelques 3 pour $\frac{1}{3}$, puis s'arrête faute de place. En réalité, les 3 continuent sans fin : $\frac{1}{3}$ n'est **pas décimal**.
 - id: inclusions
   kind: diagram
   title: Appartenance et inclusion
+  keywords: [appartient, inclus, ensemble vide]
   body: |
     Le symbole $\in$ se lit « appartient à ». Il relie un **élément** à un ensemble : $-4 \in \Z$, mais $-4 \notin \N$.
     Le symbole $\subset$ se lit « est inclus dans ». Il relie **deux ensembles** : $A \subset B$ signifie que tout élément de $A$ appartient à $B$.
@@ -43,6 +46,7 @@
 - id: intervalles
   kind: diagram
   title: Les intervalles
+  keywords: [crochets, ouvert, fermé, infini]
   body: |
     Soit $a$ et $b$ deux réels tels que $a < b$. L'**intervalle** $[a ; b]$ est l'ensemble de **tous les réels** compris entre $a$ et $b$, ces deux **bornes** incluses. Pour exclure une borne, on tourne son crochet vers l'extérieur : on dit qu'il est **ouvert**.
     | Réels $x$ tels que | Intervalle |
@@ -62,6 +66,7 @@
 - id: inter-union
   kind: definition
   title: Intersection et réunion
+  keywords: [union, inter]
   body: |
     L'**intersection** $I \cap J$, lue « $I$ inter $J$ », est l'ensemble des nombres qui appartiennent à $I$ **et** à $J$.
     La **réunion** $I \cup J$, lue « $I$ union $J$ », est l'ensemble des nombres qui appartiennent à $I$ **ou** à $J$, c'est-à-dire à au moins l'un des deux.
@@ -87,6 +92,8 @@
     - |
       Pour la réunion, garde tout ce qui porte au moins une couleur.
       $$I \cup J = [-3 ; 5[$$
+    - |
+      Avec trois ensembles, commence par la parenthèse. Pour $K = [4 ; 8]$, on obtient $(I \cup J) \cap K = [4 ; 5[$.
   tutor: |
     Pose à chaque borne deux questions : « Es-tu dans $I$ ? Es-tu dans $J$ ? » Il faut deux oui pour entrer dans l'intersection. Un seul suffit pour la réunion.
 - id: valeur-absolue
@@ -96,6 +103,7 @@
     La **valeur absolue** d'un réel $x$, notée $|x|$, est la distance entre $x$ et 0 sur une droite graduée.
     - Si $x \ge 0$, alors $|x| = x$. Par exemple, $|6| = 6$.
     - Si $x < 0$, alors $|x| = -x$. Par exemple, $|-2,5| = 2,5$.
+    Pour retirer les barres, cherche donc le signe. Comme $1 - \sqrt{2}$ est négatif, $|1 - \sqrt{2}| = \sqrt{2} - 1$.
     La **distance entre deux réels** $a$ et $b$ est $|a - b|$, qui est aussi égal à $|b - a|$. Entre $-3$ et 5, elle vaut :
     $$|-3 - 5| = |-8| = 8$$
     **Propriété.** Pour $r > 0$, la condition $|x - a| \le r$ équivaut à $x \in [a - r ; a + r]$. On dit que cet intervalle a pour **centre** $a$ et pour **rayon** $r$. Avec $|x - a| < r$, les bornes sont exclues.
@@ -105,6 +113,7 @@
 - id: centre-rayon
   kind: example
   title: De la distance à l'intervalle, et retour
+  keywords: [inéquation avec valeur absolue, centre et rayon]
   body: |
     Quels réels vérifient $|x - 4| \le 3$ ? Et comment décrire $[-6 ; 2]$ avec une valeur absolue ?
   figure: centre-rayon
@@ -112,7 +121,7 @@
     - |
       La condition $|x - 4| \le 3$ signifie que la distance entre $x$ et 4 ne dépasse pas 3.
     - |
-      Les bornes sont $4 - 3 = 1$ et $4 + 3 = 7$. L'ensemble cherché est $[1 ; 7]$.
+      Les bornes sont $4 - 3 = 1$ et $4 + 3 = 7$. L'ensemble cherché est $[1 ; 7]$. Ces deux bornes sont les solutions de $|x - 4| = 3$ ; avec $|x - 4| < 3$, on les exclurait.
     - |
       Le centre de $[-6 ; 2]$ est la moyenne des bornes : $\frac{-6 + 2}{2} = -2$.
     - |
@@ -124,6 +133,7 @@
 - id: encadrer
   kind: definition
   title: Encadrer et arrondir
+  keywords: [valeur approchée, amplitude, encadrement]
   body: |
     **Encadrer** un réel $x$, c'est donner deux nombres $a$ et $b$ tels que $a \le x \le b$. La différence $b - a$ est l'**amplitude** de l'encadrement.
     La calculatrice donne $\sqrt{7} \approx 2,64575$. Voici un encadrement d'amplitude $10^{-2}$, c'est-à-dire 0,01 :
@@ -131,6 +141,8 @@
     L'**arrondi** à $10^{-2}$ est le nombre à deux décimales le plus proche, ici 2,65. Pour le trouver, on regarde le chiffre suivant : à partir de 5, on arrondit au-dessus.
     Pour les opposés, l'ordre s'inverse :
     $$-2,65 < -\sqrt{7} < -2,64$$
+    En ajoutant 2 à chaque membre, on garde l'ordre et l'amplitude :
+    $$-0,65 < 2 - \sqrt{7} < -0,64$$
   mood: warning
   tutor: |
     Avec les négatifs, pense au thermomètre : à $-2,65$ degrés, il fait plus froid qu'à $-2,64$ degrés. Le plus petit nombre s'écrit toujours en premier.
@@ -148,6 +160,8 @@
       On encadre au centimètre, donc au centième de mètre : $4,08 < 1,3\pi < 4,09$.
     - |
       L'arrondi est 4,08 m, mais ce ruban serait trop court. Maëlle doit demander au moins 4,09 m.
+    - |
+      Et si 1,30 m était déjà un arrondi au centimètre ? Le vrai diamètre serait à un demi-centimètre près, dans $[1,295 ; 1,305[$. La borne 1,305 est exclue, car elle s'arrondit à 1,31.
   mood: thinking
   tutor: |
     Garde la valeur exacte jusqu'au bout du calcul. Ensuite, c'est la situation qui choisit la précision, pas la taille de ton écran.

@@ -1,9 +1,11 @@
 - id: sachant-que
   kind: definition
   title: La probabilité de B sachant A
+  keywords: [probabilité conditionnelle, sachant que]
   body: |
     Soit $A$ un évènement de probabilité non nulle. La **probabilité de $B$ sachant $A$** est la probabilité que $B$ se réalise quand on sait que $A$ est réalisé :
     $$P_A(B) = \frac{P(A \cap B)}{P(A)}$$
+    Par exemple, si $P(A) = 0,5$ et $P(A \cap B) = 0,35$, alors $P_A(B) = \frac{0,35}{0,5} = 0,7$.
     Quand les issues sont équiprobables, cela revient à compter à l'intérieur de $A$ :
     $$P_A(B) = \frac{\mathrm{Card}(A \cap B)}{\mathrm{Card}(A)}$$
     Un dé équilibré a donné un nombre pair. Il ne reste que 2, 4 et 6 : la probabilité d'avoir un 6 passe de $\frac{1}{6}$ à $\frac{1}{3}$.
@@ -21,6 +23,8 @@
       S'il porte sur tous les élèves et sur deux caractères à la fois, c'est une intersection. « 15 % des élèves sont des internes sportifs » : $P(I \cap S) = 0,15$.
     - |
       S'il porte sur un groupe restreint, c'est une probabilité conditionnelle, et ce groupe va en indice. « 75 % des internes font du sport » : $P_I(S) = 0,75$.
+    - |
+      Deux de ces données suffisent à retrouver la troisième : $P_I(S) = \frac{0,15}{0,2} = 0,75$. Un interne ne fait donc pas de sport avec la probabilité $1 - 0,75 = 0,25$.
   mood: warning
   tutor: |
     « Et » n'est pas « sachant ». Dans les deux cas tu comptes les internes sportifs, mais tu les compares une fois à tout le lycée, l'autre fois à l'internat seul.
@@ -46,6 +50,7 @@
 - id: arbre
   kind: diagram
   title: Lire un arbre pondéré
+  keywords: [arbre de probabilités]
   body: |
     Un **arbre pondéré** décrit une situation en deux étapes.
     - Les premières branches portent $P(A)$ et $P(\overline{A})$.
@@ -70,16 +75,20 @@
       Reporte les données : $P(A) = 0,3$, $P_A(B) = 0,8$ et $P_{\overline{A}}(B) = 0,1$.
     - |
       Complète chaque nœud pour que ses branches totalisent 1 : on trouve 0,7, puis 0,2 et 0,9.
+    - |
+      Pour utiliser l'arbre, multiplie le long d'un chemin. Il pleut et Nour ne prend pas le bus avec la probabilité $0,3 \times 0,2 = 0,06$. Si elle est alors en retard une fois sur deux, ajoute un troisième niveau : ce chemin a pour probabilité $0,06 \times 0,5 = 0,03$.
   mood: thinking
   tutor: |
     Les nombres 0,8 et 0,1 ne font pas 1, et c'est normal : ils ne partent pas du même nœud. L'un parle des jours de pluie, l'autre des jours secs.
 - id: chemin
   kind: definition
   title: Multiplier le long d'un chemin
+  keywords: [règle du produit, probabilité d'une intersection]
   body: |
     La probabilité d'un chemin est **le produit** des probabilités de ses branches. C'est la définition, écrite autrement : si $P(A) \ne 0$,
     $$P(A \cap B) = P(A) \times P_A(B)$$
     La probabilité qu'il pleuve et que Nour prenne le bus est $0,3 \times 0,8 = 0,24$. Celle qu'il ne pleuve pas et qu'elle le prenne est $0,7 \times 0,1 = 0,07$.
+    **Retrouver un facteur.** L'égalité s'écrit aussi en commençant par $B$ : $P(A \cap B) = P(B) \times P_B(A)$. Si l'on sait que Nour prend le bus 31 % des matins, alors $0,24 = 0,31 \times P_B(A)$, d'où $P_B(A) = \frac{24}{31}$.
   mood: warning
   tutor: |
     Additionner le long du chemin donnerait 1,1 : impossible. Tu prends 80 % de 30 % des matins. C'est un pourcentage de pourcentage, donc un produit.
@@ -97,22 +106,27 @@
     - |
       On multiplie le long du chemin.
       $$P(N_1 \cap N_2) = \frac{4}{10} \times \frac{3}{9} = \frac{2}{15}$$
+    - |
+      « **Au moins un** chocolat au lait » est le contraire de « deux noirs ». Sa probabilité est $1 - \frac{2}{15} = \frac{13}{15}$.
   tutor: |
     Avant chaque branche, ouvre la boîte en pensée et recompte. Ce qui a été mangé manque au numérateur s'il est de la bonne sorte, et toujours au dénominateur.
 - id: tests
   kind: definition
   title: Le vocabulaire des tests
+  keywords: [sensibilité, spécificité, faux positif, faux négatif, dépistage]
   body: |
     On note $M$ l'évènement « la personne est malade » et $T$ l'évènement « son test est positif ».
     - La **sensibilité** du test est $P_M(T)$ : son aptitude à repérer les malades.
     - Sa **spécificité** est $P_{\overline{M}}(\overline{T})$ : son aptitude à écarter les personnes saines.
     - Un **faux positif** est une personne saine dont le test est positif : $\overline{M} \cap T$.
     - Un **faux négatif** est un malade dont le test est négatif : $M \cap \overline{T}$.
+    **Exemple.** Un test est positif pour 46 malades sur 50, et négatif pour 240 personnes saines sur 250. Sa sensibilité est $\frac{46}{50} = 0,92$ et sa spécificité $\frac{240}{250} = 0,96$. Sur 3 000 personnes saines, on attend donc $0,04 \times 3000 = 120$ faux positifs.
   tutor: |
     Un détecteur de fumée sensible ne rate aucun incendie. Un détecteur spécifique ne sonne pas pour une tartine grillée. Ce sont deux qualités distinctes.
 - id: inverser
   kind: method
   title: Suis-je malade si mon test est positif ?
+  keywords: [inverser le conditionnement, valeur prédictive]
   body: |
     Une maladie touche 1 % d'une population. Un test a une sensibilité de 90 % et une spécificité de 95 %. On cherche $P_T(M)$, qui n'est aucune de ces données.
   steps:

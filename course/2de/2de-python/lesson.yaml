@@ -18,6 +18,7 @@
 - id: types
   kind: definition
   title: Quatre types de valeurs
+  keywords: [int, float, booléen, chaîne de caractères, modulo]
   body: |
     | Type | Nom | Exemple |
     | Entier | `int` | `-12` |
@@ -39,6 +40,7 @@
 - id: conditions
   kind: definition
   title: Choisir avec if, elif et else
+  keywords: [instruction conditionnelle, si alors sinon]
   body: |
     Une comparaison donne un booléen. Elle s'écrit avec `==` (égal), `!=` (différent), `<`, `>`, `<=` (inférieur ou égal) ou `>=` (supérieur ou égal). On combine des conditions avec `and` (et), `or` (ou) et `not` (non).
     Python exécute **seulement le premier bloc** dont la condition est vraie, ou le bloc `else` si aucune ne l'est. Un bloc est annoncé par deux-points, puis décalé vers la droite : c'est l'**indentation**.
@@ -55,23 +57,30 @@
     ```output
     6
     ```
+    Un reste nul signale un multiple : `age % 5 == 0` vaut ici `True`. Mais `age % 5 == 0 and not age > 12` vaut `False`, car 15 dépasse 12.
   mood: warning
   tutor: |
     Un seul signe égal donne un ordre, deux posent une question. `n = 0` met `n` à zéro ; `n == 0` demande si `n` vaut zéro. Après `if`, il te faut la question.
 - id: boucle-for
   kind: diagram
   title: Répéter avec for
+  keywords: [boucle pour, boucle bornée, range]
   body: |
     Une **boucle bornée** sert quand on connaît d'avance le nombre de tours. Avec `for i in range(n)`, la variable `i` prend les $n$ valeurs entières de 0 à $n - 1$. Avec `range(a, b)`, elle va de $a$ à $b - 1$.
+    Pour accumuler une **somme**, on part de 0 ; pour un **produit**, on part de 1.
     ```python
+    s = 0
+    p = 1
     for i in range(2, 6):
-        print(i, i * i)
+        s = s + i
+        p = p * i
+        print(i, s, p)
     ```
     ```output
-    2 4
-    3 9
-    4 16
-    5 25
+    2 2 2
+    3 5 6
+    4 9 24
+    5 14 120
     ```
   figure: valeurs-range
   mood: warning
@@ -80,6 +89,7 @@
 - id: tableau-de-suivi
   kind: method
   title: Suivre un programme à la main
+  keywords: [tableau de suivi, dérouler un algorithme]
   body: |
     Que va afficher ce programme ?
     ```python
@@ -97,11 +107,24 @@
       | `s` | 1 | 3 | 8 | 19 |
     - |
       Regarde l'indentation de `print`. Il est hors de la boucle : le programme affiche une seule valeur, 19.
+    - |
+      Avec `if` ou `while`, refais le test à chaque tour. Ici, `n % 10` est le dernier chiffre de `n`, et `n // 10` l'efface.
+      ```python
+      n = 358
+      s = 0
+      while n > 0:
+          s = s + n % 10
+          n = n // 10
+      ```
+      | `n` | 358 | 35 | 3 | 0 |
+      | `s` | 0 | 8 | 13 | 16 |
+      Quand `n` vaut 0, le test est faux : on sort de la boucle, et `s` vaut 16.
   tutor: |
     Joue l'ordinateur, sans chercher à ruser : une ligne à la fois, un doigt sur le programme, un crayon sur le tableau.
 - id: fonctions
   kind: example
   title: Définir et appeler une fonction
+  keywords: [def, return, argument]
   body: |
     Une **fonction** est définie par `def`. Elle reçoit des **arguments** et renvoie un résultat avec `return`, ce qui termine son exécution.
     Un taxi facture 4 € de prise en charge, 2 € par kilomètre et 3 € par valise. Écrivons une fonction qui renvoie le prix d'une course, puis utilisons-la pour 10 km avec une valise.
@@ -117,11 +140,14 @@
       ```
     - |
       On appelle la fonction en respectant l'ordre des arguments : `prix(10, 1)` renvoie $4 + 2 \times 10 + 3 \times 1 = 27$. La course coûte 27 €.
+    - |
+      Quand des appels sont emboîtés, on commence par l'intérieur. Si `double(x)` renvoie `2 * x`, l'appel `double(prix(10, 1))` devient `double(27)` et renvoie 54.
   tutor: |
     `def` écrit la recette, l'appel la cuisine. Et `return` te tend le plat : tu peux le ranger dans une variable ou l'utiliser dans un autre calcul.
 - id: seuil
   kind: method
   title: Chercher un seuil avec while
+  keywords: [boucle tant que, boucle non bornée, algorithme de seuil]
   body: |
     Une **boucle non bornée** `while` se répète **tant que** sa condition est vraie. Elle sert quand le nombre de tours est justement ce que l'on cherche.
     Un nénuphar couvre 5 m², et sa surface double chaque semaine. Au bout de combien de semaines atteint-elle au moins 100 m² ?
@@ -151,6 +177,7 @@
 - id: simulation
   kind: example
   title: Simuler le hasard
+  keywords: [random, randint, simulation]
   body: |
     Dans le module `random`, `randint(a, b)` renvoie un entier au hasard de $a$ à $b$, **bornes comprises**, et `random()` un flottant au hasard dans $[0 ; 1[$.
     Écrivons une fonction qui lance $n$ fois un dé et renvoie la fréquence du 6.
@@ -172,6 +199,8 @@
           return c / n
       ```
       Le résultat change à chaque appel. Pour $n$ grand, il est en général proche de $\frac{1}{6}$.
+    - |
+      Pour prévoir le résultat avec un autre test, on compte les cas. Ainsi, `randint(1, 6) > 4` est vrai pour 5 et 6 : la fréquence serait proche de $\frac{2}{6}$. Avec deux dés, une somme de 3 vient de 2 couples sur 36.
   mood: thinking
   tutor: |
     Décale `return` d'un cran vers la droite, et la fonction s'arrête dès le premier lancer. En Python, les espaces en début de ligne font partie du raisonnement.

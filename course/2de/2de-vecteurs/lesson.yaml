@@ -1,6 +1,7 @@
 - id: vecteur
   kind: definition
   title: De la translation au vecteur
+  keywords: [direction, sens, norme, représentant]
   body: |
     Soit $A$ et $B$ deux points distincts. La translation qui transforme $A$ en $B$ fait glisser tous les points de la même façon. Ce déplacement est décrit par le **vecteur** $\vec{AB}$, qui possède :
     - une **direction**, celle de la droite $(AB)$ ;
@@ -27,7 +28,7 @@
   kind: method
   title: Démontrer avec des parallélogrammes
   body: |
-    **Propriété.** $\vec{AB} = \vec{DC}$ si et seulement si $ABCD$ est un parallélogramme, éventuellement aplati.
+    **Propriété admise.** $\vec{AB} = \vec{DC}$ si et seulement si $ABCD$ est un parallélogramme, éventuellement aplati.
     Sur la figure, $ABCD$ et $ABEF$ sont des parallélogrammes. Démontrons que $DCEF$ en est un aussi.
   figure: deux-parallelogrammes
   steps:
@@ -43,6 +44,7 @@
 - id: somme
   kind: definition
   title: Additionner deux vecteurs
+  keywords: [relation de Chasles, règle du parallélogramme, somme de vecteurs]
   body: |
     Enchaîner la translation de vecteur $\vec{u}$ et celle de vecteur $\vec{v}$ donne une translation. Son vecteur est la **somme** $\vec{u} + \vec{v}$.
     **Relation de Chasles.** Pour tous points $A$, $B$ et $C$ :
@@ -50,7 +52,8 @@
     **Règle du parallélogramme.** Si $ABCD$ est un parallélogramme, alors :
     $$\vec{AB} + \vec{AD} = \vec{AC}$$
     En effet, $\vec{AD} = \vec{BC}$, et l'on retrouve la relation de Chasles.
-    Dans une somme, on peut changer l'ordre des vecteurs et les regrouper librement. De plus, $\vec{u} + \vec{0} = \vec{u}$ et $\vec{u} + (-\vec{u}) = \vec{0}$.
+    Sur une figure, fais toujours ainsi : remplace le second vecteur par un vecteur égal qui part de l'extrémité du premier. Dans le même parallélogramme, $\vec{DC} + \vec{DA} = \vec{DC} + \vec{CB} = \vec{DB}$.
+    On admet que, dans une somme, on peut changer l'ordre des vecteurs et les regrouper librement. De plus, $\vec{u} + \vec{0} = \vec{u}$ et $\vec{u} + (-\vec{u}) = \vec{0}$.
   figure: deux-sommes
   mood: warning
   tutor: |
@@ -58,6 +61,7 @@
 - id: chasles
   kind: method
   title: Simplifier une somme ou une différence
+  keywords: [relation de Chasles, soustraire des vecteurs]
   body: |
     **Soustraire** un vecteur, c'est ajouter son opposé :
     $$\vec{u} - \vec{v} = \vec{u} + (-\vec{v})$$
@@ -72,6 +76,8 @@
     - |
       Applique la relation de Chasles autant de fois que possible.
       $$\vec{s} = \vec{AC} + \vec{CD} = \vec{AD}$$
+    - |
+      Chasles sert aussi à faire disparaître un point. Comme $\vec{MB} = \vec{MA} + \vec{AB}$ et $\vec{MC} = \vec{MA} + \vec{AC}$, en retirant deux fois $\vec{MA}$ à $\vec{MB} + \vec{MC}$, tu obtiens $\vec{AB} + \vec{AC}$, où que soit $M$.
   tutor: |
     Joue aux dominos : deux vecteurs s'assemblent quand la lettre d'arrivée de l'un est la lettre de départ de l'autre. À la fin, il ne reste que les deux bouts de la chaîne.
 - id: produit
@@ -83,20 +89,23 @@
     - le même sens que $\vec{u}$ si $k > 0$, le sens contraire si $k < 0$ ;
     - pour norme $|k| \times \lVert \vec{u} \rVert$.
     Si $k = 0$ ou si $\vec{u} = \vec{0}$, alors $k\vec{u} = \vec{0}$.
-    Pour tous réels $k$ et $m$, on développe et on réduit comme en calcul littéral :
+    Pour tous réels $k$ et $m$, on admet qu'on peut développer et réduire comme en calcul littéral :
     $$k(\vec{u} + \vec{v}) = k\vec{u} + k\vec{v}$$
     $$k\vec{u} + m\vec{u} = (k + m)\vec{u}$$
     $$k(m\vec{u}) = (km)\vec{u}$$
+    **Placer un point.** Si $3\vec{GA} + \vec{GB} = \vec{0}$, on remplace $\vec{GB}$ par $\vec{GA} + \vec{AB}$. Alors $4\vec{GA} + \vec{AB} = \vec{0}$, donc $\vec{AG} = \frac{1}{4}\vec{AB}$. Pour $AB = 12$, on trouve $AG = 3$.
   figure: multiples
   tutor: |
     Le nombre $k$ donne deux ordres. Son signe dit « en avant » ou « demi-tour ». Sa valeur absolue dit par combien multiplier la longueur. Une norme ne devient donc jamais négative.
 - id: colinearite
   kind: definition
   title: Vecteurs colinéaires
+  keywords: [colinéarité, points alignés, droites parallèles]
   body: |
     Deux vecteurs sont **colinéaires** lorsque l'un est le produit de l'autre par un réel. Pour deux vecteurs non nuls, cela signifie qu'ils ont la même direction. Le vecteur nul est colinéaire à tout vecteur.
-    **Parallélisme.** Deux droites $(AB)$ et $(CD)$ sont parallèles si et seulement si $\vec{AB}$ et $\vec{CD}$ sont colinéaires.
-    **Alignement.** Trois points $A$, $B$ et $C$ sont alignés si et seulement si $\vec{AB}$ et $\vec{AC}$ sont colinéaires.
+    Pour trouver ce réel, divise les normes, puis regarde le sens. Si $\vec{u}$ et $\vec{v}$ sont de sens contraires et de normes 4 et 3, alors $\vec{v} = -\frac{3}{4}\vec{u}$. Ou bien factorise : $4\vec{a} - 12\vec{b} = 4(\vec{a} - 3\vec{b})$ est colinéaire à $\vec{a} - 3\vec{b}$.
+    **Parallélisme (admis).** Deux droites $(AB)$ et $(CD)$ sont parallèles si et seulement si $\vec{AB}$ et $\vec{CD}$ sont colinéaires.
+    **Alignement (admis).** Trois points $A$, $B$ et $C$ sont alignés si et seulement si $\vec{AB}$ et $\vec{AC}$ sont colinéaires.
     **Lien avec Thalès.** Dans un triangle $ABC$, si $\vec{AM} = k\vec{AB}$ et $\vec{AN} = k\vec{AC}$, alors $\vec{MN} = k\vec{BC}$. En effet :
     $$\vec{MN} = \vec{MA} + \vec{AN} = k(\vec{BA} + \vec{AC})$$
     Pour $k \ne 0$, les droites $(MN)$ et $(BC)$ sont donc parallèles, et $MN = |k| \times BC$.
@@ -108,13 +117,14 @@
   kind: definition
   title: Caractériser un milieu
   body: |
-    Le point $I$ est le **milieu** de $[AB]$ si et seulement si l'une de ces égalités est vraie. Les autres le sont alors aussi.
+    On admet que $I$ est le **milieu** de $[AB]$ si et seulement si l'une de ces égalités est vraie. Les autres le sont alors aussi.
     $$\vec{AI} = \vec{IB}$$
     $$\vec{IA} + \vec{IB} = \vec{0}$$
     $$\vec{AI} = \frac{1}{2}\vec{AB}$$
     **Conséquence.** Si $I$ est le milieu de $[AB]$, alors pour tout point $M$ :
     $$\vec{MA} + \vec{MB} = 2\vec{MI}$$
     **Démonstration.** Par la relation de Chasles, $\vec{MA} = \vec{MI} + \vec{IA}$ et $\vec{MB} = \vec{MI} + \vec{IB}$. On additionne, et $\vec{IA} + \vec{IB}$ s'annule.
+    Si $MA = MB = 10$ et $\widehat{AMB} = 80°$, le triangle $MIA$ est rectangle en $I$, avec un angle de 40° en $M$. La norme de $\vec{MA} + \vec{MB}$ est alors $2MI = 20\cos 40°$, soit environ 15,3.
   figure: milieu
   mood: thinking
   tutor: |
@@ -122,8 +132,9 @@
 - id: decomposer
   kind: method
   title: Écrire un vecteur à l'aide de deux autres
+  keywords: [décomposer un vecteur, combinaison linéaire]
   body: |
-    **Propriété.** Si $\vec{u}$ et $\vec{v}$ ne sont pas colinéaires, tout vecteur du plan s'écrit d'une seule façon $a\vec{u} + b\vec{v}$, avec $a$ et $b$ réels.
+    **Propriété admise.** Si $\vec{u}$ et $\vec{v}$ ne sont pas colinéaires, tout vecteur du plan s'écrit d'une seule façon $a\vec{u} + b\vec{v}$, avec $a$ et $b$ réels.
     Dans un triangle $ABC$, le point $P$ vérifie $\vec{BP} = \frac{1}{4}\vec{BC}$. Exprimons $\vec{AP}$ en fonction de $\vec{AB}$ et $\vec{AC}$.
   figure: decomposition
   steps:
@@ -155,11 +166,14 @@
       $$\vec{FC} = 2\vec{AD} + \vec{AB}$$
     - |
       On constate que $\vec{FC} = 2\vec{FE}$. Ces vecteurs sont colinéaires, donc $C$, $E$ et $F$ sont alignés. Plus précisément, $E$ est le milieu de $[FC]$.
+    - |
+      **Avec une inconnue.** Pour quel réel $k$ le point $G$ tel que $\vec{FG} = 6\vec{AD} + k\vec{AB}$ est-il sur $(FC)$ ? Les coefficients de $\vec{AD}$ imposent $\vec{FG} = 3\vec{FC}$, donc $k = 3$.
   tutor: |
     Pour comparer deux vecteurs, traduis-les dans la même langue : ici, celle de $\vec{AB}$ et $\vec{AD}$. Il reste à regarder si les coefficients sont proportionnels.
 - id: norme-somme
   kind: example
   title: Calculer la norme d'une somme
+  keywords: [résultante, vecteur vitesse]
   body: |
     Un drone vole cap au nord à 15 m/s par rapport à l'air. Le vent souffle vers l'est à 8 m/s. Le vecteur vitesse du drone par rapport au sol est la somme de ces deux vecteurs vitesse. Calculer sa norme, puis l'angle dont le drone est dévié, au degré près.
   figure: drone
