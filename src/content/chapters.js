@@ -33,6 +33,12 @@ export const loadAhead = (id) =>
 export function quizOf(content, quizId) {
   const quiz = content?.quizzes.find(({ id }) => id === quizId);
   return (
-    quiz && { quiz, questions: quiz.questionIds.map((id) => content.questions.find((question) => question.id === id)) }
+    quiz && {
+      quiz,
+      questions: quiz.questionIds.map((id, index) => ({
+        ...content.questions.find((question) => question.id === id),
+        points: quiz.points[index] ?? 1,
+      })),
+    }
   );
 }

@@ -2,8 +2,9 @@ import { createContext, use, useEffect, useState, useSyncExternalStore } from 'r
 import { AppState } from 'react-native';
 import { createProgress } from '../domain/progress/progress';
 import { settingOf } from '../domain/progress/selectors';
-import { painted } from '../services/frames';
 import { deviceStorage } from '../services/deviceStore';
+import { painted } from '../services/frames';
+import { watchOtherTabs } from '../services/tabs';
 import { strings } from '../strings';
 import { useToast } from './ToastContext';
 
@@ -25,9 +26,13 @@ export function ProgressProvider({ storage = deviceStorage, children }) {
   useEffect(() => {
     progress.openHome();
     const watcher = AppState.addEventListener('change', (state) =>
-      state === 'active' ? progress.refresh() : progress.save(),
+      state === 'active' ? progress.refresh() : progress.suspend(),
     );
-    return () => watcher.remove();
+    const stopWatchingTabs = watchOtherTabs(progress.refresh);
+    return () => {
+      watcher.remove();
+      stopWatchingTabs();
+    };
   }, [progress]);
 
   return <ProgressContext value={progress}>{children}</ProgressContext>;

@@ -12,7 +12,7 @@ export function useAttempt(attemptId, content) {
   const attempt = useProgress(attemptOf, attemptId);
   const quizId = attempt?.quizId;
   const paper = useMemo(() => quizOf(content, quizId), [content, quizId]);
-  const fits = Boolean(paper) && paper.quiz.revision === attempt.revision;
+  const fits = Boolean(paper) && attempt.asked.length === paper.questions.length;
   const mustAbandon = Boolean(paper) && !fits && attempt.status === 'in_progress';
 
   useEffect(() => {

@@ -13,6 +13,7 @@ export const en = {
   storage: {
     unsaved: 'Progress could not be saved',
     unread: 'Some progress could not be read. It will not be erased.',
+    unerased: 'Progress could not be fully erased. I will try again.',
     corrupt: 'Some progress was damaged. It has been set aside.',
     newer: 'Some progress comes from a newer version. Update the app to save it.',
   },

@@ -16,6 +16,7 @@ export const fr = {
   storage: {
     unsaved: 'La progression n’a pas pu être enregistrée',
     unread: 'Une partie de la progression n’a pas pu être lue. Elle ne sera pas effacée.',
+    unerased: 'La progression n’a pas pu être entièrement effacée. Je réessaierai.',
     corrupt: 'Une partie de la progression était abîmée. Elle a été mise de côté.',
     newer:
       'Une partie de la progression vient d’une version plus récente. Mets l’application à jour pour l’enregistrer.',

@@ -76,6 +76,7 @@ test('the clock runs on in the background, and turning it back gives no time', (
   const run = startRun('6e', 0, seededRandom(1));
   const later = advance(run, { now: 40_000 });
   assert.deepEqual([later.results.length, later.secondsLeft], [2, 5]);
-  assert.equal(advance(later, { now: 0 }).secondsLeft, 5);
+  const setBack = advance(later, { now: -3_600_000 });
+  assert.deepEqual([setBack.secondsLeft, advance(setBack, { now: -3_598_000 }).secondsLeft], [5, 3]);
   assert.ok(isOver(advance(run, { now: 600_000 })));
 });

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import test from 'node:test';
 import { COLLECTIONS } from '../../src/domain/progress/documents.js';
 import {
@@ -8,10 +7,12 @@ import {
   isCompleted,
   isFavourite,
   recordOf,
-  settingOf,
+  isRead,
+  partResultOf,
+  placeOf,
 } from '../../src/domain/progress/selectors.js';
 import { createMemoryStorage } from '../support/memoryStorage.js';
-import { createApp, launch, quizNamed } from './pupil.js';
+import { createApp, launch } from './pupil.js';
 
 const relaunched = async (storage) => (await launch(createMemoryStorage(storage.disk))).getState();
 
@@ -28,25 +29,69 @@ test('the best score is the maximum of finished attempts, and 0 is a score', asy
 test('an abandoned attempt does not count', async () => {
   const storage = createMemoryStorage();
   const app = await launch(storage);
-  const quiz = quizNamed('a.test');
-  const id = app.startQuiz(quiz);
-  quiz.questionIds.forEach((_, index) => app.answer(id, index, 0));
+  const id = app.start('a.test');
+  for (let index = 0; index < 10; index += 1) app.answer(id, index, 0);
   await app.abandonQuiz(id);
-  await app.finishQuiz(id, quiz, []);
+  await app.handIn(id, 'a.test');
   const state = await relaunched(storage);
   assert.equal(attemptOf(state, id).status, 'abandoned');
   assert.deepEqual([state.bestScores, state.chapters], [[], []]);
 });
 
-test('after a kill, a practice quiz is abandoned and a chapter quiz can be resumed', async () => {
+test('after a kill, both kinds of quiz are still running, with their answers', async () => {
   const storage = createMemoryStorage();
   const app = await launch(storage);
-  const [practice, exam] = ['a.practice', 'a.test'].map((id) => app.startQuiz(quizNamed(id)));
-  await app.answer(exam, 3, 2);
+  const ids = ['a.practice', 'a.test'].map(app.start);
+  for (const id of ids) await app.answer(id, 3, 2);
   const state = await relaunched(storage);
-  assert.equal(attemptOf(state, practice).status, 'abandoned');
-  assert.deepEqual(state.interruptedIds, [exam]);
-  assert.equal(attemptOf(state, exam).answers[3], 2);
+  for (const id of ids)
+    assert.deepEqual([attemptOf(state, id).status, attemptOf(state, id).answers[3]], ['in_progress', 2]);
+});
+
+test('each attempt has a seed of its own', async () => {
+  const app = await launch(createMemoryStorage());
+  for (let count = 0; count < 5; count += 1) app.start('a.practice');
+  assert.equal(new Set(app.getState().attempts.map(({ seed }) => seed)).size, 5);
+});
+
+test('a tie leaves the best score at its first date, also when it is rebuilt', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  await app.takeQuiz('a.practice', 7);
+  const first = storage.items('bestScores');
+  app.clock.now += 86_400_000;
+  await app.takeQuiz('a.practice', 7);
+  assert.deepEqual(storage.items('bestScores'), first);
+  storage.disk.delete('maths.bestScores');
+  assert.deepEqual((await relaunched(storage)).bestScores, first);
+});
+
+test('a record’s points and streak rise apart, and neither shrinks', async () => {
+  const app = await launch(createMemoryStorage());
+  await app.play(100, 8);
+  await app.play(150, 3);
+  await app.play(20, 1);
+  const { bestPoints, bestStreak } = recordOf(app.getState(), '6e');
+  assert.deepEqual([bestPoints, bestStreak], [150, 8]);
+});
+
+test('an exercise part keeps its latest result, and a lesson its latest place', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  const part = { exerciseId: 'a.exercise.x', sectionId: 'a.lesson.one' };
+  app.savePartResult({ ...part, partId: 'a', outcome: 'redo' });
+  app.savePartResult({ ...part, partId: 'b', outcome: 'helped' });
+  app.savePartResult({ ...part, partId: 'a', outcome: 'alone' });
+  for (const sectionId of ['a.lesson.one', 'b.lesson.one', 'a.lesson.two']) await app.savePlace(sectionId);
+  const state = await relaunched(storage);
+  assert.deepEqual(
+    ['a', 'b'].map((partId) => partResultOf(state, part.exerciseId, partId).outcome),
+    ['alone', 'helped'],
+  );
+  assert.deepEqual(
+    ['a', 'b'].map((id) => placeOf(state, id).sectionId),
+    ['a.lesson.two', 'b.lesson.one'],
+  );
 });
 
 test('10/20 completes a chapter, 8/20 and a practice 10/10 do not, and unmarking lasts', async () => {
@@ -129,7 +174,7 @@ test('one bad item costs only itself', async () => {
 });
 
 test('a document of a newer version is left alone, and the others are still saved', async () => {
-  const newer = '{"version":2,"rows":{}}';
+  const newer = '{"version":3,"rows":{}}';
   const storage = createMemoryStorage(new Map([['maths.attempts', newer]]));
   const app = await launch(storage);
   await app.takeQuiz('a.practice', 8);
@@ -138,7 +183,7 @@ test('a document of a newer version is left alone, and the others are still save
 });
 
 test('a write in flight does not undo Reset, wherever it has got to', async () => {
-  for (let delay = 0; delay < 60; delay += 1) {
+  for (let delay = 0; delay < 200; delay += 1) {
     const storage = createMemoryStorage();
     const app = await launch(storage);
     app.takeQuiz('a.test', 9);
@@ -169,7 +214,7 @@ test('two tabs keep each other’s progress', async () => {
 test('opening a second tab does not interrupt a practice quiz in the first', async () => {
   const storage = createMemoryStorage();
   const app = await launch(storage);
-  const id = app.startQuiz(quizNamed('a.practice'));
+  const id = app.start('a.practice');
   await app.save();
   await launch(storage);
   await app.refresh();
@@ -198,11 +243,65 @@ test('Home opens without reading the histories', async () => {
   assert.deepEqual([app.getState().isHomeOpen, app.troubles], [true, []]);
 });
 
-test('a profile stored in format 1 opens whole and is not rewritten', async () => {
-  const documents = JSON.parse(readFileSync(new URL('format-1.json', import.meta.url)));
-  const disk = new Map(Object.entries(documents).map(([key, document]) => [key, JSON.stringify(document)]));
-  const storage = createMemoryStorage(new Map(disk));
+test('a history that is over its limit is counted once, however many launches follow', async () => {
+  const run = { gradeCode: '6e', points: 1, correct: 1, bestStreak: 1, durationMs: 1, playedAt: '2027-01-01' };
+  const items = Array.from({ length: 2001 }, (_, index) => ({ ...run, id: `run${index}` }));
+  const storage = createMemoryStorage(new Map([['maths.runs', JSON.stringify({ version: 2, items })]]));
+  for (let count = 0; count < 3; count += 1) assert.equal(recordOf(await relaunched(storage), '6e').totalPoints, 2001);
+});
+
+test('a read that fails at launch is reported as that, and is tried again on return to the app', async () => {
+  const storage = createMemoryStorage();
+  await (await launch(storage)).play(130);
+  storage.rejects = (operation) => operation === 'getItem';
   const app = await launch(storage);
-  for (const name of COLLECTIONS) assert.deepEqual(app.getState()[name], documents[`maths.${name}`].items);
-  assert.deepEqual([storage.disk, app.troubles, settingOf(app.getState(), 'preferredGrade')], [disk, [], '4e']);
+  assert.deepEqual([[...new Set(app.troubles)], isRead(app.getState(), 'records')], [['unread'], false]);
+  storage.rejects = () => false;
+  await app.refresh();
+  assert.deepEqual([isRead(app.getState(), 'records'), recordOf(app.getState(), '6e').bestPoints], [true, 130]);
+});
+
+test('an unsaved change is written on return to the app', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  storage.rejects = (operation) => operation === 'setItem';
+  await app.takeQuiz('a.test', 7);
+  storage.rejects = () => false;
+  await app.refresh();
+  assert.deepEqual([storage.items('attempts')[0].score, storage.items('bestScores')[0].best], [14, 14]);
+});
+
+test('text that goes bad under a running app is replaced by what the app holds', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  await app.setFavourite('chapter', 'a', true);
+  storage.disk.set('maths.favourites', '{"vers');
+  await app.refresh();
+  assert.equal(isFavourite(await relaunched(storage), 'a'), true);
+  assert.equal(storage.disk.get('maths.favourites.corrupt.0'), '{"vers');
+});
+
+test('a Reset that partly fails says so, does not come back, and spares what was done since', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  await app.takeQuiz('a.test', 9);
+  storage.rejects = (operation, key) => operation === 'removeItem' && key === 'maths.attempts';
+  await app.reset();
+  await app.setFavourite('chapter', 'b', true);
+  assert.deepEqual(app.troubles, ['unerased']);
+
+  const restarted = await launch(storage);
+  const { attempts, bestScores, chapters } = restarted.getState();
+  assert.deepEqual([attempts, bestScores, chapters, restarted.troubles[0]], [[], [], [], 'unerased']);
+  await relaunched(storage);
+  assert.deepEqual([...storage.disk.keys()], ['maths.favourites']);
+});
+
+test('Reset empties a device that is too full to write', async () => {
+  const storage = createMemoryStorage();
+  const app = await launch(storage);
+  await app.takeQuiz('a.test', 9);
+  storage.rejects = (operation) => operation === 'setItem';
+  await app.reset();
+  assert.deepEqual([storage.disk.size, app.troubles], [0, []]);
 });

@@ -1,5 +1,5 @@
 import { parseNumber } from '../numbers/parseNumber.js';
-import { secondsLeft } from '../quiz/attempt.js';
+import { secondsLeft } from '../quiz/countdown.js';
 import { drawQuestions } from './questions.js';
 
 export const SECONDS_A_QUESTION = 15;
@@ -12,6 +12,7 @@ export const startRun = (gradeCode, now, random) => ({
   questions: drawQuestions(gradeCode, random),
   startedAt: now,
   askedAt: now,
+  seenAt: now,
   secondsLeft: SECONDS_A_QUESTION,
   typed: '',
   results: [],
@@ -42,13 +43,12 @@ function settle(run, isRight, at) {
 /** Lets the wall clock run: every question whose time has passed, in the background too, is lost. */
 function tick(run, now) {
   if (isOver(run)) return run;
-  const left = Math.min(run.secondsLeft, secondsLeft(run.askedAt, SECONDS_A_QUESTION, now));
+  const left = Math.min(run.secondsLeft, secondsLeft(SECONDS_A_QUESTION, now - run.askedAt));
   if (left > 0) return left === run.secondsLeft ? run : { ...run, secondsLeft: left };
   return tick(settle({ ...run, secondsLeft: 0 }, false, run.askedAt + SECONDS_A_QUESTION * 1000), now);
 }
 
-/** The run after an event at time `now`: a `key` (a character, 'erase' or 'submit'), or only the clock. */
-export function advance(run, { key, now }) {
+function play(run, { key, now }) {
   const timed = tick(run, now);
   if (!key || isOver(run) || timed.results !== run.results) return timed;
   if (key === 'erase') return { ...timed, typed: run.typed.slice(0, -1) };
@@ -56,6 +56,18 @@ export function advance(run, { key, now }) {
   if (!canSubmit(run)) return timed;
   // Points count the seconds that the pupil saw.
   return settle(run, parseNumber(run.typed).value.equals(run.questions[run.results.length].answer), now);
+}
+
+/** A clock that was set back takes the run's dates with it, so that the countdown goes on from where it was. */
+function followClock(run, now) {
+  const setBack = run.seenAt - now;
+  return setBack > 0 ? { ...run, startedAt: run.startedAt - setBack, askedAt: run.askedAt - setBack } : run;
+}
+
+/** The run after an event at time `now`: a `key` (a character, 'erase' or 'submit'), or only the clock. */
+export function advance(run, event) {
+  const next = play(followClock(run, event.now), event);
+  return next === run ? run : { ...next, seenAt: event.now };
 }
 
 export const summaryOf = (run) => ({

@@ -1,6 +1,7 @@
 // Changes to a collection's items. Each is safe to apply twice, and returns the same array when it has nothing to do.
-import { CHAPTER_QUIZ, chapterIdOf } from '../../config/course.js';
-import { isChapterQuiz } from '../quiz/attempt.js';
+import { chapterIdOf } from '../../config/course.js';
+import { groupBy } from '../groupBy.js';
+import { isPass, isRunning } from '../quiz/attempt.js';
 import { HISTORY_LIMIT } from './documents.js';
 
 /** Replaces the item whose `field` is `key` by `update(item)`, or adds `update(undefined)`. */
@@ -13,56 +14,44 @@ function upsert(items, field, key, update) {
 
 const latest = (items) => (items.length > HISTORY_LIMIT ? items.slice(-HISTORY_LIMIT) : items);
 
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    if (!groups.has(keyOf(item))) groups.set(keyOf(item), []);
-    groups.get(keyOf(item)).push(item);
-  }
-  return [...groups];
-}
-
 /** Hands `apply` the events that an item has not counted yet, and notes their ids on it. */
 function applyOnce(items, field, groups, blank, apply) {
-  return groups.reduce(
+  return [...groups].reduce(
     (current, [key, events]) =>
       upsert(current, field, key, (found) => {
         const item = found ?? { [field]: key, ...blank, appliedIds: [] };
         const applied = new Set(item.appliedIds);
         const fresh = events.filter(({ id }) => !applied.has(id));
         if (!fresh.length) return found;
+        // An id must outlast its event, or the event would be counted again.
+        const kept = Math.max(2 * HISTORY_LIMIT, events.length);
         return {
           ...item,
           ...apply(item, fresh),
-          appliedIds: latest([...item.appliedIds, ...fresh.map(({ id }) => id)]),
+          appliedIds: [...item.appliedIds, ...fresh.map(({ id }) => id)].slice(-kept),
         };
       }),
     items,
   );
 }
 
-export const putSetting = (name, value) => (items) => upsert(items, 'name', name, () => ({ name, value }));
+/** Stores `item` in place of the one that has the same `field`. */
+export const put = (field, item) => (items) => upsert(items, field, item[field], () => item);
 
-/** A finished attempt is final. */
-export const putAttempt = (attempt) => (items) =>
-  latest(upsert(items, 'id', attempt.id, (found) => (found?.status === 'finished' ? found : attempt)));
+/** Adds an attempt or a run to its history. */
+export const addToHistory = (item) => (items) => latest(upsert(items, 'id', item.id, (found) => found ?? item));
 
-export const abandonAttempts = (ids) => (items) => {
-  const isOpen = ({ id, status }) => status === 'in_progress' && ids.includes(id);
-  return items.some(isOpen) ? items.map((item) => (isOpen(item) ? { ...item, status: 'abandoned' } : item)) : items;
-};
-
-export const putRun = (run) => (items) => latest(upsert(items, 'id', run.id, (found) => found ?? run));
+/** Only a running attempt changes, and from what is stored of it: another tab may know more than this one. */
+export const updateAttempt = (id, update) => (items) =>
+  upsert(items, 'id', id, (found) => (isRunning(found) ? update(found) : found));
 
 export const raiseBestScores = (attempts) => (items) =>
-  groupBy(attempts, ({ quizId }) => quizId).reduce((current, [quizId, group]) => {
+  [...groupBy(attempts, ({ quizId }) => quizId)].reduce((current, [quizId, group]) => {
     const top = group.reduce((best, attempt) => (attempt.score > best.score ? attempt : best));
     return upsert(current, 'quizId', quizId, (found) =>
       found?.best >= top.score ? found : { quizId, best: top.score, achievedAt: top.finishedAt ?? top.startedAt },
     );
   }, items);
-
-export const isPass = (attempt) => isChapterQuiz(attempt) && attempt.score >= CHAPTER_QUIZ.passMark;
 
 export const completeChapters = (attempts) => (items) =>
   applyOnce(
@@ -72,6 +61,12 @@ export const completeChapters = (attempts) => (items) =>
     {},
     (chapter, [pass]) => ({ completed: true, completedAt: chapter.completedAt ?? pass.finishedAt }),
   );
+
+/** What follows from finished attempts, by collection. */
+export const effectsOfAttempts = (finished) => ({
+  bestScores: raiseBestScores(finished),
+  chapters: completeChapters(finished),
+});
 
 export const markChapter = (chapterId, completedAt) => (items) =>
   upsert(items, 'chapterId', chapterId, (found) => ({

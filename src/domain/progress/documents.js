@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const HISTORY_LIMIT = 2000;
 
 const id = v.string();
@@ -10,23 +10,30 @@ const date = v.pipe(
   v.check((text) => !Number.isNaN(Date.parse(text))),
 );
 
+const attempt = v.looseObject({
+  id,
+  quizId: id,
+  kind: v.picklist(['practice10', 'chapter20', 'review']),
+  asked: v.array(v.tuple([id, count])),
+  rank: count,
+  seed: count,
+  score: count,
+  maxScore: count,
+  answers: v.array(v.picklist([-1, 0, 1, 2, 3])),
+  startedAt: date,
+  seenAt: date,
+  elapsedMs: count,
+  finishedAt: v.nullable(date),
+  status: v.picklist(['in_progress', 'finished', 'abandoned']),
+});
+
 /**
  * Each collection is one document, `{ version, items }`. They are saved in this order, so that an attempt or a run is
  * on disk before what follows from it.
  */
 const ITEM_SCHEMAS = {
-  attempts: v.looseObject({
-    id,
-    quizId: id,
-    revision: v.string(),
-    seed: count,
-    score: count,
-    maxScore: v.picklist([10, 20]),
-    answers: v.array(v.picklist([-1, 0, 1, 2, 3])),
-    startedAt: date,
-    finishedAt: v.nullable(date),
-    status: v.picklist(['in_progress', 'finished', 'abandoned']),
-  }),
+  attempts: attempt,
+  reviews: attempt,
   runs: v.looseObject({
     id,
     gradeCode: id,
@@ -56,6 +63,15 @@ const ITEM_SCHEMAS = {
     targetId: id,
     createdAt: date,
   }),
+  exercises: v.looseObject({
+    id,
+    exerciseId: id,
+    partId: id,
+    sectionId: id,
+    outcome: v.picklist(['alone', 'helped', 'redo']),
+    doneAt: date,
+  }),
+  places: v.looseObject({ chapterId: id, sectionId: id, readAt: date }),
   settings: v.looseObject({ name: id, value: v.union([v.string(), v.boolean()]) }),
 };
 
@@ -67,12 +83,18 @@ export const writeDocument = (items) => JSON.stringify({ version: FORMAT_VERSION
 
 const ENVELOPE = v.pipe(v.string(), v.parseJson(), v.looseObject({ version: v.pipe(v.number(), v.minValue(1)) }));
 
-/** The sound items of a stored text, and whether it is `corrupt`, in whole or in part, or `newer` than this app. */
-export function readDocument(name, text) {
+/**
+ * The sound items of a stored text, in today's format. Its `trouble` says whether it is `corrupt`, in whole or in part,
+ * or `newer` than this app; `isOld`, that it should be written again.
+ */
+export async function readDocument(name, text) {
   if (text === null) return { items: [] };
   const { success, output } = v.safeParse(ENVELOPE, text);
   if (success && output.version > FORMAT_VERSION) return { items: [], trouble: 'newer' };
   if (!success || !Array.isArray(output.items)) return { items: [], trouble: 'corrupt' };
-  const items = output.items.filter((item) => v.is(ITEM_SCHEMAS[name], item));
-  return { items, trouble: items.length < output.items.length ? 'corrupt' : undefined };
+  const isOld = output.version < FORMAT_VERSION;
+  const stored =
+    isOld && name === 'attempts' ? output.items.map((await import('./format1.js')).migrateAttempt) : output.items;
+  const items = stored.filter((item) => v.is(ITEM_SCHEMAS[name], item));
+  return { items, isOld, trouble: items.length < stored.length ? 'corrupt' : undefined };
 }

@@ -1,37 +1,23 @@
-import { isChapterQuiz, scoreOf, startAttempt, withAnswer } from '../quiz/attempt.js';
+import { chapterIdOf } from '../../config/course.js';
+import { isChapterQuiz, isFinished, isRunning } from '../quiz/attempt.js';
 import { randomId } from '../random.js';
 import * as changes from './changes.js';
 import { COLLECTIONS } from './documents.js';
-import { attemptOf } from './selectors.js';
+import { createQuizActions } from './quizActions.js';
 import { createStore } from './store.js';
 
 const FOR_HOME = ['settings', 'chapters'];
 
-const effectsOfAttempts = (finished) => ({
-  bestScores: changes.raiseBestScores(finished),
-  chapters: changes.completeChapters(finished),
-});
-
 /** All that a pupil can do to their progress. An action shows at once; its promise settles once a save was tried. */
 export function createProgress({ storage, now, random, onTrouble, painted }) {
   const store = createStore(storage, onTrouble);
-  const startedHere = new Set();
   const today = () => new Date(now()).toISOString();
-
-  function updateOpenAttempt(id, update) {
-    const attempt = attemptOf(store.getState(), id);
-    if (attempt?.status !== 'in_progress') return undefined;
-    const next = update(attempt);
-    const attempts = changes.putAttempt(next);
-    if (next.status === 'finished') return store.change({ attempts, ...effectsOfAttempts([next]) });
-    // An answer shows before a long history is written again. Going to the background saves it at once.
-    return store.change({ attempts }, painted?.());
-  }
 
   return {
     getState: store.getState,
     subscribe: store.subscribe,
     save: store.save,
+    ...createQuizActions({ store, now, random, painted }),
 
     /** Reads what Home shows, and no more: the histories may be long. */
     async openHome() {
@@ -43,20 +29,22 @@ export function createProgress({ storage, now, random, onTrouble, painted }) {
     async openAll() {
       await store.open(COLLECTIONS);
       const { attempts, runs } = store.getState();
-      const leftOpen = attempts.filter(({ id, status }) => status === 'in_progress' && !startedHere.has(id));
-      const saved = store.change({
-        attempts: changes.abandonAttempts(leftOpen.filter((attempt) => !isChapterQuiz(attempt)).map(({ id }) => id)),
-        ...effectsOfAttempts(attempts.filter(({ status }) => status === 'finished')),
-        records: changes.addRunsToRecords(runs),
-      });
+      const saved = store.change(
+        { ...changes.effectsOfAttempts(attempts.filter(isFinished)), records: changes.addRunsToRecords(runs) },
+        { isQuiet: true },
+      );
+      const leftOpen = attempts.filter(isRunning);
       store.publish({ isOpen: true, interruptedIds: leftOpen.filter(isChapterQuiz).map(({ id }) => id) });
       await saved;
     },
 
-    /** Picks up what another tab has saved, but not its attempts: it takes a quiz that runs here for a dead one. */
-    refresh: () => store.open(COLLECTIONS.filter((name) => name !== 'attempts')),
+    /** Picks up what another tab has saved, and tries again whatever could not be read or written. */
+    async refresh() {
+      await store.open(COLLECTIONS);
+      await store.save({ isQuiet: true });
+    },
 
-    setSetting: (name, value) => store.change({ settings: changes.putSetting(name, value) }),
+    setSetting: (name, value) => store.change({ settings: changes.put('name', { name, value }) }),
 
     markChapter: (chapterId, completed) =>
       store.change({ chapters: changes.markChapter(chapterId, completed ? today() : null) }),
@@ -68,29 +56,21 @@ export function createProgress({ storage, now, random, onTrouble, painted }) {
           : changes.removeFavourite(targetId),
       }),
 
-    /** Returns the id of the new attempt. */
-    startQuiz(quiz) {
-      const attempt = startAttempt(quiz, now(), random);
-      startedHere.add(attempt.id);
-      store.change({ attempts: changes.putAttempt(attempt) });
-      return attempt.id;
-    },
+    /** `result` is `{ exerciseId, partId, sectionId, outcome }`. A part keeps its latest. */
+    savePartResult: (result) =>
+      store.change({
+        exercises: changes.put('id', { id: `${result.exerciseId}.${result.partId}`, ...result, doneAt: today() }),
+      }),
 
-    answer: (id, index, choice) => updateOpenAttempt(id, (attempt) => withAnswer(attempt, index, choice)),
-
-    finishQuiz: (id, quiz, questions) =>
-      updateOpenAttempt(id, (attempt) => ({
-        ...attempt,
-        status: 'finished',
-        finishedAt: today(),
-        score: scoreOf(quiz, questions, attempt.answers),
-      })),
-
-    abandonQuiz: (id) => store.change({ attempts: changes.abandonAttempts([id]) }),
+    savePlace: (sectionId) =>
+      store.change(
+        { places: changes.put('chapterId', { chapterId: chapterIdOf(sectionId), sectionId, readAt: today() }) },
+        { isQuiet: true },
+      ),
 
     saveRun(result) {
       const run = { id: randomId(random), ...result, playedAt: today() };
-      return store.change({ runs: changes.putRun(run), records: changes.addRunsToRecords([run]) });
+      return store.change({ runs: changes.addToHistory(run), records: changes.addRunsToRecords([run]) });
     },
 
     reset: () => store.erase(COLLECTIONS.filter((name) => name !== 'settings')),

@@ -1,12 +1,21 @@
-const DEFAULT_SETTINGS = { preferredGrade: null, audioEnabled: true, hapticsEnabled: true };
+import { isRunning } from '../quiz/attempt.js';
+
+const DEFAULT_SETTINGS = { preferredGrade: null, lastGrade: null, audioEnabled: true, hapticsEnabled: true };
 
 export const settingOf = (state, name) =>
   state.settings.find((item) => item.name === name)?.value ?? DEFAULT_SETTINGS[name];
 
-export const attemptOf = (state, id) => state.attempts.findLast((attempt) => attempt.id === id);
+/** False while a collection could not be read: what it seems to lack may be on the device. */
+export const isRead = (state, name) => !state.unread.includes(name);
+
+/** A quiz attempt or a review run. */
+export function attemptOf(state, id) {
+  const isIt = (attempt) => attempt.id === id;
+  return state.attempts.findLast(isIt) ?? state.reviews.findLast(isIt);
+}
 
 export const openAttemptOf = (state, quizId) =>
-  state.attempts.findLast((attempt) => attempt.quizId === quizId && attempt.status === 'in_progress');
+  state.attempts.findLast((attempt) => attempt.quizId === quizId && isRunning(attempt));
 
 export const bestOf = (state, quizId) => state.bestScores.find((item) => item.quizId === quizId);
 
@@ -21,3 +30,8 @@ export function completedCount(state, chapterIds) {
 export const isFavourite = (state, targetId) => state.favourites.some((item) => item.targetId === targetId);
 
 export const recordOf = (state, gradeCode) => state.records.find((item) => item.gradeCode === gradeCode);
+
+export const partResultOf = (state, exerciseId, partId) =>
+  state.exercises.find((item) => item.exerciseId === exerciseId && item.partId === partId);
+
+export const placeOf = (state, chapterId) => state.places.find((item) => item.chapterId === chapterId);

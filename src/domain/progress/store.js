@@ -1,7 +1,9 @@
 import { COLLECTIONS, readDocument, storageKeyOf, writeDocument } from './documents.js';
+import { eraseCollections, leftToErase, setAside } from './keys.js';
 
-const erase = () => [];
 const applyAll = (changes, items) => changes.reduce((current, change) => change(current), items);
+const each = (names, make) => Object.fromEntries(names.map((name) => [name, make(name)]));
+const emptySlot = () => ({ text: null, items: [], pending: [] });
 
 /**
  * Progress in memory, backed by `storage` (getItem, setItem, removeItem).
@@ -10,12 +12,14 @@ const applyAll = (changes, items) => changes.reduce((current, change) => change(
  * been applied to a fresh read of the document and written. So neither a failed read nor another tab makes a write lose
  * anything. Changes must be safe to apply twice, since a write that reports failure may have landed.
  *
- * `onTrouble` hears 'unread', 'unsaved', 'corrupt' or 'newer'.
+ * `onTrouble` hears 'unread', 'unsaved', 'unerased', 'corrupt' or 'newer'.
  */
 export function createStore(storage, onTrouble) {
-  const slots = Object.fromEntries(COLLECTIONS.map((name) => [name, { text: null, items: [], pending: [] }]));
+  const slots = each(COLLECTIONS, emptySlot);
+  // Collections that a Reset has yet to remove. Until then they are neither read nor written.
+  const doomed = new Set();
   const listeners = new Set();
-  let state = Object.fromEntries(COLLECTIONS.map((name) => [name, []]));
+  let state = { ...each(COLLECTIONS, () => []), unread: [] };
   let queue = Promise.resolve();
 
   const enqueue = (job) => (queue = queue.then(job));
@@ -25,68 +29,58 @@ export function createStore(storage, onTrouble) {
     listeners.forEach((listener) => listener());
   }
 
-  async function read(name) {
-    const slot = slots[name];
+  async function read(name, slot) {
     const text = await storage.getItem(storageKeyOf(name));
-    if (text === slot.text) return;
-    const { items, trouble } = readDocument(name, text);
-    // Text that went bad under a running app is replaced by what the app still holds.
-    const isLost = trouble === 'corrupt' && !items.length;
-    Object.assign(slot, { text, trouble, items: isLost ? slot.items : items });
-    publish({ [name]: applyAll(slot.pending, slot.items) });
-    if (trouble) onTrouble(trouble);
-  }
-
-  const asideKey = (name, rank) => `${storageKeyOf(name)}.corrupt.${rank}`;
-
-  async function textsSetAside(name) {
-    const texts = [];
-    for (;;) {
-      const text = await storage.getItem(asideKey(name, texts.length));
-      if (text === null) return texts;
-      texts.push(text);
+    if (text !== slot.text) {
+      const { items, trouble, isOld } = await readDocument(name, text);
+      // Text that went bad under a running app is replaced by what the app still holds.
+      const isLost = trouble === 'corrupt' && !items.length && slot.items.length > 0;
+      Object.assign(slot, { text, trouble, mustWrite: isOld || isLost, items: isLost ? slot.items : items });
+      // A Reset may have replaced the slot in the meantime.
+      if (slot === slots[name]) publish({ [name]: applyAll(slot.pending, slot.items) });
+      if (trouble) onTrouble(trouble);
     }
+    if (state.unread.includes(name)) publish({ unread: state.unread.filter((other) => other !== name) });
   }
 
-  async function remove(name) {
-    await storage.removeItem(storageKeyOf(name));
-    const { length } = await textsSetAside(name);
-    for (let rank = length - 1; rank >= 0; rank -= 1) await storage.removeItem(asideKey(name, rank));
+  function failRead(name) {
+    publish({ unread: [...new Set([...state.unread, name])] });
+    onTrouble('unread');
   }
 
   async function write(name) {
+    if (doomed.has(name)) throw new Error(`${name} is not erased yet`);
     const slot = slots[name];
-    if (slot.pending[0] === erase) {
-      const erasing = slot.pending;
-      await remove(name);
-      Object.assign(slot, { text: null, items: [], trouble: undefined });
-      if (slot.pending === erasing) slot.pending.shift();
-      if (!slot.pending.length) return;
-    }
-
-    await read(name);
-    if (slot.pending[0] === erase || slot.trouble === 'newer') return;
-    const changes = [...slot.pending];
-    const items = applyAll(changes, slot.items);
-    if (slot.trouble === 'corrupt') {
-      const texts = await textsSetAside(name);
-      if (!texts.includes(slot.text)) await storage.setItem(asideKey(name, texts.length), slot.text);
-    }
-    if (items !== slot.items || slot.trouble) {
+    await read(name, slot);
+    if (slot.trouble === 'newer') return;
+    const { length } = slot.pending;
+    const items = applyAll(slot.pending, slot.items);
+    if (slot.trouble === 'corrupt') await setAside(storage, name, slot.text);
+    if (items !== slot.items || slot.trouble || slot.mustWrite) {
       const text = writeDocument(items);
       await storage.setItem(storageKeyOf(name), text);
-      Object.assign(slot, { text, items, trouble: undefined });
+      Object.assign(slot, { text, items, trouble: undefined, mustWrite: false });
     }
-    slot.pending = slot.pending.filter((change) => !changes.includes(change));
+    slot.pending.splice(0, length);
   }
 
-  /** Writes all that is pending, earlier failures included. */
-  const save = () =>
-    enqueue(async () => {
-      for (const name of COLLECTIONS) {
-        if (slots[name].pending.length) await write(name).catch(() => onTrouble('unsaved'));
-      }
-    });
+  async function finishReset() {
+    for (const name of await leftToErase(storage)) doomed.add(name);
+    if (doomed.size) for (const name of await eraseCollections(storage, [...doomed])) doomed.delete(name);
+  }
+
+  async function writeAll(fail) {
+    await finishReset();
+    for (const name of COLLECTIONS) {
+      if (slots[name].pending.length || slots[name].mustWrite) await write(name).catch(fail);
+    }
+  }
+
+  /** Writes all that is pending, earlier failures included. `isQuiet` is for what the pupil did not ask for. */
+  function save({ isQuiet } = {}) {
+    const fail = () => isQuiet || onTrouble('unsaved');
+    return enqueue(() => writeAll(fail).catch(fail));
+  }
 
   return {
     getState: () => state,
@@ -98,20 +92,28 @@ export function createStore(storage, onTrouble) {
     publish,
     save,
 
-    open: (names) => enqueue(() => Promise.all(names.map((name) => read(name).catch(() => onTrouble('unread'))))),
+    open: (names) =>
+      enqueue(async () => {
+        await finishReset().catch(() => doomed.size || onTrouble('unread'));
+        if (doomed.size) onTrouble('unerased');
+        const kept = names.filter((name) => !doomed.has(name));
+        await Promise.all(kept.map((name) => read(name, slots[name]).catch(() => failRead(name))));
+      }),
 
     /** `changes` maps collections to their change. They show together, and are saved at once or `after` a promise. */
-    change(changes, after) {
-      const entries = Object.entries(changes);
-      for (const [name, change] of entries) slots[name].pending.push(change);
-      publish(Object.fromEntries(entries.map(([name, change]) => [name, change(state[name])])));
-      return after ? after.then(save) : save();
+    change(changes, { after, isQuiet } = {}) {
+      const names = Object.keys(changes);
+      for (const name of names) slots[name].pending.push(changes[name]);
+      publish(each(names, (name) => changes[name](state[name])));
+      return after ? after.then(() => save({ isQuiet })) : save({ isQuiet });
     },
 
-    erase(names) {
-      for (const name of names) slots[name].pending = [erase];
-      publish(Object.fromEntries(names.map((name) => [name, []])));
-      return save();
+    async erase(names) {
+      Object.assign(slots, each(names, emptySlot));
+      for (const name of names) doomed.add(name);
+      publish({ ...each(names, () => []), unread: state.unread.filter((name) => !names.includes(name)) });
+      await save({ isQuiet: true });
+      if (doomed.size) onTrouble('unerased');
     },
   };
 }

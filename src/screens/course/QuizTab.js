@@ -8,7 +8,6 @@ import { Words } from '../../components/ui/Words';
 import { useProgress, useProgressActions } from '../../context/ProgressContext';
 import { formatScore } from '../../domain/numbers/figures';
 import { bestOf, openAttemptOf } from '../../domain/progress/selectors';
-import { maxScoreOf } from '../../domain/quiz/attempt';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 
@@ -18,10 +17,19 @@ export function QuizTab({ quiz }) {
   const { startQuiz } = useProgressActions();
   const isTest = quiz.kind === 'chapter20';
   const score = useProgress(bestOf, quiz.id);
-  const openId = useProgress((state) => (isTest ? openAttemptOf(state, quiz.id)?.id : undefined));
+  const openId = useProgress((state) => openAttemptOf(state, quiz.id)?.id);
   const words = strings.quiz;
 
-  const start = () => navigation.push('Quiz', { chapterId: quiz.chapterId, attemptId: openId ?? startQuiz(quiz) });
+  const start = () =>
+    navigation.push('Quiz', {
+      chapterId: quiz.chapterId,
+      attemptId:
+        openId ??
+        startQuiz(
+          quiz,
+          quiz.questionIds.map((id) => ({ id, version: 1 })),
+        ),
+    });
   const startLabel = isTest ? words.startTest : words.startPractice;
 
   return (
@@ -34,7 +42,7 @@ export function QuizTab({ quiz }) {
         {isTest && <Pill tint="orange" icon="timer-outline" label={words.minutes(quiz.timeLimitSec / 60)} />}
         <Pill icon="calculator-outline" label={strings.calculator(quiz.calculator)} />
         {score && (
-          <Pill tint="green" icon="trophy-outline" label={words.best(formatScore(score.best, maxScoreOf(quiz)))} />
+          <Pill tint="green" icon="trophy-outline" label={words.best(formatScore(score.best, isTest ? 20 : 10))} />
         )}
       </View>
       <RobotSays centred mood={isTest ? 'explaining' : 'greeting'}>

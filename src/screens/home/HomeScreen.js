@@ -17,7 +17,9 @@ import { Shortcuts } from './Shortcuts';
 export function HomeScreen({ navigation }) {
   const { top, bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const [gradeCode, setGradeCode] = useSetting('preferredGrade');
+  const [preferredGrade, setPreferredGrade] = useSetting('preferredGrade');
+  const [lastGrade, setLastGrade] = useSetting('lastGrade');
+  const gradeCode = lastGrade ?? preferredGrade;
   const interruptedIds = useProgress((state) => state.interruptedIds);
   const inner = useLoaded(interruptedIds?.length ? innerLoader : undefined);
 
@@ -25,7 +27,8 @@ export function HomeScreen({ navigation }) {
 
   function openGrade(code) {
     navigation.navigate('Grade', { gradeCode: code });
-    if (code !== gradeCode) setGradeCode(code);
+    if (code !== lastGrade) setLastGrade(code);
+    if (!preferredGrade) setPreferredGrade(code);
   }
 
   return (

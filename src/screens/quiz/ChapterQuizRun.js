@@ -28,7 +28,7 @@ export function ChapterQuizRun({ attempt, paper }) {
   const isLast = index === questions.length - 1;
   const words = strings.quiz;
 
-  const finish = () => progress.finishQuiz(attempt.id, quiz, questions);
+  const finish = () => progress.finishQuiz(attempt.id, questions);
   const submit = () => (blanks ? setAsking(true) : finish());
   const go = (step) => () => setIndex(index + step);
   const pick = useLatestCallback((choice) => progress.answer(attempt.id, index, choice));

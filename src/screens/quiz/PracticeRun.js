@@ -9,7 +9,7 @@ import { ProgressTrack } from '../../components/ui/ProgressTrack';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { findGrade } from '../../config/course';
 import { useProgressActions } from '../../context/ProgressContext';
-import { BLANK } from '../../domain/quiz/attempt';
+import { BLANK, resumeIndex } from '../../domain/quiz/attempt';
 import { useVoice } from '../../hooks/useVoice';
 import { announce } from '../../services/announce';
 import { strings } from '../../strings';
@@ -27,7 +27,7 @@ export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
   const progress = useProgressActions();
   const voice = useVoice();
   const scrollRef = useRef(null);
-  const [index, setIndex] = useState(0);
+  const [index, setIndex] = useState(() => resumeIndex(attempt));
   const question = questions[index];
   const answer = attempt.answers[index];
   const isAnswered = answer !== BLANK;
@@ -42,7 +42,7 @@ export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
 
   function next() {
     voice.stop();
-    if (isLast) progress.finishQuiz(attempt.id, quiz, questions);
+    if (isLast) progress.finishQuiz(attempt.id, questions);
     else setIndex(index + 1);
   }
 

@@ -32,7 +32,14 @@ export function QuizResults({ attempt, paper: { quiz, questions }, content }) {
           <ActionButton
             icon="refresh"
             label={strings.retry}
-            onPress={() => navigation.setParams({ attemptId: startQuiz(quiz) })}
+            onPress={() =>
+              navigation.setParams({
+                attemptId: startQuiz(
+                  quiz,
+                  quiz.questionIds.map((id) => ({ id, version: 1 })),
+                ),
+              })
+            }
             grows
           />
         </View>

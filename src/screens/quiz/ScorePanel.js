@@ -5,7 +5,7 @@ import { Pill } from '../../components/ui/Pill';
 import { Words } from '../../components/ui/Words';
 import { useProgress } from '../../context/ProgressContext';
 import { formatScore } from '../../domain/numbers/figures';
-import { isPass } from '../../domain/progress/changes';
+import { isPass } from '../../domain/quiz/attempt';
 import { bestOf } from '../../domain/progress/selectors';
 import { strings } from '../../strings';
 import { palette, wrappingRow } from '../../styles/theme';
