@@ -1,19 +1,23 @@
 - id: fractions-puissances
   kind: definition
   title: Fractions et puissances
+  keywords: [calcul mental, QCM du bac, épreuve anticipée]
   body: |
     L'épreuve anticipée se passe **sans calculatrice** et commence par un QCM d'automatismes. Ce chapitre en rassemble les réflexes.
-    **Fractions.** Pour additionner, réduis au même dénominateur : $\frac{1}{4} + \frac{1}{6} = \frac{5}{12}$. Pour diviser, multiplie par l'inverse et simplifie avant de calculer : $\frac{4}{9} \div \frac{2}{3} = \frac{4}{9} \times \frac{3}{2} = \frac{2}{3}$.
-    **Puissances.** Pour $a$ et $b$ non nuls, $m$ et $n$ entiers relatifs :
+    **Fractions.** Pour additionner, réduis au même dénominateur : $\frac{1}{4} + \frac{1}{6} = \frac{3}{12} + \frac{2}{12} = \frac{5}{12}$. Pour diviser, multiplie par l'inverse et simplifie avant de calculer : $\frac{4}{9} \div \frac{2}{3} = \frac{4}{9} \times \frac{3}{2} = \frac{2}{3}$.
+    Dans une formule, calcule à part le haut et le bas. Pour $x = -\frac{1}{3}$, le quotient $\frac{1 + x}{x^2}$ vaut $\frac{2}{3} \div \frac{1}{9} = 6$.
+    **Puissances (règles admises).** Pour $a$ et $b$ non nuls, $m$ et $n$ entiers relatifs :
     - $a^m \times a^n = a^{m+n}$ et $\frac{a^m}{a^n} = a^{m-n}$ ;
     - $(a^m)^n = a^{mn}$ et $(ab)^n = a^n b^n$ ;
     - $a^0 = 1$ et $a^{-n} = \frac{1}{a^n}$.
+    Ramène tout à la même base : $\frac{9^3 \times 3}{3^{-4}} = \frac{3^6 \times 3^1}{3^{-4}} = 3^{11}$.
   mood: warning
   tutor: |
     Dans un produit, ne multiplie pas les exposants ! Avec $10^2 \times 10^3$, tu poses deux zéros, puis trois autres : cinq zéros, pas six.
 - id: unites
   kind: example
   title: Unités et ordres de grandeur
+  keywords: [conversions, écriture scientifique, vitesse moyenne]
   body: |
     Retiens que 1 m² vaut $10^4$ cm², que 1 m³ vaut 1 000 L et que 1 m/s vaut 3,6 km/h.
     Une pompe débite 4,9 L par seconde pendant 2 h 45 min. Estimons le volume pompé, en m³.
@@ -26,11 +30,16 @@
       Le volume est proche de $5 \times 10^4$ litres. C'est une **écriture scientifique** : $a \times 10^n$, avec $1 \le a < 10$ et $n$ entier.
     - |
       On divise par $1000$ : la pompe a débité environ 50 m³.
+    - |
+      **Une vitesse** est une distance divisée par une durée. Pour 6 km en 20 min, soit un tiers d'heure, on trouve $6 \div \frac{1}{3} = 18$ km/h.
+    - |
+      **Dans un produit**, on regroupe les puissances de 10. Ainsi, $6 \times 10^5$ grains de $5 \times 10^{-2}$ g pèsent $30 \times 10^3$ g, soit $3 \times 10^4$ g, ou 30 kg.
   tutor: |
     Dans un QCM, je regarde d'abord si les réponses sont éloignées les unes des autres. Si oui, un calcul arrondi suffit, et je garde mon temps pour la suite.
 - id: proportions
   kind: method
   title: Calculer avec des proportions
+  keywords: [pourcentages]
   body: |
     Une proportion est le quotient d'une **partie** par le **tout**. Dans un lycée, 30 % des élèves sont en première, soit 240 élèves. Parmi eux, 25 % sont internes.
   steps:
@@ -41,13 +50,14 @@
     - |
       Pour retrouver le tout, **divise** : le lycée compte $\frac{240}{0,3} = 800$ élèves.
     - |
-      Pour une proportion de proportion, multiplie les deux : $0,25 \times 0,3 = 0,075$. Les internes de première représentent 7,5 % du lycée.
+      Pour une proportion de proportion, multiplie les deux : $0,25 \times 0,3 = 0,075$. Les internes de première représentent 7,5 % du lycée. À l'inverse, $\frac{0,075}{0,3} = 0,25$ redonne leur part parmi les élèves de première.
   mood: warning
   tutor: |
     Ici, calculer 30 % de 240 n'aurait aucun sens : 240 est déjà la part du gâteau. Demande-toi toujours « pour cent de quoi ? » avant de multiplier.
 - id: evolutions
   kind: method
   title: Enchaîner et annuler des évolutions
+  keywords: [coefficient multiplicateur, évolutions successives, taux réciproque]
   body: |
     Le **taux d'évolution** d'une valeur initiale $V_I > 0$ à une valeur finale $V_F$ est $t = \frac{V_F - V_I}{V_I}$. Le **coefficient multiplicateur** est $1 + t$.
     Un prix augmente de 60 %, puis baisse de 50 %. Cherchons l'évolution globale, puis celle qui l'annule.
@@ -66,8 +76,9 @@
 - id: algebre
   kind: example
   title: Développer, factoriser, isoler
+  keywords: [identités remarquables, calcul littéral]
   body: |
-    Trois identités se lisent dans les deux sens.
+    Trois identités, démontrées en seconde, se lisent dans les deux sens.
     $$(a + b)^2 = a^2 + 2ab + b^2$$
     $$(a - b)^2 = a^2 - 2ab + b^2$$
     $$(a + b)(a - b) = a^2 - b^2$$
@@ -86,6 +97,7 @@
 - id: signes
   kind: method
   title: Résoudre et trouver un signe
+  keywords: [tableau de signes, inéquation, produit nul]
   body: |
     Un produit est nul si et seulement si l'un de ses facteurs est nul. Pour $a > 0$, l'équation $x^2 = a$ a deux solutions : $\sqrt{a}$ et $-\sqrt{a}$.
     Résolvons l'inéquation $(x + 1)(6 - 2x) > 0$.
@@ -99,11 +111,14 @@
       ![](signes-produit)
     - |
       Lis la dernière ligne. L'inégalité est stricte, donc $S = ]-1 ; 3[$.
+    - |
+      Si tu n'as pas de produit, factorise d'abord. L'inéquation $(x + 2)^2 - 9 \le 0$ devient $(x - 1)(x + 5) \le 0$, et son tableau donne $[-5 ; 1]$.
   tutor: |
     Pour vérifier mon tableau, j'y glisse un espion : $x = 0$. Le produit vaut $6$, donc la colonne qui contient zéro doit porter un plus.
 - id: courbes
   kind: diagram
   title: Lire une courbe et une droite
+  keywords: [coefficient directeur, équation réduite, lecture graphique]
   body: |
     Un point $(x ; y)$ est sur la courbe de $f$ si et seulement si $y = f(x)$.
     - Une **image** se lit en ordonnée : ici, $f(1) = 4$.
@@ -112,12 +127,14 @@
     Une droite non verticale a une équation $y = mx + p$, où $p$ est l'ordonnée à l'origine. Avec deux de ses points :
     $$m = \frac{y_B - y_A}{x_B - x_A}$$
     Avec $A(-1 ; 0)$ et $B(2 ; 3)$, on trouve $m = 1$. On lit $p = 1$, donc $(AB)$ a pour équation $y = x + 1$.
+    Pour résoudre $f(x) \ge x + 1$, on lit les abscisses des points où la courbe est au-dessus de cette droite ou la touche : de $A$ à $B$, soit $[-1 ; 2]$.
   figure: courbe-droite
   tutor: |
     Le coefficient directeur répond à une seule question : si j'avance de $1$, de combien je monte ? Lis bien les graduations, car un carreau ne vaut pas toujours une unité.
 - id: statistiques
   kind: diagram
   title: Lire des données statistiques
+  keywords: [moyenne, médiane, quartiles, boîte à moustaches]
   body: |
     Ce diagramme donne les buts marqués par une équipe lors de 10 matchs.
     ![](buts)

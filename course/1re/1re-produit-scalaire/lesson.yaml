@@ -1,9 +1,13 @@
 - id: cosinus
   kind: definition
   title: Définition avec le cosinus
+  keywords: [carré scalaire, vecteurs orthogonaux]
   body: |
     Soit $\vec{u} = \vec{AB}$ et $\vec{v} = \vec{AC}$ deux vecteurs non nuls. Leur **produit scalaire** est le **nombre réel** :
     $$\vec{u} \cdot \vec{v} = AB \times AC \times \cos\widehat{BAC}$$
+    Par exemple, avec $AB = 5$, $AC = 4$ et $\widehat{BAC} = 45°$ :
+    $$\vec{AB} \cdot \vec{AC} = 5 \times 4 \times \frac{\sqrt{2}}{2} = 10\sqrt{2}$$
+    Avec un angle de $120°$, de cosinus $-\frac{1}{2}$, on trouverait $-10$.
     Si l'un des vecteurs est nul, le produit scalaire vaut $0$.
     - Pour des vecteurs colinéaires, c'est le produit des normes s'ils sont de même sens, et son opposé sinon.
     - En particulier, le **carré scalaire** $\vec{u} \cdot \vec{u}$, noté $\vec{u}^2$, vaut $\lVert \vec{u} \rVert^2$.
@@ -15,12 +19,15 @@
 - id: projection
   kind: diagram
   title: Calculer par projection
+  keywords: [projeté orthogonal]
   body: |
     Soit $A$ et $B$ deux points distincts, et $H$ le **projeté orthogonal** de $C$ sur $(AB)$. Alors $\vec{AB} \cdot \vec{AC} = \vec{AB} \cdot \vec{AH}$. Ce nombre vaut :
     - $AB \times AH$ si $\vec{AB}$ et $\vec{AH}$ sont de même sens ;
     - $-AB \times AH$ s'ils sont de sens contraires ;
     - $0$ si $H$ est en $A$.
-    Avec $AB = 7$ et $AH = 3$, on trouve $21$ dans le premier cas et $-21$ dans le deuxième.
+    **Preuve.** Si l'angle en $A$ est aigu, le triangle rectangle $AHC$ donne $AC \times \cos\widehat{BAC} = AH$. S'il est obtus, $\widehat{HAC}$ est son supplémentaire, de cosinus opposé : on obtient $-AH$. S'il est droit, on obtient $0$. Il reste à multiplier par $AB$. Enfin, si $C$ est sur $(AB)$, alors $H = C$.
+    Avec $AB = 7$ et $AH = 3$, on trouve $21$ si les sens sont les mêmes, et $-21$ sinon. Inversement, si $AB = 7$ et $\vec{AB} \cdot \vec{AC} = 35$, alors $AH = \frac{35}{7} = 5$.
+    Dans un triangle isocèle en $C$, $H$ est le milieu de $[AB]$ : pour $AB = 10$, le produit vaut $10 \times 5 = 50$.
   figure: projection
   mood: warning
   tutor: |
@@ -28,29 +35,35 @@
 - id: coordonnees
   kind: definition
   title: Dans un repère orthonormé
+  keywords: [expression analytique, produit scalaire et coordonnées]
   body: |
-    Dans un repère **orthonormé**, si $\vec{u}\coord{x}{y}$ et $\vec{v}\coord{x'}{y'}$, alors :
+    **Propriété (admise).** Dans un repère **orthonormé**, si $\vec{u}\coord{x}{y}$ et $\vec{v}\coord{x'}{y'}$, alors :
     $$\vec{u} \cdot \vec{v} = xx' + yy'$$
     On retrouve $\lVert \vec{u} \rVert = \sqrt{x^2 + y^2}$. Les deux vecteurs sont orthogonaux si et seulement si $xx' + yy' = 0$.
     Par exemple, avec $\vec{u}\coord{5}{-2}$ et $\vec{v}\coord{3}{4}$ :
     $$\vec{u} \cdot \vec{v} = 5 \times 3 + (-2) \times 4 = 7$$
+    Avec des points, calcule d'abord les vecteurs. Pour $E(1 ; 2)$, $F(4 ; 0)$ et $G(-1 ; 5)$, on a $\vec{EF}(3 ; -2)$ et $\vec{EG}(-2 ; 3)$, donc $\vec{EF} \cdot \vec{EG} = -6 - 6 = -12$.
+    Les vecteurs de la base, $\vec{i}(1 ; 0)$ et $\vec{j}(0 ; 1)$, redonnent les coordonnées : $\vec{u} \cdot \vec{i} = x$ et $\vec{u} \cdot \vec{j} = y$.
   mood: warning
   tutor: |
     Ne confonds pas avec le déterminant $xy' - yx'$. Lui croise et soustrait : il détecte les vecteurs colinéaires. Le produit scalaire multiplie ligne par ligne et additionne : il détecte les angles droits.
 - id: bilinearite
   kind: definition
   title: Règles de calcul et normes
+  keywords: [bilinéarité, identités remarquables, formule de polarisation]
   body: |
     Le produit scalaire est **symétrique** et **bilinéaire**. Pour tous vecteurs et tout réel $k$ :
     $$\vec{u} \cdot \vec{v} = \vec{v} \cdot \vec{u}$$
     $$\vec{u} \cdot (\vec{v} + \vec{w}) = \vec{u} \cdot \vec{v} + \vec{u} \cdot \vec{w}$$
     $$(k\vec{u}) \cdot \vec{v} = k(\vec{u} \cdot \vec{v})$$
+    **Preuve.** Dans un repère orthonormé, ce sont des calculs sur les coordonnées. Pour la deuxième règle, avec $\vec{u}(x ; y)$, $\vec{v}(a ; b)$ et $\vec{w}(c ; d)$, on a bien $x(a + c) + y(b + d) = (xa + yb) + (xc + yd)$. Les deux autres se vérifient de même.
     En développant, on obtient trois identités :
     - $\lVert \vec{u} + \vec{v} \rVert^2 = \lVert \vec{u} \rVert^2 + 2\vec{u} \cdot \vec{v} + \lVert \vec{v} \rVert^2$
     - $\lVert \vec{u} - \vec{v} \rVert^2 = \lVert \vec{u} \rVert^2 - 2\vec{u} \cdot \vec{v} + \lVert \vec{v} \rVert^2$
     - $(\vec{u} + \vec{v}) \cdot (\vec{u} - \vec{v}) = \lVert \vec{u} \rVert^2 - \lVert \vec{v} \rVert^2$
     Comme $\vec{AC} - \vec{AB} = \vec{BC}$, la deuxième donne un produit scalaire à partir de trois longueurs :
     $$\vec{AB} \cdot \vec{AC} = \frac{AB^2 + AC^2 - BC^2}{2}$$
+    **Exemple.** Si $\lVert \vec{u} \rVert = 4$, $\lVert \vec{v} \rVert = 1$ et $\vec{u} \cdot \vec{v} = 3$, alors $\vec{u} \cdot (\vec{u} + 5\vec{v}) = 16 + 5 \times 3 = 31$. De même, $\lVert \vec{u} - 2\vec{v} \rVert^2 = 16 - 4 \times 3 + 4 \times 1 = 8$, donc cette norme vaut $2\sqrt{2}$.
   tutor: |
     Tu développes comme avec des nombres. Mais tu ne divises jamais par un vecteur, et un produit peut être nul sans qu'aucun des deux vecteurs le soit.
 - id: choisir
@@ -62,9 +75,9 @@
     - |
       Des coordonnées dans un repère orthonormé : calcule $xx' + yy'$.
     - |
-      Deux longueurs et un angle : ramène les vecteurs à la **même origine**, puis utilise le cosinus. Par exemple, $\vec{AB} \cdot \vec{BC} = -\vec{BA} \cdot \vec{BC}$.
+      Deux longueurs et un angle : ramène les vecteurs à la **même origine**, puis utilise le cosinus. Par exemple, $\vec{AB} \cdot \vec{BC} = -\vec{BA} \cdot \vec{BC}$. Si $BA = 2$, $BC = 5$ et $\widehat{ABC} = 60°$, cela fait $-2 \times 5 \times \frac{1}{2} = -5$.
     - |
-      Un angle droit, une hauteur : projette un vecteur sur la direction de l'autre, ou décompose avec la relation de Chasles.
+      Un angle droit, une hauteur : projette un vecteur sur la direction de l'autre, ou décompose avec la relation de Chasles. Dans un rectangle $ABCD$ où $AB = 5$ et $AD = 2$, on a $\vec{AC} = \vec{AB} + \vec{AD}$ et $\vec{DB} = \vec{AB} - \vec{AD}$, donc $\vec{AC} \cdot \vec{DB} = 25 - 4 = 21$.
     - |
       Trois longueurs : utilise les normes. Si $AB = 4$, $AC = 6$ et $BC = 8$, alors $\vec{AB} \cdot \vec{AC} = \frac{16 + 36 - 64}{2} = -6$. L'angle en $A$ est donc obtus.
   mood: thinking
@@ -73,6 +86,7 @@
 - id: orthogonalite
   kind: method
   title: Prouver que deux droites sont perpendiculaires
+  keywords: [orthogonalité, vecteurs orthogonaux]
   body: |
     $ABCD$ est un carré de côté $2$. Les points $I$ et $J$ sont les milieux de $[AB]$ et de $[BC]$. Montrons que $(AJ)$ et $(DI)$ sont perpendiculaires.
   figure: carre
@@ -85,6 +99,8 @@
       Calcule leur produit scalaire : $2 \times 1 + 1 \times (-2) = 0$.
     - |
       Conclus : « Les vecteurs $\vec{AJ}$ et $\vec{DI}$ sont orthogonaux, donc les droites $(AJ)$ et $(DI)$ sont perpendiculaires. »
+    - |
+      Avec une inconnue, tu obtiens une équation. Les vecteurs $\vec{u}(m ; 4)$ et $\vec{v}(m + 3 ; -1)$ sont orthogonaux lorsque $m^2 + 3m - 4 = 0$, soit pour $m = 1$ ou $m = -4$.
   tutor: |
     Pas de repère dans l'énoncé ? Pose le tien dans un coin de la figure. Garde la même unité sur les deux axes, même dans un rectangle.
 - id: angle
@@ -108,11 +124,13 @@
 - id: al-kashi
   kind: definition
   title: La formule d'Al-Kashi
+  keywords: [loi des cosinus, Pythagore généralisé]
   body: |
     Dans tout triangle $ABC$, en notant $a = BC$, $b = AC$ et $c = AB$ :
     $$a^2 = b^2 + c^2 - 2bc\cos\widehat{A}$$
     **Preuve.** On a $\vec{BC} = \vec{AC} - \vec{AB}$. En développant le carré scalaire, $BC^2 = AC^2 + AB^2 - 2\vec{AB} \cdot \vec{AC}$. Il reste à remplacer le produit scalaire par $bc\cos\widehat{A}$.
     La formule s'écrit de même pour les deux autres sommets.
+    Avec $b = 2$, $c = 3$ et $\widehat{A} = 120°$, le cosinus vaut $-\frac{1}{2}$ : $a^2 = 4 + 9 + 6 = 19$, donc $a = \sqrt{19}$. C'est aussi la grande diagonale d'un parallélogramme de côtés $2$ et $3$ dont les angles mesurent $60°$ et $120°$.
   figure: al-kashi
   tutor: |
     C'est Pythagore avec un terme correcteur. Angle droit : il disparaît. Angle aigu : le côté d'en face raccourcit. Angle obtus : il s'allonge.
@@ -137,6 +155,7 @@
 - id: cercle
   kind: definition
   title: Produit scalaire et cercle
+  keywords: [ensemble de points, ligne de niveau]
   body: |
     Soit $A$ et $B$ deux points distincts et $I$ le milieu de $[AB]$. Pour tout point $M$ :
     $$\vec{MA} \cdot \vec{MB} = MI^2 - \frac{AB^2}{4}$$

@@ -1,6 +1,7 @@
 - id: discriminant
   kind: definition
   title: Le discriminant
+  keywords: [delta, b² - 4ac]
   body: |
     Une **équation du second degré** est une équation qui peut s'écrire $ax^2 + bx + c = 0$, où $a$, $b$ et $c$ sont des réels, avec $a \ne 0$. Ses solutions sont les **racines** du trinôme $ax^2 + bx + c$.
     Le **discriminant** de ce trinôme est le réel noté $\Delta$, qui se lit « delta » :
@@ -14,6 +15,7 @@
 - id: solutions
   kind: definition
   title: Les solutions selon le signe du discriminant
+  keywords: [delta, racines, racine double, x1 et x2]
   body: |
     **Théorème.** Soit l'équation $ax^2 + bx + c = 0$, avec $a \ne 0$, de discriminant $\Delta$.
     **Si** $\Delta > 0$, elle a deux solutions :
@@ -24,6 +26,7 @@
     **Démonstration.** En multipliant par $4a$, non nul, on obtient l'équation équivalente $4a^2x^2 + 4abx = -4ac$. On ajoute $b^2$ aux deux membres pour faire apparaître un carré :
     $$(2ax + b)^2 = \Delta$$
     Si $\Delta < 0$, cette égalité est impossible. Si $\Delta = 0$, elle équivaut à $2ax + b = 0$. Si $\Delta > 0$, elle équivaut à $2ax + b = -\sqrt{\Delta}$ ou $2ax + b = \sqrt{\Delta}$. Il reste à isoler $x$.
+    **Exemple.** L'équation $4x^2 + mx + 1 = 0$ a pour discriminant $m^2 - 16$. Pour $m = 4$, il est nul : la seule solution est $-\frac{4}{8} = -\frac{1}{2}$. Il n'y a aucune solution lorsque $m^2 < 16$, soit pour $m \in ]-4 ; 4[$.
   mood: thinking
   tutor: |
     Tu connais déjà ces trois cas : $x^2 = 9$ a deux solutions, $x^2 = 0$ en a une et $x^2 = -9$ n'en a pas. Le discriminant joue le rôle du nombre de droite, pour toutes les équations du second degré.
@@ -71,6 +74,7 @@
 - id: raccourcis
   kind: method
   title: Factoriser sans le discriminant
+  keywords: [racine évidente, identités remarquables]
   body: |
     Avant de calculer $\Delta$, cherche une factorisation directe. Une fois le trinôme factorisé, il reste une équation produit nul.
   steps:
@@ -88,11 +92,13 @@
 - id: factoriser
   kind: definition
   title: Factoriser avec le discriminant
+  keywords: [forme factorisée]
   body: |
     **Propriété.** Soit $f(x) = ax^2 + bx + c$, avec $a \ne 0$.
     - Si $\Delta > 0$, alors $f(x) = a(x - x_1)(x - x_2)$, où $x_1$ et $x_2$ sont les racines.
     - Si $\Delta = 0$, alors $f(x) = a(x - x_0)^2$, où $x_0$ est la racine double.
     - Si $\Delta < 0$, $f(x)$ ne s'écrit pas comme un produit de facteurs du premier degré à coefficients réels.
+    **Démonstration.** En développant, on vérifie que $4a \times f(x) = (2ax + b)^2 - \Delta$. Si $\Delta \ge 0$, cette différence de deux carrés vaut $2a(x - x_1) \times 2a(x - x_2)$, avec $x_1 = x_2$ si $\Delta = 0$ ; on divise par $4a$. Si $\Delta < 0$, un facteur du premier degré donnerait une racine, or il n'y en a pas.
     **Exemple.** Pour $f(x) = 3x^2 - 5x - 2$, on a trouvé $\Delta = 49$. Les racines sont $\frac{5 - 7}{6} = -\frac{1}{3}$ et $\frac{5 + 7}{6} = 2$.
     $$f(x) = 3\left(x + \frac{1}{3}\right)(x - 2)$$
     En distribuant 3 dans la première parenthèse, $f(x) = (3x + 1)(x - 2)$.
@@ -112,6 +118,7 @@
 - id: signe
   kind: definition
   title: Signe d'un trinôme
+  keywords: [tableau de signes, signe de a]
   body: |
     **Théorème.** Soit $f(x) = ax^2 + bx + c$, avec $a \ne 0$.
     **Si** $\Delta > 0$, $f(x)$ est du signe de $a$ à l'extérieur des racines, et du signe contraire entre elles. Par exemple, pour $3x^2 - 5x - 2$ :
@@ -120,12 +127,14 @@
     **Si** $\Delta < 0$, $f(x)$ est du signe de $a$ pour tout réel $x$, et ne s'annule jamais.
     Les deux premiers cas se lisent sur la forme factorisée. Dans le dernier, $4a \times f(x) = (2ax + b)^2 - \Delta$ est strictement positif : $a$ et $f(x)$ ont donc le même signe.
     **Exemple.** Pour $x^2 + x + 3$, on a $\Delta = -11$ et $a = 1$. Donc $x^2 + x + 3 > 0$ pour tout réel $x$.
+    **Dans un quotient**, le trinôme occupe une ligne du tableau de signes. Pour $\frac{3x^2 - 5x - 2}{x - 1}$, on ajoute celle de $x - 1$, négatif avant la valeur interdite $1$. Le quotient est positif ou nul sur $\left[-\frac{1}{3} ; 1\right[$ et sur $[2 ; +\infty[$.
   mood: warning
   tutor: |
     $\Delta < 0$ ne signifie pas que le trinôme est négatif ! Cela dit seulement que la parabole ne touche pas l'axe. Vole-t-elle au-dessus ou reste-t-elle en dessous ? C'est $a$ qui répond.
 - id: inequation
   kind: method
   title: Résoudre une inéquation du second degré
+  keywords: [position relative]
   body: |
     Résolvons $-x^2 + 2x + 5 \le x - 1$. Cela revient à chercher où la parabole d'équation $y = -x^2 + 2x + 5$ est en dessous de la droite d'équation $y = x - 1$, points communs compris.
   figure: parabole-droite
@@ -147,8 +156,9 @@
 - id: se-ramener
   kind: example
   title: Se ramener au second degré
+  keywords: [équation bicarrée, changement de variable]
   body: |
-    Certaines équations cachent un trinôme. En voici deux.
+    Certaines équations cachent un trinôme. En voici trois.
   steps:
     - |
       **Avec un quotient.** L'équation $x + \frac{10}{x} = 7$ n'a de sens que pour $x \ne 0$. En multipliant par $x$, elle devient $x^2 - 7x + 10 = 0$.
@@ -158,12 +168,15 @@
       **Avec un changement d'inconnue.** Dans $x^4 + x^2 - 6 = 0$, on pose $X = x^2$. L'équation devient $X^2 + X - 6 = 0$, de solutions $-3$ et $2$.
     - |
       On revient à $x$. L'équation $x^2 = -3$ n'a pas de solution et $x^2 = 2$ en a deux : $S = \{-\sqrt{2} ; \sqrt{2}\}$.
+    - |
+      **Avec deux dénominateurs.** Une addition de 60 € est partagée entre $n$ amis. Avec deux convives de plus, chacun paierait 5 € de moins : $\frac{60}{n} - \frac{60}{n + 2} = 5$. On multiplie par $n(n + 2)$ : $120 = 5n(n + 2)$, soit $n^2 + 2n - 24 = 0$. Des racines $-6$ et $4$, on garde $n = 4$.
   mood: warning
   tutor: |
     Multiplier par $x$ convient pour une équation, si $x \ne 0$. Dans une inéquation, c'est risqué : $x$ peut être négatif. Là, mets tout au même dénominateur et fais un tableau de signes.
 - id: probleme
   kind: example
   title: Modéliser un problème
+  keywords: [mise en équation]
   body: |
     On découpe un carré de 2 cm de côté à chaque coin d'une plaque rectangulaire, puis on relève les bords pour former une boîte. La longueur de la plaque dépasse sa largeur de 3 cm. La boîte a un volume de 80 cm³. Quelles sont les dimensions de la plaque ?
   figure: plaque

@@ -1,18 +1,21 @@
 - id: variable
   kind: definition
   title: Variable aléatoire et loi
+  keywords: [loi de probabilité]
   body: |
     Une **variable aléatoire** $X$ sur un univers fini est une fonction qui associe un nombre réel à chaque issue.
     L'évènement $\{X = a\}$ réunit les issues auxquelles $X$ associe $a$. Donner la **loi** de $X$, c'est donner ses valeurs $x_1$, …, $x_r$ et les probabilités $p_i = P(X = x_i)$. La somme de ces probabilités vaut $1$.
     Cette roue a dix secteurs égaux. Si $X$ est le lot obtenu, en euros, sa loi est :
     | $x_i$ | $0$ | $2$ | $7$ |
     | $P(X = x_i)$ | $0,5$ | $0,4$ | $0,1$ |
+    Si la dernière probabilité manquait, la somme la redonnerait : $1 - 0,5 - 0,4 = 0,1$.
   figure: roue
   tutor: |
     $X$ colle une étiquette chiffrée sur chaque issue. Ici, dix secteurs, mais seulement trois étiquettes différentes : la loi a donc trois colonnes.
 - id: trouver-loi
   kind: method
   title: Déterminer une loi
+  keywords: [gain algébrique]
   body: |
     Une urne contient une boule rouge et deux bleues. On mise 2 €, puis on tire deux boules au hasard, avec remise. Chaque rouge tirée rapporte 4 €. On note $X$ le **gain algébrique** : la somme reçue moins la mise.
   figure: tirages
@@ -27,6 +30,10 @@
       | $P(X = x_i)$ | $\frac{4}{9}$ | $\frac{4}{9}$ | $\frac{1}{9}$ |
     - |
       Vérifie la somme : $\frac{4}{9} + \frac{4}{9} + \frac{1}{9} = 1$.
+    - |
+      **Si l'on s'arrête en route**, les chemins n'ont pas tous la même longueur. Tire avec remise jusqu'à la première rouge, trois fois au plus, et note $N$ le nombre de tirages. Alors $P(N = 1) = \frac{1}{3}$ et $P(N = 2) = \frac{2}{3} \times \frac{1}{3} = \frac{2}{9}$. Après deux bleues, le troisième tirage est le dernier, quelle que soit sa couleur : $P(N = 3) = \frac{4}{9}$.
+    - |
+      **Avec deux dés** équilibrés à six faces, compte parmi les 36 couples. Le plus petit résultat $Y$ vaut $5$ pour $(5 ; 5)$, $(5 ; 6)$ et $(6 ; 5)$, donc $P(Y = 5) = \frac{3}{36}$.
   mood: warning
   tutor: |
     N'oublie pas la mise ! Elle quitte ta poche même quand tu gagnes. Recevoir 4 € après en avoir payé 2, c'est ne gagner que 2 €.
@@ -45,6 +52,7 @@
 - id: esperance
   kind: definition
   title: L'espérance
+  keywords: [gain moyen, E(X)]
   body: |
     L'**espérance** de $X$ est la moyenne de ses valeurs, **pondérées** par leurs probabilités :
     $$E(X) = p_1 x_1 + p_2 x_2 + \dots + p_r x_r$$
@@ -52,6 +60,8 @@
     Pour la roue qui donne 0 €, 2 € ou 7 € :
     $$E(X) = 0,5 \times 0 + 0,4 \times 2 + 0,1 \times 7 = 1,5$$
     Elle rapporte en moyenne 1,50 € par partie, bien qu'aucun lot ne vaille 1,50 €.
+    **Si la règle change**, recalcule les valeurs et garde les probabilités. Avec des lots plafonnés à 4 €, l'espérance devient $0,4 \times 2 + 0,1 \times 4 = 1,2$.
+    **Retrouver une probabilité.** Une variable d'espérance $2$ vaut $5$ avec la probabilité $p$, et $1$ sinon. Alors $5p + (1 - p) = 2$, donc $p = 0,25$.
   mood: warning
   tutor: |
     La moyenne simple de 0, 2 et 7 donnerait 3. C'est trop beau : le 7 ne sort qu'une fois sur dix ! Les probabilités jouent le rôle des coefficients sur ton bulletin.
@@ -77,15 +87,18 @@
     - |
       Le gain algébrique est $G = X - 3$. Par linéarité, $E(G) = 2,5 - 3 = -0,5$.
     - |
-      Le jeu est défavorable : sur un grand nombre de parties, on perd en moyenne 0,50 € par partie.
+      Le jeu est défavorable : sur un grand nombre de parties, on perd en moyenne 0,50 € par partie. L'organisateur, lui, peut espérer $300 \times 0,5 = 150$ euros en 300 parties.
     - |
       Avec une mise de $m$ euros, $E(G) = 2,5 - m$. Le jeu serait équitable pour une mise de 2,50 €.
+    - |
+      On peut aussi garder la mise et changer le lot $L$ du 6 : $\frac{L}{6} + 1 - 3 = 0$ donne $L = 12$ euros.
   mood: thinking
   tutor: |
     Équitable ne veut pas dire « une chance sur deux de gagner ». Un gros lot rare peut compenser beaucoup de petites pertes.
 - id: variance
   kind: definition
   title: Variance et écart type
+  keywords: [König-Huygens, sigma, V(X)]
   body: |
     Notons $\mu = E(X)$. La **variance** de $X$ est la moyenne pondérée des carrés des écarts à $\mu$ :
     $$V(X) = p_1(x_1 - \mu)^2 + \dots + p_r(x_r - \mu)^2$$
@@ -93,6 +106,7 @@
     **Formule de König-Huygens.** En notant $E(X^2)$ la somme des $p_i x_i^2$ :
     $$V(X) = E(X^2) - E(X)^2$$
     **Preuve.** On développe $p_i(x_i - \mu)^2 = p_i x_i^2 - 2\mu p_i x_i + \mu^2 p_i$. En additionnant, on obtient $E(X^2) - 2\mu^2 + \mu^2$.
+    **Exemple.** Si $E(X) = 2$ et $E(X^2) = 13$, alors $V(X) = 13 - 4 = 9$ et $\sigma(X) = 3$. Dans l'autre sens, l'écart type et l'espérance redonnent $E(X^2) = 3^2 + 2^2 = 13$.
   tutor: |
     Gagner ou perdre 1 € à pile ou face, ou bien 100 € : même espérance nulle, mais pas le même frisson. Les écarts types, 1 € et 100 €, mesurent ce risque.
 - id: calculer-variance
@@ -115,9 +129,47 @@
   mood: warning
   tutor: |
     $E(X^2)$ n'est pas $E(X)^2$ : ici, $6,1$ contre $3,61$. Leur différence, c'est justement la variance. Si tu la trouves négative, cherche l'erreur.
+- id: programmer-indicateurs
+  kind: example
+  title: Programmer l'espérance et l'écart type
+  keywords: [algorithme, Python, variance]
+  body: |
+    Confions à Python la loi précédente. La liste `X` contient les valeurs, et la liste `P` leurs probabilités, dans le même ordre.
+  steps:
+    - |
+      Une seule boucle accumule les $p_i x_i$ dans `e` et les $p_i x_i^2$ dans `e2`. À la sortie, ces variables valent $E(X)$ et $E(X^2)$.
+    - |
+      La formule de König-Huygens donne la variance, et `sqrt` sa racine carrée.
+      ```python
+      from math import sqrt
+
+      def indicateurs(X, P):
+          e = 0
+          e2 = 0
+          for i in range(len(X)):
+              e = e + P[i] * X[i]
+              e2 = e2 + P[i] * X[i]**2
+          v = e2 - e**2
+          return [e, v, sqrt(v)]
+
+      X = [-2, 1, 3]
+      P = [0.1, 0.3, 0.6]
+      for r in indicateurs(X, P):
+          print(round(r, 2))
+      ```
+      ```output
+      1.9
+      2.49
+      1.58
+      ```
+    - |
+      On retrouve $E(X) = 1,9$ et $V(X) = 2,49$, puis $\sigma(X) \approx 1,58$ : `round(r, 2)` arrondit au centième.
+  tutor: |
+    Les deux listes sont les deux lignes de ton tableau, et `i` est le doigt qui passe de colonne en colonne. Teste toujours un programme sur un cas déjà fait à la main.
 - id: simuler
   kind: example
   title: Simuler un échantillon
+  keywords: [simulation, Python, random]
   body: |
     Un **échantillon de taille** $n$ de $X$ est la liste des valeurs obtenues en $n$ répétitions indépendantes. Ici, $X$ vaut $5$ avec la probabilité $0,2$, et $0$ sinon.
     ```python
@@ -146,12 +198,77 @@
 - id: fluctuation
   kind: diagram
   title: Comparer les moyennes à l'espérance
+  keywords: [fluctuation d'échantillonnage]
   body: |
     Chaque point est la moyenne d'un échantillon simulé de la variable précédente. Son espérance est $\mu = 1$, sa variance $5 - 1 = 4$ et son écart type $\sigma = 2$.
     Plus la taille $n$ est grande, plus les moyennes se resserrent autour de $\mu$. Pour $n$ assez grand, on observe que, dans environ 95 % des échantillons, la moyenne $m$ vérifie :
     $$|m - \mu| \le \frac{2\sigma}{\sqrt{n}}$$
-    Cette marge vaut $0,8$ pour $n = 25$ et $0,2$ pour $n = 400$.
+    Cette marge vaut $0,8$ pour $n = 25$ et $0,2$ pour $n = 400$. Dans ce dernier cas, la condition s'écrit $m \in [0,8 ; 1,2]$.
   figure: echantillons
   mood: thinking
   tutor: |
     La précision coûte cher. À cause de la racine carrée, il faut quatre fois plus de tirages pour diviser la marge par deux.
+- id: compter-echantillons
+  kind: example
+  title: Simuler de nombreux échantillons
+  keywords: [algorithme, Python, échantillonnage]
+  body: |
+    Gardons la variable d'espérance $\mu = 1$ et d'écart type $\sigma = 2$. Sur $N = 500$ échantillons de taille $n = 200$, quelle proportion vérifie $|m - \mu| \le \frac{2\sigma}{\sqrt{n}}$ ?
+  steps:
+    - |
+      La boucle intérieure simule un échantillon. La boucle extérieure recommence `N` fois, et `c` compte les moyennes assez proches de $1$. La fonction `abs` donne la valeur absolue, et `seed(1)` fixe les tirages.
+      ```python
+      from random import random, seed
+      from math import sqrt
+
+      def proportion(N, n):
+          marge = 2 * 2 / sqrt(n)
+          c = 0
+          for j in range(N):
+              s = 0
+              for i in range(n):
+                  if random() < 0.2:
+                      s = s + 5
+              if abs(s / n - 1) <= marge:
+                  c = c + 1
+          return c / N
+
+      seed(1)
+      print(proportion(500, 200))
+      ```
+      ```output
+      0.956
+      ```
+    - |
+      La proportion est proche de 95 %. Avec d'autres tirages, elle changerait un peu.
+  mood: warning
+  tutor: |
+    Ne mélange pas les deux lettres. Le petit $n$ règle la largeur de la marge. Le grand $N$ dit seulement combien de fois tu refais l'expérience.
+- id: frequence-lettres
+  kind: example
+  title: La fréquence des lettres d'un texte
+  keywords: [algorithme, Python]
+  body: |
+    On choisit une lettre au hasard dans un texte. La probabilité d'obtenir un « e » est la fréquence de cette lettre. Calculons-la pour une phrase française et pour sa traduction anglaise.
+  steps:
+    - |
+      Un texte se parcourt comme une liste. On ne garde que ses lettres grâce au test `isalpha()`, puis celles qu'on cherche.
+      ```python
+      def frequence(lettre, t):
+          L = [c for c in t if c.isalpha()]
+          B = [c for c in L if c == lettre]
+          return round(len(B) / len(L), 2)
+
+      fr = "le robot aime les nombres"
+      en = "the robot likes numbers"
+      print(frequence("e", fr))
+      print(frequence("e", en))
+      ```
+      ```output
+      0.19
+      0.15
+      ```
+    - |
+      Il y a 4 « e » sur 21 lettres en français, et 3 sur 20 en anglais. Ces échantillons sont trop petits pour comparer les deux langues : il faudrait des pages entières.
+  tutor: |
+    C'est ainsi qu'on perce un code où chaque lettre est remplacée par un symbole. Dans un long message en français, le plus fréquent cache sans doute le « e ».
