@@ -173,5 +173,7 @@
       Un carré est positif, donc $A(x) \le 50$ pour tout $x$ de $]0 ; 10[$. De plus, $A(5) = 50$.
     - |
       **Conclure.** L'aire maximale est 50 m², pour un enclos de 5 m sur 10 m.
+    - |
+      **Pour une recette**, on multiplie le prix par la quantité. À $9 - x$ euros, on vend $30 + 10x$ tartes : $R(x) = (9 - x)(30 + 10x)$. Comme $360 - R(x) = 10(x - 3)^2$, le maximum est 360 €, pour $x = 3$, soit un prix de 6 €.
   tutor: |
     Pour prouver un maximum, il te faut deux choses : un plafond que la fonction ne dépasse jamais, et un endroit où elle le touche. Ici, 60 est aussi un plafond, mais elle ne l'atteint pas.

@@ -106,6 +106,8 @@
       **Position.** La médiane vaut 10 h pour A et 12 h pour B : le modèle B tient en général plus longtemps.
     - |
       **Dispersion.** L'écart interquartile vaut $11 - 9 = 2$ h pour A et $14 - 8 = 6$ h pour B : le modèle A est plus régulier.
+    - |
+      **Proportions.** Pour A, $Q_3 = 11$ : au moins 75 % de ces batteries tiennent 11 h ou moins.
   mood: thinking
   tutor: |
     Une comparaison tient en deux phrases : où est le centre, et à quel point on s'en écarte. « Plus homogène » ne veut pas dire « meilleur ».

@@ -38,6 +38,8 @@
       Traduis la seconde avec le même vecteur : « $ABEF$ est un parallélogramme, donc $\vec{AB} = \vec{FE}$. »
     - |
       Rapproche les deux égalités et conclus : « $\vec{DC} = \vec{FE}$, donc $DCEF$ est un parallélogramme. »
+    - |
+      Pour aller plus loin, compare des normes. Si $\vec{AC}$ et $\vec{DB}$ avaient la même norme, le parallélogramme $ABCD$ aurait des diagonales de même longueur : ce serait un rectangle.
   mood: warning
   tutor: |
     C'est bien $\vec{DC}$, et non $\vec{CD}$. Quand tu fais le tour d'un parallélogramme, tu parcours deux côtés opposés en sens contraires. Un croquis de cinq secondes évite l'erreur.
