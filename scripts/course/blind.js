@@ -1,33 +1,53 @@
-// Prints a chapter's questions and exercises without their keys, then marks a second solver's answers.
+// Prints two versions of each question of a chapter without their keys, then marks a second solver's answers.
 import { createHash } from 'node:crypto';
+import { parseArgs } from 'node:util';
 import { readSoundChapter } from './readChapter.js';
+import { oddestFirst } from './versions/oddest.js';
 import { choicesOf, questionsOf } from './walk.js';
 
-const [id, ...letters] = process.argv.slice(2);
-const answers = letters.join('');
-const source = readSoundChapter(id);
 const LETTERS = 'ABCD';
+const {
+  values: options,
+  positionals: [id, ...letters],
+} = parseArgs({ allowPositionals: true, options: { read: { type: 'boolean' }, all: { type: 'boolean' } } });
+
+/** The oddest draw, and the oddest of another template or case if there is one. */
+function twoOf([oddest, ...others]) {
+  const differing = (field) => others.find(({ draw }) => draw[field] !== oddest.draw[field]);
+  return [oddest, differing('template') ?? differing('case') ?? others.at(-1)].filter(Boolean);
+}
 
 const digest = (text) => createHash('sha1').update(text).digest('hex');
-const questions = questionsOf(source).map(({ file, question }) => {
-  const shuffled = choicesOf(question).sort((a, b) => digest(question.id + a).localeCompare(digest(question.id + b)));
-  return { ...question, file, shuffled, key: LETTERS[shuffled.indexOf(question.right)] };
-});
-const withFigure = (text, figure) => (figure ? `${text}\n[figure ${figure}]` : text);
+const versions = questionsOf(readSoundChapter(id)).flatMap(({ quiz, question }) =>
+  (options.all ? oddestFirst(question) : twoOf(oddestFirst(question))).map((version) => {
+    const shuffled = choicesOf(version).sort((a, b) =>
+      digest(version.label + a).localeCompare(digest(version.label + b)),
+    );
+    return { ...version, quiz, shuffled, key: LETTERS[shuffled.indexOf(version.right)] };
+  }),
+);
 
-if (answers) {
-  const given = answers.toUpperCase().replace(/[^A-D?]/g, '');
-  const disputed = questions.filter(({ key }, index) => given[index] !== key);
-  for (const question of disputed)
-    console.log(`Disagreement on ${question.file} ${question.id}: the key is ${question.key}`);
-  console.log(`${questions.length - disputed.length} of ${questions.length} agree`);
-} else {
-  questions.forEach(({ prompt, figure, shuffled }, index) => {
-    console.log(`Q${index + 1}. ${withFigure(prompt, figure)}`);
-    console.log(`${shuffled.map((choice, rank) => `${LETTERS[rank]}) ${choice}`).join('  ')}\n`);
-  });
-  source.exercises.forEach(({ statement, figure }, index) =>
-    console.log(`E${index + 1}. ${withFigure(statement, figure)}\n`),
-  );
-  console.log(`To compare with the keys: npm run course:blind -- ${id} <one letter for each question>`);
+function mark(given) {
+  const disputed = versions.flatMap((version, index) => (given[index] === version.key ? [] : { ...version, index }));
+  for (const { index, quiz, label, key } of disputed) console.log(`Q${index + 1}, ${quiz} ${label}: the key is ${key}`);
+  console.log(`${id}: ${versions.length - disputed.length} of ${versions.length} agree`);
 }
+
+function printBlind({ prompt, figure, shuffled }, index) {
+  console.log(`Q${index + 1}. ${prompt}${figure ? `\n[figure ${figure}]` : ''}`);
+  console.log(`${shuffled.map((choice, rank) => `${LETTERS[rank]}) ${choice}`).join('  ')}\n`);
+}
+
+function printWhole({ quiz, label, prompt, right, wrong, explanation }) {
+  const mistakes = wrong.map(({ choice, mistake }) => `✗ ${choice} → ${mistake}`);
+  console.log([`# ${quiz} ${label}`, prompt, `✓ ${right} → ${explanation}`, ...mistakes, ''].join('\n'));
+}
+
+if (letters.length)
+  mark(
+    letters
+      .join('')
+      .toUpperCase()
+      .replace(/[^A-D?]/g, ''),
+  );
+else versions.forEach(options.read ? printWhole : printBlind);

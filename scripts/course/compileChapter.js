@@ -10,7 +10,8 @@ import { choicesOf, formulasOf, textsOf } from './walk.js';
 const digest = (value) => createHash('sha1').update(JSON.stringify(value)).digest();
 
 /** The file of a question's recorded `part`, prompt or explanation, in its chapter's voice folder. */
-export const clipName = (questionId, part) => `${questionId}.${part}.mp3`;
+export const clipName = (questionId, part, version = 1) =>
+  `${questionId}${version > 1 ? `.${version}` : ''}.${part}.mp3`;
 
 function compileQuestion(source, quizId, question) {
   const id = `${quizId}.${question.id}`;
@@ -66,9 +67,11 @@ export function compileChapter(source) {
   const quizzes = [
     [practiceQuizId(chapterId), source.practice],
     [chapterQuizId(chapterId), source.test],
-  ];
+  ].map(([id, quiz]) => [id, { ...quiz, questions: quiz.questions.map((each) => ({ ...each, ...each.versions[0] })) }]);
   const formulas = new Set(
-    textsOf(source).flatMap(({ field, blocks }) => (field === 'solution' ? [] : formulasOf(blocks))),
+    textsOf(source).flatMap(({ file, field, blocks }) =>
+      field === 'solution' || file.includes('.versions') ? [] : formulasOf(blocks),
+    ),
   );
   const figures = JSON.parse(readFileSync(join(source.places.figures, 'figures.json'), 'utf8'));
   return {

@@ -5,6 +5,7 @@ import { parseDocument, visit } from 'yaml';
 import { gradeOfChapter } from '../../src/config/course.js';
 import { placesOf } from './paths.js';
 import { FILE_SCHEMAS } from './schema.js';
+import { expandQuizzes } from './versions/expand.js';
 
 function syntaxProblems(document) {
   const problems = document.errors.slice(0, 3).map(({ message, linePos }) => ({
@@ -24,6 +25,7 @@ function syntaxProblems(document) {
 const describePath = (path = []) => path.map(({ key, value }) => value?.id ?? key).join(' › ');
 
 function readFile(path, schema) {
+  if (!existsSync(path) && path.endsWith('.versions.yaml')) return { output: {}, problems: [] };
   if (!existsSync(path)) return { problems: [{ item: 'file', cause: 'is missing' }] };
   const document = parseDocument(readFileSync(path, 'utf8').normalize(), { schema: 'failsafe' });
   const problems = syntaxProblems(document);
@@ -32,17 +34,23 @@ function readFile(path, schema) {
   return { output, problems: issues.map((issue) => ({ item: describePath(issue.path), cause: issue.message })) };
 }
 
-/** A chapter's five YAML files as written, or the `problems` that keep them from being read. */
+/** A chapter with its questions expanded into versions, and its `problems`. No `source` if a file cannot be read. */
 export function readChapter(id, root) {
   const places = placesOf(id, root);
-  const source = { id, grade: gradeOfChapter(id), places };
+  const files = {};
   const problems = [];
   for (const [name, schema] of Object.entries(FILE_SCHEMAS)) {
     const read = readFile(join(places.source, `${name}.yaml`), schema);
-    source[name] = read.output;
+    files[name] = read.output;
     problems.push(...read.problems.map((problem) => ({ file: `${name}.yaml`, ...problem })));
   }
-  return { source, problems };
+  if (problems.length) return { problems };
+  const { chapter, lesson, exercises } = files;
+  const { quizzes, problems: undrawn } = expandQuizzes(files, places.source);
+  return {
+    source: { id, grade: gradeOfChapter(id), places, chapter, lesson, exercises, ...quizzes },
+    problems: undrawn,
+  };
 }
 
 export const formatProblem = (id, { file, item, cause }) => `${id}/${file}: ${item}: ${cause}`;

@@ -1,22 +1,7 @@
 import * as v from 'valibot';
 import { THEMES, TOOL_IDS } from '../../src/config/course.js';
-
-// YAML is read with every scalar as text, so that « 1,5 » or « Non » stays what the author typed.
-const text = v.pipe(v.string('must be text: write it as a | block'), v.trim(), v.nonEmpty('is empty'));
-const slug = v.pipe(v.string(), v.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'must be lower-case letters, digits and hyphens'));
-const number = v.pipe(v.string(), v.decimal('must be a number, with a decimal point'), v.transform(Number));
-const flag = v.optional(
-  v.pipe(
-    v.picklist(['true', 'false']),
-    v.transform((word) => word === 'true'),
-  ),
-  'false',
-);
-const fields = (entries) =>
-  v.strictObject(entries, ({ expected, received }) => {
-    if (expected === 'never') return 'is not a known field';
-    return received === 'undefined' ? 'is missing' : `must be a map of fields, not ${received}`;
-  });
+import { fields, flag, number, slug, text } from './fields.js';
+import { TEMPLATES } from './versions/schema.js';
 
 const question = {
   id: slug,
@@ -28,6 +13,7 @@ const question = {
   explanation: text,
   check: v.optional(v.unknown()),
   unchecked: v.optional(text),
+  retired: v.optional(v.array(number), []),
 };
 
 export const FILE_SCHEMAS = {
@@ -68,4 +54,6 @@ export const FILE_SCHEMAS = {
     calculator: flag,
     questions: v.array(fields({ ...question, points: v.pipe(number, v.minValue(0.5), v.multipleOf(0.5)) })),
   }),
+  'practice.versions': TEMPLATES,
+  'test.versions': TEMPLATES,
 };

@@ -4,10 +4,26 @@ export const choicesOf = (question) => [question.right, ...question.wrong.map(({
 
 export const questionsOf = (source) =>
   ['practice', 'test'].flatMap((quiz) =>
-    source[quiz].questions.map((question) => ({ file: `${quiz}.yaml`, question })),
+    source[quiz].questions.map((question) => ({ quiz, file: `${quiz}.yaml`, question })),
   );
 
-/** Every section, exercise and question, with its file and its texts by field. */
+/** Every version of every question, with the file in which it is written. */
+export const versionsOf = (source) =>
+  questionsOf(source).flatMap(({ quiz, file, question }) =>
+    question.versions.map((version) => ({
+      quiz,
+      file: version.version === 1 ? file : `${quiz}.versions.yaml`,
+      question,
+      version,
+    })),
+  );
+
+export const drawableOf = (question) => question.versions.filter(({ retired }) => !retired);
+
+/** Whether the prompts and explanations of a quiz, `practice` or `test`, are recorded. */
+export const isHeard = (source, quiz) => source.grade.hasAudio && quiz === 'practice';
+
+/** Every section, exercise and version of a question, with its file and its texts by field. */
 export const entriesOf = (source) => [
   ...source.lesson.map((entry) => ({
     file: 'lesson.yaml',
@@ -19,14 +35,14 @@ export const entriesOf = (source) => [
     entry,
     texts: { statement: [entry.statement], hint: [entry.hint], answer: [entry.answer], solution: [entry.solution] },
   })),
-  ...questionsOf(source).map(({ file, question }) => ({
+  ...versionsOf(source).map(({ file, question, version }) => ({
     file,
-    entry: question,
+    entry: { ...version, id: question.id },
     texts: {
-      prompt: [question.prompt],
-      choice: choicesOf(question),
-      mistake: question.wrong.map(({ mistake }) => mistake),
-      explanation: [question.explanation],
+      prompt: [version.prompt],
+      choice: choicesOf(version),
+      mistake: version.wrong.map(({ mistake }) => mistake),
+      explanation: [version.explanation],
     },
   })),
 ];
@@ -41,7 +57,13 @@ const essentialsOf = ({ chapter }) => ({
 export const textsOf = (source) =>
   [essentialsOf(source), ...entriesOf(source)].flatMap(({ file, entry, texts }) =>
     Object.entries(texts).flatMap(([field, list]) =>
-      list.map((text) => ({ file, item: `${entry.id} › ${field}`, field, text, blocks: parseMarkup(text) })),
+      list.map((text) => ({
+        file,
+        item: `${entry.label ?? entry.id} › ${field}`,
+        field,
+        text,
+        blocks: parseMarkup(text),
+      })),
     ),
   );
 
@@ -53,8 +75,14 @@ export const proseOf = (blocks) => valuesOf(blocks, 'text').join(' ');
 
 /** The figures that a chapter shows, each with the place that names it. */
 export const figureUsesOf = (source) => [
-  ...entriesOf(source).flatMap(({ file, entry }) => (entry.figure ? { file, item: entry.id, name: entry.figure } : [])),
+  ...entriesOf(source).flatMap(({ file, entry }) =>
+    entry.figure ? { file, item: entry.label ?? entry.id, name: entry.figure } : [],
+  ),
   ...textsOf(source).flatMap(({ file, item, blocks }) =>
     blocks.flatMap(({ kind, name }) => (kind === 'figure' ? { file, item, name } : [])),
   ),
 ];
+
+/** The figures drawn from a version's values: `{ figure, name, values }`, where `name` is a function of figures.js. */
+export const drawingsOf = (source) =>
+  versionsOf(source).flatMap(({ version: { figure, drawing } }) => (drawing ? { figure, ...drawing } : []));

@@ -2,6 +2,8 @@
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { ROOT } from '../course/paths.js';
+import { readSoundChapter } from '../course/readChapter.js';
+import { drawingsOf } from '../course/walk.js';
 import { drawChapter, imagesDir } from './chapter.js';
 import { writeContactSheet, writeImages } from './images.js';
 
@@ -26,7 +28,8 @@ function fail(message) {
 
 async function renderChapter(id, chapterDir) {
   const source = relative(ROOT, join(chapterDir, 'figures.js'));
-  const chapter = await drawChapter(chapterDir);
+  const drawings = drawingsOf(readSoundChapter(id));
+  const chapter = await drawChapter(chapterDir, drawings);
   chapter.problems.forEach(({ item, cause }) => fail(`${source}: ${item}: ${cause}`));
   if (!chapter.loaded) return;
   if (!chapter.names.length) {
@@ -38,10 +41,17 @@ async function renderChapter(id, chapterDir) {
     warnings.forEach((warning) => console.warn(`warning: ${source}: ${name}: ${warning}`)),
   );
   const redrawn = await writeImages(imagesDir(id), chapter);
-  if (!chapter.figures.size) return;
-  const sheet = join(ROOT, '.cache', 'figures', `${id}.png`);
-  await writeContactSheet(sheet, imagesDir(id), chapter.figures);
-  console.log(`${id}: ${chapter.figures.size} figures, ${redrawn} redrawn. Contact sheet: ${sheet}`);
+  console.log(`${id}: ${chapter.figures.size} figures, ${redrawn} redrawn`);
+  const sheetOf = (name) => (drawings.some(({ figure }) => figure === name) ? `${id}.versions.png` : `${id}.png`);
+  for (const sheet of new Set([...chapter.figures.keys()].map(sheetOf))) {
+    const file = join(ROOT, '.cache', 'figures', sheet);
+    await writeContactSheet(
+      file,
+      imagesDir(id),
+      new Map([...chapter.figures].filter(([name]) => sheetOf(name) === sheet)),
+    );
+    console.log(`Contact sheet: ${file}`);
+  }
 }
 
 const chapters = findChapters();

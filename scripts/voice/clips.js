@@ -5,6 +5,7 @@ import { typeset } from '../../src/domain/maths/typeset.js';
 import { parseMarkup } from '../../src/domain/text/markup.js';
 import { speakSpans } from '../../src/domain/text/spokenText.js';
 import { clipName } from '../course/compileChapter.js';
+import { isHeard, versionsOf } from '../course/walk.js';
 
 // The course check imports this file, so it must need none of the voice's packages.
 
@@ -21,13 +22,15 @@ const speakMarkup = (text) =>
 
 /** The clips that a chapter needs. `speak` gives a clip's words, and throws on a formula that cannot be said. */
 export const clipsOf = (source) =>
-  (source.grade.hasAudio ? source.practice.questions : []).flatMap((question) =>
-    PARTS.map((part) => ({
-      name: clipName(question.id, part),
-      item: `${question.id} › ${part}`,
-      speak: () => speakMarkup(question[part]),
-    })),
-  );
+  versionsOf(source)
+    .filter(({ quiz, version }) => isHeard(source, quiz) && !version.retired)
+    .flatMap(({ question, version }) =>
+      PARTS.map((part) => ({
+        name: clipName(question.id, part, version.version),
+        item: `${version.label} › ${part}`,
+        speak: () => speakMarkup(version[part]),
+      })),
+    );
 
 export const recordedNames = (folder) =>
   existsSync(folder) ? readdirSync(folder).filter((name) => name.endsWith('.mp3')) : [];

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import test from 'node:test';
 import { escapeUTF8 } from 'entities';
 import { PUBLIC } from '../../scripts/course/paths.js';
-import { releasedIds } from '../../scripts/course/releasedIds.js';
+import { releasedIds } from '../../scripts/course/released.js';
 import { GRADES } from '../../src/config/course.js';
 import { parseMarkup, spansOf } from '../../src/domain/text/markup.js';
 import { generated } from '../support/generated.js';

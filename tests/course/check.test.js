@@ -17,7 +17,7 @@ async function problemsAfter(spoil) {
   writeFileSync(join(root, 'package.json'), '{"type":"module"}');
   for (const [kind, folder] of Object.entries(placesOf(ID))) cpSync(folder, places[kind], { recursive: true });
   spoil(places);
-  const { problems } = await checkChapter(ID, root);
+  const { problems } = await checkChapter(ID, { root });
   rmSync(root, { recursive: true });
   return problems.map((problem) => formatProblem(ID, problem)).join('\n');
 }

@@ -1,10 +1,14 @@
 import { runCheck } from './check.js';
 import { isComputable, readChoice } from './choice.js';
+import { emptyClaim, followsTheKey } from './circular.js';
 import { Unreadable } from './errors.js';
 import { FORMS } from './forms.js';
 import { areTwins } from './twins.js';
 
 const NEEDS_READING = ['statement', 'claims', 'test', 'equation'];
+
+/** How many checks Compute Engine has worked out again so far. */
+export const secondOpinions = { count: 0 };
 
 function verdictOn(choice, { kind, judge, options: { form } }) {
   try {
@@ -43,7 +47,18 @@ function faultsOf(choices, check) {
     const readings = choices.map((choice, index) => `"${choice.text}" as ${verdicts[index].read}`).join('; ');
     return [`${faults.join(', and ')}. Computed: ${check.computed}. Read: ${readings}.${hintFor(choices, check)}`];
   }
-  return check.restates ? ['the check only restates the answer: write it from the data of the statement'] : [];
+  return [];
+}
+
+/** The faults of a check that agrees with the key: it cannot fail, or Compute Engine works it out otherwise. */
+async function doubtsAbout(field, check, context) {
+  const claim = emptyClaim(field, context);
+  if (claim) return [`the claim "${claim}" holds none of the data of the statement`];
+  if (check.restates || (await followsTheKey(field, context)))
+    return ['the check only restates the answer: write it from the data of the statement'];
+  const opinion = check.opinion?.();
+  if (opinion) secondOpinions.count += 1;
+  return opinion && opinion !== 'agrees' ? [`Compute Engine disagrees with the check: ${opinion}`] : [];
 }
 
 function faultsWithoutCheck(choices, unchecked) {
@@ -62,7 +77,9 @@ export async function checkAnswerKey({ prompt = '', right, wrong, check, uncheck
   const choices = [right, ...wrong].map(readChoice);
   if (check === undefined || check === null || check === '') return faultsWithoutCheck(choices, unchecked);
   try {
-    return faultsOf(choices, await runCheck(check, { prompt, choices }));
+    const computed = await runCheck(check, { prompt, choices });
+    const faults = faultsOf(choices, computed);
+    return faults.length ? faults : await doubtsAbout(check, computed, { prompt, choices });
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error;
     return [`the check is unreadable: ${error.message}`];

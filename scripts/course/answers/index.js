@@ -1,3 +1,4 @@
-export { checkAnswerKey } from './answer-key.js';
+export { checkAnswerKey, secondOpinions } from './answer-key.js';
 export { checkEqualities } from './equalities.js';
 export { checkListing } from './listing.js';
+export { haveOneValue, numberOf } from './twins.js';

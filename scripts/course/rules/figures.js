@@ -1,8 +1,8 @@
 import { auditFigures } from '../../figures/audit.js';
-import { figureUsesOf } from '../walk.js';
+import { drawingsOf, figureUsesOf } from '../walk.js';
 
 export async function* figuresAreDrawnAndUsed(source) {
-  const { names, problems } = await auditFigures(source.places.source, source.id, source.places.figures);
+  const { names, problems } = await auditFigures(source.places, drawingsOf(source));
   yield* problems.map((problem) => ({ file: 'figures.js', ...problem }));
 
   const uses = figureUsesOf(source);

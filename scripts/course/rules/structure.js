@@ -1,5 +1,5 @@
 import { CHAPTER_QUIZ } from '../../../src/config/course.js';
-import { idsOf, releasedIds } from '../releasedIds.js';
+import { idsOf, releasedIds } from '../released.js';
 import { entriesOf, questionsOf } from '../walk.js';
 
 const AT_LEAST = { definition: 1, method: 2, example: 2, diagram: 1 };
@@ -42,6 +42,7 @@ export function* quizzesHaveTheirSize({ practice, test }) {
 export function* idsAreUnique(source) {
   const seen = new Set();
   for (const { file, entry } of entriesOf(source)) {
+    if (entry.version > 1) continue;
     if (seen.has(file + entry.id)) yield { file, item: entry.id, cause: 'this id is used twice' };
     seen.add(file + entry.id);
   }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import opentype from 'opentype.js';
 import { typeset } from '../../../src/domain/maths/typeset.js';
 import { ROOT } from '../paths.js';
-import { formulasOf, proseOf, textsOf } from '../walk.js';
+import { formulasOf, isHeard, proseOf, textsOf } from '../walk.js';
 
 const font = opentype.parse(
   new Uint8Array(readFileSync(join(ROOT, 'node_modules/@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf')))
@@ -54,8 +54,11 @@ export function* proseIsClean(source) {
 }
 
 export function* formulasAreDrawnAndSaid(source) {
+  const seen = new Set();
   for (const { file, item, blocks } of textsOf(source)) {
     for (const latex of formulasOf(blocks)) {
+      if (seen.has(latex)) continue;
+      seen.add(latex);
       for (const cause of faultsIn(latex, FORMULA_FAULTS)) yield { file, item, cause };
       try {
         typeset(latex);
@@ -68,9 +71,9 @@ export function* formulasAreDrawnAndSaid(source) {
 
 export function* blocksSuitTheirPlace(source) {
   for (const { file, item, field, blocks } of textsOf(source)) {
-    const isHeard = source.grade.hasAudio && file === 'practice.yaml' && /prompt|explanation/.test(field);
+    const isSaid = isHeard(source, file.split('.')[0]) && /prompt|explanation/.test(field);
     for (const { kind, rows } of blocks) {
-      if (isHeard && /table|listing/.test(kind))
+      if (isSaid && /table|listing/.test(kind))
         yield { file, item, cause: `a ${kind} cannot be read aloud: draw it as a figure` };
       if (field === 'choice' && /table|figure/.test(kind))
         yield { file, item, cause: `a choice cannot hold a ${kind}` };

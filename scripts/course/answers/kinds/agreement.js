@@ -1,4 +1,4 @@
-// What the kinds of check share. A kind takes (source, context) and returns { computed, judge, restates }:
+// What the kinds of check share. A kind takes (source, context) and returns { computed, judge, restates, opinion }:
 // `computed` says what it found, and `judge(choice)` gives { agrees, read }, with how the choice was read.
 import { isCompound, scaleOf, valueTreeOf } from '../choice.js';
 import { evaluate } from '../maths/evaluate.js';

@@ -6,6 +6,7 @@ import { parse, tidyCheck } from '../maths/parse.js';
 import { REALS, difference, finiteSet, intersection, interval, isSet, sameSet, showSet, union } from '../maths/sets.js';
 import { solve as solutionsOf } from '../maths/solve.js';
 import { isCondition, lettersOf } from '../maths/tree.js';
+import { opinionOnSolutions } from '../secondOpinion.js';
 import { copiesChoice, roundedFor, sameWriting } from './agreement.js';
 
 const NONE = /aucun|pas de (solution|racine)|impossible|ensemble vide/i;
@@ -55,6 +56,7 @@ export function solve(source, context) {
 
   return {
     computed: showSet(solutions),
+    opinion: () => opinionOnSolutions(condition, solutions, domain),
     restates: isSolved || choices[0].main.some((item) => sameWriting(item.latex, latex)),
     judge(choice) {
       const reading = readings.get(choice) ?? readSet(choice, context);

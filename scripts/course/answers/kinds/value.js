@@ -5,6 +5,7 @@ import { parse, tidyCheck } from '../maths/parse.js';
 import { alwaysHolds } from '../maths/sampling.js';
 import { isCondition, lettersOf } from '../maths/tree.js';
 import { isDefined, showValue } from '../maths/values.js';
+import { opinionOnValue } from '../secondOpinion.js';
 import { NO_NUMBER, copiesChoice, judgeValue } from './agreement.js';
 
 function expression(tree, context) {
@@ -38,6 +39,7 @@ export function value(source, context) {
     .find(([name]) => name.trim() === latex);
   return {
     ...(lettersOf(tree).length ? expression(tree, context) : constant(tree, context)),
+    opinion: () => opinionOnValue(tree, context.domain),
     restates: copiesChoice(definition?.[1] ?? latex, context.choices[0], context),
   };
 }

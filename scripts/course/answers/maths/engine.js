@@ -1,5 +1,6 @@
 // The only door to Compute Engine.
 import { ComputeEngine, compile } from '@cortex-js/compute-engine';
+import memoize from 'memoize';
 import { Unreadable } from '../errors.js';
 import { isLetter, mapOperands, operandsOf, resolveSigns } from './tree.js';
 
@@ -37,7 +38,7 @@ function realOf(compute) {
 }
 
 /** LaTeX to MathJSON as written, with nothing simplified. */
-export const parseRaw = (latex) => engine.parse(latex, { form: 'raw' }).json;
+export const parseRaw = memoize((latex) => engine.parse(latex, { form: 'raw' }).json);
 
 const operations = new Map();
 
@@ -72,6 +73,12 @@ export function precisely(tree) {
   } finally {
     engine.precision = usual;
   }
+}
+
+/** The real roots that the engine's own solver finds for an equation. It may miss some, or find none. */
+export function rootsByEngine(equation, letter) {
+  const roots = engine.box(toEngine(equation)).solve(PREFIX + letter) ?? [];
+  return roots.map((root) => realOf(() => root.N())).filter(Number.isFinite);
 }
 
 export function derivative(tree, letter) {
