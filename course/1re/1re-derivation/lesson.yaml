@@ -16,6 +16,7 @@
     En haut, la courbe de la fonction carré et trois tangentes : aux abscisses $-1$, $0$ et $1$, leurs pentes valent $-2$, $0$ et $2$.
     En bas, on reporte chaque pente **en ordonnée**, à la même abscisse. On obtient la courbe de $f'$ : ici, la droite d'équation $y = 2x$.
     Le nombre $f'(a)$ se lit donc de deux façons : comme une **pente** sur la courbe de $f$, ou comme une **ordonnée** sur la courbe de $f'$.
+    Ainsi, on lit $f(1) = 1$ en haut et $f'(1) = 2$ en bas : la tangente à l'abscisse $1$ a pour équation $y = 2(x - 1) + 1$.
   figure: carre-et-derivee
   mood: thinking
   tutor: |
@@ -23,8 +24,9 @@
 - id: usuelles
   kind: definition
   title: Dérivées des fonctions de référence
+  keywords: [tableau des dérivées, dérivées usuelles, formules de dérivation]
   body: |
-    Dans ce tableau, $k$, $m$ et $p$ sont des réels fixés. La dernière colonne indique où la fonction est dérivable.
+    Dans ce tableau, $k$, $m$ et $p$ sont des réels fixés. La dernière colonne indique où la fonction est dérivable. Les résultats sont démontrés pour le carré et l'inverse, admis pour les autres.
     | $f(x)$ | $f'(x)$ | Pour |
     | $k$ | $0$ | $x \in \R$ |
     | $mx + p$ | $m$ | $x \in \R$ |
@@ -35,6 +37,7 @@
     **Démonstration pour la fonction inverse.** Soit $a \ne 0$, et $h \ne 0$ assez proche de $0$ pour que $a + h \ne 0$.
     $$\frac{1}{a + h} - \frac{1}{a} = \frac{-h}{a(a + h)}$$
     Le taux de variation vaut donc $\frac{-1}{a(a + h)}$. Il tend vers $-\frac{1}{a^2}$ quand $h$ tend vers $0$.
+    **Exemple.** Pour $f(x) = \sqrt{x}$, le tableau donne $f'(16) = \frac{1}{2\sqrt{16}} = \frac{1}{8}$.
   mood: warning
   tutor: |
     La dérivée de $\frac{1}{x}$ n'est pas $\frac{1}{x^2}$. Pense à l'hyperbole : ses deux branches descendent, donc toutes ses tangentes ont une pente négative. Le signe moins est obligatoire.
@@ -53,8 +56,9 @@
 - id: somme
   kind: method
   title: Dériver une somme terme à terme
+  keywords: [dérivée d'un polynôme]
   body: |
-    **Propriété.** Si $u$ et $v$ sont dérivables sur un intervalle $I$ et si $k$ est un réel, alors $u + v$ et $ku$ sont dérivables sur $I$, et :
+    **Propriété (admise).** Si $u$ et $v$ sont dérivables sur un intervalle $I$ et si $k$ est un réel, alors $u + v$ et $ku$ sont dérivables sur $I$, et :
     $$(u + v)' = u' + v'$$
     $$(ku)' = ku'$$
     En particulier, toute fonction polynôme est dérivable sur $\R$.
@@ -74,6 +78,7 @@
 - id: produit
   kind: definition
   title: Dérivée d'un produit
+  keywords: [uv, u fois v]
   body: |
     **Propriété.** Si $u$ et $v$ sont dérivables sur un intervalle $I$, alors $uv$ est dérivable sur $I$, et :
     $$(uv)' = u'v + uv'$$
@@ -105,15 +110,16 @@
       $$f'(x) = \frac{6x - 6}{2\sqrt{x}}$$
       Ainsi, $f'(x) = \frac{3(x - 1)}{\sqrt{x}}$ pour tout $x > 0$.
   tutor: |
-    Comme en cuisine, je prépare mes quatre ingrédients avant de commencer : $u$, $v$, $u'$ et $v'$, écrits en carré sur le brouillon. Il ne reste qu'à multiplier en croix et à additionner.
+    Comme en cuisine, je prépare mes quatre ingrédients avant de commencer : $u$, $v$, $u'$ et $v'$, écrits en carré sur le brouillon. Il ne reste qu'à multiplier en diagonale et à additionner.
 - id: inverse
   kind: definition
   title: Dérivée d'un inverse et d'un quotient
+  keywords: [u sur v]
   body: |
     **Propriété.** Soit $u$ et $v$ deux fonctions dérivables sur un intervalle $I$. Si $v$ **ne s'annule pas** sur $I$, alors $\frac{1}{v}$ et $\frac{u}{v}$ sont dérivables sur $I$, et :
     $$\left(\frac{1}{v}\right)' = -\frac{v'}{v^2}$$
     $$\left(\frac{u}{v}\right)' = \frac{u'v - uv'}{v^2}$$
-    La seconde formule se déduit de la première en dérivant le produit $u \times \frac{1}{v}$.
+    La première formule est admise. La seconde s'en déduit en dérivant le produit $u \times \frac{1}{v}$.
     **Exemple.** Soit $f(x) = \frac{1}{x^2 + 5}$. La fonction $v : x \mapsto x^2 + 5$ est dérivable sur $\R$ et ne s'y annule pas. Comme $v'(x) = 2x$ :
     $$f'(x) = -\frac{2x}{(x^2 + 5)^2}$$
   mood: warning
@@ -137,17 +143,21 @@
     - |
       Réduis et divise par $v^2$, sans développer ce carré.
       $$f'(x) = \frac{2x^2 - 8x - 2}{(2x - 4)^2}$$
+    - |
+      La formule sert aussi avec de simples valeurs, données ou lues sur un graphique. Si deux autres fonctions vérifient $u(3) = 4$, $u'(3) = 5$, $v(3) = 2$ et $v'(3) = 1$ :
+      $$\left(\frac{u}{v}\right)'(3) = \frac{5 \times 2 - 4 \times 1}{2^2} = 1,5$$
   tutor: |
     Laisse le dénominateur dans son emballage. Sous forme de carré, on voit tout de suite qu'il est positif. Cela te servira quand il faudra étudier le signe de $f'$.
 - id: non-derivable
   kind: diagram
   title: Deux fonctions non dérivables en 0
+  keywords: [valeur absolue, racine carrée, dérivabilité, point anguleux]
   body: |
     **La racine carrée** est définie en $0$. Pour $h > 0$, son taux de variation entre $0$ et $h$ vaut :
     $$\frac{\sqrt{h}}{h} = \frac{1}{\sqrt{h}}$$
     Il vaut $10$ pour $h = 0,01$ et $100$ pour $h = 0,0001$. Il devient aussi grand que l'on veut et ne tend vers aucun réel : la fonction n'est pas dérivable en $0$. Sa courbe a une tangente verticale à l'origine.
     **La valeur absolue** a pour taux $\frac{|h|}{h}$ entre $0$ et $h$. Il vaut $1$ si $h > 0$ et $-1$ si $h < 0$ : il n'a pas de limite en $0$. La fonction n'est pas dérivable en $0$, où sa courbe forme un angle. Ailleurs, sa dérivée vaut $-1$ sur $]-\infty ; 0[$ et $1$ sur $]0 ; +\infty[$.
-    Les formules du produit et du quotient ne disent rien là où un facteur n'est pas dérivable. En un tel réel, on revient au taux de variation.
+    Les formules du produit et du quotient ne disent rien là où un facteur n'est pas dérivable. En un tel réel, on revient au taux de variation. Pour $f(x) = 5x\sqrt{x}$, le taux entre $0$ et $h > 0$ vaut $5\sqrt{h}$, qui tend vers $0$ : $f$ est dérivable en $0$ et $f'(0) = 0$.
   figure: racine-et-absolue
   mood: thinking
   tutor: |
@@ -155,6 +165,7 @@
 - id: tangentes
   kind: example
   title: Chercher des tangentes avec la dérivée
+  keywords: [tangente horizontale, tangente parallèle à une droite]
   body: |
     Soit $f(x) = x^3 - 3x + 1$. Cette fonction polynôme est dérivable sur $\R$, et $f'(x) = 3x^2 - 3$.
   figure: tangentes-cubique
@@ -167,3 +178,17 @@
       **Tangentes parallèles à la droite d'équation** $y = 9x$. On résout $f'(x) = 9$, soit $x^2 = 4$. Elles se trouvent aux abscisses $-2$ et $2$.
   tutor: |
     La dérivée fonctionne dans les deux sens. On te donne l'endroit : tu calcules une image par $f'$. On te donne la pente : tu résous une équation pour retrouver l'endroit.
+- id: coefficients
+  kind: example
+  title: Retrouver des coefficients avec une tangente
+  body: |
+    Soit $f(x) = ax^3 + bx$. Sa tangente à l'abscisse $1$ a pour équation $y = 7x - 4$. Cherchons les réels $a$ et $b$.
+  steps:
+    - |
+      Le point de contact est sur la tangente : $f(1) = 7 - 4 = 3$. Donc $a + b = 3$.
+    - |
+      La pente donne $f'(1) = 7$. Comme $f'(x) = 3ax^2 + b$, on a $3a + b = 7$.
+    - |
+      Par soustraction, $2a = 4$. Ainsi $a = 2$ et $b = 1$.
+  tutor: |
+    Une tangente te livre deux indices : un point et une pente. C'est juste ce qu'il faut pour démasquer deux inconnues.

@@ -1,6 +1,7 @@
 - id: definition
   kind: definition
   title: Une fonction égale à sa dérivée
+  keywords: [exp, nombre e]
   body: |
     **Théorème (admis).** Il existe une unique fonction $f$ dérivable sur $\R$ telle que $f' = f$ et $f(0) = 1$.
     On l'appelle **fonction exponentielle** et on la note $\exp$. Pour tout réel $x$ :
@@ -13,6 +14,7 @@
 - id: regles
   kind: definition
   title: Règles de calcul
+  keywords: [propriétés algébriques, relation fonctionnelle]
   body: |
     On admet que $\exp(a + b) = \exp(a) \times \exp(b)$ pour tous réels $a$ et $b$. C'est la règle des puissances : on note donc $\exp(x) = \e^x$, avec $\e^0 = 1$ et $\e^1 = \e$.
     Pour tous réels $a$ et $b$ et tout entier relatif $n$ :
@@ -20,7 +22,7 @@
     $$\e^{-a} = \frac{1}{\e^a}$$
     $$\e^{a-b} = \frac{\e^a}{\e^b}$$
     $$(\e^a)^n = \e^{na}$$
-    **Démonstration de la deuxième.** On a $\e^a \times \e^{-a} = \e^0 = 1$. Donc $\e^a$ n'est pas nul, et son inverse est $\e^{-a}$.
+    **Démonstration de la deuxième.** On a $\e^a \times \e^{-a} = \e^0 = 1$. Donc $\e^a$ n'est pas nul, et son inverse est $\e^{-a}$. La troisième en découle, car $\e^{a-b} = \e^a \times \e^{-b}$. La quatrième est admise.
   mood: warning
   tutor: |
     L'exponentielle change les sommes en produits. Tu as envie d'écrire $\e^a + \e^b$ à la place de $\e^{a+b}$ ? Essaie avec deux zéros : tu obtiens $2$ d'un côté et $1$ de l'autre.
@@ -38,6 +40,9 @@
     - |
       L'expression $B$ est une différence : aucune règle ne permet de regrouper les exposants. Mais $\e^{2x} = \e^x \times \e^x$ fait apparaître un facteur commun.
       $$B = \e^x(\e^x - 5)$$
+    - |
+      Pour développer, les identités remarquables s'appliquent, avec $(\e^x)^2 = \e^{2x}$.
+      $$(\e^x - 3)^2 = \e^{2x} - 6\e^x + 9$$
   tutor: |
     Remplace $\e$ par $10$ dans ta tête : tu connais déjà toutes ces règles depuis le collège. Et quand $\e$ est tout seul, son exposant caché est $1$.
 - id: signe
@@ -70,9 +75,27 @@
       Si un membre est négatif ou nul, utilise plutôt le signe : $\e^x = -2$ n'a aucune solution, et $\e^x > -2$ est vraie pour tout réel $x$.
   tutor: |
     L'exponentielle respecte la file d'attente : personne ne double personne. Les exposants sont donc rangés dans le même ordre que leurs images.
+- id: se-ramener
+  kind: example
+  title: Se ramener à un trinôme ou à un produit
+  keywords: [changement de variable]
+  body: |
+    Résolvons dans $\R$ l'équation $\e^{2x} + 4\e^x - 5 = 0$, puis l'inéquation $(x - 2)(\e^x - 1) \le 0$.
+  steps:
+    - |
+      On pose $X = \e^x$. L'équation devient $X^2 + 4X - 5 = 0$, de solutions $1$ et $-5$.
+    - |
+      On revient à $x$ : $\e^x = 1$ donne $x = 0$, et $\e^x = -5$ est impossible. La seule solution est $0$.
+    - |
+      Dans l'inéquation, $x - 2 > 0$ équivaut à $x > 2$, et $\e^x - 1 > 0$ équivaut à $\e^x > \e^0$, soit $x > 0$.
+    - |
+      Les facteurs sont de signes contraires entre $0$ et $2$, et le produit s'annule en ces deux réels. Donc $S = [0 ; 2]$.
+  tutor: |
+    Le grand $X$ n'est qu'un déguisement. Pense à le retirer à la fin : l'énoncé demande le petit $x$.
 - id: derivee
   kind: definition
   title: Dériver avec un coefficient dans l'exposant
+  keywords: [dérivée de l'exponentielle]
   body: |
     Soit $a$ un réel. La fonction définie par $f(t) = \e^{at}$ est dérivable sur $\R$, et :
     $$f'(t) = a\e^{at}$$
@@ -92,6 +115,7 @@
     - Si $a > 0$, la fonction $t \mapsto \e^{at}$ est strictement **croissante** sur $\R$.
     - Si $a < 0$, elle est strictement **décroissante** sur $\R$.
     Toutes ces courbes sont au-dessus de l'axe des abscisses et passent par le point $(0 ; 1)$, où leur tangente a pour coefficient directeur $a$. Deux valeurs opposées de $a$ donnent des courbes symétriques par rapport à l'axe des ordonnées.
+    Pour $f(t) = C\e^{at}$, on a $f(0) = C$ et $f'(0) = aC$. Si une telle courbe passe par $(0 ; 5)$ avec une tangente de pente $-10$, alors $C = 5$ et $a = -2$.
   figure: famille
   tutor: |
     Pour un croquis, je place le point de hauteur $1$ sur l'axe vertical. Le signe de $a$ me dit si je monte ou si je descends. Plus $a$ est loin de zéro, plus le départ est raide.
@@ -112,6 +136,9 @@
     - |
       Dresse le tableau. Le minimum est $f(2) = -\e^2$ : garde cette valeur exacte.
       ![](tableau-produit)
+    - |
+      Fais de même pour un quotient. Avec $g(x) = \frac{\e^{2x}}{x + 1}$ sur $]-1 ; +\infty[$, le numérateur de la dérivée est $2\e^{2x}(x + 1) - \e^{2x}$.
+      $$g'(x) = \frac{(2x + 1)\e^{2x}}{(x + 1)^2}$$
   tutor: |
     Une fois en facteur, l'exponentielle ne pèse plus sur le signe : elle vote toujours plus. C'est l'autre facteur qui décide.
 - id: suites
@@ -120,6 +147,7 @@
   body: |
     Soit $a$ un réel. La suite définie sur $\N$ par $u_n = \e^{na}$ est **géométrique**, de premier terme $1$ et de raison $\e^a$.
     **Démonstration.** Pour tout $n$, $u_{n+1} = \e^{na + a} = \e^a \times u_n$.
+    La formule des sommes géométriques s'applique si $a \ne 0$. Par exemple, $1 + \e^3 + \e^6 + \e^9 = \frac{1 - \e^{12}}{1 - \e^3}$.
     Une grandeur modélisée par $f(t) = C\e^{at}$, avec $C > 0$, vaut $C$ à l'instant $0$. Elle est **multipliée par** $\e^a$ à chaque unité de temps. Sa vitesse d'évolution est proportionnelle à sa valeur : $f'(t) = af(t)$.
     Ci-dessous, les points représentent la suite de terme général $\e^{0,4n}$.
   figure: suite-et-courbe
@@ -142,3 +170,41 @@
       Comme $m(t + 5) = m(t) \times \e^{-0,7}$, elle est à peu près divisée par deux toutes les 5 heures. Il en reste environ 20 mg après 10 heures.
   tutor: |
     Perdre la moitié deux fois, ce n'est pas tout perdre : il reste un quart. Dans ce modèle, des durées égales donnent des pourcentages égaux.
+- id: euler
+  kind: example
+  title: Approcher l'exponentielle par la méthode d'Euler
+  keywords: [Python, algorithme, valeur approchée de e]
+  body: |
+    Construisons des valeurs approchées de l'exponentielle avec sa seule définition : $f' = f$ et $f(0) = 1$.
+  steps:
+    - |
+      Pour un petit pas $h$, $f(a + h) \approx f(a) + hf'(a)$. Comme $f' = f$, avancer d'un pas revient à peu près à multiplier par $1 + h$.
+    - |
+      On va de $0$ à $1$ en $n$ pas de longueur $\frac{1}{n}$, en gardant les ordonnées.
+      ```python
+      def euler(n):
+          y = 1
+          L = [y]
+          for k in range(n):
+              y = y * (1 + 1 / n)
+              L.append(round(y, 2))
+          return L
+
+      print(euler(5))
+      ```
+      ```output
+      [1, 1.2, 1.44, 1.73, 2.07, 2.49]
+      ```
+    - |
+      La dernière ordonnée, $\left(1 + \frac{1}{n}\right)^n$, approche $f(1) = \e$, d'autant mieux que $n$ est grand.
+      ```python
+      for n in [10, 100, 10000]:
+          print(round((1 + 1 / n)**n, 3))
+      ```
+      ```output
+      2.594
+      2.705
+      2.718
+      ```
+  tutor: |
+    Je remplace la courbe par de petits segments, en corrigeant la pente à chaque pas. Plus mes pas sont courts, moins je m'égare.

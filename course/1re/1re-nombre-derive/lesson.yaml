@@ -1,6 +1,7 @@
 - id: taux
   kind: definition
   title: Taux de variation et sécante
+  keywords: [taux d'accroissement]
   body: |
     Soit $f$ une fonction définie sur un intervalle $I$, et $a$ et $b$ deux réels distincts de $I$. Le **taux de variation** de $f$ entre $a$ et $b$ est le quotient :
     $$\frac{f(b) - f(a)}{b - a}$$
@@ -12,6 +13,7 @@
 - id: nombre-derive
   kind: definition
   title: Le nombre dérivé
+  keywords: [dérivabilité, limite du taux d'accroissement]
   body: |
     Pour étudier $f$ tout près de $a$, on prend $b = a + h$ dans $I$, avec $h \ne 0$. Le taux de variation devient :
     $$\frac{f(a + h) - f(a)}{h}$$
@@ -42,6 +44,8 @@
       Il vaut donc $h + 5$.
     - |
       Conclus : « Quand $h$ tend vers $0$, $h + 5$ tend vers $5$. Donc $f$ est dérivable en $4$ et $f'(4) = 5$. »
+    - |
+      Si l'abscisse est inconnue, garde la lettre $a$ : le même calcul donne le taux $2a - 3 + h$, donc $f'(a) = 2a - 3$. Pour savoir où la pente vaut $9$, résous $2a - 3 = 9$ : c'est en $a = 6$.
   tutor: |
     Avec un polynôme, tous les termes sans $h$ doivent disparaître du numérateur. S'il t'en reste un, inutile d'aller plus loin : relis ton développement, et surtout le double produit.
 - id: avec-quotient
@@ -60,6 +64,22 @@
       Quand $h$ tend vers $0$, le dénominateur tend vers $4$. Donc $f$ est dérivable en $2$ et $f'(2) = -\frac{1}{4}$.
   tutor: |
     Les fractions à trois étages donnent le vertige. Je traite donc le numérateur seul, dans son coin. Quand $h$ y apparaît en facteur, la division se fait en un geste.
+- id: avec-racine
+  kind: example
+  title: Un nombre dérivé de la racine carrée
+  keywords: [quantité conjuguée]
+  body: |
+    Soit $f(x) = \sqrt{x}$. Calculons $f'(1)$, avec $h \ne 0$ et $h > -1$.
+  steps:
+    - |
+      Le numérateur du taux est $\sqrt{1 + h} - 1$. Multiplié par $\sqrt{1 + h} + 1$, il donne $(1 + h) - 1 = h$.
+    - |
+      On multiplie donc en haut et en bas par cette somme, puis on simplifie par $h$.
+      $$\frac{\sqrt{1 + h} - 1}{h} = \frac{1}{\sqrt{1 + h} + 1}$$
+    - |
+      Quand $h$ tend vers $0$, le dénominateur tend vers $2$. Donc $f'(1) = \frac{1}{2}$.
+  tutor: |
+    Ici, $h$ est enfermé sous la racine. L'identité $(a - b)(a + b) = a^2 - b^2$ est la clé qui le fait sortir.
 - id: tangente
   kind: diagram
   title: Des sécantes à la tangente
@@ -67,13 +87,46 @@
     Le point $A$ de la courbe, d'abscisse $a$, est fixe. Le point $M$, d'abscisse $a + h$, se rapproche de $A$ quand $h$ tend vers $0$. Si $f$ est dérivable en $a$, la pente de la sécante $(AM)$ tend vers $f'(a)$.
     **Définition.** Si $f$ est dérivable en $a$, la **tangente** à sa courbe au point d'abscisse $a$ est la droite qui passe par $A(a ; f(a))$ et qui a pour coefficient directeur $f'(a)$.
     En particulier, la tangente est horizontale si et seulement si $f'(a) = 0$. Une tangente peut traverser la courbe ou la recouper plus loin.
+    Si la tangente monte de gauche à droite, $f'(a) > 0$ ; si elle descend, $f'(a) < 0$.
+    Le point $A$ est à la fois sur la courbe et sur la tangente. Par exemple, une tangente d'équation $y = 3x + 1$ à l'abscisse $2$ donne $f(2) = 3 \times 2 + 1 = 7$.
   figure: secantes-tangente
   mood: warning
   tutor: |
     Une apostrophe change tout. $f(a)$ est une altitude : à quelle hauteur suis-je ? $f'(a)$ est une pente : est-ce que ça grimpe ? Au sommet d'une colline, l'altitude est grande et la pente est nulle.
+- id: pentes-python
+  kind: example
+  title: Les pentes des sécantes avec Python
+  keywords: [algorithme]
+  body: |
+    Pour $f(x) = x^2 - 3x$, dressons la liste des pentes des sécantes entre les abscisses $4$ et $4 + h$.
+  steps:
+    - |
+      L'écart `h` vaut d'abord cinq pas, puis il diminue d'un pas à chaque tour.
+      ```python
+      def f(x):
+          return x**2 - 3*x
+
+      def pentes(a, pas):
+          L = []
+          for k in range(5):
+              h = (5 - k) * pas
+              t = (f(a + h) - f(a)) / h
+              L.append(round(t, 4))
+          return L
+
+      print(pentes(4, 0.01))
+      ```
+      ```output
+      [5.05, 5.04, 5.03, 5.02, 5.01]
+      ```
+    - |
+      Les pentes se rapprochent de $5$ : on retrouve $f'(4)$, la pente de la tangente.
+  tutor: |
+    Ma boucle s'arrête un pas avant $h = 0$ : moi non plus, je ne sais pas diviser par zéro. La liste suggère la limite, le calcul la prouve.
 - id: lire
   kind: method
   title: Lire un nombre dérivé sur un graphique
+  keywords: [coefficient directeur, pente, lecture graphique]
   body: |
     La droite $T$ est la tangente à la courbe de $f$ au point $A$. Lisons $f(2)$ et $f'(2)$.
   figure: lire-echelles
@@ -116,6 +169,7 @@
     **Démonstration.** Sa pente est $f'(a)$, donc son équation s'écrit $y = f'(a)x + p$. Elle passe par $A(a ; f(a))$, donc $p = f(a) - f'(a) \times a$. On remplace $p$, puis on met $f'(a)$ en facteur.
     **Exemple.** Pour $f(x) = x^2 - 3x$, on a trouvé $f(4) = 4$ et $f'(4) = 5$. La tangente au point d'abscisse $4$ a pour équation $y = 5(x - 4) + 4$, soit :
     $$y = 5x - 16$$
+    **Dans l'autre sens.** Si la tangente à la courbe de $g$ à l'abscisse $5$ a pour équation $y = 2x - 3$, sa pente donne $g'(5) = 2$, et le point de contact $g(5) = 2 \times 5 - 3 = 7$.
   mood: warning
   tutor: |
     C'est $x - a$ dans la parenthèse, pas $x$ tout seul. La droite $y = 5x + 4$ a la bonne pente, mais elle rate le point de contact. Remplace $x$ par $a$ dans ta réponse : tu dois retrouver $f(a)$.
@@ -139,6 +193,7 @@
 - id: approximation
   kind: example
   title: Approcher une image grâce à la tangente
+  keywords: [approximation affine, approximation linéaire]
   body: |
     Près du point de contact, la courbe est très proche de sa tangente. Si $f$ est dérivable en $a$ et si $h$ est proche de $0$, on a l'**approximation linéaire** :
     $$f(a + h) \approx f(a) + f'(a) \times h$$

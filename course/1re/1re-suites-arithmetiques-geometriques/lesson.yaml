@@ -1,14 +1,16 @@
 - id: arithmetique
   kind: definition
   title: Suites arithmétiques
+  keywords: [raison, terme général, formule explicite]
   body: |
     Une suite $(u_n)$ est **arithmétique** lorsqu'il existe un réel $r$, sa **raison**, tel que pour tout $n$ :
     $$u_{n+1} = u_n + r$$
-    **Terme général.** Pour aller de $u_0$ à $u_n$, on ajoute $n$ fois la raison.
+    **Terme général.** Pour tous rangs $n$ et $p$ :
     $$u_n = u_0 + nr$$
-    À partir d'un rang $p$ quelconque, on l'ajoute $n - p$ fois.
     $$u_n = u_p + (n - p)r$$
+    **Démonstration.** Les $n$ différences $u_1 - u_0$, $u_2 - u_1$, …, $u_n - u_{n-1}$ valent toutes $r$. Dans leur somme, les termes intermédiaires s'éliminent : il reste $u_n - u_0 = nr$. En retranchant $u_p - u_0 = pr$, on obtient la seconde formule.
     Avec $u_1 = 5$ et $r = 3$, on obtient $u_{20} = 5 + 19 \times 3 = 62$.
+    Deux termes donnent la raison : si une suite arithmétique vérifie $v_2 = 1$ et $v_6 = 29$, alors $29 = 1 + 4r$, donc $r = 7$.
   figure: sauts
   mood: warning
   tutor: |
@@ -16,13 +18,16 @@
 - id: geometrique
   kind: definition
   title: Suites géométriques
+  keywords: [raison, terme général, intérêts composés]
   body: |
     Une suite $(u_n)$ est **géométrique** lorsqu'il existe un réel $q$, sa **raison**, tel que pour tout $n$ :
     $$u_{n+1} = q \times u_n$$
-    **Terme général** (pour $q \ne 0$). Pour aller de $u_0$ à $u_n$, on multiplie $n$ fois par $q$.
+    **Terme général** (pour $q \ne 0$). Pour tous rangs $n$ et $p$ :
     $$u_n = u_0 \times q^n$$
     $$u_n = u_p \times q^{n-p}$$
+    **Démonstration.** Posons $w_n = \frac{u_n}{q^n}$. Alors $w_{n+1} = \frac{qu_n}{q^{n+1}} = w_n$ : cette suite est constante. Donc $w_n = w_0$ et $w_n = w_p$. En multipliant par $q^n$, on obtient les deux formules.
     Avec $u_1 = 5$ et $q = 2$, on obtient $u_6 = 5 \times 2^5 = 160$.
+    Si une suite géométrique vérifie $v_1 = 2$ et $v_3 = 50$, alors $50 = 2q^2$, donc $q = 5$ ou $q = -5$. Si tous les termes sont positifs, $q = 5$ et $v_0 = \frac{2}{5}$.
     **Taux constant.** Une hausse de $t$ % à chaque étape donne la raison $1 + \frac{t}{100}$. Une baisse de $t$ % donne la raison $1 - \frac{t}{100}$.
   mood: warning
   tutor: |
@@ -30,6 +35,7 @@
 - id: reconnaitre
   kind: method
   title: Reconnaître la nature d'une suite
+  keywords: [montrer qu'une suite est géométrique, montrer qu'une suite est arithmétique]
   body: |
     Étudions les suites définies sur $\N$ par $a_n = 7 - 4n$, $b_n = 2 \times 3^{n+1}$ et $c_n = n^2 + 1$.
   steps:
@@ -47,15 +53,16 @@
   kind: diagram
   title: Sens de variation et graphique
   body: |
-    **Suite arithmétique.** Elle est strictement croissante si $r > 0$, strictement décroissante si $r < 0$ et constante si $r = 0$. Ses points sont alignés : l'évolution est **linéaire**.
+    **Suite arithmétique.** Comme $u_{n+1} - u_n = r$, elle est strictement croissante si $r > 0$, strictement décroissante si $r < 0$ et constante si $r = 0$. Ses points sont alignés sur une droite de pente $r$ : l'évolution est **linéaire**. Par exemple, les points $(0 ; 1)$ et $(2 ; 7)$ donnent $r = \frac{7 - 1}{2} = 3$.
     **Suite géométrique** avec $u_0 > 0$ et $q > 0$. La différence $u_{n+1} - u_n = u_0 q^n(q - 1)$ a le signe de $q - 1$. La suite est strictement croissante si $q > 1$, strictement décroissante si $0 < q < 1$ et constante si $q = 1$. Pour $q \ne 1$, l'évolution est dite **exponentielle**.
-    Si $u_0 < 0$, les sens sont inversés. Si $q < 0$ et $u_0 \ne 0$, les signes alternent : la suite n'est pas monotone.
+    Si $u_0 < 0$, les sens sont inversés : $-8 \times 0,5^n$ donne $-8$, $-4$, $-2$, une suite croissante. Si $q < 0$ et $u_0 \ne 0$, les signes alternent : la suite n'est pas monotone.
   figure: quatre-allures
   tutor: |
     Doubler ne fait pas toujours monter : $-1$, $-2$, $-4$, c'est une dette qui se creuse. Pour une suite géométrique, je regarde la raison et le signe du premier terme.
 - id: somme-arithmetique
   kind: definition
   title: Somme des premiers entiers
+  keywords: [somme d'une suite arithmétique, somme de Gauss]
   body: |
     Pour tout entier $n \ge 1$ :
     $$1 + 2 + \dots + n = \frac{n(n + 1)}{2}$$
@@ -63,7 +70,8 @@
     $$S = 1 + 2 + \dots + n$$
     $$S = n + (n - 1) + \dots + 1$$
     En ajoutant terme à terme, on obtient $n$ paires valant chacune $n + 1$. Donc $2S = n(n + 1)$.
-    De même, la somme de $N$ termes consécutifs d'une suite arithmétique est :
+    Quand cette somme vaut-elle $36$ ? On résout $n^2 + n - 72 = 0$, dont la seule solution positive est $n = 8$.
+    Par la même démonstration, la somme de $N$ termes consécutifs d'une suite arithmétique est :
     $$N \times \frac{\text{premier} + \text{dernier}}{2}$$
   figure: deux-escaliers
   tutor: |
@@ -71,6 +79,7 @@
 - id: somme-geometrique
   kind: definition
   title: Somme de puissances
+  keywords: [somme d'une suite géométrique]
   body: |
     Pour tout réel $q \ne 1$ et tout entier $n \ge 1$ :
     $$1 + q + \dots + q^n = \frac{1 - q^{n+1}}{1 - q}$$
@@ -98,12 +107,15 @@
     - |
       Applique la formule qui correspond à la nature de la suite.
       $$S = 11 \times \frac{4 + 34}{2} = 209$$
+    - |
+      Si le dernier rang n'est pas donné, cherche-le d'abord. Pour $4 + 7 + \dots + 61$, l'équation $4 + 3n = 61$ donne $n = 19$ : il y a $20$ termes, et la somme vaut $650$.
   mood: warning
   tutor: |
     Numérote les doigts d'une main de 0 à 4 : tu as toujours cinq doigts. De $u_0$ à $u_n$, il y a $n + 1$ termes, pas $n$.
 - id: modeliser
   kind: example
   title: Choisir un modèle
+  keywords: [croissance linéaire, croissance exponentielle]
   body: |
     Deux clubs ont chacun 1 000 membres en 2026. Le club A en gagne 110 par an ; le club B grandit de 10 % par an. Comparons leurs effectifs $a_n$ et $b_n$ en $2026 + n$.
   steps:
@@ -123,6 +135,7 @@
 - id: seuil
   kind: method
   title: Trouver un seuil avec une boucle
+  keywords: [Python, algorithme de seuil, while]
   body: |
     Une algue couvre 16 m² et sa surface augmente de 50 % par semaine. Cherchons quand elle dépassera 100 m².
     ```python
@@ -145,11 +158,27 @@
       Dans la boucle, calcule le terme suivant et augmente le rang. Ici, `u` vaut $24$, $36$, $54$, $81$, puis $121,5$.
     - |
       Interprète le rang affiché : « La surface dépasse 100 m² au bout de 5 semaines. »
+    - |
+      Si le seuil porte sur un **total**, ajoute une variable `s` qui cumule les termes. Ici, on cherche quand $u_0 + \dots + u_n$ dépasse $100$ : c'est au rang $3$, où cette somme vaut $130$.
+      ```python
+      u = 16
+      s = u
+      n = 0
+      while s <= 100:
+          u = 1.5 * u
+          s = s + u
+          n = n + 1
+      print(n, s)
+      ```
+      ```output
+      3 130.0
+      ```
   tutor: |
     La boucle est un enfant en voiture : tant qu'on n'est pas arrivé, elle recommence. Donne-lui donc la condition pour continuer.
 - id: auxiliaire
   kind: example
   title: Se ramener à une suite géométrique
+  keywords: [suite auxiliaire, suite arithmético-géométrique]
   body: |
     Soit $u_0 = 7$ et, pour tout $n \in \N$, $u_{n+1} = 3u_n - 4$. On pose $v_n = u_n - 2$. Cherchons $u_n$ en fonction de $n$.
   steps:

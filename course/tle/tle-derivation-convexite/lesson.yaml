@@ -1,6 +1,7 @@
 - id: composee
   kind: definition
   title: Composer deux fonctions
+  keywords: [composition, v rond u]
   body: |
     Soit $u$ une fonction définie sur un intervalle $I$ et $v$ une fonction définie sur un intervalle $J$. On suppose que $u(x) \in J$ pour tout $x$ de $I$.
     La **composée** de $u$ suivie de $v$, notée $v \circ u$ (on lit « $v$ rond $u$ »), est la fonction définie sur $I$ par :
@@ -15,6 +16,7 @@
 - id: derivee-composee
   kind: definition
   title: Dérivée d'une fonction composée
+  keywords: [dérivée de exp u, dérivée de racine de u, dérivation en chaîne]
   body: |
     **Théorème (admis).** Si $u$ est dérivable sur $I$, à valeurs dans $J$, et si $v$ est dérivable sur $J$, alors $v \circ u$ est dérivable sur $I$ et :
     $$(v \circ u)'(x) = u'(x) \times v'(u(x))$$
@@ -25,6 +27,7 @@
     | $\frac{1}{u^n}$ | $-\frac{n u'}{u^{n+1}}$ | $n$ entier, $n \ge 1$ et $u$ ne s'annule pas |
     | $\sqrt{u}$ | $\frac{u'}{2\sqrt{u}}$ | $u > 0$ sur $I$ |
     En particulier, $x \mapsto v(ax + b)$ a pour dérivée $x \mapsto a \times v'(ax + b)$.
+    **Exemple.** Si $u(0) = 2$, $u'(0) = 3$ et $v'(2) = 7$, alors $(v \circ u)'(0) = 3 \times 7 = 21$. On lit $v'$ en $u(0)$, et non en 0.
   mood: thinking
   tutor: |
     Pense à des engrenages. Si la deuxième roue tourne 3 fois plus vite que la première, et la troisième 2 fois plus vite que la deuxième, le rapport final est 6. Dans une chaîne, les taux de variation se multiplient.
@@ -45,12 +48,16 @@
       $$f'(x) = \frac{6x}{2\sqrt{3x^2 + 1}} = \frac{3x}{\sqrt{3x^2 + 1}}$$
     - |
       Procède de même pour les autres formes. Si $g(x) = (1 - 2x)^5$, alors $g'(x) = 5 \times (-2)(1 - 2x)^4$, soit $g'(x) = -10(1 - 2x)^4$. Si $h(x) = \e^{x^3}$, alors $h'(x) = 3x^2 \e^{x^3}$.
+    - |
+      Pour $k(x) = \frac{5}{(x^2 + 3)^3}$, utilise la dérivée de $\frac{1}{u^3}$ et garde le coefficient 5.
+      $$k'(x) = 5 \times \frac{-3 \times 2x}{(x^2 + 3)^4} = \frac{-30x}{(x^2 + 3)^4}$$
   mood: warning
   tutor: |
     L'oubli le plus fréquent, c'est le facteur $u'$. La dérivée de $x \mapsto (1 - 2x)^5$ n'est pas $5(1 - 2x)^4$ : il manque $-2$, et même le signe est faux. Écris toujours $u'(x)$ sur une ligne à part.
 - id: etude
   kind: method
   title: Mener l'étude complète d'une fonction
+  keywords: [tableau de variations]
   body: |
     Étudions la fonction $f$ définie sur $\R$ par $f(x) = (x + 1)\e^{-2x}$.
   steps:
@@ -74,6 +81,7 @@
 - id: convexe
   kind: diagram
   title: Fonction convexe, fonction concave
+  keywords: [convexité, concavité, corde]
   body: |
     Soit $f$ une fonction définie sur un intervalle $I$. Une **corde** est un segment qui relie deux points $A$ et $B$ de sa courbe ; la droite $(AB)$ est une **sécante**.
     - $f$ est **convexe** sur $I$ si, quels que soient $A$ et $B$, la courbe est **en dessous** de la corde $[AB]$ entre ces deux points.
@@ -86,6 +94,7 @@
 - id: derivee-seconde
   kind: definition
   title: Convexité et dérivée seconde
+  keywords: [f seconde]
   body: |
     Si $f$ est dérivable sur un intervalle $I$ et si $f'$ l'est aussi, on dit que $f$ est **deux fois dérivable** sur $I$. La dérivée de $f'$ est la **dérivée seconde** de $f$, notée $f''$.
     **Théorème.** Pour une telle fonction, les quatre affirmations suivantes sont équivalentes.
@@ -94,6 +103,8 @@
     3. $f''$ est positive sur $I$.
     4. Sur $I$, la courbe de $f$ est au-dessus de chacune de ses tangentes.
     De même, $f$ est concave sur $I$ si et seulement si $f'$ est décroissante, c'est-à-dire $f''$ négative. La courbe est alors en dessous de chacune de ses tangentes.
+    On démontre plus bas que l'affirmation 3 entraîne l'affirmation 4 ; le reste est admis.
+    **Exemple.** Pour $g(x) = x^4 + kx^2$, on a $g'(x) = 4x^3 + 2kx$, puis $g''(x) = 12x^2 + 2k$. Ce trinôme reste positif si et seulement si $\Delta = -96k \le 0$ : $g$ est convexe sur $\R$ exactement pour $k \ge 0$.
   figure: pentes
   tutor: |
     Si $f$ est une position, $f'$ est la vitesse et $f''$ l'accélération. Sur la figure, les pentes valent $-2$, puis 0, puis 2 : elles augmentent sans cesse, même pendant la descente.
@@ -120,7 +131,7 @@
   title: Point d'inflexion
   body: |
     Un **point d'inflexion** est un point où la courbe d'une fonction dérivable **traverse sa tangente**. C'est ce qui se produit quand la fonction passe de convexe à concave, ou l'inverse.
-    **Propriété.** Soit $f$ deux fois dérivable sur un intervalle $I$ et $a$ un réel de $I$. Si $f''$ s'annule en $a$ **en changeant de signe**, le point de coordonnées $(a ; f(a))$ est un point d'inflexion.
+    **Propriété (admise).** Soit $f$ deux fois dérivable sur un intervalle $I$ et $a$ un réel de $I$. Si $f''$ s'annule en $a$ **en changeant de signe**, le point de coordonnées $(a ; f(a))$ est un point d'inflexion.
     - Pour $f(x) = x^3$, $f''(x) = 6x$ change de signe en 0 : l'origine est un point d'inflexion.
     - Pour $g(x) = x^4$, $g''(x) = 12x^2$ s'annule en 0 mais reste positive : $g$ est convexe sur $\R$, et sa courbe n'a pas de point d'inflexion.
   figure: cube-quatre
@@ -164,6 +175,7 @@
 - id: inegalites
   kind: method
   title: Démontrer une inégalité par convexité
+  keywords: [position de la courbe et de sa tangente]
   body: |
     Démontrons que $\e^x \ge x + 1$ pour tout réel $x$, puis que $\e^x \le (\e - 1)x + 1$ pour tout $x$ de $[0 ; 1]$.
   steps:
@@ -174,7 +186,7 @@
     - |
       Conclus : « $f$ est convexe sur $\R$, donc sa courbe est au-dessus de cette tangente : $\e^x \ge x + 1$ pour tout réel $x$. »
     - |
-      Pour majorer, utilise une **corde**. Celle qui relie $A(0 ; 1)$ à $B(1 ; \e)$ est portée par la droite d'équation $y = (\e - 1)x + 1$. La courbe est en dessous sur $[0 ; 1]$, d'où la seconde inégalité.
+      Pour majorer, utilise une **corde**. Celle qui relie $A(0 ; 1)$ à $B(1 ; \e)$ est portée par la droite d'équation $y = (\e - 1)x + 1$. La courbe est en dessous sur $[0 ; 1]$, d'où la seconde inégalité. En $x = 0,5$, tangente et corde donnent l'encadrement $1,5 \le \e^{0,5} \le \frac{\e + 1}{2}$.
       ![](exp-encadree)
     - |
       Pense aussi au milieu d'une corde. Si $f$ est convexe sur $I$, alors pour tous $a$ et $b$ de $I$ :

@@ -1,12 +1,14 @@
 - id: parametrique
   kind: definition
   title: Représentation paramétrique d'une droite
+  keywords: [équation paramétrique, vecteur directeur]
   body: |
     Dans tout le cours, l'espace est muni d'un repère orthonormé.
     Soit $d$ la droite passant par $A$, de vecteur directeur $\vec{u}\coord{a}{b}{c}$. Un point $M(x ; y ; z)$ est sur $d$ si et seulement s'il existe un réel $t$ tel que $\vec{AM} = t\vec{u}$, c'est-à-dire :
     $$\begin{cases} x = x_A + at \\ y = y_A + bt \\ z = z_A + ct \end{cases}$$
     Ce système, où le **paramètre** $t$ décrit $\R$, est une **représentation paramétrique** de $d$. Un autre point ou un autre vecteur directeur en donnent une autre.
     Pour abréger, on dit aussi que $d$ est l'ensemble des points $(x_A + at ; y_A + bt ; z_A + ct)$.
+    Par exemple, $x = t - 3$, $y = 2$ et $z = 1 - 4t$ décrivent la droite passant par $(-3 ; 2 ; 1)$ et dirigée par $(1 ; 0 ; -4)$.
   figure: parametre
   mood: warning
   tutor: |
@@ -26,23 +28,27 @@
       Cherche $t$ avec une coordonnée de $C$ : $1 + 2t = 7$ donne $t = 3$.
     - |
       Reporte dans les deux autres lignes : $y = 1$ convient, mais $z = -6$ au lieu de $-5$. Donc $C$ n'est pas sur $(AB)$.
+    - |
+      Pour reconnaître une autre représentation de $(AB)$, contrôle la direction et un point. Les points $(3 - 4s ; -1 - 2s ; 6s)$ conviennent : le vecteur directeur est $-2\vec{AB}$, et $s = 0$ donne $B$.
   tutor: |
     Un même $t$ doit ouvrir les trois serrures. Deux sur trois, et le point reste dehors.
 - id: cartesienne
   kind: definition
   title: Équation cartésienne d'un plan
+  keywords: [vecteur normal]
   body: |
     **Théorème.** Un plan de vecteur normal $\vec{n}\coord{a}{b}{c}$ a une **équation cartésienne** de la forme :
     $$ax + by + cz + d = 0$$
-    Réciproquement, si $a$, $b$ et $c$ ne sont pas tous nuls, cette équation est celle d'un plan de vecteur normal $\vec{n}$.
+    Réciproquement, on admet que si $a$, $b$ et $c$ ne sont pas tous nuls, cette équation est celle d'un plan de vecteur normal $\vec{n}$.
     **Démonstration du sens direct.** Soit $A$ un point du plan. Le point $M(x ; y ; z)$ est dans le plan si et seulement si $\vec{AM} \cdot \vec{n} = 0$. En développant ce produit, on obtient l'équation, avec $d = -ax_A - by_A - cz_A$.
-    Un point appartient au plan si et seulement si ses coordonnées vérifient l'équation.
+    Un point appartient au plan si et seulement si ses coordonnées vérifient l'équation. Ainsi, le plan d'équation $3x - 2z + 1 = 0$, de vecteur normal $(3 ; 0 ; -2)$, contient le point $(1 ; 5 ; 2)$, car $3 - 4 + 1 = 0$.
   figure: normal
   tutor: |
     Une lettre absente a pour coefficient zéro. Dans l'espace, $x + y = 1$ est un plan, un mur vertical : la cote $z$ y est libre.
 - id: ecrire-plan
   kind: method
   title: Trouver une équation de plan
+  keywords: [plan parallèle, plan passant par trois points]
   body: |
     On cherche une équation du plan $(ABC)$, avec $A(1 ; 0 ; 2)$, $B(2 ; 2 ; 2)$ et $C(1 ; 3 ; 3)$.
   steps:
@@ -54,18 +60,22 @@
       Remplace par les coordonnées de $A$ : $2 + 6 + d = 0$, donc $d = -8$.
     - |
       Conclus : « $(ABC)$ a pour équation $2x - y + 3z - 8 = 0$. » Contrôle avec $B$ : $4 - 2 + 6 - 8 = 0$.
+    - |
+      Parfois, le vecteur normal se lit dans l'énoncé. Le plan **orthogonal à** $(AB)$ passant par $C$ a pour vecteur normal $\vec{AB}$, d'où $x + 2y - 7 = 0$. Le plan **parallèle à** $(ABC)$ passant par l'origine garde le vecteur normal de $(ABC)$, d'où $2x - y + 3z = 0$.
   tutor: |
     Le vecteur normal règle l'inclinaison ; $d$ fait coulisser le plan jusqu'au point voulu. Deux plans parallèles peuvent donc s'écrire avec les mêmes $a$, $b$ et $c$.
 - id: positions
   kind: diagram
   title: Position d'une droite et d'un plan
+  keywords: [position relative]
   body: |
-    Soit une droite de vecteur directeur $\vec{u}$ et un plan de vecteur normal $\vec{n}$.
+    Soit une droite de vecteur directeur $\vec{u}$ et un plan de vecteur normal $\vec{n}$. On admet les critères suivants.
     | Vecteurs | La droite est |
     | $\vec{u} \cdot \vec{n} = 0$ | parallèle au plan |
     | $\vec{u} \cdot \vec{n} \ne 0$ | sécante au plan |
     | $\vec{u}$ et $\vec{n}$ colinéaires | orthogonale au plan |
     Dans le premier cas, on teste un point de la droite : s'il est dans le plan, elle y est incluse ; sinon, elle lui est strictement parallèle. Le troisième cas est un cas particulier du deuxième.
+    **Exemple.** Pour $\vec{u}(1 ; 1 ; 3)$ et le plan d'équation $2x + y - z = 5$, $\vec{u} \cdot \vec{n} = 2 + 1 - 3 = 0$. L'origine n'est pas dans le plan : la droite passant par l'origine et dirigée par $\vec{u}$ lui est strictement parallèle.
   figure: positions
   mood: warning
   tutor: |
@@ -89,6 +99,7 @@
 - id: deux-droites
   kind: example
   title: Intersection de deux droites
+  keywords: [droites sécantes, droites non coplanaires]
   body: |
     La droite $d$ est formée des points $(1 + t ; 2 - t ; 2t)$ et la droite $d'$ des points $(4 + t ; 2 + 2t ; 3 - t)$, où $t \in \R$. Sont-elles sécantes ?
   steps:
@@ -107,9 +118,10 @@
 - id: systemes
   kind: method
   title: 'Résoudre un système : deux plans, une base'
+  keywords: [intersection de deux plans]
   body: |
     Deux plans dont les vecteurs normaux ne sont pas colinéaires se coupent suivant une droite. Cherchons-la pour $x + y - z = 3$ et $x - y - 3z = 1$.
-    Les systèmes servent aussi pour les **bases** : $(\vec{u}, \vec{v}, \vec{w})$ en est une si et seulement si $a\vec{u} + b\vec{v} + c\vec{w} = \vec{0}$ impose $a = b = c = 0$. Pour y décomposer un vecteur, on résout le même système avec ce vecteur à la place de $\vec{0}$.
+    Les systèmes servent aussi pour les **bases** : on admet que $(\vec{u}, \vec{v}, \vec{w})$ en est une si et seulement si $a\vec{u} + b\vec{v} + c\vec{w} = \vec{0}$ impose $a = b = c = 0$. Pour y décomposer un vecteur, on résout le même système avec ce vecteur à la place de $\vec{0}$.
   steps:
     - |
       Choisis une coordonnée comme paramètre, par exemple $z = t$. Il reste $x + y = 3 + t$ et $x - y = 1 + 3t$.
@@ -117,11 +129,16 @@
       Additionne, puis soustrais les équations : $x = 2 + 2t$ et $y = 1 - t$.
     - |
       Conclus : l'intersection est la droite passant par $(2 ; 1 ; 0)$, de vecteur directeur $(2 ; -1 ; 1)$.
+    - |
+      **Pour une base**, teste par exemple $\vec{u}(1 ; 0 ; 1)$, $\vec{v}(0 ; 1 ; 2)$ et $\vec{w}(1 ; 1 ; m)$. Le système s'écrit $a + c = 0$, $b + c = 0$ et $a + 2b + mc = 0$.
+    - |
+      Reporte $a = b = -c$ dans la dernière équation : $(m - 3)c = 0$. Si $m \ne 3$, alors $a = b = c = 0$ : c'est une base. Si $m = 3$, $\vec{w} = \vec{u} + \vec{v}$ : ce n'en est pas une.
   tutor: |
     Trois inconnues, deux contraintes : il te reste une liberté, le paramètre. Si ton choix bloque, c'est que cette coordonnée est constante sur la droite : prends-en une autre.
 - id: projete-plan
   kind: method
   title: Projeter un point sur un plan
+  keywords: [projeté orthogonal, distance d'un point à un plan, symétrique]
   body: |
     On cherche le projeté orthogonal $H$ de $M(5 ; 0 ; 4)$ sur le plan d'équation $2x - y + 2z = 0$.
   figure: projete-plan
@@ -132,11 +149,14 @@
       Reporte dans l'équation du plan : $18 + 9t = 0$, donc $t = -2$.
     - |
       Conclus : $H(1 ; 2 ; 0)$. La distance de $M$ au plan est $MH = \sqrt{16 + 4 + 16} = 6$.
+    - |
+      Pour le **symétrique** $M'$ de $M$ par rapport au plan, écris $\vec{MM'} = 2\vec{MH}$. Avec $t = -4$, tu obtiens $M'(-3 ; 4 ; -4)$.
   tutor: |
     Tu descends de $M$ le long du vecteur normal, jusqu'à toucher le plan. Double le paramètre et tu arrives au symétrique de $M$, de l'autre côté du miroir.
 - id: projete-droite
   kind: example
   title: Projeter un point sur une droite
+  keywords: [projeté orthogonal, distance d'un point à une droite]
   body: |
     Déterminer le projeté orthogonal $K$ de $M(4 ; 3 ; 1)$ sur la droite $d$ formée des points $(t ; 1 + t ; -2 + t)$.
   figure: projete-droite

@@ -8,6 +8,7 @@
     Dans ce second cas, on écrit :
     $$\lim_{x \to +\infty} f(x) = \ell$$
     La droite d'équation $y = \ell$ est alors **asymptote horizontale** à la courbe en $+\infty$.
+    Par exemple, $x$ affiches coûtent 2 € pièce, plus 50 € de maquette. Le prix par affiche, $\frac{2x + 50}{x} = 2 + \frac{50}{x}$, tend vers 2 en $+\infty$.
     On définit de même une limite égale à $-\infty$, et les limites en $-\infty$.
   figure: asymptote-horizontale
   tutor: |
@@ -15,6 +16,7 @@
 - id: en-un-reel
   kind: diagram
   title: Limite en un réel et asymptote verticale
+  keywords: [limite à gauche, limite à droite, valeur interdite]
   body: |
     $f$ a pour limite $+\infty$ en un réel $a$ si tout intervalle $]A ; +\infty[$ contient toutes les valeurs $f(x)$ pour $x$ assez proche de $a$. On définit de même une limite égale à $-\infty$, ou à un réel.
     On distingue souvent la limite **à droite** (pour $x > a$, on note $x \to a^+$) et la limite **à gauche** (pour $x < a$, on note $x \to a^-$).
@@ -28,8 +30,9 @@
 - id: reference
   kind: definition
   title: Les limites de référence
+  keywords: [limites usuelles]
   body: |
-    Dans ce tableau, $n$ est un entier supérieur ou égal à 1.
+    Dans ce tableau, $n$ est un entier supérieur ou égal à 1. Les limites de l'exponentielle en l'infini sont démontrées plus loin ; les autres résultats sont admis.
     | $f(x)$ | en $-\infty$ | en $+\infty$ |
     | $x^n$, $n$ pair | $+\infty$ | $+\infty$ |
     | $x^n$, $n$ impair | $-\infty$ | $+\infty$ |
@@ -43,8 +46,9 @@
 - id: operations
   kind: definition
   title: Opérations et composition
+  keywords: [formes indéterminées, FI, limite d'une composée]
   body: |
-    Les règles sur la somme, le produit et le quotient sont celles des suites. Avec $\ell$ réel :
+    Les règles de cette section sont admises. Pour la somme, le produit et le quotient, ce sont celles des suites. Avec $\ell$ réel :
     - une limite $\ell$ ajoutée à une limite infinie donne cette limite infinie ;
     - une limite non nulle multipliée par une limite infinie donne une limite infinie, selon la règle des signes ;
     - une limite $\ell$ divisée par une limite infinie donne 0.
@@ -57,6 +61,7 @@
 - id: terme-dominant
   kind: method
   title: Factoriser par le terme dominant
+  keywords: [lever une indétermination, plus haut degré, fonction rationnelle]
   body: |
     Cherchons la limite en $-\infty$ de $f(x) = \frac{2x^3 - x}{x^2 + 5}$.
   steps:
@@ -69,6 +74,9 @@
       **Donne la limite de chaque facteur.** En $-\infty$, $x$ tend vers $-\infty$ et la fraction tend vers 2.
     - |
       **Conclus.** « Par produit, $f(x)$ tend vers $-\infty$ quand $x$ tend vers $-\infty$. »
+    - |
+      **Sous une racine**, factorise aussi, sachant que $\sqrt{x^2} = -x$ pour $x < 0$. Ce quotient tend ainsi vers $-2$ en $-\infty$ :
+      $$\frac{\sqrt{4x^2 + 1}}{x} = -\sqrt{4 + \frac{1}{x^2}}$$
   mood: warning
   tutor: |
     L'infini sur l'infini ne fait pas 1. Regarde $\frac{x^2}{x}$, $\frac{x}{x^2}$ et $\frac{7x}{x}$ en $+\infty$ : même forme, mais les limites sont $+\infty$, 0 et 7.
@@ -94,6 +102,7 @@
 - id: zero-sur-zero
   kind: example
   title: Une valeur interdite sans asymptote
+  keywords: [zéro sur zéro, forme indéterminée]
   body: |
     Quelle est la limite en 2 de $f(x) = \frac{x^2 + x - 6}{x - 2}$ ?
   steps:
@@ -111,8 +120,9 @@
 - id: comparaison
   kind: definition
   title: Comparer et encadrer
+  keywords: [théorème des gendarmes, théorème de comparaison, théorème d'encadrement]
   body: |
-    Ces théorèmes sont énoncés en $+\infty$, pour des inégalités vraies dès que $x$ est assez grand. Ils valent aussi en $-\infty$ et en un réel.
+    Ces deux théorèmes, admis, sont énoncés en $+\infty$, pour des inégalités vraies dès que $x$ est assez grand. Ils valent aussi en $-\infty$ et en un réel.
     **Comparaison.** On suppose $f(x) \le g(x)$. Si $f$ tend vers $+\infty$, alors $g$ aussi. Si $g$ tend vers $-\infty$, alors $f$ aussi.
     **Gendarmes.** Si $g(x) \le f(x) \le h(x)$, et si $g$ et $h$ tendent vers un même réel $\ell$, alors $f$ tend vers $\ell$.
     **Exemple.** Pour $x > 0$, $3 + \frac{4\cos x}{x}$ est compris entre $3 - \frac{4}{x}$ et $3 + \frac{4}{x}$. Il tend donc vers 3 en $+\infty$.
@@ -130,8 +140,9 @@
     Par passage à l'inverse, $x^n \e^{-x}$ tend vers 0 en $+\infty$.
     **Démonstration de la première limite.** Soit $x > 0$. On applique $\e^t > t$ au réel $t = \frac{x}{n + 1}$, puis on élève ces nombres positifs à la puissance $n + 1$ :
     $$\e^x > \frac{x^{n+1}}{(n + 1)^{n+1}}$$
-    En divisant par $x^n$, on voit que $\frac{\e^x}{x^n}$ dépasse $\frac{x}{(n + 1)^{n+1}}$, qui tend vers $+\infty$. On conclut par comparaison.
+    En divisant par $x^n$, on voit que $\frac{\e^x}{x^n}$ dépasse $\frac{x}{(n + 1)^{n+1}}$, qui tend vers $+\infty$. On conclut par comparaison. La seconde limite s'en déduit en posant $X = -x$.
     **Exemple.** Pour $x > 0$, $\e^x - x^3 = x^3\left(\frac{\e^x}{x^3} - 1\right)$. Par croissances comparées, puis par produit, cette différence tend vers $+\infty$ en $+\infty$.
+    En $-\infty$, on développe : $(x + 7)\e^x = x\e^x + 7\e^x$ est une somme de deux termes qui tendent vers 0.
   figure: course
   tutor: |
     Une puissance peut mener un moment, mais l'exponentielle gagne toujours la course. N'invoque ce théorème que face à une forme indéterminée : ailleurs, les opérations suffisent.

@@ -1,11 +1,12 @@
 - id: limite-finie
   kind: diagram
   title: Limite finie
+  keywords: [suite convergente, convergence]
   body: |
     Une suite $(u_n)$ a pour **limite** le réel $\ell$ lorsque tout intervalle ouvert contenant $\ell$ contient tous les termes à partir d'un certain rang. On écrit :
     $$\lim_{n \to +\infty} u_n = \ell$$
-    On dit que la suite **converge** vers $\ell$. Cette limite est unique. Une suite qui ne converge pas **diverge**.
-    **À connaître.** Les suites de termes $\frac{1}{\sqrt{n}}$ et $\frac{1}{n^k}$, où $k$ est un entier supérieur ou égal à 1, convergent vers 0.
+    On dit que la suite **converge** vers $\ell$. On admet que cette limite est unique. Une suite qui ne converge pas **diverge**.
+    **À connaître (admis).** Les suites de termes $\frac{1}{\sqrt{n}}$ et $\frac{1}{n^k}$, où $k$ est un entier supérieur ou égal à 1, convergent vers 0.
     La suite ci-dessous converge vers 3. Ses termes sont dans $]2,5 ; 3,5[$ à partir du rang 5.
   figure: bande
   tutor: |
@@ -13,10 +14,11 @@
 - id: limite-infinie
   kind: definition
   title: Limite infinie
+  keywords: [suite divergente, divergence]
   body: |
     Une suite $(u_n)$ **tend vers** $+\infty$ lorsque, pour tout réel $A$, l'intervalle $[A ; +\infty[$ contient tous les termes à partir d'un certain rang. Elle **tend vers** $-\infty$ lorsque $(-u_n)$ tend vers $+\infty$.
     **Exemple.** Soit $A > 0$. Dès que $n \ge \sqrt{A}$, on a $n^2 \ge A$. Donc $n^2$ tend vers $+\infty$. Pour $A = 40$, le rang 7 convient.
-    **À connaître.** Les suites de termes $\sqrt{n}$ et $n^k$, où $k$ est un entier supérieur ou égal à 1, tendent vers $+\infty$.
+    **À connaître (admis).** Les suites de termes $\sqrt{n}$ et $n^k$, où $k$ est un entier supérieur ou égal à 1, tendent vers $+\infty$.
     Certaines suites n'ont **pas de limite** : $(-1)^n$ vaut tour à tour 1 et $-1$.
   figure: seuil
   mood: thinking
@@ -25,8 +27,9 @@
 - id: operations
   kind: definition
   title: Opérations sur les limites
+  keywords: [formes indéterminées, FI]
   body: |
-    Si $(u_n)$ et $(v_n)$ convergent vers $\ell$ et $\ell'$, leur somme tend vers $\ell + \ell'$, leur produit vers $\ell \times \ell'$ et, si $\ell' \ne 0$, leur quotient vers $\frac{\ell}{\ell'}$.
+    **Propriétés (admises).** Si $(u_n)$ et $(v_n)$ convergent vers $\ell$ et $\ell'$, leur somme tend vers $\ell + \ell'$, leur produit vers $\ell \times \ell'$ et, si $\ell' \ne 0$, leur quotient vers $\frac{\ell}{\ell'}$.
     Pour les autres cas, $\infty$ désigne une limite infinie, et FI une **forme indéterminée**. Le signe d'un produit ou d'un quotient suit la règle des signes.
     | $u_n$ | $v_n$ | $u_n + v_n$ |
     | $\ell$ ou $+\infty$ | $+\infty$ | $+\infty$ |
@@ -40,17 +43,19 @@
     | $0$ | $\infty$ | FI | $0$ |
     | $0$ | $0$ | $0$ | FI |
     Enfin, si $u_n$ a une limite non nulle, finie ou infinie, et si $v_n$ tend vers 0 en gardant un signe strict constant, le quotient a une limite infinie.
+    **Exemple.** $2 + \frac{5}{n}$ tend vers 2 et $1 - n$ vers $-\infty$ : leur produit tend vers $-\infty$.
   mood: warning
   tutor: |
     « L'infini moins l'infini » ne fait pas 0. Compare $(n + 7) - n$, qui vaut 7, et $2n - n$, qui tend vers $+\infty$. Indéterminée ne veut pas dire sans limite : il faut changer d'écriture.
 - id: indetermination
   kind: method
   title: Lever une indétermination
+  keywords: [forme indéterminée, terme dominant, quantité conjuguée]
   body: |
     Cherchons les limites de $u_n = n^2 - 8n$ et de $v_n = \frac{3n^2 + n}{5n^2 - 2}$.
   steps:
     - |
-      **Repère la forme.** Pour $u_n$, c'est une différence de deux termes qui tendent vers $+\infty$. Pour $v_n$, c'est leur quotient. Les règles ne concluent pas.
+      **Repère la forme.** Pour $u_n$, c'est une différence de deux termes qui tendent vers $+\infty$. Pour $v_n$, le numérateur et le dénominateur tendent tous deux vers $+\infty$. Les règles ne concluent pas.
     - |
       **Factorise par le terme dominant**, ici la plus grande puissance de $n$. Pour $n \ge 1$ :
       $$u_n = n^2\left(1 - \frac{8}{n}\right)$$
@@ -60,17 +65,23 @@
       **Dans un quotient**, factorise en haut et en bas, puis simplifie, ici par $n^2$.
       $$v_n = \frac{3 + \frac{1}{n}}{5 - \frac{2}{n^2}}$$
       « Le numérateur tend vers 3 et le dénominateur vers 5. Par quotient, $v_n$ tend vers $\frac{3}{5}$. »
+    - |
+      **Pour une différence de racines**, multiplie et divise par leur somme. Ici, le dénominateur obtenu tend vers $+\infty$, donc la limite est 0.
+      $$\sqrt{n + 1} - \sqrt{n} = \frac{1}{\sqrt{n + 1} + \sqrt{n}}$$
+    - |
+      **Si les termes dominants se compensent**, réduis d'abord au même dénominateur : $\frac{n^2}{n + 2} - n = \frac{-2n}{n + 2}$, qui tend vers $-2$.
   tutor: |
     Pour deviner qui domine, imagine $n$ égal à un million. Face à $n^2$, mille milliards, les huit millions de $8n$ ne pèsent presque rien. La factorisation transforme cette intuition en preuve.
 - id: comparaison
   kind: definition
   title: Comparaison et théorème des gendarmes
+  keywords: [théorème d'encadrement]
   body: |
     **Théorème de comparaison.** On suppose que $u_n \le v_n$ à partir d'un certain rang.
     - Si $u_n$ tend vers $+\infty$, alors $v_n$ aussi.
     - Si $v_n$ tend vers $-\infty$, alors $u_n$ aussi.
-    **Démonstration du premier point.** Soit $A$ un réel. À partir d'un certain rang, $u_n \ge A$. À partir d'un autre, $v_n \ge u_n$. À partir du plus grand des deux, $v_n \ge A$.
-    **Théorème des gendarmes.** Si $u_n \le v_n \le w_n$ à partir d'un certain rang, et si $(u_n)$ et $(w_n)$ convergent vers le **même** réel $\ell$, alors $(v_n)$ converge vers $\ell$.
+    **Démonstration du premier point.** Soit $A$ un réel. À partir d'un certain rang, $u_n \ge A$. À partir d'un autre, $v_n \ge u_n$. À partir du plus grand des deux, $v_n \ge A$. Le second point s'en déduit en passant aux opposés.
+    **Théorème des gendarmes** (admis). Si $u_n \le v_n \le w_n$ à partir d'un certain rang, et si $(u_n)$ et $(w_n)$ convergent vers le **même** réel $\ell$, alors $(v_n)$ converge vers $\ell$.
   tutor: |
     Pour aller à l'infini, une seule suite suffit, si elle pousse du bon côté. Pour une limite finie, il faut un gendarme de chaque côté, et ils doivent aller au même endroit.
 - id: encadrer
@@ -94,15 +105,17 @@
 - id: geometriques
   kind: diagram
   title: Limite des puissances d'un réel
+  keywords: [limite d'une suite géométrique, q puissance n]
   body: |
     | Valeur de $q$ | Limite de $q^n$ |
     | $q > 1$ | $+\infty$ |
     | $q = 1$ | $1$ |
     | $-1 < q < 1$ | $0$ |
     | $q \le -1$ | pas de limite |
-    **Démonstration pour** $q > 1$. On écrit $q = 1 + a$, avec $a > 0$. D'après l'inégalité de Bernoulli, $q^n \ge 1 + na$. Or $1 + na$ tend vers $+\infty$, donc $q^n$ aussi, par comparaison.
+    **Démonstration pour** $q > 1$. On écrit $q = 1 + a$, avec $a > 0$. D'après l'inégalité de Bernoulli, $q^n \ge 1 + na$. Or $1 + na$ tend vers $+\infty$, donc $q^n$ aussi, par comparaison. Les autres cas sont admis.
     En particulier, $\e^n$ tend vers $+\infty$, et son inverse $\e^{-n}$ tend vers 0.
     Pour une suite géométrique $u_0 \times q^n$, on tient compte de $u_0$ : ainsi $-2 \times 1,3^n$ tend vers $-\infty$.
+    Entre plusieurs puissances, on factorise par celle qui domine : $4^n - 3^n = 4^n(1 - 0,75^n)$ tend vers $+\infty$, car $0,75^n$ tend vers 0.
   figure: puissances
   tutor: |
     La frontière est 1, et elle ne pardonne pas. Perdre 1 % à chaque étape mène vers 0. Gagner 1 % à chaque étape mène à l'infini.
@@ -126,9 +139,10 @@
 - id: convergence-monotone
   kind: definition
   title: Le théorème de convergence monotone
+  keywords: [croissante majorée, décroissante minorée, limite monotone]
   body: |
     **Théorème** (admis). Toute suite croissante et majorée converge. Toute suite décroissante et minorée converge.
-    Si une suite convergente est majorée par $M$, sa limite vérifie $\ell \le M$. Une suite croissante qui converge est majorée par sa limite.
+    On admet aussi deux résultats sur la limite. Si une suite convergente est majorée par $M$, sa limite vérifie $\ell \le M$. Une suite croissante qui converge est majorée par sa limite.
     **Propriété.** Une suite croissante non majorée tend vers $+\infty$. De même, une suite décroissante non minorée tend vers $-\infty$.
     **Démonstration** du cas croissant. Soit $A$ un réel. Comme $A$ ne majore pas la suite, il existe un rang $p$ tel que $u_p > A$. La suite est croissante, donc $u_n \ge u_p > A$ pour tout $n \ge p$.
   figure: plafond
@@ -155,6 +169,7 @@
 - id: seuil
   kind: method
   title: Écrire un algorithme de seuil
+  keywords: [Python, boucle while]
   body: |
     On pose $u_0 = 200$ et $u_{n+1} = 1,1u_n + 30$. On admet que la suite tend vers $+\infty$. Cherchons le premier rang $n$ tel que $u_n \ge 500$.
   steps:
@@ -183,3 +198,40 @@
   mood: warning
   tutor: |
     `while` veut dire « tant que », pas « jusqu'à ce que ». Si tu écris le but comme condition, la boucle ne démarre même pas et la fonction renvoie 0.
+- id: constantes
+  kind: example
+  title: Approcher des nombres célèbres
+  keywords: [Python, algorithme, méthode de Héron, nombre d'or, pi]
+  body: |
+    Une suite convergente fournit des valeurs approchées de sa limite. On admet les limites suivantes.
+  steps:
+    - |
+      En partant de 1, la relation de **Héron** $u_{n+1} = \frac{1}{2}\left(u_n + \frac{2}{u_n}\right)$ mène à $\sqrt{2}$, et $v_{n+1} = \sqrt{1 + v_n}$ au **nombre d'or** $\frac{1 + \sqrt{5}}{2}$.
+      ```python
+      from math import sqrt
+      u, v = 1, 1
+      for n in range(15):
+          u = (u + 2 / u) / 2
+          v = sqrt(1 + v)
+      print(round(u, 6), round(v, 6))
+      ```
+      ```output
+      1.414214 1.618034
+      ```
+    - |
+      Les sommes $1 - \frac{1}{2} + \frac{1}{3} - \dots$ tendent vers $\ln 2$, et les sommes $4 - \frac{4}{3} + \frac{4}{5} - \dots$ vers $\pi$. Enfin, $\left(1 + \frac{1}{n}\right)^n$ tend vers $\e$.
+      ```python
+      n = 20000
+      s, p = 0, 0
+      for k in range(n):
+          s = s + (-1)**k / (k + 1)
+          p = p + 4 * (-1)**k / (2*k + 1)
+      print(round(s, 3), round(p, 3))
+      print(round((1 + 1 / n)**n, 3))
+      ```
+      ```output
+      0.693 3.142
+      2.718
+      ```
+  tutor: |
+    Converger ne dit rien de la vitesse. Héron donne six décimales en quatre tours ; pour en avoir trois de $\pi$, il faut ici des milliers de termes.

@@ -1,23 +1,45 @@
 - id: produit
   kind: definition
   title: Le produit scalaire dans l'espace
+  keywords: [formules de polarisation, bilinéarité]
   body: |
     Deux vecteurs tracés depuis un même point tiennent dans un plan : leur **produit scalaire** est celui de ce plan. Si $B$ et $C$ sont distincts de $A$ :
     $$\vec{AB} \cdot \vec{AC} = AB \times AC \times \cos \widehat{BAC}$$
-    Si l'un des vecteurs est nul, le produit est nul. Le produit scalaire est **symétrique** et **bilinéaire** : on développe comme avec des nombres, et $\vec{u} \cdot \vec{u} = \lVert \vec{u} \rVert^2$.
+    Si l'un des vecteurs est nul, le produit est nul. On admet que le produit scalaire est **symétrique** et **bilinéaire** : on développe comme avec des nombres, et $\vec{u} \cdot \vec{u} = \lVert \vec{u} \rVert^2$.
     $$\lVert \vec{u} + \vec{v} \rVert^2 = \lVert \vec{u} \rVert^2 + 2\vec{u} \cdot \vec{v} + \lVert \vec{v} \rVert^2$$
-    On en tire des **formules de polarisation**, qui n'utilisent que des longueurs :
+    En développant de même $\lVert \vec{u} - \vec{v} \rVert^2$, on obtient les **formules de polarisation**, qui n'utilisent que des longueurs :
+    $$\vec{u} \cdot \vec{v} = \frac{\lVert \vec{u} + \vec{v} \rVert^2 - \lVert \vec{u} \rVert^2 - \lVert \vec{v} \rVert^2}{2}$$
+    $$\vec{u} \cdot \vec{v} = \frac{\lVert \vec{u} + \vec{v} \rVert^2 - \lVert \vec{u} - \vec{v} \rVert^2}{4}$$
     $$\vec{AB} \cdot \vec{AC} = \frac{AB^2 + AC^2 - BC^2}{2}$$
     Deux vecteurs sont **orthogonaux** lorsque leur produit scalaire est nul.
   tutor: |
     Pose une feuille sur les deux flèches : te voilà de retour en première. Le signe raconte l'angle : plus pour aigu, zéro pour droit, moins pour obtus.
+- id: sans-coordonnees
+  kind: example
+  title: Calculer sans coordonnées
+  body: |
+    Dans un tétraèdre $ABCD$, $AB = 3$, $AC = 4$, $BC = 3$, et l'angle $\widehat{BAD}$ est droit. Calculons $\vec{AB} \cdot \vec{CD}$, puis la norme de $\vec{AB} + \vec{AC}$.
+  steps:
+    - |
+      Les trois longueurs donnent un premier produit.
+      $$\vec{AB} \cdot \vec{AC} = \frac{9 + 16 - 9}{2} = 8$$
+    - |
+      La relation de Chasles donne $\vec{CD} = \vec{AD} - \vec{AC}$. On développe, sachant que $\vec{AB} \cdot \vec{AD} = 0$.
+      $$\vec{AB} \cdot \vec{CD} = 0 - 8 = -8$$
+    - |
+      Le carré de la norme de $\vec{AB} + \vec{AC}$ vaut $9 + 2 \times 8 + 16 = 41$. Cette norme est $\sqrt{41}$.
+  tutor: |
+    Quand deux flèches sont loin l'une de l'autre, je les ramène au même sommet avec Chasles. Chaque angle droit rencontré efface un terme.
 - id: coordonnees
   kind: definition
   title: Calculer dans un repère orthonormé
+  keywords: [norme, distance entre deux points, vecteurs orthogonaux]
   body: |
     Une base est **orthonormée** si ses trois vecteurs sont de norme $1$ et deux à deux orthogonaux. Dans une telle base, pour $\vec{u}\coord{x}{y}{z}$ et $\vec{v}\coord{x'}{y'}{z'}$ :
     $$\vec{u} \cdot \vec{v} = xx' + yy' + zz'$$
     $$\lVert \vec{u} \rVert = \sqrt{x^2 + y^2 + z^2}$$
+    En effet, quand on développe, deux vecteurs distincts de la base ont un produit nul, et chacun a pour carré scalaire $1$.
+    **Exemple.** Le produit scalaire de $\vec{u}(1 ; -2 ; 4)$ et $\vec{v}(6 ; m ; 1)$ vaut $6 - 2m + 4$. Ces vecteurs sont orthogonaux pour $m = 5$.
     La distance $AB$ est la norme de $\vec{AB}$. Dans un cube d'arête $1$, le repère $(A ; \vec{AB}, \vec{AD}, \vec{AE})$ est orthonormé et $AG = \sqrt{3}$.
     Dans toute la suite du cours, les coordonnées sont données dans un repère orthonormé.
   figure: cube
@@ -54,12 +76,13 @@
 - id: normal
   kind: definition
   title: Droite orthogonale à un plan, vecteur normal
+  keywords: [plans perpendiculaires]
   body: |
     Une droite est **orthogonale à un plan** lorsqu'elle est orthogonale à toutes les droites de ce plan. Ses vecteurs directeurs sont alors des **vecteurs normaux** au plan.
     **Théorème.** Un vecteur non nul $\vec{n}$ est normal à un plan si et seulement s'il est orthogonal à **deux vecteurs non colinéaires** $\vec{u}$ et $\vec{v}$ de ce plan.
     En effet, tout vecteur du plan s'écrit $a\vec{u} + b\vec{v}$, et son produit scalaire avec $\vec{n}$ vaut $a \times 0 + b \times 0 = 0$.
-    Le plan passant par $A$ et de vecteur normal $\vec{n}$ est l'ensemble des points $M$ tels que $\vec{AM} \cdot \vec{n} = 0$.
-    Deux plans sont **parallèles** si leurs vecteurs normaux sont colinéaires, **perpendiculaires** si ces vecteurs sont orthogonaux.
+    On admet que le plan passant par $A$ et de vecteur normal $\vec{n}$ est l'ensemble des points $M$ tels que $\vec{AM} \cdot \vec{n} = 0$.
+    On admet aussi que deux plans sont **parallèles** si et seulement si leurs vecteurs normaux sont colinéaires. Ils sont dits **perpendiculaires** si ces vecteurs sont orthogonaux.
   figure: normal
   mood: warning
   tutor: |
@@ -78,11 +101,14 @@
       $$\vec{n} \cdot \vec{AC} = 0 + 2 - 2 = 0$$
     - |
       Rédige : « $\vec{n}$ est orthogonal à deux vecteurs non colinéaires du plan $(ABC)$, donc il est normal à ce plan. »
+    - |
+      Pour **trouver** un vecteur normal $(a ; b ; c)$, annule les deux produits : $2a - b = 0$ et $b - c = 0$. En choisissant $a = 1$, tu obtiens $b = 2$, puis $c = 2$.
   tutor: |
-    Si $\vec{n}$ n'est pas donné, appelle ses coordonnées $a$, $b$, $c$ et écris les deux mêmes égalités. Fixe ensuite une coordonnée non nulle : seule la direction compte.
+    Tu trouves $(-2 ; -4 ; -4)$ et le corrigé $(1 ; 2 ; 2)$ ? Les deux conviennent : seule la direction compte. Voilà pourquoi tu peux fixer une coordonnée non nulle.
 - id: projete
   kind: diagram
   title: Projeté orthogonal et distance
+  keywords: [distance d'un point à un plan]
   body: |
     Le **projeté orthogonal** de $M$ sur un plan $P$ est le point $H$ où la droite passant par $M$ et orthogonale à $P$ coupe $P$.
     **Propriété.** $H$ est le point de $P$ le plus proche de $M$. La longueur $MH$ est la **distance** de $M$ au plan.
@@ -108,12 +134,15 @@
     - |
       Le segment $[MK]$ est une hauteur du triangle, dont l'aire vaut :
       $$\frac{3\sqrt{3} \times 2\sqrt{2}}{2} = 3\sqrt{6}$$
+    - |
+      Si $K$ n'est pas donné, on écrit $\vec{AK} = t\vec{AB}$. La condition $\vec{KM} \cdot \vec{AB} = 0$ devient $\vec{AM} \cdot \vec{AB} = t \times AB^2$, soit $9 = 27t$. On retrouve $K$ avec $t = \frac{1}{3}$.
   mood: thinking
   tutor: |
     Un projeté passe deux contrôles : il est au bon endroit, et on y arrive à angle droit. N'en saute aucun.
 - id: volume
   kind: example
   title: Volume d'un tétraèdre
+  keywords: [pyramide, hauteur]
   body: |
     Le volume d'un tétraèdre ou d'une pyramide est $V = \frac{1}{3} \times \text{aire de la base} \times h$, où $h$ est la distance du sommet au plan de la base.
     Calculer le volume de $SABC$, avec $A(0 ; 0 ; 0)$, $B(2 ; 1 ; -2)$, $C(2 ; -2 ; 1)$ et $S(3 ; 3 ; 3)$.
@@ -127,6 +156,8 @@
       Comme $\vec{AS} \cdot \vec{n} = 15$, la hauteur vaut $h = \frac{15}{3} = 5$.
     - |
       Le volume est $V = \frac{1}{3} \times 4,5 \times 5 = 7,5$.
+    - |
+      En changeant de base, le volume donne une **distance**. On admet que l'aire de $SAB$ vaut $1,5\sqrt{26}$. La distance $d$ de $C$ au plan $(SAB)$ vérifie $\frac{1}{3} \times 1,5\sqrt{26} \times d = 7,5$, donc $d = \frac{15}{\sqrt{26}}$.
   mood: warning
   tutor: |
     Ici, l'arête $[SA]$ mesure $\sqrt{27}$ et la hauteur $5$. Une arête ne sert de hauteur que si tu as prouvé qu'elle est orthogonale à la base.

@@ -1,6 +1,7 @@
 - id: principe
   kind: definition
   title: Le principe de récurrence
+  keywords: [raisonnement par récurrence, initialisation, hérédité]
   body: |
     Pour démontrer qu'une propriété est vraie pour une infinité d'entiers, on ne peut pas les essayer un par un.
     **Principe.** Soit $P(n)$ une propriété qui dépend d'un entier naturel $n$, et soit $n_0$ un entier naturel. On suppose que deux conditions sont remplies.
@@ -8,14 +9,16 @@
     - **Hérédité** : pour tout entier $n \ge n_0$, si $P(n)$ est vraie, alors $P(n + 1)$ est vraie.
     Alors $P(n)$ est vraie pour tout entier $n \ge n_0$.
     Dans l'hérédité, l'hypothèse « $P(n)$ est vraie » s'appelle l'**hypothèse de récurrence**.
+    **Trouver le premier rang.** La propriété $2^n \ge 10$ est héréditaire, car doubler un nombre au moins égal à 10 donne un nombre au moins égal à 10. Fausse au rang 3 et vraie au rang 4, elle est vraie pour tout $n \ge 4$.
   figure: dominos
   tutor: |
     Pense à une file de dominos. Tu vérifies que chacun, s'il tombe, entraîne le suivant. Puis tu pousses le premier. Deux gestes suffisent, même si la file est infinie.
 - id: rediger
   kind: method
   title: Démontrer une formule par récurrence
+  keywords: [démonstration par récurrence, rédaction]
   body: |
-    On pose $u_0 = 2$ et, pour tout $n \in \N$, $u_{n+1} = 3u_n - 2$. Démontrons que $u_n = 3^n + 1$ pour tout $n \in \N$.
+    On pose $u_0 = 2$ et, pour tout $n \in \N$, $u_{n+1} = 3u_n - 2$. On calcule $u_1 = 3 \times 2 - 2 = 4$, $u_2 = 10$ et $u_3 = 28$ : chaque terme dépasse de 1 une puissance de 3. Démontrons que $u_n = 3^n + 1$ pour tout $n \in \N$.
   steps:
     - |
       **Nomme la propriété.** « Pour $n \in \N$, on note $P(n)$ la propriété $u_n = 3^n + 1$. »
@@ -92,6 +95,7 @@
 - id: bornes
   kind: definition
   title: Suites majorées, minorées, monotones
+  keywords: [suite bornée, majorant, minorant]
   body: |
     Une suite $(u_n)$ définie sur $\N$ est :
     - **majorée** s'il existe un réel $M$ tel que $u_n \le M$ pour tout $n$ ;
@@ -121,17 +125,20 @@
       Puisque $0 \le \sqrt{3}$, la propriété est vraie au rang $n + 1$.
     - |
       **Conclus.** Par récurrence, l'encadrement est vrai pour tout $n \in \N$. La suite est donc croissante, minorée par 0 et majorée par 3.
+    - |
+      **Si la fonction est décroissante**, elle renverse l'ordre. Avec $v_{n+1} = 10 - 3v_n$, l'encadrement $0 \le v_n \le 2$ donne $10 \ge v_{n+1} \ge 4$.
   tutor: |
     Une seule récurrence, trois résultats. Tu trouves $\sqrt{3}$ à gauche alors que tu attendais 0 ? Tant mieux : être au-dessus de $\sqrt{3}$, c'est aussi être au-dessus de 0.
 - id: escalier
   kind: diagram
   title: Même fonction, deux sens de variation
+  keywords: [escalier, toile d'araignée, construire les termes]
   body: |
     Pour construire les termes de $u_{n+1} = f(u_n)$, on place $u_0$ sur l'axe des abscisses. On rejoint verticalement la courbe de $f$ : l'ordonnée est $u_1$. On rejoint horizontalement la droite d'équation $y = x$ : l'abscisse est alors $u_1$. Puis on recommence.
     Prenons $f(x) = 0,5x + 2$, qui est croissante sur $\R$.
     - Avec $u_0 = 1$, on obtient $u_1 = 2,5$ et $u_2 = 3,25$.
     - Avec $u_0 = 9$, on obtient $u_1 = 6,5$ et $u_2 = 5,25$.
-    Quand $f$ est croissante sur un intervalle qui contient tous les termes, la suite est monotone, et c'est l'ordre de $u_0$ et $u_1$ qui fixe son sens de variation.
+    Quand $f$ est croissante sur un intervalle qui contient tous les termes, la suite est monotone, et c'est l'ordre de $u_0$ et $u_1$ qui fixe son sens de variation. En effet, $f$ conserve cet ordre d'un rang au suivant : c'est une récurrence.
   figure: deux-departs
   mood: warning
   tutor: |
@@ -139,6 +146,7 @@
 - id: auxiliaire
   kind: method
   title: Modéliser, puis utiliser une suite auxiliaire
+  keywords: [suite arithmético-géométrique]
   body: |
     Un verger compte 500 arbres en 2026. Chaque année, on en arrache 10 %, puis on en plante 80. On modélise par $u_n$ le nombre d'arbres de l'année $2026 + n$. Exprimons $u_n$ en fonction de $n$, à l'aide de $v_n = u_n - 800$.
   steps:
@@ -158,9 +166,26 @@
   mood: thinking
   tutor: |
     D'où sort 800 ? C'est l'équilibre, la solution de $x = 0,9x + 80$ : avec 800 arbres, on en plante autant qu'on en arrache. La suite $(v_n)$ mesure l'écart à cet équilibre.
+- id: auxiliaire-quotient
+  kind: example
+  title: Une suite auxiliaire avec un quotient
+  body: |
+    On pose $u_0 = 1$ et $u_{n+1} = \frac{u_n}{3 + 2u_n}$. On admet que les termes sont strictement positifs. Exprimons $u_n$ à l'aide de $v_n = \frac{1}{u_n} + 1$.
+  steps:
+    - |
+      On remplace $u_{n+1}$ par son expression.
+      $$v_{n+1} = \frac{3 + 2u_n}{u_n} + 1 = \frac{3}{u_n} + 3$$
+    - |
+      Donc $v_{n+1} = 3v_n$. Comme $v_0 = 2$, on a $v_n = 2 \times 3^n$.
+    - |
+      On isole $u_n$ dans $\frac{1}{u_n} = v_n - 1$.
+      $$u_n = \frac{1}{2 \times 3^n - 1}$$
+  tutor: |
+    Calcule $v_0$ et $v_1$ au brouillon : leur quotient t'annonce la raison. Tu sais alors quel facteur faire apparaître.
 - id: python
   kind: example
   title: Un terme ou une liste de termes en Python
+  keywords: [algorithme]
   body: |
     On pose $u_0 = 1$ et $u_{n+1} = 2u_n + n$. Programmons le calcul de $u_n$, puis celui de la liste des termes de $u_0$ à $u_n$.
   steps:

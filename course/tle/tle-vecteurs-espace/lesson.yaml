@@ -1,9 +1,10 @@
 - id: combinaisons
   kind: definition
   title: Vecteurs et combinaisons linéaires
+  keywords: [relation de Chasles]
   body: |
     Comme dans le plan, le vecteur $\vec{AB}$ est associé à la translation qui transforme $A$ en $B$. On a $\vec{AB} = \vec{DC}$ si et seulement si $ABCD$ est un parallélogramme, éventuellement aplati.
-    La somme, le produit par un réel et la **relation de Chasles** s'étendent à l'espace :
+    On admet que la somme, le produit par un réel et la **relation de Chasles** s'étendent à l'espace :
     $$\vec{AB} + \vec{BC} = \vec{AC}$$
     Une **combinaison linéaire** des vecteurs $\vec{u}$, $\vec{v}$ et $\vec{w}$ est un vecteur de la forme $a\vec{u} + b\vec{v} + c\vec{w}$, où $a$, $b$ et $c$ sont des réels. On définit de même une combinaison linéaire de deux vecteurs.
     Dans le cube ci-dessous, $\vec{BC} = \vec{AD}$ et $\vec{CG} = \vec{AE}$, donc :
@@ -31,24 +32,28 @@
 - id: droites
   kind: definition
   title: Colinéarité et droites
+  keywords: [points alignés, vecteurs colinéaires, vecteur directeur]
   body: |
     Deux vecteurs sont **colinéaires** lorsque l'un est le produit de l'autre par un réel. Le vecteur nul est colinéaire à tout vecteur.
     La droite passant par $A$, de **vecteur directeur** $\vec{u}$ non nul, est l'ensemble des points $M$ pour lesquels il existe un réel $t$ tel que :
     $$\vec{AM} = t\vec{u}$$
+    On admet, comme dans le plan, les deux critères suivants.
     - Trois points $A$, $B$ et $C$ sont **alignés** si et seulement si $\vec{AB}$ et $\vec{AC}$ sont colinéaires.
     - Deux droites sont **parallèles** si et seulement si leurs vecteurs directeurs sont colinéaires.
     Par exemple, si $\vec{AB} = \vec{u} - 2\vec{v}$ et $\vec{AC} = -3\vec{u} + 6\vec{v}$, alors $\vec{AC} = -3\vec{AB}$ : les trois points sont alignés.
+    Avec des coordonnées, on cherche le coefficient sur une ligne connue. Pour que $\vec{AM}(8 ; y ; z)$ soit colinéaire à $\vec{u}(2 ; -1 ; 5)$, il faut $t = 4$, donc $y = -4$ et $z = 20$.
   tutor: |
     Le point dit où passe la droite, le vecteur dit comment elle est inclinée. Tu peux doubler ce vecteur ou le retourner : la droite ne bouge pas.
 - id: plans
   kind: definition
   title: Plans et vecteurs coplanaires
+  keywords: [coplanarité]
   body: |
     Soit $\vec{u}$ et $\vec{v}$ deux vecteurs **non colinéaires**. Le plan passant par $A$ et **dirigé** par $\vec{u}$ et $\vec{v}$ est l'ensemble des points $M$ pour lesquels il existe deux réels $a$ et $b$ tels que :
     $$\vec{AM} = a\vec{u} + b\vec{v}$$
     Trois points non alignés $A$, $B$ et $C$ définissent donc un plan, noté $(ABC)$, dirigé par $\vec{AB}$ et $\vec{AC}$.
     Des points sont **coplanaires** s'ils sont dans un même plan. Trois vecteurs sont **coplanaires** si, tracés à partir d'un même point, ils tiennent dans un même plan.
-    **Propriété.** Lorsque $\vec{u}$ et $\vec{v}$ ne sont pas colinéaires, $\vec{u}$, $\vec{v}$ et $\vec{w}$ sont coplanaires si et seulement si $\vec{w}$ est une combinaison linéaire de $\vec{u}$ et $\vec{v}$.
+    **Propriété (admise).** Lorsque $\vec{u}$ et $\vec{v}$ ne sont pas colinéaires, $\vec{u}$, $\vec{v}$ et $\vec{w}$ sont coplanaires si et seulement si $\vec{w}$ est une combinaison linéaire de $\vec{u}$ et $\vec{v}$.
   figure: plan
   mood: thinking
   tutor: |
@@ -56,11 +61,13 @@
 - id: bases
   kind: definition
   title: Bases, repères et coordonnées
+  keywords: [coordonnées d'un vecteur, milieu]
   body: |
-    Trois vecteurs **non coplanaires** $\vec{i}$, $\vec{j}$ et $\vec{k}$ forment une **base** de l'espace. Tout vecteur s'écrit alors de façon **unique** $x\vec{i} + y\vec{j} + z\vec{k}$ : les réels $x$, $y$ et $z$ sont ses coordonnées.
+    Trois vecteurs **non coplanaires** $\vec{i}$, $\vec{j}$ et $\vec{k}$ forment une **base** de l'espace. On admet que tout vecteur s'écrit alors de façon **unique** $x\vec{i} + y\vec{j} + z\vec{k}$ : les réels $x$, $y$ et $z$ sont ses coordonnées.
     Avec une origine $O$, on obtient un **repère**. Les coordonnées de $M$ sont celles de $\vec{OM}$ : abscisse, ordonnée et **cote**.
     $$\vec{AB}\coord{x_B - x_A}{y_B - y_A}{z_B - z_A}$$
     Les combinaisons linéaires se calculent coordonnée par coordonnée. Les coordonnées du milieu de $[AB]$ sont les moyennes de celles de $A$ et de $B$.
+    **Exemple.** Avec $M(1 ; 4 ; 0)$, $N(3 ; 1 ; 5)$ et $P(6 ; 2 ; 2)$, on a $\vec{MN}(2 ; -3 ; 5)$ et $\vec{NP}(3 ; 1 ; -3)$. Le vecteur $2\vec{MN} - \vec{NP}$ a pour coordonnées $(1 ; -7 ; 13)$. Et $MNPQ$ est un parallélogramme lorsque $\vec{MQ} = \vec{NP}$, soit pour $Q(4 ; 5 ; -3)$.
     Dans le repère $(A ; \vec{AB}, \vec{AD}, \vec{AE})$ du cube, on a $C(1 ; 1 ; 0)$, $H(0 ; 1 ; 1)$ et $G(1 ; 1 ; 1)$.
   figure: cube
   mood: warning
@@ -83,6 +90,8 @@
       Résous avec deux équations : $a = 3$ et $b = -1$. **Teste la troisième** : $-3 - 1 = -4$, elle est vérifiée.
     - |
       Conclus : « $\vec{AD} = 3\vec{AB} - \vec{AC}$, donc $A$, $B$, $C$ et $D$ sont coplanaires. » Si le test avait échoué, ils ne le seraient pas.
+    - |
+      Si une coordonnée est inconnue, la troisième équation la fournit. Pour $E(3 ; 4 ; h)$, les deux premières donnent $a = 2$ et $b = 1$. Le point $E$ est dans le plan lorsque $h - 2 = -a + b$, soit $h = 1$.
   tutor: |
     Deux équations proposent des candidats, la troisième rend le verdict. Sans elle, tu n'as encore rien prouvé.
 - id: changer-base
@@ -105,13 +114,15 @@
 - id: deux-droites
   kind: diagram
   title: Positions relatives de deux droites
+  keywords: [droites non coplanaires, droites sécantes]
   body: |
-    Deux droites de l'espace sont dans l'un de ces trois cas.
+    On admet que deux droites de l'espace sont dans l'un de ces trois cas.
     | Position | Vecteurs directeurs | Points communs |
     | Parallèles | colinéaires | aucun, ou tous |
     | Sécantes | non colinéaires | un seul |
     | Non coplanaires | non colinéaires | aucun |
     Deux droites parallèles ou sécantes sont **coplanaires** : un même plan les contient. Ainsi, $(AB)$ et $(CD)$ sont coplanaires si et seulement si les quatre points $A$, $B$, $C$ et $D$ le sont.
+    **Exemple.** Dans un cube $ABCDEFGH$, le point $F$ n'est pas dans le plan $(BCD)$. Les points $B$, $F$, $D$ et $C$ ne sont donc pas coplanaires, et les droites $(BF)$ et $(DC)$ non plus.
   figure: deux-droites
   mood: warning
   tutor: |
@@ -119,14 +130,16 @@
 - id: droites-plans
   kind: diagram
   title: Une droite et un plan, deux plans
+  keywords: [théorème du toit, position relative, plans parallèles, section d'un cube]
   body: |
-    Soit $d$ une droite de vecteur directeur $\vec{w}$ et $P$ un plan dirigé par $\vec{u}$ et $\vec{v}$.
+    Les propriétés de cette section sont admises. Soit $d$ une droite de vecteur directeur $\vec{w}$ et $P$ un plan dirigé par $\vec{u}$ et $\vec{v}$.
     - Si $\vec{u}$, $\vec{v}$ et $\vec{w}$ sont coplanaires, $d$ est **parallèle** à $P$ : elle y est incluse, ou bien elle n'a aucun point commun avec lui (elle lui est strictement parallèle).
     - Sinon, $d$ et $P$ sont **sécants** en un point.
     Deux plans sont **parallèles** si et seulement si deux vecteurs non colinéaires de l'un dirigent aussi l'autre. Sinon, ils sont **sécants** et leur intersection est une **droite**.
     Deux propriétés servent à construire des sections.
     - Un plan qui coupe deux plans parallèles les coupe suivant deux droites parallèles.
     - **Théorème du toit.** Si deux plans sécants contiennent respectivement deux droites parallèles, leur intersection est parallèle à ces droites.
+    **Exemples**, dans un cube $ABCDEFGH$. Les plans distincts $(BDH)$ et $(ABC)$ contiennent tous deux $B$ et $D$ : ils se coupent suivant $(BD)$. Les plans $(EAD)$ et $(EBC)$ contiennent les parallèles $(AD)$ et $(BC)$ : ils se coupent suivant la parallèle à $(AD)$ passant par $E$, qui est $(EH)$.
   figure: droite-plan
   tutor: |
     Un plan n'a pas de bord. Deux plans ne peuvent donc pas se toucher en un seul point : dès qu'ils en partagent un, ils partagent au moins une droite, comme deux pages d'un livre.
