@@ -38,7 +38,7 @@ test('the reading is what a copybook would show', () => {
     "f'(x) = 2x": "f'(x)=2x",
     'M(1,-2)': 'M(1;-2)',
     '1h30': '1\\text{h}\\30',
-    '17cm2': '17\\text{cm²}',
+    '17cm2': '17\\text{cm}^2',
   };
   for (const [text, latex] of Object.entries(cases)) assert.equal(reading(text, ANSWER), latex);
   assert.equal(reading('√(3/', { isDraft: true }), '\\sqrt{\\frac{3}{\\square}}');
