@@ -49,6 +49,7 @@ export function buildChapter(id) {
   return {
     entry: {
       ...content.chapter,
+      essentials: undefined,
       sections: content.sections.map(({ id, kind, title }) => ({ id, kind, title })),
       exercises: content.exercises.map(({ id, stars }) => ({ id, stars })),
     },

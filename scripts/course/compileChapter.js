@@ -83,6 +83,7 @@ export function compileChapter(source) {
       order: chapter.order,
       worksheetUrl: worksheetPath(chapterId),
       toolIds: chapter.tools,
+      essentials: chapter.essentials,
     },
     sections: source.lesson.map(({ id, kind, title, body, steps, figure, mood, tutor }) => ({
       id: `${chapterId}.lesson.${id}`,

@@ -2,7 +2,7 @@ import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { Toast } from '../components/ui/Toast';
 import { announce } from '../services/announce';
 
-const SHOWN_MS = 5000;
+const SHOWN_MS = 8000;
 const ToastContext = createContext(null);
 
 export function ToastProvider({ children }) {
@@ -19,10 +19,10 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={show}>
       {children}
-      {toast && <Toast message={toast.message} />}
+      {toast && <Toast message={toast.message} onClose={() => setToast(null)} />}
     </ToastContext>
   );
 }
 
-/** The function that shows a message for a few seconds. */
+/** The function that shows a message for a few seconds, or until it is dismissed. */
 export const useToast = () => use(ToastContext);

@@ -1,8 +1,10 @@
 import { use, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { strings } from '../../strings';
-import { radius } from '../../styles/theme';
+import { radius, row, tints } from '../../styles/theme';
+import { Glyph } from '../ui/Glyph';
 import { Touch } from '../ui/Touch';
+import { Words } from '../ui/Words';
 import { FigureZoom } from './FigureZoom';
 import { MathsSource } from './MathsSource';
 
@@ -22,6 +24,12 @@ export function Figure({ name }) {
           resizeMode="contain"
           style={[styles.image, { aspectRatio: figure.width / figure.height }]}
         />
+        <View style={styles.cue}>
+          <Glyph name="expand-outline" size={14} color={tints.teal.ink} />
+          <Words size="tiny" color={tints.teal.ink}>
+            {strings.figure.cue}
+          </Words>
+        </View>
       </Touch>
       {isEnlarged && <FigureZoom figure={figure} onClose={() => setEnlarged(false)} />}
     </>
@@ -29,12 +37,7 @@ export function Figure({ name }) {
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: '100%',
-    alignSelf: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.control,
-    overflow: 'hidden',
-  },
-  image: { width: '100%', height: 'auto' },
+  frame: { width: '100%', alignSelf: 'center', justifyContent: 'center' },
+  image: { width: '100%', height: 'auto', borderRadius: radius.control },
+  cue: { ...row, gap: 4, alignSelf: 'flex-end' },
 });

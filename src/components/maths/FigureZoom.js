@@ -1,36 +1,56 @@
-import { Image, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Image, Modal, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '../../strings';
-import { column, GUTTER, palette } from '../../styles/theme';
+import { palette, wrappingRow } from '../../styles/theme';
 import { ActionButton } from '../ui/ActionButton';
-import { SideScroll } from '../ui/SideScroll';
+import { FootBar } from '../ui/FootBar';
+import { Words } from '../ui/Words';
+import { useZoom } from './useZoom';
+
+const LARGEST_FIT = 2.5;
 
 /** The text alternative is spoken and not shown: it may hold the very reading that a question asks for. */
 export function FigureZoom({ figure, onClose }) {
-  const { top, bottom } = useSafeAreaInsets();
-  const screen = useWindowDimensions();
-  const scale = Math.min(Math.max((screen.width - 2 * GUTTER) / figure.width, 1.8), 2.5);
+  const { top } = useSafeAreaInsets();
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const fit = Math.min(frame.width / figure.width, frame.height / figure.height, LARGEST_FIT);
+  const picture = { width: figure.width * fit, height: figure.height * fit };
+  const { zoom, gesture, toggle } = useZoom(picture, frame);
+  const transform = [{ translateX: zoom.x }, { translateY: zoom.y }, { scale: zoom.scale }];
+  const words = strings.figure;
   return (
-    <Modal aria-label={strings.figure.title} onRequestClose={onClose}>
-      <View style={[styles.sheet, { paddingTop: top + GUTTER, paddingBottom: bottom + GUTTER }]}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.centre}>
-          <SideScroll style={styles.picture}>
-            <Image
-              accessible
-              aria-label={figure.alt}
-              source={figure.image}
-              style={{ width: figure.width * scale, height: figure.height * scale }}
+    <Modal aria-label={words.title} onRequestClose={onClose}>
+      <GestureHandlerRootView style={[styles.sheet, { paddingTop: top }]}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.frame} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+            <View style={[styles.picture, { transform }]}>
+              <Image accessible aria-label={figure.alt} source={figure.image} style={picture} />
+            </View>
+          </View>
+        </GestureDetector>
+        <FootBar>
+          <Words centred size="small" color={palette.muted}>
+            {words.howTo}
+          </Words>
+          <View style={wrappingRow}>
+            <ActionButton
+              variant="outlined"
+              label={zoom.scale > 1 ? words.zoomOut : words.zoomIn}
+              onPress={toggle}
+              grows
             />
-          </SideScroll>
-        </ScrollView>
-        <ActionButton label={strings.close} icon="close" onPress={onClose} style={column} />
-      </View>
+            <ActionButton label={strings.close} icon="close" onPress={onClose} grows />
+          </View>
+        </FootBar>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { flex: 1, gap: GUTTER, paddingHorizontal: GUTTER, backgroundColor: palette.white },
-  centre: { flexGrow: 1, justifyContent: 'center', gap: GUTTER },
-  picture: { alignSelf: 'center', flexShrink: 0 },
+  sheet: { flex: 1, backgroundColor: palette.white },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  picture: { pointerEvents: 'none' },
 });

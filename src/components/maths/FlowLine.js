@@ -2,15 +2,16 @@ import { use } from 'react';
 import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { flowUnits } from '../../domain/text/flow';
 import { speakSpans } from '../../domain/text/spokenText';
-import { faces, palette, tints, typeSizes } from '../../styles/theme';
+import { column, faces, palette, tints, typeSizes } from '../../styles/theme';
 import { SideScroll } from '../ui/SideScroll';
 import { FormulaChunk } from './FormulaChunk';
 import { MathsSource } from './MathsSource';
 
 // Computer Modern looks smaller than Nunito at the same size.
 const FORMULA_SCALE = 1.1;
-// The narrowest column of the app. Anything wider might not fit, and so may scroll.
-const ALWAYS_FITS = 190;
+// What cards, bubbles and step numbers take from the column at most. A formula wider than the rest may have to scroll.
+const MARGINS = 130;
+const WORD = /[a-zà-ÿ]{2}/i;
 
 const widthOf = (parts, em) =>
   parts.reduce((sum, { chunk, value }) => sum + (chunk ? (chunk[1] * em) / 1000 : value.length * em * 0.5), 0);
@@ -18,13 +19,14 @@ const widthOf = (parts, em) =>
 /** One line of markup: words and formulas that wrap together. */
 export function FlowLine({ spans, size = 'prose', color = palette.ink, bold, centred }) {
   const source = use(MathsSource);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const em = typeSizes[size].fontSize * fontScale * FORMULA_SCALE;
   const textStyle = (part) => [
     styles[size],
     styles[part.kind],
     (bold || part.bold) && styles.bold,
     color !== palette.ink && { color },
+    part.style,
   ];
 
   const draw = (part, key) =>
@@ -40,19 +42,30 @@ export function FlowLine({ spans, size = 'prose', color = palette.ink, bold, cen
     return <Text style={[styles[size], centred && styles.centredText]}>{spans.map(draw)}</Text>;
   }
 
-  const drawUnit = ({ parts, spaceAfter }, key) => {
-    if (parts.length === 1 && !parts[0].chunk && !spaceAfter) return draw(parts[0], key);
-    const space = spaceAfter && { marginRight: em / 4 };
-    return widthOf(parts, em) > ALWAYS_FITS ? (
+  const alwaysFits = Math.min(width, column.maxWidth) - MARGINS;
+
+  function drawUnit({ parts, spaceAfter }, key) {
+    const [first] = parts;
+    const space = spaceAfter ? { marginRight: em / 4 } : undefined;
+    if (widthOf(parts, em) <= alwaysFits || (parts.length === 1 && !first.chunk)) {
+      return parts.length === 1 ? (
+        draw({ ...first, style: space }, key)
+      ) : (
+        <View key={key} style={[styles.unit, space]}>
+          {parts.map(draw)}
+        </View>
+      );
+    }
+    // Only a formula and its punctuation scroll. Words that touch it would rather go to the next line.
+    if (parts.some(({ value }) => WORD.test(value ?? ''))) {
+      return parts.map((part, at) => drawUnit({ parts: [part], spaceAfter: spaceAfter && part === parts.at(-1) }, at));
+    }
+    return (
       <SideScroll key={key} color={color} style={space} contentContainerStyle={styles.unit}>
         {parts.map(draw)}
       </SideScroll>
-    ) : (
-      <View key={key} style={[styles.unit, space]}>
-        {parts.map(draw)}
-      </View>
     );
-  };
+  }
 
   // A phone's screen reader would stop on each word box, so the line speaks as one. A browser's reads on by itself.
   const spoken = Platform.OS !== 'web' && {

@@ -13,8 +13,21 @@ const VARIANTS = {
   off: { ground: '#E9ECEF', ink: tints.grey.ink },
 };
 
-/** `variant`: filled, outlined, soft, amber or danger. `size`: regular or small. With `grows`, it shares its row. */
-export function ActionButton({ label, icon, variant = 'filled', size = 'regular', grows, disabled, style, ...rest }) {
+/**
+ * `variant`: filled, outlined, soft, amber or danger. `size`: regular or small. With `grows`, it shares its row. A `note`
+ * goes under the label.
+ */
+export function ActionButton({
+  label,
+  note,
+  icon,
+  variant = 'filled',
+  size = 'regular',
+  grows,
+  disabled,
+  style,
+  ...rest
+}) {
   const { ground, ink, edge = ground, borderRadius = radius.control } = VARIANTS[disabled ? 'off' : variant];
   return (
     <Touch
@@ -31,6 +44,12 @@ export function ActionButton({ label, icon, variant = 'filled', size = 'regular'
       {icon && <Glyph name={icon} size={size === 'small' ? 18 : 20} color={ink} />}
       <Words bold centred size={size === 'small' ? 'small' : 'body'} color={ink} style={styles.label}>
         {label}
+        {note && '\n'}
+        {note && (
+          <Words size="small" color={ink}>
+            {note}
+          </Words>
+        )}
       </Words>
     </Touch>
   );

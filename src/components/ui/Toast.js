@@ -1,26 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { palette, radius } from '../../styles/theme';
+import { strings } from '../../strings';
+import { column, palette, row } from '../../styles/theme';
+import { IconAction } from './IconAction';
 import { Words } from './Words';
 
-export function Toast({ message }) {
-  const { top } = useSafeAreaInsets();
+/** A strip under the screen. It takes room of its own, so it hides nothing. */
+export function Toast({ message, onClose }) {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.place, { top: top + 68 }]}>
-      <Words role="alert" bold color={palette.white} style={styles.toast}>
-        {message}
-      </Words>
+    <View style={[styles.strip, { paddingBottom: bottom }]}>
+      <View style={styles.inside}>
+        <Words role="alert" bold size="small" color={palette.white} style={styles.message}>
+          {message}
+        </Words>
+        <IconAction icon="close" color={palette.white} label={strings.dismiss} onPress={onClose} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: 16, right: 16, alignItems: 'center', pointerEvents: 'none' },
-  toast: {
-    backgroundColor: palette.ink,
-    borderRadius: radius.control,
-    paddingVertical: 12,
-    paddingHorizontal: 16,
-    overflow: 'hidden',
-  },
+  strip: { backgroundColor: palette.ink },
+  inside: { ...column, ...row, paddingLeft: 16, paddingRight: 4 },
+  message: { flex: 1, paddingVertical: 8 },
 });

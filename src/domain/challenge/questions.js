@@ -109,6 +109,16 @@ export const symbolsOfLevel = (gradeCode) => (LEVELS[gradeCode].includes(fractio
 export const writePart = (part) =>
   typeof part === 'string' ? part : part.base ? `${part.base}^${part.exponent}` : `${part.over}/${part.under}`;
 
+/** A question with its answer in place, on one line. */
+export const writeSolved = ({ parts, answer }) =>
+  parts
+    .map(writePart)
+    .join('')
+    .replace(/\^(\d)/, (_, exponent) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[exponent])
+    .replace('?', signed(answer.toFraction()))
+    .replaceAll(' ', '\u00a0')
+    .replace('\n', ', donc ');
+
 // 7 × 8 and 8 × 7 are one question.
 const identityOf = ({ parts }) => parts.map(writePart).join('').split(' ').sort().join();
 

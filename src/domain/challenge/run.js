@@ -15,6 +15,7 @@ export const startRun = (gradeCode, now, random) => ({
   seenAt: now,
   secondsLeft: SECONDS_A_QUESTION,
   typed: '',
+  isUnread: false,
   results: [],
   points: 0,
   streak: 0,
@@ -23,7 +24,8 @@ export const startRun = (gradeCode, now, random) => ({
 
 export const isOver = (run) => run.results.length === run.questions.length;
 
-export const canSubmit = (run) => !parseNumber(run.typed).error;
+// In the first second after a time-out, a key was meant for the question that has just gone.
+const hasJustTimedOut = (run) => run.results.at(-1)?.isLate && run.secondsLeft === SECONDS_A_QUESTION;
 
 function settle(run, isRight, at) {
   const earned = isRight ? (BASE_POINTS + run.secondsLeft) * (run.streak >= DOUBLING_STREAK ? 2 : 1) : 0;
@@ -37,6 +39,7 @@ function settle(run, isRight, at) {
     askedAt: at,
     secondsLeft: SECONDS_A_QUESTION,
     typed: '',
+    isUnread: false,
   };
 }
 
@@ -50,12 +53,13 @@ function tick(run, now) {
 
 function play(run, { key, now }) {
   const timed = tick(run, now);
-  if (!key || isOver(run) || timed.results !== run.results) return timed;
-  if (key === 'erase') return { ...timed, typed: run.typed.slice(0, -1) };
-  if (key !== 'submit') return { ...timed, typed: (run.typed + key).slice(0, MAX_TYPED) };
-  if (!canSubmit(run)) return timed;
+  if (!key || isOver(run) || timed.results !== run.results || hasJustTimedOut(timed)) return timed;
+  if (key === 'erase') return { ...timed, isUnread: false, typed: run.typed.slice(0, -1) };
+  if (key !== 'submit') return { ...timed, isUnread: false, typed: (run.typed + key).slice(0, MAX_TYPED) };
+  const { value, error } = parseNumber(run.typed);
+  if (error) return { ...timed, isUnread: run.typed !== '' };
   // Points count the seconds that the pupil saw.
-  return settle(run, parseNumber(run.typed).value.equals(run.questions[run.results.length].answer), now);
+  return settle(run, value.equals(run.questions[run.results.length].answer), now);
 }
 
 /** A clock that was set back takes the run's dates with it, so that the countdown goes on from where it was. */

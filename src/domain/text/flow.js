@@ -1,18 +1,22 @@
 // Words are laid out one box at a time, so short ones share a box: it halves the boxes and barely shows.
 const BOX_LETTERS = 11;
 
-function wordBoxes(text) {
+// A word that touches the next span has a box of its own, or the line could not break before it.
+function wordBoxes(text, isFollowed) {
   const boxes = [];
-  for (const word of text.match(/[^ ]+ *| +/g)) {
-    if (boxes.length && boxes.at(-1).trim() && (boxes.at(-1) + word).length <= BOX_LETTERS)
-      boxes.push(boxes.pop() + word);
-    else boxes.push(word);
+  for (const word of text.match(/[^ ]+ *| +/g) ?? []) {
+    const fits = boxes.at(-1)?.trim() && (boxes.at(-1) + word).length <= BOX_LETTERS;
+    boxes.push(fits && (word.endsWith(' ') || !isFollowed) ? boxes.pop() + word : word);
   }
   return boxes;
 }
 
-function partsOf(span, formula) {
-  if (span.kind === 'text') return wordBoxes(span.value).map((value) => ({ ...span, value }));
+function partsOf(span, formula, { isFirst, isLast }) {
+  if (span.kind === 'text') {
+    // So has a word that touches the span before.
+    const [, touching, rest] = span.value.match(isFirst ? /^()(.*)/ : /^([^ ]* *)(.*)/);
+    return [touching, ...wordBoxes(rest, !isLast)].filter(Boolean).map((value) => ({ ...span, value }));
+  }
   if (span.kind === 'code') return [span];
   const { chunks, spoken } = formula(span.value);
   return chunks.map((chunk, index) => ({
@@ -30,7 +34,8 @@ function partsOf(span, formula) {
 export function flowUnits(spans, formula) {
   const units = [];
   let isOpen = false;
-  for (const part of spans.flatMap((span) => partsOf(span, formula))) {
+  const parts = spans.flatMap((span, at) => partsOf(span, formula, { isFirst: !at, isLast: at === spans.length - 1 }));
+  for (const part of parts) {
     const spaceAfter = part.kind === 'text' && part.value.endsWith(' ');
     if (!isOpen) units.push({ parts: [] });
     const unit = units.at(-1);

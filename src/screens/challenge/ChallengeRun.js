@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useReducer, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AskBeforeLeaving } from '../../components/ui/AskBeforeLeaving';
 import { Panel } from '../../components/ui/Panel';
 import { Pill } from '../../components/ui/Pill';
 import { ProgressTrack } from '../../components/ui/ProgressTrack';
@@ -7,7 +8,7 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Words } from '../../components/ui/Words';
 import { useSetting } from '../../context/ProgressContext';
 import { symbolsOfLevel } from '../../domain/challenge/questions';
-import { advance, DOUBLING_STREAK, isOver, SECONDS_A_QUESTION, startRun, summaryOf } from '../../domain/challenge/run';
+import { advance, DOUBLING_STREAK, isOver, SECONDS_A_QUESTION, startRun } from '../../domain/challenge/run';
 import { useWallClock } from '../../hooks/useWallClock';
 import { buzz } from '../../services/haptics';
 import { strings } from '../../strings';
@@ -28,7 +29,7 @@ export function ChallengeRun({ gradeCode, onFinish }) {
     if (felt.current === run.results.length) return;
     felt.current = run.results.length;
     if (hasHaptics) buzz(run.results.at(-1).isRight);
-    if (isOver(run)) onFinish(summaryOf(run));
+    if (isOver(run)) onFinish(run);
   }, [run, hasHaptics, onFinish]);
 
   const index = Math.min(run.results.length, run.questions.length - 1);
@@ -55,7 +56,7 @@ export function ChallengeRun({ gradeCode, onFinish }) {
           {run.typed || '\u00a0'}
         </Words>
       </Panel>
-      <LastResult result={run.results.at(-1)} question={run.questions[run.results.length - 1]}>
+      <LastResult run={run}>
         <View style={wrappingRow}>
           <Pill tint="blue" label={`${words.points} ${run.points}`} />
           <Pill
@@ -65,6 +66,7 @@ export function ChallengeRun({ gradeCode, onFinish }) {
           />
         </View>
       </LastResult>
+      <AskBeforeLeaving wording={words.leave} />
     </ScreenFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useProgressActions } from '../../context/ProgressContext';
+import { summaryOf } from '../../domain/challenge/run';
 import { recordOf } from '../../domain/progress/selectors';
 import { ChallengeRun } from './ChallengeRun';
 import { ChallengeSummary } from './ChallengeSummary';
@@ -10,14 +11,17 @@ export function ChallengeScreen() {
   const [{ gradeCode, summary }, setStage] = useState({});
   const play = (code) => setStage({ gradeCode: code });
 
-  function finish(result) {
+  function finish(run) {
+    const result = summaryOf(run);
     const before = recordOf(progress.getState(), gradeCode);
-    const isRecord = result.points > (before?.bestPoints ?? 0) || result.bestStreak > (before?.bestStreak ?? 0);
+    const beaten = {
+      points: result.points > (before?.bestPoints ?? 0),
+      streak: result.bestStreak > (before?.bestStreak ?? 0),
+    };
     progress.saveRun(result);
-    setStage({ gradeCode, summary: { ...result, isRecord } });
+    setStage({ gradeCode, summary: { run, beaten } });
   }
 
-  if (summary)
-    return <ChallengeSummary summary={summary} onRetry={() => play(gradeCode)} onLevels={() => setStage({})} />;
+  if (summary) return <ChallengeSummary {...summary} onRetry={() => play(gradeCode)} onLevels={() => setStage({})} />;
   return gradeCode ? <ChallengeRun gradeCode={gradeCode} onFinish={finish} /> : <LevelPicker onPick={play} />;
 }

@@ -1,24 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { Robot } from '../../components/robot/Robot';
 import { Words } from '../../components/ui/Words';
-import { strings } from '../../strings';
-import { palette, row, tints } from '../../styles/theme';
-
-function wordsFor(result, question) {
-  if (!result) return { mood: 'thinking', color: palette.teal, text: strings.challenge.go };
-  if (result.isRight) return { mood: 'right', color: palette.right, text: strings.challenge.earned(result.earned) };
-  const answer = question.answer.toFraction().replace('-', '−');
-  return { mood: 'wrong', color: tints.orange.ink, text: strings.challenge[result.isLate ? 'late' : 'missed'](answer) };
-}
+import { row } from '../../styles/theme';
+import { lastVerdict } from './lastVerdict';
 
 /** Théo's word on the question before, while the next one already runs. */
-export function LastResult({ result, question, children }) {
-  const { mood, color, text } = wordsFor(result, question);
+export function LastResult({ run, children }) {
+  const { mood, color, text } = lastVerdict(run);
   return (
     <View style={row}>
       <Robot mood={mood} />
       <View style={styles.words}>
-        <Words bold role="alert" color={color}>
+        <Words key={run.results.length} bold role="alert" color={color}>
           {text}
         </Words>
         {children}

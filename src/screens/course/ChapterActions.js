@@ -17,7 +17,7 @@ export function ChapterActions({ chapter }) {
         size="small"
         variant={completed ? 'filled' : 'outlined'}
         icon={completed ? 'checkmark-circle' : 'ellipse-outline'}
-        label={strings.chapter.markCompleted}
+        label={completed ? strings.chapter.completed : strings.chapter.markCompleted}
         onPress={() => markChapter(chapter.id, !completed)}
         style={styles.action}
       />

@@ -1,5 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import { MathsSource } from '../../components/maths/MathsSource';
-import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { ScreenChrome } from '../../components/ui/ScreenChrome';
+import { ScrollingColumn } from '../../components/ui/ScrollingColumn';
 import { Segments } from '../../components/ui/Segments';
 import { findChapter } from '../../content/catalogue';
 import { useChapter } from '../../hooks/useChapter';
@@ -9,9 +11,10 @@ import { WaitingScreen } from '../WaitingScreen';
 import { ChapterActions } from './ChapterActions';
 import { ExercisesTab } from './ExercisesTab';
 import { FavouriteStar } from './FavouriteStar';
-import { LessonTab } from './LessonTab';
+import { KeptTab } from './KeptTab';
+import { LessonTab } from './lesson/LessonTab';
 import { QuizTab } from './QuizTab';
-import { useReadingPlace } from './useReadingPlace';
+import { useScrollToItem } from './useScrollToItem';
 
 const TABS = Object.entries(strings.chapter.tabs).map(([value, label]) => ({ value, label }));
 
@@ -20,30 +23,48 @@ export function ChapterScreen({ route, navigation }) {
   const { chapterId, item } = route.params;
   const tab = TABS.find(({ value }) => value === route.params.tab)?.value ?? 'lesson';
   const content = useChapter(chapterId);
-  const place = useReadingPlace(item, tab);
+  const place = useScrollToItem(item);
   const chapter = findChapter(chapterId);
   if (chapter?.id !== chapterId) return <MissingScreen />;
 
   const openTab = (next) => navigation.setParams({ tab: next, item: undefined });
+  const scrollingTab = (name, page, scrollRef) => (
+    <KeptTab isShown={tab === name}>
+      <ScrollingColumn scrollRef={scrollRef}>
+        <ChapterActions chapter={chapter} />
+        {page}
+      </ScrollingColumn>
+    </KeptTab>
+  );
+
   return (
-    <ScreenFrame
+    <ScreenChrome
       title={chapter.title}
       action={<FavouriteStar targetType="chapter" targetId={chapterId} name={chapter.title} />}
       pinned={<Segments label={strings.chapter.parts} options={TABS} value={tab} onChange={openTab} />}
-      pageKey={tab}
-      {...place.frameProps}
     >
-      <ChapterActions chapter={chapter} />
       {content ? (
-        <MathsSource value={content.maths}>
-          {tab === 'lesson' && <LessonTab content={content} place={place} onDone={() => openTab('exercises')} />}
-          {tab === 'exercises' && <ExercisesTab content={content} place={place} onDone={() => openTab('quizzes')} />}
-          {tab === 'quizzes' && <QuizTab quiz={content.quizzes[0]} />}
-          {tab === 'test' && <QuizTab quiz={content.quizzes[1]} />}
+        <MathsSource key={chapterId} value={content.maths}>
+          <View style={styles.tabs}>
+            <KeptTab isShown={tab === 'lesson'}>
+              <LessonTab content={content} targetId={item} />
+            </KeptTab>
+            {scrollingTab(
+              'exercises',
+              <ExercisesTab content={content} place={place} onDone={() => openTab('quizzes')} />,
+              place.scrollRef,
+            )}
+            {scrollingTab('quizzes', <QuizTab quiz={content.quizzes[0]} />)}
+            {scrollingTab('test', <QuizTab quiz={content.quizzes[1]} />)}
+          </View>
         </MathsSource>
       ) : (
         <WaitingScreen />
       )}
-    </ScreenFrame>
+    </ScreenChrome>
   );
 }
+
+const styles = StyleSheet.create({
+  tabs: { flex: 1 },
+});

@@ -14,8 +14,8 @@ export function SiteButton({ path, label, icon, style }) {
       variant="outlined"
       disabled={!isOnline}
       icon={isOnline ? icon : 'cloud-offline-outline'}
-      label={isOnline ? label : strings.website.offline}
-      aria-label={isOnline ? undefined : `${label}, ${strings.website.offline}`}
+      label={label}
+      note={isOnline ? undefined : strings.website.offline}
       onPress={() => openSitePage(path).catch(() => showToast(strings.website.failed))}
       style={style}
     />

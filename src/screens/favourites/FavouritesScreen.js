@@ -1,32 +1,40 @@
-import { StyleSheet } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { WindowedList } from '../../components/lists/WindowedList';
 import { RobotNotice } from '../../components/robot/RobotNotice';
-import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { ScreenChrome } from '../../components/ui/ScreenChrome';
 import { useProgress } from '../../context/ProgressContext';
-import { useGradualCount } from '../../hooks/useGradualCount';
 import { strings } from '../../strings';
+import { GUTTER } from '../../styles/theme';
 import { describeFavourite } from './describeFavourite';
 import { FavouriteRow } from './FavouriteRow';
 
-const BATCH = 8;
+const idOf = (favourite) => favourite.id;
+const drawRow = ({ item }) => (
+  <View style={styles.apart}>
+    <FavouriteRow favourite={item} />
+  </View>
+);
 
 export function FavouritesScreen() {
-  const favourites = useProgress((state) => state.favourites)
-    .filter(describeFavourite)
-    .reverse();
-  const batches = useGradualCount(Math.ceil(favourites.length / BATCH));
+  const stored = useProgress((state) => state.favourites);
+  const favourites = useMemo(() => stored.filter(describeFavourite).reverse(), [stored]);
   return (
     <GestureHandlerRootView style={styles.root}>
-      <ScreenFrame title={strings.favourites.title}>
-        {favourites.length === 0 && <RobotNotice title={strings.favourites.empty} message={strings.favourites.howTo} />}
-        {favourites.slice(0, batches * BATCH).map((favourite) => (
-          <FavouriteRow key={favourite.id} favourite={favourite} />
-        ))}
-      </ScreenFrame>
+      <ScreenChrome title={strings.favourites.title}>
+        <WindowedList
+          data={favourites}
+          keyExtractor={idOf}
+          renderItem={drawRow}
+          ListEmptyComponent={<RobotNotice title={strings.favourites.empty} message={strings.favourites.howTo} />}
+        />
+      </ScreenChrome>
     </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
+  apart: { paddingTop: GUTTER },
 });

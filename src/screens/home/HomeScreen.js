@@ -32,7 +32,7 @@ export function HomeScreen({ navigation }) {
   }
 
   return (
-    <View role={isFocused ? 'main' : undefined} style={[styles.page, { paddingTop: top }]}>
+    <View role="main" style={[styles.page, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
         <View style={styles.banner}>
           <Words level={1} size="heading" color={palette.white}>
