@@ -36,5 +36,7 @@ export const en = {
     letterInDenominator: 'I cannot handle an unknown in a denominator.',
     notPolynomial: 'I cannot handle an unknown inside a root, a function or an exponent.',
     degreeTooHigh: 'This degree is too high for me.',
+    missingUnit: 'This number needs its unit.',
+    commaSeparates: 'I read a decimal comma. To separate two values, write a semicolon.',
   },
 };

@@ -36,5 +36,7 @@ export const fr = {
     letterInDenominator: 'Je ne sais pas traiter une inconnue au dénominateur.',
     notPolynomial: 'Je ne sais pas traiter une inconnue dans une racine, une fonction ou un exposant.',
     degreeTooHigh: 'Ce degré est trop élevé pour moi.',
+    missingUnit: 'Il manque l’unité de ce nombre.',
+    commaSeparates: 'Je lis un nombre à virgule. Pour séparer deux valeurs, écris un point-virgule.',
   },
 };

@@ -1,0 +1,37 @@
+import { parseTyped } from '../typed/index.js';
+import { variablesOf } from './equality.js';
+import { unitsFor } from './units.js';
+
+/**
+ * @typedef {object} Expected
+ * @property {string} answer In the syntax that pupils type.
+ * @property {string} [form] See docs/exercises.md.
+ * @property {string} [unit]
+ * @property {number} [round] How many decimals are asked for.
+ * @property {number} [within] How far a reading or a measurement may be off.
+ * @property {string[]} [also] Other right answers.
+ * @property {{ answer: string, mistake: string }[]} [typical] Wrong answers, with what the robot says to each.
+ */
+
+const DURATION = /^\d+ ?(j|h|min) \d/;
+
+function kindOf(tree) {
+  if (tree.type === 'relation') return tree.signs[0] === '=' ? 'equation' : 'inequality';
+  const kinds = { tuple: 'point', list: 'list', set: 'solutions', measure: 'duration' };
+  if (['interval', 'union', 'reals'].includes(tree.type)) return 'intervals';
+  return kinds[tree.type] ?? (variablesOf(tree).length ? 'expression' : 'number');
+}
+
+/** An Expected, with its `tree`, its `kind`, its `letters`, its `units`, and the `options` with which a pupil is read. */
+export function fieldOf(expected) {
+  const { answer } = expected;
+  const duration = answer.match(DURATION)?.[1];
+  const { tree, error } = parseTyped(answer, { letters: 'x', units: duration && unitsFor(duration, '').spellings });
+  if (error) throw new Error(`The answer "${answer}" cannot be read: ${error}`);
+  const kind = kindOf(tree);
+  const letters = variablesOf(tree).join('') + (kind === 'equation' ? 'xyz' : '');
+  const unit = expected.unit ?? duration;
+  const units = unit && unit !== '%' ? unitsFor(unit, letters) : undefined;
+  const options = { letters: kind === 'inequality' ? '' : letters, labels: true, units: units?.spellings };
+  return { ...expected, tree, kind, letters, units, options };
+}
