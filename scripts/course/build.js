@@ -10,8 +10,11 @@ import { findChapters, GENERATED, placesOf, PUBLIC, ROOT } from './paths.js';
 const { resolve } = createRequire(import.meta.url);
 const COMPILER = [
   'scripts/course',
+  'scripts/course/parts',
   'scripts/website',
   'src/config',
+  'src/domain/answers',
+  'src/domain/typed',
   'src/domain/maths',
   'src/domain/maths/speech',
   'src/domain/text',

@@ -4,13 +4,14 @@ import * as answers from './rules/answers.js';
 import * as choices from './rules/choices.js';
 import * as figures from './rules/figures.js';
 import * as guessing from './rules/guessing.js';
+import * as parts from './rules/parts.js';
 import * as structure from './rules/structure.js';
 import * as text from './rules/text.js';
 import * as versions from './rules/versions.js';
 import * as voice from './rules/voice.js';
 
 /** Each rule is a generator of `{ file, item, cause }`. */
-const RULES = [structure, versions, guessing, choices, figures, voice].flatMap(Object.values);
+const RULES = [structure, versions, guessing, choices, parts, figures, voice].flatMap(Object.values);
 const SLOW_RULES = [text, answers].flatMap(Object.values);
 
 function sampled(source, random) {

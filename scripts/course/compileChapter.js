@@ -5,6 +5,8 @@ import { CHAPTER_QUIZ, chapterQuizId, practiceQuizId } from '../../src/config/co
 import { typeset } from '../../src/domain/maths/typeset.js';
 import { setProse } from '../../src/domain/text/frenchSpacing.js';
 import { answerKeyPath, worksheetPath } from '../website/addresses.js';
+import { compileParts } from './parts/compile.js';
+import { answersOf } from './parts/shortAnswer.js';
 import { choicesOf, formulasOf, textsOf } from './walk.js';
 
 const digest = (value) => createHash('sha1').update(JSON.stringify(value)).digest();
@@ -95,16 +97,17 @@ export function compileChapter(source) {
       imageAsset: figure ?? null,
       tutor: { mood, text: tutor },
     })),
-    exercises: source.exercises.map(({ id, stars, statement, hint, answer, figure, calculator }) => ({
-      id: `${chapterId}.exercise.${id}`,
+    exercises: source.exercises.map((exercise) => ({
+      id: `${chapterId}.exercise.${exercise.id}`,
       chapterId,
-      stars,
-      statement,
-      hint,
-      answer,
-      calculator,
-      imageAsset: figure ?? null,
-      answerKeyUrl: answerKeyPath(chapterId, id),
+      stars: exercise.stars,
+      statement: exercise.statement,
+      hint: exercise.hint,
+      answer: answersOf(exercise),
+      parts: compileParts(exercise, source),
+      calculator: exercise.calculator,
+      imageAsset: exercise.figure ?? null,
+      answerKeyUrl: answerKeyPath(chapterId, exercise.id),
     })),
     quizzes: quizzes.map(([id, quiz]) => compileQuiz(chapterId, id, quiz)),
     questions: quizzes.flatMap(([id, quiz]) => quiz.questions.map((question) => compileQuestion(source, id, question))),

@@ -17,7 +17,10 @@ function write(file, entries) {
 
 export const releasedIds = () => read(IDS);
 
-export const idsOf = (source) => entriesOf(source).map(({ file, entry }) => `${file.split('.')[0]}.${entry.id}`);
+export const idsOf = (source) =>
+  entriesOf(source).flatMap(({ file, entry: { id, parts = [] } }) =>
+    [id, ...parts.map((part) => `${id}.${part.id}`)].map((each) => `${file.split('.')[0]}.${each}`),
+  );
 
 /** A digest of each version's choices in their order, by `<quiz>.<question id>` and then by version. */
 export function versionDigests(source) {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { THEMES, TOOL_IDS } from '../../src/config/course.js';
 import { fields, flag, number, slug, text } from './fields.js';
+import { PARTS } from './parts/schema.js';
 import { TEMPLATES } from './versions/schema.js';
 
 const question = {
@@ -45,7 +46,8 @@ export const FILE_SCHEMAS = {
       statement: text,
       figure: v.optional(text),
       hint: text,
-      answer: text,
+      let: v.optional(v.array(text), []),
+      parts: PARTS,
       solution: text,
     }),
   ),

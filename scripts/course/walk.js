@@ -33,7 +33,17 @@ export const entriesOf = (source) => [
   ...source.exercises.map((entry) => ({
     file: 'exercises.yaml',
     entry,
-    texts: { statement: [entry.statement], hint: [entry.hint], answer: [entry.answer], solution: [entry.solution] },
+    texts: {
+      statement: [entry.statement, ...entry.parts.flatMap(({ ask }) => ask ?? [])],
+      hint: [entry.hint],
+      choice: entry.parts.flatMap(({ right, order = [], typical }) =>
+        right ? [right, typical.map(({ answer }) => answer)].flat() : order,
+      ),
+      nudge: entry.parts.map(({ nudge }) => nudge),
+      mistake: entry.parts.flatMap(({ typical }) => typical.map(({ mistake }) => mistake)),
+      answer: entry.parts.flatMap(({ expected, criteria = [], answer }) => (expected ? answer : criteria)),
+      solution: [entry.solution],
+    },
   })),
   ...versionsOf(source).map(({ file, question, version }) => ({
     file,

@@ -1,5 +1,6 @@
 import { basename } from 'node:path';
 import { escapeUTF8 as escape } from 'entities';
+import { answersOf } from '../course/parts/shortAnswer.js';
 import { answerKeyPath, worksheetPath } from './addresses.js';
 import { createHtmlWriter } from './htmlWriter.js';
 
@@ -37,7 +38,7 @@ function answerKey(source, content, exercise, index) {
   const html = createHtmlWriter(content.figures);
   const body = `${statementOf(html, exercise, index)}
 <section><h2>Solution rédigée</h2>${html.markup(exercise.solution)}</section>
-<section class="answer"><h2>Réponse</h2>${html.markup(exercise.answer)}</section>
+<section class="answer"><h2>Réponse</h2>${html.markup(answersOf(exercise))}</section>
 <nav><a href="${basename(worksheetPath(source.id))}">Fiche d’exercices du chapitre</a></nav>`;
   return frame(content, `Corrigé de l’exercice ${index + 1}`, body, html.definitions());
 }

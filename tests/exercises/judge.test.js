@@ -80,7 +80,9 @@ test('a derivative is right as mathjs writes it, simplified or not, and a near m
   const shapes = ['(Ax + B) * exp(Cx)', '(Ax^2 + B) / (x^2 + 11)', 'A * cos(Bx + C) * x', 'x * sqrt(x^2 + 5) * A'];
   seeded([fc.constantFrom(...shapes), small, small, small], (shape, ...values) => {
     const source = shape.replace(/[ABC]/g, (name) => `(${values['ABC'.indexOf(name)]})`);
-    const [answer, raw] = [true, false].map((simplify) => derivative(source, 'x', { simplify }).toString({ implicit: 'show' }));
+    const [answer, raw] = [true, false].map((simplify) =>
+      derivative(source, 'x', { simplify }).toString({ implicit: 'show' }),
+    );
     assert.equal(judge({ answer }, raw).verdict, 'right', `${raw} for ${answer}`);
     const miss = answer.replace(/\d+/, (digits) => Number(digits) + 1);
     const differs = [0.3, 1.1].some((x) => Math.abs(evaluate(`(${miss}) - (${answer})`, { x })) > 1e-9);
@@ -91,7 +93,10 @@ test('a derivative is right as mathjs writes it, simplified or not, and a near m
 test('fractions and products are equal exactly when mathjs finds them so', () => {
   seeded([small, small, small, fc.constantFrom(0, 0, 1, -1)], (a, b, k, slip) => {
     const typed = `${a * k + slip}/(${b * k})`;
-    assert.equal(judge({ answer: `${a}/(${b})` }, typed).verdict !== 'wrong', fraction(a, b).equals(fraction(a * k + slip, b * k)));
+    assert.equal(
+      judge({ answer: `${a}/(${b})` }, typed).verdict !== 'wrong',
+      fraction(a, b).equals(fraction(a * k + slip, b * k)),
+    );
     const [product, sum] = [`(${a}x + ${b})(x + ${k})`, `${b * k} + ${a}x^2 + ${a * k + b + slip} x`];
     const isSame = [1, 2, 3].every((x) => parse(product).evaluate({ x }) === parse(sum).evaluate({ x }));
     assert.equal(judge({ answer: product }, sum).verdict, isSame ? 'right' : 'wrong');
@@ -99,7 +104,18 @@ test('fractions and products are equal exactly when mathjs finds them so', () =>
 });
 
 test('whatever is typed gets a verdict that the robot can word', () => {
-  const bits = [...'01123xxye+−×/^²()[]{};;,=<≥∪\\∅∞ℝ√π%!', 'ln', ' ou ', ' et ', 'cm', 'h', '10^300', ']1;2[', '{1}', 'x='];
+  const bits = [
+    ...'01123xxye+−×/^²()[]{};;,=<≥∪\\∅∞ℝ√π%!',
+    'ln',
+    ' ou ',
+    ' et ',
+    'cm',
+    'h',
+    '10^300',
+    ']1;2[',
+    '{1}',
+    'x=',
+  ];
   const texts = fc.array(fc.constantFrom(...bits), { maxLength: 5 }).map((some) => some.join(''));
   const holds = (expected, typed) => {
     const judgement = judge(expected, typed);

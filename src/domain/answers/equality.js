@@ -26,7 +26,8 @@ function pointsFor(...trees) {
 export const isDefinedSomewhere = (tree) => pointsFor(tree).some((point) => isDefined(estimate(tree, point)));
 
 // Floats cannot tell such a number from the irrational that it approaches.
-const hasLongNumber = (tree) => Boolean(findNode(tree, ({ value }) => value && value.n * value.d > MANY_DIGITS && value.n > 1e6));
+const hasLongNumber = (tree) =>
+  Boolean(findNode(tree, ({ value }) => value && value.n * value.d > MANY_DIGITS && value.n > 1e6));
 
 /** Expressions are compared where both are defined. */
 export function areEqual(expected, typed) {

@@ -45,7 +45,8 @@ const likenessOf = (term) =>
     .sort()
     .join();
 
-const isPowerOfTen = ({ type, left, right }) => type === 'power' && left.value?.equals(10) && isNatural(unsigned(right));
+const isPowerOfTen = ({ type, left, right }) =>
+  type === 'power' && left.value?.equals(10) && isNatural(unsigned(right));
 const isFraction = (node) => node.type === 'fraction' && childrenOf(node).map(unsigned).every(isNatural);
 
 function isPlainNumber(tree) {
@@ -104,7 +105,10 @@ function isFactorised(tree, model) {
   return countFactors(tree) >= countFactors(model) && (!takesOutNumber || coefficientOf(tree) >= coefficientOf(model));
 }
 
-const isExpanded = (tree) => !termsOf(withoutBrackets(tree)).flatMap(piecesOf).some((node) => isSum(node.type === 'power' ? unsigned(node.left) : node));
+const isExpanded = (tree) =>
+  !termsOf(withoutBrackets(tree))
+    .flatMap(piecesOf)
+    .some((node) => isSum(node.type === 'power' ? unsigned(node.left) : node));
 
 const occurrencesOf = (node) => (node.type === 'letter' ? [node.name] : childrenOf(node).flatMap(occurrencesOf));
 const scalesLetter = (node) => node.type === 'multiply' && childrenOf(node).some(({ type }) => type === 'letter');
@@ -131,12 +135,18 @@ export const FORMS = {
     return type === 'power' && unsigned(left).type !== 'power' && isWorkedOut(left) && isWorkedOut(right);
   },
   reduced: ({ items: [left, right] }, model) =>
-    left.name === model.items[0].name && !variablesOf(right).includes(left.name) && isExpanded(right) && isWorkedOut(right),
+    left.name === model.items[0].name &&
+    !variablesOf(right).includes(left.name) &&
+    isExpanded(right) &&
+    isWorkedOut(right),
   same: (tree, model) => shapeOf(tree) === shapeOf(model),
 };
 
 const usesOtherFunction = (tree, model) =>
-  findNode(tree, ({ name }) => ['ln', 'cos', 'sin', 'tan', 'abs'].includes(name) && !findNode(model, (node) => node.name === name));
+  findNode(
+    tree,
+    ({ name }) => ['ln', 'cos', 'sin', 'tan', 'abs'].includes(name) && !findNode(model, (node) => node.name === name),
+  );
 
 /** What remains to do on `tree`, which equals `model`: the name of a form, `reduce`, `calculate`, or undefined. */
 export function leftToDo(tree, model, form) {

@@ -27,7 +27,9 @@ function compareOneValue(expected, tree, field) {
   if (typed.type === 'set' && typed.items.length === 1) return compareValues(expected, typed.items[0], field);
   if (!typed.signs?.every((sign) => sign === '=' || sign === '≈')) return compareValues(expected, typed, field);
   const isName = (item, index) => !index && variablesOf(item).some((letter) => !field.letters.includes(letter));
-  const members = typed.items.flatMap((item, index) => (isName(item, index) ? [] : compareValues(expected, item, field)));
+  const members = typed.items.flatMap((item, index) =>
+    isName(item, index) ? [] : compareValues(expected, item, field),
+  );
   const fault = !typed.signs.includes('≈') && members.findLast((member) => !isEqual(member));
   return fault || (members.includes(RIGHT) ? RIGHT : members.at(-1));
 }
@@ -43,7 +45,9 @@ const COMPARERS = {
 
 function compare(field, text) {
   const read = parseTyped(text, field.options);
-  const result = read.tree ? orRefusal(() => (COMPARERS[field.kind] ?? compareOneValue)(field.tree, read.tree, field)) : read;
+  const result = read.tree
+    ? orRefusal(() => (COMPARERS[field.kind] ?? compareOneValue)(field.tree, read.tree, field))
+    : read;
   return result.error ? { verdict: 'unread', ...result } : result;
 }
 
@@ -68,7 +72,12 @@ export function judge(expected, typed) {
   const typical = expected.typical?.find(({ answer }) => isEqual(against(answer)));
   if (typical) return { ...wrong('typical'), mistake: typical.mistake };
   const comma = text.indexOf(',');
-  if (comma >= 0 && field.kind in COMPARERS && !text.includes(';') && isEqual(compare(field, text.replaceAll(',', ';'))))
+  if (
+    comma >= 0 &&
+    field.kind in COMPARERS &&
+    !text.includes(';') &&
+    isEqual(compare(field, text.replaceAll(',', ';')))
+  )
     return { verdict: 'unread', error: 'commaSeparates', start: comma, end: comma + 1 };
   return withoutBrackets(text) === withoutBrackets(expected.answer) ? wrong('brackets') : best;
 }

@@ -80,11 +80,15 @@ export function compareSets(expected, typed, field) {
 
   if (wanted.length !== given.length) {
     const isAmong = (others) => (piece) =>
-      others.some(({ ends }) => ends.every((end, side) => size(end).toPrecision(9) === size(piece.ends[side]).toPrecision(9)));
+      others.some(({ ends }) =>
+        ends.every((end, side) => size(end).toPrecision(9) === size(piece.ends[side]).toPrecision(9)),
+      );
     if (given.length && given.every(isAmong(wanted))) return wrong('missing');
     return wrong(wanted.length && wanted.every(isAmong(given)) ? 'extra' : undefined);
   }
-  const ofEnds = wanted.flatMap(({ ends }, at) => ends.map((end, side) => compareValues(end, given[at].ends[side], field)));
+  const ofEnds = wanted.flatMap(({ ends }, at) =>
+    ends.map((end, side) => compareValues(end, given[at].ends[side], field)),
+  );
   if (!ofEnds.every(isEqual)) {
     const reasons = new Set(ofEnds.filter((each) => !isEqual(each)).map(({ reason }) => reason));
     return wrong(reasons.size === 1 ? [...reasons][0] : undefined);

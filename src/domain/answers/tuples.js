@@ -24,7 +24,9 @@ export const FAMILIES = {
     const origin = vectorAt(wanted, 0);
     const direction = between(origin, vectorAt(wanted, 1));
     const points = [-1, 0, 1].map((value) => vectorAt(given, value));
-    return between(points[0], points[2]).some(Boolean) && points.every((at) => areCollinear(direction, between(origin, at)));
+    return (
+      between(points[0], points[2]).some(Boolean) && points.every((at) => areCollinear(direction, between(origin, at)))
+    );
   },
 };
 

@@ -10,7 +10,9 @@ const PARTS = { h: 60, min: 60, m: 100, '€': 100 };
 const OTHER_NAMES = { min: ['mn'], j: ['jour', 'jours'], a: ['are', 'ares'], '°C': ['°', 'degré', 'degrés'] };
 
 function spellingsOf(symbol) {
-  const names = ['1', '2'].map((amount) => speakUnit(symbol, amount)).filter((name) => name && !name.includes('undefined'));
+  const names = ['1', '2']
+    .map((amount) => speakUnit(symbol, amount))
+    .filter((name) => name && !name.includes('undefined'));
   const powers = ['', '^'].map((caret) => symbol.replace(/[²³]/, (power) => caret + power.normalize('NFKC')));
   const singular = symbol.replace(/(?<=\w{2})[sx]$/, '');
   return [symbol, singular, ...powers, ...names, ...(OTHER_NAMES[symbol] ?? [])].map((text) => text.toLowerCase());

@@ -65,14 +65,18 @@ function compareRounded(model, amount, field) {
   const places = placesOf(amount);
   const mayBeFiner = areEqual(model, target) || areEqual(model, amount) || isNear(model, amount, 10 ** -places);
   if (mayBeFiner && roundedValue(amount, field.round).equals(target.value)) return unfinished('round');
-  const isCoarser = places < field.round && areEqual(constant(roundedValue(model, places)), amount) && estimate(amount).value;
-  return wrong(isCoarser || isNear(target, amount, 10 ** -field.round) ? 'rounding' : slipBetween(target, amount, field));
+  const isCoarser =
+    places < field.round && areEqual(constant(roundedValue(model, places)), amount) && estimate(amount).value;
+  return wrong(
+    isCoarser || isNear(target, amount, 10 ** -field.round) ? 'rounding' : slipBetween(target, amount, field),
+  );
 }
 
 export function compareValues(expected, node, field) {
   const typed = unlabelled(node);
   const [wantedEnd, givenEnd] = [infinitySign(expected), infinitySign(typed)];
-  if (wantedEnd || givenEnd) return wantedEnd === givenEnd ? RIGHT : wrong(wantedEnd === -givenEnd ? 'sign' : undefined);
+  if (wantedEnd || givenEnd)
+    return wantedEnd === givenEnd ? RIGHT : wrong(wantedEnd === -givenEnd ? 'sign' : undefined);
   if (withoutBrackets(typed).items && typed.type !== 'measure') return wrong('kind');
   const [model, amount] = [amountOf(expected, field), amountOf(typed, field)];
   if (!amount) return wrong('unit');
@@ -88,5 +92,7 @@ export function compareValues(expected, node, field) {
     return wrong(written !== typed && areEqual(model, written) ? 'unit' : slipBetween(model, amount, field));
   if (expected.type === 'measure') return !form || FORMS.same(typed, expected) ? RIGHT : unfinished('same');
   if (form && form !== 'any' && written !== typed && amount !== written) return unfinished('convert');
-  return unfinished(leftToDo(field.unit === '%' && written.type === 'percent' ? written.operand : written, expected, form));
+  return unfinished(
+    leftToDo(field.unit === '%' && written.type === 'percent' ? written.operand : written, expected, form),
+  );
 }

@@ -4,11 +4,13 @@ const LEFT_TO_DO = {
   irreducible: 'C’est la bonne valeur. Écris-la en fraction irréductible, avec un dénominateur positif.',
   fraction: 'C’est la bonne valeur. Écris-la sous la forme d’une seule fraction.',
   decimal: 'C’est la bonne valeur. Donne maintenant son écriture décimale.',
-  scientific: 'C’est la bonne valeur. En notation scientifique, il faut un seul chiffre, non nul, avant la virgule, puis une puissance de 10.',
+  scientific:
+    'C’est la bonne valeur. En notation scientifique, il faut un seul chiffre, non nul, avant la virgule, puis une puissance de 10.',
   primes: 'Le produit est bon, mais chaque facteur doit être un nombre premier.',
   expanded: 'C’est égal, mais il reste à développer.',
   factorised: 'C’est égal, mais tu peux encore factoriser.',
-  canonical: 'C’est égal, mais ce n’est pas la forme canonique : chaque lettre doit apparaître une seule fois, dans un carré.',
+  canonical:
+    'C’est égal, mais ce n’est pas la forme canonique : chaque lettre doit apparaître une seule fois, dans un carré.',
   root: 'C’est la bonne valeur. Simplifie encore : le plus petit entier possible sous la racine, et pas de racine au dénominateur.',
   power: 'C’est la bonne valeur. Écris-la sous la forme d’une seule puissance.',
   reduced: 'C’est une équation juste. Donne maintenant l’équation réduite.',
@@ -41,4 +43,5 @@ const MISTAKES = {
 };
 
 /** What the robot says of an unfinished or wrong answer. Undefined when he does not know the mistake. */
-export const remarkOn = ({ verdict, reason, mistake }) => mistake || (verdict === 'wrong' ? MISTAKES : LEFT_TO_DO)[reason];
+export const remarkOn = ({ verdict, reason, mistake }) =>
+  mistake || (verdict === 'wrong' ? MISTAKES : LEFT_TO_DO)[reason];
