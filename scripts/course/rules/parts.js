@@ -91,7 +91,8 @@ function asQuestion({ expected, right, typical }, check) {
   const { tree, kind, units, round } = fieldOf(expected);
   const options = { ...(round !== undefined && { round: `${round}` }), ...check };
   if (kind === 'duration') return { right: expected.answer, wrong: [], check: { unit: units.own.symbol, ...options } };
-  return { right: `$${answerToLatex(tree, expected)}$`, wrong: [], check: options };
+  const shown = kind === 'solutions' && 'python' in check ? { ...tree, type: 'tuple' } : tree;
+  return { right: `$${answerToLatex(shown, expected)}$`, wrong: [], check: options };
 }
 
 export async function* expectedAnswersAreRight(source) {
