@@ -6,6 +6,7 @@ const r = String.raw;
 const LISTING = 'Que renvoie f(3) ?\n```python\ndef f(n):\n    return 2 * n + 1\nprint(f(1))\n```\n';
 
 // Each row is [check, 'right § wrong § …', prompt]. It must pass, and fail with any wrong choice as the key.
+// A row without a prompt has the data of its check for one.
 const SOUND = {
   value: [
     [r`\frac{3}{4} + \frac{5}{6}`, r`$\dfrac{19}{12}$ § $\frac{8}{10}$ § $1,58$ § Impossible`],
@@ -249,7 +250,7 @@ function ask(choices, fields, keyIndex = 0) {
 
 for (const [group, rows] of Object.entries(SOUND)) {
   describe(group, () => {
-    for (const [check, choices, prompt] of rows) {
+    for (const [check, choices, prompt = JSON.stringify(check)] of rows) {
       test(JSON.stringify(check), async () => {
         assert.deepEqual(await ask(choices, { check, prompt }), []);
         for (let index = 1; index < choices.split(' § ').length; index += 1) {

@@ -116,7 +116,8 @@ test('mistakes in a source are named', () => {
 
 test('the audit follows images from missing to current to stale', async (t) => {
   const images = temporaryDir(t);
-  const causes = async (dir) => (await auditFigures(dir, 'id', images)).problems.map(({ cause }) => cause).join();
+  const causes = async (dir) =>
+    (await auditFigures({ source: dir, figures: images })).problems.map(({ cause }) => cause).join();
   const before = chapterWith(t, "one: clock('Midi.', { time: '12:00' }), two: clock('Vide.', {})");
   assert.match(await causes(before), /missing/);
 

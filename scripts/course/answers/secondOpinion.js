@@ -8,8 +8,8 @@ import { samplePoints } from './maths/sampling.js';
 import { REALS } from './maths/sets.js';
 import { COMPARISONS, headOf, lettersOf, operandsOf, resolveSigns, substitute, uses } from './maths/tree.js';
 
-// The engine already computes integrals and limits, and does not know our vectors and sets.
-const OUT_OF_REACH = ['Integrate', 'Limit', 'Tuple', 'Set', 'Interval', 'Integers'];
+// The engine already computes integrals, limits and remainders, and does not know our vectors and sets.
+const OUT_OF_REACH = ['Integrate', 'Limit', 'Mod', 'Tuple', 'Set', 'Interval', 'Integers'];
 
 const near = (a, b) => close(a, b, 1e-7) || Math.abs(a - b) < 1e-12;
 
