@@ -30,7 +30,18 @@ function loudnessOf(sound) {
 /** Writes samples as a mono MP3, without the silence around them, at the common loudness and with no high peak. */
 export function encodeClip(sound, path) {
   const gain = `volume=${SETTINGS.loudness - loudnessOf(sound)}dB`;
-  const format = ['-c:a', 'libmp3lame', '-q:a', SETTINGS.mp3Quality, '-id3v2_version', 0];
+  const format = [
+    '-c:a',
+    'libmp3lame',
+    '-abr',
+    1,
+    '-b:a',
+    SETTINGS.bitRate,
+    '-ar',
+    SETTINGS.sampleRate,
+    '-id3v2_version',
+    0,
+  ];
   for (const limit of SAMPLE_LIMITS) {
     convert(sound, ['-af', `${TRIM},${gain},alimiter=limit=${limit}:level=false`, ...format, path]);
     if (truePeakOf(path) < SETTINGS.maxTruePeak) return;

@@ -7,5 +7,6 @@ export const SETTINGS = {
   pauses: { start: 0.1, '.': 0.35, ':': 0.25, ';': 0.15 }, // seconds
   loudness: -18, // LUFS
   maxTruePeak: -1, // dBFS
-  mp3Quality: 8, // LAME's variable rate, from 0 (largest) to 9
+  bitRate: '24k', // on average: all the clips must fit in a phone bundle of 80 MB
+  sampleRate: 22050,
 };
