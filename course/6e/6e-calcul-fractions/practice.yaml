@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $0,7$
         mistake: |
-          Ce sont 7 dixièmes, c'est-à-dire 70 %.
+          Tu as divisé par 10 : ce sont 7 dixièmes, c'est-à-dire 70 %.
       - choice: $\frac{1}{7}$
         mistake: |
           7 %, c'est 7 parts sur 100, et non une part sur 7.
@@ -116,7 +116,7 @@ questions:
     wrong:
       - choice: 38 %
         mistake: |
-          Ce serait vrai avec 100 graines semées. Il n'y en a que 50.
+          Tu as gardé le nombre 38, comme s'il y avait 100 graines semées. Il n'y en a que 50.
       - choice: 88 %
         mistake: |
           Tu as ajouté 50 aux deux nombres. Il faut les multiplier par 2.
