@@ -2,26 +2,13 @@ import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { marksOfChunk } from '../../src/domain/maths/chunkPath.js';
 import { shapes } from '../../src/domain/maths/typeset.js';
+import { packQuestionIndex } from '../../src/domain/quiz/questionIndex.js';
 import { pagesOf } from '../website/pages.js';
-import { compileChapter } from './compileChapter.js';
+import { compileChapter, figuresOf } from './compileChapter.js';
+import { compileQuestions, spellOut } from './compileQuestions.js';
+import { lessonModule, versionsModule, withDrawings } from './modules.js';
 import { GENERATED, PUBLIC } from './paths.js';
 import { readSoundChapter } from './readChapter.js';
-
-// Hermes and V8 keep an all-ASCII string at one byte a character.
-const asciiJson = (value) =>
-  JSON.stringify(value).replace(/[^ -~]/g, (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`);
-
-function moduleOf(content) {
-  const { id } = content.chapter;
-  const clips = content.questions
-    .flatMap((each) => [each.audioPromptAsset, each.audioExplanationAsset])
-    .filter(Boolean);
-  const assets = [
-    ...Object.keys(content.figures).map((name) => [name, `figures/${id}/${name}.webp`]),
-    ...clips.map((name) => [name, `voice/${id}/${name}`]),
-  ].map(([name, path]) => `  ${JSON.stringify(name)}: require(${JSON.stringify(`../../../assets/${path}`)}),\n`);
-  return `export const json = ${JSON.stringify(asciiJson(content))};\nexport const assets = {\n${assets.join('')}};\n`;
-}
 
 function writePages(source, content) {
   const folder = join(PUBLIC, 'site', source.id);
@@ -35,17 +22,24 @@ function writePages(source, content) {
   }
 }
 
-/** Writes a chapter's JSON, module and web pages. Returns its entry in the index, and the shapes that it draws. */
+/** Writes a chapter's JSON, modules and web pages. Returns its entries in the indexes, and the shapes that it draws. */
 export function buildChapter(id) {
   const source = readSoundChapter(id);
   const content = compileChapter(source);
-  writeFileSync(join(GENERATED, `${id}.json`), JSON.stringify(content));
-  writeFileSync(join(GENERATED, `${id}.module.js`), moduleOf(content));
+  const questions = withDrawings(compileQuestions(source), figuresOf(source));
+  const whole = {
+    ...content,
+    questions: questions.map((question) => spellOut(question).find(({ retired }) => !retired)),
+    versions: questions.flatMap(spellOut),
+  };
+  writeFileSync(join(GENERATED, `${id}.json`), JSON.stringify(whole));
+  writeFileSync(join(GENERATED, `${id}.module.js`), lessonModule(content));
+  writeFileSync(join(GENERATED, `${id}.versions.js`), versionsModule(content, questions));
   writePages(source, content);
 
-  const names = Object.values(content.formulas).flatMap(({ chunks }) =>
-    chunks.flatMap((chunk) => marksOfChunk(chunk[4])),
-  );
+  const names = [content, ...questions]
+    .flatMap(({ formulas }) => Object.values(formulas))
+    .flatMap(({ chunks }) => chunks.flatMap((chunk) => marksOfChunk(chunk[4])));
   return {
     entry: {
       ...content.chapter,
@@ -53,6 +47,7 @@ export function buildChapter(id) {
       sections: content.sections.map(({ id, kind, title }) => ({ id, kind, title })),
       exercises: content.exercises.map(({ id, stars }) => ({ id, stars })),
     },
+    questionIndex: packQuestionIndex(id, questions),
     shapes: Object.fromEntries(names.map(([name]) => [name, shapes[name]])),
   };
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { typeset } from '../../src/domain/maths/typeset.js';
 import { parseMarkup } from '../../src/domain/text/markup.js';
 import { speakSpans } from '../../src/domain/text/spokenText.js';
-import { clipName } from '../course/compileChapter.js';
+import { clipName } from '../course/compileQuestions.js';
 import { isHeard, versionsOf } from '../course/walk.js';
 
 // The course check imports this file, so it must need none of the voice's packages.

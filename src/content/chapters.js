@@ -29,16 +29,3 @@ export const loadAhead = (id) =>
   chapterLoader(id)
     .load()
     .catch((error) => console.warn(`${id} did not load ahead:`, error));
-
-export function quizOf(content, quizId) {
-  const quiz = content?.quizzes.find(({ id }) => id === quizId);
-  return (
-    quiz && {
-      quiz,
-      questions: quiz.questionIds.map((id, index) => ({
-        ...content.questions.find((question) => question.id === id),
-        points: quiz.points[index] ?? 1,
-      })),
-    }
-  );
-}

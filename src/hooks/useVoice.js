@@ -7,6 +7,7 @@ import { playClip } from '../services/audio';
 export function useVoice() {
   const [isEnabled] = useSetting('audioEnabled');
   const [state, setState] = useState('ended');
+  const [lastClip, setLastClip] = useState(null);
   const [failed, setFailed] = useState([]);
   const stopClip = useRef(null);
   const stop = useCallback(() => stopClip.current?.(), []);
@@ -25,6 +26,7 @@ export function useVoice() {
     stop();
     if (!canPlay(clip)) return;
     setState('loading');
+    setLastClip(clip);
     stopClip.current = playClip(clip, {
       askedFor,
       onState(next) {
@@ -34,5 +36,7 @@ export function useVoice() {
     });
   }
 
-  return { canPlay, play, stop, isBusy: state === 'loading' || state === 'playing', isTalking: state === 'playing' };
+  const isBusyWith = (clip) => clip === lastClip && (state === 'loading' || state === 'playing');
+
+  return { canPlay, play, stop, isBusyWith, isTalking: state === 'playing' };
 }

@@ -1,4 +1,4 @@
-const plural = (count, word) => `${count}\u00a0${word}${count === 1 ? '' : 's'}`;
+export const plural = (count, word) => `${count}\u00a0${word}${count === 1 ? '' : 's'}`;
 
 export const en = {
   appName: 'Maths avec Théo',
@@ -51,10 +51,6 @@ export const en = {
     },
     goOn: (grade) => `Continue with ${grade}`,
     grades: 'Choose your grade',
-    resumeTitle: 'Chapter quiz in progress',
-    resume: 'Resume the chapter quiz',
-    handedIn: 'Time ran out: your chapter quiz was submitted.',
-    seeMark: 'See my mark',
   },
   themes: {
     numbers: 'Numbers and calculations',
@@ -110,13 +106,13 @@ export const en = {
   quiz: {
     practiceTitle: 'Practice quiz',
     practiceIntro: 'Ten questions, from the easiest to the hardest. I correct each one at once.',
-    testTitle: 'Chapter quiz, out of 20',
-    testIntro:
+    chapterQuizTitle: 'Chapter quiz, out of 20',
+    chapterQuizIntro:
       'Get some scrap paper. You can change your answers, and I correct everything at the end. From 10/20, the chapter is completed.',
     questions: (count) => plural(count, 'question'),
     minutes: (count) => plural(count, 'minute'),
     startPractice: 'Start the quiz',
-    startTest: 'Start the chapter quiz',
+    startChapterQuiz: 'Start the chapter quiz',
     best: (score) => `Best score: ${score}`,
     position: (rank, total) => `Question ${rank} of ${total}`,
     jumpTo: (rank, isAnswered) => `Question ${rank}, ${isAnswered ? 'answered' : 'not answered'}`,
@@ -150,17 +146,6 @@ export const en = {
       message: 'It does not count. You can start again from the chapter.',
     },
     toChapter: 'Open the chapter',
-  },
-  results: {
-    title: 'Results',
-    newBest: 'New best score',
-    completed: 'Chapter completed',
-    perfect: 'Not one mistake! You have mastered this chapter.',
-    cheer: { celebrating: 'Well done!', right: 'That is good work.', wrong: 'Each mistake teaches you something.' },
-    toReview: (title) => `Start by going over “${title}”: that is where you will gain the most points.`,
-    missed: 'To go over',
-    correction: 'Correction',
-    review: (title) => `Go over: ${title}`,
   },
   tools: {
     title: 'Tools',

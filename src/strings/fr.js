@@ -1,4 +1,4 @@
-const plural = (count, word) => `${count}\u00a0${word}${count > 1 ? 's' : ''}`;
+export const plural = (count, word) => `${count}\u00a0${word}${count > 1 ? 's' : ''}`;
 
 export const fr = {
   appName: 'Maths avec Théo',
@@ -55,10 +55,6 @@ export const fr = {
     },
     goOn: (grade) => `Continuer en ${grade}`,
     grades: 'Choisis ta classe',
-    resumeTitle: 'Contrôle en cours',
-    resume: 'Reprendre le contrôle',
-    handedIn: 'Le temps est écoulé\u00a0: ton contrôle a été rendu.',
-    seeMark: 'Voir ma note',
   },
   themes: {
     numbers: 'Nombres et calculs',
@@ -115,13 +111,13 @@ export const fr = {
   quiz: {
     practiceTitle: 'Quiz d’entraînement',
     practiceIntro: 'Dix questions, de la plus facile à la plus difficile. Je corrige chacune tout de suite.',
-    testTitle: 'Contrôle sur 20',
-    testIntro:
+    chapterQuizTitle: 'Contrôle sur 20',
+    chapterQuizIntro:
       'Prends une feuille de brouillon. Tu peux revenir sur tes réponses, et je corrige tout à la fin. À partir de 10/20, le chapitre est terminé.',
     questions: (count) => plural(count, 'question'),
     minutes: (count) => plural(count, 'minute'),
     startPractice: 'Commencer le quiz',
-    startTest: 'Commencer le contrôle',
+    startChapterQuiz: 'Commencer le contrôle',
     best: (score) => `Meilleur score\u00a0: ${score}`,
     position: (rank, total) => `Question ${rank} sur ${total}`,
     jumpTo: (rank, isAnswered) => `Question ${rank}, ${isAnswered ? 'répondue' : 'sans réponse'}`,
@@ -155,22 +151,6 @@ export const fr = {
       message: 'Il ne compte pas. Tu peux recommencer depuis le chapitre.',
     },
     toChapter: 'Ouvrir le chapitre',
-  },
-  results: {
-    title: 'Résultat',
-    newBest: 'Nouveau record',
-    completed: 'Chapitre terminé',
-    perfect: 'Un sans-faute\u00a0! Tu maîtrises ce chapitre.',
-    cheer: {
-      celebrating: 'Bravo\u00a0!',
-      right: 'C’est du bon travail.',
-      wrong: 'Chaque erreur t’apprend quelque chose.',
-    },
-    toReview: (title) =>
-      `Commence par revoir «\u00a0${title}\u00a0»\u00a0: c’est là que tu gagneras le plus de points.`,
-    missed: 'À revoir',
-    correction: 'Correction',
-    review: (title) => `Revoir\u00a0: ${title}`,
   },
   tools: {
     title: 'Outils',

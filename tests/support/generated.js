@@ -9,10 +9,10 @@ export const generated = (name) => JSON.parse(readFileSync(join(GENERATED, `${na
 
 /** The versions that a stored attempt asked. */
 export function paperOf(attempt) {
-  const { questions, quizzes } = generated(chapterIdOf(attempt.quizId));
-  const { points } = quizzes.find(({ id }) => id === attempt.quizId);
-  return itemsOf(attempt).map(({ id }, index) => ({
-    ...questions.find((each) => each.id === id),
+  const { versions, quizzes } = generated(chapterIdOf(attempt.quizId));
+  const points = quizzes.find(({ id }) => id === attempt.quizId)?.points ?? [];
+  return itemsOf(attempt).map(({ id, version }, index) => ({
+    ...versions.find((each) => each.id === id && each.version === version),
     points: points[index] ?? 1,
   }));
 }

@@ -1,5 +1,5 @@
 import { chapterIdOf } from '../../config/course.js';
-import { isChapterQuiz, isFinished, isRunning } from '../quiz/attempt.js';
+import { isFinished } from '../quiz/attempt.js';
 import { randomId } from '../random.js';
 import * as changes from './changes.js';
 import { COLLECTIONS } from './documents.js';
@@ -33,8 +33,7 @@ export function createProgress({ storage, now, random, onTrouble, painted }) {
         { ...changes.effectsOfAttempts(attempts.filter(isFinished)), records: changes.addRunsToRecords(runs) },
         { isQuiet: true },
       );
-      const leftOpen = attempts.filter(isRunning);
-      store.publish({ isOpen: true, interruptedIds: leftOpen.filter(isChapterQuiz).map(({ id }) => id) });
+      store.publish({ isOpen: true });
       await saved;
     },
 

@@ -44,7 +44,8 @@ export function createQuizActions({ store, now, random, painted }) {
     answer: (id, index, choice) => update(id, (attempt) => withAnswer(attempt, index, choice), { after: painted?.() }),
 
     /** How many milliseconds an attempt has run. It never falls, whatever the clock does. */
-    timeQuiz(attempt) {
+    timeQuiz(shown) {
+      const attempt = attemptOf(store.getState(), shown.id) ?? shown;
       const { elapsedMs, seenAt } = readClock(attempt);
       if (seenAt < attempt.seenAt || elapsedMs - attempt.elapsedMs > UNSAVED_TIME_MS) saveClock(attempt.id);
       return elapsedMs;

@@ -32,6 +32,8 @@ export const isFinished = ({ status }) => status === 'finished';
 
 export const isPass = (attempt) => isChapterQuiz(attempt) && attempt.score >= CHAPTER_QUIZ.passMark;
 
+export const maxScoreOf = (quiz, questions) => (isChapterQuiz(quiz) ? CHAPTER_QUIZ.points : questions.length);
+
 /** `drawn` holds the `{ id, version }` of each question. */
 export const startAttempt = (quiz, { drawn, rank, now, random }) => ({
   id: randomId(random),
@@ -42,7 +44,7 @@ export const startAttempt = (quiz, { drawn, rank, now, random }) => ({
   rank,
   seed: integerBetween(random, 0, 2 ** 30),
   score: 0,
-  maxScore: isChapterQuiz(quiz) ? CHAPTER_QUIZ.points : drawn.length,
+  maxScore: maxScoreOf(quiz, drawn),
   status: 'in_progress',
   startedAt: new Date(now).toISOString(),
   seenAt: new Date(now).toISOString(),
@@ -81,11 +83,4 @@ export function withAnswer(attempt, index, choice) {
 export const scoreOf = (paper, answers) =>
   paper.reduce((sum, { correctIndex, points }, index) => sum + (answers[index] === correctIndex ? points : 0), 0);
 
-/** The lesson section where most points were lost, or undefined if none was. */
-export function weakestSectionId(quiz, questions, answers) {
-  const lost = new Map();
-  questions.forEach(({ sectionId, correctIndex }, index) => {
-    if (answers[index] !== correctIndex) lost.set(sectionId, (lost.get(sectionId) ?? 0) + (quiz.points[index] ?? 1));
-  });
-  return [...lost].find(([, points]) => points === Math.max(...lost.values()))?.[0];
-}
+export const ranOutOfTime = (attempt) => isChapterQuiz(attempt) && attempt.elapsedMs >= CHAPTER_QUIZ.seconds * 1000;

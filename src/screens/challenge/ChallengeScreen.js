@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useProgressActions } from '../../context/ProgressContext';
 import { summaryOf } from '../../domain/challenge/run';
-import { recordOf } from '../../domain/progress/selectors';
+import { isRead, recordOf } from '../../domain/progress/selectors';
 import { ChallengeRun } from './ChallengeRun';
 import { ChallengeSummary } from './ChallengeSummary';
 import { LevelPicker } from './LevelPicker';
@@ -14,9 +14,10 @@ export function ChallengeScreen() {
   function finish(run) {
     const result = summaryOf(run);
     const before = recordOf(progress.getState(), gradeCode);
+    const isKnown = isRead(progress.getState(), 'records');
     const beaten = {
-      points: result.points > (before?.bestPoints ?? 0),
-      streak: result.bestStreak > (before?.bestStreak ?? 0),
+      points: isKnown && result.points > (before?.bestPoints ?? 0),
+      streak: isKnown && result.bestStreak > (before?.bestStreak ?? 0),
     };
     progress.saveRun(result);
     setStage({ gradeCode, summary: { run, beaten } });

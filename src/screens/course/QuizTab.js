@@ -1,54 +1,61 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
 import { Pill } from '../../components/ui/Pill';
 import { Words } from '../../components/ui/Words';
-import { useProgress, useProgressActions } from '../../context/ProgressContext';
+import { markedItemsOf } from '../../content/questions';
 import { formatScore } from '../../domain/numbers/figures';
 import { bestOf, openAttemptOf } from '../../domain/progress/selectors';
+import { isChapterQuiz, maxScoreOf } from '../../domain/quiz/attempt';
+import { useFrontProgress } from '../../hooks/useFrontProgress';
+import { useStartQuiz } from '../../hooks/useStartQuiz';
+import { useVersions } from '../../hooks/useVersions';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
+import { Resume } from '../quiz/Resume';
+import { LatestAttempts } from './LatestAttempts';
 
-/** Presents the practice quiz or the chapter quiz, and starts it. */
+/** Presents the practice quiz or the chapter quiz, and starts or resumes it. */
 export function QuizTab({ quiz }) {
-  const navigation = useNavigation();
-  const { startQuiz } = useProgressActions();
-  const isTest = quiz.kind === 'chapter20';
-  const score = useProgress(bestOf, quiz.id);
-  const openId = useProgress((state) => openAttemptOf(state, quiz.id)?.id);
+  const start = useStartQuiz();
+  const isReady = Boolean(useVersions(quiz.chapterId));
+  const score = useFrontProgress(bestOf, quiz.id);
+  const open = useFrontProgress(openAttemptOf, quiz.id);
+  const canResume = open && markedItemsOf(open);
+  const isTimed = isChapterQuiz(quiz);
   const words = strings.quiz;
-
-  const start = () =>
-    navigation.push('Quiz', {
-      chapterId: quiz.chapterId,
-      attemptId:
-        openId ??
-        startQuiz(
-          quiz,
-          quiz.questionIds.map((id) => ({ id, version: 1 })),
-        ),
-    });
-  const startLabel = isTest ? words.startTest : words.startPractice;
+  const best = score && formatScore(score.best, maxScoreOf(quiz, quiz.questionIds));
 
   return (
-    <Panel>
-      <Words level={2} size="heading">
-        {isTest ? words.testTitle : words.practiceTitle}
-      </Words>
-      <View style={wrappingRow}>
-        <Pill tint="blue" icon="help-circle-outline" label={words.questions(quiz.questionIds.length)} />
-        {isTest && <Pill tint="orange" icon="timer-outline" label={words.minutes(quiz.timeLimitSec / 60)} />}
-        <Pill icon="calculator-outline" label={strings.calculator(quiz.calculator)} />
-        {score && (
-          <Pill tint="green" icon="trophy-outline" label={words.best(formatScore(score.best, isTest ? 20 : 10))} />
+    <>
+      <Panel>
+        <Words level={2} size="heading">
+          {isTimed ? words.chapterQuizTitle : words.practiceTitle}
+        </Words>
+        <View style={wrappingRow}>
+          <Pill tint="blue" icon="help-circle-outline" label={words.questions(quiz.questionIds.length)} />
+          {isTimed && !canResume && (
+            <Pill tint="orange" icon="timer-outline" label={words.minutes(quiz.timeLimitSec / 60)} />
+          )}
+          <Pill icon="calculator-outline" label={strings.calculator(quiz.calculator)} />
+          {best && <Pill tint="green" icon="trophy-outline" label={words.best(best)} />}
+        </View>
+        <RobotSays centred mood={isTimed ? 'explaining' : 'greeting'}>
+          <Words>{isTimed ? words.chapterQuizIntro : words.practiceIntro}</Words>
+        </RobotSays>
+        {canResume ? (
+          <Resume attempt={open} />
+        ) : (
+          <ActionButton
+            icon="play"
+            label={isTimed ? words.startChapterQuiz : words.startPractice}
+            disabled={!isReady}
+            onPress={() => start(quiz)}
+          />
         )}
-      </View>
-      <RobotSays centred mood={isTest ? 'explaining' : 'greeting'}>
-        <Words>{isTest ? words.testIntro : words.practiceIntro}</Words>
-      </RobotSays>
-      <ActionButton icon="play" label={openId ? strings.home.resume : startLabel} onPress={start} />
-    </Panel>
+      </Panel>
+      <LatestAttempts quiz={quiz} />
+    </>
   );
 }

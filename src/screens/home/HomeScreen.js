@@ -20,8 +20,9 @@ export function HomeScreen({ navigation }) {
   const [preferredGrade, setPreferredGrade] = useSetting('preferredGrade');
   const [lastGrade, setLastGrade] = useSetting('lastGrade');
   const gradeCode = lastGrade ?? preferredGrade;
-  const interruptedIds = useProgress((state) => state.interruptedIds);
-  const inner = useLoaded(interruptedIds?.length ? innerLoader : undefined);
+  // What needs the histories joins Home after its first paint.
+  const isOpen = useProgress((state) => state.isOpen);
+  const inner = useLoaded(isOpen ? innerLoader : undefined);
 
   usePageTitle(strings.appName, isFocused);
 
@@ -42,8 +43,8 @@ export function HomeScreen({ navigation }) {
             {strings.home.tagline}
           </Words>
         </View>
-        {inner && interruptedIds.map((id) => <inner.InterruptedQuiz key={id} attemptId={id} />)}
-        <Greeting grade={findGrade(gradeCode)} onGoOn={() => openGrade(gradeCode)} />
+        {inner && <inner.OpenQuizzes />}
+        <Greeting Proposal={inner?.Proposal} grade={findGrade(gradeCode)} onGoOn={() => openGrade(gradeCode)} />
         <GroupTitle>{strings.home.grades}</GroupTitle>
         <View style={styles.grades}>
           {GRADES.map((grade) => (

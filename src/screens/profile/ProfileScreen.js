@@ -13,6 +13,7 @@ import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 import { BestScores } from './BestScores';
 import { GradeProgress } from './GradeProgress';
+import { PointsToReview } from './PointsToReview';
 import { SettingsPanel } from './SettingsPanel';
 
 const ALL_CHAPTER_IDS = GRADES.flatMap(({ code }) => chapterIdsOf(code));
@@ -28,6 +29,7 @@ export function ProfileScreen() {
         <ScoreTile icon="checkmark-done" tint="green" value={completed} label={words.chaptersCompleted} />
         <ScoreTile icon="flash" tint="orange" value={formatCount(points)} label={words.challengePoints} />
       </View>
+      <PointsToReview />
       <GroupTitle>{words.byGrade}</GroupTitle>
       <Panel>
         {GRADES.map((grade) => (

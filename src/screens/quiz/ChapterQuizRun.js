@@ -9,52 +9,59 @@ import { ProgressTrack } from '../../components/ui/ProgressTrack';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useProgressActions } from '../../context/ProgressContext';
 import { formatPoints } from '../../domain/numbers/figures';
-import { BLANK } from '../../domain/quiz/attempt';
+import { blankCount, itemsOf, resumeIndex } from '../../domain/quiz/attempt';
 import { strings } from '../../strings';
+import { tutorStrings } from '../../strings/tutor';
 import { wrappingRow } from '../../styles/theme';
 import { ChoiceList } from './ChoiceList';
+import { ChoicesCue } from './ChoicesCue';
 import { Prompt } from './Prompt';
 import { QuestionPages } from './QuestionPages';
 import { QuestionPicker } from './QuestionPicker';
 import { QuizClock } from './QuizClock';
+import { useQuestionView } from './useQuestionView';
 
-export function ChapterQuizRun({ attempt, paper }) {
-  const { quiz, questions } = paper;
+export function ChapterQuizRun({ attempt, paper: { questions } }) {
   const progress = useProgressActions();
-  const [index, setIndex] = useState(() => Math.max(0, attempt.answers.indexOf(BLANK)));
+  const view = useQuestionView();
+  const [index, setIndex] = useState(() => resumeIndex(attempt));
   const [isLate, setLate] = useState(false);
   const [isAsking, setAsking] = useState(false);
-  const blanks = attempt.answers.filter((answer) => answer === BLANK).length;
+  const blanks = blankCount(attempt);
   const isLast = index === questions.length - 1;
   const words = strings.quiz;
 
   const finish = () => progress.finishQuiz(attempt.id, questions);
-  const submit = () => (blanks ? setAsking(true) : finish());
+  const submit = () => setAsking(true);
   const go = (step) => () => setIndex(index + step);
   const pick = useLatestCallback((choice) => progress.answer(attempt.id, index, choice));
 
   const badgesOf = (at) => (
     <>
       {isLate && <Pill role="alert" tint="red" label={words.lastMinutes} />}
-      <Pill tint="blue" label={words.points(formatPoints(quiz.points[at]), quiz.points[at])} />
-      <Pill label={strings.calculator(quiz.calculator)} />
+      <Pill tint="blue" label={words.points(formatPoints(questions[at].points), questions[at].points)} />
+      <Pill label={strings.calculator(questions[at].calculator)} />
     </>
   );
 
   return (
     <ScreenFrame
       title={words.position(index + 1, questions.length)}
-      action={<QuizClock attempt={attempt} paper={paper} onLastMinutes={setLate} />}
+      action={<QuizClock attempt={attempt} onLastMinutes={setLate} />}
       pinned={<ProgressTrack value={questions.length - blanks} total={questions.length} />}
       pageKey={index}
+      {...view.frameProps}
       footer={
-        <View style={wrappingRow}>
-          <ActionButton variant="outlined" label={words.previous} disabled={index === 0} onPress={go(-1)} grows />
-          <ActionButton label={isLast ? words.submit : words.next} onPress={isLast ? submit : go(1)} grows />
-        </View>
+        <>
+          <ChoicesCue view={view} />
+          <View style={wrappingRow}>
+            <ActionButton variant="outlined" label={words.previous} disabled={index === 0} onPress={go(-1)} grows />
+            <ActionButton label={isLast ? words.submit : words.next} onPress={isLast ? submit : go(1)} grows />
+          </View>
+        </>
       }
     >
-      <QuestionPages current={index} count={questions.length}>
+      <QuestionPages current={index} count={questions.length} onLayout={view.onPageLayout}>
         {(at, isShown) => (
           <>
             <RobotSays mood={isLate ? 'warning' : 'thinking'} live={isShown} badge={badgesOf(at)}>
@@ -64,12 +71,12 @@ export function ChapterQuizRun({ attempt, paper }) {
           </>
         )}
       </QuestionPages>
-      <QuestionPicker answers={attempt.answers} current={index} onPick={setIndex} />
+      <QuestionPicker items={itemsOf(attempt)} current={index} onPick={setIndex} />
       {!isLast && <ActionButton variant="soft" icon="send-outline" label={words.submit} onPress={submit} />}
       {isAsking && (
         <ConfirmBox
           variant="filled"
-          wording={words.blanks(blanks)}
+          wording={blanks ? words.blanks(blanks) : tutorStrings.run.handIn}
           onConfirm={finish}
           onCancel={() => setAsking(false)}
         />

@@ -14,8 +14,9 @@ const LOOKS = {
   wrong: { icon: 'close-circle', ground: tints.red.ground, ink: palette.wrong, note: strings.quiz.yourChoice },
 };
 
-/** `state` is open, picked, right or wrong. Without `onPick`, the choice is locked. */
+/** `state` is open, picked, right, wrong or folded. Without `onPick`, the choice is locked. */
 export const Choice = memo(function Choice({ text, index, state, isPicked, onPick }) {
+  if (state === 'folded') return null;
   const { icon, ground, ink, edge = ink, note } = LOOKS[state];
   return (
     <Touch

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { choiceOrder } from '../../domain/quiz/attempt';
+import { answerAt, choiceOrder } from '../../domain/quiz/attempt';
 import { strings } from '../../strings';
 import { Choice } from './Choice';
 
-/** The choices of question `index`, in this attempt's order. `isMarked` shows right and wrong, and locks them. */
+/** The choices of question `index`, in this attempt's order. `isMarked` keeps only the pupil's and the right one. */
 export function ChoiceList({ attempt, index, question, isMarked, onPick }) {
-  const answer = attempt.answers[index];
+  const answer = answerAt(attempt, index);
   const stateOf = (choice) => {
     if (isMarked && choice === question.correctIndex) return 'right';
-    if (choice !== answer) return 'open';
+    if (choice !== answer) return isMarked ? 'folded' : 'open';
     return isMarked ? 'wrong' : 'picked';
   };
   return (

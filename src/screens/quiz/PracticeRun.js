@@ -1,43 +1,44 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ActionButton } from '../../components/ui/ActionButton';
-import { IconAction } from '../../components/ui/IconAction';
 import { Pill } from '../../components/ui/Pill';
 import { Prepared } from '../../components/ui/Prepared';
 import { ProgressTrack } from '../../components/ui/ProgressTrack';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { findGrade } from '../../config/course';
 import { useProgressActions } from '../../context/ProgressContext';
-import { BLANK, resumeIndex } from '../../domain/quiz/attempt';
+import { answerAt, BLANK, resumeIndex } from '../../domain/quiz/attempt';
 import { useVoice } from '../../hooks/useVoice';
 import { announce } from '../../services/announce';
 import { strings } from '../../strings';
-import { palette } from '../../styles/theme';
+import { tutorStrings } from '../../strings/tutor';
+import { wrappingRow } from '../../styles/theme';
 import { ChoiceList } from './ChoiceList';
+import { ChoicesCue } from './ChoicesCue';
 import { MuteSwitch } from './MuteSwitch';
 import { Prompt } from './Prompt';
 import { QuestionPages } from './QuestionPages';
+import { SpeakerButton } from './SpeakerButton';
+import { useQuestionView } from './useQuestionView';
 import { Verdict } from './Verdict';
 
-// When the verdict scrolls into view, this much of the choices stays above it.
-const CHOICES_KEPT = 250;
-
-export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
+/** A practice quiz or a review run: each answer is final, and is corrected at once. */
+export function PracticeRun({ attempt, paper: { questions, assets } }) {
   const progress = useProgressActions();
   const voice = useVoice();
-  const scrollRef = useRef(null);
+  const view = useQuestionView();
   const [index, setIndex] = useState(() => resumeIndex(attempt));
   const question = questions[index];
-  const answer = attempt.answers[index];
+  const answer = answerAt(attempt, index);
   const isAnswered = answer !== BLANK;
   const isLast = index === questions.length - 1;
-  const promptClip = content.assets[question.audioPromptAsset];
+  const words = strings.quiz;
 
   const pick = useLatestCallback((choice) => {
     progress.answer(attempt.id, index, choice);
-    voice.play(content.assets[question.audioExplanationAsset]);
-    announce(choice === question.correctIndex ? strings.quiz.right : strings.quiz.wrong);
+    voice.play(assets[question.audioExplanationAsset]);
+    announce(choice === question.correctIndex ? words.right : words.wrong);
   });
 
   function next() {
@@ -46,57 +47,59 @@ export function PracticeRun({ attempt, paper: { quiz, questions }, content }) {
     else setIndex(index + 1);
   }
 
-  const showVerdict = ({ nativeEvent: { layout } }) =>
-    layout.height && scrollRef.current.scrollTo({ y: layout.y - CHOICES_KEPT });
+  const speaker = (asset, label) => <SpeakerButton voice={voice} clip={assets[asset]} label={label} />;
 
-  const badge = <Pill label={strings.calculator(quiz.calculator)} />;
-  const speaker = voice.canPlay(promptClip) && (
-    <IconAction
-      icon={voice.isBusy ? 'stop-circle' : 'volume-high'}
-      color={palette.teal}
-      label={voice.isBusy ? strings.quiz.stopListening : strings.quiz.listen}
-      onPress={() => (voice.isBusy ? voice.stop() : voice.play(promptClip, true))}
-    />
-  );
+  function drawQuestion(at, isShown) {
+    const isMarked = answerAt(attempt, at) !== BLANK;
+    return (
+      <>
+        <RobotSays
+          mood="thinking"
+          live={isShown && !isMarked}
+          isTalking={voice.isTalking}
+          badge={<Pill label={strings.calculator(questions[at].calculator)} />}
+          action={isShown && speaker(question.audioPromptAsset, words.listen)}
+        >
+          <Prompt question={questions[at]} />
+        </RobotSays>
+        <ChoiceList attempt={attempt} index={at} question={questions[at]} isMarked={isMarked} onPick={pick} />
+        {isShown && (
+          <Prepared isShown={isMarked} onLayout={view.onVerdictLayout}>
+            <Verdict
+              announced
+              live={isMarked}
+              question={question}
+              answer={answer}
+              isTalking={voice.isTalking}
+              action={speaker(question.audioExplanationAsset, tutorStrings.run.replay)}
+            />
+          </Prepared>
+        )}
+      </>
+    );
+  }
 
   return (
     <ScreenFrame
-      title={strings.quiz.position(index + 1, questions.length)}
-      action={findGrade(content.chapter.gradeCode).hasAudio && <MuteSwitch />}
+      title={words.position(index + 1, questions.length)}
+      action={question.audioPromptAsset && <MuteSwitch />}
       pinned={<ProgressTrack value={index + Number(isAnswered)} total={questions.length} />}
       footer={
-        <ActionButton
-          label={isLast ? strings.quiz.seeResults : strings.quiz.next}
-          disabled={!isAnswered}
-          onPress={next}
-        />
+        <View style={wrappingRow}>
+          {!isAnswered && <ChoicesCue view={view} />}
+          <ActionButton
+            label={isLast && isAnswered ? words.seeResults : words.next}
+            disabled={!isAnswered}
+            onPress={next}
+            grows
+          />
+        </View>
       }
       pageKey={index}
-      scrollRef={scrollRef}
+      {...view.frameProps}
     >
-      <QuestionPages current={index} count={questions.length}>
-        {(at, isShown) => {
-          const isMarked = attempt.answers[at] !== BLANK;
-          return (
-            <>
-              <RobotSays
-                mood="thinking"
-                live={isShown && !isMarked}
-                isTalking={voice.isTalking}
-                badge={badge}
-                action={isShown && speaker}
-              >
-                <Prompt question={questions[at]} />
-              </RobotSays>
-              <ChoiceList attempt={attempt} index={at} question={questions[at]} isMarked={isMarked} onPick={pick} />
-              {isShown && (
-                <Prepared isShown={isMarked} onLayout={showVerdict}>
-                  <Verdict announced live={isMarked} question={question} answer={answer} isTalking={voice.isTalking} />
-                </Prepared>
-              )}
-            </>
-          );
-        }}
+      <QuestionPages current={index} count={questions.length} onLayout={view.onPageLayout}>
+        {drawQuestion}
       </QuestionPages>
     </ScreenFrame>
   );

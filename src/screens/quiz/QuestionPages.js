@@ -3,11 +3,11 @@ import { Prepared } from '../../components/ui/Prepared';
 import { GUTTER } from '../../styles/theme';
 
 /** The `current` question, and the next one made ready behind it. `children(index, isShown)` draws each. */
-export function QuestionPages({ current, count, children }) {
+export function QuestionPages({ current, count, onLayout, children }) {
   return [current, current + 1]
     .filter((index) => index < count)
     .map((index) => (
-      <Prepared key={index} isShown={index === current} style={styles.page}>
+      <Prepared key={index} isShown={index === current} onLayout={onLayout} style={styles.page}>
         {children(index, index === current)}
       </Prepared>
     ));

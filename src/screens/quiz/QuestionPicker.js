@@ -6,10 +6,10 @@ import { strings } from '../../strings';
 import { palette, radius } from '../../styles/theme';
 
 /** A key for each item of a chapter quiz: filled once answered, and ringed when it is the one on screen. */
-export function QuestionPicker({ answers, current, onPick }) {
+export function QuestionPicker({ items, current, onPick }) {
   return (
     <View style={styles.keys}>
-      {answers.map((answer, index) => (
+      {items.map(({ answer }, index) => (
         <Touch
           key={index}
           aria-label={strings.quiz.jumpTo(index + 1, answer !== BLANK)}

@@ -7,8 +7,8 @@ import { strings } from '../../strings';
 const LAST_MINUTES = 5 * 60;
 
 /** The countdown of a chapter quiz, which hands it in at zero. Only this pill redraws each second. */
-export function QuizClock({ attempt, paper, onLastMinutes }) {
-  const seconds = useQuizClock(attempt, paper);
+export function QuizClock({ attempt, onLastMinutes, onTimeUp }) {
+  const seconds = useQuizClock(attempt, onTimeUp);
   const isLate = seconds < LAST_MINUTES;
   useEffect(() => {
     onLastMinutes?.(isLate);

@@ -1,62 +1,101 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GroupTitle } from '../../components/lists/GroupTitle';
 import { ActionButton } from '../../components/ui/ActionButton';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
-import { useProgressActions } from '../../context/ProgressContext';
-import { isChapterQuiz, weakestSectionId } from '../../domain/quiz/attempt';
+import { findQuiz, markedItemsOf } from '../../content/questions';
+import { isChapterQuiz, isReview, ranOutOfTime } from '../../domain/quiz/attempt';
+import { wayOn } from '../../domain/tutor/outcome';
+import { reviewOf } from '../../domain/tutor/review';
 import { useGradualCount } from '../../hooks/useGradualCount';
+import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { strings } from '../../strings';
+import { tutorStrings } from '../../strings/tutor';
 import { wrappingRow } from '../../styles/theme';
 import { CorrectedItem } from './CorrectedItem';
 import { ScorePanel } from './ScorePanel';
+import { WaysOn } from './WaysOn';
 
-export function QuizResults({ attempt, paper: { quiz, questions }, content }) {
-  const navigation = useNavigation();
-  const { startQuiz } = useProgressActions();
-  const sectionOf = (id) => content.sections.find((section) => section.id === id);
+// When time runs out the results come unasked, and the next tap may still be meant for the quiz.
+const SURPRISE_MS = 2500;
 
-  // A chapter quiz is corrected item by item. A practice quiz already was, so only its misses come back.
-  const isTest = isChapterQuiz(attempt);
-  const listed = [...questions.keys()].filter(
-    (index) => isTest || attempt.answers[index] !== questions[index].correctIndex,
+function useSurprise(attempt) {
+  const [isSurprise, setSurprise] = useState(
+    () => ranOutOfTime(attempt) && Math.abs(Date.now() - Date.parse(attempt.finishedAt)) < SURPRISE_MS,
   );
-  const count = useGradualCount(listed.length, 0);
+  useEffect(() => {
+    const timer = setTimeout(() => setSurprise(false), SURPRISE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSurprise;
+}
+
+/** The mark, what to do next, then the correction: the missed items, and the right ones folded. */
+export function QuizResults({ attempt, paper: { questions }, chapter }) {
+  const navigation = useNavigation();
+  const start = useStartQuiz();
+  const isSurprise = useSurprise(attempt);
+  const items = useMemo(() => markedItemsOf(attempt), [attempt]);
+  const missed = items.filter(({ isRight }) => !isRight);
+  const count = useGradualCount(missed.length + 1, 0);
+  const way = wayOn(attempt, items, chapter.sections);
+  const words = tutorStrings.results;
+
+  const retry = () =>
+    start(isReview(attempt) ? reviewOf(items.map(({ id }) => id)) : findQuiz(attempt.quizId), { inPlace: true });
+
+  const drawGroup = (title, group) =>
+    group.length > 0 && (
+      <>
+        <GroupTitle>{title}</GroupTitle>
+        {group.map((item) => {
+          const index = items.indexOf(item);
+          return (
+            <CorrectedItem
+              key={index}
+              rank={index + 1}
+              item={item}
+              question={questions[index]}
+              showsPoints={isChapterQuiz(attempt)}
+            />
+          );
+        })}
+      </>
+    );
 
   return (
     <ScreenFrame
-      title={strings.results.title}
+      title={words.title}
       footer={
         <View style={wrappingRow}>
-          <ActionButton variant="outlined" label={strings.back} onPress={() => navigation.goBack()} grows />
           <ActionButton
+            variant="outlined"
+            label={strings.back}
+            disabled={isSurprise}
+            onPress={navigation.goBack}
+            grows
+          />
+          <ActionButton
+            variant="soft"
             icon="refresh"
             label={strings.retry}
-            onPress={() =>
-              navigation.setParams({
-                attemptId: startQuiz(
-                  quiz,
-                  quiz.questionIds.map((id) => ({ id, version: 1 })),
-                ),
-              })
-            }
+            disabled={isSurprise}
+            onPress={retry}
             grows
           />
         </View>
       }
     >
-      <ScorePanel attempt={attempt} weakest={sectionOf(weakestSectionId(quiz, questions, attempt.answers))} />
-      {listed.length > 0 && <GroupTitle>{isTest ? strings.results.correction : strings.results.missed}</GroupTitle>}
-      {listed.slice(0, count).map((index) => (
-        <CorrectedItem
-          key={index}
-          rank={index + 1}
-          question={questions[index]}
-          answer={attempt.answers[index]}
-          points={quiz.points[index]}
-          section={sectionOf(questions[index].sectionId)}
-        />
-      ))}
+      <ScorePanel attempt={attempt} items={items} way={way}>
+        <WaysOn attempt={attempt} missed={missed} way={way} chapter={chapter} disabled={isSurprise} />
+      </ScorePanel>
+      {drawGroup(words.missed, missed.slice(0, count))}
+      {count > missed.length &&
+        drawGroup(
+          words.right,
+          items.filter(({ isRight }) => isRight),
+        )}
     </ScreenFrame>
   );
 }

@@ -9,6 +9,7 @@ import { strings } from '../../../strings';
 import { sectionLooks } from '../../../styles/looks';
 import { GUTTER, palette, radius } from '../../../styles/theme';
 import { ItemHead } from '../ItemHead';
+import { TryButton } from './TryButton';
 import { UnfoldButtons } from './UnfoldButtons';
 
 /** One `LessonRow`. The rows of a section join into one card, from its head to the robot's words. */
@@ -46,6 +47,7 @@ export const SectionRow = memo(function SectionRow({ row: { kind, section, block
       return (
         <View style={[styles.slice, styles.last]}>
           <UnfoldButtons rank={rank} total={steps.length} onUnfold={(count) => onUnfold(id, count)} />
+          <TryButton section={section} />
         </View>
       );
     default:
@@ -54,6 +56,7 @@ export const SectionRow = memo(function SectionRow({ row: { kind, section, block
           <RobotSays mood={tutor.mood} title={strings.robot.titles[tutor.mood]} live={isLive}>
             <Markup text={tutor.text} />
           </RobotSays>
+          <TryButton section={section} />
         </View>
       );
   }
