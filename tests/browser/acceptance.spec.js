@@ -1,6 +1,7 @@
 // The spec's acceptance checks. Checks 2 and 3 are in voice.spec.js, and 6 to 8 in tools.spec.js.
 import {
   answerItems,
+  askedOn,
   button,
   expect,
   generated,
@@ -31,7 +32,7 @@ test('acceptance 4: 7/10 is the best score, and a later 5/10 leaves it at 7', as
   await expect(shown(page, 'Best score: 7/10')).toBeVisible();
   await pause(page);
   await button(page, 'Retry').click();
-  await playPractice(page, questions, 5);
+  await playPractice(page, await askedOn(page), 5);
   await expect(page.getByTestId('score')).toHaveText('5/10');
   await page.reload();
   await expect(shown(page, 'Best score: 7/10')).toBeVisible();

@@ -140,12 +140,15 @@ test('a short prompt stays in view with its verdict and its working', async ({ p
 });
 
 test('a lesson opens without the versions of its questions', async ({ page }) => {
-  const requests = [];
-  page.on('request', (request) => requests.push(request.url()));
-  const versionFiles = () => requests.filter((url) => url.includes('.versions'));
+  const files = [];
+  page.on(
+    'response',
+    (response) => new RegExp(`/${CHAPTER}-\\w+\\.js`).test(response.url()) && files.push(response.text()),
+  );
+  const versionFiles = async () => (await Promise.all(files)).filter((text) => text.includes('packs'));
   await page.goto(`/chapter/${CHAPTER}`);
   await page.getByRole('checkbox', { name: 'Mark completed' }).waitFor();
-  expect(versionFiles()).toHaveLength(0);
+  expect(await versionFiles()).toHaveLength(0);
   await page.getByRole('tab', { name: 'Quizzes' }).click();
   await expect.poll(versionFiles).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import { generated } from '../support/generated.js';
+import { generated, paperOf } from '../support/generated.js';
 import { spaceTaps } from '../support/spaceTaps.js';
 
 export { expect, generated };
@@ -33,11 +33,23 @@ export const stored = (page, name) =>
 /** Waits until a tap no longer counts as the second half of a double tap. */
 export const pause = (page) => page.waitForTimeout(400);
 
+/** The versions that the quiz on screen asks. */
+export async function askedOn(page) {
+  let attempt;
+  await expect(async () => {
+    const all = [...(await stored(page, 'attempts')), ...(await stored(page, 'reviews'))];
+    attempt = all.find(({ id }) => page.url().endsWith(id));
+    expect(attempt?.status).toBe('in_progress');
+  }).toPass({ intervals: [50] });
+  return paperOf(attempt);
+}
+
+/** The versions that a first attempt asks. */
 export const questionsOf = (chapterId, kind) =>
   generated(chapterId).questions.filter(({ quizId }) => quizId.endsWith(kind));
 
 // The next question waits, hidden, after the one on screen.
-export const choice = (page, index) => page.getByTestId(`choice-${index}`).first();
+export const choice = (page, index) => page.getByTestId(`choice-${index}`).filter({ visible: true }).first();
 
 export const choose = (page, question, isRight = true) =>
   choice(page, (question.correctIndex + Number(!isRight)) % 4).click();
@@ -46,14 +58,14 @@ export async function startQuiz(page, chapterId, kind) {
   await page.goto(`/chapter/${chapterId}?tab=${kind === 'test' ? 'test' : 'quizzes'}`);
   await button(page, /^Start the/).click();
   await expect(page.getByRole('heading', { name: 'Question 1 of' })).toBeVisible();
-  return questionsOf(chapterId, kind);
+  return askedOn(page);
 }
 
 /** Answers a practice quiz that has started, with the first `rightCount` answers right. */
 export async function playPractice(page, questions, rightCount) {
   for (const [index, question] of questions.entries()) {
     await choose(page, question, index < rightCount);
-    await button(page, index < 9 ? 'Next' : 'See my score').click();
+    await button(page, index < questions.length - 1 ? 'Next' : 'See my score').click();
   }
 }
 
@@ -63,6 +75,11 @@ export async function answerItems(page, questions, count) {
     await button(page, new RegExp(`^Question ${index + 1},`)).click();
     await choose(page, question);
   }
+}
+
+export async function handIn(page) {
+  await button(page, 'Submit').click();
+  await button(page, /^(Submit anyway|Yes, submit)$/).click();
 }
 
 /** Stores the profile of format 1 that the project keeps as a fixture. */

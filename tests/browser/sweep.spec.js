@@ -1,6 +1,6 @@
 // Opens every tab, step, hint and question of a chapter at 360 wide. `npm test` takes one chapter of each grade, and
 // `npm run test:sweep` takes all of them.
-import { button, choose, cutOff, expect, generated, questionsOf, test } from './support.js';
+import { button, choose, cutOff, expect, generated, handIn, questionsOf, test } from './support.js';
 
 const { chapters } = generated('index');
 const isWhole = process.env.npm_lifecycle_event === 'test:sweep';
@@ -55,7 +55,7 @@ for (const { id, sections } of chapters.filter((chapter) => isWhole || SAMPLE.in
       await choose(page, item, false);
       await expectWhole(item.id);
     }
-    await button(page, 'Submit').click();
+    await handIn(page);
     await expect(page.getByTestId('corrected-item')).toHaveCount(items.length);
     await expectWhole('correction');
     expect(errors).toEqual([]);

@@ -43,8 +43,8 @@ test('no released chapter has disappeared', () => {
 });
 
 test('only 6e and 4e practice questions have audio, and all of them do', () => {
-  for (const { chapter, questions } of chapters) {
-    for (const { id, quizId, audioPromptAsset, audioExplanationAsset } of questions) {
+  for (const { chapter, versions } of chapters) {
+    for (const { id, quizId, audioPromptAsset, audioExplanationAsset } of versions) {
       const isHeard = ['6e', '4e'].includes(chapter.gradeCode) && quizId.endsWith('.practice');
       assert.deepEqual([audioPromptAsset, audioExplanationAsset].map(Boolean), [isHeard, isHeard], id);
     }
@@ -52,14 +52,14 @@ test('only 6e and 4e practice questions have audio, and all of them do', () => {
 });
 
 test('the right choice is the one with no mistake, and solutions and checks stay out of the app', () => {
-  for (const { questions, exercises } of chapters) {
-    for (const { id, mistakes, correctIndex } of questions)
+  for (const { versions, exercises } of chapters) {
+    for (const { id, mistakes, correctIndex } of versions)
       assert.deepEqual(
         mistakes.flatMap((text, index) => (text ? [] : index)),
         [correctIndex],
         id,
       );
-    assert.ok([...questions, ...exercises].every((item) => !('solution' in item || 'check' in item)));
+    assert.ok([...versions, ...exercises].every((item) => !('solution' in item || 'check' in item)));
   }
 });
 

@@ -62,3 +62,11 @@ test('a clip that fails hides its button without a word', async () => {
   expect(screen.queryByRole('button', { name: LISTEN })).toBeNull();
   expect(screen.queryByRole('alert')).toBeNull();
 });
+
+test('the explanation can be heard again', async () => {
+  const { questions } = await startHeardQuiz();
+  await choose(questions[0]);
+  await tap('Stop the audio');
+  await tap('Hear the explanation again');
+  expect(speaker.played).toEqual([questions[0].audioExplanationAsset, questions[0].audioExplanationAsset]);
+});
