@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: 6 bouquets
         mistake: |
-          Il faudrait 42 roses. Le dernier bouquet ne serait pas complet.
+          Tu as compté le bouquet incomplet. Pour le finir, il faudrait 42 roses en tout.
       - choice: 3 bouquets
         mistake: |
           3 est le reste : c'est le nombre de roses en trop.
@@ -136,7 +136,7 @@ questions:
     wrong:
       - choice: 6 tentes
         mistake: |
-          Six tentes n'offrent que 48 places : deux enfants dormiraient dehors.
+          Tu as oublié le reste. Six tentes n'offrent que 48 places : deux enfants dormiraient dehors.
       - choice: 6,25 tentes
         mistake: |
           On ne monte pas un morceau de tente : la réponse est un nombre entier.

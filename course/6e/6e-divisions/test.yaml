@@ -96,7 +96,7 @@ questions:
           Les 3 dernières bouteilles ne remplissent pas une caisse.
       - choice: 307 caisses
         mistake: |
-          Il resterait 27 bouteilles, assez pour une caisse de plus.
+          Ton dernier chiffre est trop petit : il resterait 27 bouteilles, assez pour une caisse de plus.
     explanation: |
       ![](division-7395)
       On a $7395 = (24 \times 308) + 3$, avec $3 < 24$. La coopérative remplit 308 caisses.
@@ -116,7 +116,7 @@ questions:
           Tu as compté les produits égaux à 48. Chacun donne deux diviseurs.
       - choice: $9$
         mistake: |
-          Il en manque un : 48 est aussi un diviseur de lui-même.
+          Il en manque un. As-tu compté 1, et 48 lui-même ?
     explanation: |
       On cherche tous les produits : $1 \times 48$, $2 \times 24$, $3 \times 16$, $4 \times 12$ et $6 \times 8$.
       Le nombre 48 a donc dix diviseurs : 1, 2, 3, 4, 6, 8, 12, 16, 24 et 48.
