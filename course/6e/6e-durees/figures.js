@@ -24,6 +24,11 @@ export default ({ clock, panels, plane, polar }) => {
       }
     });
 
+  const dial = ({ h, m }) =>
+    clock(`Une horloge : la petite aiguille est entre le ${h} et le ${h + 1}, la grande sur le ${m / 5}.`, {
+      time: `${h}:${m}`,
+    });
+
   return {
     'horloge-lecon': clock('Une horloge : la petite aiguille est entre le 4 et le 5, la grande sur le 8.', {
       time: '4:40',
@@ -49,9 +54,8 @@ export default ({ clock, panels, plane, polar }) => {
       'Horloge 1 : petite aiguille entre le 7 et le 8, grande sur le 4. Horloge 2 : petite aiguille juste avant le 2, grande sur le 11.',
       { 'Horloge 1': clock({ time: '7:20' }), 'Horloge 2': clock({ time: '1:55' }) },
     ),
-    'horloge-matin': clock('Une horloge : la petite aiguille est entre le 9 et le 10, la grande sur le 7.', {
-      time: '9:35',
-    }),
+    'horloge-matin': dial({ h: 9, m: 35 }),
+    horloges: dial,
     'horloge-bus': clock('Une horloge : la petite aiguille est un peu avant le 3, la grande sur le 10.', {
       time: '2:50',
     }),

@@ -63,7 +63,7 @@ questions:
     wrong:
       - choice: 340 s
         mistake: |
-          Une minute contient 60 secondes, pas 100.
+          Tu as compté 100 secondes par minute, au lieu de 60.
       - choice: 180 s
         mistake: |
           Tu as converti les 3 minutes, mais tu as oublié les 40 secondes.
@@ -121,7 +121,7 @@ questions:
     wrong:
       - choice: 18 h 15
         mistake: |
-          Tu as enlevé 60 minutes, mais sans ajouter l'heure qu'elles forment.
+          Il manque une heure : celle de la durée, ou celle que forment 60 minutes.
       - choice: 16 h 25
         mistake: |
           Tu as reculé dans le temps. Pour trouver la fin, on ajoute la durée.

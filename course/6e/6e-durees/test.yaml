@@ -167,7 +167,7 @@ questions:
           Tu as soustrait les minutes à l'envers, avec $52 - 18$ et $41 - 27$.
       - choice: 2 h 12 min
         mistake: |
-          Dans 2 h 72 min, les 60 min échangées donnent une heure de plus.
+          Dans 2 h 72 min, tu as enlevé 60 min sans ajouter l'heure qu'elles forment.
     explanation: |
       Premier train : 8 min + 1 h + 18 min = 1 h 26 min.
       Second train : 19 min + 1 h + 27 min = 1 h 46 min.
