@@ -1,7 +1,18 @@
-export default ({ fractionGrid, numberLine }) => {
+export default ({ fractionGrid, numberLine, tex }) => {
   /** One step cut in ten, with only its two ends numbered. */
   const zoom = (alt, from, to, step, points) =>
     numberLine(alt, { from, to, step, sub: 10, labels: [from, to], points });
+
+  const pointK = ({ q, t }) =>
+    numberLine(
+      `Une graduation de ${q} à ${q + 2}, avec dix intervalles par unité. K est ${10 - t} intervalles avant ${q + 1}.`,
+      { from: q, to: q + 2, step: 1, sub: 10, points: { K: q + t / 10 } },
+    );
+
+  const pointN = ({ from, to, t }) =>
+    zoom(`De ${tex(from)} à ${tex(to)}, dix intervalles. N est ${t} intervalles après ${tex(from)}.`, from, to, 0.01, {
+      N: from + t / 1000,
+    });
 
   return {
     'carre-unite': fractionGrid('Un carré de 100 cases. On a colorié 4 bandes de 10 cases, puis 7 cases.', {
@@ -37,13 +48,9 @@ export default ({ fractionGrid, numberLine }) => {
       'Une graduation de 7 à 9, avec dix intervalles par unité. R est 4 intervalles après 7, S un intervalle après 8, T deux intervalles avant 9.',
       { from: 7, to: 9, step: 1, sub: 10, points: { R: 7.4, S: 8.1, T: 8.8 } },
     ),
-    'point-k': numberLine('Une graduation de 4 à 6, avec dix intervalles par unité. K est 3 intervalles avant 5.', {
-      from: 4,
-      to: 6,
-      step: 1,
-      sub: 10,
-      points: { K: 4.7 },
-    }),
-    'point-n': zoom('De 2,09 à 2,1, dix intervalles. N est 6 intervalles après 2,09.', 2.09, 2.1, 0.01, { N: 2.096 }),
+    'point-k': pointK({ q: 4, t: 7 }),
+    'points-k': pointK,
+    'point-n': pointN({ from: 2.09, to: 2.1, t: 6 }),
+    'points-n': pointN,
   };
 };

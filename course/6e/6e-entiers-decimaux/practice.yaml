@@ -139,7 +139,7 @@ questions:
           Aucun dixième ne se glisse entre les deux, mais tu peux utiliser les centièmes.
       - choice: $9,035$
         mistake: |
-          Ce nombre a 0 pour chiffre des dixièmes : il est plus petit que 9,3.
+          Tu as glissé un zéro avant le 3. Avec 0 dixième, ce nombre est plus petit que 9,3.
       - choice: $9,41$
         mistake: |
           Tu as prolongé le plus grand des deux nombres : 9,41 dépasse 9,4 d'un centième.

@@ -156,7 +156,7 @@ questions:
           Tu as comparé 909 et 99. En millièmes, il faut comparer 909 et 990 : cette bille est trop petite.
       - choice: 8,1 mm
         mistake: |
-          8,1 n'est pas égal à 8,01 : un dixième vaut dix centièmes. Cette bille est trop grosse.
+          Tu as confondu 8,1 et 8,01 : un dixième vaut dix centièmes. Cette bille est trop grosse.
       - choice: 7,100 mm
         mistake: |
           Après 99 centièmes, on obtient une unité de plus. Le nombre 7,100 est égal à 7,1.
