@@ -8,6 +8,47 @@ export default ({ plane, barModel, range }) => {
     g.point(corners.at(-1), { mark: 'dot', label: end, at: endSide });
   };
 
+  const lighthouse = ({ across, down, side }) =>
+    plane(
+      `Un plan quadrillé. Du port au phare, le chemin suit ${across} côtés de carreau vers la droite, puis ${down} vers le bas.`,
+      { grid: [0, 8, 0, down + 3] },
+      (g) => {
+        route(
+          g,
+          [
+            [1, down + 2],
+            [across + 1, down + 2],
+            [across + 1, 2],
+          ],
+          ['Port', 'n'],
+          ['Phare', 's'],
+        );
+        scaleBar(g, [1, 1], 1, `${side} m`);
+      },
+    );
+
+  const snail = ({ length, minutes, asked }) =>
+    plane(`Un tableau : en ${minutes} minutes, ${length} cm ; en ${asked} minutes, une distance à trouver.`, (g) => {
+      [
+        ['Distance (cm)', length, '?'],
+        ['Durée (min)', minutes, asked],
+      ].forEach(([name, first, second], row) => {
+        g.rect([0, row], 3.4, 1, { label: name, fill: 'teal' });
+        g.rect([3.4, row], 1.6, 1, { label: String(first) });
+        g.rect([5, row], 1.6, 1, { label: String(second) });
+      });
+    });
+
+  const park = ({ long, wide, squares, metres }) =>
+    plane(
+      `Sur un quadrillage, un rectangle de ${long} carreaux sur ${wide}. Un segment long de ${squares} côtés de carreau représente ${metres} m.`,
+      { grid: [0, long + 2, 0, wide + 3] },
+      (g) => {
+        g.rect([1, 2], long, wide, { color: 'green', bold: true });
+        scaleBar(g, [1, 1], squares, `${metres} m`);
+      },
+    );
+
   return {
     billes: plane('Nina a 3 billes. Sami a 3 billes et encore 4. Lou a 4 paquets de 3 billes.', (g) => {
       const marbles = (x, y, count, fill) =>
@@ -78,40 +119,11 @@ export default ({ plane, barModel, range }) => {
         scaleBar(g, [8, 1], 1, '25 m');
       },
     ),
-    phare: plane(
-      'Un plan quadrillé. Du port au phare, le chemin suit 5 côtés de carreau vers la droite, puis 2 vers le bas.',
-      { grid: [0, 8, 0, 5] },
-      (g) => {
-        route(
-          g,
-          [
-            [1, 4],
-            [6, 4],
-            [6, 2],
-          ],
-          ['Port', 'n'],
-          ['Phare', 's'],
-        );
-        scaleBar(g, [1, 1], 1, '200 m');
-      },
-    ),
-    escargot: plane('Un tableau : en 4 minutes, 26 cm ; en 9 minutes, une distance à trouver.', (g) => {
-      [
-        ['Distance (cm)', '26', '?'],
-        ['Durée (min)', '4', '9'],
-      ].forEach(([name, known, asked], row) => {
-        g.rect([0, row], 3.4, 1, { label: name, fill: 'teal' });
-        g.rect([3.4, row], 1.6, 1, { label: known });
-        g.rect([5, row], 1.6, 1, { label: asked });
-      });
-    }),
-    parc: plane(
-      'Sur un quadrillage, un rectangle de 6 carreaux sur 4. Un segment long de 2 côtés de carreau représente 60 m.',
-      { grid: [0, 8, 0, 7] },
-      (g) => {
-        g.rect([1, 2], 6, 4, { color: 'green', bold: true });
-        scaleBar(g, [1, 1], 2, '60 m');
-      },
-    ),
+    phare: lighthouse({ across: 5, down: 2, side: 200 }),
+    phares: lighthouse,
+    escargot: snail({ length: 26, minutes: 4, asked: 9 }),
+    escargots: snail,
+    parc: park({ long: 6, wide: 4, squares: 2, metres: 60 }),
+    parcs: park,
   };
 };

@@ -158,7 +158,7 @@ questions:
           Tu as enlevé 4, comme pour passer de 5 à 1. Avec une échelle, on multiplie ou on divise.
       - choice: 40 cm
         mistake: |
-          Ce serait juste si 1 cm représentait 1 m. Ici, il représente 5 m.
+          Tu as gardé 40, comme si 1 cm représentait 1 m. Ici, il représente 5 m.
     explanation: |
       On cherche combien de fois il y a 5 m dans 40 m : $40 \div 5 = 8$. Sur le plan, le couloir mesure 8 cm.
     check: 40 \div 5
