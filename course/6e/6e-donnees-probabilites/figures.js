@@ -33,6 +33,86 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
       );
     });
 
+  const inWords = (items) => `${items.slice(0, -1).join(', ')} et ${items.at(-1)}`;
+
+  const pancakes = ({ step, heights: [friday, saturday, sunday] }) =>
+    bars(
+      `Diagramme en barres, avec 5 intervalles entre 0 et ${5 * step}. Hauteurs en graduations : vendredi ${friday}, samedi ${saturday}, dimanche ${sunday}.`,
+      { yTitle: 'Crêpes vendues', max: 10 * step, step, numbered: 5 * step, color: 'orange' },
+      { Vendredi: friday * step, Samedi: saturday * step, Dimanche: sunday * step },
+    );
+
+  const bean = ({ heights }) =>
+    graph(
+      `Hauteur du plant tous les deux jours, du jour 0 au jour 10 : ${inWords(heights)} cm.`,
+      {
+        x: [0, 10, 2],
+        y: [0, 18, 2],
+        xTicks: 2,
+        yTicks: 4,
+        xTitle: 'Durée (jours)',
+        yTitle: 'Hauteur (cm)',
+        equal: false,
+      },
+      (g) =>
+        g.spline(
+          heights.map((height, i) => [2 * i, height]),
+          { dots: true },
+        ),
+    );
+
+  const sports = ({ total, shares }) =>
+    pieChart(`Diagramme circulaire : football ${shares[0]} %, natation ${shares[1]} %, judo ${shares[2]} %.`, {
+      labels: ['Football', 'Natation', 'Judo'],
+      values: shares.map((share) => (share * total) / 100),
+      show: 'percent',
+    });
+
+  const letterWheel = ({ letters }) =>
+    wheel(
+      `Une roue de ${letters.length} secteurs identiques, marqués ${inWords([...letters])}.`,
+      [...letters],
+      (label) => ({ A: 'amber', B: 'teal', C: 'blue', D: 'purple' })[label],
+    );
+
+  const waste = ({ step, paper, glass, metal }) =>
+    bars(
+      `Diagramme en barres, avec 4 intervalles entre 0 et ${4 * step} kg. Hauteurs en graduations : papier ${paper}, plastique 5, verre ${glass}, métal ${metal}.`,
+      { yTitle: 'Masse (kg)', max: 8 * step, step, numbered: 4 * step, color: 'blue' },
+      { Papier: paper * step, Plastique: 5 * step, Verre: glass * step, Métal: metal * step },
+    );
+
+  const orchard = ({ pear, plum, cherry }) =>
+    pieChart(
+      `Diagramme circulaire : poiriers ${pear} %, pruniers ${plum} %, cerisiers ${cherry} % et pommiers, pourcentage à trouver.`,
+      {
+        labels: ['Pommiers', 'Poiriers', 'Pruniers', 'Cerisiers'],
+        values: [100 - pear - plum - cherry, pear, plum, cherry],
+        show: ['?', `${pear} %`, `${plum} %`, `${cherry} %`],
+      },
+    );
+
+  /** A tide of twelve hours that rises 2 m above its mean `level` at the hour `high`. */
+  const tide = ({ high, level }) => {
+    const depth = (hour) => level + 2 * Math.cos(((hour - high) * Math.PI) / 6);
+    const readings = range(6, 18)
+      .filter((hour) => Math.abs(depth(hour) - Math.round(depth(hour))) < 1e-9)
+      .map((hour) => `${Math.round(depth(hour))} m à ${hour} h`);
+    return graph(
+      `La courbe va de 6 h à 18 h, avec son sommet à ${high} h. La hauteur d'eau vaut ${inWords(readings)}.`,
+      {
+        x: [6, 18, 1],
+        y: [0, level + 3, 1],
+        xTicks: 2,
+        yTicks: 2,
+        xTitle: 'Heure (h)',
+        yTitle: "Hauteur d'eau (m)",
+        equal: false,
+      },
+      (g) => g.plot(depth, { from: 6, to: 18 }),
+    );
+  };
+
   return {
     emprunts: bars(
       'Diagramme en barres des emprunts : 25 romans, 30 BD, 35 mangas et 10 revues. Seules les graduations 0, 20 et 40 sont numérotées.',
@@ -124,70 +204,19 @@ export default ({ plane, graph, pieChart, numberLine, polar, range }) => {
         show: ['50 %', '25 %', '?', '10 %'],
       },
     ),
-    crepes: bars(
-      'Diagramme en barres, avec 5 intervalles entre 0 et 50. Hauteurs en graduations : vendredi 4, samedi 7, dimanche 9.',
-      { yTitle: 'Crêpes vendues', max: 100, step: 10, numbered: 50, color: 'orange' },
-      { Vendredi: 40, Samedi: 70, Dimanche: 90 },
-    ),
-    haricot: graph(
-      'Hauteur du plant tous les deux jours, du jour 0 au jour 10 : 0, 2, 4, 8, 14 et 16 cm.',
-      {
-        x: [0, 10, 2],
-        y: [0, 18, 2],
-        xTicks: 2,
-        yTicks: 4,
-        xTitle: 'Durée (jours)',
-        yTitle: 'Hauteur (cm)',
-        equal: false,
-      },
-      (g) =>
-        g.spline(
-          [
-            [0, 0],
-            [2, 2],
-            [4, 4],
-            [6, 8],
-            [8, 14],
-            [10, 16],
-          ],
-          { dots: true },
-        ),
-    ),
-    sports: pieChart('Diagramme circulaire : football 45 %, natation 30 %, judo 25 %.', {
-      labels: ['Football', 'Natation', 'Judo'],
-      values: [27, 18, 15],
-      show: 'percent',
-    }),
-    'roue-lettres': wheel(
-      'Une roue de cinq secteurs identiques, marqués A, B, A, C et D.',
-      [...'ABACD'],
-      (label) => ({ A: 'amber', B: 'teal', C: 'blue', D: 'purple' })[label],
-    ),
-    dechets: bars(
-      'Diagramme en barres, avec 4 intervalles entre 0 et 100 kg. Hauteurs en graduations : papier 7, plastique 5, verre 3, métal 1.',
-      { yTitle: 'Masse (kg)', max: 200, step: 25, numbered: 100, color: 'blue' },
-      { Papier: 175, Plastique: 125, Verre: 75, Métal: 25 },
-    ),
-    verger: pieChart(
-      'Diagramme circulaire : poiriers 25 %, pruniers 20 %, cerisiers 10 % et pommiers, pourcentage à trouver.',
-      {
-        labels: ['Pommiers', 'Poiriers', 'Pruniers', 'Cerisiers'],
-        values: [45, 25, 20, 10],
-        show: ['?', '25 %', '20 %', '10 %'],
-      },
-    ),
-    maree: graph(
-      "La courbe monte de 6 h à 12 h, puis descend jusqu'à 18 h. La hauteur d'eau vaut 1 m à 6 h, 3 m à 9 h, 5 m à 12 h, 3 m à 15 h et 1 m à 18 h.",
-      {
-        x: [6, 18, 1],
-        y: [0, 6, 1],
-        xTicks: 2,
-        yTicks: 2,
-        xTitle: 'Heure (h)',
-        yTitle: "Hauteur d'eau (m)",
-        equal: false,
-      },
-      (g) => g.plot((hour) => 3 + 2 * Math.cos(((hour - 12) * Math.PI) / 6), { from: 6, to: 18 }),
-    ),
+    crepes: pancakes({ step: 10, heights: [4, 7, 9] }),
+    'ventes-de-crepes': pancakes,
+    haricot: bean({ heights: [0, 2, 4, 8, 14, 16] }),
+    haricots: bean,
+    sports: sports({ total: 60, shares: [45, 30, 25] }),
+    'sports-preferes': sports,
+    'roue-lettres': letterWheel({ letters: 'ABACD' }),
+    'roues-lettres': letterWheel,
+    dechets: waste({ step: 25, paper: 7, glass: 3, metal: 1 }),
+    'dechets-tries': waste,
+    verger: orchard({ pear: 25, plum: 20, cherry: 10 }),
+    vergers: orchard,
+    maree: tide({ high: 12, level: 3 }),
+    marees: tide,
   };
 };

@@ -158,10 +158,10 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          Le 6 n'est pas « épuisé » : il est toujours sur une face du dé.
+          Tu as cru le 6 « épuisé ». Il est toujours sur une face du dé.
       - choice: $1$
         mistake: |
-          Trois réussites de suite ne rendent pas la suivante certaine.
+          Tu as pensé que la série allait continuer. Trois réussites de suite ne rendent pas la suivante certaine.
       - choice: $\frac{1}{2}$
         mistake: |
           On obtient 6 ou autre chose, mais « autre chose » occupe cinq faces sur six.

@@ -107,7 +107,7 @@ questions:
           C'est l'heure à laquelle l'eau atteint 3 m. On demande une durée.
       - choice: 12 h
         mistake: |
-          C'est la durée de tout le relevé. Au début et à la fin, il y a moins de 3 m d'eau.
+          C'est la durée de tout le relevé, ou l'heure du sommet de la courbe. Au début et à la fin, il y a moins de 3 m d'eau.
     explanation: |
       La courbe atteint 3 m à 9 h, puis reste au-dessus jusqu'à 15 h. Le voilier peut sortir pendant $15 - 9 = 6$ heures.
     check: 15 - 9
@@ -206,7 +206,7 @@ questions:
           Tu as pensé que pile allait rattraper son retard. La pièce ne compense pas les lancers passés.
       - choice: 100 %
         mistake: |
-          Même après beaucoup de « face », pile n'est jamais certain.
+          Tu as pensé que c'était le tour de pile. Même après beaucoup de « face », pile n'est jamais certain.
     explanation: |
       La pièce est équilibrée et les lancers passés ne changent rien. Pile a toujours une chance sur deux de sortir, soit 50 %.
     check: \frac{1}{2}
