@@ -52,6 +52,7 @@ const files = {
   'ids.json': JSON.stringify(
     Object.fromEntries(GRADES.map((grade) => [grade.code, ofGrade(grade).map(({ id }) => id)])),
   ),
+  'searchTerms.json': JSON.stringify(Object.assign({}, ...results.map(({ searchTerms }) => searchTerms))),
   'shapes.json': JSON.stringify(Object.assign({}, ...results.map(({ shapes }) => shapes))),
   'questions.json': JSON.stringify(Object.fromEntries(results.map((each) => [each.entry.id, each.questionIndex]))),
   'modules.js': exportLoaders('chapterModules', 'module') + exportLoaders('versionModules', 'versions'),

@@ -9,6 +9,7 @@ import { compileQuestions, spellOut } from './compileQuestions.js';
 import { lessonModule, versionsModule, withDrawings } from './modules.js';
 import { GENERATED, PUBLIC } from './paths.js';
 import { readSoundChapter } from './readChapter.js';
+import { searchTermsOf } from './searchTerms.js';
 
 function writePages(source, content) {
   const folder = join(PUBLIC, 'site', source.id);
@@ -48,6 +49,7 @@ export function buildChapter(id) {
       exercises: content.exercises.map(({ id, stars }) => ({ id, stars })),
     },
     questionIndex: packQuestionIndex(id, questions),
+    searchTerms: searchTermsOf(source),
     shapes: Object.fromEntries(names.map(([name]) => [name, shapes[name]])),
   };
 }

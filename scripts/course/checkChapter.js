@@ -2,6 +2,7 @@ import { oneOf } from '../../src/domain/random.js';
 import { readChapter } from './readChapter.js';
 import * as answers from './rules/answers.js';
 import * as choices from './rules/choices.js';
+import * as essentials from './rules/essentials.js';
 import * as figures from './rules/figures.js';
 import * as guessing from './rules/guessing.js';
 import * as parts from './rules/parts.js';
@@ -11,7 +12,7 @@ import * as versions from './rules/versions.js';
 import * as voice from './rules/voice.js';
 
 /** Each rule is a generator of `{ file, item, cause }`. */
-const RULES = [structure, versions, guessing, choices, parts, figures, voice].flatMap(Object.values);
+const RULES = [structure, essentials, versions, guessing, choices, parts, figures, voice].flatMap(Object.values);
 const SLOW_RULES = [text, answers].flatMap(Object.values);
 
 function sampled(source, random) {

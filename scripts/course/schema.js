@@ -23,7 +23,7 @@ export const FILE_SCHEMAS = {
     theme: v.picklist(THEMES),
     order: v.pipe(number, v.integer(), v.minValue(1)),
     tools: v.optional(v.array(v.picklist(TOOL_IDS)), []),
-    essentials: v.optional(v.array(text), []),
+    essentials: v.array(text),
   }),
   lesson: v.array(
     fields({

@@ -8,6 +8,7 @@ export const linking = {
       Grade: 'grade/:gradeCode',
       Chapter: 'chapter/:chapterId',
       Quiz: 'quiz/:chapterId/:attemptId',
+      Search: 'search',
       Tools: 'tools',
       Tool: 'tools/:toolId',
       Challenge: 'challenge',

@@ -7,5 +7,6 @@ export { Proposal } from './home/Proposal';
 export { MissingScreen as Missing } from './MissingScreen';
 export { ProfileScreen as Profile } from './profile/ProfileScreen';
 export { QuizScreen as Quiz } from './quiz/QuizScreen';
+export { SearchScreen as Search } from './search/SearchScreen';
 export { ToolScreen as Tool } from './tools/ToolScreen';
 export { ToolsScreen as Tools } from './tools/ToolsScreen';

@@ -92,6 +92,20 @@ export const fr = {
     allSteps: 'Tout afficher',
     toExercises: 'Passer aux exercices',
   },
+  search: {
+    title: 'Rechercher',
+    field: 'Un chapitre, une notion, un outil',
+    clear: 'Effacer la recherche',
+    invite: 'Que cherches-tu\u00a0?',
+    howTo:
+      'Écris-le comme en classe\u00a0: «\u00a0Pythagore\u00a0», «\u00a0produit en croix\u00a0», «\u00a0dérivée\u00a0»…',
+    nothing: 'Je n’ai rien trouvé',
+    tryAgain: 'Essaie un autre mot, par exemple le titre de la leçon dans ton cahier.',
+    inGrade: (grade) => `En ${grade}`,
+    otherGrades: 'Dans les autres classes',
+    inCourse: 'Dans le cours',
+    wholeChapter: 'Tout le chapitre',
+  },
   exercises: {
     difficulty: 'Difficulté',
     all: 'Tous',

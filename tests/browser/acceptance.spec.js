@@ -112,7 +112,9 @@ test.describe(() => {
     await expect(answerKey).toBeEnabled();
 
     await context.setOffline(true);
-    await page.goto('/chapter/6e-angles');
+    await page.goto(
+      `/chapter/6e-angles?item=${generated('6e-angles').sections.find(({ imageAsset }) => imageAsset).id}`,
+    );
     const figure = button(page, /Enlarge the figure/)
       .first()
       .locator('img');

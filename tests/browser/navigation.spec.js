@@ -98,7 +98,7 @@ test('the browser’s Back asks before it abandons a quiz', async ({ page }) => 
 
 test('a favourite opens that very item, and can be removed without a swipe', async ({ page }) => {
   const { id, title } = generated(CHAPTER).sections.at(-2);
-  await page.goto(`/chapter/${CHAPTER}`);
+  await page.goto(`/chapter/${CHAPTER}?item=${id}`);
   await page.getByRole('checkbox', { name: `Favourite: ${title}` }).click();
   await page.goto('/favourites');
   await page.getByText(title).click();

@@ -92,11 +92,15 @@ export async function restoreProfile(page) {
   );
 }
 
-/** Makes the browser's text size 200 %, as a pupil's setting would. */
-export async function doubleTextSize(page) {
+/** Multiplies the browser's text size, as a pupil's setting would. */
+export async function enlargeText(page, factor) {
   const session = await page.context().newCDPSession(page);
-  await session.send('Page.setFontSizes', { fontSizes: { standard: 32, fixed: 26 } });
+  await session.send('Page.setFontSizes', {
+    fontSizes: { standard: Math.round(16 * factor), fixed: Math.round(13 * factor) },
+  });
 }
+
+export const doubleTextSize = (page) => enlargeText(page, 2);
 
 /** Whatever sticks out of the screen or of its card without being in something that scrolls, and images that failed. */
 export const cutOff = (page) =>
@@ -105,7 +109,7 @@ export const cutOff = (page) =>
     for (const element of document.querySelectorAll('[role=main] :is(svg, img, [dir]), main :is(svg, img, [dir])')) {
       const box = element.getBoundingClientRect();
       // The underside of a favourite waits far off screen until it is swiped.
-      if (!box.width || box.right < -1000) continue;
+      if (!box.width || box.right < -1000 || !element.checkVisibility({ visibilityProperty: true })) continue;
       const name = element.getAttribute('aria-label') ?? element.src ?? element.textContent;
       if (element.src && element.complete && !element.naturalWidth) faults.push(`not loaded: ${name}`);
       for (let parent = element.parentElement; parent; parent = parent.parentElement) {
@@ -119,3 +123,14 @@ export const cutOff = (page) =>
     }
     return faults;
   });
+
+/** The words that have to be scrolled sideways to be read, outside tables and listings. */
+export const slidingProse = (page) =>
+  page.locator('div[lang=fr] div[tabindex]').evaluateAll((scrollers) =>
+    scrollers
+      .filter(
+        (each) => each.scrollWidth > each.clientWidth + 3 && !each.querySelector('[role=table], [data-testid=listing]'),
+      )
+      .map((each) => each.textContent)
+      .filter((text) => /\p{L}{2}|,\s*«/u.test(text)),
+  );

@@ -1,6 +1,19 @@
 // Opens every tab, step, hint and question of a chapter at 360 wide. `npm test` takes one chapter of each grade, and
 // `npm run test:sweep` takes all of them.
-import { button, choose, cutOff, expect, generated, handIn, questionsOf, test } from './support.js';
+import { mountedViews } from '../support/mountedViews.js';
+import { lessonList, readLesson } from './lesson.js';
+import {
+  button,
+  choose,
+  cutOff,
+  enlargeText,
+  expect,
+  generated,
+  handIn,
+  questionsOf,
+  slidingProse,
+  test,
+} from './support.js';
 
 const { chapters } = generated('index');
 const isWhole = process.env.npm_lifecycle_event === 'test:sweep';
@@ -14,21 +27,38 @@ const SAMPLE = [
   'tle-integrales',
 ];
 
+const faultsOf = async (page) => [...(await cutOff(page)), ...(await slidingProse(page))];
+
+async function expectLessonWhole(page, sections) {
+  const titles = new Set();
+  await readLesson(page, async () => {
+    for (const title of await lessonList(page).locator('h2').allTextContents()) titles.add(title);
+    expect.soft(await faultsOf(page), 'lesson').toEqual([]);
+    expect.soft(await page.evaluate(mountedViews), 'views').toBeLessThanOrEqual(600);
+  });
+  expect([...titles]).toEqual(expect.arrayContaining(sections.map(({ title }) => title)));
+  await expect(button(page, 'Go on to the exercises')).toBeVisible();
+}
+
+for (const { id, sections } of chapters.filter((chapter) => isWhole || chapter.id === 'tle-limites-fonctions')) {
+  test(`the prose of ${id} wraps at 160 % text`, async ({ page }) => {
+    await enlargeText(page, 1.6);
+    await page.goto(`/chapter/${id}`);
+    await expectLessonWhole(page, sections);
+  });
+}
+
 for (const { id, sections } of chapters.filter((chapter) => isWhole || SAMPLE.includes(chapter.id))) {
   test(`${id} shows whole, without an error`, async ({ page }) => {
     const errors = [];
     page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    const expectWhole = async (place) => expect.soft(await cutOff(page), place).toEqual([]);
+    const expectWhole = async (place) => expect.soft(await faultsOf(page), place).toEqual([]);
     const pressAll = (name) => button(page, name).evaluateAll((all) => all.forEach((each) => each.click()));
     const openTab = (name) => page.getByRole('tab', { name }).click();
 
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await page.goto(`/chapter/${id}`);
-    await button(page, 'Go on to the exercises').waitFor();
-    await pressAll('Show all');
-    await expect(button(page, 'Show all')).toHaveCount(0);
-    await expect(page.getByRole('main').getByTestId(/^robot-/)).toHaveCount(sections.length);
-    await expectWhole('lesson');
+    await expectLessonWhole(page, sections);
 
     await openTab('Exercises');
     await button(page, 'Go on to the quiz').waitFor();

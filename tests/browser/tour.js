@@ -1,5 +1,6 @@
 import { TOOL_IDS } from '../../src/config/course.js';
-import { button, choose, expect, restoreProfile, startQuiz } from './support.js';
+import { jumpTo } from './lesson.js';
+import { button, choose, expect, generated, restoreProfile, startQuiz } from './support.js';
 
 /** Visits every screen and dialog in the states that matter, and calls `inspect(name)` on each. */
 export async function tour(page, inspect) {
@@ -15,6 +16,7 @@ export async function tour(page, inspect) {
     ['/', button(page, 'Continue with 4e')],
     ['/grade/4e', button(page, /Pythagore/)],
     ['/favourites', button(page, /^Comparer/)],
+    ['/search?q=fractions', page.getByTestId('finding').first()],
     ['/nowhere', button(page, 'Go to Home')],
     ['/tools', button(page, /^Fractions/)],
     ['/profile', button(page, 'Reset progress')],
@@ -25,8 +27,14 @@ export async function tour(page, inspect) {
   await button(page, 'Reset progress').click();
   await inspect('confirmation');
 
-  await visit('/chapter/4e-statistiques', button(page, 'Go on to the exercises'));
+  await visit('/chapter/4e-statistiques', button(page, 'Worksheets'));
   await inspect('lesson');
+  for (const sheet of [/^Outline/, 'Essentials']) {
+    await button(page, sheet).click();
+    await inspect(String(sheet));
+    await button(page, 'Close').click();
+  }
+  await jumpTo(page, generated('4e-statistiques').sections.findIndex(({ kind }) => kind === 'diagram') + 1);
   await button(page, /Enlarge the figure/)
     .first()
     .click();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import test from 'node:test';
 import { ComputeEngine } from '@cortex-js/compute-engine';
 import { GRADES } from '../../src/config/course.js';
-import { drawQuestions, symbolsOfLevel, writePart } from '../../src/domain/challenge/questions.js';
+import { drawQuestions, symbolsOfLevel, writePart, writeSolved } from '../../src/domain/challenge/questions.js';
 import { advance, isOver, startRun, summaryOf } from '../../src/domain/challenge/run.js';
 import { seededRandom } from '../../src/domain/random.js';
 
@@ -79,4 +79,25 @@ test('the clock runs on in the background, and turning it back gives no time', (
   const setBack = advance(later, { now: -3_600_000 });
   assert.deepEqual([setBack.secondsLeft, advance(setBack, { now: -3_598_000 }).secondsLeft], [5, 3]);
   assert.ok(isOver(advance(run, { now: 600_000 })));
+});
+
+test('keys that come just after a time-out answer neither that question nor the next', () => {
+  const run = startRun('6e', 0, seededRandom(1));
+  const press = (keys, now, from) => keys.reduce((current, key) => advance(current, { key, now }), from);
+  const ready = press(keysFor(run.questions[0].answer), 14_900, run);
+  const late = press(['4', 'submit'], 15_600, press(['submit'], 15_000, ready));
+  assert.deepEqual([late.results, late.typed], [[{ isRight: false, earned: 0, isLate: true }], '']);
+  assert.equal(press(['4'], 16_000, late).typed, '4');
+});
+
+test('an unfinished number is pointed out until the next key', () => {
+  const run = type(startRun('4e', 0, seededRandom(1)), '3/', 0);
+  assert.deepEqual([run.isUnread, advance(run, { key: '4', now: 0 }).isUnread], [true, false]);
+});
+
+test('a missed question is written with its answer', () => {
+  const answer = drawQuestions('6e', seededRandom(1))[0].answer.mul(0).sub(8);
+  const written = (parts) => writeSolved({ parts, answer }).replaceAll('\u00a0', ' ');
+  assert.equal(written([{ base: '(−2)', exponent: 3 }, ' = ?']), '(−2)³ = −8');
+  assert.equal(written(['2x + 1 = −15', '\n', 'x = ?']), '2x + 1 = −15, donc x = −8');
 });

@@ -66,6 +66,11 @@ const FAULTS = [
     /test\.yaml: quiz: points add up to 2\d/,
   ],
   [
+    'essentials that outgrow a screen',
+    edit('chapter.yaml', ({ essentials }) => (essentials[0] = 'À savoir. '.repeat(100))),
+    /chapter\.yaml: essentials: has \d+ characters/,
+  ],
+  [
     'broken LaTeX',
     edit('lesson.yaml', ([section]) => (section.body = 'Voici $\\frac{1}{2$.')),
     /lesson\.yaml: [\w-]+ › body: .*brace/,

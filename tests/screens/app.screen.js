@@ -5,7 +5,7 @@ import { Image, Linking } from 'react-native';
 import * as catalogue from '../../src/content/catalogue';
 import { watchNetwork } from '../../src/services/network';
 import { skiaState } from './fakeSkia';
-import { contentOf, control, launch, openChapter, tap, wait } from './phone';
+import { control, launch, layOutLesson, openChapter, tap, wait } from './phone';
 
 const CHAPTER = '4e-fractions';
 
@@ -35,13 +35,14 @@ test('a still stands in when Skia fails', async () => {
 test('a lesson’s lines are said whole, formulas in French, and an example unfolds step by step', async () => {
   await launch();
   await openChapter(CHAPTER);
-  for (let turn = 0; turn < contentOf(CHAPTER).sections.length; turn += 1) await wait();
+  await layOutLesson();
   expect(screen.getByLabelText(/peut s’écrire a sur b/)).toBeOnTheScreen();
-  const folded = screen.getAllByRole('button', { name: 'First step' }).length;
+  const robots = () => screen.getAllByTestId(/^robot-/).length;
+  const before = robots();
   await tap('First step');
-  expect(control('Next step')).toBeOnTheScreen();
+  expect(robots()).toBe(before);
   await tap('Show all');
-  expect(screen.getAllByRole('button', { name: 'Show all' })).toHaveLength(folded - 1);
+  expect(robots()).toBe(before + 1);
 });
 
 test('a failed write says so, and the session goes on in memory', async () => {
@@ -50,7 +51,7 @@ test('a failed write says so, and the session goes on in memory', async () => {
   storage.rejects = (operation) => operation === 'setItem';
   await tap('Mark completed', 'checkbox');
   expect(screen.getByText('Progress could not be saved')).toBeOnTheScreen();
-  expect(control('Mark completed', 'checkbox')).toBeChecked();
+  expect(control('Marked completed', 'checkbox')).toBeChecked();
 });
 
 test('website links need the network, come back with it, and report a browser that does not open', async () => {
@@ -84,6 +85,7 @@ test('the challenge loses no fast tap, and buzzes only while haptics are on', as
   expect(notificationAsync.mock.calls).toEqual([['error']]);
 
   await tap('Back');
+  await tap('Leave');
   await tap('Profile');
   await tap(/^Vibration/, 'switch');
   await tap('Back');

@@ -61,3 +61,10 @@ export async function startQuiz(chapterId, kind) {
   await tap(/^Start the/);
   return questionsOf(chapterId, kind);
 }
+
+/** Nothing has a size in jest, so a windowed list mounts nothing. This gives the lesson a screen tall enough for all of it. */
+export async function layOutLesson() {
+  const layout = { x: 0, y: 0, width: 360, height: 30_000 };
+  fireEvent(screen.getByTestId('lesson'), 'layout', { nativeEvent: { layout } });
+  await wait(500);
+}

@@ -69,6 +69,14 @@ test('punctuation and units stay with their formula', () => {
   assert.ok(written.some((unit) => unit.includes('(■~cm),')) && written.at(-1).endsWith('■.'), written.join('|'));
 });
 
+test('a line may break between two quoted formulas', () => {
+  const units = flowUnits(parseSpans('« $a$ », « $b$ » et « $c$ ».'), typeset);
+  assert.deepEqual(
+    units.map(({ parts }) => parts.filter(({ chunk }) => chunk).length),
+    [1, 1, 0, 1],
+  );
+});
+
 test('text written into a web page stays text', () => {
   const html = createHtmlWriter({}).markup(
     '<script>a</script> `<b>` $x < 2 \\text{"><i>}$\n```python\n<img src=x>\n```',

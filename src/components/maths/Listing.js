@@ -9,7 +9,7 @@ export function Listing({ language, lines }) {
   const code = lines.join('\n');
   return (
     <SideScroll style={[styles.frame, isOutput && styles.console]} contentContainerStyle={styles.inside}>
-      <Text style={[styles.code, isOutput && styles.printed]}>
+      <Text testID="listing" style={[styles.code, isOutput && styles.printed]}>
         {(isOutput ? [code] : code.split(KEYWORD)).map((piece, index) =>
           index % 2 ? (
             <Text key={index} style={styles.keyword}>

@@ -12,6 +12,7 @@ import { completedCount } from '../../domain/progress/selectors';
 import { useGradualCount } from '../../hooks/useGradualCount';
 import { strings } from '../../strings';
 import { MissingScreen } from '../MissingScreen';
+import { SearchAction } from '../search/SearchAction';
 import { ChapterRow } from './ChapterRow';
 
 export function GradeScreen({ route }) {
@@ -26,7 +27,7 @@ export function GradeScreen({ route }) {
   if (!grade) return <MissingScreen />;
 
   return (
-    <ScreenFrame title={grade.label}>
+    <ScreenFrame title={grade.label} action={<SearchAction gradeCode={gradeCode} />}>
       <Panel>
         <Words bold>{strings.grade.progress(done, chapters.length)}</Words>
         <ProgressTrack value={done} total={chapters.length} />

@@ -8,8 +8,9 @@ import { useProgress, useSetting } from '../../context/ProgressContext';
 import { useLoaded } from '../../hooks/useLoaded';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { strings } from '../../strings';
-import { column, GUTTER, palette, radius, softShadow } from '../../styles/theme';
+import { column, GUTTER, palette, radius, row, softShadow } from '../../styles/theme';
 import { innerLoader } from '../innerLoader';
+import { SearchAction } from '../search/SearchAction';
 import { GradeTile } from './GradeTile';
 import { Greeting } from './Greeting';
 import { Shortcuts } from './Shortcuts';
@@ -36,12 +37,15 @@ export function HomeScreen({ navigation }) {
     <View role="main" style={[styles.page, { paddingTop: top }]}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
         <View style={styles.banner}>
-          <Words level={1} size="heading" color={palette.white}>
-            {strings.appName}
-          </Words>
-          <Words size="small" color={palette.homePage}>
-            {strings.home.tagline}
-          </Words>
+          <View style={styles.name}>
+            <Words level={1} size="heading" color={palette.white}>
+              {strings.appName}
+            </Words>
+            <Words size="small" color={palette.homePage}>
+              {strings.home.tagline}
+            </Words>
+          </View>
+          <SearchAction color={palette.white} />
         </View>
         {inner && <inner.OpenQuizzes />}
         <Greeting Proposal={inner?.Proposal} grade={findGrade(gradeCode)} onGoOn={() => openGrade(gradeCode)} />
@@ -65,12 +69,15 @@ export function HomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: palette.homePage },
   content: { ...column, padding: GUTTER, gap: GUTTER },
+  name: { flex: 1 },
   banner: {
+    ...row,
     ...softShadow,
     backgroundColor: palette.teal,
     borderRadius: radius.home,
     paddingVertical: 10,
-    paddingHorizontal: 16,
+    paddingLeft: 16,
+    paddingRight: 4,
   },
   grades: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });

@@ -18,7 +18,7 @@ export const LessonTab = memo(function LessonTab({ content, targetId }) {
   const unfold = useCallback((id, count) => setUnfolded((counts) => ({ ...counts, [id]: count })), []);
   const sectionRows = useMemo(() => sections.flatMap(rowsOfSection), [sections]);
   const rows = useMemo(() => [OPENING, ...foldRows(sectionRows, unfolded), END], [sectionRows, unfolded]);
-  const { section, liveKey, goTo, listProps } = useReadingPlace(chapter.id, rows, targetId);
+  const { section, liveKey, goTo, listProps } = useReadingPlace(content, rows, targetId);
 
   function drawRow({ item: row }) {
     const isLive = row.key === liveKey;
@@ -29,7 +29,14 @@ export const LessonTab = memo(function LessonTab({ content, targetId }) {
 
   return (
     <>
-      <WindowedList data={rows} keyExtractor={keyOf} renderItem={drawRow} extraData={liveKey} {...listProps} />
+      <WindowedList
+        testID="lesson"
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={drawRow}
+        extraData={liveKey}
+        {...listProps}
+      />
       <LessonBar content={content} section={section} onGoTo={goTo} />
     </>
   );
