@@ -36,8 +36,9 @@ test('Back returns to the same place in the lesson and in the grade', async ({ p
   const tool = button(page, /^Pythagorean theorem/);
   await expect(async () => {
     await lessonList(page).evaluate((list) => list.scrollBy(0, 2000));
-    await tool.click({ timeout: 500 });
+    await expect(tool).toBeInViewport({ timeout: 1000 });
   }).toPass();
+  await tool.click();
   await expect(page).toHaveURL(/tools/);
   await page.goBack();
   await expect(tool).toBeInViewport();

@@ -86,6 +86,7 @@ export async function handIn(page) {
 export async function restoreProfile(page) {
   const documents = JSON.parse(readFileSync(new URL('../progress/format-1.json', import.meta.url)));
   await page.goto('/site/site.css');
+  await page.evaluate(() => localStorage.clear());
   await page.evaluate(
     (all) => Object.entries(all).forEach(([key, value]) => localStorage.setItem(key, JSON.stringify(value))),
     documents,

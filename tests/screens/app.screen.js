@@ -5,7 +5,7 @@ import { Image, Linking } from 'react-native';
 import * as catalogue from '../../src/content/catalogue';
 import { watchNetwork } from '../../src/services/network';
 import { skiaState } from './fakeSkia';
-import { control, launch, layOutLesson, openChapter, tap, wait } from './phone';
+import { control, launch, layOutLesson, openChapter, tap } from './phone';
 
 const CHAPTER = '4e-fractions';
 

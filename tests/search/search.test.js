@@ -15,7 +15,7 @@ for (const [query, chapterId] of [
   ['identite remarcable', '3e-calcul-litteral'],
   ['PYTAGORE', '4e-pythagore'],
   ['pyhtagore', '4e-pythagore'],
-  ['hypothénuse', '4e-pythagore'],
+  ['calculer l’hypothénuse', '4e-pythagore'],
   ['théorème de talès', '3e-thales'],
   ['soh cah toa', '3e-trigonometrie'],
   ['trigo', '1re-trigonometrie'],

@@ -30,6 +30,7 @@ export function Touch({ style, role = 'button', isKey, onPress, ...rest }) {
   return (
     <Pressable
       role={role}
+      testID={isKey ? 'key' : undefined}
       delayPressIn={0}
       onPress={(event) => counts(event, isKey) && onPress()}
       onKeyDown={role === 'button' || role === 'link' ? undefined : pressOnSpace}

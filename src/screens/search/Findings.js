@@ -47,16 +47,7 @@ export const Findings = memo(function Findings({ search, query, gradeCode }) {
     ],
   ].flatMap(([heading, group]) => (group.length ? [{ id: heading, heading }, ...group] : []));
 
-  return (
-    <WindowedList
-      key={query}
-      data={rows}
-      keyExtractor={idOf}
-      renderItem={drawRow}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
-  );
+  return <WindowedList key={query} data={rows} keyExtractor={idOf} renderItem={drawRow} />;
 });
 
 const styles = StyleSheet.create({
