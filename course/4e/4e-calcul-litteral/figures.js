@@ -15,6 +15,37 @@ export default ({ plane, panels, range }) => {
       if (i > 0) g.vector([x, 0.68 - i], [x, 0.32 - i], { color: 'grey', thin: true });
     });
 
+  const shift = (n) => `${n < 0 ? 'Soustraire' : 'Ajouter'} ${Math.abs(n)}`;
+  const longProgramme = ({ a, k, b }) => {
+    const steps = [shift(a), `Multiplier par ${k}`, 'Ajouter le nombre de départ', shift(b)];
+    return plane(`Choisir un nombre, ${steps.join(', ').toLowerCase()}.`, (g) =>
+      programme(g, 0, ['Choisir un nombre', ...steps], 'teal'),
+    );
+  };
+
+  /** Drawn for x = 5. */
+  const notched = ({ a, b, c, d }) =>
+    plane(
+      `Un rectangle de côtés ${a}x + ${b} et x, privé dans un coin d’un rectangle de côtés ${c} et x − ${d}. Le reste est coloré.`,
+      (g) => {
+        const length = 5 * a + b;
+        g.define({
+          A: [0, 0],
+          B: [length, 0],
+          C: [length, d],
+          D: [length - c, d],
+          E: [length - c, 5],
+          F: [0, 5],
+          G: [length, 5],
+        });
+        g.polygon('ABCDEF', { fill: 'teal' });
+        g.segment('AB', { label: `$${a}x + ${b}$`, at: 's' });
+        g.segment('AF', { label: '$x$', at: 'w' });
+        g.segment('EG', { label: String(c), at: 'n', dashed: true });
+        g.segment('GC', { label: `$x - ${d}$`, at: 'e', dashed: true });
+      },
+    );
+
   return {
     'aire-distributivite': splitRectangle(
       'Un rectangle de hauteur 3, coupé en deux morceaux de longueurs x et 2. Leurs aires sont 3x et 6.',
@@ -34,16 +65,14 @@ export default ({ plane, panels, range }) => {
         programme(g, 2.8, ['Choisir un nombre', 'Multiplier par 2', 'Ajouter 5', 'Multiplier par 2'], 'orange');
       },
     ),
-    'programme-long': plane(
-      'Choisir un nombre, soustraire 4, multiplier par 4, ajouter le nombre de départ, ajouter 6.',
-      (g) =>
-        programme(
-          g,
-          0,
-          ['Choisir un nombre', 'Soustraire 4', 'Multiplier par 4', 'Ajouter le nombre de départ', 'Ajouter 6'],
-          'teal',
-        ),
-    ),
+    'programme-long': longProgramme({ a: -4, k: 4, b: 6 }),
+    programme: longProgramme,
+    morceaux: ({ a, b }) =>
+      splitRectangle(`Un rectangle de hauteur ${a}, coupé en deux morceaux de longueurs x et ${b}.`, {
+        height: a,
+        x: 9,
+        extra: b,
+      }),
     'deux-perimetres': panels(
       'Un triangle équilatéral de côté 2x + 4 et un rectangle de côtés 2x + 5 et x + 1.',
       [
@@ -67,16 +96,7 @@ export default ({ plane, panels, range }) => {
         );
       },
     ),
-    'rectangle-entaille': plane(
-      'Un rectangle de côtés 2x + 5 et x, privé dans un coin d’un rectangle de côtés 3 et x − 2. Le reste est coloré.',
-      (g) => {
-        g.define({ A: [0, 0], B: [15, 0], C: [15, 2], D: [12, 2], E: [12, 5], F: [0, 5], G: [15, 5] });
-        g.polygon('ABCDEF', { fill: 'teal' });
-        g.segment('AB', { label: '$2x + 5$', at: 's' });
-        g.segment('AF', { label: '$x$', at: 'w' });
-        g.segment('EG', { label: '3', at: 'n', dashed: true });
-        g.segment('GC', { label: '$x - 2$', at: 'e', dashed: true });
-      },
-    ),
+    'rectangle-entaille': notched({ a: 2, b: 5, c: 3, d: 2 }),
+    entaille: notched,
   };
 };

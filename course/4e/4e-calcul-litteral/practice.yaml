@@ -44,7 +44,7 @@ questions:
     wrong:
       - choice: $14x$
         mistake: |
-          Il y a deux facteurs $x$ : leur produit est $x^2$.
+          Tu n'as gardé qu'un facteur $x$. Il y en a deux : leur produit est $x^2$.
       - choice: $9x$
         mistake: |
           C'est la somme de $2x$ et de $7x$.
@@ -84,7 +84,7 @@ questions:
           Tu as regroupé $5x$ et 8, qui ne sont pas de la même famille.
       - choice: $13x + 8$
         mistake: |
-          Le terme $-4x$ garde son signe moins quand on le déplace.
+          Tu as ajouté $4x$. Le terme $-4x$ garde son signe moins quand on le déplace.
       - choice: $5x - 4$
         mistake: |
           Tu as soustrait 6. Le signe moins ne concerne que $4x$.
@@ -99,10 +99,10 @@ questions:
     wrong:
       - choice: $-3x - 18$
         mistake: |
-          Le produit de $-3$ par $-6$ est positif.
+          Tu as gardé le signe moins. Le produit de $-3$ par $-6$ est positif.
       - choice: $-3x - 6$
         mistake: |
-          Il faut aussi multiplier le second terme par $-3$.
+          Tu n'as multiplié que $x$. Il faut aussi multiplier le second terme par $-3$.
       - choice: $-3x - 9$
         mistake: |
           Tu as additionné $-3$ et $-6$ au lieu de les multiplier.
@@ -123,7 +123,7 @@ questions:
           Tu as retiré 6 à 15. On cherche un facteur commun, pas un terme.
       - choice: $3x(2 + 5)$
         mistake: |
-          La lettre $x$ n'est pas un facteur commun : elle n'apparaît pas dans 15.
+          Tu as mis $x$ en facteur, mais cette lettre n'apparaît pas dans 15.
     explanation: |
       $6x$, c'est 3 fois $2x$. Et 15, c'est 3 fois 5. On met donc 3 en facteur, devant la somme $2x + 5$.
     check:
@@ -161,7 +161,7 @@ questions:
           Deux exemples ne suffisent pas : il faudrait que cela marche pour tous les nombres.
       - choice: Il a tort, comme le montre $x = 2$.
         mistake: |
-          Pour 2, les deux expressions valent 6 : ce n'est pas un contre-exemple.
+          Tu as choisi un nombre pour lequel les deux expressions valent 6 : ce n'est pas un contre-exemple.
     explanation: |
       Quand $x$ vaut 0, la première expression vaut 2 et la seconde vaut 0. Ce seul contre-exemple prouve que Léon a tort.
   - id: traduire-programme

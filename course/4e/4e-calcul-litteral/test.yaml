@@ -28,7 +28,7 @@ questions:
     wrong:
       - choice: $-2x^2 - 8x - 6$
         mistake: |
-          Pour $-7x + x$, on calcule $-7 + 1$, qui vaut $-6$.
+          Pour $-7x + x$, tu as calculé $-7 - 1$ au lieu de $-7 + 1$.
       - choice: $-8x^2 - 6$
         mistake: |
           Tu as regroupé les termes en $x^2$ avec les termes en $x$.
@@ -67,7 +67,7 @@ questions:
     wrong:
       - choice: $2x - 29$
         mistake: |
-          On distribue $-2$, avec son signe : $-2 \times (-7) = 14$.
+          Tu as multiplié $-7$ par 2. On distribue $-2$, avec son signe : $-2 \times (-7) = 14$.
       - choice: $2x - 10$
         mistake: |
           Tu n'as multiplié que le premier terme de chaque parenthèse.

@@ -122,7 +122,7 @@ questions:
     wrong:
       - choice: $3(x + 5) = 17$
         mistake: |
-          Avec ces parenthèses, Léna achèterait aussi trois trousses.
+          Tu as aussi multiplié le prix de la trousse par 3. Léna n'en achète qu'une.
       - choice: $5x + 3 = 17$
         mistake: |
           Tu as échangé le nombre de cahiers et le prix de la trousse.

@@ -70,7 +70,7 @@ questions:
           C'est le nombre négatif le plus proche de zéro : c'est donc le plus grand des trois négatifs.
       - choice: $\frac{1}{10}$
         mistake: |
-          Il est proche de zéro, mais positif : il dépasse tous les nombres négatifs.
+          Tu as pris le plus proche de zéro. Mais il est positif : il dépasse tous les nombres négatifs.
     explanation: |
       On écrit tout en dixièmes. Le plus petit numérateur est alors $-8$, celui de $-\frac{4}{5}$, qui vaut $\frac{-8}{10}$.
     check:
@@ -89,7 +89,7 @@ questions:
           Tu as changé les dénominateurs sans multiplier aussi les numérateurs.
       - choice: $\frac{7}{15}$
         mistake: |
-          Attention au signe : $5 - 12$ est négatif.
+          Tu as calculé $12 - 5$ au lieu de $5 - 12$, qui est négatif.
     explanation: |
       On prend 15 comme dénominateur commun. Le calcul devient $\frac{5}{15} - \frac{12}{15}$, ce qui donne $-\frac{7}{15}$.
     check: \frac{1}{3} - \frac{4}{5}

@@ -15,7 +15,7 @@ questions:
           Tu as rangé les numérateurs alors que les dénominateurs sont différents.
       - choice: $-\frac{2}{3} < -\frac{7}{9} < -\frac{13}{18}$
         mistake: |
-          Tu as suivi l'ordre des dénominateurs. Il faut d'abord les rendre égaux.
+          Tu as suivi l'ordre des dénominateurs, ou celui des numérateurs sans leur signe. Il faut d'abord un dénominateur commun.
     explanation: |
       On a $-\frac{7}{9} = \frac{-14}{18}$ et $-\frac{2}{3} = \frac{-12}{18}$. On conclut avec $-14 < -13 < -12$.
     check:

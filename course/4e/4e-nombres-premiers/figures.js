@@ -18,6 +18,11 @@ export default ({ plane, range }) => {
       });
     });
 
+  const terrace = ({ L, W }) =>
+    plane(`Un rectangle de ${L} cm sur ${W} cm.`, { width: 260 }, (g) => {
+      g.rect([0, 0], L / 10, W / 10, { fill: 'amber', labels: [`${L} cm`, `${W} cm`, null, null] });
+    });
+
   return {
     jetons: plane('Six jetons forment un rectangle de 2 sur 3. Sept jetons forment une seule rangée.', (g) => {
       range(0, 2).forEach((x) => [0, 1].forEach((y) => g.circle([x, y], 0.4, { color: 'orange', fill: 'orange' })));
@@ -54,8 +59,14 @@ export default ({ plane, range }) => {
       ['…', '…'],
       [2, 7, 3, 3],
     ),
-    terrasse: plane('Un rectangle de 330 cm sur 240 cm.', { width: 260 }, (g) => {
-      g.rect([0, 0], 33, 24, { fill: 'amber', labels: ['330 cm', '240 cm', null, null] });
-    }),
+    arbre: ({ a, b, c }) =>
+      factorTree(
+        `Un nombre inconnu se sépare en deux facteurs. Le premier se sépare en ${a} et ${b}, le second en ${c} et ${c}.`,
+        '?',
+        ['…', '…'],
+        [a, b, c, c],
+      ),
+    terrasse: terrace({ L: 330, W: 240 }),
+    dalles: terrace,
   };
 };

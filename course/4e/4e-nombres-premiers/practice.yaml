@@ -49,10 +49,10 @@ questions:
           27 est impair, mais il est dans la table de 3 : $27 = 3 \times 9$.
       - choice: $35$
         mistake: |
-          35 se termine par 5 : il est divisible par 5.
+          Tu as oublié le test par 5 : 35 se termine par 5.
       - choice: $39$
         mistake: |
-          La somme des chiffres de 39 est 12 : il est divisible par 3.
+          Tu as oublié le test par 3 : la somme des chiffres de 39 est 12.
     explanation: |
       37 n'est divisible ni par 2, ni par 3, ni par 5, ni par 7. Comme il est inférieur à 100, il est premier.
     check:
@@ -123,7 +123,7 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          Pour fabriquer 4, il faudrait deux facteurs 2. Il n'y en a qu'un.
+          Tu as utilisé deux fois le facteur 2. Il n'y en a qu'un.
       - choice: $16$
         mistake: |
           Tu as additionné 5 et 11. Pour obtenir un diviseur, on multiplie des facteurs.
@@ -183,7 +183,7 @@ questions:
           7 divise les deux nombres, mais ils ont aussi le facteur 2 en commun.
       - choice: $28$
         mistake: |
-          28 ne divise pas 42 : il resterait des nougats.
+          Tu as mis un caramel par sachet. Mais 28 ne divise pas 42 : il resterait des nougats.
       - choice: $84$
         mistake: |
           84 est un multiple des deux nombres. Pour partager, on cherche un diviseur.

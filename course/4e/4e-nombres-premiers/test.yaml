@@ -32,7 +32,7 @@ questions:
           Il y a une exception : 2 est premier et pair.
       - choice: Tous les nombres impairs supérieurs à 2 sont premiers.
         mistake: |
-          25 est impair, mais il est divisible par 5.
+          Tu as confondu impair et premier : 25 est impair, mais il est divisible par 5.
       - choice: Le produit de deux nombres premiers peut être un nombre premier.
         mistake: |
           Ce produit est divisible par 1, par lui-même et par chacun de ses facteurs : il a au moins trois diviseurs.
@@ -119,7 +119,7 @@ questions:
           19 est le nombre par lequel on multiplie 3 pour obtenir 57. Il reste à multiplier 2 par 19.
       - choice: $34$
         mistake: |
-          Si le dénominateur change, le numérateur doit changer aussi.
+          Tu as gardé le numérateur. Si le dénominateur change, il doit changer aussi.
     explanation: |
       On simplifie par 17, puis on utilise $57 = 3 \times 19$.
       $$\frac{34}{51} = \frac{2 \times 17}{3 \times 17} = \frac{2}{3} = \frac{2 \times 19}{3 \times 19} = \frac{38}{57}$$

@@ -57,6 +57,17 @@ export default ({ plane, graph, space, polar, range }) => {
       texts.map((text) => [String(text), 360 / texts.length, 'teal']),
     );
 
+  const prizeWheel = ({ a, b }) =>
+    wheel(
+      `Une roue en trois secteurs : Stylo, de ${a}° ; Livre, de ${b}° ; et Perdu, qui occupe le reste.`,
+      [
+        [`Stylo\n${a}°`, a, 'teal'],
+        [`Livre\n${b}°`, b, 'orange'],
+        ['Perdu', 360 - a - b, 'grey'],
+      ],
+      240,
+    );
+
   return {
     echelle: plane('Une échelle de 0, impossible, à 1, certain. Au milieu, 0,5 : une chance sur deux.', (g) => {
       g.rect(O, 5, 0.4, { fill: 'orange' });
@@ -113,14 +124,9 @@ export default ({ plane, graph, space, polar, range }) => {
       g.cubes(Array(3).fill([3, 3, 3])),
     ),
     'roue-lettres': evenWheel('Une roue de cinq secteurs identiques, marqués A, B, A, C et D.', [...'ABACD']),
-    'roue-lots': wheel(
-      'Une roue en trois secteurs : Stylo, de 90° ; Livre, de 45° ; et Perdu, qui occupe le reste.',
-      [
-        ['Stylo\n90°', 90, 'teal'],
-        ['Livre\n45°', 45, 'orange'],
-        ['Perdu', 225, 'grey'],
-      ],
-      240,
-    ),
+    lettres: ({ count, letters }) =>
+      evenWheel(`Une roue de ${count} secteurs identiques, marqués ${[...letters].join(', ')}.`, [...letters]),
+    'roue-lots': prizeWheel({ a: 90, b: 45 }),
+    lots: prizeWheel,
   };
 };

@@ -14,7 +14,7 @@ questions:
           Le jeton 8 ne convient pas : cet évènement est probable, mais pas certain.
       - choice: Obtenir un multiple de 4
         mistake: |
-          Les jetons 2 et 6 ne sont pas des multiples de 4.
+          Tu as confondu nombre pair et multiple de 4 : les jetons 2 et 6 ne conviennent pas.
     explanation: |
       Un évènement certain est réalisé par toutes les issues. Or 2, 4, 6 et 8 sont tous pairs.
   - id: pas-une-probabilite
@@ -25,13 +25,13 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          0 est la probabilité d'un évènement impossible.
+          Tu as écarté 0, qui est la probabilité d'un évènement impossible.
       - choice: $1$
         mistake: |
-          1 est la probabilité d'un évènement certain.
+          Tu as écarté 1, qui est la probabilité d'un évènement certain.
       - choice: 85 %
         mistake: |
-          85 % vaut 0,85 : c'est bien un nombre entre 0 et 1.
+          Tu as lu 85. Or 85 % vaut 0,85 : c'est bien un nombre entre 0 et 1.
     explanation: |
       Une probabilité est toujours comprise entre 0 et 1. Or $\frac{6}{5} = 1,2$, ce qui dépasse 1.
     check:
@@ -116,7 +116,7 @@ questions:
     wrong:
       - choice: $\frac{4}{15}$
         mistake: |
-          Le numérateur est le nombre d'issues favorables : il n'y en a que trois.
+          Tu as mis 4 au numérateur. Il faut compter les issues favorables : il n'y en a que trois.
       - choice: $\frac{1}{4}$
         mistake: |
           Tu as divisé 3 par les 12 cartes défavorables, ou supposé « une sur quatre » sans compter.
@@ -159,7 +159,7 @@ questions:
           Il y a peu de perdants, mais la probabilité de gagner n'est que de 25 %.
       - choice: 11 gagnants sur 50 billets
         mistake: |
-          11 sur 50, c'est 22 sur 100 : une autre loterie fait mieux.
+          Tu as comparé 11 et 3 sans ramener au même total. 11 sur 50, c'est 22 sur 100 : une autre loterie fait mieux.
     explanation: |
       On compare les proportions. Trois billets sur dix, cela fait 30 %. Les autres loteries donnent 20 %, 22 % et 25 %.
     check:

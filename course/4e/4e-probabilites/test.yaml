@@ -100,7 +100,7 @@ questions:
           Elle a le plus de boules noires, mais leur proportion, 0,36, est la plus faible.
       - choice: L'urne D
         mistake: |
-          Ses 14 boules noires sur 35 donnent 0,4. Il faut comparer les quatre quotients.
+          Tu as vu plus de boules noires que dans l'urne C, mais 14 sur 35 ne donnent que 0,4.
     explanation: |
       Les probabilités sont $\frac{3}{8} = 0,375$ pour A, $\frac{18}{50} = 0,36$ pour B, $\frac{9}{20} = 0,45$ pour C et $\frac{14}{35} = 0,4$ pour D. La plus grande est celle de l'urne C.
     check:
@@ -161,7 +161,7 @@ questions:
           C'est environ le nombre de parties perdues.
       - choice: $600$
         mistake: |
-          Gagner et perdre n'ont pas la même probabilité : le 5 fait perdre, lui aussi.
+          Tu as compté une partie sur deux, ou rangé le 5 parmi les faces gagnantes. Or il fait perdre.
       - choice: $150$
         mistake: |
           Tu n'as compté qu'une face gagnante. Il y en a trois.

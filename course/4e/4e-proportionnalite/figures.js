@@ -4,6 +4,29 @@ export default ({ plane, graph, panels, barModel }) => {
       g.plot(f, { from: 0, to, color: 'teal' }),
     );
 
+  const shapes = {
+    steep: ['une droite très inclinée qui part de O', (x) => 2 * x],
+    gentle: ['une droite peu inclinée qui part de O', (x) => 0.35 * x],
+    falling: ['une droite qui part au-dessus de O et descend', (x) => 3.5 - 0.75 * x],
+    raised: ['une droite qui part au-dessus de O et monte', (x) => 0.8 + 0.75 * x],
+    arched: ['un tracé courbe qui part de O', (x) => 1.7 * Math.sqrt(x)],
+    capped: ['un segment qui part de O, suivi d’un palier', (x) => Math.min(1.5 * x, 3)],
+    bent: ['une ligne brisée qui part de O', (x) => Math.max(x / 2, 1.5 * x - 2)],
+  };
+
+  const pump = ({ t, v }) =>
+    graph(
+      `Une droite passe par l'origine et par deux points marqués : ${v} litres pour ${t} minutes, et ${2 * v} litres pour ${2 * t} minutes.`,
+      { x: [0, 10], y: [0, 80, 10], xTicks: 2, yTicks: 10, xTitle: 'Durée (min)', yTitle: 'Volume (L)' },
+      (g) => {
+        g.plot((x) => (v / t) * x);
+        g.scatter([
+          [t, v],
+          [2 * t, 2 * v],
+        ]);
+      },
+    );
+
   return {
     'croix-tissu': plane(
       'Un tableau : 6 m et 10 m sur la première ligne, 21 € et x sur la seconde. Une diagonale relie 21 à 10, une autre relie 6 à x.',
@@ -55,16 +78,12 @@ export default ({ plane, graph, panels, barModel }) => {
         'Graphique 4': sketch((x) => Math.min(2 * x, 1.7 + 0.3 * x)),
       },
     ),
-    pompe: graph(
-      "Une droite passe par l'origine et par deux points marqués : 30 litres pour 4 minutes, et 60 litres pour 8 minutes.",
-      { x: [0, 10], y: [0, 80, 10], xTicks: 2, yTicks: 10, xTitle: 'Durée (min)', yTitle: 'Volume (L)' },
-      (g) => {
-        g.plot((x) => 7.5 * x);
-        g.scatter([
-          [4, 30],
-          [8, 60],
-        ]);
-      },
-    ),
+    graphiques: ({ kinds }) =>
+      panels(
+        kinds.map((kind, i) => `Graphique ${i + 1} : ${shapes[kind][0]}.`).join(' '),
+        Object.fromEntries(kinds.map((kind, i) => [`Graphique ${i + 1}`, sketch(shapes[kind][1])])),
+      ),
+    pompe: pump({ t: 4, v: 30 }),
+    debit: pump,
   };
 };

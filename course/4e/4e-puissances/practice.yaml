@@ -62,7 +62,7 @@ questions:
     wrong:
       - choice: $27$
         mistake: |
-          Avec trois facteurs négatifs, le produit est négatif.
+          Tu as perdu le signe moins : avec trois facteurs négatifs, le produit est négatif.
       - choice: $-9$
         mistake: |
           Tu as calculé le triple de $-3$, et non son cube.
@@ -162,7 +162,7 @@ questions:
           L'exposant est $-7$, et non 7 : ce nombre est minuscule.
       - choice: $2,05 \times 10^4$
         mistake: |
-          L'exposant est le bon, mais 2,05 est plus petit que 2,1.
+          Tu as comparé 5 et 1 après la virgule. Or 2,05 est plus petit que 2,10.
     explanation: |
       On cherche le plus grand exposant : c'est 4. Pour départager les deux nombres restants, on remarque que 2,1 dépasse 2,05.
     check:

@@ -11,7 +11,7 @@ questions:
           Tu as appliqué la règle des signes à une somme. Deux pertes ne font pas un gain.
       - choice: $-2$
         mistake: |
-          On ne soustrait les distances à zéro que si les signes sont contraires.
+          Tu as soustrait les distances à zéro. On ne le fait que si les signes sont contraires.
       - choice: $35$
         mistake: |
           C'est le produit des deux nombres. Une somme est le résultat d'une addition.
@@ -99,7 +99,7 @@ questions:
     wrong:
       - choice: $12$
         mistake: |
-          A est à gauche de zéro et B à droite : les signes sont contraires, donc le produit est négatif.
+          Tu as oublié un signe moins. A est à gauche de zéro et B à droite : les signes sont contraires, donc le produit est négatif.
       - choice: $-1$
         mistake: |
           Tu as calculé la somme des abscisses.
@@ -141,7 +141,7 @@ questions:
           Le produit de 3 par $-4$ vaut $-12$, et non 12.
       - choice: $-17$
         mistake: |
-          5 et $-12$ sont de signes contraires : leurs distances à zéro se soustraient.
+          Tu as additionné les distances à zéro de 5 et de $-12$. Leurs signes sont contraires : elles se soustraient.
     explanation: |
       La multiplication est prioritaire : $3 \times (-4) = -12$. Ensuite, $5 - 12 = -7$.
     check: 5 + 3 \times (-4)

@@ -49,7 +49,7 @@ questions:
     wrong:
       - choice: $28$
         mistake: |
-          Le produit de 28 par $-0,5$ est négatif. Pour obtenir 14, il faut deux facteurs de même signe.
+          Tu as divisé par 0,5, sans le signe moins. Pour obtenir 14, il faut deux facteurs de même signe.
       - choice: $-7$
         mistake: |
           Tu as multiplié 14 par $-0,5$. Pour retrouver un facteur, on divise.
@@ -101,7 +101,7 @@ questions:
           Tu as compté 3 comme un nombre négatif. La somme vaut $-20$, et non $-26$.
       - choice: $4$ °C
         mistake: |
-          La somme est négative. Divisée par 5, elle donne un nombre négatif.
+          Tu as perdu le signe de la somme, qui est négative. Divisée par 5, elle donne un nombre négatif.
     explanation: |
       On divise la somme des températures par le nombre de relevés.
       $$\frac{-8 - 11 + 0 + 3 - 4}{5} = \frac{-20}{5} = -4$$
@@ -141,7 +141,7 @@ questions:
           Tu as ajouté 4 au numérateur. Le carré $(-2)^2$ vaut 4, et il faut le soustraire.
       - choice: $-10$
         mistake: |
-          Le numérateur et le dénominateur sont tous deux négatifs : le quotient est positif.
+          Tu as gardé un signe moins. Le numérateur et le dénominateur sont tous deux négatifs : le quotient est positif.
     explanation: |
       On a $-6^2 = -36$ et $(-2)^2 = 4$.
       $$\frac{-36 - 4}{-4} = \frac{-40}{-4} = 10$$
