@@ -1,4 +1,5 @@
 import { chapterIdOf, chapterQuizId } from '../config/course';
+import { isRunning } from '../domain/quiz/attempt';
 import { markItems } from '../domain/quiz/marking';
 import { readQuestionIndex } from '../domain/quiz/questionIndex';
 import { createRecent } from '../domain/recent';
@@ -34,6 +35,10 @@ export function markedItemsOf(attempt) {
   const items = outline ? markItems(attempt, outline.questions) : [];
   return items.length && items.length === attempt.asked.length ? items : undefined;
 }
+
+/** A selector: the running attempt at a quiz, if this course can go on with it. */
+export const resumableOf = (state, quizId) =>
+  state.attempts.findLast((attempt) => attempt.quizId === quizId && isRunning(attempt) && markedItemsOf(attempt));
 
 /** A selector: what Théo remembers, by chapter id. */
 export const memoryOf = createMemory(outlineOf);

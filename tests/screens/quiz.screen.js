@@ -9,7 +9,9 @@ const choiceOrder = () => screen.getAllByRole('radio').map(({ props }) => props.
 async function kill(storage, minutesAway) {
   screen.unmount();
   jest.setSystemTime(Date.now() + minutesAway * MINUTE);
-  return launch(createMemoryStorage(storage.disk));
+  const phone = await launch(createMemoryStorage(storage.disk));
+  await wait(500);
+  return phone;
 }
 
 test('a wrong choice locks, stays with the right one alone, and has its own mistake named', async () => {

@@ -1,5 +1,3 @@
-import { isRunning } from '../quiz/attempt.js';
-
 const DEFAULT_SETTINGS = { preferredGrade: null, lastGrade: null, audioEnabled: true, hapticsEnabled: true };
 
 export const settingOf = (state, name) =>
@@ -13,9 +11,6 @@ export function attemptOf(state, id) {
   const isIt = (attempt) => attempt.id === id;
   return state.attempts.findLast(isIt) ?? state.reviews.findLast(isIt);
 }
-
-export const openAttemptOf = (state, quizId) =>
-  state.attempts.findLast((attempt) => attempt.quizId === quizId && isRunning(attempt));
 
 export const bestOf = (state, quizId) => state.bestScores.find((item) => item.quizId === quizId);
 

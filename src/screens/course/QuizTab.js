@@ -4,9 +4,9 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
 import { Pill } from '../../components/ui/Pill';
 import { Words } from '../../components/ui/Words';
-import { markedItemsOf } from '../../content/questions';
+import { resumableOf } from '../../content/questions';
 import { formatScore } from '../../domain/numbers/figures';
-import { bestOf, openAttemptOf } from '../../domain/progress/selectors';
+import { bestOf } from '../../domain/progress/selectors';
 import { isChapterQuiz, maxScoreOf } from '../../domain/quiz/attempt';
 import { useFrontProgress } from '../../hooks/useFrontProgress';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
@@ -21,8 +21,7 @@ export function QuizTab({ quiz }) {
   const start = useStartQuiz();
   const isReady = Boolean(useVersions(quiz.chapterId));
   const score = useFrontProgress(bestOf, quiz.id);
-  const open = useFrontProgress(openAttemptOf, quiz.id);
-  const canResume = open && markedItemsOf(open);
+  const open = useFrontProgress(resumableOf, quiz.id);
   const isTimed = isChapterQuiz(quiz);
   const words = strings.quiz;
   const best = score && formatScore(score.best, maxScoreOf(quiz, quiz.questionIds));
@@ -35,7 +34,7 @@ export function QuizTab({ quiz }) {
         </Words>
         <View style={wrappingRow}>
           <Pill tint="blue" icon="help-circle-outline" label={words.questions(quiz.questionIds.length)} />
-          {isTimed && !canResume && (
+          {isTimed && !open && (
             <Pill tint="orange" icon="timer-outline" label={words.minutes(quiz.timeLimitSec / 60)} />
           )}
           <Pill icon="calculator-outline" label={strings.calculator(quiz.calculator)} />
@@ -44,7 +43,7 @@ export function QuizTab({ quiz }) {
         <RobotSays centred mood={isTimed ? 'explaining' : 'greeting'}>
           <Words>{isTimed ? words.chapterQuizIntro : words.practiceIntro}</Words>
         </RobotSays>
-        {canResume ? (
+        {open ? (
           <Resume attempt={open} />
         ) : (
           <ActionButton

@@ -9,6 +9,7 @@ import { isChapterQuiz, isRunning } from '../../domain/quiz/attempt';
 import { useFrontProgress } from '../../hooks/useFrontProgress';
 import { tutorStrings } from '../../strings/tutor';
 import { Resume } from '../quiz/Resume';
+import { Latecomer } from './Latecomer';
 
 /**
  * The quizzes that were left running: the latest practice quiz, and every chapter quiz. One whose time runs out is
@@ -29,20 +30,22 @@ export function OpenQuizzes() {
     .map((attempt) => {
       const chapter = findChapter(attempt.quizId);
       return (
-        <Panel key={attempt.id}>
-          <Words level={2} size="bar">
-            {isRunning(attempt) ? words[attempt.kind].title : words.handedIn}
-          </Words>
-          <Words>{chapter.title}</Words>
-          {isRunning(attempt) ? (
-            <Resume attempt={attempt} onTimeUp={() => setHandedInIds((ids) => [...ids, attempt.id])} />
-          ) : (
-            <ActionButton
-              label={words.seeMark}
-              onPress={() => navigation.navigate('Quiz', { chapterId: chapter.id, attemptId: attempt.id })}
-            />
-          )}
-        </Panel>
+        <Latecomer key={attempt.id}>
+          <Panel>
+            <Words level={2} size="bar">
+              {isRunning(attempt) ? words[attempt.kind].title : words.handedIn}
+            </Words>
+            <Words>{chapter.title}</Words>
+            {isRunning(attempt) ? (
+              <Resume attempt={attempt} onTimeUp={() => setHandedInIds((ids) => [...ids, attempt.id])} />
+            ) : (
+              <ActionButton
+                label={words.seeMark}
+                onPress={() => navigation.navigate('Quiz', { chapterId: chapter.id, attemptId: attempt.id })}
+              />
+            )}
+          </Panel>
+        </Latecomer>
       );
     });
 }

@@ -11,6 +11,7 @@ import { useFrontProgress } from '../../hooks/useFrontProgress';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { useToday } from '../../hooks/useToday';
 import { tutorStrings } from '../../strings/tutor';
+import { Latecomer } from './Latecomer';
 
 const TABS = { exercise: 'exercises', practice: 'quizzes', chapterQuiz: 'test' };
 
@@ -32,11 +33,12 @@ export function Proposal({ children }) {
     return (
       <>
         <Words centred>{says(findChapter(chapterId).title, titles)}</Words>
-        <ActionButton
-          label={label(titles.length)}
-          onPress={questionIds ? () => start(reviewOf(questionIds)) : open}
-          style={styles.action}
-        />
+        <Latecomer style={styles.action}>
+          <ActionButton
+            label={label(titles.length)}
+            onPress={questionIds ? () => start(reviewOf(questionIds)) : open}
+          />
+        </Latecomer>
       </>
     );
   }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { GroupTitle } from '../../components/lists/GroupTitle';
 import { ActionButton } from '../../components/ui/ActionButton';
@@ -9,6 +9,7 @@ import { isChapterQuiz, isReview, ranOutOfTime } from '../../domain/quiz/attempt
 import { wayOn } from '../../domain/tutor/outcome';
 import { reviewOf } from '../../domain/tutor/review';
 import { useGradualCount } from '../../hooks/useGradualCount';
+import { useJustShown } from '../../hooks/useJustShown';
 import { useStartQuiz } from '../../hooks/useStartQuiz';
 import { strings } from '../../strings';
 import { tutorStrings } from '../../strings/tutor';
@@ -20,22 +21,14 @@ import { WaysOn } from './WaysOn';
 // When time runs out the results come unasked, and the next tap may still be meant for the quiz.
 const SURPRISE_MS = 2500;
 
-function useSurprise(attempt) {
-  const [isSurprise, setSurprise] = useState(
-    () => ranOutOfTime(attempt) && Math.abs(Date.now() - Date.parse(attempt.finishedAt)) < SURPRISE_MS,
-  );
-  useEffect(() => {
-    const timer = setTimeout(() => setSurprise(false), SURPRISE_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isSurprise;
-}
+const hasJustRunOut = (attempt) =>
+  ranOutOfTime(attempt) && Math.abs(Date.now() - Date.parse(attempt.finishedAt)) < SURPRISE_MS;
 
 /** The mark, what to do next, then the correction: the missed items, and the right ones folded. */
 export function QuizResults({ attempt, paper: { questions }, chapter }) {
   const navigation = useNavigation();
   const start = useStartQuiz();
-  const isSurprise = useSurprise(attempt);
+  const isSurprise = useJustShown(hasJustRunOut(attempt) ? SURPRISE_MS : 0);
   const items = useMemo(() => markedItemsOf(attempt), [attempt]);
   const missed = items.filter(({ isRight }) => !isRight);
   const count = useGradualCount(missed.length + 1, 0);

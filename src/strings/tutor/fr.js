@@ -2,7 +2,7 @@ import { plural } from '../fr.js';
 
 const quoted = (title) => `«\u00a0${title}\u00a0»`;
 const inDays = (days) => (days <= 0 ? 'aujourd’hui' : days === 1 ? 'demain' : `dans ${days}\u00a0jours`);
-const others = (count) => (count === 1 ? 'un autre point' : `${count}\u00a0autres points`);
+const others = (count) => (count === 1 ? 'une autre notion' : `${count}\u00a0autres notions`);
 
 export const fr = {
   open: {
@@ -13,7 +13,7 @@ export const fr = {
     seeMark: 'Voir ma note',
   },
   run: {
-    seeChoices: 'Voir les réponses',
+    seeChoices: 'Voir les choix',
     replay: 'Réécouter l’explication',
     handIn: {
       title: 'Rendre ta copie\u00a0?',
@@ -43,7 +43,7 @@ export const fr = {
       chapterQuiz: () => 'Tu peux tenter le contrôle.',
       nextChapter: () => 'Tu maîtrises ce chapitre.',
     },
-    comesBack: (days) => `Je te le redemande ${inDays(days)}, pour que ça tienne.`,
+    comesBack: (days) => `Je t’interroge à nouveau ${inDays(days)}, pour que ça tienne.`,
     toChapterQuiz: 'Passer au contrôle',
     toChapter: (title) => `Chapitre suivant\u00a0: ${title}`,
     redo: 'Refaire mes erreurs',
@@ -54,12 +54,12 @@ export const fr = {
   tryIt: 'Essaie',
   tryThis: (title) => `Essaie\u00a0: ${title}`,
   won: (count, days) =>
-    `${plural(count, 'point')} ${count > 1 ? 'réussis' : 'réussi'} aujourd’hui\u00a0! On y revient ${inDays(days)}.`,
+    `${plural(count, 'notion')} ${count > 1 ? 'réussies' : 'réussie'} aujourd’hui\u00a0! On y revient ${inDays(days)}.`,
   proposals: {
     review: {
       says: (chapter, [first, ...rest]) =>
         `Dans ${quoted(chapter)}, on revoit ${quoted(first)}${rest.length ? ` et ${others(rest.length)}` : ''}\u00a0?`,
-      label: (count) => `À revoir\u00a0: ${plural(count, 'point')}`,
+      label: (count) => `À revoir\u00a0: ${plural(count, 'notion')}`,
     },
     exercise: {
       says: (chapter, [section]) => `Dans ${quoted(chapter)}, refais sans aide l’exercice sur ${quoted(section)}.`,
@@ -83,15 +83,15 @@ export const fr = {
     },
   },
   row: {
-    toReview: (count) => `${plural(count, 'point')} à revoir`,
+    toReview: (count) => `${plural(count, 'notion')} à revoir`,
     practice: (score) => `Quiz\u00a0${score}`,
     started: 'Commencé',
   },
   points: {
-    title: 'Points à revoir',
-    none: 'Rien à revoir. Les points manqués dans un quiz ou un exercice s’afficheront ici.',
-    more: 'Afficher plus de points',
+    title: 'Notions à revoir',
+    none: 'Rien à revoir. Les notions manquées dans un quiz ou un exercice s’afficheront ici.',
+    more: 'Afficher plus de notions',
     due: (days) => `À revoir ${inDays(days)}`,
-    rightDays: (count) => `Réussi ${count}\u00a0fois`,
+    rightDays: (count) => `Réussie ${count}\u00a0fois`,
   },
 };
