@@ -1,6 +1,6 @@
 import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { marksOfChunk } from '../../src/domain/maths/chunkPath.js';
+import { marksOfChunk, readChunk } from '../../src/domain/maths/chunkPath.js';
 import { shapes } from '../../src/domain/maths/typeset.js';
 import { packQuestionIndex } from '../../src/domain/quiz/questionIndex.js';
 import { pagesOf } from '../website/pages.js';
@@ -40,7 +40,7 @@ export function buildChapter(id) {
 
   const names = [content, ...questions]
     .flatMap(({ formulas }) => Object.values(formulas))
-    .flatMap(({ chunks }) => chunks.flatMap((chunk) => marksOfChunk(chunk[4])));
+    .flatMap(({ chunks }) => chunks.flatMap((chunk) => marksOfChunk(readChunk(chunk).marks)));
   return {
     entry: {
       ...content.chapter,

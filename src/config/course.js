@@ -32,6 +32,8 @@ export const TOOL_IDS = [
   'units',
 ];
 
+export const PRACTICE_QUIZ = { points: 10 };
+
 export const CHAPTER_QUIZ = { points: 20, passMark: 10, seconds: 1800 };
 
 export const gradeOfChapter = (chapterId) => GRADES.find(({ code }) => chapterId.startsWith(`${code.toLowerCase()}-`));

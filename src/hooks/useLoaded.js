@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
 /**
- * A loader's value, or undefined while it loads. A failure goes to the nearest error boundary. Unlike Suspense, this
- * shows no placeholder for a value that is already there, and holds none back for React's 300 ms.
+ * A loader's value, or undefined while it loads. A failure goes to the nearest error boundary, unless the value
+ * `isOptional`. Unlike Suspense, this shows no placeholder for a value that is already there, and holds none back for
+ * React's 300 ms.
  */
-export function useLoaded(loader) {
+export function useLoaded(loader, { isOptional } = {}) {
   const [outcome, setOutcome] = useState(null);
   const value = loader?.value;
   useEffect(() => {
@@ -14,6 +15,6 @@ export function useLoaded(loader) {
       (error) => setOutcome({ loader, error }),
     );
   }, [loader, value]);
-  if (outcome?.error && outcome.loader === loader) throw outcome.error;
+  if (outcome?.error && outcome.loader === loader && !isOptional) throw outcome.error;
   return value;
 }

@@ -44,9 +44,7 @@ test('acceptance 5: the chapter quiz submits itself after 30 minutes, and 10/20 
   await page.clock.install();
   const questions = await startQuiz(page, CHAPTER, 'test');
   await answerItems(page, questions, 7);
-  const mark = generated(CHAPTER)
-    .quizzes[1].points.slice(0, 7)
-    .reduce((sum, points) => sum + points);
+  const mark = questions.slice(0, 7).reduce((sum, { points }) => sum + points, 0);
   const written = `${mark.toFixed(1).replace('.', ',')}/20`;
   expect(mark).toBeGreaterThanOrEqual(10);
 

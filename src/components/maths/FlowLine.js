@@ -1,5 +1,6 @@
 import { use } from 'react';
 import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { readChunk } from '../../domain/maths/chunkPath';
 import { flowUnits } from '../../domain/text/flow';
 import { speakSpans } from '../../domain/text/spokenText';
 import { column, faces, palette, tints, typeSizes } from '../../styles/theme';
@@ -14,7 +15,10 @@ const MARGINS = 130;
 const WORD = /[a-zà-ÿ]{2}/i;
 
 const widthOf = (parts, em) =>
-  parts.reduce((sum, { chunk, value }) => sum + (chunk ? (chunk[1] * em) / 1000 : value.length * em * 0.5), 0);
+  parts.reduce(
+    (sum, { chunk, value }) => sum + (chunk ? (readChunk(chunk).width * em) / 1000 : value.length * em * 0.5),
+    0,
+  );
 
 /** One line of markup: words and formulas that wrap together. */
 export function FlowLine({ spans, size = 'prose', color = palette.ink, bold, centred }) {

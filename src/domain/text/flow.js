@@ -1,3 +1,5 @@
+import { readChunk } from '../maths/chunkPath.js';
+
 // Words are laid out one box at a time, so short ones share a box: it halves the boxes and barely shows.
 const BOX_LETTERS = 11;
 
@@ -23,7 +25,7 @@ function partsOf(span, formula, { isFirst, isLast }) {
     kind: 'chunk',
     chunk,
     spoken: index ? undefined : spoken,
-    gapAfter: chunks[index + 1]?.[0],
+    gapAfter: chunks[index + 1] && readChunk(chunks[index + 1]).gap,
   }));
 }
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Pill } from '../../components/ui/Pill';
-import { CHAPTER_QUIZ, chapterQuizId, practiceQuizId } from '../../config/course';
+import { CHAPTER_QUIZ, chapterQuizId, PRACTICE_QUIZ, practiceQuizId } from '../../config/course';
 import { memoryOf } from '../../content/questions';
 import { formatScore } from '../../domain/numbers/figures';
 import { bestOf, isCompleted, placeOf } from '../../domain/progress/selectors';
@@ -19,7 +19,7 @@ function pillsOf(state, chapterId) {
   const pills = [
     isCompleted(state, chapterId) && { tint: 'green', icon: 'checkmark-circle', label: strings.grade.completed },
     mark && { tint: 'blue', icon: 'trophy-outline', label: formatScore(mark.best, CHAPTER_QUIZ.points) },
-    practice && { tint: 'blue', label: row.practice(formatScore(practice.best, 10)) },
+    practice && { tint: 'blue', label: row.practice(formatScore(practice.best, PRACTICE_QUIZ.points)) },
     open && { tint: 'teal', icon: 'play', label: tutorStrings.open[open.kind].title },
     memory?.points.length && { tint: 'orange', icon: 'refresh', label: row.toReview(memory.points.length) },
   ].filter(Boolean);

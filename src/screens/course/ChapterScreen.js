@@ -27,6 +27,7 @@ export function ChapterScreen({ route, navigation }) {
   const chapter = findChapter(chapterId);
   if (chapter?.id !== chapterId) return <MissingScreen />;
 
+  const [practiceQuiz, chapterQuiz] = content?.quizzes ?? [];
   const openTab = (next) => navigation.setParams({ tab: next, item: undefined });
   const scrollingTab = (name, page, scrollRef) => (
     <KeptTab isShown={tab === name}>
@@ -54,8 +55,8 @@ export function ChapterScreen({ route, navigation }) {
               <ExercisesTab content={content} place={place} onDone={() => openTab('quizzes')} />,
               place.scrollRef,
             )}
-            {scrollingTab('quizzes', <QuizTab quiz={content.quizzes[0]} />)}
-            {scrollingTab('test', <QuizTab quiz={content.quizzes[1]} />)}
+            {scrollingTab('quizzes', <QuizTab quiz={practiceQuiz} />)}
+            {scrollingTab('test', <QuizTab quiz={chapterQuiz} />)}
           </View>
         </MathsSource>
       ) : (

@@ -23,7 +23,7 @@ export function HomeScreen({ navigation }) {
   const gradeCode = lastGrade ?? preferredGrade;
   // What needs the histories joins Home after its first paint.
   const isOpen = useProgress((state) => state.isOpen);
-  const inner = useLoaded(isOpen ? innerLoader : undefined);
+  const inner = useLoaded(isOpen ? innerLoader : undefined, { isOptional: true });
 
   usePageTitle(strings.appName, isFocused);
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinkRow } from '../../components/lists/LinkRow';
 import { ShortList } from '../../components/lists/ShortList';
-import { chapterQuizId, practiceQuizId } from '../../config/course';
+import { CHAPTER_QUIZ, chapterQuizId, PRACTICE_QUIZ, practiceQuizId } from '../../config/course';
 import { findChapter } from '../../content/catalogue';
 import { useProgress } from '../../context/ProgressContext';
 import { formatDay } from '../../domain/dates';
@@ -11,8 +11,11 @@ import { themeLooks } from '../../styles/looks';
 
 function withQuiz(score) {
   const chapter = findChapter(score.quizId);
-  if (score.quizId === chapterQuizId(chapter?.id)) return { ...score, chapter, tab: 'test', outOf: 20 };
-  return score.quizId === practiceQuizId(chapter?.id) ? { ...score, chapter, tab: 'quizzes', outOf: 10 } : [];
+  if (score.quizId === chapterQuizId(chapter?.id))
+    return { ...score, chapter, tab: 'test', outOf: CHAPTER_QUIZ.points };
+  return score.quizId === practiceQuizId(chapter?.id)
+    ? { ...score, chapter, tab: 'quizzes', outOf: PRACTICE_QUIZ.points }
+    : [];
 }
 
 /** The latest first. */
