@@ -95,8 +95,8 @@ decomposer-soixante:
     - { n: 90, u: 9, v: 10, twice: 3, F: [2, 3, 3, 5], early: [2, 5, 9], once: [2, 3, 5] }
     - { n: 84, u: 4, v: 21, twice: 2, F: [2, 2, 3, 7], early: [3, 4, 7], once: [2, 3, 7] }
   let:
-    U: divisors(u).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => u % p ** i == 0).fill(p)).join(' \\times ')
-    V: divisors(v).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => v % p ** i == 0).fill(p)).join(' \\times ')
+    U: primeFactors(u).join(' \\times ')
+    V: primeFactors(v).join(' \\times ')
   prompt: |
     Quelle est la décomposition de <<n>> en produit de facteurs premiers ?
   right: $<<F.join(' \\times ')>>$
@@ -169,8 +169,8 @@ simplifier-fraction:
   let:
     A: u * v * a
     B: u * v * b
-    U: divisors(A).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => A % p ** i == 0).fill(p)).join(' \\times ')
-    V: divisors(B).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => B % p ** i == 0).fill(p)).join(' \\times ')
+    U: primeFactors(A).join(' \\times ')
+    V: primeFactors(B).join(' \\times ')
   prompt: |
     Simplifie le plus possible la fraction $\frac{<<A>>}{<<B>>}$.
   right: $\frac{<<a>>}{<<b>>}$

@@ -145,8 +145,8 @@ demi-pensionnaires:
     k: u * v * z
     A: k * a
     B: k * b
-    U: divisors(A).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => A % p ** i == 0).fill(p)).join(' \\times ')
-    V: divisors(B).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => B % p ** i == 0).fill(p)).join(' \\times ')
+    U: primeFactors(A).join(' \\times ')
+    V: primeFactors(B).join(' \\times ')
   where: u < v && v < z && gcd(a, b) == 1 && a < b && a / b > 0.35 && B > 200 && B < 760
   prompt: |
     Dans un collège de <<B>> élèves, <<A>> sont demi-pensionnaires. Quelle fraction, simplifiée le plus possible, donne la proportion de demi-pensionnaires ?
@@ -227,7 +227,7 @@ compter-diviseurs:
   - draw: { n: [81, 98, 100, 117, 135, 147, 162, 175, 189, 196, 225, 112, 125, 64] }
     let:
       D: divisors(n)
-      F: divisors(n).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => n % p ** i == 0).fill(p)).join(' \\times ')
+      F: primeFactors(n).join(' \\times ')
       k: F.split('times').length
     prompt: |
       Décompose <<n>> en produit de facteurs premiers. Combien ce nombre a-t-il de diviseurs ?
@@ -253,9 +253,9 @@ navettes:
   draw: { a: [12, 14, 15, 18, 20, 24, 28], b: [20, 21, 25, 27, 30, 35, 40, 42, 45, 50] }
   let:
     m: lcm(a, b)
-    U: divisors(a).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => a % p ** i == 0).fill(p)).join(' \\times ')
-    V: divisors(b).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => b % p ** i == 0).fill(p)).join(' \\times ')
-    M: divisors(m).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => m % p ** i == 0).fill(p)).join(' \\times ')
+    U: primeFactors(a).join(' \\times ')
+    V: primeFactors(b).join(' \\times ')
+    M: primeFactors(m).join(' \\times ')
   where: a < b && gcd(a, b) > 2 && m > b && m <= 210
   prompt: |
     Deux navettes quittent un port ensemble à 8 h. L'une repart ensuite toutes les <<a>> minutes, l'autre toutes les <<b>> minutes.
@@ -289,8 +289,8 @@ equipes:
     k: u * v
     A: k * a
     B: k * b
-    U: divisors(A).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => A % p ** i == 0).fill(p)).join(' \\times ')
-    V: divisors(B).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => B % p ** i == 0).fill(p)).join(' \\times ')
+    U: primeFactors(A).join(' \\times ')
+    V: primeFactors(B).join(' \\times ')
   where: gcd(a, b) == 1 && max(A, B) < 150
   prompt: |
     Un tournoi réunit <<A>> filles et <<B>> garçons. On forme le plus grand nombre possible d'équipes, ayant toutes le même nombre de filles et le même nombre de garçons. Tout le monde joue.
@@ -320,9 +320,9 @@ terrasse:
   let:
     L: k * a
     W: k * b
-    U: divisors(L).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => L % p ** i == 0).fill(p)).join(' \\times ')
-    V: divisors(W).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => W % p ** i == 0).fill(p)).join(' \\times ')
-    K: divisors(k).filter(isPrime).flatMap((p) => range(1, 9).filter((i) => k % p ** i == 0).fill(p)).join(' \\times ')
+    U: primeFactors(L).join(' \\times ')
+    V: primeFactors(W).join(' \\times ')
+    K: primeFactors(k).join(' \\times ')
   drawing: dalles
   right: $<<a * b>>$
   wrong:

@@ -27,5 +27,9 @@ export const gcd = (...numbers) =>
 export const lcm = (a, b) => abs(a * b) / gcd(a, b);
 export const divisors = (number) => range(1, number).filter((divisor) => number % divisor === 0);
 export const isPrime = (number) => number > 1 && range(2, floor(sqrt(number))).every((divisor) => number % divisor);
+export function primeFactors(number) {
+  const [, least] = divisors(number);
+  return least ? [least, ...primeFactors(number / least)] : [];
+}
 export const factorial = (number) => range(1, number).reduce((product, factor) => product * factor, 1);
 export const binom = (n, k) => range(1, k).reduce((product, rank) => (product * (n - k + rank)) / rank, 1);
