@@ -1,6 +1,6 @@
-export default ({ plane, panels, polar, rotate, apex, projection }) => {
+export default ({ plane, panels, polar, rotate, apex, projection, tex }) => {
   /** A right triangle, named from the marked angle, then the right angle, then the third vertex. */
-  const rightTriangle = (g, names, degrees, { turn = 0, labels, angle = `${degrees}°`, fill = 'teal' } = {}) => {
+  const rightTriangle = (g, names, degrees, { turn = 0, labels, angle = `${degrees}°`, fill = 'teal', mark } = {}) => {
     const [marked, right, third] = names;
     const [x, y] = polar([0, 0], 10, degrees);
     g.points(
@@ -17,7 +17,8 @@ export default ({ plane, panels, polar, rotate, apex, projection }) => {
     );
     g.polygon(names, labels ? { fill, labels } : { fill });
     g.rightAngle(names);
-    g.angle(right + marked + third, angle ? { label: angle, color: 'orange' } : { color: 'orange' });
+    if (mark !== null)
+      g.angle(mark ?? right + marked + third, angle ? { label: angle, color: 'orange' } : { color: 'orange' });
   };
 
   const adjacentTo = (vertex) =>
@@ -30,7 +31,173 @@ export default ({ plane, panels, polar, rotate, apex, projection }) => {
       g.segment('BC', { label: 'hypoténuse', color: 'blue', bold: true });
     });
 
+  const rounded = (value, places = 2) => Number(value.toFixed(places));
   const ground = (g, from, to) => g.segment([from, 0], [to, 0], { color: 'grey', bold: true });
+
+  const withHeight = ({ u, v, w, mark, turn }) =>
+    plane(`Un triangle ${v + u + w} rectangle en ${v}, et sa hauteur [${v}H].`, (g) => {
+      rightTriangle(g, u + v + w, 33, { turn, mark: null, angle: null });
+      g.point('H', g.projection(v, u, w));
+      g.angle(mark, { color: 'orange' });
+      g.segment(`${v}H`);
+      g.rightAngle(`${v}H${u}`);
+    });
+
+  const threeSides = ({ a, b, c, mark, turn }) => {
+    const degrees = rounded((Math.acos(a / c) * 180) / Math.PI);
+    return plane(`Un triangle UVW rectangle en V, avec UV = ${a} cm, VW = ${b} cm et UW = ${c} cm.`, (g) => {
+      rightTriangle(g, 'UVW', degrees, {
+        turn,
+        mark,
+        labels: [a, b, c].map((side) => `${side} cm`),
+        angle: null,
+        fill: 'blue',
+      });
+    });
+  };
+
+  const adjacentSought = ({ h, angle, turn = -angle }) =>
+    plane(`Un triangle PIN rectangle en I, avec PN = ${h} cm et un angle de ${angle}° en P.`, { height: 180 }, (g) => {
+      rightTriangle(g, 'PIN', angle, { turn, labels: ['?', null, `${h} cm`] });
+    });
+
+  const hypotenuseSought = ({ a, angle }) =>
+    plane(`Un triangle BEC rectangle en E, avec BE = ${a} cm et un angle de ${angle}° en B.`, (g) => {
+      rightTriangle(g, 'BEC', angle, { turn: 90, labels: [`${a} cm`, null, '?'], fill: 'blue' });
+    });
+
+  const plank = ({ h, gap }) => {
+    const x = gap / 100;
+    return plane(
+      `Une planche de ${tex(h)} m contre un mur vertical. Son pied est à ${gap} cm du mur, sur un sol horizontal.`,
+      { height: 240 },
+      (g) => {
+        const [foot, corner, top] = [
+          [0, 0],
+          [x, 0],
+          [x, rounded(Math.sqrt(h ** 2 - x ** 2))],
+        ];
+        ground(g, -0.5, x);
+        g.segment(corner, [x, h + 0.1], { color: 'grey', bold: true, label: 'mur', at: 'e' });
+        g.segment(foot, top, { color: 'orange', bold: true, label: `${tex(h)} m`, at: 'w' });
+        g.segment(foot, corner, { label: `${gap} cm`, at: 's' });
+        g.rightAngle([foot, corner, top]);
+        g.angle([corner, foot, top], { label: '?', radius: 16 });
+      },
+    );
+  };
+
+  const escalator = ({ h, angle }) => {
+    const [x, y] = polar([0, 0], h, angle).map((value) => rounded(value));
+    return plane(
+      `Un escalator de ${h} m incliné de ${angle}°. C'est l'hypoténuse d'un triangle rectangle dont on cherche le côté vertical.`,
+      { height: 170 },
+      (g) => {
+        const corners = [
+          [0, 0],
+          [x, 0],
+          [x, y],
+        ];
+        g.polygon(corners, { fill: 'grey', labels: [null, '?', `${h} m`] });
+        g.rightAngle(corners);
+        g.angle([corners[1], corners[0], corners[2]], { label: `${angle}°`, color: 'orange' });
+      },
+    );
+  };
+
+  const river = ({ width, angle }) =>
+    plane(
+      `Un triangle DAB rectangle en A. D est sur une rive, A et B sur la rive opposée. DA = ${width} m et l’angle en D mesure ${angle}°.`,
+      { height: 220 },
+      (g) => {
+        g.rect([-60, 0], 105, 80, { fill: 'blue', stroke: false });
+        g.points({ D: [0, 0], A: [0, 80], B: [-rounded(80 * Math.tan((angle * Math.PI) / 180), 1), 80] });
+        g.segment([-60, 80], [45, 80], { color: 'grey' });
+        ground(g, -60, 45);
+        g.segment('DA', { dashed: true, label: `${width} m`, at: 'e' });
+        g.segment('DB', { color: 'orange', bold: true });
+        g.rightAngle('DAB');
+        g.angle('ADB', `${angle}°`);
+      },
+    );
+
+  const fireLadder = ({ h, angle }) =>
+    plane(
+      `Une échelle de ${h} m, inclinée de ${angle}° sur l'horizontale, part d'un camion de 3 m de haut et s'appuie sur un mur.`,
+      (g) => {
+        const foot = [0, 3];
+        const top = polar(foot, h, angle);
+        const corner = [top[0], 3];
+        ground(g, -8, Math.ceil(top[0]) + 3);
+        g.rect([-7, 0], 8, 3, { fill: 'red', labels: [null, null, null, '3 m'] });
+        g.segment([top[0], 0], [top[0], h + 3], { color: 'grey', bold: true });
+        g.segment(foot, corner, { dashed: true });
+        g.segment(foot, top, { color: 'orange', bold: true, label: `${h} m`, at: 'w' });
+        g.rightAngle([foot, corner, top]);
+        g.angle([corner, foot, top], { label: `${angle}°`, radius: 18 });
+      },
+    );
+
+  const isosceles = ({ h, angle }) => {
+    const I = polar([0, 0], h, angle);
+    return plane(
+      `Un triangle ISO isocèle en I, avec IS = ${h} cm et un angle de ${angle}° en S.`,
+      { height: 190 },
+      (g) => {
+        g.points({ S: [0, 0], O: [rounded(2 * I[0]), 0], I });
+        g.polygon('SOI', { fill: 'teal', labels: ['?', null, null] });
+        g.segment('IS', { label: `${h} cm`, ticks: 2 });
+        g.segment('IO', { ticks: 2 });
+        g.angle('OSI', { label: `${angle}°`, color: 'orange' });
+      },
+    );
+  };
+
+  const solarPanels = ({ h, angle, gap }) => {
+    const length = `${h.toFixed(2).replace('.', ',')} m`;
+    return plane(
+      `Deux panneaux de ${length} inclinés de ${angle}°, vus de côté et séparés par un passage de ${gap} cm.`,
+      (g) => {
+        const [x, y] = polar([0, 0], h, angle);
+        ground(g, -0.1, rounded(2 * x + gap / 100 + 0.2, 1));
+        for (const start of [0, x + gap / 100]) {
+          g.segment([start, 0], [start + x, y], { color: 'blue', bold: true, label: length, at: 'nw' });
+          g.segment([start + x, 0], [start + x, y], { dashed: true });
+          g.rightAngle([
+            [start, 0],
+            [start + x, 0],
+            [start + x, y],
+          ]);
+        }
+        g.angle(
+          [
+            [x, 0],
+            [0, 0],
+            [x, y],
+          ],
+          `${angle}°`,
+        );
+        g.dimension([x, 0], [x + gap / 100, 0], { label: `${gap} cm`, offset: -12 });
+      },
+    );
+  };
+
+  const twoTriangles = ({ a, angle, h }) => {
+    const shared = rounded(a / Math.cos((angle * Math.PI) / 180), 3);
+    return plane(
+      `ABC est rectangle en B et ACD est rectangle en C. AB = ${a} cm, AD = ${h} cm et l'angle BAC mesure ${angle}°.`,
+      (g) => {
+        const C = polar([0, 0], shared, angle);
+        g.points({ A: [0, 0], B: [a, 0], C, D: apex([0, 0], C, h, rounded(Math.sqrt(h ** 2 - shared ** 2), 3)) });
+        g.polygon('ABCD', { fill: 'teal', labels: [`${a} cm`, null, null, `${h} cm`] });
+        g.segment('AC');
+        g.rightAngle('ABC');
+        g.rightAngle('ACD');
+        g.angle('BAC', `${angle}°`);
+        g.angle('CAD', { label: '?', color: 'orange', arcs: 2 });
+      },
+    );
+  };
 
   return {
     vocabulaire: panels(
@@ -134,129 +301,27 @@ export default ({ plane, panels, polar, rotate, apex, projection }) => {
       g.point('P', [11.5, 0]);
       g.path('KPH');
     }),
-    'q-lire': plane('Un triangle UVW rectangle en V, avec UV = 12 cm, VW = 5 cm et UW = 13 cm.', (g) => {
-      rightTriangle(g, 'UVW', 22.62, { turn: 180, labels: ['12 cm', '5 cm', '13 cm'], angle: null, fill: 'blue' });
-    }),
-    'q-dix': plane('Un triangle PIN rectangle en I, avec PN = 10 cm et un angle de 32° en P.', { height: 180 }, (g) => {
-      rightTriangle(g, 'PIN', 32, { turn: -32, labels: ['?', null, '10 cm'] });
-    }),
-    'q-cinq': plane('Un triangle BEC rectangle en E, avec BE = 5 cm et un angle de 63° en B.', (g) => {
-      rightTriangle(g, 'BEC', 63, { turn: 90, labels: ['5 cm', null, '?'], fill: 'blue' });
-    }),
-    'q-planche': plane(
-      'Une planche de 2 m contre un mur vertical. Son pied est à 50 cm du mur, sur un sol horizontal.',
-      { height: 240 },
-      (g) => {
-        const [foot, corner, top] = [
-          [0, 0],
-          [0.5, 0],
-          [0.5, 1.94],
-        ];
-        ground(g, -0.5, 0.5);
-        g.segment(corner, [0.5, 2.1], { color: 'grey', bold: true, label: 'mur', at: 'e' });
-        g.segment(foot, top, { color: 'orange', bold: true, label: '2 m', at: 'w' });
-        g.segment(foot, corner, { label: '50 cm', at: 's' });
-        g.rightAngle([foot, corner, top]);
-        g.angle([corner, foot, top], { label: '?', radius: 16 });
-      },
-    ),
-    'q-escalator': plane(
-      "Un escalator de 14 m incliné de 30°. C'est l'hypoténuse d'un triangle rectangle dont on cherche le côté vertical.",
-      { height: 170 },
-      (g) => {
-        const corners = [
-          [0, 0],
-          [12.12, 0],
-          [12.12, 7],
-        ];
-        g.polygon(corners, { fill: 'grey', labels: [null, '?', '14 m'] });
-        g.rightAngle(corners);
-        g.angle([corners[1], corners[0], corners[2]], { label: '30°', color: 'orange' });
-      },
-    ),
-    't-hauteur': plane('Un triangle EFG rectangle en E, et sa hauteur [EH].', (g) => {
-      rightTriangle(g, 'FEG', 33, { turn: 147, angle: null });
-      g.point('H', g.projection('E', 'F', 'G'));
-      g.segment('EH');
-      g.rightAngle('EHF');
-    }),
-    't-fleuve': plane(
-      'Un triangle DAB rectangle en A. D est sur une rive, A et B sur la rive opposée. DA = 80 m et l’angle en D mesure 24°.',
-      { height: 220 },
-      (g) => {
-        g.rect([-60, 0], 105, 80, { fill: 'blue', stroke: false });
-        g.points({ D: [0, 0], A: [0, 80], B: [-35.6, 80] });
-        g.segment([-60, 80], [45, 80], { color: 'grey' });
-        ground(g, -60, 45);
-        g.segment('DA', { dashed: true, label: '80 m', at: 'e' });
-        g.segment('DB', { color: 'orange', bold: true });
-        g.rightAngle('DAB');
-        g.angle('ADB', '24°');
-      },
-    ),
-    't-pompiers': plane(
-      "Une échelle de 24 m, inclinée de 68° sur l'horizontale, part d'un camion de 3 m de haut et s'appuie sur un mur.",
-      (g) => {
-        const foot = [0, 3];
-        const top = polar(foot, 24, 68);
-        const corner = [top[0], 3];
-        ground(g, -8, 12);
-        g.rect([-7, 0], 8, 3, { fill: 'red', labels: [null, null, null, '3 m'] });
-        g.segment([top[0], 0], [top[0], 27], { color: 'grey', bold: true });
-        g.segment(foot, corner, { dashed: true });
-        g.segment(foot, top, { color: 'orange', bold: true, label: '24 m', at: 'w' });
-        g.rightAngle([foot, corner, top]);
-        g.angle([corner, foot, top], { label: '68°', radius: 18 });
-      },
-    ),
-    't-isocele': plane(
-      'Un triangle ISO isocèle en I, avec IS = 8 cm et un angle de 50° en S.',
-      { height: 190 },
-      (g) => {
-        g.points({ S: [0, 0], O: [10.28, 0], I: polar([0, 0], 8, 50) });
-        g.polygon('SOI', { fill: 'teal', labels: ['?', null, null] });
-        g.segment('IS', { label: '8 cm', ticks: 2 });
-        g.segment('IO', { ticks: 2 });
-        g.angle('OSI', { label: '50°', color: 'orange' });
-      },
-    ),
-    't-panneau': plane(
-      'Deux panneaux de 1,70 m inclinés de 35°, vus de côté et séparés par un passage de 40 cm.',
-      (g) => {
-        const [x, y] = polar([0, 0], 1.7, 35);
-        ground(g, -0.1, 3.4);
-        for (const start of [0, x + 0.4]) {
-          g.segment([start, 0], [start + x, y], { color: 'blue', bold: true, label: '1,70 m', at: 'nw' });
-          g.segment([start + x, 0], [start + x, y], { dashed: true });
-          g.rightAngle([
-            [start, 0],
-            [start + x, 0],
-            [start + x, y],
-          ]);
-        }
-        g.angle(
-          [
-            [x, 0],
-            [0, 0],
-            [x, y],
-          ],
-          '35°',
-        );
-        g.dimension([x, 0], [x + 0.4, 0], { label: '40 cm', offset: -12 });
-      },
-    ),
-    't-deux-triangles': plane(
-      "ABC est rectangle en B et ACD est rectangle en C. AB = 6 cm, AD = 9 cm et l'angle BAC mesure 27°.",
-      (g) => {
-        const C = polar([0, 0], 6.734, 27);
-        g.points({ A: [0, 0], B: [6, 0], C, D: apex([0, 0], C, 9, 5.971) });
-        g.polygon('ABCD', { fill: 'teal', labels: ['6 cm', null, null, '9 cm'] });
-        g.segment('AC');
-        g.rightAngle('ABC');
-        g.rightAngle('ACD');
-        g.angle('BAC', '27°');
-        g.angle('CAD', { label: '?', color: 'orange', arcs: 2 });
-      },
-    ),
+    'q-lire': threeSides({ a: 12, b: 5, c: 13, turn: 180 }),
+    'trois-cotes': threeSides,
+    'q-dix': adjacentSought({ h: 10, angle: 32 }),
+    adjacents: adjacentSought,
+    'q-cinq': hypotenuseSought({ a: 5, angle: 63 }),
+    hypotenuses: hypotenuseSought,
+    'q-planche': plank({ h: 2, gap: 50 }),
+    planches: plank,
+    'q-escalator': escalator({ h: 14, angle: 30 }),
+    escalators: escalator,
+    't-hauteur': withHeight({ u: 'F', v: 'E', w: 'G', mark: 'EFG', turn: 147 }),
+    hauteurs: withHeight,
+    't-fleuve': river({ width: 80, angle: 24 }),
+    fleuves: river,
+    't-pompiers': fireLadder({ h: 24, angle: 68 }),
+    echelles: fireLadder,
+    't-isocele': isosceles({ h: 8, angle: 50 }),
+    isoceles: isosceles,
+    't-panneau': solarPanels({ h: 1.7, angle: 35, gap: 40 }),
+    panneaux: solarPanels,
+    't-deux-triangles': twoTriangles({ a: 6, angle: 27, h: 9 }),
+    'triangles-accoles': twoTriangles,
   };
 };

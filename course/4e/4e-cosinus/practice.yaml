@@ -46,13 +46,13 @@ questions:
     wrong:
       - choice: $\frac{7}{9}$
         mistake: |
-          Une fraction peut être un cosinus : celle-ci est comprise entre 0 et 1.
+          Tu as écarté une fraction, mais celle-ci est comprise entre 0 et 1.
       - choice: $0,02$
         mistake: |
-          Un cosinus peut être très petit : l'angle est alors proche de $90°$.
+          Tu as écarté ce nombre très petit. C'est le cosinus d'un angle proche de $90°$.
       - choice: $0,999$
         mistake: |
-          Ce nombre reste inférieur à 1. C'est le cosinus d'un angle très fermé.
+          Tu as pris ce nombre pour 1, mais il lui reste inférieur. C'est le cosinus d'un angle très fermé.
     explanation: |
       Le côté adjacent est plus court que l'hypoténuse, donc le cosinus est inférieur à 1. Or $\frac{9}{7}$ dépasse 1.
     check:
@@ -71,7 +71,7 @@ questions:
           Tu as multiplié $90°$ par 0,4. L'angle et son cosinus ne sont pas proportionnels.
       - choice: $40°$
         mistake: |
-          L'angle ne se lit pas dans les chiffres du cosinus : il faut la touche `arccos`.
+          Tu as lu l'angle dans les chiffres du cosinus : il faut la touche `arccos`.
     explanation: |
       On connaît le cosinus et on cherche l'angle : on utilise la touche arc cosinus, en mode degrés. On obtient environ $66°$.
     check:
@@ -85,13 +85,13 @@ questions:
     wrong:
       - choice: $ABC$ est rectangle en $C$
         mistake: |
-          L'hypoténuse serait $[AB]$, et il faudrait renverser la fraction.
+          Tu as pris $[AB]$ pour l'hypoténuse, alors qu'elle est au dénominateur.
       - choice: $ABC$ est isocèle en $A$
         mistake: |
-          Deux côtés égaux ne remplacent pas un angle droit. Le quotient vaudrait d'ailleurs 1.
+          Tu as choisi deux côtés égaux, mais ils ne remplacent pas un angle droit. Le quotient vaudrait d'ailleurs 1.
       - choice: $[AC]$ est le plus grand côté
         mistake: |
-          Le plus grand côté n'est une hypoténuse que si le triangle est rectangle.
+          Tu as pris le plus grand côté pour une hypoténuse. Ce n'est vrai que si le triangle est rectangle.
     explanation: |
       La formule demande un triangle rectangle dont l'hypoténuse, au dénominateur, est $[AC]$. L'angle droit doit donc être en $B$.
   - id: adjacent-dix

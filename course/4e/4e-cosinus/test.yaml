@@ -76,7 +76,7 @@ questions:
           C'est l'angle avec un petit côté : tu as pris 15 m pour le côté adjacent.
       - choice: $45°$
         mistake: |
-          La diagonale ne partage l'angle droit en deux angles égaux que dans un carré.
+          Tu as partagé l'angle droit en deux angles égaux. La diagonale ne le fait que dans un carré.
     explanation: |
       D'après le théorème de Pythagore, la diagonale mesure $\sqrt{28^2 + 15^2} = \sqrt{1009}$ m. Le cosinus de l'angle vaut $\frac{28}{\sqrt{1009}}$, ce qui donne environ $28°$.
     check:

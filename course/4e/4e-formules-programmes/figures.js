@@ -1,6 +1,7 @@
 const FLAG = 'quand le drapeau vert pressé';
 const ASK = 'demander [Un nombre ?] et attendre';
 const PEN_DOWN = "stylo en position d'écriture";
+const spoken = (number) => (number < 0 ? `moins ${-number}` : number);
 
 export default ({ plane, graph, scratch, polar }) => {
   /** A script started by the green flag; its text alternative reads the blocks out. */
@@ -9,6 +10,198 @@ export default ({ plane, graph, scratch, polar }) => {
   /** The corners met by a sprite that leaves the origin rightwards and turns left after each length. */
   const walk = (lengths, turn) =>
     lengths.reduce((path, length, i) => [...path, polar(path[i], length, i * turn)], [[0, 0]]);
+
+  const drone = ({ stops, step }) => {
+    const [first, second, third] = stops.map(([time, height]) => `${height} m à ${time} secondes`);
+    return graph(
+      `Une courbe passe par 0 m à 0 seconde, ${first}, ${second} et ${third}.`,
+      { x: [0, 8], y: [0, 5 * step, step], yTicks: step, equal: false, xTitle: 'Temps (s)', yTitle: 'Hauteur (m)' },
+      (g) => g.spline([[0, 0], ...stops, [8, 3.8 * step]]),
+    );
+  };
+
+  const setAndAdd = ({ blocks }) => {
+    const block =
+      (name, slot = String) =>
+      ([verb, value]) =>
+        verb === 'mettre' ? `mettre ${name} à ${slot(value)}` : `ajouter ${slot(value)} à ${name}`;
+    return script(
+      `M${blocks.map(block('points')).join(', ').slice(1)}.`,
+      ...blocks.map(block('[points v]', (value) => `(${value})`)),
+    );
+  };
+
+  const loop = ({ start, turns, step }) =>
+    script(
+      `Mettre n à ${start}. Répéter ${turns} fois : ajouter ${spoken(step)} à n. Après la boucle, dire n.`,
+      `mettre [n v] à (${start})`,
+      `répéter (${turns}) fois`,
+      `ajouter (${step}) à [n v]`,
+      'fin',
+      'dire (n)',
+    );
+
+  const branch = ({ side, limit, add, times }) =>
+    script(
+      `Demander un nombre, mettre n à réponse. Si n est strictement ${side} à ${limit}, ajouter ${add} à n ; sinon, mettre n à n fois ${times}. Enfin, dire n.`,
+      ASK,
+      'mettre [n v] à (réponse)',
+      `si <(n) ${side === 'inférieur' ? '<' : '>'} (${limit})> alors`,
+      `ajouter (${add}) à [n v]`,
+      'sinon',
+      `mettre [n v] à ((n) * (${times}))`,
+      'fin',
+      'dire (n)',
+    );
+
+  const polygonScript = ({ sides }) =>
+    script(
+      `Baisser le stylo. Répéter ${sides} fois : avancer de 50 pas, tourner à droite d'un nombre de degrés à trouver.`,
+      PEN_DOWN,
+      `répéter (${sides}) fois`,
+      'avancer de (50) pas',
+      'tourner droite de [?] degrés',
+      'fin',
+    );
+
+  const twoKeys = ({ add, times }) =>
+    script(
+      `Mettre score à 0. Quand la touche A est pressée : ajouter ${add} à score. Quand la touche B est pressée : mettre score à score fois ${times}.`,
+      'mettre [score v] à (0)',
+      '',
+      'quand la touche [a v] est pressée',
+      `ajouter (${add}) à [score v]`,
+      '',
+      'quand la touche [b v] est pressée',
+      `mettre [score v] à ((score) * (${times}))`,
+    );
+
+  const twoOperations = ({ add, times, first }) => {
+    const inOrder = (sum, product) => (first === 'somme' ? [sum, product] : [product, sum]);
+    return script(
+      `Demander un nombre, mettre x à réponse, ${inOrder(`ajouter ${spoken(add)} à x`, `mettre x à ${times} fois x`).join(', ')}, dire x.`,
+      ASK,
+      'mettre [x v] à (réponse)',
+      ...inOrder(`ajouter (${add}) à [x v]`, `mettre [x v] à ((${times}) * (x))`),
+      'dire (x)',
+    );
+  };
+
+  const tide = ({ peak, swing, level, half }) =>
+    graph(
+      `La hauteur d'eau monte jusqu'à ${4 + swing} m à ${peak} h, puis descend jusqu'à ${4 - swing} m à ${peak + 6} h. Elle vaut ${level} m à ${peak - half} h et à ${peak + half} h.`,
+      { x: [0, 12], y: [0, 8], xTicks: 2, yTicks: 2, xTitle: 'Heure (h)', yTitle: "Hauteur d'eau (m)" },
+      (g) => g.plot((t) => 4 + swing * Math.sin(((t - (peak - 3)) * Math.PI) / 6), { from: 0, to: 12 }),
+    );
+
+  const spring = ({ rest, step }) =>
+    graph(
+      `Une droite passe par ${rest} cm pour 0 kg, ${rest + step} cm pour 2 kg et ${rest + 2 * step} cm pour 4 kg.`,
+      { x: [0, 5], y: [0, rest + 3 * step, step], yTicks: step, xTitle: 'Masse (kg)', yTitle: 'Longueur (cm)' },
+      (g) => {
+        g.plot((m) => rest + (step / 2) * m, { from: 0 });
+        g.scatter([
+          [0, rest],
+          [2, rest + step],
+          [4, rest + 2 * step],
+        ]);
+      },
+    );
+
+  const runningTotal = ({ k, step }) =>
+    script(
+      `Mettre total à 0, mettre k à ${k}. Répéter 3 fois : ajouter k à total, ajouter ${spoken(step)} à k. Après la boucle, dire total.`,
+      'mettre [total v] à (0)',
+      `mettre [k v] à (${k})`,
+      'répéter (3) fois',
+      'ajouter (k) à [total v]',
+      `ajouter (${step}) à [k v]`,
+      'fin',
+      'dire (total)',
+    );
+
+  const unknownInput = ({ a, b }) =>
+    script(
+      `Demander un nombre, mettre x à réponse fois ${a}, ajouter moins ${b} à x, ajouter réponse à x, dire x.`,
+      ASK,
+      `mettre [x v] à ((réponse) * (${a}))`,
+      `ajouter (-${b}) à [x v]`,
+      'ajouter (réponse) à [x v]',
+      'dire (x)',
+    );
+
+  const piggyBank = ({ start, step, goal }) =>
+    script(
+      `Mettre somme à ${start}, mettre semaines à 0. Répéter jusqu'à ce que somme soit strictement supérieure à ${goal} : ajouter ${step} à somme, ajouter 1 à semaines. Après la boucle, dire semaines.`,
+      `mettre [somme v] à (${start})`,
+      'mettre [semaines v] à (0)',
+      `répéter jusqu'à ce que <(somme) > (${goal})>`,
+      `ajouter (${step}) à [somme v]`,
+      'ajouter (1) à [semaines v]',
+      'fin',
+      'dire (semaines)',
+    );
+
+  const spaceBar = ({ start, limit, drop }) =>
+    script(
+      `Mettre n à ${start}. Second script, quand la touche espace est pressée : si n est strictement supérieur à ${limit}, ajouter moins ${drop} à n ; sinon, mettre n à n fois 2.`,
+      `mettre [n v] à (${start})`,
+      '',
+      'quand la touche [espace v] est pressée',
+      `si <(n) > (${limit})> alors`,
+      `ajouter (-${drop}) à [n v]`,
+      'sinon',
+      'mettre [n v] à ((n) * (2))',
+      'fin',
+    );
+
+  const frieze = ({ sides, side, gap }) => {
+    const period = side + gap;
+    const top = (x) =>
+      sides === 3
+        ? [polar([x, 0], side, 60)]
+        : [
+            [x + side, side],
+            [x, side],
+          ];
+    return plane(
+      `Trois ${{ 3: 'triangles équilatéraux', 4: 'carrés' }[sides]} de ${side} pas de côté, alignés et séparés de ${gap} pas. D est le sommet ${sides === 3 ? 'de gauche' : 'en bas à gauche'} du premier.`,
+      (g) => {
+        for (const x of [0, period, 2 * period]) g.polygon([[x, 0], [x + side, 0], ...top(x)], { fill: 'teal' });
+        g.point('D', [0, 0]);
+        g.dimension([0, 0], [side, 0], { label: `${side} pas`, offset: -12 });
+        g.dimension([period + side, 0], [2 * period, 0], { label: `${gap} pas`, offset: -12 });
+      },
+    );
+  };
+
+  const friezeScript = ({ sides, side }) =>
+    script(
+      `Répéter 3 fois tout ce qui suit. Baisser le stylo. Répéter ${sides} fois : avancer de ${side} pas, tourner à gauche de A degrés. Après cette petite boucle, relever le stylo et avancer de B pas.`,
+      'répéter (3) fois',
+      PEN_DOWN,
+      `répéter (${sides}) fois`,
+      `avancer de (${side}) pas`,
+      'tourner gauche de [A] degrés',
+      'fin',
+      'relever le stylo',
+      'avancer de [B] pas',
+      'fin',
+    );
+
+  const growingSquares = ({ start, turns, step }) =>
+    script(
+      `Baisser le stylo, mettre côté à ${start}. Répéter ${turns} fois tout ce qui suit. Répéter 4 fois : avancer de côté pas, tourner à gauche de 90 degrés. Après cette petite boucle, ajouter ${step} à côté.`,
+      PEN_DOWN,
+      `mettre [côté v] à (${start})`,
+      `répéter (${turns}) fois`,
+      'répéter (4) fois',
+      'avancer de (côté) pas',
+      'tourner gauche de (90) degrés',
+      'fin',
+      `ajouter (${step}) à [côté v]`,
+      'fin',
+    );
 
   return {
     arrosoir: graph(
@@ -185,158 +378,52 @@ export default ({ plane, graph, scratch, polar }) => {
       'fin',
     ),
 
-    drone: graph(
-      'Une courbe passe par 0 m à 0 seconde, 4 m à 2 secondes, 6 m à 4 secondes et 8 m à 7 secondes.',
-      { x: [0, 8], y: [0, 10, 2], yTicks: 2, equal: false, xTitle: 'Temps (s)', yTitle: 'Hauteur (m)' },
-      (g) =>
-        g.spline([
-          [0, 0],
-          [2, 4],
-          [4, 6],
-          [7, 8],
-          [8, 7.6],
-        ]),
-    ),
-    points: script(
-      'Mettre points à 10, mettre points à 4, ajouter 3 à points.',
-      'mettre [points v] à (10)',
-      'mettre [points v] à (4)',
-      'ajouter (3) à [points v]',
-    ),
-    'boucle-simple': script(
-      'Mettre n à 2. Répéter 4 fois : ajouter 5 à n. Après la boucle, dire n.',
-      'mettre [n v] à (2)',
-      'répéter (4) fois',
-      'ajouter (5) à [n v]',
-      'fin',
-      'dire (n)',
-    ),
-    condition: script(
-      'Demander un nombre, mettre n à réponse. Si n est strictement inférieur à 8, ajouter 2 à n ; sinon, mettre n à n fois 3. Enfin, dire n.',
-      ASK,
-      'mettre [n v] à (réponse)',
-      'si <(n) < (8)> alors',
-      'ajouter (2) à [n v]',
-      'sinon',
-      'mettre [n v] à ((n) * (3))',
-      'fin',
-      'dire (n)',
-    ),
-    'script-hexagone': script(
-      "Baisser le stylo. Répéter 6 fois : avancer de 50 pas, tourner à droite d'un nombre de degrés à trouver.",
-      PEN_DOWN,
-      'répéter (6) fois',
-      'avancer de (50) pas',
-      'tourner droite de [?] degrés',
-      'fin',
-    ),
-    touches: script(
-      'Mettre score à 0. Quand la touche A est pressée : ajouter 4 à score. Quand la touche B est pressée : mettre score à score fois 2.',
-      'mettre [score v] à (0)',
-      '',
-      'quand la touche [a v] est pressée',
-      'ajouter (4) à [score v]',
-      '',
-      'quand la touche [b v] est pressée',
-      'mettre [score v] à ((score) * (2))',
-    ),
-    expression: script(
-      'Demander un nombre, mettre x à réponse, ajouter 7 à x, mettre x à 2 fois x, dire x.',
-      ASK,
-      'mettre [x v] à (réponse)',
-      'ajouter (7) à [x v]',
-      'mettre [x v] à ((2) * (x))',
-      'dire (x)',
-    ),
+    drone: drone({
+      stops: [
+        [2, 4],
+        [4, 6],
+        [7, 8],
+      ],
+      step: 2,
+    }),
+    drones: drone,
+    points: setAndAdd({
+      blocks: [
+        ['mettre', 10],
+        ['mettre', 4],
+        ['ajouter', 3],
+      ],
+    }),
+    affectations: setAndAdd,
+    'boucle-simple': loop({ start: 2, turns: 4, step: 5 }),
+    boucles: loop,
+    condition: branch({ side: 'inférieur', limit: 8, add: 2, times: 3 }),
+    conditions: branch,
+    'script-hexagone': polygonScript({ sides: 6 }),
+    polygones: polygonScript,
+    touches: twoKeys({ add: 4, times: 2 }),
+    'deux-touches': twoKeys,
+    expression: twoOperations({ add: 7, times: 2, first: 'somme' }),
+    expressions: twoOperations,
 
-    maree: graph(
-      "La hauteur d'eau monte jusqu'à 7 m à 5 h, puis descend jusqu'à 1 m à 11 h. Elle vaut 4 m à 2 h et à 8 h.",
-      { x: [0, 12], y: [0, 8], xTicks: 2, yTicks: 2, xTitle: 'Heure (h)', yTitle: "Hauteur d'eau (m)" },
-      (g) => g.plot((t) => 4 + 3 * Math.sin(((t - 2) * Math.PI) / 6), { from: 0, to: 12 }),
-    ),
-    ressort: graph(
-      'Une droite passe par 6 cm pour 0 kg, 9 cm pour 2 kg et 12 cm pour 4 kg.',
-      { x: [0, 5], y: [0, 15, 3], yTicks: 3, xTitle: 'Masse (kg)', yTitle: 'Longueur (cm)' },
-      (g) => {
-        g.plot((m) => 6 + 1.5 * m, { from: 0 });
-        g.scatter([
-          [0, 6],
-          [2, 9],
-          [4, 12],
-        ]);
-      },
-    ),
-    'variables-croisees': script(
-      'Mettre total à 0, mettre k à 3. Répéter 3 fois : ajouter k à total, ajouter 2 à k. Après la boucle, dire total.',
-      'mettre [total v] à (0)',
-      'mettre [k v] à (3)',
-      'répéter (3) fois',
-      'ajouter (k) à [total v]',
-      'ajouter (2) à [k v]',
-      'fin',
-      'dire (total)',
-    ),
-    'nombre-saisi': script(
-      'Demander un nombre, mettre x à réponse fois 3, ajouter moins 10 à x, ajouter réponse à x, dire x.',
-      ASK,
-      'mettre [x v] à ((réponse) * (3))',
-      'ajouter (-10) à [x v]',
-      'ajouter (réponse) à [x v]',
-      'dire (x)',
-    ),
-    tirelire: script(
-      "Mettre somme à 20, mettre semaines à 0. Répéter jusqu'à ce que somme soit strictement supérieure à 60 : ajouter 8 à somme, ajouter 1 à semaines. Après la boucle, dire semaines.",
-      'mettre [somme v] à (20)',
-      'mettre [semaines v] à (0)',
-      "répéter jusqu'à ce que <(somme) > (60)>",
-      'ajouter (8) à [somme v]',
-      'ajouter (1) à [semaines v]',
-      'fin',
-      'dire (semaines)',
-    ),
-    appuis: script(
-      'Mettre n à 3. Second script, quand la touche espace est pressée : si n est strictement supérieur à 10, ajouter moins 7 à n ; sinon, mettre n à n fois 2.',
-      'mettre [n v] à (3)',
-      '',
-      'quand la touche [espace v] est pressée',
-      'si <(n) > (10)> alors',
-      'ajouter (-7) à [n v]',
-      'sinon',
-      'mettre [n v] à ((n) * (2))',
-      'fin',
-    ),
-    frise: plane(
-      'Trois triangles équilatéraux de 40 pas de côté, alignés et séparés de 20 pas. D est le sommet de gauche du premier.',
-      (g) => {
-        for (const x of [0, 60, 120]) g.polygon([[x, 0], [x + 40, 0], polar([x, 0], 40, 60)], { fill: 'teal' });
-        g.point('D', [0, 0]);
-        g.dimension([0, 0], [40, 0], { label: '40 pas', offset: -12 });
-        g.dimension([100, 0], [120, 0], { label: '20 pas', offset: -12 });
-      },
-    ),
-    'script-frise': script(
-      'Répéter 3 fois tout ce qui suit. Baisser le stylo. Répéter 3 fois : avancer de 40 pas, tourner à gauche de A degrés. Après cette petite boucle, relever le stylo et avancer de B pas.',
-      'répéter (3) fois',
-      PEN_DOWN,
-      'répéter (3) fois',
-      'avancer de (40) pas',
-      'tourner gauche de [A] degrés',
-      'fin',
-      'relever le stylo',
-      'avancer de [B] pas',
-      'fin',
-    ),
-    'script-carres': script(
-      'Baisser le stylo, mettre côté à 30. Répéter 4 fois tout ce qui suit. Répéter 4 fois : avancer de côté pas, tourner à gauche de 90 degrés. Après cette petite boucle, ajouter 15 à côté.',
-      PEN_DOWN,
-      'mettre [côté v] à (30)',
-      'répéter (4) fois',
-      'répéter (4) fois',
-      'avancer de (côté) pas',
-      'tourner gauche de (90) degrés',
-      'fin',
-      'ajouter (15) à [côté v]',
-      'fin',
-    ),
+    maree: tide({ peak: 5, swing: 3, level: 4, half: 3 }),
+    marees: tide,
+    ressort: spring({ rest: 6, step: 3 }),
+    ressorts: spring,
+    'variables-croisees': runningTotal({ k: 3, step: 2 }),
+    totaux: runningTotal,
+    'nombre-saisi': unknownInput({ a: 3, b: 10 }),
+    saisies: unknownInput,
+    tirelire: piggyBank({ start: 20, step: 8, goal: 60 }),
+    tirelires: piggyBank,
+    appuis: spaceBar({ start: 3, limit: 10, drop: 7 }),
+    'barres-espace': spaceBar,
+    frise: frieze({ sides: 3, side: 40, gap: 20 }),
+    'frise-carres': frieze({ sides: 4, side: 50, gap: 25 }),
+    'frise-espacee': frieze({ sides: 3, side: 45, gap: 35 }),
+    'script-frise': friezeScript({ sides: 3, side: 40 }),
+    'scripts-frise': friezeScript,
+    'script-carres': growingSquares({ start: 30, turns: 4, step: 15 }),
+    'scripts-carres': growingSquares,
   };
 };

@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $7d$
         mistake: |
-          Les 5 € ne sont payés qu'une fois, pas à chaque kilomètre.
+          Tu as compté les 5 € à chaque kilomètre. Ils ne sont payés qu'une fois.
       - choice: $2 + 5d$
         mistake: |
           Tu as échangé la somme fixe et le prix du kilomètre.
       - choice: $7 + d$
         mistake: |
-          Chaque kilomètre coûte 2 € : il faut multiplier $d$ par 2.
+          Tu as tout additionné. Chaque kilomètre coûte 2 € : il faut multiplier $d$ par 2.
     explanation: |
       Les kilomètres coûtent $2d$ euros. On ajoute une seule fois les 5 € du départ, ce qui donne $5 + 2d$.
     check: d \times 2 + 5
@@ -49,7 +49,7 @@ questions:
           Tu as tout additionné. « Mettre à 4 » efface l'ancienne valeur.
       - choice: $3$
         mistake: |
-          « Ajouter 3 » ne remplace pas la valeur : ce bloc l'augmente de 3.
+          Tu as gardé le dernier nombre. « Ajouter 3 » ne remplace pas la valeur : ce bloc l'augmente de 3.
       - choice: $13$
         mistake: |
           Tu as sauté le bloc qui remplace 10 par 4.
@@ -71,7 +71,7 @@ questions:
           Tu as ajouté 1 avant de multiplier par 3.
       - choice: $(0 ; 0)$
         mistake: |
-          Ce n'est pas une proportionnalité : pour $x = 0$, on trouve $y = 1$.
+          Tu as pris l'origine, comme pour une proportionnalité. Or, pour $x = 0$, on trouve $y = 1$.
     explanation: |
       Pour $x = 2$, on calcule $3 \times 2 + 1 = 7$. Le point d'abscisse 2 et d'ordonnée 7 appartient au graphique.
     check:
@@ -84,10 +84,10 @@ questions:
     wrong:
       - choice: $y = x + 1,5$
         mistake: |
-          Ajouter toujours le même nombre n'est pas une proportionnalité : il faut multiplier.
+          Tu as confondu ajouter toujours le même nombre et multiplier toujours par le même nombre.
       - choice: $y = x^2$
         mistake: |
-          Ici, $x$ est multiplié par lui-même, et non par un nombre fixe.
+          Tu as vu une multiplication, mais $x$ est multiplié par lui-même, et non par un nombre fixe.
       - choice: $y = 4x + 1$
         mistake: |
           Le graphique est une droite, mais le terme 1 l'empêche de passer par l'origine.
@@ -123,13 +123,13 @@ questions:
     wrong:
       - choice: $10$
         mistake: |
-          8 n'est pas strictement inférieur à 8 : la condition est fausse.
+          Tu as exécuté la partie « alors ». Or 8 n'est pas strictement inférieur à 8 : la condition est fausse.
       - choice: $30$
         mistake: |
           Tu as exécuté les deux parties. Une seule s'exécute.
       - choice: $8$
         mistake: |
-          Quand la condition est fausse, on exécute la partie « sinon ».
+          Tu n'as rien exécuté. Quand la condition est fausse, on exécute la partie « sinon ».
     explanation: |
       Le nombre 8 n'est pas strictement inférieur à 8. On exécute donc la partie « sinon » : $8 \times 3 = 24$.
     check:
@@ -149,7 +149,7 @@ questions:
           Tu as partagé 180°. Le lutin fait un tour complet, soit 360°.
       - choice: $90$
         mistake: |
-          Avec des quarts de tour, le lutin trace un carré.
+          Tu as repris le quart de tour, qui fait tracer un carré.
     explanation: |
       Le lutin fait un tour complet en six virages identiques. On calcule $360 \div 6 = 60$. Chaque virage mesure donc 60°.
     check: \frac{360}{6}
@@ -162,10 +162,10 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          Le script de la touche A s'exécute à chaque appui, donc trois fois.
+          Tu n'as compté qu'un appui sur A. Son script s'exécute à chaque appui, donc trois fois.
       - choice: $14$
         mistake: |
-          La touche B multiplie le score par 2 : elle ne lui ajoute pas 2.
+          Tu as ajouté 2, alors que la touche B multiplie le score par 2.
       - choice: $12$
         mistake: |
           Tu as oublié l'appui sur la touche B.
@@ -181,13 +181,13 @@ questions:
     wrong:
       - choice: $2n + 7$
         mistake: |
-          La multiplication vient après l'addition : elle porte sur toute la somme.
+          Tu n'as multiplié que $n$. La multiplication vient après l'addition : elle porte sur toute la somme.
       - choice: $2n$
         mistake: |
-          Au moment de la multiplication, la variable vaut déjà $n + 7$.
+          Tu as doublé le nombre saisi, alors que la variable vaut déjà $n + 7$.
       - choice: $n + 9$
         mistake: |
-          L'étoile désigne une multiplication par 2, pas une addition.
+          Tu as lu l'étoile comme une addition. Elle désigne une multiplication par 2.
     explanation: |
       Au départ, la variable vaut $n$. Elle devient $n + 7$. Toute cette somme est ensuite multipliée par 2 : il faut donc des parenthèses.
     check: (n + 7) + (n + 7)

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $45 - 6d$
         mistake: |
-          La voiture consomme 6 L pour 100 km, et non pour 1 km.
+          Tu as retiré 6 L à chaque kilomètre. C'est la consommation pour 100 km.
       - choice: $0,06d$
         mistake: |
           C'est le volume consommé. Il faut le retirer des 45 L.
       - choice: $45 + 0,06d$
         mistake: |
-          En roulant, le réservoir se vide : il faut soustraire.
+          Tu as ajouté le volume consommé, alors que le réservoir se vide.
     explanation: |
       Pour 1 km, la voiture consomme $6 \div 100 = 0,06$ L. Pour $d$ km, elle consomme $0,06d$ litres. Il en reste $45 - 0,06d$.
     check: 45 - \frac{6}{100} \times d
@@ -49,13 +49,13 @@ questions:
     wrong:
       - choice: 24 cm
         mistake: |
-          Tu as doublé la longueur lue pour 4 kg. La droite ne passe pas par l'origine : il n'y a pas proportionnalité.
+          Tu as doublé la longueur lue pour 4 kg, ou tu lui as ajouté tout l'allongement. Pars de la longueur à vide, 6 cm.
       - choice: 12 cm
         mistake: |
           C'est l'allongement du ressort. Il faut y ajouter sa longueur à vide.
       - choice: 30 cm
         mistake: |
-          Le ressort s'allonge de 3 cm pour 2 kg, et non pour 1 kg.
+          Tu as compté 3 cm par kilogramme. C'est l'allongement pour 2 kg.
     explanation: |
       À vide, le ressort mesure 6 cm. Pour 4 kg, il mesure 12 cm : il s'allonge de 1,5 cm par kilogramme.
       Pour une masse de $m$ kg, sa longueur est $6 + 1,5m$. Pour 8 kg : $6 + 1,5 \times 8 = 18$ cm.
@@ -118,7 +118,7 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          Après 5 tours, la somme vaut 60. Elle n'est pas strictement supérieure à 60 : la boucle continue.
+          Tu as arrêté la boucle à 60. Cette somme n'est pas strictement supérieure à 60 : la boucle continue.
       - choice: $68$
         mistake: |
           C'est la valeur finale de « somme ». Le lutin dit celle de « semaines ».
@@ -172,10 +172,10 @@ questions:
           Tu fais tourner le lutin de l'angle intérieur : il tracerait une étoile.
       - choice: 4 fois, de 45°
         mistake: |
-          Quatre virages de 45° ne font qu'un demi-tour : la figure reste ouverte.
+          Tu as partagé 180°. Quatre virages de 45° ne font qu'un demi-tour : la figure reste ouverte.
       - choice: 6 fois, de 60°
         mistake: |
-          On obtient un hexagone régulier, dont les angles mesurent 120°.
+          Tu as repris le script de l'hexagone régulier, dont les angles mesurent 120°.
     explanation: |
       À chaque sommet, le lutin tourne de $180 - 135 = 45$ degrés. Pour faire un tour complet, il faut $360 \div 45 = 8$ répétitions.
     check:
@@ -194,10 +194,10 @@ questions:
           60° est l'angle intérieur du triangle. Le lutin doit tourner de 120°.
       - choice: A vaut 120 et B vaut 20
         mistake: |
-          Après un triangle, le lutin est revenu à son sommet de départ : il doit aussi parcourir la base.
+          Tu n'as compté que l'écart. Après un triangle, le lutin est revenu à son sommet de départ : il doit aussi parcourir la base.
       - choice: A vaut 120 et B vaut 40
         mistake: |
-          Les triangles se toucheraient : il faut ajouter l'écart de 20 pas.
+          Tu n'as compté que la base, et les triangles se toucheraient : il faut ajouter l'écart de 20 pas.
     explanation: |
       Pour un triangle équilatéral, le lutin tourne de $360 \div 3 = 120$ degrés.
       Il se retrouve au sommet de gauche, tourné vers la droite. Il doit avancer de $40 + 20 = 60$ pas pour atteindre le triangle suivant.

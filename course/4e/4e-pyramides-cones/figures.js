@@ -1,4 +1,4 @@
-export default ({ plane, space, panels, apex, polar, regular }) => {
+export default ({ plane, space, panels, apex, polar, regular, tex }) => {
   const rectangle = (width, depth) => [
     [0, 0],
     [width, 0],
@@ -37,6 +37,137 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
     g.sector([0, 0], slant, -half, half, { fill: 'amber' });
     g.circle([slant + radius, 0], radius, { fill: 'teal' });
   };
+
+  /** Would-be nets, each with the words of its text alternative. */
+  const NETS = {
+    square: ['un carré bordé de quatre triangles assez longs', (g) => pyramidNet(g, rectangle(2, 2), 2.3)],
+    flat: ['un carré bordé de quatre triangles très aplatis', (g) => pyramidNet(g, rectangle(2, 2), 1.1)],
+    pentagon: ['un pentagone bordé de cinq triangles assez longs', (g) => pyramidNet(g, regular([0, 0], 1.4, 5), 2.3)],
+    openPentagon: [
+      'un pentagone et quatre triangles',
+      (g) => pyramidNet(g, regular([0, 0], 1.4, 5), 2.3, { count: 4 }),
+    ],
+    openTriangle: [
+      'un triangle bordé de deux triangles',
+      (g) => pyramidNet(g, regular([0, 0], 1.4, 3), 3, { count: 2 }),
+    ],
+    openHexagon: ['un hexagone et cinq triangles', (g) => pyramidNet(g, regular([0, 0], 1.4, 6), 2.3, { count: 5 })],
+    cone: ['un disque et un secteur', (g) => coneNet(g, 1, 4)],
+  };
+
+  const fourNets = ({ nets }) =>
+    panels(
+      nets.map((net, i) => `Figure ${i + 1} : ${NETS[net][0]}.`).join(' '),
+      Object.fromEntries(nets.map((net, i) => [`Figure ${i + 1}`, plane(NETS[net][1])])),
+      { columns: 2 },
+    );
+
+  const namedCone = ({ top, centre, left, right, flip }) => {
+    const [tip, base] = flip ? [0, 4.5] : [4.5, 0];
+    return space(
+      `Un cône de sommet ${top}. Sa base a pour centre ${centre}, milieu de [${left + right}]. ${left} et ${right} sont sur le cercle de base.`,
+      { height: 210 },
+      (g) => {
+        g.cone(3, 4.5, { center: [0, 0, 0], fill: 'teal', flip: Boolean(flip) });
+        g.points({ [top]: [0, 0, tip], [centre]: [0, 0, base], [left]: [-3, 0, base], [right]: [3, 0, base] });
+        g.segment(top + centre, { dashed: true });
+        g.segment(left + right, { dashed: !flip });
+        g.rightAngle(top + centre + right);
+      },
+    );
+  };
+
+  const markedCuboid = ({ a, b, c, top, under }) =>
+    space(
+      `Un pavé ABCDEFGH. B est sur l'axe x, D sur l'axe y et E sur l'axe z. ${top} est au-dessus de ${under}, et G au-dessus de C.`,
+      (g) => cuboidWithAxes(g, a, b, c),
+    );
+
+  const edgeAndHeight = ({ a, b, edge, h }) =>
+    space(
+      `Une pyramide SABCD à base rectangulaire de centre O, avec AB = ${a} cm, BC = ${b} cm et SA = ${edge} cm. [SO] est perpendiculaire à la base.`,
+      { height: 340 },
+      (g) => {
+        uprightPyramid(g, a, b, h);
+        g.segment('AB', `${a} cm`);
+        g.segment('BC', `${b} cm`);
+        g.segment('SA', `${edge} cm`);
+      },
+    );
+
+  const room = ({ a, b, c, face, caption }) =>
+    space(`Un pavé ABCDEFGH. B est sur l'axe x, D sur l'axe y et E sur l'axe z. ${caption} est colorié.`, (g) => {
+      cuboidWithAxes(g, a, b, c, false);
+      g.polygon(face, { fill: 'teal', stroke: !face.includes('D') });
+    });
+
+  const marquee = ({ c, wall, total }) =>
+    space(
+      `Un pavé de ${c} m sur ${c} m et de ${tex(wall)} m de haut, surmonté d’une pyramide. La hauteur totale est de ${tex(total)} m.`,
+      (g) => {
+        // At the usual receding angle, three edges of the roof would be drawn on one line.
+        const recede = ([x, y], z) => [x + 0.18 * y, 0.6 * y, z];
+        const [centre, tip] = [0, total].map((z) => recede([c / 2, c / 2], z));
+        const [floor, eaves] = [0, wall].map((z) => rectangle(c, c).map((corner) => recede(corner, z)));
+        g.polygon([floor[0], floor[1], eaves[1], eaves[0]], { fill: 'blue' });
+        g.polygon([floor[1], floor[2], eaves[2], eaves[1]], { fill: 'blue' });
+        g.pyramid(eaves, tip, { fill: 'amber' });
+        for (const corner of [floor[0], floor[2], eaves[3]]) g.segment(floor[3], corner, { dashed: true, thin: true });
+        g.segment(floor[0], floor[1], { label: `${c} m`, at: 's' });
+        g.segment(floor[1], floor[2], { label: `${c} m`, at: 'se' });
+        g.segment(floor[0], eaves[0], { label: `${tex(wall)} m`, at: 'w' });
+        g.segment(tip, centre, { dashed: true, color: 'red' });
+        g.point(centre, { mark: 'dot', color: 'red' });
+        g.text(recede([c / 2, c / 2], wall - 0.25 * c), `${tex(total)} m`, { color: 'red', at: 'e' });
+      },
+    );
+
+  const teepee = ({ r, h, pole }) =>
+    space(
+      `Un cône de ${tex(2 * r)} m de diamètre. Une perche de ${tex(pole)} m va du bord de la base au sommet.`,
+      { height: 220 },
+      (g) => {
+        g.cone(r, h, { center: [0, 0, 0], fill: 'amber' });
+        g.segment([0, 0, h], [r, 0, 0], { label: `${tex(pole)} m`, color: 'orange', bold: true });
+        g.segment([-r, 0, 0], [r, 0, 0], { label: `${tex(2 * r)} m`, dashed: true, at: 's' });
+        g.point([0, 0, 0], { mark: 'dot' });
+      },
+    );
+
+  const foldedSquare = ({ c }) =>
+    plane(
+      `Un carré ABCD de ${c} cm de côté. I et J sont les milieux de [AB] et [BC]. Les plis sont les côtés du triangle DIJ.`,
+      { height: 220 },
+      (g) => {
+        g.points({ A: [0, 0], B: [12, 0], C: [12, 12], D: [0, 12], I: [6, 0], J: [12, 6] });
+        g.polygon('IBJ', { fill: 'teal', stroke: false });
+        g.polygon('ABCD', { labels: [null, null, null, `${c} cm`] });
+        g.polygon('DIJ', { dashed: true });
+        g.path('AIBJC', { ticks: 1 });
+        g.rightAngle('IBJ');
+      },
+    );
+
+  const sector = ({ slant, angle }) => {
+    const bounds = [90 - angle / 2, 90 + angle / 2];
+    return plane(`Un secteur de disque de rayon ${slant} cm et d'angle ${angle}°.`, (g) => {
+      const [start, end] = bounds.map((degrees) => polar([0, 0], slant, degrees));
+      g.sector([0, 0], slant, ...bounds, { fill: 'amber' });
+      g.segment([0, 0], start, { label: `${slant} cm`, at: 'se' });
+      g.angle([start, [0, 0], end], `${angle}°`);
+    });
+  };
+
+  const paperweight = ({ a, b, h, edge }) =>
+    space(
+      `Une pyramide SABCD de hauteur [SO], avec AB = ${tex(a)} cm, BC = ${tex(b)} cm et SA = ${tex(edge)} cm.`,
+      (g) => {
+        uprightPyramid(g, a, b, h);
+        g.segment('AB', `${tex(a)} cm`);
+        g.segment('BC', `${tex(b)} cm`);
+        g.segment('SA', `${tex(edge)} cm`);
+      },
+    );
 
   return {
     pyramide: space(
@@ -185,17 +316,8 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
         g.section('IJK', { color: 'orange', fill: 'orange' });
       },
     ),
-    'q-cone': space(
-      'Un cône de sommet T. Sa base a pour centre I, milieu de [MN]. M et N sont sur le cercle de base.',
-      { height: 210 },
-      (g) => {
-        g.cone(3, 4.5, { center: [0, 0, 0], fill: 'teal' });
-        g.points({ T: [0, 0, 4.5], I: [0, 0, 0], M: [-3, 0, 0], N: [3, 0, 0] });
-        g.segment('TI', { dashed: true });
-        g.segment('MN', { dashed: true });
-        g.rightAngle('TIN');
-      },
-    ),
+    'q-cone': namedCone({ top: 'T', centre: 'I', left: 'M', right: 'N' }),
+    cones: namedCone,
     'q-patrons': panels(
       'Figure 1 : trois rectangles et deux triangles. Figure 2 : un carré et trois triangles. Figure 3 : un triangle bordé de trois triangles. Figure 4 : un disque et un secteur.',
       {
@@ -224,82 +346,22 @@ export default ({ plane, space, panels, apex, polar, regular }) => {
       },
       { columns: 2 },
     ),
-    'q-pave': space(
-      "Un pavé ABCDEFGH. B est sur l'axe x, D sur l'axe y et E sur l'axe z. F est au-dessus de B, et G au-dessus de C.",
-      (g) => cuboidWithAxes(g, 6, 3, 4),
-    ),
-    'q-arete': space(
-      'Une pyramide SABCD à base rectangulaire de centre O, avec AB = 8 cm, BC = 6 cm et SA = 13 cm. [SO] est perpendiculaire à la base.',
-      { height: 340 },
-      (g) => {
-        uprightPyramid(g, 8, 6, 12);
-        g.segment('AB', '8 cm');
-        g.segment('BC', '6 cm');
-        g.segment('SA', '13 cm');
-      },
-    ),
-    't-salle': space(
-      "Un pavé ABCDEFGH. B est sur l'axe x, D sur l'axe y et E sur l'axe z. Le mur BCGF, à droite, est colorié.",
-      (g) => {
-        cuboidWithAxes(g, 8, 6, 3, false);
-        g.polygon('BCGF', { fill: 'teal' });
-      },
-    ),
-    't-tente': space(
-      'Un pavé de 4 m sur 4 m et de 2 m de haut, surmonté d’une pyramide. La hauteur totale est de 3,5 m.',
-      (g) => {
-        // At the usual receding angle, three edges of the roof would be drawn on one line.
-        const recede = ([x, y], z) => [x + 0.18 * y, 0.6 * y, z];
-        const [centre, tip] = [0, 3.5].map((z) => recede([2, 2], z));
-        const [floor, eaves] = [0, 2].map((z) => rectangle(4, 4).map((corner) => recede(corner, z)));
-        g.polygon([floor[0], floor[1], eaves[1], eaves[0]], { fill: 'blue' });
-        g.polygon([floor[1], floor[2], eaves[2], eaves[1]], { fill: 'blue' });
-        g.pyramid(eaves, tip, { fill: 'amber' });
-        for (const corner of [floor[0], floor[2], eaves[3]]) g.segment(floor[3], corner, { dashed: true, thin: true });
-        g.segment(floor[0], floor[1], { label: '4 m', at: 's' });
-        g.segment(floor[1], floor[2], { label: '4 m', at: 'se' });
-        g.segment(floor[0], eaves[0], { label: '2 m', at: 'w' });
-        g.segment(tip, centre, { dashed: true, color: 'red' });
-        g.point(centre, { mark: 'dot', color: 'red' });
-        g.text(recede([2, 2], 1), '3,5 m', { color: 'red', at: 'e' });
-      },
-    ),
-    't-tipi': space(
-      'Un cône de 4,2 m de diamètre. Une perche de 3,5 m va du bord de la base au sommet.',
-      { height: 220 },
-      (g) => {
-        g.cone(2.1, 2.8, { center: [0, 0, 0], fill: 'amber' });
-        g.segment([0, 0, 2.8], [2.1, 0, 0], { label: '3,5 m', color: 'orange', bold: true });
-        g.segment([-2.1, 0, 0], [2.1, 0, 0], { label: '4,2 m', dashed: true, at: 's' });
-        g.point([0, 0, 0], { mark: 'dot' });
-      },
-    ),
-    't-carre-plie': plane(
-      'Un carré ABCD de 12 cm de côté. I et J sont les milieux de [AB] et [BC]. Les plis sont les côtés du triangle DIJ.',
-      { height: 220 },
-      (g) => {
-        g.points({ A: [0, 0], B: [12, 0], C: [12, 12], D: [0, 12], I: [6, 0], J: [12, 6] });
-        g.polygon('IBJ', { fill: 'teal', stroke: false });
-        g.polygon('ABCD', { labels: [null, null, null, '12 cm'] });
-        g.polygon('DIJ', { dashed: true });
-        g.path('AIBJC', { ticks: 1 });
-        g.rightAngle('IBJ');
-      },
-    ),
-    't-secteur': plane("Un secteur de disque de rayon 18 cm et d'angle 140°.", (g) => {
-      const [start, end] = [20, 160].map((degrees) => polar([0, 0], 18, degrees));
-      g.sector([0, 0], 18, 20, 160, { fill: 'amber' });
-      g.segment([0, 0], start, { label: '18 cm', at: 'se' });
-      g.angle([start, [0, 0], end], '140°');
-    }),
-    't-presse-papiers': space(
-      'Une pyramide SABCD de hauteur [SO], avec AB = 9,6 cm, BC = 7,2 cm et SA = 10 cm.',
-      (g) => {
-        uprightPyramid(g, 9.6, 7.2, 8);
-        g.segment('AB', '9,6 cm');
-        g.segment('BC', '7,2 cm');
-        g.segment('SA', '10 cm');
-      },
-    ),
+    patrons: fourNets,
+    'q-pave': markedCuboid({ a: 6, b: 3, c: 4, top: 'F', under: 'B' }),
+    paves: markedCuboid,
+    'q-arete': edgeAndHeight({ a: 8, b: 6, edge: 13, h: 12 }),
+    aretes: edgeAndHeight,
+    't-salle': room({ a: 8, b: 6, c: 3, face: 'BCGF', caption: 'Le mur BCGF, à droite,' }),
+    salles: room,
+    't-tente': marquee({ c: 4, wall: 2, total: 3.5 }),
+    tentes: marquee,
+    't-tipi': teepee({ r: 2.1, h: 2.8, pole: 3.5 }),
+    tipis: teepee,
+    't-carre-plie': foldedSquare({ c: 12 }),
+    'carres-plies': foldedSquare,
+    't-secteur': sector({ slant: 18, angle: 140 }),
+    secteurs: sector,
+    't-presse-papiers': paperweight({ a: 9.6, b: 7.2, h: 8, edge: 10 }),
+    'presse-papiers': paperweight,
   };
 };

@@ -46,13 +46,13 @@ questions:
     wrong:
       - choice: La figure 1
         mistake: |
-          Trois rectangles et deux triangles se replient en un prisme droit.
+          Tu as choisi le patron d'un prisme droit : ses faces latérales sont des rectangles.
       - choice: La figure 2
         mistake: |
-          La base a quatre côtés, mais il n'y a que trois triangles : une face manque.
+          Tu as reconnu une base carrée, mais il n'y a que trois triangles : une face manque.
       - choice: La figure 4
         mistake: |
-          Un disque et un secteur de disque donnent un cône.
+          Tu as confondu pyramide et cône : ici, la base est un disque.
     explanation: |
       La figure 3 a une base triangulaire, avec un triangle sur chacun de ses côtés. Elle se replie en un tétraèdre, qui est une pyramide.
     unchecked: read on the figure
@@ -174,7 +174,7 @@ questions:
     wrong:
       - choice: 6 cm
         mistake: |
-          Ce serait la hauteur d'un prisme. Pour le même volume, une pyramide doit être trois fois plus haute.
+          Tu as calculé la hauteur d'un prisme. Pour le même volume, une pyramide doit être trois fois plus haute.
       - choice: 2 cm
         mistake: |
           Tu as divisé par 3, alors qu'il faut multiplier pour remonter à la hauteur.

@@ -136,7 +136,7 @@ questions:
           Tu as divisé la longueur de l'arc par $\pi$ : cela donne le diamètre de la base.
       - choice: 18 cm
         mistake: |
-          Le rayon du secteur devient la génératrice du cône, pas le rayon de sa base.
+          Tu as gardé le rayon du secteur. Il devient la génératrice du cône, pas le rayon de sa base.
       - choice: 11 cm
         mistake: |
           Tu as utilisé l'angle de $220°$, celui de la partie manquante du disque.

@@ -1,4 +1,4 @@
-export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
+export default ({ plane, panels, numberLine, rotate, apex, triangle, tex }) => {
   /** A right triangle: the middle name is the right angle, turned by `turn` degrees. */
   const rightTriangle = (g, names, first, second, { turn = 0, labels, fill = 'teal' } = {}) => {
     g.points(
@@ -32,6 +32,116 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
   };
 
   const ground = (g, from, to) => g.segment([from, 0], [to, 0], { color: 'grey', bold: true });
+
+  const withHeight = ({ top, left, right, end, turn }) =>
+    plane(
+      `Un triangle ${top + left + right}. Le point H de [${left + right}] est le pied de la hauteur issue de ${top}.`,
+      (g) => {
+        g.points(
+          `${top + left + right}H`,
+          rotate(
+            [
+              [2, 3],
+              [0, 0],
+              [6.5, 0],
+              [2, 0],
+            ],
+            [0, 0],
+            turn,
+          ),
+        );
+        g.polygon(`${top}H${end}`, { fill: 'teal' });
+        g.polygon(top + left + right);
+        g.rightAngle(`${top}H${end}`);
+      },
+    );
+
+  const twoLegs = ({ a, b }) =>
+    plane(`Un triangle ABC rectangle en B, avec AB = ${a} cm et BC = ${b} cm.`, { height: 180 }, (g) => {
+      rightTriangle(g, 'CBA', b, a, { turn: 90, labels: [`${b} cm`, `${a} cm`, '?'], fill: 'blue' });
+    });
+
+  const slide = ({ h, cm, b }) =>
+    plane(
+      `Un toboggan de ${tex(h)} m forme un triangle rectangle avec le sol et son échelle verticale de ${cm} cm.`,
+      { height: 180 },
+      (g) => {
+        ground(g, -0.3, b + 0.4);
+        g.polygon(
+          [
+            [0, 0],
+            [b, 0],
+            [0, cm / 100],
+          ],
+          { labels: ['?', `${tex(h)} m`, `${cm} cm`] },
+        );
+        g.segment([b, 0], [0, cm / 100], { color: 'orange', bold: true });
+        g.rightAngle([
+          [b, 0],
+          [0, 0],
+          [0, cm / 100],
+        ]);
+      },
+    );
+
+  const squareAreas = ({ large, small }) =>
+    plane(
+      `Trois carrés construits sur les côtés d'un triangle rectangle. Le plus grand a une aire de ${large} cm², le plus petit de ${small} cm².`,
+      (g) => {
+        threeSquares(g, Math.sqrt(large - small), Math.sqrt(small), ['?', `${small} cm²`, `${large} cm²`]);
+      },
+    );
+
+  const hut = ({ side, base }) =>
+    plane(
+      `Un triangle SAB isocèle en S, avec SA = ${tex(side)} m et AB = ${tex(base)} m. H est le milieu de [AB].`,
+      (g) => {
+        g.points('ABS', triangle(base, side, side));
+        g.point('H', [base / 2, 0], { at: 'nw' });
+        g.polygon('ABS', { fill: 'amber' });
+        g.segment('SA', { label: `${tex(side)} m`, ticks: 2 });
+        g.segment('SB', { ticks: 2 });
+        g.segment('SH', { dashed: true });
+        g.rightAngle('SHB');
+        g.dimension('AB', `${tex(base)} m`);
+      },
+    );
+
+  const brokenTree = ({ a, b }) =>
+    plane(`Un tronc vertical de ${tex(a)} m. La partie cassée rejoint le sol à ${tex(b)} m du pied.`, (g) => {
+      ground(g, -0.8, b + 0.8);
+      g.segment([0, 0], [0, a], { color: 'orange', bold: true, label: `${tex(a)} m`, at: 'w' });
+      g.segment([0, a], [b, 0], { color: 'green', bold: true, label: 'partie cassée', at: 'ne' });
+      g.segment([0, 0], [b, 0], { label: `${tex(b)} m`, at: 's' });
+      g.rightAngle([
+        [b, 0],
+        [0, 0],
+        [0, a],
+      ]);
+    });
+
+  const twoSteps = ({ a, b, h }) =>
+    plane(`ABC est rectangle en B et ACD est rectangle en C. AB = ${a} cm, BC = ${b} cm et AD = ${h} cm.`, (g) => {
+      g.points({ A: [0, 0], B: [a, 0], C: [a, b], D: apex([0, 0], [a, b], h, Math.sqrt(h ** 2 - a ** 2 - b ** 2)) });
+      g.polygon('ABCD', { fill: 'teal', labels: [`${a} cm`, `${b} cm`, '?', `${h} cm`] });
+      g.segment('AC');
+      g.rightAngle('ABC');
+      g.rightAngle('ACD');
+    });
+
+  const inRectangle = ({ a, b, e }) =>
+    plane(
+      `Un rectangle ABCD de ${a} cm sur ${b} cm. E est sur [DC], à ${e} cm de D. Le triangle AEB est tracé.`,
+      (g) => {
+        g.points({ A: [0, 0], B: [a, 0], C: [a, b], D: [0, b] });
+        g.point('E', [e, b], { at: 'ne' });
+        g.polygon('AEB', { fill: 'blue' });
+        g.polygon('ABCD', { labels: [`${a} cm`, null, null, `${b} cm`] });
+        g.segment('DE', { label: `${e} cm`, at: 'n' });
+        g.rightAngle('ADC');
+        g.rightAngle('DCB');
+      },
+    );
 
   return {
     'droite-racines': numberLine(
@@ -145,84 +255,21 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle }) => {
         g.polygon('MNP', { color: 'blue' });
       },
     ),
-    'quelle-hypotenuse': plane('Un triangle DEF. Le point H de [EF] est le pied de la hauteur issue de D.', (g) => {
-      g.points({ D: [2, 3], E: [0, 0], F: [6.5, 0], H: [2, 0] });
-      g.polygon('DHF', { fill: 'teal' });
-      g.polygon('DEF');
-      g.rightAngle('DHF');
-    }),
-    'douze-neuf': plane('Un triangle ABC rectangle en B, avec AB = 12 cm et BC = 9 cm.', { height: 180 }, (g) => {
-      rightTriangle(g, 'CBA', 9, 12, { turn: 90, labels: ['9 cm', '12 cm', '?'], fill: 'blue' });
-    }),
-    toboggan: plane(
-      'Un toboggan de 3 m forme un triangle rectangle avec le sol et son échelle verticale de 180 cm.',
-      { height: 180 },
-      (g) => {
-        ground(g, -0.3, 2.8);
-        g.polygon(
-          [
-            [0, 0],
-            [2.4, 0],
-            [0, 1.8],
-          ],
-          { labels: ['?', '3 m', '180 cm'] },
-        );
-        g.segment([2.4, 0], [0, 1.8], { color: 'orange', bold: true });
-        g.rightAngle([
-          [2.4, 0],
-          [0, 0],
-          [0, 1.8],
-        ]);
-      },
-    ),
-    'aires-carres': plane(
-      "Trois carrés construits sur les côtés d'un triangle rectangle. Le plus grand a une aire de 170 cm², le plus petit de 49 cm².",
-      (g) => {
-        threeSquares(g, 11, 7, ['?', '49 cm²', '170 cm²']);
-      },
-    ),
-    cabane: plane('Un triangle SAB isocèle en S, avec SA = 3,7 m et AB = 2,4 m. H est le milieu de [AB].', (g) => {
-      g.points('ABS', triangle(2.4, 3.7, 3.7));
-      g.point('H', [1.2, 0], { at: 'nw' });
-      g.polygon('ABS', { fill: 'amber' });
-      g.segment('SA', { label: '3,7 m', ticks: 2 });
-      g.segment('SB', { ticks: 2 });
-      g.segment('SH', { dashed: true });
-      g.rightAngle('SHB');
-      g.dimension('AB', '2,4 m');
-    }),
-    arbre: plane('Un tronc vertical de 2,8 m. La partie cassée rejoint le sol à 9,6 m du pied.', (g) => {
-      ground(g, -0.8, 10.4);
-      g.segment([0, 0], [0, 2.8], { color: 'orange', bold: true, label: '2,8 m', at: 'w' });
-      g.segment([0, 2.8], [9.6, 0], { color: 'green', bold: true, label: 'partie cassée', at: 'ne' });
-      g.segment([0, 0], [9.6, 0], { label: '9,6 m', at: 's' });
-      g.rightAngle([
-        [9.6, 0],
-        [0, 0],
-        [0, 2.8],
-      ]);
-    }),
-    'deux-etapes': plane(
-      'ABC est rectangle en B et ACD est rectangle en C. AB = 6 cm, BC = 3 cm et AD = 9 cm.',
-      (g) => {
-        g.points({ A: [0, 0], B: [6, 0], C: [6, 3], D: apex([0, 0], [6, 3], 9, 6) });
-        g.polygon('ABCD', { fill: 'teal', labels: ['6 cm', '3 cm', '?', '9 cm'] });
-        g.segment('AC');
-        g.rightAngle('ABC');
-        g.rightAngle('ACD');
-      },
-    ),
-    'dans-rectangle': plane(
-      'Un rectangle ABCD de 10 cm sur 4 cm. E est sur [DC], à 2 cm de D. Le triangle AEB est tracé.',
-      (g) => {
-        g.points({ A: [0, 0], B: [10, 0], C: [10, 4], D: [0, 4] });
-        g.point('E', [2, 4], { at: 'ne' });
-        g.polygon('AEB', { fill: 'blue' });
-        g.polygon('ABCD', { labels: ['10 cm', null, null, '4 cm'] });
-        g.segment('DE', { label: '2 cm', at: 'n' });
-        g.rightAngle('ADC');
-        g.rightAngle('DCB');
-      },
-    ),
+    'quelle-hypotenuse': withHeight({ top: 'D', left: 'E', right: 'F', end: 'F', turn: 0 }),
+    hauteurs: withHeight,
+    'douze-neuf': twoLegs({ a: 12, b: 9 }),
+    'deux-cotes': twoLegs,
+    toboggan: slide({ h: 3, cm: 180, b: 2.4 }),
+    toboggans: slide,
+    'aires-carres': squareAreas({ large: 170, small: 49 }),
+    carres: squareAreas,
+    cabane: hut({ side: 3.7, base: 2.4 }),
+    cabanes: hut,
+    arbre: brokenTree({ a: 2.8, b: 9.6 }),
+    arbres: brokenTree,
+    'deux-etapes': twoSteps({ a: 6, b: 3, h: 9 }),
+    'triangles-accoles': twoSteps,
+    'dans-rectangle': inRectangle({ a: 10, b: 4, e: 2 }),
+    rectangles: inRectangle,
   };
 };

@@ -63,7 +63,7 @@ questions:
     wrong:
       - choice: Entre 7 et 8
         mistake: |
-          Le carré de 8 vaut 64 : il est encore plus petit que 70.
+          Tu as arrêté ta recherche trop tôt : le carré de 8 vaut 64, encore plus petit que 70.
       - choice: Entre 69 et 71
         mistake: |
           Tu as encadré 70, et non sa racine carrée.
@@ -139,10 +139,10 @@ questions:
     wrong:
       - choice: Il est rectangle en R
         mistake: |
-          $R$ est une extrémité du plus grand côté. L'angle droit est en face de ce côté.
+          Tu as pris une extrémité du plus grand côté. L'angle droit est en face de ce côté.
       - choice: Il est rectangle en I
         mistake: |
-          La lettre du milieu n'est pas forcément celle de l'angle droit : cherche le sommet opposé à $[RI]$.
+          Tu as pris la lettre du milieu. Cherche plutôt le sommet opposé à $[RI]$.
       - choice: Il n'a pas d'angle droit
         mistake: |
           Tu as peut-être comparé 29 à $20 + 21$. Il faut comparer les carrés.
@@ -184,10 +184,10 @@ questions:
           Tu as additionné les longueurs. Avec $10 + 14 = 24$, les baguettes restent alignées.
       - choice: 12 ; 12 ; 17
         mistake: |
-          On trouve 288 d'un côté et 289 de l'autre : c'est proche, mais ce n'est pas égal.
+          Tu as accepté deux résultats proches, 288 et 289. Il faut qu'ils soient égaux.
       - choice: 13 ; 14 ; 15
         mistake: |
-          Trois entiers qui se suivent ne conviennent pas toujours : $169 + 196 = 365$, et non 225.
+          Tu as pris trois entiers qui se suivent, comme 3, 4 et 5. Mais $169 + 196 = 365$, et non 225.
     explanation: |
       D'une part, $26^2 = 676$. D'autre part, $10^2 + 24^2 = 676$. L'égalité de Pythagore est vérifiée, donc ce triangle est rectangle.
     check:

@@ -68,13 +68,13 @@ questions:
     wrong:
       - choice: Coin non droit, car $152 \ne 90 + 120$
         mistake: |
-          Même avec un angle droit, la diagonale ne vaudrait pas $90 + 120$. Il faut comparer des carrés.
+          Tu as comparé les longueurs. Même avec un angle droit, la diagonale ne vaudrait pas $90 + 120$. Il faut comparer des carrés.
       - choice: Coin droit, car $152^2$ est proche de $90^2 + 120^2$
         mistake: |
-          La réciproque demande une égalité exacte. Ici, la diagonale a 2 cm de trop.
+          Tu as accepté deux résultats proches, mais la réciproque demande une égalité exacte. Ici, la diagonale a 2 cm de trop.
       - choice: Coin droit, car la diagonale est le plus grand côté
         mistake: |
-          Un triangle peut avoir un plus grand côté sans être rectangle.
+          Tu as seulement repéré le plus long côté. Un triangle peut avoir un plus grand côté sans être rectangle.
     explanation: |
       D'une part, $152^2 = 23104$. D'autre part, $90^2 + 120^2 = 22500$. L'égalité de Pythagore n'est pas vérifiée, donc le coin n'est pas droit. Il faudrait une diagonale de 150 cm.
   - id: raccourci
@@ -111,7 +111,7 @@ questions:
           C'est la longueur d'un seul côté. Le losange en a quatre.
       - choice: 112 cm
         mistake: |
-          Tu as pris $16 + 12$ pour un côté, sans passer par les carrés.
+          Tu as pris $16 + 12$ pour un côté, ou calculé le périmètre d'un rectangle de 32 cm sur 24 cm.
     explanation: |
       Les diagonales d'un losange sont perpendiculaires et se coupent en leur milieu. Chaque côté est donc l'hypoténuse d'un triangle rectangle dont les autres côtés mesurent 16 cm et 12 cm.
       Il mesure $\sqrt{16^2 + 12^2} = 20$ cm, et le périmètre vaut $4 \times 20 = 80$ cm.

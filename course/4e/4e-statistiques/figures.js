@@ -15,6 +15,51 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
   const bars = (alt, xTitle, labels, values, step = 1) =>
     barChart(alt, { labels: labels.map(String), values, xTitle, yTitle: 'Effectif', step });
 
+  const pets = ({ a, b, c, d }) =>
+    bars(
+      `Diagramme en barres : ${a} élèves n'ont aucun animal, ${b} élèves en ont un, ${c} élèves en ont deux et ${d} élèves en ont trois.`,
+      "Nombre d'animaux",
+      [0, 1, 2, 3],
+      [a, b, c, d],
+    );
+
+  const desserts = ({ angle, yoghurt }) =>
+    pieChart(`Diagramme circulaire : fruit ${angle}°, yaourt ${yoghurt}°, gâteau ${360 - angle - yoghurt}°.`, {
+      labels: ['Fruit', 'Yaourt', 'Gâteau'],
+      values: [angle, yoghurt, 360 - angle - yoghurt],
+      show: 'angle',
+    });
+
+  const goals = ({ a, b, c, d }) =>
+    sheet(`Feuille de calcul. B2 contient ${a}, B3 contient ${b}, B4 contient ${c} et B5 contient ${d}.`, [
+      ['Joueuse', 'Buts'],
+      ['Awa', a],
+      ['Lise', b],
+      ['Maya', c],
+      ['Zoé', d],
+    ]);
+
+  const marks = ({ notes, counts }) => {
+    const said = notes.map((note, i) => `${counts[i]} ${i ? '' : 'élèves '}ont la note ${note}`);
+    const axis = range(notes[0], notes.at(-1));
+    return bars(
+      `Diagramme en barres : ${said.slice(0, -1).join(' ; ')} et ${said.at(-1)}.`,
+      'Note',
+      axis,
+      axis.map((note) => counts[notes.indexOf(note)] ?? 0),
+    );
+  };
+
+  const activities = ({ a, b, c }) =>
+    pieChart(
+      `Diagramme circulaire en quatre secteurs : voile ${a}°, kayak ${b}°, plongée ${c}°, et surf, dont l'angle n'est pas donné.`,
+      {
+        labels: ['Voile', 'Kayak', 'Plongée', 'Surf'],
+        values: [a, b, c, 360 - a - b - c],
+        show: [`${a}°`, `${b}°`, `${c}°`, '?'],
+      },
+    );
+
   return {
     'ages-theatre': bars(
       'Diagramme en barres : 5 membres de 12 ans, 9 de 13 ans, 7 de 14 ans et 4 de 15 ans.',
@@ -83,38 +128,16 @@ export default ({ plane, barChart, pieChart, numberLine, range }) => {
       [18, 12, 6, 4],
       2,
     ),
-    animaux: bars(
-      "Diagramme en barres : 5 élèves n'ont aucun animal, 7 élèves en ont un, 4 élèves en ont deux et 2 élèves en ont trois.",
-      "Nombre d'animaux",
-      [0, 1, 2, 3],
-      [5, 7, 4, 2],
-    ),
-    desserts: pieChart('Diagramme circulaire : fruit 90°, yaourt 162°, gâteau 108°.', {
-      labels: ['Fruit', 'Yaourt', 'Gâteau'],
-      values: [50, 90, 60],
-      show: 'angle',
-    }),
-    'feuille-buts': sheet('Feuille de calcul. B2 contient 12, B3 contient 5, B4 contient 4 et B5 contient 9.', [
-      ['Joueuse', 'Buts'],
-      ['Awa', 12],
-      ['Lise', 5],
-      ['Maya', 4],
-      ['Zoé', 9],
-    ]),
-    'notes-devoir': bars(
-      'Diagramme en barres : 4 élèves ont la note 8 ; 7 ont la note 10 ; 5 ont la note 12 ; 2 ont la note 15 et 2 ont la note 18.',
-      'Note',
-      range(8, 18),
-      [4, 0, 7, 0, 5, 0, 0, 2, 0, 0, 2],
-    ),
-    activites: pieChart(
-      "Diagramme circulaire en quatre secteurs : voile 72°, kayak 90°, plongée 60°, et surf, dont l'angle n'est pas donné.",
-      {
-        labels: ['Voile', 'Kayak', 'Plongée', 'Surf'],
-        values: [72, 90, 60, 138],
-        show: ['72°', '90°', '60°', '?'],
-      },
-    ),
+    animaux: pets({ a: 5, b: 7, c: 4, d: 2 }),
+    groupes: pets,
+    desserts: desserts({ angle: 90, yoghurt: 162 }),
+    cantines: desserts,
+    'feuille-buts': goals({ a: 12, b: 5, c: 4, d: 9 }),
+    'feuilles-buts': goals,
+    'notes-devoir': marks({ notes: [8, 10, 12, 15, 18], counts: [4, 7, 5, 2, 2] }),
+    devoirs: marks,
+    activites: activities({ a: 72, b: 90, c: 60 }),
+    centres: activities,
     'feuille-billets': sheet(
       'Feuille de calcul. Colonne A, lignes 2 à 4, les tarifs : 5, 8 et 15. Colonne B, les billets : 60, 20 et 20. Colonne C, les recettes : 300, 160 et 300. Ligne 5, les totaux : 100 billets et 760 euros.',
       [

@@ -82,13 +82,13 @@ questions:
     wrong:
       - choice: 8 kg
         mistake: |
-          Range la série, puis utilise les deux valeurs du milieu : ce sont 4 et 8, et non 13 et 3.
+          Tu as utilisé 13 et 3 sans ranger la série, ou gardé une seule des deux valeurs du milieu, 4 et 8.
       - choice: 6,5 kg
         mistake: |
           Tu as calculé la moyenne des six masses.
       - choice: 4 kg
         mistake: |
-          L'effectif est pair : on prend la moyenne de la 3e et de la 4e valeur.
+          Tu n'as gardé que la 3e valeur. L'effectif est pair : on prend la moyenne de la 3e et de la 4e valeur.
     explanation: |
       Une fois la série rangée, les deux valeurs du milieu sont 4 et 8. Leur moyenne est 6 : la médiane est 6 kg.
     check: \median(9 ; 2 ; 13 ; 3 ; 4 ; 8)
@@ -137,7 +137,7 @@ questions:
     wrong:
       - choice: $10°$
         mistake: |
-          L'angle n'est pas égal à l'effectif : il lui est proportionnel.
+          Tu as pris l'effectif pour l'angle. Il lui est seulement proportionnel.
       - choice: $36°$
         mistake: |
           36° représentent 10 arbres sur 100. Ici, c'est 10 sur 60.
@@ -155,13 +155,13 @@ questions:
     wrong:
       - choice: Le temps moyen des coureurs est de 42 min
         mistake: |
-          La moyenne peut être très différente de la médiane.
+          Tu as confondu la médiane et la moyenne, qui peuvent être très différentes.
       - choice: La plupart des coureurs ont mis exactement 42 min
         mistake: |
-          La médiane est au milieu de la série rangée. Ce n'est pas forcément un temps fréquent.
+          Tu as pris la médiane pour un temps fréquent. Elle est seulement au milieu de la série rangée.
       - choice: Le dernier coureur a mis 84 min
         mistake: |
-          La médiane n'est pas la moitié de la plus grande valeur.
+          Tu as pris la médiane pour la moitié du plus grand temps. Elle partage les coureurs, pas la durée.
     explanation: |
       La médiane partage les coureurs en deux groupes de même effectif. Au moins la moitié ont donc mis 42 minutes ou moins.
   - id: valeur-extreme
@@ -175,9 +175,9 @@ questions:
           Tu as échangé les deux : c'est la moyenne qui dépend de la somme des valeurs.
       - choice: La moyenne et la médiane
         mistake: |
-          La valeur du milieu est toujours 9 : la médiane ne change pas.
+          Tu as fait dépendre la médiane de la plus grande valeur. Celle du milieu est toujours 9.
       - choice: Ni la moyenne ni la médiane
         mistake: |
-          L'effectif reste le même, mais la somme augmente : la moyenne aussi.
+          Tu n'as regardé que l'effectif, mais la somme augmente : la moyenne aussi.
     explanation: |
       La somme augmente, donc la moyenne passe de 9 à 16. La valeur du milieu reste 9 : la médiane ne change pas.

@@ -12,7 +12,7 @@ questions:
     wrong:
       - choice: 24 %
         mistake: |
-          « Au moins 2 » comprend aussi les matchs à 2 buts.
+          Tu as écarté les matchs à 2 buts, alors que « au moins 2 » les comprend.
       - choice: 76 %
         mistake: |
           Tu as compté les matchs avec au plus 2 buts.
@@ -98,7 +98,7 @@ questions:
           138° est l'angle du secteur. Il reste à le convertir en effectif.
       - choice: $276$
         mistake: |
-          Un jeune correspond à 2° : il faut diviser l'angle par 2, et non le multiplier.
+          Tu as multiplié l'angle par 2. Un jeune correspond à 2° : il faut diviser.
       - choice: $180$
         mistake: |
           C'est le nombre total de jeunes du centre.
@@ -181,7 +181,7 @@ questions:
           Tu as compté les 17 km une seule fois, alors qu'ils valent pour cinq jours.
       - choice: 24,5 km
         mistake: |
-          Il faut gagner 1,5 km sur chacun des six jours, et non sur cinq seulement.
+          Tu as compté l'écart de 1,5 km sur cinq jours seulement, en oubliant le sixième.
       - choice: 9 km
         mistake: |
           C'est ce qu'elle doit parcourir en plus de ses 17 km habituels.
@@ -205,7 +205,7 @@ questions:
           Tu as échangé les effectifs : ce sont les 25 min qui comptent 18 fois.
       - choice: 35 min
         mistake: |
-          Les moyennes ne s'additionnent pas : le résultat doit être entre 10 et 25 min.
+          Tu as additionné les moyennes. Le résultat doit être entre 10 et 25 min.
     explanation: |
       La somme de toutes les durées est $18 \times 25 + 12 \times 10 = 570$ minutes.
       La moyenne est $\frac{570}{30} = 19$ minutes.

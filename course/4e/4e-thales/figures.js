@@ -1,4 +1,4 @@
-export default ({ plane, space, panels, triangle, along, rotate, polar, translate, scale }) => {
+export default ({ plane, space, panels, triangle, along, rotate, polar, translate, scale, tex }) => {
   /**
    * Nested triangles. `names` is the shared vertex, the two far vertices, then the two inner points.
    * `sides` are the two sides from the shared vertex, then the far side. The far side is level before `turn`.
@@ -29,7 +29,130 @@ export default ({ plane, space, panels, triangle, along, rotate, polar, translat
     g.rightAngle(foot + nearFoot + nearTop);
   };
 
+  const cm = (length) => `${tex(length)} cm`;
   const whole = (g, side, label, offset) => g.dimension(side, { label, offset, color: 'blue' });
+
+  const parallels = ({ names, turn }) => {
+    const [a, b, c, m, n] = names;
+    return plane(
+      `Un triangle ${a + b + c}. ${m} est sur [${a + b}], ${n} est sur [${a + c}], et (${m + n}) est parallèle à (${b + c}).`,
+      { height: 190 },
+      (g) => {
+        nested(g, names, [7.5, 5.5, 5], 0.55, { turn, fill: 'blue' });
+      },
+    );
+  };
+
+  const smallSide = ({ am, ab, bc }) =>
+    plane(`Un triangle ABC, M sur [AB] et N sur [AC], avec AM = ${am} cm, AB = ${ab} cm et BC = ${bc} cm.`, (g) => {
+      nested(g, 'ABCMN', [ab, bc - 1, bc], am / ab);
+      g.segment('AM', { label: cm(am), at: 'nw' });
+      whole(g, 'BA', cm(ab), 50);
+      g.segment('BC', { label: cm(bc), color: 'orange' });
+      g.segment('MN', { label: '?', at: 's', color: 'orange' });
+    });
+
+  const largeSide = ({ dg, ge, gh }) => {
+    const ratio = dg / (dg + ge);
+    return plane(
+      `Un triangle DEF, G sur [DE] et H sur [DF], avec DG = ${dg} cm, GE = ${ge} cm et GH = ${gh} cm.`,
+      (g) => {
+        nested(g, 'DEFGH', [dg + ge, gh / ratio - 1, gh / ratio], ratio);
+        g.segment('DG', cm(dg));
+        g.segment('GE', cm(ge));
+        g.segment('GH', { label: cm(gh), at: 's', color: 'orange' });
+        g.segment('EF', { label: '?', color: 'orange' });
+      },
+    );
+  };
+
+  const pointToPlace = ({ oi, oa, ob }) =>
+    plane(`Un triangle OAB, I sur [OA] et J sur [OB], avec OI = ${oi} cm, OA = ${oa} cm et OB = ${ob} cm.`, (g) => {
+      nested(g, 'OABIJ', [oa, ob, ob - 2], oi / oa, { parallel: false });
+      g.segment('OI', { label: cm(oi), at: 'e' });
+      whole(g, 'AO', cm(oa), 26);
+      whole(g, 'OB', cm(ob), 28);
+    });
+
+  const endOfSide = ({ hp, pq, ij }) => {
+    const side = (hp * ij) / pq;
+    return plane(
+      `Les triangles emboîtés HPQ et HIJ, avec HP = ${cm(hp)}, PQ = ${pq} cm et IJ = ${ij} cm.`,
+      { height: 220 },
+      (g) => {
+        nested(g, 'HIJPQ', [side, side - 1, ij], pq / ij);
+        g.segment('HP', cm(hp));
+        g.segment('PI', '?');
+        g.segment('PQ', { label: cm(pq), at: 's', color: 'orange' });
+        g.segment('IJ', { label: cm(ij), color: 'orange' });
+      },
+    );
+  };
+
+  const shadow = ({ h, near, far }) => {
+    const beyond = `${far.toFixed(2).replace('.', ',')} m`;
+    return plane(
+      `Schéma sans échelle : la lampe L, une figurine de ${h} cm à ${near} cm d'elle, puis le mur ${beyond} plus loin.`,
+      (g) => {
+        g.point('L', [0, 0], { mark: 'dot' });
+        g.polygon(
+          [
+            [0, 0],
+            [10, 0],
+            [10, 5],
+          ],
+          { fill: 'amber', thin: true },
+        );
+        g.segment([3, 0], [3, 1.5], { color: 'orange', bold: true, label: cm(h), at: 'e' });
+        g.segment([10, 0], [10, 5], { bold: true, label: 'ombre', at: 'e' });
+        g.dimension([0, 0], [3, 0], { label: cm(near), offset: -14 });
+        g.dimension([3, 0], [10, 0], { label: beyond, offset: -14 });
+        g.text([2.5, 4.6], 'Schéma sans échelle', { color: 'grey', size: 12 });
+      },
+    );
+  };
+
+  const funicular = ({ run, rise, done }) =>
+    plane(
+      `Un triangle DHS rectangle en H, avec DH = ${run} m et HS = ${rise} m. C est sur [DS], à ${done} m de D, à la verticale du point K de [DH].`,
+      (g) => {
+        uprights(g, 'DHSKC', run, rise, done / Math.sqrt(run ** 2 + rise ** 2));
+        g.segment('DC', { label: `${done} m`, color: 'orange', bold: true });
+        g.segment('HS', `${rise} m`);
+        whole(g, 'DH', `${run} m`, -28);
+      },
+    );
+
+  const trapezium = ({ am, mb, area }) => {
+    const ab = am + mb;
+    const [x, y, ratio] = [0.6 * ab, 0.8 * ab, am / ab];
+    const level = (part) => Math.round(10 * part * y) / 10;
+    const base = (2 * area * (ab / am) ** 2) / y;
+    return plane(
+      `Les triangles emboîtés AMN et ABC, avec AM = ${am} cm et MB = ${mb} cm. Le triangle AMN a une aire de ${area} cm².`,
+      (g) => {
+        nested(g, 'ABCMN', [ab, Math.hypot(y, base - x), base], ratio);
+        g.segment('AM', cm(am));
+        g.segment('MB', cm(mb));
+        g.text([x + 0.1, level(1 - 0.72 * ratio)], `${area} cm²`);
+        g.text([x + 0.2, level(0.48 * (1 - ratio))], '?');
+      },
+    );
+  };
+
+  const unknownSide = ({ ac, ab, cd }) => {
+    const side = (ac * cd) / (cd - ab);
+    return plane(
+      `Les triangles emboîtés OAB et OCD, avec OA = x, AC = ${ac} cm, AB = ${ab} cm et CD = ${cm(cd)}.`,
+      (g) => {
+        nested(g, 'OCDAB', [side, side + 0.5, cd], ab / cd, { turn: 83 });
+        g.segment('OA', '$x$');
+        g.segment('AC', cm(ac));
+        g.segment('AB', { label: cm(ab), at: 'w', color: 'orange' });
+        g.segment('CD', { label: cm(cd), color: 'orange' });
+      },
+    );
+  };
 
   return {
     agrandissement: plane(
@@ -156,91 +279,23 @@ export default ({ plane, space, panels, triangle, along, rotate, polar, translat
       g.rightAngle('RBD');
       g.text([14, 16], 'rivière', { color: 'blue' });
     }),
-    'q-quotient': plane(
-      'Un triangle RST. E est sur [RS], F est sur [RT], et (EF) est parallèle à (ST).',
-      { height: 190 },
-      (g) => {
-        nested(g, 'RSTEF', [7.5, 5.5, 5], 0.55, { turn: -75, fill: 'blue' });
-      },
-    ),
-    'q-petit-cote': plane(
-      'Un triangle ABC, M sur [AB] et N sur [AC], avec AM = 4 cm, AB = 10 cm et BC = 15 cm.',
-      (g) => {
-        nested(g, 'ABCMN', [10, 14, 15], 0.4);
-        g.segment('AM', { label: '4 cm', at: 'nw' });
-        whole(g, 'BA', '10 cm', 50);
-        g.segment('BC', { label: '15 cm', color: 'orange' });
-        g.segment('MN', { label: '?', at: 's', color: 'orange' });
-      },
-    ),
-    'q-grand-cote': plane('Un triangle DEF, G sur [DE] et H sur [DF], avec DG = 2 cm, GE = 6 cm et GH = 3 cm.', (g) => {
-      nested(g, 'DEFGH', [8, 11, 12], 0.25);
-      g.segment('DG', '2 cm');
-      g.segment('GE', '6 cm');
-      g.segment('GH', { label: '3 cm', at: 's', color: 'orange' });
-      g.segment('EF', { label: '?', color: 'orange' });
-    }),
-    'q-placer': plane('Un triangle OAB, I sur [OA] et J sur [OB], avec OI = 6 cm, OA = 8 cm et OB = 12 cm.', (g) => {
-      nested(g, 'OABIJ', [8, 12, 10], 0.75, { parallel: false });
-      g.segment('OI', { label: '6 cm', at: 'e' });
-      whole(g, 'AO', '8 cm', 26);
-      whole(g, 'OB', '12 cm', 28);
-    }),
-    't-bout': plane(
-      'Les triangles emboîtés HPQ et HIJ, avec HP = 4,2 cm, PQ = 3 cm et IJ = 5 cm.',
-      { height: 220 },
-      (g) => {
-        nested(g, 'HIJPQ', [7, 6, 5], 0.6);
-        g.segment('HP', '4,2 cm');
-        g.segment('PI', '?');
-        g.segment('PQ', { label: '3 cm', at: 's', color: 'orange' });
-        g.segment('IJ', { label: '5 cm', color: 'orange' });
-      },
-    ),
-    't-ombre': plane(
-      "Schéma sans échelle : la lampe L, une figurine de 18 cm à 60 cm d'elle, puis le mur 2,40 m plus loin.",
-      (g) => {
-        g.point('L', [0, 0], { mark: 'dot' });
-        g.polygon(
-          [
-            [0, 0],
-            [10, 0],
-            [10, 5],
-          ],
-          { fill: 'amber', thin: true },
-        );
-        g.segment([3, 0], [3, 1.5], { color: 'orange', bold: true, label: '18 cm', at: 'e' });
-        g.segment([10, 0], [10, 5], { bold: true, label: 'ombre', at: 'e' });
-        g.dimension([0, 0], [3, 0], { label: '60 cm', offset: -14 });
-        g.dimension([3, 0], [10, 0], { label: '2,40 m', offset: -14 });
-        g.text([2.5, 4.6], 'Schéma sans échelle', { color: 'grey', size: 12 });
-      },
-    ),
-    't-funiculaire': plane(
-      'Un triangle DHS rectangle en H, avec DH = 360 m et HS = 150 m. C est sur [DS], à 260 m de D, à la verticale du point K de [DH].',
-      (g) => {
-        uprights(g, 'DHSKC', 360, 150, 2 / 3);
-        g.segment('DC', { label: '260 m', color: 'orange', bold: true });
-        g.segment('HS', '150 m');
-        whole(g, 'DH', '360 m', -28);
-      },
-    ),
-    't-trapeze': plane(
-      'Les triangles emboîtés AMN et ABC, avec AM = 4 cm et MB = 6 cm. Le triangle AMN a une aire de 8 cm².',
-      (g) => {
-        nested(g, 'ABCMN', [10, Math.hypot(8, 6.5), 12.5], 0.4);
-        g.segment('AM', '4 cm');
-        g.segment('MB', '6 cm');
-        g.text([6.1, 5.7], '8 cm²');
-        g.text([6.2, 2.3], '?');
-      },
-    ),
-    't-inconnue': plane('Les triangles emboîtés OAB et OCD, avec OA = x, AC = 3 cm, AB = 4 cm et CD = 5,5 cm.', (g) => {
-      nested(g, 'OCDAB', [11, 11.5, 5.5], 8 / 11, { turn: 83 });
-      g.segment('OA', '$x$');
-      g.segment('AC', '3 cm');
-      g.segment('AB', { label: '4 cm', at: 'w', color: 'orange' });
-      g.segment('CD', { label: '5,5 cm', color: 'orange' });
-    }),
+    'q-quotient': parallels({ names: 'RSTEF', turn: -75 }),
+    paralleles: parallels,
+    'q-petit-cote': smallSide({ am: 4, ab: 10, bc: 15 }),
+    'petits-cotes': smallSide,
+    'q-grand-cote': largeSide({ dg: 2, ge: 6, gh: 3 }),
+    'grands-cotes': largeSide,
+    'q-placer': pointToPlace({ oi: 6, oa: 8, ob: 12 }),
+    'points-a-placer': pointToPlace,
+    't-bout': endOfSide({ hp: 4.2, pq: 3, ij: 5 }),
+    bouts: endOfSide,
+    't-ombre': shadow({ h: 18, near: 60, far: 2.4 }),
+    ombres: shadow,
+    't-funiculaire': funicular({ run: 360, rise: 150, done: 260 }),
+    funiculaires: funicular,
+    't-trapeze': trapezium({ am: 4, mb: 6, area: 8 }),
+    trapezes: trapezium,
+    't-inconnue': unknownSide({ ac: 3, ab: 4, cd: 5.5 }),
+    inconnues: unknownSide,
   };
 };

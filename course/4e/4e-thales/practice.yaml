@@ -63,13 +63,13 @@ questions:
     wrong:
       - choice: $KLM$ est rectangle en $K$
         mistake: |
-          L'angle droit est la condition du théorème de Pythagore.
+          Tu as pris la condition du théorème de Pythagore.
       - choice: $[KU]$ et $[KV]$ ont la même longueur
         mistake: |
-          Le petit triangle serait isocèle, mais pas forcément de la même forme que le grand.
+          Tu as choisi des longueurs égales. Le petit triangle serait isocèle, mais pas forcément de la même forme que le grand.
       - choice: $U$ est le milieu de $[KL]$
         mistake: |
-          Cela ne dit rien sur $V$, qui pourrait être n'importe où sur $[KM]$.
+          Tu as placé $U$ sans rien dire de $V$, qui pourrait être n'importe où sur $[KM]$.
     explanation: |
       Les points sont bien placés sur les côtés. Il manque le parallélisme : sans lui, les deux triangles n'ont pas leurs côtés proportionnels.
   - id: petit-cote
@@ -81,7 +81,7 @@ questions:
     wrong:
       - choice: 9 cm
         mistake: |
-          Tu as retiré 6 cm, comme de 10 à 4. Les longueurs sont proportionnelles : il faut multiplier.
+          Tu as retiré 6 cm, comme de 10 à 4, ou utilisé $MB$ à la place de $AM$. Il faut multiplier 15 par $\frac{4}{10}$.
       - choice: 37,5 cm
         mistake: |
           Tu as inversé un quotient. $[MN]$ doit être plus court que $[BC]$.
@@ -119,7 +119,7 @@ questions:
     wrong:
       - choice: 9 cm
         mistake: |
-          Tu as pris 6 cm pour le côté du grand triangle. Ce côté est $[DE]$, qui mesure 8 cm.
+          Tu as pris 6 cm pour le côté du grand triangle, ou ajouté 6 cm à $GH$. Le rapport se calcule avec $DE = 8$ cm.
       - choice: 4 cm
         mistake: |
           C'est le rapport d'agrandissement. Il reste à multiplier $GH$ par ce nombre.

@@ -68,13 +68,13 @@ questions:
     wrong:
       - choice: Oui, car les quotients valent environ 0,6
         mistake: |
-          Deux nombres qui ont le même arrondi ne sont pas forcément égaux.
+          Tu as comparé des arrondis. Deux nombres qui ont le même arrondi ne sont pas forcément égaux.
       - choice: Oui, car $AE = FC$
         mistake: |
-          L'égalité de deux longueurs ne prouve pas un parallélisme. Il faut comparer deux quotients.
+          Tu as repéré deux longueurs égales, ce qui ne prouve pas un parallélisme. Il faut comparer deux quotients.
       - choice: Non, car $AE \ne AF$
         mistake: |
-          Ces longueurs peuvent être différentes avec des droites parallèles. Ce sont les quotients qui comptent.
+          Tu as comparé deux longueurs, qui peuvent être différentes avec des droites parallèles. Ce sont les quotients qui comptent.
     explanation: |
       On a $AB = 8$ cm et $AC = 13$ cm, donc $\frac{AE}{AB} = \frac{5}{8}$ et $\frac{AF}{AC} = \frac{8}{13}$.
       Les produits en croix, $5 \times 13 = 65$ et $8 \times 8 = 64$, sont différents. Les quotients aussi : les droites ne sont pas parallèles.
@@ -127,13 +127,13 @@ questions:
     wrong:
       - choice: $RV = 6$ cm et $RT = 9$ cm
         mistake: |
-          Ici $VT = US$. Des morceaux de même longueur ne garantissent pas des quotients égaux.
+          Tu as choisi $VT = US$. Des morceaux de même longueur ne garantissent pas des quotients égaux.
       - choice: $RV = 4$ cm et $RT = 10$ cm
         mistake: |
           Tu as comparé $\frac{RV}{RT}$ à $\frac{US}{RS}$. Les longueurs doivent partir de $R$.
       - choice: $RV = 4,5$ cm et $RT = 8$ cm
         mistake: |
-          Avoir $RV = RU$ ne suffit pas, car $RT$ et $RS$ sont différentes.
+          Tu as choisi $RV = RU$. Cela ne suffit pas, car $RT$ et $RS$ sont différentes.
     explanation: |
       On a $RS = 7,5$ cm, donc $\frac{RU}{RS} = \frac{4,5}{7,5} = 0,6$. Avec $\frac{RV}{RT} = \frac{6}{10} = 0,6$, les quotients sont égaux et la réciproque du théorème de Thalès s'applique.
     check:
@@ -172,7 +172,7 @@ questions:
           C'est l'aire du triangle $ABC$ tout entier. Retire celle de $AMN$.
       - choice: 12 cm²
         mistake: |
-          Tu as multiplié l'aire par $k$ au lieu de $k^2$ avant de soustraire.
+          Tu as multiplié l'aire par un rapport de longueurs, sans l'élever au carré.
       - choice: 10 cm²
         mistake: |
           Tu as pris $\frac{6}{4}$ pour rapport, alors que le côté entier $[AB]$ mesure 10 cm.

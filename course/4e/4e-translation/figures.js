@@ -71,10 +71,158 @@ export default ({
       }
     });
 
+  const across = (dx) => (dx > 0 ? 'à droite' : 'à gauche');
+  const upOrDown = (dy) => `${Math.abs(dy)} plus ${dy > 0 ? 'haut' : 'bas'}`;
+  const located = (name, point) => `${name}(${point.join(' ; ').replaceAll('-', '−')})`;
+  const sine = (degrees) => Math.sin((degrees * Math.PI) / 180);
+
+  /** What may become of the flag, each with the words of its text alternative. */
+  const MOVED_FLAGS = {
+    slid: ['a la même taille et la même orientation', FLAG],
+    mirrored: ["flotte de l'autre côté de son mât", reflect(FLAG, [0.8, 0], [0.8, 1])],
+    upturned: ['a fait un demi-tour', reflect(FLAG, [0.8, 1.5])],
+    tilted: ['est penché', rotate(FLAG, [0.8, 1.5], 25)],
+    shrunk: ['est plus petit', scale(FLAG, [0.8, 1.5], 0.6)],
+  };
+
+  const flagRow = ({ moves, turn }) =>
+    plane(
+      `Un drapeau orange et quatre autres. ${moves.map((move, i) => `Le ${i + 1} ${MOVED_FLAGS[move][0]}.`).join(' ')}`,
+      (g) => {
+        const placed = (flag, rank) => translate(rotate(flag, [0.8, 1.5], turn), [3 * rank, 0]);
+        g.polygon(placed(FLAG, 0), { fill: 'orange', color: 'orange' });
+        moves.forEach((move, i) => {
+          g.polygon(placed(MOVED_FLAGS[move][1], i + 1), { fill: 'teal' });
+          g.text([3 * i + 3.8, -0.9], String(i + 1));
+        });
+      },
+    );
+
   const trapezium = (g) => {
     g.points('ABCD', TRAPEZIUM);
     g.polygon('ABCD', { fill: 'teal' });
     g.points({ E: [4, 6], F: [0, 4] });
+  };
+
+  const fourImages = ({ start, slide, images }) => {
+    const ways = images.map(
+      ([dx, dy], i) => `${'PRST'[i]} ${i ? '' : 'est '}à ${Math.abs(dx)} ${across(dx)} et ${upOrDown(dy)}`,
+    );
+    return plane(
+      `Sur un quadrillage, B est à ${Math.abs(slide[0])} carreaux ${across(slide[0])} de A et ${upOrDown(slide[1])}. Depuis M : ${ways.join(', ')}.`,
+      { grid: true },
+      (g) => {
+        g.points('ABPRST', [start, translate(start, slide), ...translate(images, [3, 3])]);
+        g.point('M', [3, 3], { color: 'orange' });
+      },
+    );
+  };
+
+  const equalTriangles = ({ a, b, names }) => {
+    const [u, v, w] = names;
+    return plane(
+      `Le triangle ABC a un angle de ${a}° en A et de ${b}° en B. Le second triangle est RST. [AC] et [${u + w}] sont codés d’un trait, [AB] et [${u + v}] de deux traits, [BC] et [${v + w}] de trois traits.`,
+      { height: 290 },
+      (g) => {
+        const corners = [polar([0, 0], Number(((6 * sine(a + b)) / sine(a)).toFixed(3)), b), [0, 0], [6, 0]];
+        g.points('ABC', corners);
+        g.points(names, translate(reflect(corners, [0, 0]), [7.4, -1.4]));
+        g.polygon('ABC', { fill: 'teal', ticks: [2, 3, 1] });
+        g.polygon(names, { fill: 'orange', ticks: [2, 3, 1] });
+        g.angle('BAC', { label: `${a}°`, radius: 14 });
+        g.angle('ABC', `${b}°`);
+        g.angle('RST', '?');
+      },
+    );
+  };
+
+  const threePoints = ({ ax, ay, bx, by, nx, ny }) =>
+    graph(
+      `Un repère avec les points ${located('A', [ax, ay])}, ${located('B', [bx, by])} et ${located('N', [nx, ny])}.`,
+      { x: [-5, 7], y: [-2, 5], xTicks: 2, yTicks: 2, equal: true },
+      (g) => {
+        g.points({ A: [ax, ay], B: [bx, by], N: [nx, ny] });
+      },
+    );
+
+  const threeVertices = ({ rx, ry, sx, sy, tx, ty }) =>
+    graph(
+      `Un repère avec les points ${located('R', [rx, ry])}, ${located('S', [sx, sy])} et ${located('T', [tx, ty])}.`,
+      { x: [-5, 7], y: [-2, 5], xTicks: 2, yTicks: 2, equal: true },
+      (g) => {
+        g.points({ R: [rx, ry], S: [sx, sy], T: [tx, ty] });
+        g.path('RST', { color: 'blue' });
+      },
+    );
+
+  const rings = ({ d, t }) => {
+    const r = d / 2;
+    return plane(`Quatre anneaux de ${d} cm de diamètre qui se chevauchent, chacun décalé de ${t} cm.`, (g) => {
+      for (const x of range(0, 3 * t, t)) g.circle([x, 0], r, { color: 'teal', bold: true });
+      g.dimension([-r, -r - 1.5], [r, -r - 1.5], { label: `${d} cm`, offset: 0, at: 's' });
+      g.vector([0, r], [t, r], { label: `${t} cm`, color: 'blue', at: 'n' });
+      g.text([3 * t + r + 3, 0], '…');
+    });
+  };
+
+  const twoSquares = ({ c, a, b }) =>
+    plane(
+      `Le carré ABCD de ${c} cm de côté et son image, décalée de ${a} cm vers la droite et de ${b} cm vers le haut. Les deux sont coloriés.`,
+      (g) => {
+        g.points({ A: [0, 0], B: [c, 0], C: [c, c], D: [0, c] });
+        g.point('E', [a, b], { at: 'ne' });
+        g.polygon(
+          [
+            [0, 0],
+            [c, 0],
+            [c, b],
+            [c + a, b],
+            [c + a, c + b],
+            [a, c + b],
+            [a, c],
+            [0, c],
+          ],
+          { fill: 'teal', stroke: false },
+        );
+        g.polygon('ABCD', { labels: [`${c} cm`, null, null, null] });
+        g.rect([a, b], c, c, { color: 'blue' });
+        g.segment([0, b], [a, b], { dashed: true, label: `${a} cm`, at: 'n' });
+        g.segment([a, 0], [a, b], { dashed: true, label: `${b} cm`, at: 'e' });
+      },
+    );
+
+  const pond = ({ ab, oa, od }) =>
+    plane(
+      `Un étang entre A et B. Les segments [AC] et [BD] se coupent en leur milieu O, avec OA = ${oa} m et OD = ${od} m.`,
+      (g) => {
+        const [A, B, O] = triangle(ab, oa, od).map(([x, y]) => [x, -y]);
+        g.ellipse([ab / 2, 0], ab / 2 - 5, 6, { fill: 'blue', stroke: false });
+        g.points({ A, B, O, C: reflect(A, O), D: reflect(B, O) });
+        g.segment('AB', { dashed: true });
+        g.segment('OA', { ticks: 1, label: `${oa} m`, at: 'w' });
+        g.segment('OC', { ticks: 1 });
+        g.segment('OB', { ticks: 2 });
+        g.segment('OD', { ticks: 2, label: `${od} m`, at: 'nw' });
+        g.segment('CD');
+      },
+    );
+
+  const equilateral = ({ angle, end }) => {
+    const part = Number((sine(angle) / sine(120 - angle)).toFixed(3));
+    return plane(
+      `Un triangle équilatéral ABC, M sur [AB] et N sur [BC] avec AM = BN. L'angle ACM mesure ${angle}°.`,
+      (g) => {
+        const [A, B, C] = triangle(6, 6, 6);
+        g.points({ A, B, C, M: along(A, B, part), N: along(B, C, part) });
+        g.polygon('ABC', { fill: 'teal' });
+        g.segment('AM', { ticks: 2 });
+        g.segment('BN', { ticks: 2 });
+        g.segment('CM');
+        g.segment('AN');
+        g.angle('ACM', `${angle}°`);
+        g.angle(`AN${end}`, { label: '?', color: 'orange' });
+      },
+    );
   };
 
   return {
@@ -299,106 +447,37 @@ export default ({
         });
       },
     ),
-    'q-point': plane(
-      'Sur un quadrillage, B est à 3 carreaux à droite de A et 1 plus bas. Depuis M : P est à 3 à gauche et 1 plus haut, R à 3 à droite et 1 plus haut, S à 3 à droite et 1 plus bas, T à 1 à droite et 3 plus bas.',
-      { grid: true },
-      (g) => {
-        g.points({ A: [1, 6], B: [4, 5], P: [0, 4], R: [6, 4], S: [6, 2], T: [4, 0] });
-        g.point('M', [3, 3], { color: 'orange' });
-      },
-    ),
+    drapeaux: flagRow,
+    'q-point': fourImages({
+      start: [1, 6],
+      slide: [3, -1],
+      images: [
+        [-3, 1],
+        [3, 1],
+        [3, -1],
+        [1, -3],
+      ],
+    }),
+    images: fourImages,
     'pavage-numerote': plane(
       'Un pavage de trois rangées de cinq chevrons, numérotés de gauche à droite : 1 à 5 en haut, 6 à 10 au milieu, 11 à 15 en bas.',
       (g) => {
         chevrons(g, 3, 5, (row, column) => String(5 * row + column + 1));
       },
     ),
-    'q-homologue': plane(
-      'Le triangle ABC a un angle de 85° en A et de 40° en B. Le second triangle est RST. [AC] et [TS] sont codés d’un trait, [AB] et [TR] de deux traits, [BC] et [RS] de trois traits.',
-      { height: 290 },
-      (g) => {
-        const corners = [polar([0, 0], 4.934, 40), [0, 0], [6, 0]];
-        g.points('ABC', corners);
-        g.points('TRS', translate(reflect(corners, [0, 0]), [7.4, -1.4]));
-        g.polygon('ABC', { fill: 'teal', ticks: [2, 3, 1] });
-        g.polygon('TRS', { fill: 'orange', ticks: [2, 3, 1] });
-        g.angle('BAC', { label: '85°', radius: 14 });
-        g.angle('ABC', '40°');
-        g.angle('RST', '?');
-      },
-    ),
-    't-repere': graph(
-      'Un repère avec les points A(−2 ; 1), B(3 ; −1) et N(1 ; 2).',
-      { x: [-5, 7], y: [-2, 5], xTicks: 2, yTicks: 2, equal: true },
-      (g) => {
-        g.points({ A: [-2, 1], B: [3, -1], N: [1, 2] });
-      },
-    ),
-    't-sommet': graph(
-      'Un repère avec les points R(−3 ; 0), S(−1 ; 3) et T(4 ; 2).',
-      { x: [-5, 7], y: [-2, 5], xTicks: 2, yTicks: 2, equal: true },
-      (g) => {
-        g.points({ R: [-3, 0], S: [-1, 3], T: [4, 2] });
-        g.path('RST', { color: 'blue' });
-      },
-    ),
-    't-anneaux': plane('Quatre anneaux de 14 cm de diamètre qui se chevauchent, chacun décalé de 10 cm.', (g) => {
-      for (const x of range(0, 30, 10)) g.circle([x, 0], 7, { color: 'teal', bold: true });
-      g.dimension([-7, -8.5], [7, -8.5], { label: '14 cm', offset: 0, at: 's' });
-      g.vector([0, 7], [10, 7], { label: '10 cm', color: 'blue', at: 'n' });
-      g.text([40, 0], '…');
-    }),
-    't-carres': plane(
-      'Le carré ABCD de 9 cm de côté et son image, décalée de 3 cm vers la droite et de 2 cm vers le haut. Les deux sont coloriés.',
-      (g) => {
-        g.points({ A: [0, 0], B: [9, 0], C: [9, 9], D: [0, 9] });
-        g.point('E', [3, 2], { at: 'ne' });
-        g.polygon(
-          [
-            [0, 0],
-            [9, 0],
-            [9, 2],
-            [12, 2],
-            [12, 11],
-            [3, 11],
-            [3, 9],
-            [0, 9],
-          ],
-          { fill: 'teal', stroke: false },
-        );
-        g.polygon('ABCD', { labels: ['9 cm', null, null, null] });
-        g.rect([3, 2], 9, 9, { color: 'blue' });
-        g.segment([0, 2], [3, 2], { dashed: true, label: '3 cm', at: 'n' });
-        g.segment([3, 0], [3, 2], { dashed: true, label: '2 cm', at: 'e' });
-      },
-    ),
-    't-etang': plane(
-      'Un étang entre A et B. Les segments [AC] et [BD] se coupent en leur milieu O, avec OA = 31 m et OD = 42 m.',
-      (g) => {
-        const [A, B, O] = triangle(48, 31, 42).map(([x, y]) => [x, -y]);
-        g.ellipse([24, 0], 19, 6, { fill: 'blue', stroke: false });
-        g.points({ A, B, O, C: reflect(A, O), D: reflect(B, O) });
-        g.segment('AB', { dashed: true });
-        g.segment('OA', { ticks: 1, label: '31 m', at: 'w' });
-        g.segment('OC', { ticks: 1 });
-        g.segment('OB', { ticks: 2 });
-        g.segment('OD', { ticks: 2, label: '42 m', at: 'nw' });
-        g.segment('CD');
-      },
-    ),
-    't-equilateral': plane(
-      "Un triangle équilatéral ABC, M sur [AB] et N sur [BC] avec AM = BN. L'angle ACM mesure 22°.",
-      (g) => {
-        const [A, B, C] = triangle(6, 6, 6);
-        g.points({ A, B, C, M: along(A, B, 0.378), N: along(B, C, 0.378) });
-        g.polygon('ABC', { fill: 'teal' });
-        g.segment('AM', { ticks: 2 });
-        g.segment('BN', { ticks: 2 });
-        g.segment('CM');
-        g.segment('AN');
-        g.angle('ACM', '22°');
-        g.angle('ANB', { label: '?', color: 'orange' });
-      },
-    ),
+    'q-homologue': equalTriangles({ a: 85, b: 40, names: 'TRS' }),
+    'triangles-egaux': equalTriangles,
+    't-repere': threePoints({ ax: -2, ay: 1, bx: 3, by: -1, nx: 1, ny: 2 }),
+    reperes: threePoints,
+    't-sommet': threeVertices({ rx: -3, ry: 0, sx: -1, sy: 3, tx: 4, ty: 2 }),
+    sommets: threeVertices,
+    't-anneaux': rings({ d: 14, t: 10 }),
+    anneaux: rings,
+    't-carres': twoSquares({ c: 9, a: 3, b: 2 }),
+    carres: twoSquares,
+    't-etang': pond({ ab: 48, oa: 31, od: 42 }),
+    etangs: pond,
+    't-equilateral': equilateral({ angle: 22, end: 'B' }),
+    equilateraux: equilateral,
   };
 };

@@ -72,10 +72,10 @@ questions:
           Tu as suivi l'ordre alphabétique, mais ce quadrilatère est croisé. Fais un croquis.
       - choice: $EGFH$
         mistake: |
-          $[GF]$ et $[HE]$ sont les diagonales du parallélogramme, pas ses côtés.
+          Tu as pris les diagonales $[GF]$ et $[HE]$ pour des côtés.
       - choice: $EHFG$
         mistake: |
-          $E$ et $H$ sont des sommets opposés : ils ne se suivent pas dans le nom.
+          Tu as écrit $H$ juste après $E$, alors que ces sommets sont opposés.
     explanation: |
       On fait le tour : de $E$ à $F$ par la première flèche, puis de $H$ à $G$ en remontant la seconde. On lit $EFHG$.
     unchecked: the choices are names of quadrilaterals
@@ -109,7 +109,7 @@ questions:
           Tu as fait le glissement contraire : vers la droite et vers le bas.
       - choice: $(5 ; 5)$
         mistake: |
-          Vers la gauche, l'abscisse diminue : il faut soustraire 4.
+          Tu as ajouté 4 à l'abscisse. Vers la gauche, elle diminue.
       - choice: $(4 ; -2)$
         mistake: |
           Tu as échangé les axes. Le déplacement horizontal modifie la première coordonnée.
@@ -124,13 +124,13 @@ questions:
     wrong:
       - choice: Des côtés de 5 cm, 6 cm et 7 cm
         mistake: |
-          Trois côtés deux à deux de même longueur suffisent : c'est un cas d'égalité.
+          Tu as cru qu'il fallait connaître un angle. Les trois côtés suffisent : c'est un cas d'égalité.
       - choice: Un angle de $50°$ entre des côtés de 6 cm et 7 cm
         mistake: |
-          L'angle est bien compris entre les deux côtés : cela suffit.
+          Tu as cru qu'il manquait le troisième côté. Un angle compris entre deux côtés connus suffit.
       - choice: Un côté de 5 cm entre des angles de $60°$ et $70°$
         mistake: |
-          Le côté est bien compris entre les deux angles : cela suffit.
+          Tu as cru qu'une seule longueur était trop peu. Entre deux angles connus, elle suffit.
     explanation: |
       Les angles fixent la forme d'un triangle, mais pas sa taille. Chaque cas d'égalité demande au moins une longueur.
   - id: cinq-glissements
@@ -160,7 +160,7 @@ questions:
     wrong:
       - choice: $85°$
         mistake: |
-          Cet angle est compris entre les côtés codés d'un trait et de deux traits : son homologue est en $T$.
+          Tu as pris l'angle en $A$, compris entre les côtés codés d'un trait et de deux traits : son homologue est en $T$.
       - choice: $40°$
         mistake: |
           Tu as associé $S$ à $B$ d'après l'ordre des lettres. Les codages associent $B$ à $R$.
@@ -178,13 +178,13 @@ questions:
     wrong:
       - choice: $\widehat{BAC} = \widehat{EDF}$
         mistake: |
-          Ces angles ne sont pas compris entre les côtés connus.
+          Tu as pris deux angles qui ne sont pas compris entre les côtés connus.
       - choice: $\widehat{ABC} = \widehat{DFE}$
         mistake: |
           L'angle en $B$ est bien placé, mais celui en $F$ n'est pas entre $[DE]$ et $[EF]$.
       - choice: $AB = BC$
         mistake: |
-          Les triangles seraient isocèles, mais leurs troisièmes côtés pourraient être différents.
+          Tu as comparé deux côtés du même triangle. Les triangles seraient isocèles, mais leurs troisièmes côtés pourraient être différents.
     explanation: |
       Il faut l'angle compris entre les deux côtés connus. Ces côtés se rejoignent en $B$ dans un triangle, et en $E$ dans l'autre.
     unchecked: a case of congruence to recognise, with no values

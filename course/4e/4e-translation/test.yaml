@@ -56,7 +56,7 @@ questions:
           Tu as appliqué à $R$ le trajet de $T$ vers $S$, donc dans le mauvais sens.
       - choice: $(2 ; 1)$
         mistake: |
-          De $S$ à $T$, on descend d'une unité : l'ordonnée doit diminuer.
+          Tu as ajouté 1 à l'ordonnée, alors que de $S$ à $T$ on descend d'une unité.
     explanation: |
       $U$ est l'image de $R$ par la translation qui transforme $S$ en $T$ : 5 unités vers la droite et 1 vers le bas. Son abscisse est $-3 + 5 = 2$ et son ordonnée est $0 - 1 = -1$.
     check: (-3 + 4 - (-1) ; 0 + 2 - 3)
@@ -94,7 +94,7 @@ questions:
           C'est la diagonale entière $M'P'$. Le point $O'$ en est le milieu.
       - choice: 8 cm
         mistake: |
-          Tu as ajouté les 3 cm du glissement à $MO$, alors que les deux extrémités glissent ensemble.
+          Tu as recopié $MN$, ou ajouté les 3 cm du glissement à $MO$. Or les deux extrémités glissent ensemble.
     explanation: |
       D'après le théorème de Pythagore, $MP = \sqrt{8^2 + 6^2} = 10$ cm, donc $MO = 5$ cm. Une translation conserve les longueurs : $M'O' = MO = 5$ cm.
     check: \sqrt{8^2 + 6^2} / 2
