@@ -26,6 +26,120 @@ export default ({ plane, space, panels, polar, range }) => {
   const cube = () => space((g) => g.cuboid(3, 3, 3, { fill: 'teal' }));
   const halfCircle = (center, from, to) => range(0, 20).map((i) => polar(center, 1, from + ((to - from) * i) / 20));
 
+  const house = ({ width, walls, roof }) =>
+    plane(
+      `Sur un quadrillage, un rectangle de ${width} carreaux sur ${walls}, surmonté d'un toit fait de ${roof * (width - roof - 1)} carreaux entiers et de ${2 * roof} demi-carreaux.`,
+      { height: 210 },
+      (g) =>
+        onGrid(
+          g,
+          [
+            [1, 1],
+            [width + 1, 1],
+            [width + 1, walls + 1],
+            ...[...new Set([width + 1 - roof, 1 + roof])].map((x) => [x, walls + roof + 1]),
+            [1, walls + 1],
+          ],
+          'orange',
+          [width + 2, walls + roof + 2],
+        ),
+    );
+
+  const fullBlock = ({ a, b, h }) =>
+    stack(`Un pavé de ${a} cubes de long, ${b} cubes de large et ${h} cubes de haut.`, block(a, b, h));
+
+  const columnsView = (heights) =>
+    view(
+      ...range(1, Math.max(...heights))
+        .reverse()
+        .map((level) => heights.map((height) => (height >= level ? '#' : '.'))),
+    );
+
+  const fourViews = ({ back, front, order }) => {
+    const face = back.map((height, x) => Math.max(height, front[x]));
+    const columns = (heights) => [`colonnes de ${heights.join(', ')} carrés`, columnsView(heights)];
+    const views = {
+      face: columns(face),
+      derriere: columns(face.toReversed()),
+      droite: columns([Math.max(...front), Math.max(...back)]),
+      dessus: [
+        `${back.length} carrés au-dessus de ${front.filter(Boolean).length}`,
+        view(...[back, front].map((row) => row.map((height) => (height ? '#' : '.')))),
+      ],
+    };
+    const described = order.map((name, i) => `Dessin ${i + 1} : ${views[name][0]}.`).join(' ');
+    return panels(
+      `Tout est décrit de gauche à droite. L'assemblage : piles de hauteurs ${back.join(', ')} à l'arrière et ${front.join(', ')} à l'avant. ${described}`,
+      {
+        Assemblage: stackPanel([back, front]),
+        ...Object.fromEntries(order.map((name, i) => [`Dessin ${i + 1}`, views[name][1]])),
+      },
+      { columns: 3, sameScale: true },
+    );
+  };
+
+  const cardboard = ({ a, b, c }) =>
+    plane(`Un rectangle de ${a} cm sur ${b} cm, percé d'un trou carré de ${c} cm de côté.`, { height: 200 }, (g) => {
+      g.rect([0, 0], a, b, { fill: 'amber', labels: [`${a} cm`, `${b} cm`, null, null] });
+      g.rect([2, 2.5], c, c, { fill: 'white', labels: [`${c} cm`, null, null, null] });
+    });
+
+  const puzzlePiece = ({ a, b }) =>
+    plane(
+      `Un rectangle de ${a} carreaux sur ${b}, creusé à gauche d'un demi-disque et prolongé à droite par un demi-disque identique.`,
+      (g) =>
+        onGrid(
+          g,
+          [
+            [1, 1],
+            [a + 1, 1],
+            ...halfCircle([a + 1, 3], -90, 90),
+            [a + 1, b + 1],
+            [1, b + 1],
+            ...halfCircle([1, 3], 90, -90),
+          ],
+          'purple',
+          [a + 3, b + 2],
+        ),
+    );
+
+  const livingRoom = ({ a, b, c, d }) =>
+    plane(`Un salon en L : ${a} m en bas, ${d} m à droite, ${c} m en haut et ${b} m à gauche.`, (g) => {
+      g.polygon(
+        [
+          [0, 0],
+          [a, 0],
+          [a, d],
+          [c, d],
+          [c, b],
+          [0, b],
+        ],
+        {
+          fill: 'amber',
+          labels: [`${a} m`, `${d} m`, null, null, `${c} m`, `${b} m`],
+        },
+      );
+    });
+
+  const pilePlan = ({ back, front }) =>
+    plane(
+      `Six cases. Rangée arrière : ${back.join(', ')}. Rangée avant : ${front.join(', ')}.`,
+      { height: 180 },
+      (g) => {
+        [front, back].forEach((row, y) =>
+          row.forEach((height, x) => g.rect([x, y], 1, 1, { fill: 'blue', label: String(height) })),
+        );
+        g.vector([1.5, -0.9], [1.5, -0.15], { label: 'de face', at: 'e' });
+      },
+    );
+
+  const twoBlocks = ({ a, b, h, c }) =>
+    panels(
+      `Le solide 1 est un pavé de ${a} cubes de long, ${b} de large et ${h} de haut. Le solide 2 compte ${c} cubes le long de chaque arête.`,
+      { 'Solide 1': stackPanel(block(a, b, h)), 'Solide 2': stackPanel(block(c, c, c)) },
+      { sameScale: true },
+    );
+
   return {
     bateau: plane('Sur un quadrillage, une figure faite de 8 carreaux entiers et de 4 demi-carreaux.', (g) =>
       onGrid(
@@ -238,24 +352,10 @@ export default ({ plane, space, panels, polar, range }) => {
         { fill: 'green' },
       ),
     ),
-    maison: plane(
-      "Sur un quadrillage, un rectangle de 4 carreaux sur 2, surmonté d'un toit fait de 2 carreaux entiers et de 4 demi-carreaux.",
-      { height: 210 },
-      (g) =>
-        onGrid(
-          g,
-          [
-            [1, 1],
-            [5, 1],
-            [5, 3],
-            [3, 5],
-            [1, 3],
-          ],
-          'orange',
-          [6, 6],
-        ),
-    ),
-    pave: stack('Un pavé de 4 cubes de long, 3 cubes de large et 2 cubes de haut.', block(4, 3, 2)),
+    maison: house({ width: 4, walls: 2, roof: 2 }),
+    'maison-variable': house,
+    pave: fullBlock({ a: 4, b: 3, h: 2 }),
+    'pave-variable': fullBlock,
     'carre-coupe': plane(
       'Un carré coupé selon une diagonale, puis ses deux moitiés réunies en un grand triangle.',
       (g) => {
@@ -313,10 +413,8 @@ export default ({ plane, space, panels, polar, range }) => {
       [2, 1, 0],
       [1, 0, 0],
     ]),
-    carton: plane("Un rectangle de 10 cm sur 7 cm, percé d'un trou carré de 3 cm de côté.", { height: 200 }, (g) => {
-      g.rect([0, 0], 10, 7, { fill: 'amber', labels: ['10 cm', '7 cm', null, null] });
-      g.rect([2, 2.5], 3, 3, { fill: 'white', labels: ['3 cm', null, null, null] });
-    }),
+    carton: cardboard({ a: 10, b: 7, c: 3 }),
+    'carton-variable': cardboard,
     squelettes: panels('Une pyramide à base carrée et un cube.', [squarePyramid(), cube()], { sameScale: true }),
     encoche: panels(
       'La figure 1 est un rectangle de 4 carreaux sur 3. La figure 2 est ce rectangle, creusé au milieu du haut par un carré de 2 carreaux de côté.',
@@ -339,47 +437,78 @@ export default ({ plane, space, panels, polar, range }) => {
       },
       { sameScale: true },
     ),
-    puzzle: plane(
-      "Un rectangle de 5 carreaux sur 4, creusé à gauche d'un demi-disque et prolongé à droite par un demi-disque identique.",
-      (g) =>
-        onGrid(
-          g,
-          [[1, 1], [6, 1], ...halfCircle([6, 3], -90, 90), [6, 5], [1, 5], ...halfCircle([1, 3], 90, -90)],
-          'purple',
-          [8, 6],
-        ),
-    ),
-    salon: plane('Un salon en L : 8 m en bas, 3 m à droite, 5 m en haut et 6 m à gauche.', (g) => {
-      g.polygon(
-        [
-          [0, 0],
-          [8, 0],
-          [8, 3],
-          [5, 3],
-          [5, 6],
-          [0, 6],
-        ],
-        {
-          fill: 'amber',
-          labels: ['8 m', '3 m', null, null, '5 m', '6 m'],
-        },
-      );
-    }),
-    'plan-piles': plane('Six cases. Rangée arrière : 4, 1, 3. Rangée avant : 2, 2, 1.', { height: 180 }, (g) => {
-      [
-        [2, 2, 1],
-        [4, 1, 3],
-      ].forEach((row, y) => row.forEach((height, x) => g.rect([x, y], 1, 1, { fill: 'blue', label: String(height) })));
-      g.vector([1.5, -0.9], [1.5, -0.15], { label: 'de face', at: 'e' });
-    }),
-    'deux-solides': panels(
-      'Le solide 1 est un pavé de 5 cubes de long, 2 de large et 2 de haut. Le solide 2 compte 3 cubes le long de chaque arête.',
-      { 'Solide 1': stackPanel(block(5, 2, 2)), 'Solide 2': stackPanel(block(3, 3, 3)) },
-      { sameScale: true },
-    ),
+    puzzle: puzzlePiece({ a: 5, b: 4 }),
+    'puzzle-variable': puzzlePiece,
+    salon: livingRoom({ a: 8, b: 6, c: 5, d: 3 }),
+    'salon-variable': livingRoom,
+    'plan-piles': pilePlan({ back: [4, 1, 3], front: [2, 2, 1] }),
+    'plan-piles-variable': pilePlan,
+    'deux-solides': twoBlocks({ a: 5, b: 2, h: 2, c: 3 }),
+    'deux-solides-variable': twoBlocks,
     'a-completer': stack("Huit piles de cubes : 3, 3, 2 et 2 à l'arrière ; 2, 1, 1 et 1 à l'avant.", [
       [3, 3, 2, 2],
       [2, 1, 1, 1],
     ]),
+    'solide-pointu': space(
+      'Un solide qui a une base rectangulaire et quatre faces triangulaires de même sommet.',
+      { height: 170 },
+      (g) => g.pyramid(box(0, 0, 4, 3), 3.2, { fill: 'amber' }),
+    ),
+    'solide-arrondi': space(
+      'Un solide qui a deux bases en forme de disque, reliées par une surface courbe.',
+      { height: 170 },
+      (g) => g.cylinder(2.4, 1.8, { fill: 'purple' }),
+    ),
+    'quatre-vues': fourViews,
+    piles: ({ rows }) =>
+      stack(
+        `Des piles de cubes. Leurs hauteurs, par rangée, de l'arrière vers l'avant : ${rows.map((row) => row.filter(Boolean).join(', ')).join(' ; ')}.`,
+        rows,
+      ),
+    'pyramide-et-prisme': panels(
+      'Une pyramide à base carrée et un prisme droit à base triangulaire.',
+      [
+        squarePyramid(),
+        space((g) =>
+          g.prism(
+            [
+              [0, 0],
+              [3, 0],
+              [1, 3],
+            ],
+            3,
+            { fill: 'blue' },
+          ),
+        ),
+      ],
+      { sameScale: true },
+    ),
+    'coin-enleve': panels(
+      'La figure 1 est un rectangle de 5 carreaux sur 3. La figure 2 est ce rectangle, privé dans un coin d’un carré de 2 carreaux de côté.',
+      {
+        'Figure 1': gridPanel(box(0, 0, 5, 3), 'teal', [5, 3]),
+        'Figure 2': gridPanel(
+          [
+            [0, 0],
+            [5, 0],
+            [5, 1],
+            [3, 1],
+            [3, 3],
+            [0, 3],
+          ],
+          'orange',
+          [5, 3],
+        ),
+      },
+      { sameScale: true },
+    ),
+    'deux-rectangles': panels(
+      'La figure 1 est un rectangle de 4 carreaux sur 3. La figure 2 est un rectangle de 6 carreaux sur 2.',
+      {
+        'Figure 1': gridPanel(box(0, 0, 4, 3), 'teal', [6, 3]),
+        'Figure 2': gridPanel(box(0, 0, 6, 2), 'orange', [6, 3]),
+      },
+      { sameScale: true },
+    ),
   };
 };

@@ -36,7 +36,7 @@ questions:
           Les deux figures ont la même largeur et la même hauteur, mais les bords du creux ajoutent 4 côtés de carreau.
       - choice: Aire plus grande, périmètre plus grand
         mistake: |
-          Un contour plus long n'entoure pas forcément plus de carreaux.
+          Tu as pensé que l'aire suivait le périmètre. Un contour plus long n'entoure pas forcément plus de carreaux.
     explanation: |
       La figure 1 a une aire de 12 carreaux et un périmètre de 14 côtés de carreau. La figure 2 a une aire de 8 carreaux et un périmètre de 18 côtés de carreau.
   - id: piece-de-puzzle
@@ -74,7 +74,7 @@ questions:
           Tu as calculé le périmètre, qui vaut 8,2 m.
       - choice: 21 m²
         mistake: |
-          60 cm font 0,6 m et non 6 m.
+          Tu as converti 60 cm en 6 m, au lieu de 0,6 m.
     explanation: |
       60 cm = 0,6 m. L'aire de la banderole est $3,5 \times 0,6 = 2,1$ m².
     check: 3,5 \times \frac{60}{100}

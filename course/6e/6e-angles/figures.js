@@ -37,6 +37,109 @@ export default ({ plane, panels, clock, polar }) => {
   const teal = { color: 'teal' };
   const orange = { color: 'orange' };
 
+  const colouredAngle = ({ corner }) =>
+    plane(
+      `Un quadrilatère RSTU et sa diagonale [RT]. L’angle colorié est entre cette diagonale et le côté [${corner.slice(1)}].`,
+      (g) => {
+        g.points({ R: O, S: [6, 0], T: [4.6, 3.4], U: [0.4, 3] });
+        g.polygon('RSTU');
+        g.segment('RT');
+        g.angle(corner, orange);
+      },
+    );
+
+  const protractorReading = ({ zero, direction }) =>
+    withProtractor(
+      `Un rapporteur centré en O. [OE) passe par le zéro de ${zero ? 'gauche' : 'droite'}. [OF), du côté ${direction < 90 ? 'droit' : 'gauche'}, passe par ${direction} sur une graduation et par ${180 - direction} sur l’autre.`,
+      'O',
+      { E: zero, F: direction },
+    );
+
+  const facingAngles = ({ a }) =>
+    plane(`Deux droites sécantes. Un angle mesure ${a} degrés et l’angle cherché est en face de lui.`, (g) => {
+      wedge(g, -20, a - 20, { ...orange, label: `${a}°` });
+      wedge(g, 160, 160 + a, { ...teal, label: '?' });
+    });
+
+  const splitRightAngle = ({ a }) =>
+    plane(`La demi-droite [OB) partage l’angle droit AOC. L’angle AOB mesure ${a} degrés.`, { height: 220 }, (g) => {
+      fan(g, 'O', { A: 0, B: a, C: 90 });
+      g.rightAngle('AOC');
+      g.angle('AOB', { ...orange, label: `${a}°`, radius: 56 });
+      g.angle('BOC', { ...teal, label: '?', radius: 44 });
+    });
+
+  const knownHalf = ({ a }) =>
+    plane(
+      `La demi-droite [SV) partage l’angle USW en deux angles égaux. L’angle USV mesure ${a} degrés.`,
+      { height: 220 },
+      (g) => {
+        fan(g, 'S', { U: 180, V: 180 - a, W: 180 - 2 * a });
+        g.angle('USV', { ...orange, ticks: 1, label: `${a}°`, radius: 42 });
+        g.angle('VSW', { ...orange, ticks: 1, radius: 42 });
+      },
+    );
+
+  const splitFlatAngle = ({ a, b }) =>
+    plane(`Trois angles côte à côte de sommet O : GOH de ${a} degrés, HOJ inconnu et JOK de ${b} degrés.`, (g) => {
+      fan(g, 'O', { G: 180, H: 180 - a, J: b, K: 0 }, { side: 's' });
+      g.angle('GOH', { ...teal, label: `${a}°`, radius: 34 });
+      g.angle('HOJ', { ...orange, label: '?', radius: 24 });
+      g.angle('JOK', { color: 'purple', label: `${b}°`, radius: 34 });
+    });
+
+  const fourAngles = ({ sizes, lengths }) =>
+    panels(
+      sizes
+        .map((size, i) => `Angle ${i + 1} : côtés ${lengths[i] < 3 ? 'courts' : 'longs'}, ouverture de ${size} degrés.`)
+        .join(' '),
+      Object.fromEntries(
+        sizes.map((size, i) => [
+          `Angle ${i + 1}`,
+          plane((g) => wedge(g, 0, size, { ...orange, radius: 18 }, lengths[i])),
+        ]),
+      ),
+      { sameScale: true },
+    );
+
+  const halvedTwice = ({ q }) =>
+    plane('Quatre demi-droites d’origine O passent, dans l’ordre, par A, C, D et B.', (g) => {
+      fan(g, 'O', { A: 0, C: 2 * q, D: 3 * q, B: 4 * q }, { side: 's' });
+    });
+
+  const mirror = ({ a, unknown }) =>
+    plane(
+      `M, I et N sont alignés. L’angle SIT ${unknown ? 'est inconnu' : `mesure ${a} degrés`}. De chaque côté, les angles MIS et TIN portent la même marque.`,
+      (g) => {
+        g.points({ M: at(180), N: at(0), S: at(90 + a / 2), T: at(90 - a / 2) });
+        g.point('I', O, { at: 's' });
+        g.segment('MN', { bold: true });
+        g.path('SIT', { color: 'red' });
+        g.angle('SIT', { ...teal, label: unknown ? '?' : `${a}°`, radius: 22 });
+        ['MIS', 'TIN'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, radius: 40 }));
+      },
+    );
+
+  const facingAndRight = ({ a }) =>
+    plane(
+      `Autour de O, dans l’ordre : A, C, E, B et D. L’angle AOC mesure ${a} degrés et l’angle BOE est droit.`,
+      (g) => {
+        fan(g, 'O', { A: 180, C: 180 - a, E: 90, B: 0, D: -a }, { side: 'sw' });
+        g.angle('AOC', { ...orange, label: `${a}°` });
+        g.rightAngle('BOE');
+      },
+    );
+
+  const parkPaths = ({ a }) =>
+    plane(
+      `Autour de K, dans l’ordre : P, S, V, R et T. L’angle PKS mesure ${a} degrés. Les angles SKV et VKR sont égaux.`,
+      (g) => {
+        fan(g, 'K', { P: 180, S: 180 - a, V: 90 - a / 2, R: 0, T: -a }, { side: 'sw' });
+        g.angle('PKS', { ...orange, label: `${a}°`, radius: 34 });
+        ['SKV', 'VKR'].forEach((corner) => g.angle(corner, { ...teal, ticks: 1, radius: 26 }));
+      },
+    );
+
   return {
     nommer: plane('Un angle de sommet O, dont les côtés passent par A et par B.', { height: 190 }, (g) => {
       fan(g, 'O', { A: 0, B: 48 });
@@ -165,52 +268,18 @@ export default ({ plane, panels, clock, polar }) => {
         g.angle('EOF', { ...teal, label: '67°' });
       },
     ),
-    'nom-angle': plane(
-      'Un quadrilatère RSTU et sa diagonale [RT]. L’angle colorié est entre cette diagonale et le côté [TS].',
-      (g) => {
-        g.points({ R: O, S: [6, 0], T: [4.6, 3.4], U: [0.4, 3] });
-        g.polygon('RSTU');
-        g.segment('RT');
-        g.angle('RTS', orange);
-      },
-    ),
-    'lecture-rapporteur': withProtractor(
-      'Un rapporteur centré en O. [OE) passe par le zéro de gauche. [OF), du côté droit, passe par 40 sur une graduation et par 140 sur l’autre.',
-      'O',
-      { E: 180, F: 40 },
-    ),
-    'en-face': plane('Deux droites sécantes. Un angle mesure 54 degrés et l’angle cherché est en face de lui.', (g) => {
-      wedge(g, -20, 34, { ...orange, label: '54°' });
-      wedge(g, 160, 214, { ...teal, label: '?' });
-    }),
-    'dans-angle-droit': plane(
-      'La demi-droite [OB) partage l’angle droit AOC. L’angle AOB mesure 28 degrés.',
-      { height: 220 },
-      (g) => {
-        fan(g, 'O', { A: 0, B: 28, C: 90 });
-        g.rightAngle('AOC');
-        g.angle('AOB', { ...orange, label: '28°', radius: 56 });
-        g.angle('BOC', { ...teal, label: '?', radius: 44 });
-      },
-    ),
-    'angle-entier': plane(
-      'La demi-droite [SV) partage l’angle USW en deux angles égaux. L’angle USV mesure 36 degrés.',
-      { height: 220 },
-      (g) => {
-        fan(g, 'S', { U: 180, V: 144, W: 108 });
-        g.angle('USV', { ...orange, ticks: 1, label: '36°', radius: 42 });
-        g.angle('VSW', { ...orange, ticks: 1, radius: 42 });
-      },
-    ),
-    'trois-dans-plat': plane(
-      'Trois angles côte à côte de sommet O : GOH de 40 degrés, HOJ inconnu et JOK de 55 degrés.',
-      (g) => {
-        fan(g, 'O', { G: 180, H: 140, J: 55, K: 0 }, { side: 's' });
-        g.angle('GOH', { ...teal, label: '40°', radius: 34 });
-        g.angle('HOJ', { ...orange, label: '?', radius: 24 });
-        g.angle('JOK', { color: 'purple', label: '55°', radius: 34 });
-      },
-    ),
+    'nom-angle': colouredAngle({ corner: 'RTS' }),
+    'nom-angle-variable': colouredAngle,
+    'lecture-rapporteur': protractorReading({ zero: 180, direction: 40 }),
+    'lecture-rapporteur-variable': protractorReading,
+    'en-face': facingAngles({ a: 54 }),
+    'en-face-variable': facingAngles,
+    'dans-angle-droit': splitRightAngle({ a: 28 }),
+    'dans-angle-droit-variable': splitRightAngle,
+    'angle-entier': knownHalf({ a: 36 }),
+    'angle-entier-variable': knownHalf,
+    'trois-dans-plat': splitFlatAngle({ a: 40, b: 55 }),
+    'trois-dans-plat-variable': splitFlatAngle,
     'plus-ouvert': panels(
       'Angle 1 : très longs côtés, très pointu. Angle 2 : marqué d’un carré. Angle 3 : côtés courts, plus ouvert qu’une équerre. Angle 4 : grand arc, moins ouvert qu’une équerre.',
       {
@@ -229,35 +298,28 @@ export default ({ plane, panels, clock, polar }) => {
       'O',
       { M: 30, N: 110 },
     ),
-    'moitie-de-moitie': plane('Quatre demi-droites d’origine O passent, dans l’ordre, par A, C, D et B.', (g) => {
-      fan(g, 'O', { A: 0, C: 64, D: 96, B: 128 }, { side: 's' });
-    }),
-    miroir: plane(
-      'M, I et N sont alignés. L’angle SIT mesure 104 degrés. De chaque côté, les angles MIS et TIN portent la même marque.',
+    'moitie-de-moitie': halvedTwice({ q: 32 }),
+    'moitie-de-moitie-variable': halvedTwice,
+    miroir: mirror({ a: 104, unknown: false }),
+    'miroir-variable': mirror,
+    'oppose-et-droit': facingAndRight({ a: 34 }),
+    'oppose-et-droit-variable': facingAndRight,
+    allee: parkPaths({ a: 48 }),
+    'allee-variable': parkPaths,
+    'angle-voisin': plane(
+      'Deux droites sécantes. Un angle mesure 67 degrés et l’angle cherché est juste à côté de lui.',
       (g) => {
-        g.points({ M: at(180), N: at(0), S: at(142), T: at(38) });
-        g.point('I', O, { at: 's' });
-        g.segment('MN', { bold: true });
-        g.path('SIT', { color: 'red' });
-        g.angle('SIT', { ...teal, label: '104°', radius: 22 });
-        ['MIS', 'TIN'].forEach((corner) => g.angle(corner, { ...orange, ticks: 1, radius: 40 }));
+        wedge(g, -20, 47, { ...orange, label: '67°' });
+        wedge(g, 47, 160, { ...teal, label: '?' });
+        g.segment(O, at(227));
       },
     ),
-    'oppose-et-droit': plane(
-      'Autour de O, dans l’ordre : A, C, E, B et D. L’angle AOC mesure 34 degrés et l’angle BOE est droit.',
-      (g) => {
-        fan(g, 'O', { A: 180, C: 146, E: 90, B: 0, D: -34 }, { side: 'sw' });
-        g.angle('AOC', { ...orange, label: '34°' });
-        g.rightAngle('BOE');
-      },
-    ),
-    allee: plane(
-      'Autour de K, dans l’ordre : P, S, V, R et T. L’angle PKS mesure 48 degrés. Les angles SKV et VKR sont égaux.',
-      (g) => {
-        fan(g, 'K', { P: 180, S: 132, V: 66, R: 0, T: -48 }, { side: 'sw' });
-        g.angle('PKS', { ...orange, label: '48°', radius: 34 });
-        ['SKV', 'VKR'].forEach((corner) => g.angle(corner, { ...teal, ticks: 1, radius: 26 }));
-      },
-    ),
+    'quatre-angles': fourAngles,
+    'deux-lectures': ({ a, b }) =>
+      withProtractor(
+        `Un rapporteur centré en O. [OM) passe par le ${180 - b} intérieur et le ${b} extérieur. [ON) passe par le ${a} de la graduation extérieure.`,
+        'O',
+        { M: 180 - b, N: 180 - a },
+      ),
   };
 };

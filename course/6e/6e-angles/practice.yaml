@@ -46,7 +46,7 @@ questions:
     wrong:
       - choice: $60°$
         mistake: |
-          Les côtés paraissent trois fois plus longs, mais l'ouverture n'est pas multipliée.
+          Tu as multiplié l'angle par 3. Les côtés s'allongent, mais l'ouverture ne change pas.
       - choice: $23°$
         mistake: |
           Tu as ajouté 3 degrés. Allonger les côtés n'ajoute rien à l'angle.

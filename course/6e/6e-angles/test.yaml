@@ -10,7 +10,7 @@ questions:
     wrong:
       - choice: L'angle 1
         mistake: |
-          Ses côtés sont les plus longs, mais il est le moins ouvert.
+          Tu as choisi les côtés les plus longs, mais cet angle est le moins ouvert.
       - choice: L'angle 2
         mistake: |
           Cet angle est droit. Un angle obtus est plus grand.

@@ -12,6 +12,78 @@ export default ({ plane, polar, apex, range }) => {
       inRow(g, places);
     });
 
+  const strokeThrough = ({ alt, from, to }) =>
+    plane(alt, (g) => {
+      g.point('M', [3, 0.6], { mark: 'cross', at: 'n' });
+      g.point('N', [7, 1.4], { mark: 'cross', at: 'n' });
+      g.segment([from, from / 5], [to, to / 5], { color: 'teal' });
+    });
+
+  const circleSegments = ({ angles, segments }) =>
+    plane(
+      `G, H, K et L sont sur un cercle de centre O et P est à l’intérieur. H, O et L sont alignés. Sont tracés ${segments.map((ends) => `[${ends}]`).join(', ')}.`,
+      { height: 220 },
+      (g) => {
+        g.points({ O, ...onCircle(3, Object.fromEntries([...'GHKL'].map((name, i) => [name, angles[i]]))) });
+        g.point('P', [-0.6, -1.9], { mark: 'cross' });
+        g.circle('O', 3);
+        segments.forEach((ends) => g.segment(ends, { color: 'teal' }));
+      },
+    );
+
+  const fourLines = ({ a, b, c, d, turn }) =>
+    plane(
+      `Les droites (d${a}), (d${b}) et (d${c}) coupent (d${d}). Un angle droit est codé entre (d${a}) et (d${d}), et un autre entre (d${c}) et (d${d}).`,
+      (g) => {
+        const tilt = (point) => g.rotate(point, O, turn);
+        [
+          [[1, -1], [1, 3], `$(d_${a})$`, 'n'],
+          [[3.7, -1], [2.9, 3], `$(d_${b})$`, 'n'],
+          [[6, -1], [6, 3], `$(d_${c})$`, 'n'],
+          [O, [7.3, 0], `$(d_${d})$`, 'e'],
+        ].forEach(([from, to, name, at]) => {
+          g.segment(tilt(from), tilt(to));
+          g.text(tilt(to), name, { at });
+        });
+        [1, 6].forEach((x) => g.rightAngle([tilt([x, 1]), tilt([x, 0]), tilt([x + 1, 0])]));
+      },
+    );
+
+  const touchingCircles = ({ a, b }) =>
+    plane(
+      'Un grand cercle de centre A et un petit cercle de centre B, côte à côte, se touchent en un point du segment [AB].',
+      (g) => {
+        g.points({ A: O, B: [a + b, 0] });
+        g.circle('A', a, { color: 'blue' });
+        g.circle('B', b, { color: 'orange' });
+        g.segment('AB', { dashed: true });
+      },
+    );
+
+  const pucks = ({ count, n, r }) =>
+    plane(`${count} disques identiques alignés dans un rectangle. Le rayon de l’un mesure ${r} cm.`, (g) => {
+      g.rect(O, 2 * n * r, 2 * r);
+      range(r, (2 * n - 1) * r, 2 * r).forEach((x) => {
+        g.circle([x, r], r, { fill: 'teal', color: 'teal' });
+        g.point([x, r], { mark: 'dot' });
+      });
+      g.segment([r, r], [2 * r, r], `${r} cm`);
+      g.dimension([0, 0], [2 * n * r, 0], { label: '?', offset: -14 });
+    });
+
+  const overlappingCircles = ({ d, a, b }) =>
+    plane(
+      'A, M, N et B sont alignés dans cet ordre. Le cercle de centre A passe par N et le cercle de centre B passe par M.',
+      (g) => {
+        g.points({ A: O, B: [d, 0] });
+        g.point('M', [d - b, 0], { at: 'nw', mark: 'dot' });
+        g.point('N', [a, 0], { at: 'ne', mark: 'dot' });
+        g.segment('AB');
+        g.arc('A', a, -40, 40, { color: 'blue' });
+        g.circle('B', b, { color: 'orange' });
+      },
+    );
+
   return {
     'trois-traces': plane(
       'La droite (AB) dépasse des deux côtés, la demi-droite [AB) dépasse après B, le segment [AB] ne dépasse pas.',
@@ -197,14 +269,12 @@ export default ({ plane, polar, apex, range }) => {
         g.polygon('ACBD', { color: 'orange', dashed: true });
       },
     ),
-    'nommer-trace': plane(
-      'Un trait droit s’arrête au point N, à droite. Vers la gauche, il passe par M et continue.',
-      (g) => {
-        g.point('M', [3, 0.6], { mark: 'cross', at: 'n' });
-        g.point('N', [7, 1.4], { mark: 'cross', at: 'n' });
-        g.segment(O, 'N', { color: 'teal' });
-      },
-    ),
+    'nommer-trace': strokeThrough({
+      alt: 'Un trait droit s’arrête au point N, à droite. Vers la gauche, il passe par M et continue.',
+      from: 0,
+      to: 7,
+    }),
+    'nommer-trace-variable': strokeThrough,
     'trouver-corde': plane(
       'G, H, K et L sont sur un cercle de centre O et P est à l’intérieur. G, O et K sont alignés. Sont tracés [GK], [OH], [KL] et [GP].',
       { height: 220 },
@@ -215,22 +285,8 @@ export default ({ plane, polar, apex, range }) => {
         ['GK', 'OH', 'KL', 'GP'].forEach((ends) => g.segment(ends, { color: 'teal' }));
       },
     ),
-    'quatre-droites': plane(
-      'Les droites (d1), (d2) et (d3) coupent (d4). Un angle droit est codé entre (d1) et (d4), et un autre entre (d3) et (d4).',
-      (g) => {
-        const tilt = (point) => g.rotate(point, O, 12);
-        [
-          [[1, -1], [1, 3], '$(d_1)$', 'n'],
-          [[3.7, -1], [2.9, 3], '$(d_2)$', 'n'],
-          [[6, -1], [6, 3], '$(d_3)$', 'n'],
-          [O, [7.3, 0], '$(d_4)$', 'e'],
-        ].forEach(([from, to, name, at]) => {
-          g.segment(tilt(from), tilt(to));
-          g.text(tilt(to), name, { at });
-        });
-        [1, 6].forEach((x) => g.rightAngle([tilt([x, 1]), tilt([x, 0]), tilt([x + 1, 0])]));
-      },
-    ),
+    'quatre-droites': fourLines({ a: 1, b: 2, c: 3, d: 4, turn: 12 }),
+    'quatre-droites-variable': fourLines,
     'milieu-code': plane(
       'Un quadrilatère ABCD avec un angle droit en D. [AB] et [BC] sont marqués d’un petit trait. R est sur [CD] ; [CR] et [RD] sont marqués de deux petits traits. S est sur [AD], sans marque.',
       (g) => {
@@ -241,15 +297,8 @@ export default ({ plane, polar, apex, range }) => {
         g.rightAngle('ADC');
       },
     ),
-    'cercles-colles': plane(
-      'Un grand cercle de centre A et un petit cercle de centre B, côte à côte, se touchent en un point du segment [AB].',
-      (g) => {
-        g.points({ A: O, B: [8, 0] });
-        g.circle('A', 5, { color: 'blue' });
-        g.circle('B', 3, { color: 'orange' });
-        g.segment('AB', { dashed: true });
-      },
-    ),
+    'cercles-colles': touchingCircles({ a: 5, b: 3 }),
+    'cercles-colles-variable': touchingCircles,
     appartenance: aligned('Sur une droite, de gauche à droite : U, V, W et Z.', { U: 0, V: 3, W: 5, Z: 8 }),
     'milieu-du-milieu': plane(
       'A, I, J et B sont alignés dans cet ordre. I est le milieu de [AB]. [IJ] et [JB] portent la même marque.',
@@ -267,24 +316,29 @@ export default ({ plane, polar, apex, range }) => {
         g.circle('B', 3, { color: 'orange' });
       },
     ),
-    palets: plane('Trois disques identiques alignés dans un rectangle. Le rayon de l’un mesure 4 cm.', (g) => {
-      g.rect(O, 24, 8);
-      [4, 12, 20].forEach((x) => {
-        g.circle([x, 4], 4, { fill: 'teal', color: 'teal' });
-        g.point([x, 4], { mark: 'dot' });
-      });
-      g.segment([4, 4], [8, 4], '4 cm');
-      g.dimension([0, 0], [24, 0], { label: '?', offset: -14 });
-    }),
-    chevauchement: plane(
-      'A, M, N et B sont alignés dans cet ordre. Le cercle de centre A passe par N et le cercle de centre B passe par M.',
+    palets: pucks({ count: 'Trois', n: 3, r: 4 }),
+    'palets-variable': pucks,
+    chevauchement: overlappingCircles({ d: 12, a: 9, b: 5 }),
+    'chevauchement-variable': overlappingCircles,
+    'segments-du-cercle': circleSegments,
+    'milieu-triangle': plane(
+      'Un triangle ABC. [AB] et [AC] sont marqués d’un petit trait. S est sur [BC] ; [BS] et [SC] sont marqués de deux petits traits. R est sur [AS], sans marque.',
       (g) => {
-        g.points({ A: O, B: [12, 0] });
-        g.point('M', [7, 0], { at: 'nw', mark: 'dot' });
-        g.point('N', [9, 0], { at: 'ne', mark: 'dot' });
-        g.segment('AB');
-        g.arc('A', 9, -40, 40, { color: 'blue' });
-        g.circle('B', 5, { color: 'orange' });
+        g.points({ B: O, C: [7, 0], A: [3.5, 4.4], S: [3.5, 0] });
+        g.point('R', [3.5, 2], { mark: 'dot' });
+        g.polygon('ABSC', { ticks: [1, 2, 2, 1] });
+        g.segment('AS');
+      },
+    ),
+    'milieu-ligne': plane(
+      'Trois segments [AC], [CE] et [EF] forment un zigzag. B est sur [AC], sans marque. D est sur [CE]. [CD], [DE] et [EF] sont marqués de deux petits traits. L’angle en C est codé droit.',
+      (g) => {
+        g.points({ A: [0, 4], C: O, E: [6, 0], F: polar([6, 0], 3, -50) });
+        g.point('B', [0, 2.2], { mark: 'dot' });
+        g.point('D', [3, 0], { mark: 'dot' });
+        g.segment('AC');
+        g.path('CDEF', { ticks: 2 });
+        g.rightAngle('ACE');
       },
     ),
   };

@@ -107,7 +107,7 @@ questions:
           Tu as pris la moitié de 16, mais $K$ n'est pas le milieu.
       - choice: 5 cm
         mistake: |
-          Rien ne dit que les deux morceaux ont la même longueur.
+          Tu as repris la longueur $JK$. Rien ne dit que les deux morceaux ont la même longueur.
     explanation: |
       Les deux morceaux mesurent 16 cm en tout. On enlève le premier : $16 - 5 = 11$. Il reste 11 cm.
     check: 16 - 5
@@ -123,7 +123,7 @@ questions:
           $B$ est à la même distance de $A$ et de $C$, mais il n'est pas sur $[AC]$.
       - choice: Le point $S$
         mistake: |
-          $S$ est bien sur $[AD]$, mais aucun codage ne dit que $SA = SD$.
+          Tu as jugé à l'œil : $S$ est bien sur $[AD]$, mais aucun codage ne dit que $SA = SD$.
       - choice: Le point $D$
         mistake: |
           Le petit carré indique un angle droit, pas un milieu.

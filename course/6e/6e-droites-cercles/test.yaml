@@ -13,7 +13,7 @@ questions:
           Cette demi-droite part de $V$ et va vers $W$ : elle s'éloigne de $U$.
       - choice: $Z \in [UW]$
         mistake: |
-          Ce segment s'arrête en $W$, avant d'atteindre $Z$.
+          Tu as lu ce segment comme une droite. Il s'arrête en $W$, avant d'atteindre $Z$.
       - choice: $Z \notin (UV)$
         mistake: |
           Une droite ne s'arrête pas aux deux points qui la nomment : elle passe aussi par $Z$.
@@ -131,10 +131,10 @@ questions:
           C'est l'inverse : $E$ est à moins de 5 km de $A$ et à plus de 3 km de $B$.
       - choice: Le point $F$
         mistake: |
-          $F$ est dans le disque de centre $A$, donc trop près de $A$.
+          Tu n'as vérifié que la distance à $B$. $F$ est dans le disque de centre $A$, donc trop près de $A$.
       - choice: Le point $H$
         mistake: |
-          $H$ est hors du disque de centre $B$, donc trop loin de $B$.
+          Tu n'as vérifié que la distance à $A$. $H$ est hors du disque de centre $B$, donc trop loin de $B$.
     explanation: |
       Le refuge est à l'extérieur du cercle de centre $A$ et à l'intérieur du cercle de centre $B$. Seul $G$ convient.
     unchecked: read on the figure
@@ -148,7 +148,7 @@ questions:
     wrong:
       - choice: 12 cm
         mistake: |
-          Chaque palet occupe un diamètre, pas un rayon.
+          Tu as compté un rayon par palet. Chacun occupe un diamètre.
       - choice: 16 cm
         mistake: |
           C'est la distance entre le premier et le dernier centre. Il manque un rayon à chaque bout.

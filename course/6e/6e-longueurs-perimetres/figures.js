@@ -1,4 +1,4 @@
-export default ({ plane, panels, apex, polar, range }) => {
+export default ({ plane, panels, apex, polar, range, tex }) => {
   const arcPoints = (center, radius, from, to) =>
     range(0, 30).map((i) => polar(center, radius, from + ((to - from) * i) / 30));
 
@@ -13,6 +13,71 @@ export default ({ plane, panels, apex, polar, range }) => {
     g.point('O', [0, 0]);
     g.segment('O', [4, 0], radiusLabel);
   };
+
+  const measuredRectangle = ({ a, b }) =>
+    plane(`Un rectangle de ${a} m sur ${b} m.`, (g) => codedRectangle(g, a, b, [`${a} m`, `${b} m`, null, null]));
+
+  const pond = ({ r }) =>
+    plane(`Un disque de centre O. Un segment de ${r} m relie O au bord.`, { height: 170 }, (g) =>
+      disc(g, `${r} m`, 'blue'),
+    );
+
+  const halfDisc = ({ d }) =>
+    plane(`Un demi-disque dont le bord droit mesure ${d} cm.`, { height: 150 }, (g) => {
+      g.sector([0, 0], 5, 0, 180, { fill: 'orange' });
+      g.dimension([-5, 0], [5, 0], `${d} cm`);
+    });
+
+  const trapezium = ({ a, c, diagonal }) =>
+    plane(
+      `Un quadrilatère EFGH. [EF] mesure ${a} cm et [FG] mesure ${10 * c} mm. [FG], [GH] et [HE] portent le même codage. La diagonale [EG] mesure environ ${tex(diagonal)} cm.`,
+      (g) => {
+        const height = Math.sqrt(c ** 2 - ((a - c) / 2) ** 2);
+        g.points({ E: [0, 0], F: [a, 0], G: [(a + c) / 2, height], H: [(a - c) / 2, height] });
+        g.polygon('EFGH', { fill: 'blue', ticks: [0, 2, 2, 2], labels: [`${a} cm`, `${10 * c} mm`, null, null] });
+        g.segment('EG', { label: `≈ ${tex(diagonal)} cm`, at: 'se' });
+      },
+    );
+
+  const staircase = ({ a, h, top, low }) =>
+    plane(
+      `Un escalier de trois marches, large de ${a} cm et haut de ${h} cm. La marche du haut est large de ${top} cm, celle du bas de ${low} cm.`,
+      (g) => {
+        g.polygon(
+          [
+            [0, 0],
+            [a, 0],
+            [a, 1.5],
+            [a - low, 1.5],
+            [a - low, 4],
+            [top, 4],
+            [top, h],
+            [0, h],
+          ],
+          {
+            fill: 'amber',
+            labels: [`${a} cm`, null, `${low} cm`, null, null, null, `${top} cm`, `${h} cm`],
+          },
+        );
+      },
+    );
+
+  const tableRow = ({ count, n }) =>
+    plane(`${count} carrés identiques collés en ligne.`, { width: 240 }, (g) => {
+      range(0, n - 1).forEach((x) => g.rect([x, 0], 1, 1, { fill: 'amber' }));
+    });
+
+  const notchedPlate = ({ c, r }) =>
+    plane(
+      `Un carré de ${c} cm de côté, creusé en haut à droite par un quart de disque de rayon ${r} cm.`,
+      { height: 220 },
+      (g) => {
+        g.polygon([[0, 0], [c, 0], ...arcPoints([c, c], r, 270, 180), [0, c]], { fill: 'teal' });
+        g.segment([0, 0], [c, 0], { label: `${c} cm`, at: 's' });
+        g.segment([c - r, c], [c, c], { dashed: true, color: 'grey' });
+        g.segment([c, c - r], [c, c], { dashed: true, label: `${r} cm`, at: 'e' });
+      },
+    );
 
   return {
     unites: plane(
@@ -153,10 +218,10 @@ export default ({ plane, panels, apex, polar, range }) => {
         g.segment('CB', { dashed: true, label: '4 cm', at: 'n' });
       },
     ),
-    rectangle: plane('Un rectangle de 9 m sur 4 m.', (g) => codedRectangle(g, 9, 4, ['9 m', '4 m', null, null])),
-    bassin: plane('Un disque de centre O. Un segment de 3 m relie O au bord.', { height: 170 }, (g) =>
-      disc(g, '3 m', 'blue'),
-    ),
+    rectangle: measuredRectangle({ a: 9, b: 4 }),
+    'rectangle-variable': measuredRectangle,
+    bassin: pond({ r: 3 }),
+    'bassin-variable': pond,
     'carre-triangle': plane(
       'Un carré de 5 cm de côté. Un triangle équilatéral est collé sur son côté droit.',
       { height: 180 },
@@ -170,52 +235,29 @@ export default ({ plane, panels, apex, polar, range }) => {
         g.rightAngle([5, 0], [0, 0], [0, 5]);
       },
     ),
-    'demi-disque': plane('Un demi-disque dont le bord droit mesure 10 cm.', { height: 150 }, (g) => {
-      g.sector([0, 0], 5, 0, 180, { fill: 'orange' });
-      g.dimension([-5, 0], [5, 0], '10 cm');
-    }),
-    trapeze: plane(
-      'Un quadrilatère EFGH. [EF] mesure 8 cm et [FG] mesure 40 mm. [FG], [GH] et [HE] portent le même codage. La diagonale [EG] mesure environ 6,9 cm.',
-      (g) => {
-        const height = Math.sqrt(12);
-        g.points({ E: [0, 0], F: [8, 0], G: [6, height], H: [2, height] });
-        g.polygon('EFGH', { fill: 'blue', ticks: [0, 2, 2, 2], labels: ['8 cm', '40 mm', null, null] });
-        g.segment('EG', { label: '≈ 6,9 cm', at: 'se' });
-      },
-    ),
-    podium: plane(
-      'Un escalier de trois marches, large de 10 cm et haut de 6 cm. La marche du haut est large de 4 cm, celle du bas de 3 cm.',
-      (g) => {
-        g.polygon(
-          [
-            [0, 0],
-            [10, 0],
-            [10, 1.5],
-            [7, 1.5],
-            [7, 4],
-            [4, 4],
-            [4, 6],
-            [0, 6],
-          ],
-          {
-            fill: 'amber',
-            labels: ['10 cm', null, '3 cm', null, null, null, '4 cm', '6 cm'],
-          },
-        );
-      },
-    ),
-    tables: plane('Trois carrés identiques collés en ligne.', { width: 240 }, (g) => {
-      [0, 1, 2].forEach((x) => g.rect([x, 0], 1, 1, { fill: 'amber' }));
-    }),
-    plaque: plane(
-      'Un carré de 20 cm de côté, creusé en haut à droite par un quart de disque de rayon 10 cm.',
-      { height: 220 },
-      (g) => {
-        g.polygon([[0, 0], [20, 0], ...arcPoints([20, 20], 10, 270, 180), [0, 20]], { fill: 'teal' });
-        g.segment([0, 0], [20, 0], { label: '20 cm', at: 's' });
-        g.segment([10, 20], [20, 20], { dashed: true, color: 'grey' });
-        g.segment([20, 10], [20, 20], { dashed: true, label: '10 cm', at: 'e' });
-      },
-    ),
+    'demi-disque': halfDisc({ d: 10 }),
+    'demi-disque-variable': halfDisc,
+    trapeze: trapezium({ a: 8, c: 4, diagonal: 6.9 }),
+    'trapeze-variable': trapezium,
+    podium: staircase({ a: 10, h: 6, top: 4, low: 3 }),
+    'podium-variable': staircase,
+    tables: tableRow({ count: 'Trois', n: 3 }),
+    'tables-variable': tableRow,
+    plaque: notchedPlate({ c: 20, r: 10 }),
+    'plaque-variable': notchedPlate,
+    'rectangle-triangle': ({ a, b }) =>
+      plane(
+        `Un rectangle de ${a} cm sur ${b} cm. Un triangle équilatéral est collé sur un côté de ${b} cm.`,
+        { height: 180 },
+        (g) => {
+          g.polygon([[0, 0], [a, 0], apex([a, b], [a, 0], b, b), [a, b], [0, b]], {
+            fill: 'purple',
+            ticks: [2, 1, 1, 2, 1],
+            labels: [`${a} cm`, null, null, null, `${b} cm`],
+          });
+          g.segment([a, 0], [a, b], { ticks: 1 });
+          g.rightAngle([a, 0], [0, 0], [0, b]);
+        },
+      ),
   };
 };

@@ -33,7 +33,7 @@ questions:
           Tu n'as compté qu'un livre sur les trois.
       - choice: 3,05 kg
         mistake: |
-          90 g font 0,09 kg, et non 0,9 kg.
+          Tu as converti 90 g en 0,9 kg, au lieu de 0,09 kg.
       - choice: 1,52 kg
         mistake: |
           Tu as converti 0,8 kg en 80 g. Un kilogramme vaut 1 000 g, donc 0,8 kg = 800 g.

@@ -74,6 +74,40 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
   const script = (alt, ...blocks) =>
     scratch(alt, ['quand le drapeau vert pressé', "stylo en position d'écriture", ...blocks].join('\n'));
 
+  const equalParts = ({ count, n, x, b }) =>
+    barModel(`Une barre de ${n * x + b}, formée de ${count} parts égales inconnues et d'un morceau de ${b}.`, {
+      rows: [{ parts: [...Array(n).fill([x, '?']), [b, String(b), 'orange']], total: String(n * x + b) }],
+    });
+
+  const marbleBalance = ({ n, b, t }) =>
+    balance(
+      `Une balance en équilibre : ${n} billes et ${b} g à gauche, ${t} g à droite.`,
+      [n, `${b} g`],
+      [0, `${t} g`],
+      'ball',
+    );
+
+  const lineScript = ({ n, a, b }) =>
+    script(
+      `Programme : répéter ${n} fois, avancer de ${a} pas. Après la boucle, avancer de ${b} pas.`,
+      repeat(n, forward(a)),
+      forward(b),
+    );
+
+  const cubeBalance = ({ n, m, b, t }) =>
+    balance(
+      `Une balance en équilibre : ${n} cubes et ${b} g à gauche, ${m === 1 ? 'un cube' : `${m} cubes`} et ${t} g à droite.`,
+      [n, `${b} g`],
+      [m, `${t} g`],
+    );
+
+  const openLoopScript = ({ s, a, b }) =>
+    script(
+      `Programme : avancer de ${s} pas. Puis répéter un nombre inconnu de fois : avancer de ${a} pas, tourner à gauche de 90 degrés, avancer de ${b} pas, tourner à droite de 90 degrés.`,
+      forward(s),
+      repeat('?', forward(a), LEFT, forward(b), RIGHT),
+    );
+
   return {
     'livre-magazine': barModel('Une part pour le magazine et trois parts égales pour le livre. Le total est 20 €.', {
       total: '20 €',
@@ -259,19 +293,8 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       'Programme : répéter 3 fois quatre avancées de 20 pas, suivies dans cet ordre de quarts de tour à droite, à droite, à gauche et à gauche.',
       repeat(3, ...[RIGHT, RIGHT, LEFT, LEFT].flatMap((turn) => [forward(20), turn])),
     ),
-    'trois-parts': barModel("Une barre de 33, formée de trois parts égales inconnues et d'un morceau de 6.", {
-      rows: [
-        {
-          parts: [
-            [9, '?'],
-            [9, '?'],
-            [9, '?'],
-            [6, '6', 'orange'],
-          ],
-          total: '33',
-        },
-      ],
-    }),
+    'trois-parts': equalParts({ count: 'trois', n: 3, x: 9, b: 6 }),
+    'trois-parts-variable': equalParts,
     equerres: stages('Des équerres : un carreau de coin et deux branches de 1, puis 2, puis 3 carreaux.', (g, n) => {
       tile(g, 0, 0, 'teal');
       range(1, n).forEach((i) =>
@@ -281,17 +304,10 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
         ].forEach(([x, y]) => tile(g, x, y, 'teal')),
       );
     }),
-    'balance-billes': balance(
-      'Une balance en équilibre : 4 billes et 20 g à gauche, 80 g à droite.',
-      [4, '20 g'],
-      [0, '80 g'],
-      'ball',
-    ),
-    'script-ligne': script(
-      'Programme : répéter 5 fois, avancer de 20 pas. Après la boucle, avancer de 30 pas.',
-      repeat(5, forward(20)),
-      forward(30),
-    ),
+    'balance-billes': marbleBalance({ n: 4, b: 20, t: 80 }),
+    'balance-billes-variable': marbleBalance,
+    'script-ligne': lineScript({ n: 5, a: 20, b: 30 }),
+    'script-ligne-variable': lineScript,
     'quatre-cases': board(
       "Le robot regarde vers le bas. Depuis sa case, M est à 2 cases vers la gauche de l'écran, et P est juste sous M. R est à 2 cases vers la droite de l'écran et une case plus bas. S est 3 cases sous le robot.",
       [7, 5],
@@ -308,11 +324,8 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       g.path(corners.slice(2), { color: 'blue', bold: true });
       g.path(corners.slice(0, 3), { color: 'orange', bold: true });
     }),
-    'balance-cubes': balance(
-      'Une balance en équilibre : 4 cubes et 60 g à gauche, un cube et 300 g à droite.',
-      [4, '60 g'],
-      [1, '300 g'],
-    ),
+    'balance-cubes': cubeBalance({ n: 4, m: 1, b: 60, t: 300 }),
+    'balance-cubes-variable': cubeBalance,
     maisons: stages(
       'Une, deux, puis trois maisons accolées. Une maison seule a une allumette pour le sol, une pour chacun des deux murs et deux pour le toit. Deux maisons voisines ont un mur commun.',
       (g, n) => {
@@ -413,10 +426,98 @@ export default ({ plane, panels, barModel, scratch, along, polar, range }) => {
       },
       { sameScale: true },
     ),
-    'script-a-completer': script(
-      'Programme : avancer de 60 pas. Puis répéter un nombre inconnu de fois : avancer de 20 pas, tourner à gauche de 90 degrés, avancer de 10 pas, tourner à droite de 90 degrés.',
-      forward(60),
-      repeat('?', forward(20), LEFT, forward(10), RIGHT),
+    'script-a-completer': openLoopScript({ s: 60, a: 20, b: 10 }),
+    'script-a-completer-variable': openLoopScript,
+    'motif-en-t': stages('Des T : un carreau central et trois branches de 1, puis 2, puis 3 carreaux.', (g, n) => {
+      range(-n, n).forEach((x) => tile(g, x, 0, 'teal'));
+      range(1, n).forEach((y) => tile(g, 0, -y, 'teal'));
+    }),
+    'motif-en-u': stages(
+      'Des U : une base de 3 carreaux, surmontée de deux branches de 1, puis 2, puis 3 carreaux.',
+      (g, n) => {
+        tile(g, 1, 0, 'teal');
+        range(0, n).forEach((y) => [0, 2].forEach((x) => tile(g, x, y, 'teal')));
+      },
+    ),
+    'cases-vers-gauche': board(
+      "Le robot regarde vers la gauche de l'écran. Depuis sa case, P est à 3 cases vers la gauche et S une case plus bas. M et R sont à 2 cases vers la gauche : M une case plus bas, R une case plus haut.",
+      [7, 5],
+      { start: [5, 2], heading: 180, cells: { P: [2, 2], S: [5, 1], M: [3, 1], R: [3, 3] } },
+    ),
+    'cases-vers-droite': board(
+      "Le robot regarde vers la droite de l'écran. Depuis sa case, R est à 5 cases vers la droite et P 2 cases plus bas. M et S sont à 3 cases vers la droite : M 2 cases plus haut, S 2 cases plus bas.",
+      [7, 5],
+      { start: [1, 2], heading: 0, cells: { R: [6, 2], P: [1, 0], M: [4, 4], S: [4, 0] } },
+    ),
+    'frise-creneaux': ({ n }) =>
+      plane(
+        `Une frise de ${4 * n} segments. Les quatre premiers, en orange, forment le motif : monter, avancer, descendre, avancer.`,
+        (g) => {
+          const corners = walk(
+            [
+              [0, 1.5],
+              [1, 0],
+              [0, -1.5],
+              [1, 0],
+            ],
+            n,
+          );
+          g.path(corners.slice(4), { color: 'blue', bold: true });
+          g.path(corners.slice(0, 5), { color: 'orange', bold: true });
+        },
+      ),
+    'triangles-allumettes': stages(
+      'Un, deux, puis trois triangles accolés, faits d’une allumette par côté. Deux triangles voisins ont un côté commun.',
+      (g, n) => {
+        const corner = (i) => [i / 2, ((i % 2) * Math.sqrt(3)) / 2];
+        match(g, corner(0), corner(1), 'orange');
+        range(2, n + 1).forEach((i) => [1, 2].forEach((back) => match(g, corner(i - back), corner(i), 'orange')));
+      },
+    ),
+    'tours-allumettes': stages(
+      'Une, deux, puis trois tours accolées. Une tour seule est faite de deux carrés superposés, soit 7 allumettes. Deux tours voisines ont deux allumettes en commun.',
+      (g, n) => {
+        range(0, n).forEach((x) => [0, 1].forEach((y) => match(g, [x, y], [x, y + 1], 'orange')));
+        range(1, n).forEach((x) => [0, 1, 2].forEach((y) => match(g, [x - 1, y], [x, y], 'orange')));
+      },
+    ),
+    'virages-montee': board(
+      "Le robot regarde vers la droite de l'écran. Son chemin va vers la droite, monte, part vers la gauche de l'écran, puis monte encore jusqu'à A.",
+      [7, 5],
+      {
+        start: [1, 0],
+        heading: 0,
+        turns: [
+          [5, 0],
+          [5, 2],
+          [2, 2],
+          [2, 4],
+        ],
+        cells: { $A$: [2, 4] },
+      },
+    ),
+    'virages-creux': board(
+      "Le robot regarde vers la droite de l'écran. Son chemin va vers la droite, descend, repart vers la droite de l'écran, puis monte jusqu'à A.",
+      [7, 5],
+      {
+        start: [0, 3],
+        heading: 0,
+        turns: [
+          [2, 3],
+          [2, 0],
+          [5, 0],
+          [5, 4],
+        ],
+        cells: { $A$: [5, 4] },
+      },
+    ),
+    'script-marches-basses': script(
+      'Programme : répéter 2 fois, avancer de 40 pas, tourner à droite de 90 degrés, avancer de 20 pas, tourner à gauche de 90 degrés.',
+      repeat(2, forward(40), RIGHT, forward(20), LEFT),
+    ),
+    'script-tour-complet': script(
+      'Programme : répéter 2 fois, avancer de 20 pas, tourner à droite de 90 degrés, avancer de 40 pas, tourner à droite de 90 degrés.',
+      repeat(2, forward(20), RIGHT, forward(40), RIGHT),
     ),
   };
 };

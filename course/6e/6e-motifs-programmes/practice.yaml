@@ -111,7 +111,7 @@ questions:
           Tu as répété aussi le dernier bloc, qui est en dehors de la boucle.
       - choice: 100 pas
         mistake: |
-          Après la boucle, il reste un bloc à exécuter.
+          Tu as oublié le bloc placé après la boucle.
     explanation: |
       Dans la boucle, le lutin avance 5 fois de 20 pas, ce qui fait 100 pas. Ensuite, il avance une seule fois de 30 pas. Au total, il avance donc sur 130 pas.
     check: 5 \times 20 + 30
@@ -182,7 +182,7 @@ questions:
           Tu as compté les segments. Chaque tour de boucle en trace deux.
       - choice: 4 tours
         mistake: |
-          La dent orange est tracée par la boucle, elle aussi.
+          Tu as oublié la dent orange, que la boucle trace aussi.
       - choice: 6 tours
         mistake: |
           Tu as compté les points du bas. Il y en a un de plus que de dents.

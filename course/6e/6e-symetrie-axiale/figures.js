@@ -161,6 +161,116 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
   ];
   const besideSpike = pair([0, 8, 0, 8], [O, [8, 8]], spike);
 
+  const numbered = (figures) => Object.fromEntries(figures.map((figure, i) => [`Figure ${i + 1}`, figure]));
+
+  const fin = [
+    [1, 1],
+    [5, 1],
+    [2, 3],
+  ];
+
+  const level = [O, [7, 0]];
+
+  const underFin = pair([0, 7, -4, 4], level, fin);
+
+  const pennant = [
+    [-3, 4],
+    [-1, 4],
+    [-1, 1],
+  ];
+
+  const besidePennant = pair([-4, 5, 0, 5], [O, [0, 5]], pennant);
+
+  const pointOnBisector = ({ a, b }) =>
+    plane(
+      `I est le milieu de [EF] et (CI) est perpendiculaire à (EF). EI mesure ${a} cm et CE mesure ${b} cm.`,
+      { height: 220 },
+      (g) => {
+        g.points({ E: [-a, 0], F: [a, 0], I: O, C: apex([-a, 0], [a, 0], b, b) });
+        g.segment('EI', { ticks: 2, label: `${a} cm`, at: 's' });
+        g.segment('IF', { ticks: 2 });
+        axis(g, [0, -1], [0, b - 0.2], null);
+        g.path('ECF', { labels: [`${b} cm`, '?'] });
+        g.rightAngle('FIC');
+      },
+    );
+
+  const wings = ({ a }) =>
+    plane(
+      `A est sur la droite (d). B et C sont de part et d’autre. L’angle entre [AB] et l’axe mesure ${a} degrés.`,
+      { height: 220 },
+      (g) => {
+        axis(g, [0, -0.6], [0, 4]);
+        g.points({ A: O, B: polar(O, 4, 90 + a), C: polar(O, 4, 90 - a) });
+        g.path('BAC');
+        g.angle(['B', 'A', [0, 1]], { label: `${a}°`, color: 'teal', radius: 40 });
+      },
+    );
+
+  const blade = [
+    [1, 5],
+    [4, 5],
+    [1, 6],
+  ];
+
+  const besideBlade = pair([0, 8, 0, 8], [O, [8, 8]], blade);
+
+  const falling = [
+    [8, 0],
+    [0, 8],
+  ];
+
+  const thorn = [
+    [1, 1],
+    [3, 1],
+    [1, 4],
+  ];
+
+  const besideThorn = pair([0, 8, 0, 8], falling, thorn);
+
+  const colouredCells = ({ rows }) =>
+    plane(
+      `Une grille de 6 colonnes et 4 lignes, coupée en son milieu par un axe vertical. Cases coloriées, comptées depuis la gauche. ${rows.map((row, i) => `Ligne ${i + 1} : ${row.join(', ')}.`).join(' ')}`,
+      { grid: [0, 6, 0, 4], height: 220 },
+      (g) => {
+        rows.forEach((row, i) => row.forEach((x) => g.rect([x - 1, 3 - i], 1, 1, { fill: 'purple', color: 'purple' })));
+        axis(g, [3, -0.3], [3, 4.3]);
+      },
+    );
+
+  const isoscelesOnBisector = ({ a, b }) =>
+    plane('Un triangle GHK. La médiatrice de [GH] passe par K et coupe [GH] en I.', { height: 220 }, (g) => {
+      g.points({ G: [-a, 0], H: [a, 0], I: O, K: [0, Math.sqrt(b ** 2 - a ** 2)] });
+      halves(g, 'G', 'H');
+      g.path('GKH');
+      axis(g, [0, -1], [0, b + 0.5], null);
+      g.rightAngle('HIK');
+    });
+
+  const foldedSheet = ({ a }) =>
+    plane(`Un rectangle ABCD, E sur [BC]. Le triangle ABE est replié en AFE. L’angle BAE mesure ${a} degrés.`, (g) => {
+      const E = intersection(O, polar(O, 1, a), [6, 0], [6, 1]);
+      g.points({ A: O, B: [6, 0], C: [6, 5.4], D: [0, 5.4], E, F: polar(O, 6, 2 * a) });
+      g.path('ECDA');
+      g.path('ABE', { dashed: true });
+      g.polygon('AEF', { fill: 'teal' });
+      g.angle('BAE', { label: `${a}°`, radius: 50 });
+      g.angle('FAD', { label: '?', color: 'orange' });
+    });
+
+  const paddock = ({ ab, ac, bc }) =>
+    plane('Un triangle ABC. La médiatrice de [BC] coupe le côté [AC] en M. Le triangle ABM est colorié.', (g) => {
+      const C = [bc, 0];
+      const A = apex(O, C, ab, ac);
+      const I = midpoint(O, C);
+      g.points({ A, B: O, C, M: intersection(A, C, I, [bc / 2, 1]) });
+      g.polygon('ABM', { fill: 'green' });
+      g.segment('MC');
+      halves(g, 'B', 'C');
+      axis(g, [bc / 2, -7], [bc / 2, 42], null);
+      g.rightAngle(['C', I, 'M']);
+    });
+
   return {
     mediatrice: plane('La droite (d) est perpendiculaire au segment [AB] en son milieu I.', (g) => {
       g.points({ A: [-3, 0], B: [3, 0] });
@@ -363,18 +473,8 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
         'Figure 4': besideWedge(reflect(wedge, [0, 2.5])),
       },
     ),
-    'point-sur-mediatrice': plane(
-      'I est le milieu de [EF] et (CI) est perpendiculaire à (EF). EI mesure 4 cm et CE mesure 7 cm.',
-      { height: 220 },
-      (g) => {
-        g.points({ E: [-4, 0], F: [4, 0], I: O, C: apex([-4, 0], [4, 0], 7, 7) });
-        g.segment('EI', { ticks: 2, label: '4 cm', at: 's' });
-        g.segment('IF', { ticks: 2 });
-        axis(g, [0, -1], [0, 6.8], null);
-        g.path('ECF', { labels: ['7 cm', '?'] });
-        g.rightAngle('FIC');
-      },
-    ),
+    'point-sur-mediatrice': pointOnBisector({ a: 4, b: 7 }),
+    'point-sur-mediatrice-variable': pointOnBisector,
     'point-oblique': plane(
       'L’axe (d) descend vers la droite en diagonale, et passe 2 carreaux au-dessus de A. Depuis A : E est 4 carreaux à droite, F 4 carreaux en haut, G 2 à droite et 2 en haut, H 3 à droite et 3 en haut.',
       { grid: [0, 7, 0, 7] },
@@ -383,16 +483,8 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
         g.points({ A: [2, 2], E: [6, 2], F: [2, 6], G: [4, 4], H: [5, 5] });
       },
     ),
-    'angle-ailes': plane(
-      'A est sur la droite (d). B et C sont de part et d’autre. L’angle entre [AB] et l’axe mesure 34 degrés.',
-      { height: 220 },
-      (g) => {
-        axis(g, [0, -0.6], [0, 4]);
-        g.points({ A: O, B: polar(O, 4, 124), C: polar(O, 4, 56) });
-        g.path('BAC');
-        g.angle(['B', 'A', [0, 1]], { label: '34°', color: 'teal', radius: 40 });
-      },
-    ),
+    'angle-ailes': wings({ a: 34 }),
+    'angle-ailes-variable': wings,
     'reflets-obliques': panels(
       'Un triangle debout, pointe en haut, et un axe qui suit les diagonales des carreaux. De l’autre côté de l’axe, le second triangle est : figure 1, debout et retourné de gauche à droite ; figure 2, debout dans le même sens ; figure 3, pointe en bas ; figure 4, couché.',
       {
@@ -418,47 +510,104 @@ export default ({ plane, panels, polar, reflect, translate, midpoint, intersecti
         axis(g, [3, -0.3], [3, 4.3]);
       },
     ),
-    'perimetre-isocele': plane(
-      'Un triangle GHK. La médiatrice de [GH] passe par K et coupe [GH] en I.',
-      { height: 220 },
-      (g) => {
-        g.points({ G: [-2.5, 0], H: [2.5, 0], I: O, K: [0, 6] });
-        halves(g, 'G', 'H');
-        g.path('GKH');
-        axis(g, [0, -1], [0, 7], null);
-        g.rightAngle('HIK');
-      },
-    ),
+    'perimetre-isocele': isoscelesOnBisector({ a: 2.5, b: 6.5 }),
+    'perimetre-isocele-variable': isoscelesOnBisector,
     'deux-cercles': plane('Un grand cercle de centre A et un petit cercle de centre B se coupent en M et N.', (g) => {
       const M = apex(O, [5, 0], 4, 2.5);
       g.points({ A: O, B: [5, 0], M, N: [M[0], -M[1]] });
       g.circle('A', 4, { color: 'blue' });
       g.circle('B', 2.5, { color: 'orange' });
     }),
-    pliage: plane(
-      'Un rectangle ABCD, E sur [BC]. Le triangle ABE est replié en AFE. L’angle BAE mesure 24 degrés.',
+    pliage: foldedSheet({ a: 24 }),
+    'pliage-variable': foldedSheet,
+    enclos: paddock({ ab: 50, ac: 80, bc: 90 }),
+    'enclos-variable': paddock,
+    'candidates-penchees': panels(
+      'Un segment coupé par une droite. Figure 1 : angle droit, longueurs égales. Figure 2 : longueurs égales, droite un peu penchée. Figure 3 : angle droit, morceaux inégaux. Figure 4 : droite penchée, morceaux inégaux.',
+      numbered([candidate(0, 90), candidate(0, 78), candidate(-0.5, 90), candidate(0.7, 120)]),
+      { sameScale: true },
+    ),
+    'candidates-decalees': panels(
+      'Un segment coupé par une droite. Figure 1 : angle droit, morceaux inégaux. Figure 2 : angle droit à une extrémité. Figure 3 : longueurs égales, droite un peu penchée. Figure 4 : angle droit, longueurs égales.',
+      numbered([candidate(0.4, 90), candidate(-2, 90), candidate(0, 104), candidate(0, 90)]),
+      { sameScale: true },
+    ),
+    'reflets-horizontaux': panels(
+      'Un triangle, pointe en haut, est un carreau au-dessus d’un axe horizontal. Le second triangle est : figure 1, pointe en bas à deux carreaux ; figure 2, pointe en haut ; figure 3, pointe en bas à un carreau, juste en face ; figure 4, pointe en bas à un carreau, décalé vers la droite.',
+      numbered(
+        [
+          translate(reflect(fin, ...level), [0, -1]),
+          translate(fin, [0, -4]),
+          reflect(fin, ...level),
+          translate(reflect(fin, ...level), [2, 0]),
+        ].map(underFin),
+      ),
+    ),
+    'reflets-fanions': panels(
+      'Un triangle, pointe en bas, est à un carreau d’un axe vertical. Le second triangle est : figure 1, retourné à un carreau, à la même hauteur ; figure 2, retourné à un carreau, plus bas ; figure 3, pointe en haut ; figure 4, dans le même sens.',
+      numbered(
+        [
+          reflect(pennant, ...vertical),
+          translate(reflect(pennant, ...vertical), [0, -1]),
+          reflect(pennant, [0, 2.5]),
+          translate(pennant, [4, 0]),
+        ].map(besidePennant),
+      ),
+    ),
+    'point-axe-montant': plane(
+      'L’axe (d) monte vers la droite en diagonale, et passe 2 carreaux sous A. Depuis A : E est 2 carreaux à droite et 2 en bas, F 3 à droite et 3 en bas, G 4 à droite, H 4 en bas.',
+      { grid: [0, 7, 0, 7] },
       (g) => {
-        const E = intersection(O, polar(O, 1, 24), [6, 0], [6, 1]);
-        g.points({ A: O, B: [6, 0], C: [6, 5.4], D: [0, 5.4], E, F: polar(O, 6, 48) });
-        g.path('ECDA');
-        g.path('ABE', { dashed: true });
-        g.polygon('AEF', { fill: 'teal' });
-        g.angle('BAE', { label: '24°', radius: 50 });
-        g.angle('FAD', { label: '?', color: 'orange' });
+        axis(g, [0, 1], [6, 7]);
+        g.points({ A: [2, 5], E: [4, 3], F: [5, 2], G: [6, 5], H: [2, 1] });
       },
     ),
-    enclos: plane(
-      'Un triangle ABC. La médiatrice de [BC] coupe le côté [AC] en M. Le triangle ABM est colorié.',
+    'point-sous-axe': plane(
+      'L’axe (d) monte vers la droite en diagonale, et passe 4 carreaux au-dessus de A. Depuis A : E est 8 carreaux en haut, F 3 à gauche et 3 en haut, G 8 à gauche, H 4 à gauche et 4 en haut.',
+      { grid: [0, 10, 0, 10] },
       (g) => {
-        const C = [90, 0];
-        const A = apex(O, C, 50, 80);
-        const I = midpoint(O, C);
-        g.points({ A, B: O, C, M: intersection(A, C, I, [45, 1]) });
-        g.polygon('ABM', { fill: 'green' });
-        g.segment('MC');
-        halves(g, 'B', 'C');
-        axis(g, [45, -7], [45, 42], null);
-        g.rightAngle(['C', I, 'M']);
+        axis(g, [4, 0], [10, 6]);
+        g.points({ A: [9, 1], E: [9, 9], F: [6, 4], G: [1, 1], H: [5, 5] });
+      },
+    ),
+    'reflets-couches': panels(
+      'Un triangle couché, pointe à droite, et un axe qui monte en suivant les diagonales des carreaux. De l’autre côté de l’axe, le second triangle est : figure 1, couché dans le même sens ; figure 2, debout ; figure 3, couché, pointe à gauche ; figure 4, couché et retourné de haut en bas.',
+      numbered(
+        [
+          translate(blade, [3, -3]),
+          reflect(blade, ...diagonal),
+          translate(reflect(blade, [4, 0], [4, 1]), [0, -3]),
+          translate(reflect(blade, [0, 4], [1, 4]), [3, 0]),
+        ].map(besideBlade),
+      ),
+    ),
+    'reflets-descendants': panels(
+      'Un triangle debout, pointe en haut, et un axe qui descend en suivant les diagonales des carreaux. De l’autre côté de l’axe, le second triangle est : figure 1, couché ; figure 2, debout, pointe en bas ; figure 3, debout dans le même sens ; figure 4, debout et retourné de gauche à droite.',
+      numbered(
+        [
+          reflect(thorn, ...falling),
+          translate(reflect(thorn, [0, 4], [1, 4]), [4, 0]),
+          translate(thorn, [4, 3]),
+          translate(reflect(thorn, [4, 0], [4, 1]), [0, 3]),
+        ].map(besideThorn),
+      ),
+    ),
+    'cases-coloriees': colouredCells,
+    'cercles-egaux': plane(
+      'Deux cercles de même rayon, de centres E et F, se coupent en R et S. Chaque centre est hors de l’autre cercle.',
+      (g) => {
+        g.points({ E: O, F: [8, 0], R: [4, 3], S: [4, -3] });
+        g.circle('E', 5, { color: 'blue' });
+        g.circle('F', 5, { color: 'orange' });
+      },
+    ),
+    'cercle-par-centre': plane(
+      'Un grand cercle de centre K passe par L, le centre d’un petit cercle. Ils se coupent en U et V.',
+      (g) => {
+        const U = apex(O, [4, 0], 4, 2.5);
+        g.points({ K: O, L: [4, 0], U, V: [U[0], -U[1]] });
+        g.circle('K', 4, { color: 'blue' });
+        g.circle('L', 2.5, { color: 'orange' });
       },
     ),
   };

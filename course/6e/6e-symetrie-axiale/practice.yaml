@@ -50,7 +50,7 @@ questions:
           Tu as pris la moitié, alors que 6 cm est déjà la moitié du trajet.
       - choice: 0 cm
         mistake: |
-          Seul un point situé sur l'axe est confondu avec son symétrique.
+          Tu as laissé le point à sa place. Seul un point situé sur l'axe est confondu avec son symétrique.
     explanation: |
       Il y a 6 cm du point à l'axe, puis 6 cm de l'axe au symétrique. Cela fait 12 cm.
     check: 2 \times 6
@@ -65,7 +65,7 @@ questions:
           Tu as compté les diagonales. En pliant le long d'une diagonale, les coins dépassent.
       - choice: 1 axe
         mistake: |
-          On peut le plier dans le sens de la longueur, mais aussi dans celui de la largeur.
+          Tu n'as compté qu'un pli. On peut le plier dans le sens de la longueur, mais aussi dans celui de la largeur.
       - choice: 8 axes
         mistake: |
           Tu as compté un axe par côté et par sommet. Un même axe traverse deux côtés, et aucun ne passe par un sommet.
@@ -174,10 +174,10 @@ questions:
     wrong:
       - choice: $R$ est le milieu de $[ST]$.
         mistake: |
-          Rien ne dit que $R$ est sur le segment $[ST]$.
+          Tu as pensé que deux distances égales suffisent. Rien ne dit que $R$ est sur le segment $[ST]$.
       - choice: $S$ est sur la médiatrice de $[RT]$.
         mistake: |
-          Il faudrait savoir que $SR = ST$.
+          Tu as échangé les rôles de $R$ et de $S$. Il faudrait savoir que $SR = ST$.
       - choice: $T$ est sur la médiatrice de $[RS]$.
         mistake: |
           Il faudrait savoir que $TR = TS$. Cherche la lettre commune aux deux longueurs égales.

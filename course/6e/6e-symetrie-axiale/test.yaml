@@ -111,7 +111,7 @@ questions:
     wrong:
       - choice: 3,8 m
         mistake: |
-          Le reflet recule lui aussi de 80 cm.
+          Tu n'as fait reculer que la danseuse. Son reflet recule aussi de 80 cm.
       - choice: 2,3 m
         mistake: |
           C'est sa distance au miroir. Son reflet est deux fois plus loin.
@@ -152,10 +152,10 @@ questions:
     wrong:
       - choice: $(MN)$ est la médiatrice de $[AB]$.
         mistake: |
-          Il faudrait $MA = MB$, donc deux cercles de même rayon.
+          Tu as pensé à la construction de la médiatrice au compas. Il faudrait $MA = MB$, donc deux cercles de même rayon.
       - choice: $(AM)$ est la médiatrice de $[BN]$.
         mistake: |
-          Il faudrait $AB = AN$. Or $B$ n'est pas sur le cercle de centre $A$.
+          Tu as pris $[AB]$ pour un rayon. Or $B$ n'est pas sur le cercle de centre $A$.
       - choice: $B$ est le milieu de $[MN]$.
         mistake: |
           On a bien $BM = BN$, mais $B$ n'est pas sur le segment $[MN]$.

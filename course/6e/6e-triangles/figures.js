@@ -35,6 +35,73 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
       g.point(O, { mark: 'dot', color: 'red' });
     });
 
+  const twoKnownAngles = ({ a, b }) =>
+    plane(`Un triangle avec un angle de ${a} degrés et un angle de ${b} degrés.`, { height: 200 }, (g) =>
+      marked(g, 'UVW', fromAngles(6, a, b), [`${a}°`, `${b}°`, '?']),
+    );
+
+  const threeSides = ({ rs, rt, st }) =>
+    plane(`Un triangle RST : RS mesure ${rs} cm, RT mesure ${rt} cm et ST mesure ${st} cm.`, (g) => {
+      g.points('RST', triangle(rs, rt, st));
+      g.polygon('RST', { labels: [`${rs} cm`, `${st} cm`, `${rt} cm`] });
+    });
+
+  const isoscelesFromApex = ({ a }) =>
+    plane(
+      `Un triangle EFG. [EF] et [EG] portent la même marque, et l’angle en E mesure ${a} degrés.`,
+      { height: 200 },
+      (g) => marked(g, 'EFG', [O, [5, 0], polar(O, 5, a)], [`${a}°`, '?'], { ticks: [2, 0, 2] }),
+    );
+
+  const centreAmong = (alt, vertices, candidates) =>
+    plane(alt, { grid: true }, (g) => {
+      g.points(vertices);
+      g.polygon('ABC');
+      Object.entries(candidates).forEach(([name, place]) =>
+        g.point(name, place, { mark: 'dot', color: 'blue', at: 'ne' }),
+      );
+      if (distance(midpoint(vertices.A, vertices.B), O) === 0) g.rightAngle('ACB');
+    });
+
+  const tent = ({ b }) =>
+    plane(
+      `Un triangle ABC où [AB] et [AC] portent la même marque. Le côté [BC] est prolongé après C jusqu’à D, et l’angle ACD mesure ${180 - b} degrés.`,
+      (g) => {
+        marked(g, 'BCA', fromAngles(4, b, b), [null, null, '?'], { ticks: [0, 2, 2] });
+        g.point('D', [6.3, 0]);
+        g.segment('C', [6.8, 0]);
+        g.angle('ACD', { ...teal, label: `${180 - b}°` });
+      },
+    );
+
+  const bisectedTriangle = ({ a }) =>
+    plane(
+      `Un triangle RST rectangle en R, avec ${a} degrés en T. U est sur [RT] et les angles RSU et UST sont égaux.`,
+      (g) => {
+        const [R, T, S] = fromAngles(6, 90, a);
+        marked(g, 'RTS', [R, T, S], [null, `${a}°`]);
+        g.point('U', intersection(S, rotate(R, S, (90 - a) / 2), R, T));
+        g.segment('SU');
+        g.rightAngle('SRT');
+        ['RSU', 'UST'].forEach((corner) => g.angle(corner, { color: 'purple', ticks: 1, radius: 44 }));
+        g.angle('SUT', { ...orange, label: '?' });
+      },
+    );
+
+  const truss = ({ a }) =>
+    plane(
+      `Un triangle ABC, avec D sur [AC]. [AD], [DB] et [BC] portent la même marque. L’angle en A mesure ${a} degrés.`,
+      (g) => {
+        const D = [4, 0];
+        const B = polar(D, 4, 2 * a);
+        g.points({ A: O, D, B, C: polar(B, 4, -2 * a) });
+        g.polygon('ABC');
+        g.path('ADBC', { ticks: 2 });
+        g.angle('DAB', { ...teal, label: `${a}°` });
+        g.angle('DBC', { ...orange, label: '?' });
+      },
+    );
+
   return {
     'trois-longueurs': plane(
       'Le triangle ABC de côtés 6 cm, 4 cm et 5 cm. Deux arcs de cercle se coupent en C.',
@@ -175,18 +242,12 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
         g.angle('BOC', { ...teal, label: '70°' });
       },
     ),
-    'dernier-angle': plane('Un triangle avec un angle de 80 degrés et un angle de 35 degrés.', { height: 200 }, (g) =>
-      marked(g, 'UVW', fromAngles(6, 80, 35), ['80°', '35°', '?']),
-    ),
-    'rayon-arc': plane('Un triangle RST : RS mesure 9 cm, RT mesure 7 cm et ST mesure 4 cm.', (g) => {
-      g.points('RST', triangle(9, 7, 4));
-      g.polygon('RST', { labels: ['9 cm', '4 cm', '7 cm'] });
-    }),
-    'base-isocele': plane(
-      'Un triangle EFG. [EF] et [EG] portent la même marque, et l’angle en E mesure 40 degrés.',
-      { height: 200 },
-      (g) => marked(g, 'EFG', [O, [5, 0], polar(O, 5, 40)], ['40°', '?'], { ticks: [2, 0, 2] }),
-    ),
+    'dernier-angle': twoKnownAngles({ a: 80, b: 35 }),
+    'dernier-angle-variable': twoKnownAngles,
+    'rayon-arc': threeSides({ rs: 9, rt: 7, st: 4 }),
+    'rayon-arc-variable': threeSides,
+    'base-isocele': isoscelesFromApex({ a: 40 }),
+    'base-isocele-variable': isoscelesFromApex,
     'centre-dehors': plane(
       'Un triangle ABC avec un angle obtus en C. M est à l’intérieur et N au milieu de [AB]. P est dehors, sous N. R est dehors, près de B.',
       { grid: [-5, 5, -1, 6] },
@@ -198,27 +259,10 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
         );
       },
     ),
-    tente: plane(
-      'Un triangle ABC où [AB] et [AC] portent la même marque. Le côté [BC] est prolongé après C jusqu’à D, et l’angle ACD mesure 118 degrés.',
-      (g) => {
-        marked(g, 'BCA', fromAngles(4, 62, 62), [null, null, '?'], { ticks: [0, 2, 2] });
-        g.point('D', [6.3, 0]);
-        g.segment('C', [6.8, 0]);
-        g.angle('ACD', { ...teal, label: '118°' });
-      },
-    ),
-    'bissectrice-triangle': plane(
-      'Un triangle RST rectangle en R, avec 34 degrés en T. U est sur [RT] et les angles RSU et UST sont égaux.',
-      (g) => {
-        const [R, T, S] = fromAngles(6, 90, 34);
-        marked(g, 'RTS', [R, T, S], [null, '34°']);
-        g.point('U', intersection(S, rotate(R, S, 28), R, T));
-        g.segment('SU');
-        g.rightAngle('SRT');
-        ['RSU', 'UST'].forEach((corner) => g.angle(corner, { color: 'purple', ticks: 1, radius: 44 }));
-        g.angle('SUT', { ...orange, label: '?' });
-      },
-    ),
+    tente: tent({ b: 62 }),
+    'tente-variable': tent,
+    'bissectrice-triangle': bisectedTriangle({ a: 34 }),
+    'bissectrice-triangle-variable': bisectedTriangle,
     vitrail: plane(
       'Deux triangles ABC et BCD de part et d’autre de [BC]. [AB], [AC], [BC] et [CD] portent la même marque, et l’angle BCD est droit.',
       (g) => {
@@ -228,16 +272,25 @@ export default ({ plane, panels, polar, triangle, intersection, circumcenter, mi
         g.rightAngle('BCD');
       },
     ),
-    charpente: plane(
-      'Un triangle ABC, avec D sur [AC]. [AD], [DB] et [BC] portent la même marque. L’angle en A mesure 28 degrés.',
+    charpente: truss({ a: 28 }),
+    'charpente-variable': truss,
+    'centre-rectangle': centreAmong(
+      'Un triangle ABC rectangle en C. M est à l’intérieur, N au milieu de [AB], R au milieu de [BC] et P dehors, sous N.',
+      { A: [-5, 0], B: [5, 0], C: [-3, 4] },
+      { M: [-2, 2], N: O, P: [0, -2], R: [1, 2] },
+    ),
+    'centre-dedans': centreAmong(
+      'Un triangle ABC dont les trois angles sont aigus. R est à l’intérieur, M au milieu de [AB], P au milieu de [BC] et N dehors, sous M.',
+      { A: [-4, -3], B: [4, -3], C: [0, 5] },
+      { M: [0, -3], N: [0, -5], P: [2, 1], R: O },
+    ),
+    'vitrail-isocele': plane(
+      'Deux triangles ABC et BCD de part et d’autre de [BC]. [AB], [AC], [BC] et [CD] portent la même marque, et l’angle BCD mesure 50 degrés.',
       (g) => {
-        const D = [4, 0];
-        const B = polar(D, 4, 56);
-        g.points({ A: O, D, B, C: polar(B, 4, -56) });
-        g.polygon('ABC');
-        g.path('ADBC', { ticks: 2 });
-        g.angle('DAB', { ...teal, label: '28°' });
-        g.angle('DBC', { ...orange, label: '?' });
+        g.points({ B: O, C: [0, 4], A: polar(O, 4, 150), D: polar([0, 4], 4, -40) });
+        g.polygon('ABC', { fill: 'amber', ticks: 2 });
+        g.polygon('BCD', { fill: 'blue', ticks: [0, 2, 0] });
+        g.angle('BCD', '50°');
       },
     ),
   };

@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $360°$
         mistake: |
-          Les côtés doublent, mais pas les angles.
+          Tu as doublé la somme. Les côtés doublent, mais pas les angles.
       - choice: $90°$
         mistake: |
           Les angles ne rétrécissent pas. Ensemble, ils forment un angle plat, pas un angle droit.
@@ -70,7 +70,7 @@ questions:
           Tu as pris la moitié. La longueur $ST$ est le rayon de l'arc, pas son diamètre.
       - choice: 9 cm
         mistake: |
-          Cet arc passerait par $R$, et non par $T$.
+          Tu as pris la longueur $RS$. Cet arc passerait par $R$, et non par $T$.
     explanation: |
       Le point $T$ est à 4 cm de $S$. Il est donc sur le cercle de centre $S$ et de rayon 4 cm.
     unchecked: read on the figure
@@ -85,7 +85,7 @@ questions:
           Tu as oublié d'enlever l'angle droit.
       - choice: $37°$
         mistake: |
-          Les deux angles aigus ne sont égaux que si le triangle est aussi isocèle.
+          Tu as recopié l'angle connu. Les deux angles aigus ne sont égaux que si le triangle est aussi isocèle.
       - choice: $63°$
         mistake: |
           Tu as complété à 100. Les deux angles aigus font $90°$ ensemble.

@@ -52,10 +52,10 @@ questions:
           L'angle en $J$ est l'un des deux angles égaux : il est à la base.
       - choice: Isocèle en $L$
         mistake: |
-          Il faudrait que les angles en $J$ et en $K$ soient égaux.
+          Tu as pris le sommet dont l'angle n'est pas donné. Il faudrait que les angles en $J$ et en $K$ soient égaux.
       - choice: Rectangle en $L$
         mistake: |
-          Il faudrait que les deux angles connus fassent $90°$. Ils font $126°$.
+          Tu as supposé l'angle en $L$ droit. Il faudrait que les deux angles connus fassent $90°$. Ils font $126°$.
     explanation: |
       L'angle en $L$ mesure $180° - (54° + 72°) = 54°$. Les angles en $J$ et en $L$ sont égaux, donc la base est $[JL]$ et le sommet principal est $K$.
     check:
@@ -96,7 +96,7 @@ questions:
           Les deux angles donnés sont aigus, mais le troisième ne l'est pas.
       - choice: Au milieu du plus long côté
         mistake: |
-          Cela n'arrive que dans un triangle rectangle.
+          Tu as utilisé la règle du triangle rectangle, mais aucun angle n'est droit.
       - choice: Sur l'un des sommets
         mistake: |
           Les sommets sont sur le cercle : aucun ne peut en être le centre.
