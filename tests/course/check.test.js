@@ -8,6 +8,7 @@ import { parse, stringify } from 'yaml';
 import { checkChapter } from '../../scripts/course/checkChapter.js';
 import { placesOf } from '../../scripts/course/paths.js';
 import { formatProblem } from '../../scripts/course/readChapter.js';
+import { readDraws, writeDraws } from '../../scripts/course/versions/draws.js';
 
 const ID = '6e-fractions';
 
@@ -39,6 +40,19 @@ const firstItem = (check, right, ...wrong) =>
     }),
   );
 
+const template = (id, change) => edit('test.versions.yaml', (templates) => [templates[id]].flat().forEach(change));
+
+const everyTemplate = (change) => (places) => {
+  for (const quiz of ['practice', 'test'])
+    edit(`${quiz}.versions.yaml`, (templates) => Object.values(templates).flat().forEach(change))(places);
+};
+
+const draws = (change) => (places) => {
+  const all = readDraws(places.source);
+  change(all);
+  writeDraws(places.source, all);
+};
+
 const removeFirst = (kind, ending) => (places) =>
   rmSync(
     join(
@@ -50,6 +64,28 @@ const removeFirst = (kind, ending) => (places) =>
 test('a sound chapter passes', async () => assert.equal(await problemsAfter(() => {}), ''));
 
 const FAULTS = [
+  [
+    'a template with a wrong key',
+    template('tirs-au-panier', (each) => (each.right = '997 tirs')),
+    /test\.versions\.yaml: tirs-au-panier v\d+ \(.*\w+ = \d+.*\): the key "997 tirs" disagrees/,
+  ],
+  [
+    'a check written from the key’s expression',
+    template('tirs-au-panier', (each) => (each.check = `2 \\times ${each.right.match(/<<.+?>>/)[0]} \\div 2`)),
+    /tirs-au-panier: the check uses <<.+>>, which the prompt does not show/,
+  ],
+  ['too few versions', draws((all) => delete all['test.tirs-au-panier'][10]), /has 9 versions, not at least 10/],
+  ['two equal versions', draws(({ 'test.tirs-au-panier': each }) => (each[3] = each[2])), /v3 .*: repeats/],
+  [
+    'released choices in another order',
+    edit('test.yaml', ({ questions }) => questions[0].wrong.reverse()),
+    /test\.yaml: [\w-]+ v1: its choices were released/,
+  ],
+  [
+    'keys that their length gives away',
+    everyTemplate((each) => (each.right += ' très exactement')),
+    /taking the longest choice is right \d+ % of the time[^]*taking the longest choice passes it/,
+  ],
   [
     'a wrong key',
     firstItem('\\frac{1}{4} + \\frac{1}{4}', '$\\frac{2}{8}$', '$\\frac{1}{2}$', '$1$', '$2$'),

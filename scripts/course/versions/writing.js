@@ -80,7 +80,10 @@ export function price(euros) {
   return fixed(euros, Number.isInteger(clean(euros)) ? 0 : 2);
 }
 
-export const plural = (count, one, several = `${one}s`) => (Math.abs(count) < 2 ? one : several);
+const pluralOf = (word) => (/[sxz]$/.test(word) ? word : `${word}${/[ae]u$/.test(word) ? 'x' : 's'}`);
+
+export const plural = (count, one, several = one.split(' ').map(pluralOf).join(' ')) =>
+  Math.abs(count) < 2 ? one : several;
 
 export const counted = (count, ...words) => `${tex(count)} ${plural(count, ...words)}`;
 
