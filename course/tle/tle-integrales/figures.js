@@ -19,6 +19,39 @@ export default ({ graph, panels, range }) => {
       draw?.(g);
     });
 
+  const say = (n) => String(n).replace('-', '−').replace('.', ',');
+  const balance = ({ u, v, b, z }) =>
+    broken(
+      `Un segment relie (0 ; ${say(u)}) à (${b} ; ${say(v)}) et coupe l’axe des abscisses en ${z}.`,
+      { x: [-1, b + 1], y: [Math.min(u, v) - 1, Math.max(u, v) + 1] },
+      [
+        [0, u],
+        [b, v],
+      ],
+    );
+  const lens = ({ k, b }) =>
+    graph(
+      `Le domaine entre la droite et la parabole, de l’origine au point (${b} ; ${k * b * b}), est colorié.`,
+      { x: [-1, b + 1], y: [-1, k * b * b + 1], equal: false },
+      (g) => {
+        const [line, parabola] = [(x) => k * b * x, (x) => k * x * x];
+        g.area(line, 0, b, { under: parabola, fill: 'teal' });
+        g.plot(parabola);
+        g.plot(line, { color: 'orange' });
+      },
+    );
+  const logo = ({ r, m, k }) =>
+    graph(
+      `La courbe et la droite se coupent en trois points, d’abscisses −${r}, 0 et ${r}, et enferment deux domaines symétriques par rapport à l’origine.`,
+      { x: [-r - 1, r + 1], y: [-m * r - 1, m * r + 1], equal: false, height: 220, origin: '' },
+      (g) => {
+        const f = (x) => k * x ** 3 + (m - k * r * r) * x;
+        g.area(f, -r, r, { under: (x) => m * x, fill: 'purple' });
+        g.plot(f);
+        g.plot((x) => m * x, { color: 'orange' });
+      },
+    );
+
   return {
     trapeze: graph(
       'Le trapèze sous la droite y = 0,5x + 1, entre les abscisses 2 et 6, est colorié.',
@@ -149,33 +182,6 @@ export default ({ graph, panels, range }) => {
         g.plot((x) => 3 - (x - 3) ** 2 / 4, { from: 0.3, to: 5.7, label: curve });
       },
     ),
-    bilan: broken(
-      'Un segment relie (0 ; 1) à (6 ; −2) et coupe l’axe des abscisses en 2.',
-      { x: [-1, 7], y: [-3, 2] },
-      [
-        [0, 1],
-        [6, -2],
-      ],
-    ),
-    'droite-parabole': graph(
-      'Le domaine entre la droite et la parabole, de l’origine au point (2 ; 4), est colorié.',
-      { x: [-1, 3], y: [-1, 5], equal: false },
-      (g) => {
-        g.area((x) => 2 * x, 0, 2, { under: square, fill: 'teal' });
-        g.plot(square);
-        g.plot((x) => 2 * x, { color: 'orange' });
-      },
-    ),
-    logo: graph(
-      'La courbe et la droite se coupent en trois points, d’abscisses −2, 0 et 2, et enferment deux domaines symétriques par rapport à l’origine.',
-      { x: [-3, 3], y: [-3, 3], equal: false, height: 220, origin: '' },
-      (g) => {
-        const f = (x) => x ** 3 - 3 * x;
-        g.area(f, -2, 2, { under: (x) => x, fill: 'purple' });
-        g.plot(f);
-        g.plot((x) => x, { color: 'orange' });
-      },
-    ),
     accumulation: broken(
       'Une ligne brisée relie les points (0 ; −1), (1 ; 0), (2 ; 1), (3 ; 2), (4 ; 2), (5 ; 0), (6 ; −2) et (7 ; −2).',
       { x: [-1, 8], y: [-3, 3], xTicks: 1 },
@@ -187,5 +193,31 @@ export default ({ graph, panels, range }) => {
         [7, -2],
       ],
     ),
+    encadrements: ({ a, b, m, M, up }) => {
+      const [edge, middle] = up ? [m, M] : [M, m];
+      return graph(
+        `Entre les abscisses ${a} et ${b}, la courbe de f passe de la hauteur ${edge} à la hauteur ${middle}, puis revient à ${edge}.`,
+        { x: [0, b + 1], y: [0, M + 1] },
+        (g) => {
+          const f = (x) => middle + (edge - middle) * ((2 * x - a - b) / (b - a)) ** 2;
+          g.plot(f, { from: a - 0.3, to: b + 0.3, label: curve });
+        },
+      );
+    },
+    bilan: balance({ u: 1, v: -2, b: 6, z: 2 }),
+    bilans: balance,
+    'droite-parabole': lens({ k: 1, b: 2 }),
+    'droites-paraboles': lens,
+    logo: logo({ r: 2, m: 1, k: 1 }),
+    logos: logo,
+    accumulations: ({ s, p }) => {
+      const heights = [-2, 0, 2, 2, 0, -2, -2];
+      const points = [0, 1, 2, p, p + 1, p + 2, 7].map((x, i) => [x, s * heights[i]]);
+      return broken(
+        `Une ligne brisée relie les points ${points.map(([x, y]) => `(${x} ; ${say(y)})`).join(', ')}.`,
+        { x: [-1, 8], y: [-3, 3], xTicks: 1 },
+        points,
+      );
+    },
   };
 };

@@ -12,7 +12,7 @@ questions:
           Tu as encadré les valeurs de $f$. Il faut les multiplier par la largeur du domaine.
       - choice: $13 \le I \le 15$
         mistake: |
-          Le domaine tient dans un rectangle de hauteur 3 et de largeur $5 - 1 = 4$, et non 5.
+          Tu as compté l'aire à partir de l'abscisse 0. Le domaine a pour largeur $5 - 1 = 4$, et non 5.
       - choice: $0 \le I \le 4$
         mistake: |
           Tu n'as compté que la partie au-dessus de la hauteur 2. Le domaine descend jusqu'à l'axe des abscisses.
@@ -49,7 +49,7 @@ questions:
           C'est l'aire totale. Dans l'intégrale, la partie sous l'axe compte négativement.
       - choice: $3$
         mistake: |
-          Une intégrale peut être négative : ici, la partie sous l'axe l'emporte.
+          Tu as soustrait les aires à l'envers. Une intégrale peut être négative : ici, la partie sous l'axe l'emporte.
       - choice: $-6$
         mistake: |
           Tu as oublié de diviser par 2 dans l'aire des triangles.
@@ -88,7 +88,7 @@ questions:
           La longueur de $[1 ; 4]$ est 3, et non 4.
       - choice: $1$
         mistake: |
-          $14 - 15$ est négatif, et une intégrale a le droit de l'être.
+          Tu as calculé $15 - 14$ au lieu de $14 - 15$. Une intégrale peut être négative.
     explanation: |
       Par linéarité, l'intégrale vaut $2 \times 7 - 5 \times (4 - 1) = -1$.
     check: 2 \times 7 - \int_1^4 5 dx
