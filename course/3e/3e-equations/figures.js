@@ -6,6 +6,29 @@ export default ({ plane, graph, scratch }) => {
       g.rightAngle([0, 0], [a, 0], [a, b]);
     });
 
+  const productScript = ({ k, m, p }) =>
+    scratch(
+      `Demander un nombre, mettre a à réponse fois ${k}, ajouter ${m < 0 ? `moins ${-m}` : m} à a, mettre b à réponse ${p < 0 ? 'moins' : 'plus'} ${Math.abs(p)}, dire a fois b.`,
+      `quand le drapeau vert pressé
+    demander [Un nombre ?] et attendre
+    mettre [a v] à ((réponse) * (${k}))
+    ajouter (${m}) à [a v]
+    mettre [b v] à ((réponse) ${p < 0 ? '-' : '+'} (${Math.abs(p)}))
+    dire ((a) * (b))`,
+    );
+
+  const twoAreas = ({ length, low, high }) =>
+    plane(
+      `Sur le segment AB de ${length} cm, le point M sépare un rectangle de base AM et de hauteur ${low} cm, et un triangle rectangle en B, de base MB et de hauteur ${high} cm.`,
+      (g) => {
+        g.points({ A: [0, 0], M: [5.5, 0], B: [length, 0], C: [length, high], D: [0, low], E: [5.5, low] });
+        g.polygon('AMED', { fill: 'teal', labels: [null, null, null, `${low} cm`] });
+        g.polygon('MBC', { fill: 'orange', labels: [null, `${high} cm`, null] });
+        g.rightAngle('MBC');
+        g.dimension('AB', { label: `${length} cm`, offset: -30 });
+      },
+    );
+
   return {
     'trois-cas': graph(
       "La courbe de la fonction qui à x associe son carré. La droite horizontale d'ordonnée 4 la coupe en deux points, l'axe des abscisses la touche en un seul, et la droite d'ordonnée moins 2 ne la rencontre pas.",
@@ -56,24 +79,9 @@ export default ({ plane, graph, scratch }) => {
     ),
     ecran: screen({ a: 4, b: 3, diagonal: 60 }),
     ecrans: screen,
-    'script-zero': scratch(
-      'Demander un nombre, mettre a à réponse fois 4, ajouter moins 6 à a, mettre b à réponse plus 5, dire a fois b.',
-      `quand le drapeau vert pressé
-    demander [Un nombre ?] et attendre
-    mettre [a v] à ((réponse) * (4))
-    ajouter (-6) à [a v]
-    mettre [b v] à ((réponse) + (5))
-    dire ((a) * (b))`,
-    ),
-    'deux-aires': plane(
-      'Sur le segment AB de 14 cm, le point M sépare un rectangle de base AM et de hauteur 3 cm, et un triangle rectangle en B, de base MB et de hauteur 8 cm.',
-      (g) => {
-        g.points({ A: [0, 0], M: [5.5, 0], B: [14, 0], C: [14, 8], D: [0, 3], E: [5.5, 3] });
-        g.polygon('AMED', { fill: 'teal', labels: [null, null, null, '3 cm'] });
-        g.polygon('MBC', { fill: 'orange', labels: [null, '8 cm', null] });
-        g.rightAngle('MBC');
-        g.dimension('AB', { label: '14 cm', offset: -30 });
-      },
-    ),
+    'script-zero': productScript({ k: 4, m: -6, p: 5 }),
+    'scripts-zero': productScript,
+    'deux-aires': twoAreas({ length: 14, low: 3, high: 8 }),
+    'aires-a-egaler': twoAreas,
   };
 };

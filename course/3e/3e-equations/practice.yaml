@@ -8,10 +8,10 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          En soustrayant 12 aux deux membres, on obtient $-12$ à droite, et non 12.
+          Tu as changé 12 de membre sans changer son signe. On obtient $4x = -12$.
       - choice: $-16$
         mistake: |
-          Dans $4x = -12$, le 4 multiplie $x$ : on divise par 4, on ne le soustrait pas.
+          Dans $4x = -12$, tu as soustrait 4. Comme il multiplie $x$, il faut diviser par 4.
       - choice: $-\frac{1}{3}$
         mistake: |
           Tu as divisé 4 par $-12$. C'est $-12$ qu'il faut diviser par 4.
@@ -67,7 +67,7 @@ questions:
           Tu as recopié les nombres des parenthèses. Or $x + 9$ s'annule pour $-9$.
       - choice: $9$ et $4$
         mistake: |
-          Pour $x = 9$, le premier facteur vaut 18, et non 0.
+          Tu as gardé le signe écrit dans le premier facteur. Pour $x = 9$, il vaut 18, et non 0.
       - choice: $-2,5$
         mistake: |
           Tu as additionné les deux parenthèses, alors qu'elles sont multipliées.
@@ -105,7 +105,7 @@ questions:
           Ce sont les solutions de $x^2 = 25$. Ici, on obtient $x^2 = -25$.
       - choice: $-5$ seulement
         mistake: |
-          Le carré de $-5$ est 25, et non $-25$.
+          Tu as pris $-25$ pour le carré de $-5$. Or $(-5)^2 = 25$.
       - choice: $-12,5$ seulement
         mistake: |
           Tu as pris la moitié de $-25$, comme si $x^2$ signifiait $2x$.

@@ -73,7 +73,7 @@ questions:
           Tu as écrit que l'un des facteurs vaut 16. Cette règle n'existe que pour un produit nul.
       - choice: $-3$ et $3$
         mistake: |
-          Ces nombres rendent le produit égal à 0, pas à 16.
+          Tu as annulé chaque facteur, alors que le produit doit valoir 16, et non 0.
       - choice: $-\sqrt{7}$ et $\sqrt{7}$
         mistake: |
           Dans $x^2 - 9 = 16$, il faut ajouter 9 aux deux membres, et non le soustraire.
@@ -133,7 +133,7 @@ questions:
     wrong:
       - choice: 120 km
         mistake: |
-          Les 70 km ne sont pas les sept douzièmes déjà parcourus, mais ce qui reste.
+          Tu as pris les 70 km pour les sept douzièmes déjà parcourus, alors que c'est ce qui reste.
       - choice: 98 km
         mistake: |
           C'est la distance parcourue en deux jours seulement. Il manque les 70 km du mercredi.
@@ -182,7 +182,7 @@ questions:
           Tu as développé $4(14 - x)$ en $56 - x$. Avec 14 cm, le triangle serait aplati.
       - choice: 7 cm
         mistake: |
-          Au milieu, les bases sont égales, mais pas les aires : 21 cm² contre 28 cm².
+          Tu as placé $M$ au milieu. Les bases sont égales, mais pas les aires : 21 cm² contre 28 cm².
     explanation: |
       On pose $AM = x$. Le rectangle a pour aire $3x$ et le triangle $\frac{8(14 - x)}{2} = 56 - 4x$.
       L'équation $3x = 56 - 4x$ donne $7x = 56$, donc $x = 8$. Les deux aires valent alors 24 cm².
