@@ -5,7 +5,6 @@ import { typeset } from '../../src/domain/maths/typeset.js';
 import { setProse } from '../../src/domain/text/frenchSpacing.js';
 import { answerKeyPath, worksheetPath } from '../website/addresses.js';
 import { compileParts } from './parts/compile.js';
-import { answersOf } from './parts/shortAnswer.js';
 import { figureUsesOf, formulasOf, textsOf } from './walk.js';
 
 const NO_QUIZ = { questions: [] };
@@ -68,7 +67,6 @@ export function compileChapter(source) {
       stars: exercise.stars,
       statement: exercise.statement,
       hint: exercise.hint,
-      answer: answersOf(exercise),
       parts: compileParts(exercise, source),
       calculator: exercise.calculator,
       imageAsset: exercise.figure ?? null,

@@ -9,6 +9,7 @@ export const linking = {
       Chapter: 'chapter/:chapterId',
       Quiz: 'quiz/:chapterId/:attemptId',
       Search: 'search',
+      Exercise: 'exercise/:chapterId/:name',
       Tools: 'tools',
       Tool: 'tools/:toolId',
       Challenge: 'challenge',

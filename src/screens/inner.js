@@ -1,6 +1,7 @@
 export { ChallengeScreen as Challenge } from './challenge/ChallengeScreen';
 export { ChapterScreen as Chapter } from './course/ChapterScreen';
 export { GradeScreen as Grade } from './course/GradeScreen';
+export { ExerciseScreen as Exercise } from './exercise/ExerciseScreen';
 export { FavouritesScreen as Favourites } from './favourites/FavouritesScreen';
 export { OpenQuizzes } from './home/OpenQuizzes';
 export { Proposal } from './home/Proposal';

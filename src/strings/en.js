@@ -107,7 +107,6 @@ export const en = {
     name: (rank) => `Exercise ${rank}`,
     hint: 'Hint',
     hintTitle: 'A little help',
-    answer: 'Answer',
     toQuiz: 'Go on to the quiz',
   },
   website: {

@@ -113,7 +113,6 @@ export const fr = {
     name: (rank) => `Exercice ${rank}`,
     hint: 'Indice',
     hintTitle: 'Un coup de pouce',
-    answer: 'Réponse',
     toQuiz: 'Passer au quiz',
   },
   website: {

@@ -63,9 +63,21 @@ for (const { id, sections } of chapters.filter((chapter) => isWhole || SAMPLE.in
     await openTab('Exercises');
     await button(page, 'Go on to the quiz').waitFor();
     await pressAll('Hint');
-    await pressAll('Answer');
     await expect(page.getByTestId('robot-thinking')).toHaveCount(9);
     await expectWhole('exercises');
+
+    for (const [rank, exercise] of generated(id)
+      .exercises.slice(0, isWhole ? undefined : 1)
+      .entries()) {
+      await page.getByTestId(exercise.id).getByRole('button', { name: 'Answer', exact: true }).click();
+      for (const [index, part] of exercise.parts.entries()) {
+        if (index) await button(page, 'Next question').click();
+        await button(page, part.criteria ? /compare/ : 'See the answer').click();
+        if (part.criteria) await button(page, 'To redo').click();
+        await expectWhole(`exercise ${rank + 1}, ${part.id}`);
+      }
+      await button(page, 'Back').click();
+    }
 
     await openTab('Quizzes');
     await button(page, 'Start the quiz').click();

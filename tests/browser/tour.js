@@ -42,8 +42,12 @@ export async function tour(page, inspect) {
   await button(page, 'Close').click();
   await page.getByRole('tab', { name: 'Exercises' }).click();
   await button(page, 'Go on to the quiz').waitFor();
-  for (const reveal of ['Hint', 'Answer']) await button(page, reveal).first().click();
+  await button(page, 'Hint').first().click();
   await inspect('exercises');
+  await button(page, 'Answer').first().click();
+  await button(page, 'Nudge').click();
+  await inspect('exercise');
+  await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Chapter quiz' }).click();
   await inspect('chapter quiz tab');
 

@@ -65,10 +65,12 @@ test('the right choice is the one with no mistake, and solutions and checks stay
 
 test('every answer-key link leads to its exercise, solved', () => {
   for (const { chapter, exercises } of chapters) {
-    exercises.forEach(({ answerKeyUrl, statement, answer }, index) => {
+    exercises.forEach(({ answerKeyUrl, statement, parts }, index) => {
       const page = pageAt(answerKeyUrl);
       assert.ok(
-        [chapter.title, `Corrigé de l’exercice ${index + 1}`, statement, answer].every(page.holds),
+        [chapter.title, `Corrigé de l’exercice ${index + 1}`, statement, ...parts.map(({ answer }) => answer)].every(
+          page.holds,
+        ),
         answerKeyUrl,
       );
     });

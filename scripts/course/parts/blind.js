@@ -12,8 +12,10 @@ const figures = JSON.parse(readFileSync(join(source.places.figures, 'figures.jso
 const LETTERS = 'ABCDEFGHIJKL';
 const MODES = { one: 'pick one', several: 'pick all that fit', order: 'put in order' };
 
-const checkedParts = (exercise) => compileParts(exercise, source).filter(({ criteria }) => !criteria);
-const nameOf = (part) => part.id.split('.').slice(2).join('.');
+const checkedParts = (exercise) =>
+  compileParts(exercise, source).flatMap((part) =>
+    part.criteria ? [] : { ...part, name: `${exercise.id}.${part.id}` },
+  );
 const describeFigure = (name) => `[figure ${name}: ${figures[name].alt}]`;
 
 function describeField({ expected, signs, options, mode }) {
@@ -25,20 +27,20 @@ function printExercise(exercise) {
   console.log(`\n# ${exercise.statement.replace(/!\[\]\((.+)\)/g, (_, name) => describeFigure(name))}`);
   if (exercise.figure) console.log(describeFigure(exercise.figure));
   for (const part of checkedParts(exercise))
-    console.log(`${nameOf(part)}: ${part.ask ? `${part.ask} ` : ''}(${describeField(part)})`);
+    console.log(`${part.name}: ${part.ask ? `${part.ask} ` : ''}(${describeField(part)})`);
 }
 
 function mark(text) {
   const given = new Map([...text.matchAll(/^\s*([\w.-]+): *(.*)$/gm)].map(([, name, typed]) => [name, typed]));
   const counts = { right: 0, unfinished: 0, wrong: 0, unread: 0 };
   for (const part of source.exercises.flatMap(checkedParts)) {
-    const typed = given.get(nameOf(part)) ?? '';
+    const typed = given.get(part.name) ?? '';
     const picked = [...typed].map((letter) => LETTERS.indexOf(letter)).filter((index) => index >= 0);
     const { verdict, reason, error } = part.options ? judgePicks(part, picked) : judge(part.expected, typed);
     counts[verdict] += 1;
     if (verdict !== 'right')
       console.log(
-        `${nameOf(part)}: "${typed}" is ${verdict} (${reason ?? error ?? 'differs'}); the key is ${part.answer}`,
+        `${part.name}: "${typed}" is ${verdict} (${reason ?? error ?? 'differs'}); the key is ${part.answer}`,
       );
   }
   console.log(

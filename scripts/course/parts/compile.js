@@ -47,7 +47,7 @@ function wayToAnswer(part, exercise, source) {
 /** @returns {Part[]} */
 export const compileParts = (exercise, source) =>
   exercise.parts.map((part) => ({
-    id: `${source.id}.exercise.${exercise.id}.${part.id}`,
+    id: part.id,
     letter: part.letter,
     ask: part.ask,
     answer: part.answer,

@@ -17,6 +17,7 @@ const keepFocus = (event) => event.preventDefault();
 const Key = memo(function Key({ name, entry, tint }) {
   return (
     <Touch
+      isKey
       aria-label={entryStrings.keys[name]}
       testID={`key-${name}`}
       onMouseDown={keepFocus}
@@ -42,6 +43,7 @@ export function MathsKeypad({ entry, signs, submitLabel, canSubmit = true, onSub
   const submit = (
     <Touch
       key="submit"
+      isKey
       aria-label={submitLabel}
       testID="key-submit"
       disabled={!canSubmit}

@@ -45,3 +45,42 @@ const MISTAKES = {
 /** What the robot says of an unfinished or wrong answer. Undefined when he does not know the mistake. */
 export const remarkOn = ({ verdict, reason, mistake }) =>
   mistake || (verdict === 'wrong' ? MISTAKES : LEFT_TO_DO)[reason];
+
+const HOW_TO_ANSWER = {
+  criteria: 'Fais cette question sur ton cahier. Ensuite, je te dirai ce qu’une bonne réponse contient.',
+  one: 'Cherche d’abord, puis choisis ta réponse.',
+  several: 'Coche tout ce qui convient.',
+  order: 'Touche les réponses dans l’ordre demandé.',
+  number: 'Cherche sur ton brouillon, puis écris ton résultat.',
+  duration: 'Écris ton résultat avec ses unités.',
+  expression: 'Cherche sur ton brouillon, puis écris ton expression.',
+  equation: 'Écris l’équation entière, avec le signe =.',
+  point: 'Écris les coordonnées entre parenthèses, séparées par des points-virgules.',
+  list: 'Écris les valeurs dans l’ordre, séparées par des points-virgules.',
+  solutions: 'S’il y a plusieurs valeurs, sépare-les par des points-virgules.',
+  intervals: 'Écris l’ensemble demandé. Attention au sens des crochets.',
+  inequality: 'Réponds par une inégalité.',
+};
+const ROUNDINGS = {
+  '-2': 'à la centaine',
+  '-1': 'à la dizaine',
+  0: 'à l’unité',
+  1: 'au dixième',
+  2: 'au centième',
+  3: 'au millième',
+};
+
+/** What the robot says before a part is answered. `kind` is that of its field, if it has one. */
+export function howToAnswer({ mode, signs, expected }, kind) {
+  // The keypad does not tell an interval from an empty set, and neither may he.
+  const way = kind === 'solutions' && signs.includes('[') ? 'intervals' : (kind ?? mode ?? 'criteria');
+  const rounding = ROUNDINGS[expected?.round];
+  const hasNone = way === 'solutions' && signs.includes('∅');
+  return [
+    HOW_TO_ANSWER[way],
+    hasNone && 'S’il n’y en a aucune, touche le rond barré.',
+    rounding && `Arrondis ${rounding}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -14,20 +14,29 @@ const LOOKS = {
   wrong: { icon: 'close-circle', ground: tints.red.ground, ink: palette.wrong, note: strings.quiz.yourChoice },
 };
 
-/** `state` is open, picked, right, wrong or folded. Without `onPick`, the choice is locked. */
-export const Choice = memo(function Choice({ text, index, state, isPicked, onPick }) {
+/**
+ * `state` is open, picked, right, wrong or folded. Without `onPick`, the choice is locked. One of many shows a tick
+ * box, or its `rank`.
+ */
+export const Choice = memo(function Choice({ text, index, state, isPicked, isOneOfMany, rank, onPick }) {
   if (state === 'folded') return null;
   const { icon, ground, ink, edge = ink, note } = LOOKS[state];
   return (
     <Touch
-      role="radio"
+      role={isOneOfMany ? 'checkbox' : 'radio'}
       aria-checked={isPicked}
       testID={`choice-${index}`}
       disabled={!onPick}
       onPress={() => onPick(index)}
       style={[styles.choice, { backgroundColor: ground, borderColor: edge }]}
     >
-      <Glyph name={icon} color={ink} />
+      {rank ? (
+        <Words bold centred color={ink} style={styles.rank}>
+          {rank}
+        </Words>
+      ) : (
+        <Glyph name={isOneOfMany ? (isPicked ? 'checkbox' : 'square-outline') : icon} color={ink} />
+      )}
       <View style={styles.body}>
         <Markup text={text} />
         {note && (
@@ -49,5 +58,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.panel,
   },
+  rank: { minWidth: 22 },
   body: { flex: 1 },
 });

@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Figure } from '../../components/maths/Figure';
+import { Markup } from '../../components/maths/Markup';
+import { ActionButton } from '../../components/ui/ActionButton';
+import { Panel } from '../../components/ui/Panel';
+import { ScreenFrame } from '../../components/ui/ScreenFrame';
+import { Words } from '../../components/ui/Words';
+import { fieldOf } from '../../domain/answers/field';
+import {
+  helped,
+  isClosed,
+  isSuccess,
+  nudged,
+  questionOf,
+  revealed,
+  withPick,
+  withText,
+} from '../../domain/answers/work';
+import { strings } from '../../strings';
+import { exerciseStrings as words } from '../../strings/exercise';
+import { palette, radius, tints, wrappingRow } from '../../styles/theme';
+import { FavouriteStar } from '../course/FavouriteStar';
+import { SiteButton } from '../course/SiteButton';
+import { PartFoot } from './PartFoot';
+import { PartOptions } from './PartOptions';
+import { PartPicker } from './PartPicker';
+import { PartRemark } from './PartRemark';
+import { useKeepInView } from './useKeepInView';
+import { useOutcomes } from './useOutcomes';
+import { useWorks } from './useWorks';
+
+/** One exercise, a part at a time. `wayOn` is the button that follows its last part. */
+export function ExerciseDesk({ exercise, title, hadHint, wayOn }) {
+  const { id, chapterId, parts } = exercise;
+  const navigation = useNavigation();
+  const outcomes = useOutcomes(exercise);
+  const [works, setWork] = useWorks(exercise, hadHint);
+  // A pupil who resumes goes through what is left; one who had finished, through it all.
+  const [isDue] = useState(() => outcomes.map((outcome) => !isSuccess(outcome) || outcomes.every(isSuccess)));
+  const [index, setIndex] = useState(isDue.indexOf(true));
+  const [isTyping, setTyping] = useState(false);
+  const [part, work] = [parts[index], works[index]];
+  const field = useMemo(() => part.expected && fieldOf(part.expected), [part]);
+  const question = questionOf(exercise, part);
+
+  const [questionView, remarkView] = [useRef(null), useRef(null)];
+  const resting = work.stage !== 'asked' ? remarkView : index > 0 ? questionView : null;
+  const page = useKeepInView(
+    isTyping ? questionView : resting,
+    work.stage === 'judged' ? work.judgement : index + work.stage,
+  );
+
+  const onWork = (next) => setWork(index, next);
+  function openPart(next) {
+    setTyping(false);
+    setIndex(next);
+  }
+
+  const open = [...parts.keys()].filter((at) => isDue[at] && !isClosed(works[at]));
+  const following = open.find((at) => at > index) ?? open[0];
+  const next = following === undefined ? wayOn : { label: words.nextPart, onPress: () => openPart(following) };
+
+  function ask(next) {
+    setTyping(false);
+    onWork(next);
+  }
+
+  function openMethod() {
+    onWork(helped(work));
+    navigation.push('Chapter', { chapterId, item: part.sectionId });
+  }
+
+  const help = (label, icon, onPress) => (
+    <ActionButton grows size="small" variant="soft" {...{ label, icon, onPress }} />
+  );
+
+  return (
+    <ScreenFrame
+      {...page}
+      title={title}
+      action={<FavouriteStar targetType="exercise" targetId={id} name={title} />}
+      footer={
+        <PartFoot
+          key={part.id}
+          {...{ part, work, onWork, next, isTyping }}
+          options={field?.options}
+          onTyping={setTyping}
+        />
+      }
+    >
+      {parts.length > 1 && <PartPicker parts={parts} outcomes={outcomes} current={index} onPick={openPart} />}
+      <Panel>
+        <Words size="small" color={palette.muted}>
+          {strings.calculator(exercise.calculator)}
+        </Words>
+        <Markup text={exercise.statement} />
+        {exercise.imageAsset && <Figure name={exercise.imageAsset} />}
+      </Panel>
+      <View ref={questionView} collapsable={false} testID="part-question" style={styles.asked}>
+        {question !== '' && (
+          <View style={styles.question}>
+            <Markup text={question} />
+          </View>
+        )}
+        {part.options && (
+          <PartOptions part={part} work={work} onPick={(option) => onWork(withPick(work, part, option))} />
+        )}
+      </View>
+      <View ref={remarkView} collapsable={false} style={styles.asked}>
+        <PartRemark
+          part={part}
+          work={work}
+          kind={field?.kind}
+          endsExercise={following === undefined && outcomes.every(isSuccess)}
+          onRewrite={(text) => {
+            onWork(withText(work, text));
+            setTyping(true);
+          }}
+        />
+        <View style={wrappingRow}>
+          {!isClosed(work) && help(words.nudge, 'bulb-outline', () => ask(nudged(work)))}
+          {help(words.method, 'book-outline', openMethod)}
+          {!isClosed(work) &&
+            !part.criteria &&
+            help(words.reveal, 'eye-outline', () => ask(revealed(work, outcomes[index])))}
+        </View>
+      </View>
+      {isClosed(work) && (
+        <SiteButton path={exercise.answerKeyUrl} icon="open-outline" label={strings.website.answerKey} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  asked: { gap: 8 },
+  question: {
+    paddingVertical: 8,
+    paddingHorizontal: 12,
+    borderLeftWidth: 4,
+    borderColor: palette.teal,
+    borderRadius: radius.control,
+    backgroundColor: tints.teal.ground,
+  },
+});
