@@ -7,7 +7,7 @@ import { Glyph } from '../ui/Glyph';
 import { Touch } from '../ui/Touch';
 import { Words } from '../ui/Words';
 
-const ICONS = { erase: 'backspace-outline', back: 'chevron-back', forward: 'chevron-forward' };
+const ICONS = { erase: 'backspace-outline', back: 'arrow-back', forward: 'arrow-forward' };
 const FACES = { '^': 'aⁿ', '²': 'a²', '³': 'a³' };
 const GAP = 4;
 

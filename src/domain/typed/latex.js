@@ -6,6 +6,7 @@ const SIGNS = {
   '≤': '\\le', '≥': '\\ge', '≈': '\\approx', '∈': '\\in', '∪': '\\cup', '\\': '\\setminus',
   et: '\\text{ et }', ou: '\\text{ ou }',
 };
+const RIGHT_ENDS = { true: ']', false: '[' };
 const SUMS = ['add', 'subtract'];
 const COMPOUND = [...SUMS, 'multiply', 'divide', 'fraction', 'negate', 'plus', 'power', 'percent'];
 
@@ -63,7 +64,8 @@ export function toLatex(tree, decorate = (_node, latex) => latex) {
     },
     tuple: ({ items }) => inBrackets(listed(items)),
     set: ({ items }) => (items.length ? `\\left\\{${listed(items)}\\right\\}` : '\\varnothing '),
-    interval: ({ items, closed }) => `\\left${closed[0] ? '[' : ']'}${listed(items)}\\right${closed[1] ? ']' : '['}`,
+    interval: ({ items, closed }) =>
+      `\\left${closed[0] ? '[' : ']'}${listed(items)}\\right${RIGHT_ENDS[closed[1]] ?? '.'}`,
     measure: ({ items, units }) => items.map((item, index) => write(item) + unitToLatex(units[index])).join('\\ '),
     labelled: ({ label, sign, operand: value }) => `${labelToLatex(label)} ${signToLatex(sign ?? '')} ${write(value)}`,
     relation: joined,

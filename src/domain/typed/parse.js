@@ -164,7 +164,7 @@ function readTree(text, options) {
     close(opening, ';');
     const to = closedBy('[', sum);
     const closing = close(opening, '[', ']');
-    const closed = [opening.kind === '[', closing.kind === ']'];
+    const closed = [opening.kind === '[', closing.kind === 'end' ? undefined : closing.kind === ']'];
     return { type: 'interval', items: [from, to], closed, ...span(opening, closing) };
   }
 

@@ -35,7 +35,7 @@ export function TypedAnswer({ part, options, work, isTyping, onTyping, onChange,
 
   return (
     <View style={styles.stack}>
-      <Prepared isShown={isTyping}>
+      <Prepared isShown={isTyping || work.judgement?.reason === 'brackets'}>
         <TypedReading text={work.text} options={options} />
       </Prepared>
       <MathsField

@@ -1,4 +1,4 @@
-import { setProse } from '../../domain/text/typography';
+import { setProse } from '../../domain/text/frenchSpacing';
 import { language } from '../index';
 import { en } from './en';
 import { fr } from './fr';
