@@ -8,6 +8,21 @@ export default ({ plane, panels, triangle }) => {
       { sameScale: true, columns },
     );
   const counted = (word) => (n) => `${n} ${word}${n > 1 ? 's' : ''}`;
+  const rectangle = ({ a, b }) =>
+    plane(`Un rectangle de longueur x plus ${a} et de largeur ${b}.`, { width: 240 }, (g) =>
+      g.rect([0, 0], a + 3, b, { fill: 'teal', labels: [`$x + ${a}$`, `$${b}$`, null, null] }),
+    );
+  const branches = (subject, arms) =>
+    stages(
+      `${subject}, de ${arms + 1}, puis ${2 * arms + 1}, puis ${3 * arms + 1} carreaux : chaque branche gagne un carreau à chaque étape.`,
+      (n) => `Étape ${n}`,
+      3,
+      (g, n) => {
+        for (let x = arms > 2 ? -n : 0; x <= n; x += 1)
+          for (let y = arms > 3 ? -n : 0; y <= n; y += 1)
+            if (x * y === 0) g.rect([x, y], 1, 1, { fill: 'purple', thin: true });
+      },
+    );
   return {
     allumettes: stages(
       'Un carré demande 4 allumettes, deux carrés accolés 7, et trois carrés 10.',
@@ -83,17 +98,25 @@ export default ({ plane, panels, triangle }) => {
         for (let k = 0; k < n; k += 1) match(g, corner(k), corner(k + 2));
       },
     ),
-    'rectangle-x': plane('Un rectangle de longueur x plus 4 et de largeur 3.', { width: 240 }, (g) =>
-      g.rect([0, 0], 7, 3, { fill: 'teal', labels: ['$x + 4$', '$3$', null, null] }),
-    ),
-    croix: stages(
-      'Des croix à quatre branches, de 5, puis 9, puis 13 carreaux : chaque branche gagne un carreau à chaque étape.',
-      (n) => `Étape ${n}`,
-      3,
-      (g, n) => {
-        for (let x = -n; x <= n; x += 1)
-          for (let y = -n; y <= n; y += 1) if (x * y === 0) g.rect([x, y], 1, 1, { fill: 'purple', thin: true });
-      },
-    ),
+    motifs: ({ shape, a, b }) =>
+      stages(
+        `Des ${shape}s côte à côte : il faut ${a + b} allumettes à la première étape, ${2 * a + b} à la deuxième et ${3 * a + b} à la troisième.`,
+        counted(shape),
+        3,
+        (g, n) => {
+          const width = shape === 'maison' ? 1 : 2;
+          for (let k = 0; k <= n; k += 1) match(g, [k * width, 0], [k * width, 1]);
+          for (let x = 0; x < n * width; x += 1) {
+            match(g, [x, 0], [x + 1, 0]);
+            if (shape === 'maison') for (const foot of [x, x + 1]) match(g, [foot, 1], [x + 0.5, 1.866]);
+            else match(g, [x, 1], [x + 1, 1]);
+          }
+        },
+        shape === 'maison' ? 3 : 2,
+      ),
+    'rectangle-x': rectangle({ a: 4, b: 3 }),
+    'rectangles-x': rectangle,
+    croix: branches('Des croix à quatre branches', 4),
+    branches: ({ arms }) => branches(`Des figures à ${arms} branches`, arms),
   };
 };

@@ -102,10 +102,10 @@ questions:
     wrong:
       - choice: $6x - 2$
         mistake: |
-          Le facteur 6 multiplie les deux termes.
+          Tu n'as multiplié que $x$. Le facteur 6 multiplie les deux termes.
       - choice: $6x + 12$
         mistake: |
-          La soustraction doit rester une soustraction.
+          Tu as changé la soustraction en addition.
       - choice: $6x - 8$
         mistake: |
           Tu as additionné 6 et 2, au lieu de les multiplier.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: $3(x + 15)$
         mistake: |
-          En développant, tu obtiendrais $3x + 45$.
+          Tu as oublié de diviser 15 par 3. En développant, tu obtiendrais $3x + 45$.
       - choice: $3(x + 12)$
         mistake: |
           Tu as retiré 3 de 15. Il faut le diviser par 3.
@@ -141,7 +141,7 @@ questions:
           On trouve 21 à gauche et 15 à droite. Tu as peut-être remplacé $4x + 1$ par 5.
       - choice: $2$
         mistake: |
-          On trouve 9 à gauche et 12 à droite.
+          Tu n'as sans doute pas calculé les deux membres : on trouve 9 à gauche et 12 à droite.
       - choice: $9$
         mistake: |
           On trouve 37 à gauche et 19 à droite. Tu as peut-être calculé $10 - 1$ et oublié les $x$.

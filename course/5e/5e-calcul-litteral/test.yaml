@@ -36,7 +36,7 @@ questions:
           Tu as ajouté 7,5, au lieu de le retirer.
       - choice: $-9,5$
         mistake: |
-          Avec ce nombre, la somme vaudrait $-2$.
+          Tu as changé le signe de 2 : avec ce nombre, la somme vaudrait $-2$.
     explanation: |
       $x = 2 - 7,5 = -5,5$.
     check:
@@ -50,7 +50,7 @@ questions:
     wrong:
       - choice: $\frac{3}{7}$
         mistake: |
-          C'est 7 que l'on divise par 3.
+          Tu as divisé à l'envers. C'est 7 que l'on divise par 3.
       - choice: $2,33$
         mistake: |
           C'est une valeur approchée : $3 \times 2,33 = 6,99$.

@@ -11,6 +11,17 @@ export default ({ plane, space }) => {
   };
   const cube = (alt, edge) =>
     space(alt, { height: 170 }, (g) => g.cubes(Array.from({ length: edge }, () => Array(edge).fill(edge))));
+  const frame = ({ a, b }) =>
+    plane(
+      `Un carré de ${a} cm de côté, percé d’un trou carré de ${b} cm de côté. La partie entre les deux est colorée.`,
+      { height: 190 },
+      (g) => {
+        const margin = (a - b) / 2;
+        g.rect([0, 0], a, a, { fill: 'teal', labels: [`${a} cm`, null, null, null] });
+        g.rect([margin, margin], b, b, { fill: 'white' });
+        g.text([a / 2, margin], `${b} cm`, { at: 'n' });
+      },
+    );
   return {
     rectangles: plane('Trois rectangles de 18 carreaux : 1 sur 18, 2 sur 9 et 3 sur 6.', (g) => {
       block(g, [0, 5.5], 18, 1, 'teal', '1 × 18');
@@ -32,14 +43,7 @@ export default ({ plane, space }) => {
       { height: 150 },
       (g) => tiles(g, [0, 0], 4, 4, (x, y) => ['red', 'blue', 'amber', 'green'][Math.max(x, y)]),
     ),
-    cadre: plane(
-      'Un carré de 11 cm de côté, percé d’un trou carré de 8 cm de côté. La partie entre les deux est colorée.',
-      { height: 190 },
-      (g) => {
-        g.rect([0, 0], 11, 11, { fill: 'teal', labels: ['11 cm', null, null, null] });
-        g.rect([1.5, 1.5], 8, 8, { fill: 'white' });
-        g.text([5.5, 1.5], '8 cm', { at: 'n' });
-      },
-    ),
+    cadre: frame({ a: 11, b: 8 }),
+    cadres: frame,
   };
 };

@@ -1,3 +1,9 @@
+const metres = (top, bottom) => `$\\frac{${top}}{${bottom}}$ m`;
+const rectangle = (plane, alt, { a, b, c, d }) =>
+  plane(alt, { height: 170 }, (g) =>
+    g.rect([0, 0], (12 * a) / b, (12 * c) / d, { fill: 'teal', labels: [metres(a, b), metres(c, d), null, null] }),
+  );
+
 export default ({ fractionBars, plane }) => ({
   'tiers-douziemes': fractionBars('Deux tiers et huit douzièmes d’une même bande couvrent la même longueur.', [
     { parts: 3, filled: 2, label: '$\\frac{2}{3}$' },
@@ -42,7 +48,12 @@ export default ({ fractionBars, plane }) => ({
       g.rect([3, 3], 1, 1);
     },
   ),
-  rectangle: plane('Un rectangle de trois quarts de mètre sur deux tiers de mètre.', { height: 170 }, (g) =>
-    g.rect([0, 0], 9, 8, { fill: 'teal', labels: ['$\\frac{3}{4}$ m', '$\\frac{2}{3}$ m', null, null] }),
-  ),
+  rectangle: rectangle(plane, 'Un rectangle de trois quarts de mètre sur deux tiers de mètre.', {
+    a: 3,
+    b: 4,
+    c: 2,
+    d: 3,
+  }),
+  rectangles: ({ a, b, c, d }) =>
+    rectangle(plane, `Un rectangle dont les côtés mesurent, en mètres, ${a}/${b} et ${c}/${d}.`, { a, b, c, d }),
 });

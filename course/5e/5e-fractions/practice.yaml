@@ -85,7 +85,7 @@ questions:
           Elle a le plus grand numérateur, mais ses parts sont les plus petites.
       - choice: $\frac{2}{3}$
         mistake: |
-          Elle ne fait que huit douzièmes.
+          Tu as sans doute comparé sans dénominateur commun. Elle ne fait que huit douzièmes.
       - choice: $\frac{1}{2}$
         mistake: |
           Sa part est la plus grosse, mais il n'y en a qu'une : cela fait six douzièmes.

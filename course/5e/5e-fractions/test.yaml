@@ -93,7 +93,7 @@ questions:
           Son numérateur dépasse 5, mais cinq huitièmes font dix seizièmes : elle est trop fine.
       - choice: $\frac{13}{16}$
         mistake: |
-          Trois quarts font douze seizièmes : elle est trop grosse.
+          Tu n'as vérifié que la première condition. Trois quarts font douze seizièmes : elle est trop grosse.
       - choice: $\frac{4}{8}$
         mistake: |
           Le nombre 4 est entre 3 et 5, mais quatre huitièmes font moins que cinq huitièmes.
@@ -172,7 +172,7 @@ questions:
           Tu as fait correspondre les 6 km à la part de la natation et du vélo.
       - choice: 24 km
         mistake: |
-          Tu as oublié la natation, et pris les 6 km pour un quart du parcours.
+          Tu as pris les 6 km pour un quart du parcours, en oubliant la natation, ou bien tu n'as pas compté la course dans le total.
       - choice: 1,2 km
         mistake: |
           Tu as pris le cinquième de 6 km, alors que ces 6 km sont le cinquième du total.

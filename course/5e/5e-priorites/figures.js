@@ -1,4 +1,4 @@
-export default ({ plane, panels }) => {
+export default ({ plane, panels, tex }) => {
   // The first operation takes two neighbouring numbers, and the last one takes its result and the third number.
   const tree = (firstAt, first, last, third) =>
     plane((g) => {
@@ -19,6 +19,13 @@ export default ({ plane, panels }) => {
       g.text([widths[0] / 2, height], written(widths[0]), { at: 'n' });
       g.text([widths[0] + widths[1] / 2, height], written(widths[1]), { at: 'n' });
     });
+  const plots = ({ h, a, b }) =>
+    twoRectangles(
+      `Deux rectangles côte à côte, qui ont en commun un côté de ${tex(h)} m. Leurs autres côtés mesurent ${tex(a)} m et ${tex(b)} m.`,
+      h,
+      [a, b],
+      ' m',
+    );
   return {
     'billes-en-sacs': plane('Deux billes seules, puis six sachets de trois billes.', (g) => {
       for (const y of [0.5, 1.5]) g.circle([0, y], 0.3, { fill: 'orange', color: 'orange' });
@@ -60,11 +67,7 @@ export default ({ plane, panels }) => {
           { fill: 'green', labels: ['12 m', '5 m', null, null, '7 m', '8 m'] },
         ),
     ),
-    parcelles: twoRectangles(
-      'Deux rectangles côte à côte, qui ont en commun un côté de 13,5 m. Leurs autres côtés mesurent 12,4 m et 7,6 m.',
-      13.5,
-      [12.4, 7.6],
-      ' m',
-    ),
+    parcelles: plots({ h: 13.5, a: 12.4, b: 7.6 }),
+    terrains: plots,
   };
 };

@@ -155,7 +155,7 @@ questions:
           Tu as multiplié le diviseur par 10, mais pas le dividende.
       - choice: $0,4$
         mistake: |
-          Diviser par un nombre entre 0 et 1 agrandit le résultat : il doit dépasser 12.
+          Tu as calculé $12 \div 3$, puis divisé par 10. Or le résultat doit dépasser 12.
       - choice: $3,6$
         mistake: |
           Tu as multiplié 12 par 0,3.
@@ -170,7 +170,7 @@ questions:
     wrong:
       - choice: $12$
         mistake: |
-          Dans la grande parenthèse, la division passe avant la soustraction.
+          Dans la grande parenthèse, tu as soustrait avant de diviser.
       - choice: $36$
         mistake: |
           Tu as multiplié 20 par 2 avant d'avoir fini la grande parenthèse.

@@ -173,7 +173,7 @@ questions:
           Tu as multiplié le prix par la masse.
       - choice: 240 €
         mistake: |
-          Un kilogramme, c'est environ trois morceaux : le prix doit être proche de 25 €.
+          Tu as multiplié 8,4 par 1 000, mais 0,35 par 100 seulement. Un kilogramme, c'est environ trois morceaux.
     explanation: |
       $8,4 \div 0,35 = 840 \div 35 = 24$.
     check:

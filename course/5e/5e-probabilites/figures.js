@@ -36,6 +36,18 @@ export default ({ plane, numberLine, barChart }) => {
       );
       more(g);
     });
+  const prizes = ({ a, b, c }) =>
+    wheel(`Une roue : perdu, ${a} degrés ; stylo, ${b} degrés ; jeu, ${c} degrés ; livre, le reste.`, [
+      [a, `Perdu\n${a}°`],
+      [b, `Stylo\n${b}°`],
+      [c, `Jeu\n${c}°`],
+      [360 - a - b - c, 'Livre'],
+    ]);
+  const throws = ({ a, b, c, d }) =>
+    barChart(
+      `Le 1 est sorti ${a} fois, le 2 est sorti ${b} fois, le 3 est sorti ${c} fois et le 4 est sorti ${d} fois.`,
+      { labels: ['1', '2', '3', '4'], values: [a, b, c, d], xTitle: 'Face', yTitle: 'Effectif', showValues: true },
+    );
   return {
     'echelle-chances': numberLine(
       'Une échelle de 0 à 1 : impossible en 0, une chance sur deux au milieu, certain en 1.',
@@ -102,15 +114,21 @@ export default ({ plane, numberLine, barChart }) => {
           [0, -1],
         ]),
     ),
-    'roue-lots': wheel('Une roue : perdu, 150 degrés ; stylo, 105 degrés ; jeu, 45 degrés ; livre, le reste.', [
-      [150, 'Perdu\n150°'],
-      [105, 'Stylo\n105°'],
-      [45, 'Jeu\n45°'],
-      [60, 'Livre'],
-    ]),
-    lancers: barChart(
-      'Le 1 est sorti 13 fois, le 2 est sorti 12 fois, le 3 est sorti 9 fois et le 4 est sorti 16 fois.',
-      { labels: ['1', '2', '3', '4'], values: [13, 12, 9, 16], xTitle: 'Face', yTitle: 'Effectif', showValues: true },
-    ),
+    sacs: ({ red, green, blue }) =>
+      bag(
+        `Un sac de boules. Rouges : ${red} ; vertes : ${green} ; bleues : ${blue}.`,
+        [0, 1, 2, 3].flatMap((turn) =>
+          Object.entries({ red, green, blue }).flatMap(([colour, count]) => (turn < count ? [colour] : [])),
+        ),
+      ),
+    roues: ({ a, b, c, d }) =>
+      wheel(
+        `Une roue : A, ${a} degrés ; B, ${b} degrés ; C, ${c} degrés ; D, ${d} degrés.`,
+        [a, b, c, d].map((angle, k) => [angle, `${'ABCD'[k]}\n${angle}°`]),
+      ),
+    'roue-lots': prizes({ a: 150, b: 105, c: 45 }),
+    'roues-lots': prizes,
+    lancers: throws({ a: 13, b: 12, c: 9, d: 16 }),
+    series: throws,
   };
 };

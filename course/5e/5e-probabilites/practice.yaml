@@ -100,10 +100,10 @@ questions:
     wrong:
       - choice: $\frac{1}{6}$
         mistake: |
-          La lettre N est écrite sur deux papiers.
+          Tu n'as compté qu'un N. Cette lettre est écrite sur deux papiers.
       - choice: $\frac{1}{2}$
         mistake: |
-          Tu as divisé les deux N par les quatre autres lettres.
+          Tu as divisé les deux N par les quatre autres lettres, ou compté les A.
       - choice: $\frac{1}{26}$
         mistake: |
           On ne tire pas dans tout l'alphabet, mais parmi six papiers.
@@ -181,7 +181,7 @@ questions:
           C'est là qu'il y a le moins de perdants, mais cela ne fait qu'une chance sur six.
       - choice: 5 gagnants sur 50 tickets
         mistake: |
-          Cela ne fait qu'une chance sur dix.
+          Il fallait comparer les gagnants au total : cela ne fait qu'une chance sur dix.
     explanation: |
       $\frac{4}{16} = \frac{1}{4}$, qui dépasse $\frac{1}{5}$, $\frac{1}{6}$ et $\frac{1}{10}$.
     check:

@@ -115,7 +115,7 @@ questions:
           Il y a 3 perles dorées sur 8, et non 3 en tout.
       - choice: $5$
         mistake: |
-          C'est le nombre de perles non dorées dans un groupe de 8. Il y a cinq groupes.
+          Tu as calculé un seul huitième du bocal, ou compté les perles non dorées d'un seul groupe de 8.
     explanation: |
       Un huitième du bocal fait 5 perles. Il y en a donc 15 dorées, et $40 - 15 = 25$ autres.
     check: 40 \times (1 - \frac{3}{8})

@@ -6,6 +6,22 @@ export default ({ plane, panels, graph, barModel }) => {
     });
   const sketches = (alt, functions, columns) =>
     panels(alt, Object.fromEntries(functions.map((f, index) => [`Graphique ${index + 1}`, sketch(f)])), { columns });
+  const cable = (points) => {
+    const [[length, mass]] = points;
+    const through = points.map(([x, y]) => `par le point d’abscisse ${x} et d’ordonnée ${y}`).join(', puis ');
+    return graph(
+      `La longueur, en mètres, est en abscisse ; la masse, en kilogrammes, est en ordonnée. Une droite part de l’origine et passe ${through}.`,
+      { x: [0, 9], y: [0, 7], xTitle: 'Longueur (m)', yTitle: 'Masse (kg)' },
+      (g) => {
+        g.plot((x) => (mass / length) * x);
+        g.scatter(points);
+      },
+    );
+  };
+  const field = ({ a, b }) =>
+    plane(`Un rectangle de ${a} cm sur ${b} cm.`, { height: 150 }, (g) =>
+      g.rect([0, 0], a, b, { fill: 'green', labels: [`${a} cm`, `${b} cm`, null, null] }),
+    );
   return {
     'trois-graphiques': sketches(
       'Graphique 1 : une droite passant par l’origine. Graphique 2 : une droite qui ne passe pas par l’origine. Graphique 3 : une courbe partant de l’origine.',
@@ -29,19 +45,25 @@ export default ({ plane, panels, graph, barModel }) => {
       [(x) => 1 + 0.7 * x, (x) => 1.8 * Math.sqrt(x), (x) => 0.6 * x, (x) => Math.min(1.3 * x, 2.2 + 0.2 * x)],
       2,
     ),
-    cable: graph(
-      'La longueur, en mètres, est en abscisse ; la masse, en kilogrammes, est en ordonnée. Une droite part de l’origine et passe par le point d’abscisse 4 et d’ordonnée 3, puis par le point d’abscisse 8 et d’ordonnée 6.',
-      { x: [0, 9], y: [0, 7], xTitle: 'Longueur (m)', yTitle: 'Masse (kg)' },
-      (g) => {
-        g.plot((x) => 0.75 * x);
-        g.scatter([
-          [4, 3],
-          [8, 6],
-        ]);
-      },
-    ),
-    plan: plane('Un rectangle de 8 cm sur 5 cm.', { height: 150 }, (g) =>
-      g.rect([0, 0], 8, 5, { fill: 'green', labels: ['8 cm', '5 cm', null, null] }),
-    ),
+    graphiques: ({ good, shifted, curved, broken }) => {
+      const lines = [
+        [good, 'une droite qui part de l’origine', (x) => (good === 1 ? 1 : 0.4) * x],
+        [shifted, 'une droite qui part au-dessus de l’origine', (x) => (good === 1 ? 3.4 - 0.7 * x : 0.8 + 0.8 * x)],
+        [curved, 'une courbe qui part de l’origine', (x) => (x * x) / 4],
+        [broken, 'une ligne brisée qui part de l’origine', (x) => Math.max(0.5 * x, 1.5 * x - 2)],
+      ].sort(([a], [b]) => a - b);
+      return sketches(
+        lines.map(([rank, words]) => `Graphique ${rank} : ${words}.`).join(' '),
+        lines.map(([, , f]) => f),
+        2,
+      );
+    },
+    cable: cable([
+      [4, 3],
+      [8, 6],
+    ]),
+    cables: ({ a, b }) => cable([[a, b]]),
+    plan: field({ a: 8, b: 5 }),
+    plans: field,
   };
 };

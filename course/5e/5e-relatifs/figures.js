@@ -1,9 +1,22 @@
-export default ({ numberLine, graph }) => {
+export default ({ numberLine, graph, tex }) => {
   const grid = (alt, points, more = () => {}, options = {}) =>
     graph(alt, { x: [-5, 5], y: [-4, 4], ...options }, (g) => {
       g.points(points, { color: 'red' });
       more(g);
     });
+  const placeOf = (x, y) =>
+    `à ${Math.abs(x)} carreaux à ${x > 0 ? 'droite' : 'gauche'} de l’origine et ${Math.abs(y)} carreaux ${y > 0 ? 'au-dessus' : 'en dessous'}`;
+  const pointK = (alt, sub, K) => numberLine(alt, { from: -3, to: 1, step: 1, sub, points: { K } });
+  const pointN = (alt, N) =>
+    numberLine(alt, { from: Math.floor(10 * N) / 10, to: Math.ceil(10 * N) / 10, step: 0.1, sub: 10, points: { N } });
+  const timeline = (alt, year, step, back) =>
+    numberLine(alt, { from: -5 * step, to: year + step, step, labels: [0, year], points: { F: -back * step } });
+  const pointT = (place, at, step) =>
+    graph(
+      `En abscisse, deux carreaux font 1 ; en ordonnée, un carreau fait ${step}. T est ${place}.`,
+      { x: [-2.5, 2, 0.5], y: [-3 * step, 3 * step, step], xTicks: [1], yTicks: [step], equal: false, height: 210 },
+      (g) => g.point('T', at, { color: 'red' }),
+    );
   return {
     'premiers-points': numberLine('Une droite graduée de moins 4 à 4. A est à moins 3 et B est à 2.', {
       from: -4,
@@ -93,41 +106,41 @@ export default ({ numberLine, graph }) => {
       },
       { xTicks: [-5, -1, 3, 5], yTicks: [-4, -2, 1, 4] },
     ),
-    'point-k': numberLine('Chaque unité est partagée en cinq. K est à trois graduations à gauche de moins 1.', {
-      from: -3,
-      to: 1,
-      step: 1,
-      sub: 5,
-      points: { K: -1.6 },
-    }),
+    'point-k': pointK('Chaque unité est partagée en cinq. K est à trois graduations à gauche de moins 1.', 5, -1.6),
+    'points-k': ({ n, k, sub, v }) =>
+      pointK(
+        `Chaque unité est partagée en ${sub}. K est à ${k} graduation${k > 1 ? 's' : ''} à gauche de moins ${n}.`,
+        sub,
+        -v,
+      ),
     'point-m': grid(
       'Dans ce repère, un carreau vaut 1. M est à deux carreaux à gauche de l’axe vertical et à trois carreaux au-dessus de l’axe horizontal.',
       { M: [-2, 3] },
     ),
-    'point-n': numberLine(
+    'points-m': ({ a, b }) => grid(`Dans ce repère, un carreau vaut 1. M est ${placeOf(a, b)}.`, { M: [a, b] }),
+    'point-n': pointN(
       'L’intervalle de moins 3,3 à moins 3,2 est partagé en dix. N est à trois graduations à droite de moins 3,3.',
-      {
-        from: -3.3,
-        to: -3.2,
-        step: 0.1,
-        sub: 10,
-        points: { N: -3.27 },
-      },
+      -3.27,
     ),
-    'frise-f': numberLine(
+    'points-n': ({ n, k, v }) =>
+      pointN(
+        `L’intervalle de moins ${tex(n + 0.1)} à moins ${tex(n)} est partagé en dix. N est à ${10 - k} graduations à droite de moins ${tex(n + 0.1)}.`,
+        -v,
+      ),
+    'frise-f': timeline(
       'Le nombre 300 est à deux graduations à droite de zéro. F est à trois graduations à gauche de zéro.',
-      {
-        from: -750,
-        to: 450,
-        step: 150,
-        labels: [0, 300],
-        points: { F: -450 },
-      },
+      300,
+      150,
+      3,
     ),
-    'point-t': graph(
-      'En abscisse, deux carreaux font 1 ; en ordonnée, un carreau fait 10. T est à trois carreaux à gauche de l’origine et deux carreaux en dessous.',
-      { x: [-2.5, 2, 0.5], y: [-30, 30, 10], xTicks: [1], yTicks: [10], equal: false, height: 210 },
-      (g) => g.point('T', [-1.5, -20], { color: 'red' }),
-    ),
+    frises: ({ year, n, step, k }) =>
+      timeline(
+        `Le nombre ${year} est à ${n} graduations à droite de zéro. F est à ${k} graduations à gauche de zéro.`,
+        year,
+        step,
+        k,
+      ),
+    'point-t': pointT('à trois carreaux à gauche de l’origine et deux carreaux en dessous', [-1.5, -20], 10),
+    'points-t': ({ i, j, a, b, step }) => pointT(placeOf(i, j), [a, b], step),
   };
 };

@@ -165,7 +165,7 @@ questions:
           Tu as comparé 45 et 5. Écris 2,50 : il est plus loin de zéro que 2,45.
       - choice: $-2,5 < -2,05 < -2,45$
         mistake: |
-          Le nombre $-2,05$ est le plus proche de zéro : c'est le plus grand des trois.
+          Tu as rangé les deux derniers comme des positifs. Le nombre $-2,05$ est le plus proche de zéro : c'est le plus grand des trois.
     explanation: |
       Les valeurs absolues vérifient $2,50 > 2,45 > 2,05$. Les nombres négatifs sont dans l'ordre contraire.
     check:
@@ -181,7 +181,7 @@ questions:
           Tu as sans doute oublié zéro, qui est un entier.
       - choice: $8$
         mistake: |
-          Tu as compté $-5$, qui est à gauche de $-4,5$.
+          Tu as compté un entier de trop : $-5$ et 3 sont en dehors.
       - choice: $2$
         mistake: |
           Tu as compté entre 2,5 et 4,5, sans tenir compte du signe.

@@ -142,7 +142,7 @@ questions:
           Tu as écrit l'ordonnée en premier.
       - choice: $(-2,5 ; -20)$
         mistake: |
-          T est entre $-2$ et $-1$, donc à moins de 2 unités de l'axe vertical.
+          Tu as compté la demi-unité du mauvais côté de $-2$ : T est entre $-2$ et $-1$.
     explanation: |
       Un carreau vaut 0,5 en abscisse et 10 en ordonnée. T est à 3 carreaux à gauche de l'origine et à 2 carreaux en dessous.
     check: (-3 \times 0,5 ; -2 \times 10)

@@ -5,6 +5,25 @@ export default ({ numberLine, plane, graph }) => {
         row.forEach((label, x) => g.rect([x, -y], 1, 1, label === null ? {} : { label, fill: 'teal' })),
       ),
     );
+  const said = (n) => (n < 0 ? `moins ${-n}` : n);
+  const jump = ({ a, b }) =>
+    numberLine(`Une flèche part de ${said(a)} et arrive à ${said(a + b)}.`, {
+      from: Math.min(a, a + b) - 1,
+      to: Math.max(0, a, a + b) + 1,
+      step: 1,
+      jumps: [[a, a + b]],
+    });
+  const twoPoints = (alt, { a, b, sub }) => numberLine(alt, { from: -3, to: 2, step: 1, sub, points: { A: a, B: b } });
+  const week = ({ days }) =>
+    graph(
+      `Températures des jours 1 à 5 : ${days.slice(0, 4).map(said).join(', ')} et ${said(days[4])} degrés.`,
+      { x: [0, 6], y: [-9, 4], yTicks: 2, xTitle: 'Jour', yTitle: 'Température (°C)', equal: false },
+      (g) =>
+        g.scatter(
+          days.map((degrees, day) => [day + 1, degrees]),
+          { join: true },
+        ),
+    );
   return {
     reculer: numberLine('Un saut de 5 unités vers la gauche mène de 2 à moins 3.', {
       from: -4,
@@ -45,30 +64,17 @@ export default ({ numberLine, plane, graph }) => {
         [-3, 2, -5],
       ],
     ),
-    saut: numberLine('Une flèche part de moins 1 et arrive à moins 5.', {
-      from: -6,
-      to: 1,
-      step: 1,
-      jumps: [[-1, -5]],
-    }),
-    'a-et-b': numberLine(
+    saut: jump({ a: -1, b: -4 }),
+    sauts: jump,
+    'a-et-b': twoPoints(
       'Chaque unité est partagée en quatre. A est à trois graduations à gauche de moins 2, et B à deux graduations à droite de 1.',
-      {
-        from: -3,
-        to: 2,
-        step: 1,
-        sub: 4,
-        points: { A: -2.75, B: 1.5 },
-      },
+      { a: -2.75, b: 1.5, sub: 4 },
     ),
-    semaine: graph(
-      'Températures des jours 1 à 5 : 1, 3, moins 4, moins 8 et moins 2 degrés.',
-      { x: [0, 6], y: [-9, 4], yTicks: 2, xTitle: 'Jour', yTitle: 'Température (°C)', equal: false },
-      (g) =>
-        g.scatter(
-          [1, 3, -4, -8, -2].map((degrees, day) => [day + 1, degrees]),
-          { join: true },
-        ),
-    ),
+    distances: ({ a, b, sub }) => {
+      const place = (x) => `${Math.round(Math.abs(x) * sub)} graduations à ${x < 0 ? 'gauche' : 'droite'} de zéro`;
+      return twoPoints(`Chaque unité est partagée en ${sub}. A est à ${place(a)}, et B à ${place(b)}.`, { a, b, sub });
+    },
+    semaine: week({ days: [1, 3, -4, -8, -2] }),
+    semaines: week,
   };
 };

@@ -67,7 +67,7 @@ questions:
           Tu as calculé $11 - 4$. En retirant plus que ce qu'on a, on passe sous zéro.
       - choice: $-15$
         mistake: |
-          Le nombre 4 est positif : il compense une partie de la perte.
+          Tu as reculé depuis $-4$. Le nombre 4 est positif : il compense une partie de la perte.
       - choice: $15$
         mistake: |
           Tu as ajouté 11, au lieu d'ajouter son opposé.
@@ -103,7 +103,7 @@ questions:
           Dans $6,1 - 2,4$, tu as calculé $4 - 1$ aux dixièmes, en oubliant la retenue.
       - choice: $-8,5$
         mistake: |
-          Les signes sont contraires : les valeurs absolues se soustraient.
+          Tu as additionné les valeurs absolues. Les signes sont contraires : elles se soustraient.
       - choice: $3,7$
         mistake: |
           Tu as pris le signe du premier nombre, au lieu du signe du nombre le plus éloigné de zéro.

@@ -67,7 +67,7 @@ questions:
     wrong:
       - choice: $-8$
         mistake: |
-          La première parenthèse vaut $-5$, et la soustraire revient à ajouter 5.
+          Tu as retiré 5. La première parenthèse vaut $-5$, et la soustraire revient à ajouter 5.
       - choice: $18$
         mistake: |
           Tu as trouvé $-10$ dans la seconde parenthèse. Elle vaut 6.
