@@ -1,5 +1,20 @@
+import { AndroidConfig, withAndroidStyles } from 'expo/config-plugins';
+
 const MICROPHONE_NOTE = 'Cette application lit des sons, mais n’utilise jamais le micro et n’enregistre rien.';
 const ID = 'app.mathlessonsquiz';
+
+// Android 15 wraps text by its ink while React Native measures it by its advance, which can hide a box's last word.
+const withTextWrappedAsMeasured = (config) =>
+  withAndroidStyles(config, (styles) => ({
+    ...styles,
+    modResults: AndroidConfig.Styles.assignStylesValue(styles.modResults, {
+      add: true,
+      parent: AndroidConfig.Styles.getAppThemeGroup(),
+      name: 'android:useBoundsForWidth',
+      value: 'false',
+      targetApi: '35',
+    }),
+  }));
 
 export default {
   name: 'Maths avec Théo',
@@ -25,6 +40,7 @@ export default {
   },
   web: { lang: 'fr', favicon: './assets/robot/greeting.png', themeColor: '#00796B', output: 'single' },
   plugins: [
+    withTextWrappedAsMeasured,
     // Apple refuses an app that links expo-av without this sentence, although the app never asks.
     ['expo-av', { microphonePermission: MICROPHONE_NOTE }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 240, backgroundColor: '#E0F7FA' }],

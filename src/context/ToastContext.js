@@ -1,6 +1,5 @@
 import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { Toast } from '../components/ui/Toast';
-import { announce } from '../services/announce';
 
 const SHOWN_MS = 8000;
 const ToastContext = createContext(null);
@@ -11,7 +10,6 @@ export function ToastProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return undefined;
-    announce(toast.message);
     const timer = setTimeout(() => setToast(null), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -1,6 +1,6 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** iOS has no live regions, so what one would say elsewhere is said outright. */
+/** Has the screen reader say this. On a phone the role "alert" is only a label, and says nothing by itself. */
 export function announce(message) {
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
 }

@@ -4,7 +4,7 @@ let stopCurrent = () => {};
 
 /**
  * Plays a bundled clip in place of any other, and returns the function that stops it, even while it loads.
- * `onState` hears 'playing', then 'ended' or 'failed'. A silenced iPhone stays silent until a clip is `askedFor`.
+ * `onState` hears 'playing' or 'paused', then 'ended' or 'failed'. A silenced iPhone plays only a clip `askedFor`.
  */
 export function playClip(clip, { askedFor, onState }) {
   stopCurrent();
@@ -23,9 +23,14 @@ export function playClip(clip, { askedFor, onState }) {
   }
 
   async function start() {
-    if (askedFor) await Audio.setAudioModeAsync({ playsInSilentModeIOS: true });
-    sound.setOnPlaybackStatusUpdate(({ error, didJustFinish }) => {
+    // The mode is the whole app's, and outlasts the clip that set it.
+    await Audio.setAudioModeAsync({ playsInSilentModeIOS: askedFor });
+    let wasPlaying = false;
+    sound.setOnPlaybackStatusUpdate(({ error, didJustFinish, isPlaying = false }) => {
       if (error || didJustFinish) end(error ? 'failed' : 'ended');
+      // Unplugged headphones or a call pause a clip without ending it.
+      if (!isOver && isPlaying !== wasPlaying) onState(isPlaying ? 'playing' : 'paused');
+      wasPlaying = isPlaying;
     });
     await sound.loadAsync(clip);
     isLoaded = true;

@@ -80,6 +80,7 @@ export const en = {
     trapIn: (title) => `Read “${title}” with care: that is where I show you a common mistake.`,
     outline: 'Outline of the lesson',
     outlineAt: (rank, total) => `Outline ${rank}/${total}`,
+    states: { review: 'To review', known: 'Known' },
     youAreHere: 'You are here',
     essentials: 'Essentials',
     byHeart: 'To know by heart',

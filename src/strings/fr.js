@@ -85,6 +85,7 @@ export const fr = {
     trapIn: (title) => `Lis bien «\u00a0${title}\u00a0»\u00a0: je t’y montre une erreur fréquente.`,
     outline: 'Plan de la leçon',
     outlineAt: (rank, total) => `Plan ${rank}/${total}`,
+    states: { review: 'À revoir', known: 'Acquis' },
     youAreHere: 'Tu es ici',
     essentials: 'L’essentiel',
     byHeart: 'À savoir par cœur',

@@ -1,6 +1,6 @@
 // The pupil's place is kept, and a lesson can be skimmed and found.
 import { jumpTo, lessonList, scrollOf } from './lesson.js';
-import { button, expect, generated, restoreProfile, stored, test } from './support.js';
+import { button, expect, generated, playPractice, restoreProfile, startQuiz, stored, test } from './support.js';
 
 const CHAPTER = '4e-pythagore';
 const { chapter, sections } = generated(CHAPTER);
@@ -60,6 +60,15 @@ test('a lesson opens on the robot, its outline jumps, and the next launch goes o
   await button(page, 'Close').click();
   await button(page, 'Essentials').click();
   await expect(page.getByTestId('essential')).toHaveCount(chapter.essentials.length);
+});
+
+test('the outline marks the sections that a quiz showed to be known or shaky', async ({ page }) => {
+  await playPractice(page, await startQuiz(page, CHAPTER, 'practice'), 9);
+  await button(page, 'Back').first().click();
+  await openTab(page, 'Lesson');
+  await button(page, /^Outline/).click();
+  await expect(page.getByRole('dialog').getByText('To review')).toHaveCount(1);
+  await expect(page.getByRole('dialog').getByText('Known').first()).toBeVisible();
 });
 
 test('search forgives a slip, lists the pupil’s grade first, has an address and opens the section', async ({

@@ -29,6 +29,13 @@ test('nothing is backed up to a cloud, and no update is fetched', () => {
   assert.equal(config.updates.enabled, false);
 });
 
+test('Android wraps text as React Native measured it, and keeps the light theme', () => {
+  const named = (entries, name) => entries.find(({ $ }) => $.name === name);
+  const theme = named(android.styles.resources.style, 'AppTheme');
+  assert.equal(named(theme.item, 'android:useBoundsForWidth')._, 'false');
+  assert.equal(named(android.strings.resources.string, 'expo_system_ui_user_interface_style')._, 'light');
+});
+
 test('iOS declares only the microphone sentence that expo-av forces, and it says that none is used', () => {
   assert.deepEqual(
     Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),

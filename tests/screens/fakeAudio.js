@@ -15,6 +15,7 @@ class Sound {
   }
   async playAsync() {
     speaker.played.push(this.clip);
+    this.tell({ isPlaying: true, shouldPlay: true });
   }
   async unloadAsync() {
     speaker.loaded.delete(this);

@@ -22,13 +22,23 @@ test('a whole quiz plays its twenty clips in a row, one at a time, and holds non
   expect(speaker.loaded.size).toBe(0);
 });
 
-test('a silenced iPhone is overridden only once the pupil taps the speaker', async () => {
+test('a silenced iPhone is overridden only for the clip that the pupil asks for', async () => {
   const { questions } = await startHeardQuiz();
   await choose(questions[0]);
   expect(speaker.overridesSilence).toBe(false);
   await tap('Next');
   await tap(LISTEN);
   expect(speaker.overridesSilence).toBe(true);
+  await choose(questions[1]);
+  expect(speaker.overridesSilence).toBe(false);
+});
+
+test('Théo stops talking when the headphones are unplugged', async () => {
+  await startHeardQuiz();
+  await tap(LISTEN);
+  expect(screen.queryByRole('button', { name: LISTEN })).toBeNull();
+  act(() => speaker.loaded.forEach((sound) => sound.tell({ isPlaying: false, shouldPlay: true })));
+  expect(screen.getByRole('button', { name: LISTEN })).toBeOnTheScreen();
 });
 
 test('leaving while a clip loads plays nothing and unloads it', async () => {

@@ -1,6 +1,4 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { announce } from '../../services/announce';
 import { palette, tints, wrappingRow } from '../../styles/theme';
 import { ActionButton } from '../ui/ActionButton';
 import { Glyph } from '../ui/Glyph';
@@ -26,12 +24,11 @@ function Place({ text, refusal: { start, end } }) {
  * ambiguous text, one of which goes to `onPick`.
  */
 export function EntryError({ id, message, text, refusal, onPick }) {
-  useEffect(() => announce(message), [message]);
   return (
     <View style={styles.error}>
       <Glyph name="alert-circle" size={20} color={palette.wrong} />
       <View style={styles.body}>
-        <Words id={id} role="alert" aria-live="assertive" size="small" color={palette.wrong}>
+        <Words id={id} role="alert" size="small" color={palette.wrong}>
           {message}
         </Words>
         {refusal?.readings ? (

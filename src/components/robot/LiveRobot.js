@@ -1,16 +1,26 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { BLINK_MS, blendPoses, blinking, POSES, talking, TRANSITION_MS } from '../../domain/robot/poses';
 import { drawRobot } from './drawRobot';
 
 const FRAME_MS = 33;
 
-/** Draws frames only while he changes expression, blinks or talks. He enters `from` another mood. */
-export function LiveRobot({ SkiaPicture, isStill, mood, from = mood, isTalking, size }) {
+/**
+ * Draws frames only while he changes expression, blinks or talks. He enters `from` another mood, and holds that pose over
+ * `still(mood)` until the canvas has painted.
+ */
+export function LiveRobot({ SkiaPicture, isStill, mood, from = mood, isTalking, size, still }) {
   const [pose, setPose] = useState(POSES[from]);
   const shown = useRef(pose);
+  const [hasPainted, setPainted] = useState(!SkiaPicture.firstPaintMs);
 
   useEffect(() => {
-    if (isStill) return undefined;
+    const timer = setTimeout(() => setPainted(true), SkiaPicture.firstPaintMs);
+    return () => clearTimeout(timer);
+  }, [SkiaPicture]);
+
+  useEffect(() => {
+    if (isStill || !hasPainted) return undefined;
     const origin = shown.current;
     const startedAt = performance.now();
     let blinkAt = startedAt + 1500;
@@ -29,9 +39,14 @@ export function LiveRobot({ SkiaPicture, isStill, mood, from = mood, isTalking, 
 
     timer = setTimeout(frame, FRAME_MS);
     return () => clearTimeout(timer);
-  }, [mood, isTalking, isStill]);
+  }, [mood, isTalking, isStill, hasPainted]);
 
   const drawn = isStill ? POSES[mood] : pose;
   const draw = useCallback((brush) => brush.at({ scale: size / 100 }, () => drawRobot(brush, drawn)), [size, drawn]);
-  return <SkiaPicture width={size} height={size} draw={draw} />;
+  return (
+    <>
+      {!hasPainted && <View style={StyleSheet.absoluteFill}>{still(isStill ? mood : from)}</View>}
+      <SkiaPicture width={size} height={size} draw={draw} />
+    </>
+  );
 }

@@ -21,7 +21,7 @@ export const Robot = memo(function Robot({ mood, size = 64, live = true, ...moti
   return (
     <View accessible role="img" aria-label={strings.robot.looks[mood]} testID={`robot-${mood}`} style={square}>
       <SkiaLayer wanted={live} still={still(mood)} waiting={still(motion.from ?? mood)}>
-        {(skia) => <LiveRobot {...skia} mood={mood} size={size} {...motion} />}
+        {(skia) => <LiveRobot {...skia} mood={mood} size={size} still={still} {...motion} />}
       </SkiaLayer>
     </View>
   );

@@ -38,7 +38,7 @@ export function RobotSays({
       <View style={[styles.top, centred && styles.centred]}>
         <Robot mood={mood} size={size} live={live} from={from} isTalking={isTalking} />
         {title && (
-          <Words bold color={tint.ink} role={announced ? 'alert' : undefined} style={styles.title}>
+          <Words bold color={tint.ink} role={announced ? 'alert' : undefined} occasion={announced} style={styles.title}>
             {title}
           </Words>
         )}

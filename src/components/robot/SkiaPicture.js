@@ -15,4 +15,7 @@ export function SkiaPicture({ width, height, draw }) {
   );
 }
 
+// A new Canvas paints some frames after it mounts, and does not say when.
+SkiaPicture.firstPaintMs = 150;
+
 export const loadSkia = async () => {};

@@ -4,12 +4,12 @@ import { radius, row, tints } from '../../styles/theme';
 import { Glyph } from './Glyph';
 import { Words } from './Words';
 
-export const Pill = memo(function Pill({ label, icon, tint = 'grey', ...rest }) {
+export const Pill = memo(function Pill({ label, icon, tint = 'grey', announced, ...rest }) {
   const { ground, ink } = tints[tint];
   return (
     <View style={[styles.pill, { backgroundColor: ground }]} {...rest}>
       {icon && <Glyph name={icon} size={16} color={ink} />}
-      <Words bold size="small" color={ink} style={styles.label}>
+      <Words role={announced ? 'alert' : undefined} bold size="small" color={ink} style={styles.label}>
         {label}
       </Words>
     </View>

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '../../hooks/usePageTitle';
 import { strings } from '../../strings';
 import { column, GUTTER, palette } from '../../styles/theme';
+import { AboveKeyboard } from './AboveKeyboard';
 import { TopBar } from './TopBar';
 
 /** Every screen past Home: the top bar, an optional `pinned` strip under it, then `children` down to the keyboard. */
@@ -11,13 +12,13 @@ export function ScreenChrome({ title, action, pinned, children }) {
   const { top } = useSafeAreaInsets();
   usePageTitle(`${title} · ${strings.appName}`, useIsFocused());
   return (
-    <KeyboardAvoidingView behavior="padding" role="main" style={styles.screen}>
+    <AboveKeyboard role="main" style={styles.screen}>
       <View style={[styles.head, { paddingTop: top }]}>
         <TopBar title={title} action={action} />
         {pinned && <View style={styles.pinned}>{pinned}</View>}
       </View>
       {children}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -1,8 +1,19 @@
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { faces, palette, typeSizes } from '../../styles/theme';
+import { Announcement } from './Announcement';
 
-/** All the app's text. `size` is a key of `typeSizes`; `level` makes it a heading. */
-export function Words({ size = 'body', bold, color, centred, level, style, ...rest }) {
+// A phone's Text ignores these two ARIA props.
+const forPhone = ({ 'aria-hidden': isHidden, 'aria-live': accessibilityLiveRegion }) =>
+  Platform.OS !== 'web' && {
+    accessibilityLiveRegion,
+    ...(isHidden && { accessible: false, importantForAccessibility: 'no' }),
+  };
+
+/**
+ * All the app's text. `size` is a key of `typeSizes`; `level` makes it a heading. With `role="alert"` it is said aloud,
+ * and again on a new `occasion`.
+ */
+export function Words({ size = 'body', bold, color, centred, level, occasion, style, children, ...rest }) {
   return (
     <Text
       role={level ? 'heading' : undefined}
@@ -14,8 +25,12 @@ export function Words({ size = 'body', bold, color, centred, level, style, ...re
         color && { color },
         style,
       ]}
+      {...forPhone(rest)}
       {...rest}
-    />
+    >
+      {children}
+      {rest.role === 'alert' && <Announcement occasion={occasion} text={[children].flat().join('')} />}
+    </Text>
   );
 }
 

@@ -11,7 +11,7 @@ export function LastResult({ run, children }) {
     <View style={row}>
       <Robot mood={mood} />
       <View style={styles.words}>
-        <Words key={run.results.length} bold role="alert" color={color}>
+        <Words occasion={run.results.length} bold role="alert" color={color}>
           {text}
         </Words>
         {children}

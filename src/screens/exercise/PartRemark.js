@@ -1,9 +1,7 @@
-import { useEffect } from 'react';
 import { EntryError } from '../../components/entry/EntryError';
 import { Markup } from '../../components/maths/Markup';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { howToAnswer, remarkOn } from '../../domain/answers/wording';
-import { announce } from '../../services/announce';
 import { refusalMessage } from '../../strings/entry';
 import { exerciseStrings } from '../../strings/exercise';
 
@@ -31,9 +29,13 @@ export function PartRemark({ part, work, kind, endsExercise, onRewrite }) {
   const { stage, judgement } = work;
   const moment = stage === 'judged' ? judgement.verdict : stage === 'solved' && endsExercise ? 'finished' : stage;
   const title = exerciseStrings.titles[moment];
-  useEffect(() => void (moment !== 'asked' && announce(title)), [moment, title, judgement]);
   return (
-    <RobotSays testID={`remark-${moment}`} mood={MOODS[moment]} title={title} announced={moment !== 'asked'}>
+    <RobotSays
+      testID={`remark-${moment}`}
+      mood={MOODS[moment]}
+      title={title}
+      announced={moment !== 'asked' && (judgement ?? moment)}
+    >
       {moment === 'unread' ? (
         <EntryError message={refusalMessage(judgement)} text={work.text} refusal={judgement} onPick={onRewrite} />
       ) : (

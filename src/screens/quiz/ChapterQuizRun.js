@@ -38,7 +38,7 @@ export function ChapterQuizRun({ attempt, paper: { questions } }) {
 
   const badgesOf = (at) => (
     <>
-      {isLate && <Pill role="alert" tint="red" label={words.lastMinutes} />}
+      {isLate && <Pill announced tint="red" label={words.lastMinutes} />}
       <Pill tint="blue" label={words.points(formatPoints(questions[at].points), questions[at].points)} />
       <Pill label={strings.calculator(questions[at].calculator)} />
     </>

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Markup } from '../../components/maths/Markup';
+import { useSpokenName } from '../../components/maths/useSpokenName';
 import { Glyph } from '../../components/ui/Glyph';
 import { Touch } from '../../components/ui/Touch';
 import { Words } from '../../components/ui/Words';
@@ -19,11 +20,13 @@ const LOOKS = {
  * box, or its `rank`.
  */
 export const Choice = memo(function Choice({ text, index, state, isPicked, isOneOfMany, rank, onPick }) {
+  const name = useSpokenName(rank, text, LOOKS[state]?.note);
   if (state === 'folded') return null;
   const { icon, ground, ink, edge = ink, note } = LOOKS[state];
   return (
     <Touch
       role={isOneOfMany ? 'checkbox' : 'radio'}
+      aria-label={name}
       aria-checked={isPicked}
       testID={`choice-${index}`}
       disabled={!onPick}

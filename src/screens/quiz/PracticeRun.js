@@ -10,7 +10,6 @@ import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useProgressActions } from '../../context/ProgressContext';
 import { answerAt, BLANK, resumeIndex } from '../../domain/quiz/attempt';
 import { useVoice } from '../../hooks/useVoice';
-import { announce } from '../../services/announce';
 import { strings } from '../../strings';
 import { tutorStrings } from '../../strings/tutor';
 import { wrappingRow } from '../../styles/theme';
@@ -38,7 +37,6 @@ export function PracticeRun({ attempt, paper: { questions, assets } }) {
   const pick = useLatestCallback((choice) => {
     progress.answer(attempt.id, index, choice);
     voice.play(assets[question.audioExplanationAsset]);
-    announce(choice === question.correctIndex ? words.right : words.wrong);
   });
 
   function next() {
@@ -66,7 +64,7 @@ export function PracticeRun({ attempt, paper: { questions, assets } }) {
         {isShown && (
           <Prepared isShown={isMarked} onLayout={view.onVerdictLayout}>
             <Verdict
-              announced
+              announced={isMarked}
               live={isMarked}
               question={question}
               answer={answer}

@@ -8,7 +8,7 @@ import { EssentialsSheet } from './EssentialsSheet';
 import { OutlineSheet } from './OutlineSheet';
 
 /** Under the lesson, wherever the pupil is in it: the ways to its outline and to its essentials. */
-export function LessonBar({ content: { chapter, sections }, section = sections[0], onGoTo }) {
+export function LessonBar({ content: { chapter, sections }, section, onGoTo }) {
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const words = strings.lesson;

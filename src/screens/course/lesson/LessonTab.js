@@ -22,7 +22,7 @@ export const LessonTab = memo(function LessonTab({ content, targetId }) {
 
   function drawRow({ item: row }) {
     const isLive = row.key === liveKey;
-    if (row === OPENING) return <LessonOpening content={content} isLive={isLive} onGoTo={goTo} />;
+    if (row === OPENING) return <LessonOpening content={content} isLive={isLive} />;
     if (row === END) return <LessonEnd chapter={chapter} />;
     return <SectionRow row={row} isLive={isLive} onUnfold={unfold} />;
   }

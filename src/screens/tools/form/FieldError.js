@@ -1,12 +1,9 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../../../components/ui/Glyph';
 import { Words } from '../../../components/ui/Words';
-import { announce } from '../../../services/announce';
 import { palette } from '../../../styles/theme';
 
 export function FieldError({ id, message }) {
-  useEffect(() => announce(message), [message]);
   return (
     <View style={styles.error}>
       <Glyph name="alert-circle" size={20} color={palette.wrong} />
