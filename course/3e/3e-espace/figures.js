@@ -46,6 +46,27 @@ export default ({ plane, space, panels, polar, range, scale }) => {
         g.point(name, [(longitude / 30) * 1.3, latitude / 30], { mark: 'dot', color: 'red' });
     });
 
+  const tube = (count, word) =>
+    plane(`Le tube vu en coupe, avec ses ${word} balles empilées.`, { height: 200 }, (g) => {
+      for (const rank of range(1, count)) g.circle([0, 2 * rank - 1], 1, { fill: 'amber' });
+      g.rect([-1, 0], 2, 2 * count);
+    });
+
+  const chord = (radius, gap) =>
+    plane(
+      `La base de centre O, coupée selon la corde [AB] de milieu H. OA = ${radius} cm et OH = ${gap} cm.`,
+      { height: 220 },
+      (g) => {
+        const half = Math.sqrt(radius ** 2 - gap ** 2);
+        g.points({ O: [0, 0], H: [0, gap], A: [-half, gap], B: [half, gap] });
+        g.circle('O', radius);
+        g.segment('AB', { color: 'orange', bold: true });
+        g.segment('OH', { label: `${gap} cm`, at: 'e' });
+        g.segment('OA', { label: `${radius} cm`, at: 'sw' });
+        g.rightAngle('OHA');
+      },
+    );
+
   return {
     sphere: space('Une sphère de centre O, un grand cercle et un rayon [OM].', { height: 190 }, (g) => {
       g.sphere(3, { fill: 'teal' });
@@ -202,22 +223,30 @@ export default ({ plane, space, panels, polar, range, scale }) => {
       '5 m',
       '4 m',
     ]),
-    't-tube': plane('Le tube vu en coupe, avec ses trois balles empilées.', { height: 200 }, (g) => {
-      for (const y of [1, 3, 5]) g.circle([0, y], 1, { fill: 'amber' });
-      g.rect([-1, 0], 2, 6);
-    }),
-    't-rondin': plane(
-      'La base de centre O, coupée selon la corde [AB] de milieu H. OA = 10 cm et OH = 6 cm.',
-      { height: 220 },
-      (g) => {
-        g.points({ O: [0, 0], H: [0, 6], A: [-8, 6], B: [8, 6] });
-        g.circle('O', 10);
-        g.segment('AB', { color: 'orange', bold: true });
-        g.segment('OH', { label: '6 cm', at: 'e' });
-        g.segment('OA', { label: '10 cm', at: 'sw' });
-        g.rightAngle('OHA');
-      },
-    ),
+    't-tube': tube(3, 'trois'),
+    't-rondin': chord(10, 6),
     't-tronc': slicedPyramid('Une pyramide à base carrée de côté 15 cm, coupée parallèlement à sa base.', 15, 20, 0.4),
+
+    planisphere: ({ lat, ns, lon, eo }) => {
+      const lines = (degrees) => (degrees > 30 ? `${degrees / 30} lignes` : '1 ligne');
+      return map(
+        `Un planisphère quadrillé tous les 30°. P est ${lines(lat)} ${ns === 'N' ? 'au-dessus' : 'au-dessous'} de l'équateur et ${lines(lon)} à ${eo === 'E' ? 'droite' : 'gauche'} de Greenwich.`,
+        { P: [ns === 'N' ? lat : -lat, eo === 'E' ? lon : -lon] },
+      );
+    },
+    'sphere-coupee': ({ R, h }) =>
+      slicedSphere(
+        `Une sphère de rayon OM = ${R} cm et une section de centre H, avec OH = ${h} cm.`,
+        R,
+        h,
+        [`${h} cm`, `${R} cm`],
+        h < R / 2 ? 0.7 * h : h / 3,
+      ),
+    'pyramide-coupee': ({ c, h, k }) =>
+      slicedPyramid(`Une pyramide à base carrée de côté ${c} cm, coupée parallèlement à sa base.`, c, h, k),
+    observatoire: ({ r, h }) =>
+      domed(`Un cylindre de rayon ${r} m et de hauteur ${h} m, surmonté d'une demi-boule.`, r, h, [`${r} m`, `${h} m`]),
+    tube: ({ n, mot }) => tube(n, mot.toLowerCase()),
+    rondin: ({ R, d }) => chord(R, d),
   };
 };

@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: 8 cm
         mistake: |
-          À cette distance, le point serait sur la sphère.
+          Tu as choisi le rayon : à cette distance, le point serait sur la sphère.
       - choice: 16 cm
         mistake: |
           C'est le diamètre : à cette distance du centre, on est hors de la boule.
@@ -31,10 +31,10 @@ questions:
           Tu as échangé les deux mesures : la latitude se lit à partir de l'équateur.
       - choice: $30°$ N et $60°$ E
         mistake: |
-          Le point est à gauche du méridien de Greenwich, donc à l'ouest.
+          Tu as confondu l'est et l'ouest : le point est à gauche de Greenwich.
       - choice: $30°$ S et $60°$ O
         mistake: |
-          Le point est au-dessus de l'équateur, donc au nord.
+          Tu as confondu le nord et le sud : le point est au-dessus de l'équateur.
     explanation: |
       Le point est sur le parallèle $30°$ nord et sur le méridien $60°$ ouest.
     unchecked: read on the figure
@@ -52,7 +52,7 @@ questions:
           C'est la forme du bout d'une demi-bûche, pas celle de la surface coupée.
       - choice: Un triangle
         mistake: |
-          Un cylindre n'a pas de pointe : la section garde la même largeur.
+          Tu as pensé à un cône. Un cylindre n'a pas de pointe : la section garde la même largeur.
     explanation: |
       La section a toute la hauteur du cylindre et garde la même largeur de haut en bas : c'est un rectangle.
   - id: volume-exact
@@ -119,7 +119,7 @@ questions:
     wrong:
       - choice: 60 mL
         mistake: |
-          Seules les longueurs sont multipliées par 3.
+          Tu as multiplié le volume par 3, comme une longueur.
       - choice: 180 mL
         mistake: |
           Ce sont les aires qui sont multipliées par 9.
@@ -144,7 +144,7 @@ questions:
           Tu as additionné les carrés, mais l'hypoténuse est le rayon de la sphère.
       - choice: 13 cm
         mistake: |
-          Ce serait vrai si le plan passait par le centre.
+          Tu as gardé le rayon de la sphère, mais le plan ne passe pas par son centre.
     explanation: |
       Dans $OHM$ rectangle en $H$, $HM^2 = 13^2 - 5^2 = 144$. Le rayon de la section est de 12 cm.
     check: '\sqrt{13^2 - 5^2}'

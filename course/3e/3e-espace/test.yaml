@@ -12,7 +12,7 @@ questions:
           Tu as échangé les déplacements en latitude et en longitude.
       - choice: $25°$ S et $35°$ O
         mistake: |
-          En allant vers l'est, il se rapproche de Greenwich : sa longitude ouest diminue.
+          Tu as ajouté les $15°$. En allant vers l'est, le navire se rapproche de Greenwich : sa longitude ouest diminue.
       - choice: $45°$ S et $5°$ O
         mistake: |
           Les 10 premiers degrés servent à rejoindre l'équateur : il faut les soustraire.
@@ -110,7 +110,7 @@ questions:
     wrong:
       - choice: 50 kg
         mistake: |
-          La masse suit le volume, et non la hauteur.
+          Tu as multiplié par le rapport. La masse suit le volume, et non la hauteur.
       - choice: 10 kg
         mistake: |
           Tu as multiplié par le carré du rapport, comme pour une aire.

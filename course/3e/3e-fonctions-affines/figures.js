@@ -16,6 +16,20 @@ export default ({ plane, graph }) => {
     g.vector([x + run, y], [x + run, y + rise], { color: 'orange', label: signed(rise), at: 'e' });
   };
 
+  const listed = (points) => points.map(([x, y]) => `(${x} ; ${y})`.replaceAll('-', '−'));
+
+  const bill = (hourly, fixed) => {
+    const cost = affine(hourly, fixed);
+    return graph(
+      `Une droite passe par ${fixed} € pour 0 heure, ${cost(2)} € pour 2 heures et ${cost(4)} € pour 4 heures.`,
+      { x: [0, 5], y: [0, 200, 20], xTicks: 1, yTicks: 40, xTitle: 'Durée (h)', yTitle: 'Prix (€)' },
+      (g) => {
+        g.plot(cost, { from: 0 });
+        g.scatter([0, 2, 4].map((hours) => [hours, cost(hours)]));
+      },
+    );
+  };
+
   return {
     lineaires: graph(
       "Deux droites passent par l'origine. Celle de f monte et passe par (2 ; 3). Celle de g descend et passe par (1 ; −2).",
@@ -153,17 +167,30 @@ export default ({ plane, graph }) => {
       axes([-5, 5], [-5, 5]),
       (g) => lines(g, numbered([-2, 0.5], [2, -2], [0.5, -2], [0.5, 2])),
     ),
-    plombiere: graph(
-      'Une droite passe par 40 € pour 0 heure, 100 € pour 2 heures et 160 € pour 4 heures.',
-      { x: [0, 5], y: [0, 200, 20], xTicks: 1, yTicks: 40, xTitle: 'Durée (h)', yTitle: 'Prix (€)' },
-      (g) => {
-        g.plot(affine(30, 40), { from: 0 });
-        g.scatter([
-          [0, 40],
-          [2, 100],
-          [4, 160],
-        ]);
-      },
-    ),
+    plombiere: bill(30, 40),
+
+    droite: ({ a, b, xs, noms, marques }) => {
+      const ys = xs.map((x) => Math.round(a * x + b));
+      const points = xs.map((x, i) => [x, ys[i]]);
+      const around = (values) => [Math.min(-1, ...values) - 1, Math.max(2, ...values) + 2];
+      const passed = listed(points).map((point, i) => (noms ? `${noms[i]} ${point}` : point));
+      if (!xs.includes(0)) passed.splice(1, 0, ...listed([[0, b]]));
+      return graph(
+        `Une droite ${a > 0 ? 'monte' : 'descend'} en passant par ${passed.join(', ')}.`,
+        axes(around(xs), around(ys)),
+        (g) => {
+          g.plot(affine(a, b));
+          if (noms) g.points(noms, points);
+          if (marques) g.scatter(points);
+        },
+      );
+    },
+    'droites-au-choix': ({ droites }) => {
+      const described = droites.map(
+        (line, i) => `d${i + 1} passe par ${listed([0, 1].map((x) => [x, affine(...line)(x)])).join(' et ')}`,
+      );
+      return graph(`${described.join(' ; ')}.`, axes([-5, 5], [-5, 5]), (g) => lines(g, numbered(...droites)));
+    },
+    facture: ({ a, b }) => bill(a, b),
   };
 };

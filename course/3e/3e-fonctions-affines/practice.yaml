@@ -30,7 +30,7 @@ questions:
           6 est écrit en premier, mais il ne multiplie pas $x$ : c'est l'ordonnée à l'origine.
       - choice: $5$
         mistake: |
-          Le signe moins fait partie du coefficient.
+          Tu as oublié le signe moins, qui fait partie du coefficient.
       - choice: $1$
         mistake: |
           Tu as calculé $6 - 5$. On ne peut pas regrouper 6 et $-5x$.
@@ -73,7 +73,7 @@ questions:
           Tu as divisé 5 par 20. Il faut diviser l'image par le nombre de départ.
       - choice: $20x$
         mistake: |
-          Le coefficient est l'image de 1, pas celle de 5.
+          Tu as pris l'image de 5 pour coefficient. Le coefficient est l'image de 1.
     explanation: |
       On a $g(x) = ax$ avec $a \times 5 = 20$. Donc $a = 4$ et $g(x) = 4x$.
     check: \frac{20}{5} \times x
@@ -88,7 +88,7 @@ questions:
           Tu as échangé les rôles : c'est le prix d'une heure que l'on multiplie par $x$.
       - choice: $13x$
         mistake: |
-          L'assurance ne se paie qu'une fois : le prix n'est pas proportionnel à la durée.
+          Tu as compté l'assurance à chaque heure. Elle ne se paie qu'une fois.
       - choice: $4(x + 9)$
         mistake: |
           Avec ces parenthèses, l'assurance est multipliée par 4.
@@ -104,7 +104,7 @@ questions:
     wrong:
       - choice: $(7 ; 4)$
         mistake: |
-          L'image se met en ordonnée, donc en second.
+          Tu as échangé les coordonnées : l'image se met en second.
       - choice: $(3 ; -5)$
         mistake: |
           Les deux coefficients ne sont pas les coordonnées d'un point : $f(3) = 4$.
@@ -165,10 +165,10 @@ questions:
           Les deux coefficients sont échangés : 2 se lit sur l'axe des ordonnées, c'est $b$.
       - choice: $3x + 2$
         mistake: |
-          La droite descend : son coefficient directeur est négatif.
+          Tu as oublié le signe. La droite descend : son coefficient directeur est négatif.
       - choice: $-\frac{1}{3}x + 2$
         mistake: |
-          On descend de 3 en avançant de 1, et non de 1 en avançant de 3.
+          Tu as renversé le quotient : on descend de 3 en avançant de 1, et non de 1 en avançant de 3.
     explanation: |
       La droite coupe l'axe des ordonnées en 2. Quand $x$ augmente de 1, elle descend de 3. Donc $f(x) = -3x + 2$.
     check:

@@ -100,7 +100,7 @@ questions:
           C'est le point où elle coupe l'axe des ordonnées : tu as calculé l'image de 0.
       - choice: $(-2,5 ; 0)$
         mistake: |
-          Le quotient de $-10$ par $-4$ est positif.
+          Tu as perdu un signe : le quotient de $-10$ par $-4$ est positif.
       - choice: $(0 ; 2,5)$
         mistake: |
           2,5 est un antécédent, donc une abscisse : il s'écrit en premier.
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: 66 km
         mistake: |
-          Les 18 km sont perdus en 15 min. Il ne faut remonter que 10 min en arrière.
+          Tu as ajouté les 18 km perdus en 15 min. Il ne faut remonter que 10 min en arrière.
       - choice: 36 km
         mistake: |
           Tu as retiré 12 km. Au départ, l'autonomie était plus grande qu'après 10 min.
@@ -160,7 +160,7 @@ questions:
     wrong:
       - choice: $(9 ; 29)$
         mistake: |
-          Pour éliminer $-2x$, on ajoute $2x$ aux deux membres : on obtient $6x$, et non $2x$.
+          Tu as changé $-2x$ de membre sans changer son signe : on obtient $6x$, et non $2x$.
       - choice: $(5 ; 3)$
         mistake: |
           La solution de l'équation est l'abscisse du point, et son image est l'ordonnée.
@@ -201,7 +201,7 @@ questions:
     wrong:
       - choice: 800 €
         mistake: |
-          Prendre 5 %, c'est multiplier par 0,05, et non par 0,5.
+          Tu as traduit 5 % par 0,5, au lieu de 0,05.
       - choice: 40000 €
         mistake: |
           Tu as oublié la part fixe : son salaire n'est pas proportionnel à ses ventes.

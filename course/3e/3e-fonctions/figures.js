@@ -1,4 +1,4 @@
-export default ({ plane, graph, panels, scratch }) => {
+export default ({ plane, graph, panels, scratch, tex }) => {
   const curve = (name, color = 'teal') => ({ label: `$\\mathcal{C}_${name}$`, color });
   const axes = (x, y) => ({ x, y, xTicks: 1, yTicks: 1 });
   const wave = [
@@ -11,6 +11,49 @@ export default ({ plane, graph, panels, scratch }) => {
     [3, 1],
     [4, 4],
   ];
+
+  const listed = (points) => points.map(([x, y]) => `(${tex(x)} ; ${tex(y)})`.replaceAll('-', '−')).join(', ');
+
+  const greenhouse = (alt, points) =>
+    graph(
+      alt,
+      {
+        x: [0, 24, 2],
+        y: [0, 32, 4],
+        xTicks: 4,
+        yTicks: 4,
+        equal: false,
+        xTitle: 'Heure (h)',
+        yTitle: 'Température (°C)',
+      },
+      (g) => g.spline(points),
+    );
+
+  const fourCurves = (alt, functions) =>
+    panels(
+      alt,
+      Object.fromEntries(
+        functions.map((f, i) => [
+          `Courbe ${i + 1}`,
+          graph(
+            { x: [-3, 3], y: [Math.min(-3, ...functions.map((each) => each(0) - 1)), 5], xTicks: 2, yTicks: 2 },
+            (g) => g.plot(f),
+          ),
+        ]),
+      ),
+    );
+
+  const terrace = (length, width, unknown) =>
+    plane(
+      `Un rectangle ABCD avec AB égal à ${length} m et AD égal à ${width} m. M est sur le côté AB, à la distance x de ${unknown.replace('M', '')}. Le quadrilatère MBCD est coloré.`,
+      (g) => {
+        g.points({ A: [0, 0], B: [length, 0], C: [length, width], D: [0, width], M: [3.5, 0] });
+        g.polygon('MBCD', { fill: 'teal' });
+        g.polygon('ABCD', { labels: [null, null, `${length} m`, `${width} m`] });
+        g.rightAngle('MAD');
+        g.text(g.midpoint(...unknown), '$x$', { at: 's' });
+      },
+    );
 
   return {
     machine: plane('Le nombre 3, un antécédent, entre dans la fonction f. Il en sort 10, son image.', (g) => {
@@ -189,45 +232,41 @@ export default ({ plane, graph, panels, scratch }) => {
           { ends: true, ...curve('f') },
         ),
     ),
-    serre: graph(
+    serre: greenhouse(
       'La température part de 12 degrés à 0 h, descend à 8 degrés à 4 h, passe par 20 degrés à 10 h, culmine à 28 degrés à 14 h, repasse par 20 degrés à 18 h et finit à 12 degrés à 24 h.',
-      {
-        x: [0, 24, 2],
-        y: [0, 32, 4],
-        xTicks: 4,
-        yTicks: 4,
-        equal: false,
-        xTitle: 'Heure (h)',
-        yTitle: 'Température (°C)',
-      },
-      (g) =>
-        g.spline([
-          [0, 12],
-          [4, 8],
-          [10, 20],
-          [14, 28],
-          [18, 20],
-          [24, 12],
-        ]),
+      [
+        [0, 12],
+        [4, 8],
+        [10, 20],
+        [14, 28],
+        [18, 20],
+        [24, 12],
+      ],
     ),
-    'quatre-courbes': panels(
+    'quatre-courbes': fourCurves(
       'Quatre courbes. La 1 passe par (0 ; −2) et (2 ; 2) ; la 2 par (0 ; 2) et (2 ; 0) ; la 3 par (0 ; 2) et (2 ; −2) ; la 4 par (0 ; 2) et (1 ; 3).',
-      Object.fromEntries(
-        [(x) => x * x - 2, (x) => 2 - x, (x) => 2 - x * x, (x) => 2 + x * x].map((f, i) => [
-          `Courbe ${i + 1}`,
-          graph({ x: [-3, 3], y: [-3, 5], xTicks: 2, yTicks: 2 }, (g) => g.plot(f)),
-        ]),
+      [(x) => x * x - 2, (x) => 2 - x, (x) => 2 - x * x, (x) => 2 + x * x],
+    ),
+    terrasse: terrace(10, 6, 'AM'),
+
+    courbe: ({ nom, allure, points }) => {
+      const [x, y] = [0, 1]
+        .map((axis) => points.map((point) => point[axis]))
+        .map((all) => [Math.min(...all) - 1, Math.max(...all) + 1]);
+      return graph(`Une courbe ${allure}. Elle passe par ${listed(points)}.`, axes(x, y), (g) =>
+        g.spline(points, { ends: true, ...curve(nom) }),
+      );
+    },
+    temperatures: ({ points }) =>
+      greenhouse(
+        `La température descend, monte, puis redescend : ${points.map(([hour, degrees]) => `${degrees} degrés à ${hour} h`).join(', ')}.`,
+        points,
       ),
-    ),
-    terrasse: plane(
-      'Un rectangle ABCD avec AB égal à 10 m et AD égal à 6 m. M est sur le côté AB, à la distance x de A. Le quadrilatère MBCD est coloré.',
-      (g) => {
-        g.points({ A: [0, 0], B: [10, 0], C: [10, 6], D: [0, 6], M: [3.5, 0] });
-        g.polygon('MBCD', { fill: 'teal' });
-        g.polygon('ABCD', { labels: [null, null, '10 m', '6 m'] });
-        g.rightAngle('MAD');
-        g.text([1.75, 0], '$x$', { at: 's' });
-      },
-    ),
+    'courbes-au-choix': ({ courbes }) => {
+      const functions = courbes.map((terms) => (x) => terms[0] * x * x + terms[1] * x + terms[2]);
+      const described = functions.map((f, i) => `La ${i + 1} passe par ${listed([-1, 0, 1].map((x) => [x, f(x)]))}.`);
+      return fourCurves(`Quatre courbes. ${described.join(' ')}`, functions);
+    },
+    'terrasse-cotee': ({ L, h, inconnue }) => terrace(L, h, inconnue),
   };
 };

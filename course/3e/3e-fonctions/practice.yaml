@@ -8,10 +8,10 @@ questions:
     wrong:
       - choice: L'image de 2 par $f$ est 7
         mistake: |
-          C'est le contraire : 7 entre dans la fonction, et 2 en sort.
+          Tu as échangé les rôles : 7 entre dans la fonction, et 2 en sort.
       - choice: 2 est un antécédent de 7 par $f$
         mistake: |
-          L'antécédent est le nombre entre parenthèses : c'est 7.
+          Tu as pris le résultat pour l'antécédent, qui est le nombre entre parenthèses.
       - choice: Le produit de $f$ par 7 vaut 2
         mistake: |
           L'écriture $f(7)$ n'est pas un produit : $f$ est le nom de la fonction.
@@ -31,7 +31,7 @@ questions:
           2 est l'antécédent de 5, car $f(2) = 5$. On demande son image.
       - choice: $42$
         mistake: |
-          $4x$ devient $4 \times 5$, et non 45.
+          Tu as collé les chiffres : $4x$ devient $4 \times 5$, et non 45.
     explanation: |
       On remplace $x$ par 5 : $f(5) = 4 \times 5 - 3 = 17$.
     check: 4 \times 5 - 3
@@ -103,10 +103,10 @@ questions:
     wrong:
       - choice: $-28$
         mistake: |
-          Le carré de $-4$ est 16, et non $-16$. Pense aux parenthèses.
+          Tu as pris $-16$ pour le carré de $-4$. Avec les parenthèses, $(-4)^2 = 16$.
       - choice: $28$
         mistake: |
-          Le produit $3 \times (-4)$ est négatif.
+          Tu as ajouté 12, mais le produit $3 \times (-4)$ est négatif.
       - choice: $15$
         mistake: |
           Faute de parenthèses, $3x$ est devenu $3 - 4$. C'est le produit $3 \times (-4)$.
@@ -165,7 +165,7 @@ questions:
           Tu as doublé 3 au lieu de l'élever au carré.
       - choice: $(-2 ; -9)$
         mistake: |
-          Le carré de $-2$ est 4, donc $f(-2) = -1$.
+          Tu as pris $-4$ pour le carré de $-2$. Il vaut 4, donc $f(-2) = -1$.
     explanation: |
       Un point est sur la courbe si son ordonnée est l'image de son abscisse. Or $f(3) = 3^2 - 5 = 4$ : le point $(3 ; 4)$ convient.
     check:
@@ -178,13 +178,13 @@ questions:
     wrong:
       - choice: $20x$
         mistake: |
-          La longueur n'est pas 20, mais $x + 20$.
+          Tu as pris 20 pour la longueur, qui vaut $x + 20$.
       - choice: $4x + 40$
         mistake: |
           Tu as exprimé le périmètre de l'affiche.
       - choice: $x^2 + 20$
         mistake: |
-          Il faut multiplier $x$ par toute la longueur $x + 20$, donc aussi par 20.
+          En développant $x(x + 20)$, tu as oublié de multiplier 20 par $x$.
     explanation: |
       La longueur est $x + 20$. Donc $A(x) = x(x + 20) = x^2 + 20x$.
     check: x \times (x + 20)

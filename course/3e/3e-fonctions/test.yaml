@@ -12,7 +12,7 @@ questions:
           Tu as pris $-4$ pour le carré de $-2$. Ce carré vaut 4.
       - choice: $-9$
         mistake: |
-          Pour $x = -2$, le terme $-x$ vaut $+2$.
+          Tu as compté $-2$ pour le terme $-x$. Pour $x = -2$, il vaut $+2$.
       - choice: $43$
         mistake: |
           Tu as multiplié $-3$ par $-2$ avant d'élever au carré. Le carré est prioritaire.
@@ -182,7 +182,7 @@ questions:
     wrong:
       - choice: $60 - 6x$
         mistake: |
-          L'aire du triangle $AMD$ est la moitié de $6 \times x$.
+          Tu as oublié de diviser par 2 : l'aire du triangle $AMD$ est la moitié de $6 \times x$.
       - choice: $3x$
         mistake: |
           C'est l'aire du triangle $AMD$, qu'il faut retirer à celle du rectangle.
@@ -207,7 +207,7 @@ questions:
           Une baisse de 3 € fait vendre 3 fois 50 billets de plus, pas seulement 50.
       - choice: $4200$
         mistake: |
-          Les 350 billets sont vendus 9 € chacun, et non plus 12 €.
+          Tu as gardé le prix de 12 € : les 350 billets sont vendus 9 € chacun.
     explanation: |
       Le billet coûte $12 - x$ euros et on en vend $200 + 50x$. Donc $R(x) = (12 - x)(200 + 50x)$.
       Ainsi $R(3) = 9 \times 350 = 3150$ : la recette est de 3150 €.

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          Soustraire $-3$ revient à ajouter 3.
+          Tu as calculé $11 - 3$. Or soustraire $-3$ revient à ajouter 3.
       - choice: $3$
         mistake: |
           Tu as pris la dernière valeur moins la première, sans ranger la liste.
       - choice: $11$
         mistake: |
-          Le minimum n'est pas 0 : il y a une valeur négative.
+          Tu as donné le maximum, ou pris 0 pour minimum : il y a une valeur négative.
     explanation: |
       $11 - (-3) = 14$.
     check: \max(4 ; -3 ; 11 ; 0 ; 7) - \min(4 ; -3 ; 11 ; 0 ; 7)
@@ -160,7 +160,7 @@ questions:
     wrong:
       - choice: Le prix le plus fréquent est de 400 €.
         mistake: |
-          La médiane est le prix du milieu. Il se peut même qu'aucun vélo ne coûte 400 €.
+          Tu as confondu le prix du milieu et le prix le plus courant. Il se peut même qu'aucun vélo ne coûte 400 €.
       - choice: Le plus cher coûte 400 € de plus que le moins cher.
         mistake: |
           Ce serait l'étendue.

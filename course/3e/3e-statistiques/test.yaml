@@ -12,7 +12,7 @@ questions:
           Tu as pris les deux temps du milieu sans ranger la liste.
       - choice: 11,5 s
         mistake: |
-          L'effectif est pair : il faut la moyenne des quatrième et cinquième temps.
+          Tu as gardé le quatrième temps. L'effectif est pair : il faut sa moyenne avec le cinquième.
       - choice: 11,595 s
         mistake: |
           Tu as pris le milieu entre le meilleur et le moins bon temps.
@@ -136,7 +136,7 @@ questions:
     wrong:
       - choice: 15 m
         mistake: |
-          Ce serait vrai si les deux groupes avaient le même effectif.
+          Tu as retiré 3 m à la moyenne, comme si les deux groupes avaient le même effectif.
       - choice: 9,6 m
         mistake: |
           Tu as divisé les 288 m par 30, alors qu'ils ne sont que 18.
@@ -159,7 +159,7 @@ questions:
           L'étendue serait bien 18, mais la médiane monterait à 15.
       - choice: $18$
         mistake: |
-          Ce nombre est entre les extrêmes : l'étendue resterait 13.
+          Tu as ajouté l'étendue elle-même. Ce nombre est entre les extrêmes : elle resterait 13.
       - choice: $5$
         mistake: |
           L'étendue doit gagner 5, mais avec ce nombre elle ne vaudrait que 16.
@@ -176,7 +176,7 @@ questions:
     wrong:
       - choice: 500 ; 492 ; 501 ; 508 ; 499
         mistake: |
-          La médiane convient, mais l'étendue est de 16 g.
+          Tu n'as vérifié que la médiane : l'étendue est de 16 g.
       - choice: 504 ; 503 ; 500 ; 505 ; 497
         mistake: |
           Tu as lu le milieu de la liste sans la ranger : la médiane est 503 g.

@@ -1,4 +1,4 @@
-export default ({ plane, panels, triangle, along, rotate, polar, translate, scale, intersection }) => {
+export default ({ plane, panels, triangle, along, rotate, polar, translate, scale, intersection, tex }) => {
   const O = [0, 0];
   const parallel = { color: 'orange', bold: true };
 
@@ -20,6 +20,79 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
     [base, 0],
     intersection(O, polar(O, 1, left), [base, 0], polar([base, 0], 1, 180 - right)),
   ];
+
+  const cm = (length) => `${tex(length)} cm`;
+  const metres = (length) => `${tex(length)} m`;
+
+  const namedButterfly = ({ noms }) => {
+    const [p, t, u, r, s] = noms;
+    return plane(
+      `[${r}${t}] et [${s}${u}] se coupent en ${p} ; (${r}${s}) et (${t}${u}) sont parallèles.`,
+      { height: 190 },
+      (g) => thales(g, noms, [5, 4, 6], -0.6),
+    );
+  };
+
+  const wing = ({ a, b, c, d, inconnue }, far) => {
+    const labels = { KA: cm(a), KB: cm(b), KC: cm(c), KD: cm(d), [inconnue]: '?' };
+    const known = Object.entries(labels).flatMap(([side, label]) => (side === inconnue ? [] : `${side} = ${label}`));
+    return plane(`Un papillon de sommet K, avec ${known[0]}, ${known[1]} et ${known[2]}.`, (g) =>
+      thales(g, 'KCDAB', [c, d, far], -a / c, labels),
+    );
+  };
+
+  const nested = ({ a, b, c }) =>
+    plane(`Les triangles emboîtés FMN et FGH, avec FM = ${cm(a)}, MG = ${cm(b)} et MN = ${cm(c)}.`, (g) =>
+      thales(g, 'FGHMN', [a + b, 11, (c * (a + b)) / a], a / (a + b), { FM: cm(a), GM: cm(b), MN: cm(c), GH: '?' }),
+    );
+
+  const wholeLength = ({ a, b, c }) =>
+    plane(`Un papillon de sommet V, avec VJ = ${cm(a)}, VK = ${cm(b)} et VL = ${cm(c)}.`, (g) =>
+      thales(g, 'VMLKJ', [(b * c) / a, c, 8], -a / c, { VJ: cm(a), VK: cm(b), VL: cm(c) }),
+    );
+
+  const pinhole = ({ h, d, e, image }) =>
+    plane("L'arbre et son image renversée forment un papillon de sommet T. Le dessin n'est pas à l'échelle.", (g) => {
+      g.point('T', O);
+      g.segment([-7, 3], [3.5, -1.5]);
+      g.segment([-7, 0], 'T', { label: metres(d), at: 's' });
+      g.segment('T', [3.5, 0], { label: cm(e), at: 'n' });
+      g.vector([-7, 0], [-7, 3], { color: 'green', label: h ? metres(h) : '?', at: 'w' });
+      g.vector([3.5, 0], [3.5, -1.5], { color: 'green', label: image ? cm(image) : '?', at: 'e' });
+      g.text([-2, -2.2], "Le dessin n'est pas à l'échelle.", { size: 12 });
+    });
+
+  const slide = ({ h, L, d }) =>
+    plane(`Le triangle SHP rectangle en H, et un renfort vertical à ${metres(d)} de [SH].`, (g) => {
+      g.points({ H: O, P: [L, 0], S: [0, h] });
+      g.polygon('HPS', { labels: [null, null, metres(h)] });
+      g.segment([d, 0], [d, (h * (L - d)) / L], { ...parallel, label: '?' });
+      g.segment('H', [d, 0], { label: metres(d), at: 's' });
+      g.dimension('HP', { label: metres(L), offset: -32 });
+      g.rightAngle('SHP');
+    });
+
+  const mirror = ({ h, a, D }) =>
+    plane(
+      "Les triangles OPM et STM, rectangles en P et en T, ont des angles égaux en M. Le dessin n'est pas à l'échelle.",
+      (g) => {
+        g.points({ P: [-2.5, 0], O: [-2.5, 2], M: O, T: [6, 0], S: [6, 4.8] });
+        g.polygon('OPM', { fill: 'teal', labels: [metres(h), metres(a), null] });
+        g.polygon('STM', { fill: 'blue' });
+        for (const angle of ['OMP', 'SMT']) g.angle(angle, { color: 'orange' });
+        for (const angle of ['OPM', 'STM']) g.rightAngle(angle);
+        g.dimension('PT', { label: metres(D), offset: -32 });
+      },
+    );
+
+  const sharedAngle = ({ m, b, c }) =>
+    plane('Un triangle ABC, avec M sur [AB] et N sur [AC]. Les angles AMN et ACB sont égaux.', (g) => {
+      const [A, B, C] = triangle(b, c, 7);
+      g.points({ A, B, C, M: along(A, B, m / b), N: along(A, C, (m * b) / c ** 2) });
+      g.polygon('ABC');
+      g.polygon('AMN', { fill: 'teal' });
+      for (const angle of ['AMN', 'ACB']) g.angle(angle, { color: 'orange' });
+    });
 
   return {
     configurations: panels(
@@ -120,55 +193,22 @@ export default ({ plane, panels, triangle, along, rotate, polar, translate, scal
         g.text([1, -4.8], "Le dessin n'est pas à l'échelle.", { size: 12 });
       },
     ),
-    'q-lettres': plane('[RT] et [SU] se coupent en P ; (RS) et (TU) sont parallèles.', { height: 190 }, (g) =>
-      thales(g, 'PTURS', [5, 4, 6], -0.6),
-    ),
-    'q-aile': plane('Un papillon de sommet K, avec KA = 4 cm, KB = 5 cm et KC = 10 cm.', (g) =>
-      thales(g, 'KCDAB', [10, 12.5, 14], -0.4, { KA: '4 cm', KB: '5 cm', KC: '10 cm', KD: '?' }),
-    ),
-    'q-entier': plane('Les triangles emboîtés FMN et FGH, avec FM = 6 cm, MG = 3 cm et MN = 8 cm.', (g) =>
-      thales(g, 'FGHMN', [9, 11, 12], 2 / 3, { FM: '6 cm', GM: '3 cm', MN: '8 cm', GH: '?' }),
-    ),
-    't-total': plane('Un papillon de sommet V, avec VJ = 3,6 cm, VK = 4,5 cm et VL = 6 cm.', (g) =>
-      thales(g, 'VMLKJ', [7.5, 6, 8], -0.6, { VJ: '3,6 cm', VK: '4,5 cm', VL: '6 cm' }),
-    ),
-    't-chambre': plane(
-      "L'arbre et son image renversée forment un papillon de sommet T. Le dessin n'est pas à l'échelle.",
-      (g) => {
-        g.point('T', O);
-        g.segment([-7, 3], [3.5, -1.5]);
-        g.segment([-7, 0], 'T', { label: '15 m', at: 's' });
-        g.segment('T', [3.5, 0], { label: '20 cm', at: 'n' });
-        g.vector([-7, 0], [-7, 3], { color: 'green', label: '6 m', at: 'w' });
-        g.vector([3.5, 0], [3.5, -1.5], { color: 'green', label: '?', at: 'e' });
-        g.text([-2, -2.2], "Le dessin n'est pas à l'échelle.", { size: 12 });
-      },
-    ),
-    't-toboggan': plane('Le triangle SHP rectangle en H, et un renfort vertical à 1,5 m de [SH].', (g) => {
-      g.points({ H: O, P: [4, 0], S: [0, 2.4] });
-      g.polygon('HPS', { labels: [null, null, '2,4 m'] });
-      g.segment([1.5, 0], [1.5, 1.5], { ...parallel, label: '?' });
-      g.segment('H', [1.5, 0], { label: '1,5 m', at: 's' });
-      g.dimension('HP', { label: '4 m', offset: -32 });
-      g.rightAngle('SHP');
-    }),
-    't-miroir': plane(
-      "Les triangles OPM et STM, rectangles en P et en T, ont des angles égaux en M. Le dessin n'est pas à l'échelle.",
-      (g) => {
-        g.points({ P: [-2.5, 0], O: [-2.5, 2], M: O, T: [6, 0], S: [6, 4.8] });
-        g.polygon('OPM', { fill: 'teal', labels: ['1,6 m', '2 m', null] });
-        g.polygon('STM', { fill: 'blue' });
-        for (const angle of ['OMP', 'SMT']) g.angle(angle, { color: 'orange' });
-        for (const angle of ['OPM', 'STM']) g.rightAngle(angle);
-        g.dimension('PT', { label: '27 m', offset: -32 });
-      },
-    ),
-    't-commun': plane('Un triangle ABC, avec M sur [AB] et N sur [AC]. Les angles AMN et ACB sont égaux.', (g) => {
-      const [A, B, C] = triangle(10, 8, 7);
-      g.points({ A, B, C, M: along(A, B, 0.4), N: along(A, C, 5 / 8) });
-      g.polygon('ABC');
-      g.polygon('AMN', { fill: 'teal' });
-      for (const angle of ['AMN', 'ACB']) g.angle(angle, { color: 'orange' });
-    }),
+    'q-lettres': namedButterfly({ noms: 'PTURS' }),
+    'q-aile': wing({ a: 4, b: 5, c: 10, d: 12.5, inconnue: 'KD' }, 14),
+    'q-entier': nested({ a: 6, b: 3, c: 8 }),
+    't-total': wholeLength({ a: 3.6, b: 4.5, c: 6 }),
+    't-chambre': pinhole({ h: 6, d: 15, e: 20 }),
+    't-toboggan': slide({ h: 2.4, L: 4, d: 1.5 }),
+    't-miroir': mirror({ h: 1.6, a: 2, D: 27 }),
+    't-commun': sharedAngle({ m: 4, b: 10, c: 8 }),
+
+    'papillon-nomme': namedButterfly,
+    aile: (values) => wing(values, 12),
+    'cote-entier': nested,
+    'longueur-totale': wholeLength,
+    chambre: pinhole,
+    toboggan: slide,
+    miroir: mirror,
+    'angle-commun': sharedAngle,
   };
 };

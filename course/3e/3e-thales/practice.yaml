@@ -12,7 +12,7 @@ questions:
           Tu as changé de triangle en route : les côtés de $PRS$ doivent rester au numérateur.
       - choice: $\frac{PS}{SU}$
         mistake: |
-          Le segment $[SU]$ n'est le côté d'aucun des deux triangles.
+          Tu as pris tout le segment $[SU]$, qui n'est le côté d'aucun des deux triangles.
       - choice: $\frac{TU}{RS}$
         mistake: |
           Ce quotient est à l'envers : $[RS]$ appartient au même triangle que $[PR]$.
@@ -46,7 +46,7 @@ questions:
     wrong:
       - choice: $25°$ et $30°$
         mistake: |
-          Réduire un triangle ne réduit pas ses angles.
+          Tu as divisé les angles par 2. Réduire un triangle ne réduit pas ses angles.
       - choice: $50°$ et $110°$
         mistake: |
           Tu as additionné les deux angles, sans retirer cette somme de $180°$.
@@ -124,10 +124,10 @@ questions:
     wrong:
       - choice: Qu'il y a un angle droit
         mistake: |
-          La réciproque du théorème de Thalès ne demande aucun angle droit.
+          Tu as pensé à Pythagore. La réciproque du théorème de Thalès ne demande aucun angle droit.
       - choice: Que $AM = AN$
         mistake: |
-          Les triangles n'ont pas besoin d'être isocèles.
+          Tu as confondu quotients égaux et longueurs égales : les triangles n'ont pas besoin d'être isocèles.
       - choice: Que $(MN) \parallel (BC)$
         mistake: |
           C'est la conclusion de la réciproque, pas une de ses hypothèses.

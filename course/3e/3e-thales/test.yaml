@@ -133,7 +133,7 @@ questions:
           Les quotients sont égaux, mais les points ne sont pas alignés dans le même ordre.
       - choice: Non, car les quotients sont différents
         mistake: |
-          Les deux quotients valent pourtant 0,4.
+          Tu as mal associé les longueurs : $\frac{SE}{SF}$ et $\frac{SG}{SH}$ valent tous deux 0,4.
       - choice: Oui, d'après le théorème de Thalès
         mistake: |
           Le théorème suppose les droites parallèles : il ne peut pas le prouver.
@@ -148,7 +148,7 @@ questions:
     wrong:
       - choice: 16,4 cm
         mistake: |
-          Tu as pris $\frac{DB}{AD}$ pour rapport, ce qui donne 4 cm pour $BC$.
+          Tu as oublié le côté $[DE]$, ou pris $\frac{DB}{AD}$ pour rapport, ce qui donne 4 cm pour $BC$.
       - choice: 26 cm
         mistake: |
           C'est le périmètre du triangle $ABC$.

@@ -1,4 +1,4 @@
-export default ({ plane, graph, panels, reflect, translate, scale, polar, range, midpoint }) => {
+export default ({ plane, graph, panels, reflect, rotate, translate, scale, polar, range, midpoint }) => {
   const O = [0, 0];
   const FLAG = [
     [1, 1],
@@ -50,6 +50,28 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
       g.points("B'C'", g.rotate('BC', 'O', 90));
       flag(g, "A'B'C'", 'blue');
     });
+
+  const graduated = ({ a, b }) => {
+    const place = (x) => `${Math.abs(x)} graduations à ${x > 0 ? 'droite' : 'gauche'} de O`;
+    const [from, to] = [Math.min(a, b, 0) - 1, Math.max(a, b, 0) + 1];
+    return plane(`Sur une droite, A est à ${place(a)}, et B à ${place(b)}.`, (g) => {
+      g.segment([from - 0.5, 0], [to + 0.5, 0]);
+      for (const x of range(from, to)) g.segment([x, -0.15], [x, 0.15], { thin: true });
+      for (const [name, x] of Object.entries({ B: b, O: 0, A: a })) g.point(name, [x, 0], { mark: 'dot', at: 'n' });
+    });
+  };
+
+  const written = (x, y) => `(${x} ; ${y})`.replaceAll('-', '−');
+  const plotted = ({ x, y }) =>
+    graph(`Le point A${written(x, y)} dans un repère d'origine O.`, { x: [-4, 4], y: [-4, 4], origin: 'O' }, (g) =>
+      g.point('A', [x, y]),
+    );
+  const withCentre = ({ a, b, c, d }) =>
+    graph(
+      `Les points C${written(c, d)} et A${written(a, b)} dans un repère.`,
+      { x: [-6, 6], y: [-4, 4], xTicks: 2, yTicks: 2, equal: true },
+      (g) => g.points({ C: [c, d], A: [a, b] }),
+    );
 
   return {
     rappels: panels(
@@ -201,27 +223,24 @@ export default ({ plane, graph, panels, reflect, translate, scale, polar, range,
       { grid: true, height: 180 },
       (g) => pair(g, reflect(FLAG, [4, 2])),
     ),
-    'q-rapport': plane(
-      'Sur une droite, A est à 2 graduations à droite de O, et B à 6 graduations à gauche de O.',
-      (g) => {
-        g.segment([-7.5, 0], [3.5, 0]);
-        for (const x of range(-7, 3)) g.segment([x, -0.15], [x, 0.15], { thin: true });
-        for (const [name, x] of [
-          ['B', -6],
-          ['O', 0],
-          ['A', 2],
-        ])
-          g.point(name, [x, 0], { mark: 'dot', at: 'n' });
-      },
-    ),
-    'q-repere': graph("Le point A(3 ; 1) dans un repère d'origine O.", { x: [-4, 4], y: [-4, 4], origin: 'O' }, (g) =>
-      g.point('A', [3, 1]),
-    ),
+    'q-rapport': graduated({ a: 2, b: -6 }),
+    'q-repere': plotted({ x: 3, y: 1 }),
     't-vitrail': rosette(10),
-    't-repere': graph(
-      'Les points C(1 ; 1) et A(3 ; 2) dans un repère.',
-      { x: [-6, 6], y: [-4, 4], xTicks: 2, yTicks: 2, equal: true },
-      (g) => g.points({ C: [1, 1], A: [3, 2] }),
-    ),
+    't-repere': withCentre({ a: 3, b: 2, c: 1, d: 1 }),
+
+    drapeaux: ({ geste }) => {
+      const [described, image] = {
+        pliage: ['pointe aussi à droite, tête en bas, juste en dessous', reflect(FLAG, O, [1, 0])],
+        quart: ['a son mât couché, le sommet à droite, et pointe vers le bas', rotate(FLAG, [4, 0], -90)],
+      }[geste];
+      return plane(
+        `Un drapeau orange pointe à droite. Un drapeau bleu de même taille ${described}.`,
+        { grid: true, height: 180 },
+        (g) => pair(g, image),
+      );
+    },
+    graduations: graduated,
+    'point-repere': plotted,
+    'centre-repere': withCentre,
   };
 };

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: Une translation
         mistake: |
-          Une translation ne met pas le drapeau tête en bas.
+          Tu n'as regardé que la taille. Une translation ne met pas le drapeau tête en bas.
       - choice: Une symétrie axiale
         mistake: |
           Ici, le haut et le bas sont échangés, mais aussi la gauche et la droite : un seul pliage ne suffit pas.
       - choice: Une rotation d'un quart de tour
         mistake: |
-          Après un quart de tour, le mât serait horizontal.
+          Tu as vu le drapeau tourner, mais après un quart de tour, le mât serait horizontal.
     explanation: |
       Le drapeau garde sa taille et fait un demi-tour : c'est une symétrie centrale.
   - id: sens
@@ -63,7 +63,7 @@ questions:
     wrong:
       - choice: $60°$
         mistake: |
-          Le rapport multiplie les longueurs, pas les angles.
+          Tu as multiplié l'angle par 3, comme une longueur.
       - choice: $180°$
         mistake: |
           Tu as multiplié par $3^2$, comme pour une aire.
@@ -100,7 +100,7 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          Les points $A$ et $B$ sont de part et d'autre de $O$ : le rapport est négatif.
+          Tu as oublié le signe. Les points $A$ et $B$ sont de part et d'autre de $O$ : le rapport est négatif.
       - choice: $-\frac{1}{3}$
         mistake: |
           C'est le rapport de l'homothétie qui transforme $B$ en $A$.

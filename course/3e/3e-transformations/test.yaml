@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: Le triangle 5
         mistake: |
-          Tu as tourné dans le sens antihoraire.
+          Tu as tourné dans le sens antihoraire, ou commencé par la rotation.
       - choice: Le triangle 7
         mistake: |
           Tu as oublié la rotation.
@@ -72,7 +72,7 @@ questions:
           Le quotient des aires donne $k^2$ : il reste à prendre une racine carrée.
       - choice: $0,4$
         mistake: |
-          Le centre est entre un point et son image : le rapport est négatif.
+          Tu as oublié le signe. Le centre est entre un point et son image : le rapport est négatif.
       - choice: $-2,5$
         mistake: |
           C'est le rapport qui ramène le petit triangle sur le grand.

@@ -1,4 +1,4 @@
-export default ({ plane, panels, rotate }) => {
+export default ({ plane, panels, rotate, tex }) => {
   const O = [0, 0];
   const tan = (degrees) => Math.tan((degrees * Math.PI) / 180);
   const marked = (label) => ({ color: 'orange', ...(label && { label }) });
@@ -19,6 +19,68 @@ export default ({ plane, panels, rotate }) => {
       g.polygon('ABC', { fill: 'teal', labels });
       g.rightAngle('BAC');
       g.angle(angle, marked());
+    });
+
+  const rounded = (value, places) => Number(value.toFixed(places));
+  const onLeg = (isAdjacent, label, hypotenuse) => (isAdjacent ? [label, hypotenuse, null] : [null, hypotenuse, label]);
+
+  const sideWanted = ({ h, a, cote }) =>
+    right(
+      `MNP est rectangle en M, avec NP = ${tex(h)} cm et un angle de ${a}° en N.`,
+      'MNP',
+      a,
+      onLeg(cote === 'MN', '?', `${tex(h)} cm`),
+      `${a}°`,
+      180 - a,
+    );
+
+  const hypotenuseWanted = ({ c, a, cote }) =>
+    right(
+      `GHI est rectangle en G, avec ${cote} = ${c} cm et un angle de ${a}° en H.`,
+      'GHI',
+      a,
+      onLeg(cote === 'GH', `${c} cm`, '?'),
+      `${a}°`,
+    );
+
+  const field = ({ c, a, cote }) =>
+    right(
+      `ABC est rectangle en A, avec ${cote} = ${c} m et un angle de ${a}° en B.`,
+      'ABC',
+      a,
+      onLeg(cote === 'AB', `${c} m`, null),
+      `${a}°`,
+      180,
+    );
+
+  const stepladder = ({ m, e }) => {
+    const [leg, gap] = [m, e].map((length) => `${tex(length)} m`);
+    return plane(`Un triangle isocèle de côtés ${leg}, ${leg} et ${gap}.`, { height: 200 }, (g) => {
+      const corners = [O, [e / 2, rounded(Math.sqrt(m ** 2 - (e / 2) ** 2), 2)], [e, 0]];
+      g.polygon(corners, { labels: [leg, leg, gap] });
+      g.angle(corners, marked('?'));
+    });
+  };
+
+  const aerial = ({ d, b, c }) =>
+    plane('Les triangles OAB et OAC, rectangles en A. B est sur [AC].', (g) => {
+      g.points({ O, A: [d, 0], B: [d, rounded(d * tan(b), 1)], C: [d, rounded(d * tan(c), 1)] });
+      g.polygon('OAC', { labels: [`${d} m`, null, null] });
+      g.segment('OB');
+      g.segment('BC', { color: 'red', bold: true, label: '?', at: 'e' });
+      g.rightAngle('OAC');
+      g.angle('AOB', marked(`${b}°`));
+      g.angle('AOC', { color: 'blue', label: `${c}°`, radius: 95 });
+    });
+
+  const twoTriangles = ({ c, b, h, a }) =>
+    plane(`Le triangle EFG et sa hauteur [EH], avec EF = ${c} cm, FH = ${b} cm et un angle de ${a}° en G.`, (g) => {
+      g.points({ F: [-b, 0], H: O, E: [0, h], G: [rounded(h / tan(a), 2), 0] });
+      g.polygon('EFG', { labels: [`${c} cm`, null, '?'] });
+      g.segment('FH', { label: `${b} cm`, at: 's' });
+      g.segment('EH', { dashed: true });
+      g.rightAngle('EHG');
+      g.angle('EGH', marked(`${a}°`));
     });
 
   return {
@@ -106,50 +168,34 @@ export default ({ plane, panels, rotate }) => {
       '13 cm',
       '5 cm',
     ]),
-    'q-adjacent': right(
-      'MNP est rectangle en M, avec NP = 8 cm et un angle de 40° en N.',
-      'MNP',
-      40,
-      ['?', '8 cm', null],
-      '40°',
-      140,
-    ),
-    'q-hypotenuse': right(
-      'GHI est rectangle en G, avec GI = 6 cm et un angle de 25° en H.',
-      'GHI',
-      25,
-      [null, '?', '6 cm'],
-      '25°',
-    ),
-    't-terrain': right(
-      'ABC est rectangle en A, avec AC = 18 m et un angle de 31° en B.',
-      'ABC',
-      31,
-      [null, null, '18 m'],
-      '31°',
-      180,
-    ),
-    't-escabeau': plane('Un triangle isocèle de côtés 2 m, 2 m et 1,3 m.', { height: 200 }, (g) => {
-      const corners = [O, [0.65, 1.89], [1.3, 0]];
-      g.polygon(corners, { labels: ['2 m', '2 m', '1,3 m'] });
-      g.angle(corners, marked('?'));
-    }),
-    't-antenne': plane('Les triangles OAB et OAC, rectangles en A. B est sur [AC].', (g) => {
-      g.points({ O, A: [30, 0], B: [30, 21], C: [30, 32.2] });
-      g.polygon('OAC', { labels: ['30 m', null, null] });
-      g.segment('OB');
-      g.segment('BC', { color: 'red', bold: true, label: '?', at: 'e' });
-      g.rightAngle('OAC');
-      g.angle('AOB', marked('35°'));
-      g.angle('AOC', { color: 'blue', label: '47°', radius: 95 });
-    }),
-    't-deux': plane('Le triangle EFG et sa hauteur [EH], avec EF = 10 cm, FH = 6 cm et un angle de 34° en G.', (g) => {
-      g.points({ F: [-6, 0], H: O, E: [0, 8], G: [11.86, 0] });
-      g.polygon('EFG', { labels: ['10 cm', null, '?'] });
-      g.segment('FH', { label: '6 cm', at: 's' });
-      g.segment('EH', { dashed: true });
-      g.rightAngle('EHG');
-      g.angle('EGH', marked('34°'));
-    }),
+    'q-adjacent': sideWanted({ h: 8, a: 40, cote: 'MN' }),
+    'q-hypotenuse': hypotenuseWanted({ c: 6, a: 25, cote: 'GI' }),
+    't-terrain': field({ c: 18, a: 31, cote: 'AC' }),
+    't-escabeau': stepladder({ m: 2, e: 1.3 }),
+    't-antenne': aerial({ d: 30, b: 35, c: 47 }),
+    't-deux': twoTriangles({ c: 10, b: 6, h: 8, a: 34 }),
+
+    'angle-marque': ({ noms, tour }) =>
+      right(
+        `Le triangle ${noms} rectangle en ${noms[0]}. L'angle en ${noms[1]} est marqué.`,
+        noms,
+        36,
+        [null, null, null],
+        null,
+        tour,
+      ),
+    'trois-longueurs': ({ a, o, h }) =>
+      right(
+        `ABC est rectangle en B, avec AB = ${a} cm, BC = ${o} cm et AC = ${h} cm.`,
+        'BAC',
+        (Math.atan(o / a) * 180) / Math.PI,
+        [a, h, o].map((length) => `${length} cm`),
+      ),
+    'cote-cherche': sideWanted,
+    'hypotenuse-cherchee': hypotenuseWanted,
+    terrain: field,
+    escabeau: stepladder,
+    antenne: aerial,
+    'deux-triangles': twoTriangles,
   };
 };

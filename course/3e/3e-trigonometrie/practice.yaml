@@ -69,7 +69,7 @@ questions:
           Le cosinus donnerait l'hypoténuse $TP$, et non $OP$.
       - choice: Le théorème de Pythagore
         mistake: |
-          Il faudrait connaître deux longueurs.
+          Tu as pensé à l'angle droit, mais il faudrait connaître deux longueurs.
     explanation: |
       Le côté $[OT]$ est adjacent à l'angle et $[OP]$ lui est opposé. C'est la tangente qui les relie.
   - id: adjacent
@@ -162,10 +162,10 @@ questions:
     wrong:
       - choice: $0,02$
         mistake: |
-          Un sinus peut être très petit, quand l'angle est très fermé.
+          Tu l'as trouvé trop petit, mais un sinus peut l'être, quand l'angle est très fermé.
       - choice: $\frac{8}{9}$
         mistake: |
-          Cette fraction est entre 0 et 1 : elle est possible.
+          Tu as mal comparé cette fraction à 1 : comme $8 < 9$, elle est entre 0 et 1.
       - choice: $0,999$
         mistake: |
           Un sinus peut être très proche de 1, quand l'angle est presque droit.

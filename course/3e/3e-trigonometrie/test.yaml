@@ -118,7 +118,7 @@ questions:
           C'est l'angle en $R$ : tu as échangé l'opposé et l'adjacent.
       - choice: $90,0°$
         mistake: |
-          L'angle droit est en face du plus grand côté, donc en $T$.
+          Tu as placé l'angle droit en $S$. Il est en face du plus grand côté, donc en $T$.
       - choice: $40,7°$
         mistake: |
           Tu as pris $\frac{RT}{RS}$ pour la tangente, alors que c'est le sinus.
