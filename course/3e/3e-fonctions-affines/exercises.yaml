@@ -8,8 +8,37 @@
     d. $k(x) = 5(x + 2) - 10$
   hint: |
     Essaie d'écrire chaque expression sous la forme $ax + b$, en développant si nécessaire.
-  answer: |
-    $f$ est affine non linéaire ; $g$ et $k$ sont linéaires ; $h$ n'est pas affine.
+  parts:
+    a:
+      section: affine
+      right: Affine non linéaire, $a = -3$ et $b = 8$
+      nudge: Écris le terme en $x$ en premier, avec son signe. Reste-t-il un terme constant ?
+      wrong:
+        Affine non linéaire, $a = 8$ et $b = -3$: Tu as suivi l'ordre de l'écriture, mais 8 ne multiplie pas $x$.
+        Affine et linéaire, $a = 5$ et $b = 0$: On ne peut pas regrouper 8 et $-3x$.
+        Pas affine: L'ordre des deux termes ne compte pas.
+    b:
+      section: lineaire
+      right: Affine et linéaire, $a = 0,25$ et $b = 0$
+      nudge: Peux-tu remplacer cette division par une multiplication ?
+      wrong:
+        Affine et linéaire, $a = 4$ et $b = 0$: Avec ces nombres, on multiplierait $x$ par 4.
+        Affine non linéaire, $a = 1$ et $b = 4$: Ce serait $x + 4$. Ici, rien n'est ajouté.
+        Pas affine: On divise par 4, et non par $x$.
+    c:
+      section: affine
+      right: Pas affine
+      nudge: Développe le produit, et regarde chacun des termes obtenus.
+      wrong:
+        Affine et linéaire, $a = 4$ et $b = 0$: Le produit $x \times x$ ne vaut pas $2x$.
+        Affine non linéaire, $a = 1$ et $b = 2$: Tu n'as regardé que la parenthèse. Elle est multipliée par $x$.
+    d:
+      right: Affine et linéaire, $a = 5$ et $b = 0$
+      nudge: Lis les deux nombres sur la forme réduite, et non sur celle de l'énoncé.
+      wrong:
+        Affine non linéaire, $a = 5$ et $b = -10$: La parenthèse apporte aussi un terme constant.
+        Affine non linéaire, $a = 5$ et $b = -8$: Le 2 aussi est multiplié par 5.
+        Pas affine: Les parenthèses disparaissent en développant, sans créer de carré.
   solution: |
     a. $f(x) = -3x + 8$ : $f$ est affine, avec $a = -3$ et $b = 8$. Elle n'est pas linéaire.
     b. $g(x) = 0,25x$ : $g$ est affine et linéaire, avec $a = 0,25$ et $b = 0$.
@@ -24,8 +53,50 @@
     c. Calcule l'antécédent de 52 et interprète-le.
   hint: |
     Commence par le prix d'un mètre.
-  answer: |
-    a. Linéaire : $p(x) = 8x$. b. 2,5 m coûtent 20 €. c. 52 € paient 6,5 m.
+  parts:
+    a1:
+      section: lineaire
+      ask: La nature de $p$
+      right: Linéaire
+      nudge: Quel type de fonction traduit le mot « proportionnel » ?
+      wrong:
+        Constante: Le prix change avec la longueur.
+        Affine non linéaire: Il n'y a pas de frais fixes.
+    a2:
+      ask: $p(x)$
+      expected: 8x
+      check: \frac{24}{3} \times x
+      nudge: Le coefficient est le prix d'un seul mètre.
+      wrong:
+        24x: Les 24 € paient 3 m de tissu.
+    b1:
+      ask: $p(2,5)$
+      expected: 20
+      check: 24/3 \times 2,5
+      nudge: Remplace $x$ par 2,5 dans ton expression.
+      wrong:
+        60: Tu as compté 24 € le mètre.
+    b2:
+      ask: Ce que ce résultat représente
+      right: Le prix de 2,5 m de tissu
+      nudge: Le nombre entre parenthèses est une valeur de $x$. Que mesure $x$ ?
+      wrong:
+        La longueur obtenue pour 2,50 €: Ce serait l'antécédent de 2,5.
+    c1:
+      section: antecedent
+      ask: L'antécédent de 52
+      expected: 6,5
+      check:
+        solve: \frac{24}{3} \times x = 52
+      nudge: Écris l'équation $p(x) = 52$.
+      wrong:
+        416: Tu as calculé l'image de 52.
+    c2:
+      ask: Ce que cet antécédent représente
+      right: La longueur obtenue pour 52 €
+      nudge: Cette fois, 52 sort de la fonction. Dans quelle unité ?
+      wrong:
+        Le prix de 52 m de tissu: Ce serait $p(52)$.
   solution: |
     a. C'est une situation de proportionnalité, donc $p$ est linéaire. Son coefficient est $24 \div 3 = 8$, d'où $p(x) = 8x$.
     b. $p(2,5) = 8 \times 2,5 = 20$ : 2,5 m de tissu coûtent 20 €.
@@ -38,8 +109,26 @@
     b. Lis les coordonnées du point d'intersection, puis vérifie-les par le calcul.
   hint: |
     Calcule deux images par fonction. Pour $f$, un nombre pair donne un point facile à placer.
-  answer: |
-    Les deux droites se coupent au point $(2 ; 1)$.
+  parts:
+    a:
+      section: tracer
+      criteria:
+        - La droite de $f$ passe par l'origine et par $(4 ; 2)$.
+        - La droite de $g$ passe par $(0 ; 3)$ et par $(3 ; 0)$.
+      nudge: Deux points suffisent pour chaque droite. Prends-les assez éloignés.
+    b1:
+      section: tarifs
+      ask: Le point d'intersection
+      expected: (2 ; 1)
+      check:
+        test: X_2 = 0,5 \times X_1 \land X_2 = -X_1 + 3
+      nudge: Depuis le croisement, rejoins l'axe horizontal, puis l'axe vertical.
+      wrong:
+        (3 ; 0): Là, la droite de $g$ coupe l'axe des abscisses.
+    b2:
+      ask: La vérification
+      criteria: 'On calcule séparément $f(2)$ et $g(2)$ : les deux images valent 1.'
+      nudge: L'abscisse que tu as lue doit avoir la même image par les deux fonctions.
   solution: |
     a. La fonction $f$ est linéaire : sa droite passe par l'origine, et par $(4 ; 2)$ car $f(4) = 2$.
     La fonction $g$ est affine : sa droite passe par $(0 ; 3)$ et $(5 ; -2)$, car $g(0) = 3$ et $g(5) = -2$.
@@ -54,8 +143,37 @@
   figure: trois-droites
   hint: |
     Lis d'abord l'ordonnée à l'origine, puis va d'un point marqué à l'autre. Un coefficient directeur peut être une fraction.
-  answer: |
-    a. $f(x) = 3x - 2$ ; $g(x) = -\frac{2}{3}x + 3$ ; $h(x) = -3$. b. Oui.
+  parts:
+    a1:
+      section: lire-expression
+      ask: $f(x)$
+      expected: 3x - 2
+      check:
+        test: X(0) = -2 \land X(1) = 1
+      nudge: Pars du point où $(d_1)$ coupe l'axe vertical. Avance d'un carreau, et compte la montée.
+      wrong:
+        -2x + 3: Tu as échangé le coefficient directeur et l'ordonnée à l'origine.
+    a2:
+      ask: $g(x)$
+      expected: -(2/3)x + 3
+      check:
+        test: X(0) = 3 \land X(3) = 1
+      nudge: Entre les deux points marqués de $(d_2)$, divise le déplacement vertical par le déplacement horizontal.
+      wrong:
+        -(3/2)x + 3: Ton quotient est renversé.
+        (2/3)x + 3: Cette droite descend. Quel est le signe de son coefficient directeur ?
+    a3:
+      ask: $h(x)$
+      expected: -3
+      keys: x
+      unchecked: read on the figure
+      nudge: Compare les ordonnées de plusieurs points de $(d_3)$.
+    b:
+      section: tracer
+      right: Oui
+      nudge: Le point sort du graphique. Calcule plutôt $g(12)$.
+      wrong:
+        Non: 'Garde le coefficient directeur en fraction : un arrondi fausse le test.'
   solution: |
     a. La droite $(d_1)$ coupe l'axe des ordonnées en $-2$. Quand on avance de 1, elle monte de 3. Donc $f(x) = 3x - 2$.
     La droite $(d_2)$ coupe cet axe en 3. Quand on avance de 3, elle descend de 2. Donc $g(x) = -\frac{2}{3}x + 3$.
@@ -72,8 +190,53 @@
     d. À quelle température les deux échelles indiquent-elles le même nombre ?
   hint: |
     Les deux dernières questions se traduisent par des équations. Dans la dernière, l'image de $x$ est $x$ lui-même.
-  answer: |
-    a. 50 °F et 68 °F ; non. c. 200 °C. d. À $-40$ degrés.
+  parts:
+    a1:
+      section: affine
+      ask: Les deux températures en °F, dans l'ordre
+      expected: 50 ; 68
+      check: (1,8 \times 10 + 32 ; 1,8 \times 20 + 32)
+      nudge: Ce sont les images de 10 et de 20 par $F$.
+      wrong:
+        50 ; 100: Tu as doublé le premier résultat. Reprends la formule pour 20 °C.
+    a2:
+      ask: Sont-elles proportionnelles ?
+      right: Non
+      nudge: La température en degrés Celsius a doublé. Et l'autre ?
+      wrong:
+        Oui: Il faudrait seulement multiplier par un nombre. Ici, on ajoute aussi 32.
+    b1:
+      section: coefficients
+      ask: Le nombre 32
+      right: La température en °F qui correspond à 0 °C
+      nudge: Pour quelle valeur de $x$ ne reste-t-il que 32 dans la formule ?
+      wrong:
+        La température en °C qui correspond à 0 °F: Ce serait l'antécédent de 0.
+        La hausse en °F pour une hausse de 1 °C: Le nombre 32 ne multiplie pas $x$.
+    b2:
+      ask: Le nombre 1,8
+      right: La hausse en °F pour une hausse de 1 °C
+      nudge: Compare $F(10)$ et $F(11)$.
+      wrong:
+        La hausse en °C pour une hausse de 1 °F: C'est $x$ qui augmente de 1, et $x$ est en degrés Celsius.
+        La température en °F qui correspond à 1 °C: Pour $F(1)$, il faut encore ajouter 32.
+    c:
+      section: antecedent
+      ask: En degrés Celsius
+      expected: 200
+      check:
+        solve: 1,8x + 32 = 392
+      nudge: Tu connais le résultat de la formule. Cherche son antécédent.
+      wrong:
+        737,6: Tu as converti 392 °C en degrés Fahrenheit.
+        360: Il reste à diviser par 1,8.
+    d:
+      expected: -40
+      check:
+        solve: 1,8x + 32 = x
+      nudge: Écris $F(x) = x$, puis regroupe les termes en $x$.
+      wrong:
+        0: À 0 °C, l'autre échelle indique 32.
   solution: |
     a. $F(10) = 50$ et $F(20) = 68$. Or 68 n'est pas le double de 50 : il n'y a pas proportionnalité.
     b. $F(0) = 32$ : 0 °C correspond à 32 °F. Une hausse de 1 °C correspond à une hausse de 1,8 °F.
@@ -87,8 +250,26 @@
     b. Combien de maillots peut-on commander, au maximum, avec 400 € ?
   hint: |
     Combien le second club paie-t-il en plus, et pour combien de maillots de plus ?
-  answer: |
-    a. $f(x) = 11x + 25$. b. 34 maillots.
+  parts:
+    a:
+      section: deux-valeurs
+      ask: $f(x)$
+      expected: 11x + 25
+      check:
+        test: X(10) = 135 \land X(25) = 300
+      nudge: L'écart entre les deux factures ne paie que des maillots. Déduis-en le prix de l'un, puis les frais fixes.
+      wrong:
+        13,5x: Le prix n'est pas proportionnel au nombre de maillots.
+        11x + 135: Les 135 € comprennent déjà 10 maillots.
+    b:
+      section: antecedent
+      expected: 34
+      unit: maillots
+      check: \lfloor 10 + (400 - 135) \times (25 - 10)/(300 - 135) \rfloor
+      nudge: Résous $f(x) = 400$, puis demande-toi dans quel sens arrondir.
+      wrong:
+        36: Tu as oublié de payer les frais fixes.
+        35: 'Calcule cette facture : elle dépasse 400 €.'
   solution: |
     a. Les 15 maillots supplémentaires coûtent 165 €.
     $$a = \frac{300 - 135}{25 - 10} = 11$$
@@ -108,8 +289,77 @@
   figure: escalade
   hint: |
     Regarde d'où part chaque droite. Pour conclure, suis du doigt la droite la plus basse, de gauche à droite.
-  answer: |
-    c. B (12 séances). d. A jusqu'à 10 séances, B de 10 à 20, C à partir de 20.
+  parts:
+    a1:
+      section: tarifs
+      ask: $A(x)$
+      expected: 10x
+      check:
+        test: X(0) = 0 \land X(3) = 3 \times 10
+      nudge: Calcule le prix de 3 séances, puis refais la même opération avec $x$.
+      wrong:
+        x + 10: Les 10 € se paient à chaque séance.
+    a2:
+      ask: $B(x)$
+      expected: 6x + 40
+      check:
+        test: X(0) = 40 \land X(3) = 40 + 3 \times 6
+      nudge: Sépare ce qui se paie une fois de ce qui se paie à chaque venue.
+      wrong:
+        46x: L'adhésion ne se paie qu'une fois.
+    a3:
+      ask: $C(x)$
+      expected: 160
+      keys: x
+      unchecked: given by the statement
+      nudge: Avec l'accès illimité, une séance de plus change-t-elle le prix ?
+    a4:
+      section: lineaire
+      ask: Le prix proportionnel à $x$
+      right: $A(x)$
+      nudge: Quel prix double quand le nombre de séances double ?
+      wrong:
+        $B(x)$: Sans aucune séance, on paie déjà l'adhésion.
+        $C(x)$: Ce prix est constant, pas proportionnel.
+    b:
+      section: coefficients
+      ask: 'Range les droites : celle de A, celle de B, puis celle de C'
+      order:
+        - $(d_2)$
+        - $(d_3)$
+        - $(d_1)$
+      nudge: Calcule chaque prix pour zéro séance, et retrouve-le sur l'axe vertical.
+    c:
+      section: antecedent
+      right: La formule B
+      nudge: Pour chaque formule, cherche combien de séances entières tiennent dans 112 €.
+      wrong:
+        La formule A: Elle offre 11 séances. Une autre fait mieux.
+        La formule C: Malo n'a pas de quoi la payer.
+    d1:
+      section: tarifs
+      ask: La solution de $A(x) = B(x)$
+      expected: 10
+      check:
+        solve: 10x = 40 + 6x
+      nudge: Regroupe les termes en $x$ dans le membre de gauche.
+      wrong:
+        2,5: Tu as ajouté $6x$ au lieu de le soustraire.
+    d2:
+      ask: La solution de $B(x) = C(x)$
+      expected: 20
+      check:
+        solve: 40 + 6x = 160
+      nudge: Retire l'adhésion des deux membres avant de diviser.
+      wrong:
+        120: C'est la valeur de $6x$.
+    d3:
+      ask: Range les formules dans l'ordre où elles sont les moins chères, quand le nombre de séances augmente
+      order:
+        - La formule A
+        - La formule B
+        - La formule C
+      nudge: Tes deux solutions coupent le graphique en trois zones. Dans chacune, cherche la droite la plus basse.
   solution: |
     a. $A(x) = 10x$, $B(x) = 6x + 40$ et $C(x) = 160$. Seule $A$ est linéaire : c'est le seul prix proportionnel à $x$.
     b. La droite $(d_2)$ passe par l'origine : c'est A. La droite $(d_3)$ a pour ordonnée à l'origine 40 : c'est B. La droite $(d_1)$ est horizontale : c'est C.
@@ -127,8 +377,66 @@
   figure: cuves
   hint: |
     Lis les volumes à 0 min et à 30 min. Attention : un carreau ne vaut pas 1, et une minute compte 60 secondes.
-  answer: |
-    b. $f(x) = -30x + 900$ ; $g(x) = 20x + 100$. c. 16 min ; 420 L. d. 22 min 30 s.
+  parts:
+    a:
+      section: coefficients
+      right: $(d_1)$
+      nudge: Quand on vide une cuve, comment son volume évolue-t-il de gauche à droite ?
+      wrong:
+        $(d_2)$: Cette cuve est presque vide au départ, mais son volume augmente.
+    b1:
+      section: lire-expression
+      ask: $f(x)$
+      expected: -30x + 900
+      check:
+        test: X(0) = 900 \land X(30) = 0
+      nudge: Lis le volume de départ, puis partage la perte totale entre toutes les minutes.
+      wrong:
+        30x + 900: Avec ce coefficient, le volume augmenterait.
+    b2:
+      ask: $g(x)$
+      expected: 20x + 100
+      check:
+        test: X(0) = 100 \land X(30) = 700
+      nudge: Cette cuve n'est pas vide au départ. Combien de litres gagne-t-elle en tout ?
+      wrong:
+        x + 100: Tu as compté des carreaux. Lis les graduations des deux axes.
+    b3:
+      section: coefficients
+      ask: Ce que donnent les coefficients directeurs
+      right: Les litres gagnés ou perdus chaque minute
+      nudge: Tu as divisé deux grandeurs pour les obtenir. Lesquelles ?
+      wrong:
+        Les litres contenus au départ: Ce sont les ordonnées à l'origine.
+        Les minutes nécessaires pour gagner ou perdre un litre: Tu as renversé le quotient.
+    c1:
+      section: tarifs
+      ask: L'instant
+      expected: 16
+      unit: min
+      check:
+        solve: 900 - 30x = 100 + 20x
+      nudge: Écris que les deux volumes sont égaux, et résous cette équation.
+      wrong:
+        80: Pour éliminer $-30x$, on ajoute $30x$ aux deux membres.
+        15: Le graphique ne donne qu'une valeur approchée. Fais le calcul.
+    c2:
+      ask: Le volume de chaque cuve
+      expected: 420
+      unit: L
+      check: 100 + 20 \times (900 - 100)/(30 + 20)
+      nudge: Calcule l'image de cet instant par $f$ ou par $g$.
+      wrong:
+        320: Tu as oublié l'eau présente au départ dans la seconde cuve.
+    d:
+      section: antecedent
+      expected: 22 min 30 s
+      form: same
+      check: (900 - 900/4)/30
+      nudge: Calcule le volume qui reste, puis cherche son antécédent par $f$.
+      wrong:
+        7 min 30 s: À cet instant, la cuve a perdu un quart de son eau. Il lui en reste les trois quarts.
+        22 min 50 s: Une demi-minute ne fait pas 50 secondes.
   solution: |
     a. C'est $(d_1)$, car elle descend.
     b. La première cuve contient 900 L au départ et perd 900 L en 30 min, soit 30 L par minute : $f(x) = -30x + 900$.
@@ -146,8 +454,45 @@
   figure: cloison
   hint: |
     Exprime d'abord $MB$. La pelouse occupe tout ce que le massif laisse dans le rectangle.
-  answer: |
-    b. $p(x) = 2,5x + 30$ ; non. c. À 4 m de $A$. d. À 8 m de $A$.
+  parts:
+    a:
+      section: affine
+      criteria:
+        - Le triangle $MBC$ est rectangle en $B$, avec $MB = 12 - x$ et $BC = 5$.
+        - Son aire est $\frac{5(12 - x)}{2}$, que l'on développe.
+      nudge: Quels sont les côtés de l'angle droit du massif ? L'un d'eux dépend de $x$.
+    b1:
+      ask: $p(x)$
+      expected: 2,5x + 30
+      check: 12 \times 5 - (-2,5x + 30)
+      nudge: Retire l'aire du massif, entre parenthèses, de celle du rectangle.
+      wrong:
+        -2,5x + 30: Le signe moins devant la parenthèse change aussi le terme en $x$.
+        5x: La pelouse n'est pas un rectangle.
+    b2:
+      section: lineaire
+      ask: Est-elle proportionnelle à $x$ ?
+      right: Non
+      nudge: Reste-t-il de la pelouse quand $M$ est en $A$ ?
+      wrong:
+        Oui: Elle augmente avec $x$, mais cela ne suffit pas. Calcule $p(0)$.
+    c:
+      section: antecedent
+      ask: La longueur $AM$
+      expected: 4
+      unit: m
+      check:
+        solve: 60 - (-2,5x + 30) = 2(-2,5x + 30)
+      nudge: Traduis « le double » par une équation entre $p(x)$ et $m(x)$.
+      wrong:
+        0: Le facteur 2 multiplie les deux termes de $m(x)$.
+    d:
+      ask: La longueur $AM$
+      expected: 8
+      unit: m
+      check:
+        solve: 4(60 - (-2,5x + 30)) + 10(-2,5x + 30) = 300
+      nudge: Multiplie chaque aire par son prix, puis additionne pour exprimer la dépense.
   solution: |
     a. Le triangle $MBC$ est rectangle en $B$, avec $MB = 12 - x$ et $BC = 5$.
     $$m(x) = \frac{5(12 - x)}{2} = -2,5x + 30$$

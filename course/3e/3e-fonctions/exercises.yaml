@@ -8,8 +8,29 @@
     d. La courbe de $f$ passe par le point $M(-4 ; 9)$.
   hint: |
     Dans chaque phrase, cherche le nombre qui entre dans la fonction : c'est lui qui va entre les parenthèses.
-  answer: |
-    $f(6) = -1$ ; $f(8) = 2$ ; $f(0) = 5$ ; $f(-4) = 9$.
+  parts:
+    a:
+      section: vocabulaire
+      right: $f(6) = -1$
+      nudge: « L'image de… » annonce le nombre qui entre dans la fonction.
+      wrong:
+        $f(-1) = 6$: Cette égalité donne l'image de $-1$.
+    b:
+      right: $f(8) = 2$
+      nudge: Un antécédent est-il un nombre de départ ou un résultat ?
+      wrong:
+        $f(2) = 8$: Là, tu fais de 8 une image.
+    c:
+      right: $f(0) = 5$
+      nudge: Redis la phrase en commençant par « L'image de ».
+      wrong:
+        $f(5) = 0$: Tu as suivi l'ordre des mots. Or 5 est le résultat.
+    d:
+      section: courbe
+      right: $f(-4) = 9$
+      nudge: Sur quel axe lit-on les nombres de départ ?
+      wrong:
+        $f(9) = -4$: Tu as fait entrer l'ordonnée dans la fonction.
   solution: |
     Dans $f(a) = b$, le nombre $a$ est un antécédent et $b$ est son image.
     a. On part de 6 et on obtient $-1$ : $f(6) = -1$.
@@ -24,8 +45,38 @@
     b. Déduis-en deux antécédents de 8.
   hint: |
     Remplace $x$ par le nombre, et calcule le carré avant de multiplier par 3.
-  answer: |
-    a. 8 ; $-4$ ; 8. b. $-2$ et 2.
+  parts:
+    a1:
+      section: calculer-image
+      ask: L'image de 2
+      expected: 8
+      check: 3 \times 2^2 - 4
+      nudge: Écris le calcul avec 2 à la place de $x$, et respecte les priorités.
+      wrong:
+        32: Tu as élevé $3 \times 2$ au carré. Seul $x$ est au carré.
+    a2:
+      ask: L'image de 0
+      expected: -4
+      check:
+        python: print(3 * 0 ** 2 - 4)
+      nudge: Que devient le terme $3x^2$ quand $x$ est nul ?
+      wrong:
+        -1: Le produit $3 \times 0$ ne vaut pas 3.
+    a3:
+      ask: L'image de $-2$
+      expected: 8
+      check: 3 \times (-2)^2 - 4
+      nudge: Mets $-2$ entre parenthèses avant de l'élever au carré.
+      wrong:
+        -16: Le carré de $-2$ est positif.
+    b:
+      section: vocabulaire
+      expected: '{-2 ; 2}'
+      check:
+        solve: 3x^2 - 4 = 8
+      nudge: Relis tes trois calculs. De quels nombres partent ceux qui aboutissent à 8 ?
+      wrong:
+        '{188}': Tu as calculé l'image de 8.
   solution: |
     a. On remplace $x$ par chaque nombre.
     $$g(2) = 3 \times 2^2 - 4 = 8$$
@@ -42,8 +93,35 @@
   figure: courbe-exercice
   hint: |
     Pour une image, pars de l'axe horizontal. Pour des antécédents, pars de l'axe vertical.
-  answer: |
-    a. 0 et $-1$. b. $-2$ et 3. c. Il n'y en a aucun.
+  parts:
+    a1:
+      section: lire-image
+      ask: L'image de 2
+      expected: 0
+      unchecked: read on the figure
+      nudge: Cherche le point de la courbe qui a pour abscisse 2. À quelle hauteur est-il ?
+      wrong:
+        3: Tu as repéré 2 sur l'axe vertical, et lu un antécédent.
+    a2:
+      ask: $h(0)$
+      expected: -1
+      unchecked: read on the figure
+      nudge: Regarde où la courbe traverse l'axe des ordonnées.
+      wrong:
+        2: C'est un antécédent de 0, pas son image.
+    b:
+      section: lire-antecedents
+      expected: '{-2 ; 3}'
+      unchecked: read on the figure
+      nudge: Pose ta règle à l'horizontale, à la hauteur demandée, et relève chaque point de rencontre.
+      wrong:
+        '{0}': Tu as lu l'image de 2. Pars de l'axe vertical.
+    c:
+      expected: ∅
+      unchecked: read on the figure
+      nudge: Jusqu'à quelle ordonnée la courbe descend-elle ?
+      wrong:
+        '{4}': C'est $h(-3)$. Ici, $-3$ se repère sur l'axe des ordonnées.
   solution: |
     a. Le point de la courbe d'abscisse 2 a pour ordonnée 0 : $h(2) = 0$. La courbe coupe l'axe des ordonnées en $-1$ : $h(0) = -1$.
     b. Deux points de la courbe ont pour ordonnée 2. Leurs abscisses, $-2$ et 3, sont les antécédents de 2.
@@ -58,8 +136,36 @@
     d. Le point $K(-4 ; 3)$ est-il sur la courbe de $f$ ?
   hint: |
     Toute la somme est multipliée par $-2$ : il faut des parenthèses. Pour l'antécédent, écris une équation.
-  answer: |
-    a. $-7$. b. $f(x) = -2x - 5$. c. $-8,5$. d. Oui.
+  parts:
+    a:
+      section: programme
+      expected: -7
+      check: (1 + 6) \times (-2) + 7
+      nudge: Pars de 1, et note le résultat de chaque étape.
+      wrong:
+        -4: Tu n'as multiplié que 6 par $-2$, et non toute la somme.
+    b:
+      expected: -2x - 5
+      form: expanded
+      check: (x + 6) \times (-2) + 7
+      nudge: Applique le programme à $x$, puis distribue le facteur $-2$.
+      wrong:
+        -2x + 13: Le 6 aussi est multiplié par $-2$.
+        -2x + 19: Le produit $-2 \times 6$ est négatif.
+    c:
+      expected: -8,5
+      check:
+        solve: (x + 6) \times (-2) + 7 = 12
+      nudge: Résous $f(x) = 12$, ou remonte le programme depuis la fin.
+      wrong:
+        -29: Tu as fait entrer 12 dans le programme. Il doit en sortir.
+        -3,5: Pour faire disparaître $-5$, on ajoute 5 aux deux membres.
+    d:
+      section: courbe
+      right: Oui
+      nudge: Calcule l'image de l'abscisse de $K$, et compare-la à son ordonnée.
+      wrong:
+        Non: Vérifie que tu as calculé $f(-4)$, et non $f(3)$, puis surveille les signes.
   solution: |
     a. $f(1) = (1 + 6) \times (-2) + 7 = -7$.
     b. $f(x) = -2(x + 6) + 7 = -2x - 12 + 7 = -2x - 5$.
@@ -76,8 +182,54 @@
   figure: grande-roue
   hint: |
     Un carreau vertical vaut 5 m. Pour le diamètre, compare le point le plus bas et le point le plus haut.
-  answer: |
-    a. 5 m, la hauteur au départ. b. 2 et 6. c. 4 min. d. 40 m.
+  parts:
+    a1:
+      section: lire-image
+      ask: $h(0)$
+      expected: 5
+      unit: m
+      unchecked: read on the figure
+      nudge: Regarde où la courbe commence, entre les graduations 0 et 10.
+      wrong:
+        1: Tu as compté un carreau. Combien de mètres représente-t-il ?
+    a2:
+      ask: Ce que ce nombre représente
+      right: La hauteur de la nacelle au départ
+      nudge: Dans $h(0)$, que mesure le 0 ? Et que mesure son image ?
+      wrong:
+        La durée d'un tour de la roue: Une image par $h$ s'exprime en mètres.
+        La hauteur du centre de la roue: La fonction suit la nacelle, pas le centre.
+    b1:
+      section: lire-antecedents
+      ask: Les antécédents de 25
+      expected: '{2 ; 6}'
+      unchecked: read on the figure
+      nudge: Suis la ligne située entre les graduations 20 et 30, sur toute la largeur du graphique.
+      wrong:
+        '{2}': La nacelle repasse à cette hauteur en descendant.
+    b2:
+      ask: Leur interprétation
+      right: Les instants où la nacelle est à 25 m de haut
+      nudge: Lis le titre de l'axe sur lequel tu as trouvé ces nombres.
+      wrong:
+        Les hauteurs de la nacelle au bout de 25 min: Tu as échangé les axes. Ici, 25 est une image.
+        Les durées nécessaires pour parcourir 25 m: La fonction donne une hauteur, pas une distance parcourue.
+    c:
+      expected: 4
+      unit: min
+      unchecked: read on the figure
+      nudge: Repère le début et la fin du morceau de courbe situé au-dessus de 25 m.
+      wrong:
+        6: C'est l'instant où la mer disparaît. Depuis quand Maëlle la voyait-elle ?
+    d:
+      section: modeliser
+      expected: 40
+      unit: m
+      check: 45 - 5
+      nudge: Le diamètre relie la position la plus basse de la nacelle à la plus haute.
+      wrong:
+        45: C'est la hauteur du sommet, mais le bas de la roue ne touche pas le sol.
+        20: C'est le rayon de la roue.
   solution: |
     a. On lit $h(0) = 5$ : au départ, la nacelle est à 5 m du sol.
     b. Les antécédents de 25 sont 2 et 6. La nacelle est à 25 m de haut après 2 min, en montant, puis après 6 min, en descendant.
@@ -93,8 +245,36 @@
     c. Sacha pense qu'en roulant deux fois plus vite, on freine sur une distance deux fois plus longue. A-t-il raison ?
   hint: |
     La variable s'appelle $v$, mais la méthode ne change pas. Pour Sacha, choisis deux colonnes bien utiles.
-  answer: |
-    a. 5,4 ; 15 ; 38,4 ; 60. b. 50. c. Non : elle est multipliée par 4.
+  parts:
+    a:
+      section: tableau
+      ask: Les quatre images, dans l'ordre des vitesses
+      expected: 5,4 ; 15 ; 38,4 ; 60
+      check: (0,006 \times 30^2 ; 0,006 \times 50^2 ; 0,006 \times 80^2 ; 0,006 \times 100^2)
+      nudge: Élève chaque vitesse au carré, puis multiplie par 0,006.
+      wrong:
+        0,36 ; 0,6 ; 0,96 ; 1,2: Tu as doublé les vitesses au lieu de les élever au carré.
+    b1:
+      ask: Un antécédent de 15
+      expected: 50
+      check: \sqrt{15/0,006}
+      nudge: Cherche 15 dans la seconde ligne de ton tableau.
+      wrong:
+        1,35: Tu as calculé $d(15)$, l'image de 15.
+    b2:
+      ask: Son interprétation
+      right: La vitesse pour laquelle on freine sur 15 m
+      nudge: Quelle grandeur entre dans la fonction $d$, et laquelle en sort ?
+      wrong:
+        La distance sur laquelle on freine à 15 km/h: Ce serait l'image de 15.
+        La vitesse pour laquelle on freine en 15 s: La fonction $d$ donne une distance, pas une durée.
+    c:
+      section: modeliser
+      right: Non, la distance est multipliée par 4
+      nudge: Dans ton tableau, une vitesse est le double d'une autre. Divise leurs images.
+      wrong:
+        Oui, la distance est multipliée par 2: Il faudrait une situation de proportionnalité. Or la vitesse est au carré.
+        Non, la distance augmente toujours de 45 m: C'est vrai de 50 à 100 km/h. Essaie de 30 à 60 km/h.
   solution: |
     a. Par exemple, $d(30) = 0,006 \times 30^2 = 5,4$.
     | $v$ | 30 | 50 | 80 | 100 |
@@ -113,8 +293,43 @@
   figure: script-fonction
   hint: |
     Exprime d'abord $a$ et $b$ en fonction de $x$. Dans la dernière équation, un même terme figure dans les deux membres.
-  answer: |
-    a. 16. c. `=A2*A2-2*A2-8`. d. $f(-4) = 16$. e. $-5,5$.
+  parts:
+    a:
+      section: programme
+      expected: 16
+      check: (6 + 2) \times (6 - 4)
+      nudge: Note ce que contiennent les variables $a$ et $b$ quand la réponse est 6.
+      wrong:
+        32: La variable $b$ se calcule à partir de la réponse, et non de $a$.
+    b:
+      criteria:
+        - Le script donne $f(x) = (x + 2)(x - 4)$.
+        - On développe en $x^2 - 4x + 2x - 8$, puis on réduit.
+      nudge: Un exemple ne suffit pas. Fais tourner le script avec $x$, puis développe le produit.
+    c:
+      section: courbe
+      right: '`=A2*A2-2*A2-8`'
+      nudge: Dans l'expression de $f(x)$, remplace chaque $x$ par la cellule qui le contient.
+      wrong:
+        '`=B2*B2-2*B2-8`': B2 est la cellule du résultat.
+        '`=A2*2-2*A2-8`': Tu as doublé A2 au lieu de l'élever au carré.
+        '`=x*x-2*x-8`': Le tableur ne connaît pas $x$. Il lui faut un nom de cellule.
+    d:
+      section: vocabulaire
+      ask: Pour le vérifier, calcule $f(-4)$
+      expected: 16
+      check: (-4 + 2) \times (-4 - 4)
+      nudge: Saisis $-4$ dans le script. Quel est le signe de chaque facteur ?
+      wrong:
+        0: "Attention aux signes : $-4 - 4$ n'est pas nul, et $-2 \\times (-4)$ est positif."
+    e:
+      section: programme
+      expected: -5,5
+      check:
+        solve: (x + 2)(x - 4) = x^2 + 3
+      nudge: Écris $f(x) = g(x)$ avec la forme développée, puis soustrais $x^2$ aux deux membres.
+      wrong:
+        2,5: Pour faire disparaître $-8$, on ajoute 8 aux deux membres.
   solution: |
     a. Avec 6, on a $a = 8$ et $b = 2$. Donc $f(6) = 8 \times 2 = 16$.
     b. Avec $x$, on a $a = x + 2$ et $b = x - 4$.
@@ -137,8 +352,65 @@
   figure: volume-boite
   hint: |
     Le fond de la boîte est le carré en pointillés. Souviens-toi que 1 mL occupe 1 cm³.
-  answer: |
-    a. Entre 0 et 6. c. 1 et environ 3,2. d. $x = 2$ ; 128 cm³. e. Non.
+  parts:
+    a:
+      section: modeliser
+      ask: Les deux bornes, la plus petite d'abord
+      expected: 0 ; 6
+      check: (0 ; 12/2)
+      nudge: Sur un même côté du carton, combien de carrés découpe-t-on ?
+      wrong:
+        0 ; 12: Deux carrés doivent tenir sur un côté de 12 cm.
+    b:
+      criteria:
+        - Le fond est un carré de côté $12 - 2x$, et la hauteur vaut $x$.
+        - Le volume du pavé droit est l'aire du fond multipliée par la hauteur.
+      nudge: Imagine la boîte pliée, et exprime ses trois dimensions avec $x$.
+    c1:
+      section: lire-antecedents
+      ask: Le plus petit antécédent de 100
+      expected: 1
+      within: 0.1
+      unchecked: read on the figure
+      nudge: Pars de la graduation demandée sur l'axe vertical, et va jusqu'à la partie montante de la courbe.
+    c2:
+      ask: Le plus grand, au dixième
+      expected: 3,2
+      within: 0.15
+      unchecked: read on the figure
+      nudge: Continue jusqu'à la partie descendante. En abscisse, un carreau vaut 0,5.
+    c3:
+      ask: Leur signification
+      right: Les côtés des carrés à découper pour obtenir 100 cm³
+      nudge: Relis ce que désigne $x$ au début de l'énoncé.
+      wrong:
+        Les côtés du fond d'une boîte qui contient 100 cm³: Le côté du fond vaut $12 - 2x$, et non $x$.
+        Les volumes obtenus avec 100 cm² de carton: Les volumes sont les images, sur l'axe vertical.
+    d1:
+      section: lire-image
+      ask: La valeur de $x$
+      expected: 2
+      unit: cm
+      within: 0.1
+      unchecked: read on the figure
+      nudge: Depuis le sommet de la courbe, descends jusqu'à l'axe horizontal.
+      wrong:
+        6: C'est la plus grande valeur de $x$, mais le volume y est nul.
+    d2:
+      section: calculer-image
+      ask: Le volume maximal
+      expected: 128
+      unit: cm³
+      check: 2 \times (12 - 2 \times 2)^2
+      nudge: Le graphique n'est pas assez précis. Remplace $x$ dans la formule de la question b.
+      wrong:
+        256: Le carré porte seulement sur la parenthèse.
+    e:
+      section: lire-antecedents
+      right: Non
+      nudge: Convertis 15 cL en centimètres cubes, puis compare au volume maximal.
+      wrong:
+        Oui: Un centilitre vaut 10 cm³. La courbe monte-t-elle assez haut ?
   solution: |
     a. On retire deux fois $x$ à un côté de 12 cm : $x$ est compris entre 0 et 6.
     b. La boîte est un pavé droit de hauteur $x$, dont le fond est un carré de côté $12 - 2x$. Donc $V(x) = x(12 - 2x)^2$.
@@ -158,8 +430,59 @@
     d. Le ballon est au plus haut à mi-chemin entre ces deux positions. Quelle est alors sa hauteur ?
   hint: |
     Les distances au sol sont des valeurs de $x$, les hauteurs sont des images. En c, cherche comment rendre un facteur nul.
-  answer: |
-    a. Non (4,2 m). b. Oui (1,8 m). c. 0 et 20. d. 5 m.
+  parts:
+    a:
+      section: calculer-image
+      right: Non, le ballon passe à 4,2 m de haut
+      nudge: Calcule la hauteur du ballon quand il arrive au niveau de la gardienne.
+      wrong:
+        Oui, le ballon passe à 1,8 m de haut: Tu n'as calculé que $0,05 \times 6^2$. Il faut le retirer de 6.
+        Non, le ballon passe à 5,4 m de haut: Tu as doublé 6 au lieu de l'élever au carré.
+        Oui, le ballon passe à 2,408 m de haut: Tu as calculé $h(2,8)$, mais $x$ est une distance au sol.
+    b1:
+      ask: La hauteur du ballon devant le but
+      expected: 1,8
+      unit: m
+      check: 18 - 0,05 \times 18^2
+      nudge: Quelle valeur de $x$ correspond à la ligne de but ? Calcule son image.
+      wrong:
+        16,2: Le carré de 18 est 324. Multiplie-le par 0,05, puis retire le résultat de 18.
+    b2:
+      ask: Passe-t-il sous la barre ?
+      right: Oui
+      nudge: Compare la hauteur que tu viens de trouver à celle du but.
+      wrong:
+        Non: Le ballon est déjà redescendu. C'est $h(18)$ qu'il faut comparer à 2,44.
+    c1:
+      section: modeliser
+      ask: La vérification
+      criteria:
+        - On distribue $0,05x$ sur 20 et sur $-x$.
+        - Comme $0,05 \times 20 = 1$, on retrouve $x - 0,05x^2$.
+      nudge: Pars du produit proposé, et développe-le.
+    c2:
+      ask: Les antécédents de 0
+      expected: '{0 ; 20}'
+      check:
+        solve: x - 0,05x^2 = 0
+      nudge: Cherche ce qui annule le premier facteur, puis ce qui annule la parenthèse.
+      wrong:
+        '{-20 ; 0}': Remplace $x$ par $-20$ dans la parenthèse. Est-elle nulle ?
+    c3:
+      ask: Leur interprétation
+      right: Les endroits où le ballon est au sol
+      nudge: Une image par $h$ est une hauteur. Que veut dire une hauteur nulle ?
+      wrong:
+        Les instants où le ballon est à l'arrêt: Ici, $x$ n'est pas un temps, et $h(x)$ n'est pas une vitesse.
+        Les hauteurs extrêmes du ballon: Les antécédents sont des distances au sol.
+    d:
+      section: calculer-image
+      expected: 5
+      unit: m
+      check: 20/2 - 0,05 \times (20/2)^2
+      nudge: Prends le milieu de tes deux antécédents, puis calcule son image.
+      wrong:
+        10: C'est la distance parcourue au sol. On demande la hauteur.
   solution: |
     a. $h(6) = 6 - 0,05 \times 36 = 4,2$. Le ballon passe à 4,2 m de haut, au-dessus de 2,80 m : elle ne peut pas l'arrêter.
     b. $h(18) = 18 - 0,05 \times 324 = 1,8$. Le ballon est à 1,8 m de haut, et $1,8 < 2,44$ : il passe sous la barre.
