@@ -12,6 +12,7 @@ const slot = (value) => (/^[A-Z?]$/.test(value) ? `[${value}]` : `(${value})`);
 const forward = (steps) => `avancer de ${slot(steps)} pas`;
 const left = (angle) => `tourner gauche de ${slot(angle)} degrés`;
 const right = (angle) => `tourner droite de ${slot(angle)} degrés`;
+const quarterTurn = (side) => (side === 'gauche' ? left(90) : right(90));
 const goTo = (x, y) => `aller à x: (${x}) y: (${y})`;
 const face = (direction) => `s'orienter à (${direction})`;
 const repeat = (times, ...body) => [`répéter ${slot(times)} fois`, ...body, 'fin'];
@@ -78,6 +79,118 @@ export default ({ plane, graph, panels, scratch, polar }) => {
       for (const [side, heading] of squares) g.polygon(square(side, heading), { color: 'teal' });
       g.point([0, 0], { mark: 'dot', color: 'orange' });
     });
+
+  const addThenMultiply = ({ a, b, k }) => script(FLAG, set('n', a), add(b, 'n'), set('n', `(n) * (${k})`), say('n'));
+
+  const straightMove = ({ x, y, heading, d }) => script(FLAG, goTo(x, y), face(heading), forward(d));
+
+  const stock = ({ first, n, step }) => script(FLAG, set('stock', first), repeat(n, add(step, 'stock')), say('stock'));
+
+  const oneTest = ({ n, limit, b, k }) =>
+    script(FLAG, set('n', n), when(`(n) > (${limit})`, add(b, 'n'), set('n', `(n) * (${k})`)), say('n'));
+
+  const nestedSteps = ({ n, m, a, b }) => script(FLAG, repeat(n, repeat(m, forward(a)), forward(b)));
+
+  const threshold = ({ first, k, limit }) =>
+    script(FLAG, set('n', first), until(`(n) > (${limit})`, set('n', `(n) * (${k})`)), say('n'));
+
+  const coins = ({ first, gain, bonus }) =>
+    script(
+      FLAG,
+      set('pièces', first),
+      NEXT_SCRIPT,
+      'quand ce sprite est cliqué',
+      add(gain, 'pièces'),
+      'envoyer à tous [bonus v]',
+      NEXT_SCRIPT,
+      'quand je reçois [bonus v]',
+      add(bonus, 'pièces'),
+    );
+
+  const jumps = ({ a, b, extra }) =>
+    script('définir bond (d)', forward('d'), forward(extra), NEXT_SCRIPT, FLAG, `bond (${a})`, `bond (${b})`);
+
+  const shortExpression = ({ b, factor }) =>
+    script(FLAG, ASK, set('a', 'réponse'), add(b, 'a'), set('a', `(a) * (${factor})`), say('a'));
+
+  const polygon = ({ n }) => script(FLAG, PEN_DOWN, repeat(n, forward(35), left('?')));
+
+  const twoSums = ({ a, b }) =>
+    script(FLAG, set('a', a), set('b', b), repeat(3, set('a', '(a) + (b)'), set('b', '(a) + (b)')), say('b'));
+
+  const growingLoop = ({ k, step, gain }) =>
+    script(FLAG, set('n', 0), set('k', k), repeat(3, repeat('k', add(gain, 'n')), add(step, 'k')), say('n'));
+
+  const evenOrOdd = ({ n }) =>
+    script(
+      FLAG,
+      set('n', n),
+      set('k', 0),
+      until(
+        '(n) = (1)',
+        when('((n) modulo (2)) = (0)', set('n', '(n) / (2)'), [set('n', '(n) * (3)'), add(1, 'n')]),
+        add(1, 'k'),
+      ),
+      say('k'),
+    );
+
+  const twoTests = ({ n, high, b, low, k }) =>
+    script(
+      FLAG,
+      set('n', n),
+      when(`(n) > (${high})`, add(b, 'n')),
+      when(`(n) < (${low})`, set('n', `(n) * (${k})`), add(1, 'n')),
+      say('n'),
+    );
+
+  const product = ({ k, p, m }) =>
+    script(FLAG, ASK, set('a', `(réponse) * (${k})`), set('b', `(a) + (${p})`), add(m, 'a'), say('(a) * (b)'));
+
+  const bySign = ({ relation, b }) =>
+    script(FLAG, ASK, when(`(réponse) ${relation} (0)`, say('(réponse) * (réponse)'), say(`(réponse) + (${b})`)));
+
+  const spiral = ({ x, y, d, side }) =>
+    script(FLAG, goTo(x, y), face(90), set('d', d), repeat(4, forward('d'), quarterTurn(side), set('d', '(d) * (2)')));
+
+  const depreciation = ({ cost, rate, limit }) =>
+    script(
+      FLAG,
+      set('prix', cost),
+      set('ans', 0),
+      until(`(prix) < (${limit})`, set('prix', `(prix) * (${(100 - rate) / 100})`), add(1, 'ans')),
+      say('ans'),
+    );
+
+  const climber = ({ up, limit, fall }) =>
+    script(
+      FLAG,
+      set('h', 0),
+      NEXT_SCRIPT,
+      'quand la touche [espace v] est pressée',
+      add(up, 'h'),
+      when(`(h) > (${limit})`, 'envoyer à tous [chute v]'),
+      NEXT_SCRIPT,
+      'quand je reçois [chute v]',
+      add(-fall, 'h'),
+    );
+
+  const friezeScript = ({ n, side }) => script(squareBlock, FLAG, face(90), repeat(n, `carré (${side})`, forward('?')));
+
+  const frieze = ({ n, side, length }) =>
+    plane(
+      `${n} carrés de ${side} pas de côté, alignés et régulièrement espacés. La frise mesure ${length} pas de long.`,
+      (g) => {
+        for (let i = 0; i < n; i++)
+          g.rect([(i * (length - side)) / (n - 1), 0], side, side, {
+            color: 'teal',
+            labels: [null, null, i ? null : `${side} pas`, null],
+          });
+        g.dimension([0, 0], [length, 0], { label: `${length} pas`, offset: -14 });
+      },
+    );
+
+  const fanScript = ({ first, side, step }) =>
+    script(squareBlock, FLAG, face(90), set('c', first), repeat(3, 'carré (c)', quarterTurn(side), add(step, 'c')));
 
   return {
     'suivre-variables': script(
@@ -276,74 +389,51 @@ export default ({ plane, graph, panels, scratch, polar }) => {
         g.rect([x, 0], side, side, { color: 'teal', labels: [`${side}`, null, null, null] });
     }),
 
-    'trois-blocs': script(FLAG, set('n', 6), add(4, 'n'), set('n', '(n) * (3)'), say('n')),
-    descente: script(FLAG, goTo(-30, 20), face(180), forward(50)),
-    reserve: script(FLAG, set('stock', 50), repeat(4, add(-6, 'stock')), say('stock')),
-    'une-branche': script(FLAG, set('n', 9), when('(n) > (5)', add(-6, 'n'), set('n', '(n) * (10)')), say('n')),
-    'pas-imbriques': script(FLAG, repeat(3, repeat(4, forward(10)), forward(5))),
-    triples: script(FLAG, set('n', 1), until('(n) > (30)', set('n', '(n) * (3)')), say('n')),
-    bonus: script(
-      FLAG,
-      set('pièces', 2),
-      NEXT_SCRIPT,
-      'quand ce sprite est cliqué',
-      add(5, 'pièces'),
-      'envoyer à tous [bonus v]',
-      NEXT_SCRIPT,
-      'quand je reçois [bonus v]',
-      add(1, 'pièces'),
-    ),
-    bond: script('définir bond (d)', forward('d'), forward(10), NEXT_SCRIPT, FLAG, 'bond (40)', 'bond (25)'),
-    'petite-expression': script(FLAG, ASK, set('a', 'réponse'), add(-4, 'a'), set('a', '(a) * (réponse)'), say('a')),
-    polygone: script(FLAG, PEN_DOWN, repeat(9, forward(35), left('?'))),
+    'trois-blocs': addThenMultiply({ a: 6, b: 4, k: 3 }),
+    'ajout-produit': addThenMultiply,
+    descente: straightMove({ x: -30, y: 20, heading: 180, d: 50 }),
+    deplacements: straightMove,
+    reserve: stock({ first: 50, n: 4, step: -6 }),
+    reserves: stock,
+    'une-branche': oneTest({ n: 9, limit: 5, b: -6, k: 10 }),
+    branches: oneTest,
+    'pas-imbriques': nestedSteps({ n: 3, m: 4, a: 10, b: 5 }),
+    'marches-imbriquees': nestedSteps,
+    triples: threshold({ first: 1, k: 3, limit: 30 }),
+    seuils: threshold,
+    bonus: coins({ first: 2, gain: 5, bonus: 1 }),
+    pieces: coins,
+    bond: jumps({ a: 40, b: 25, extra: 10 }),
+    bonds: jumps,
+    'petite-expression': shortExpression({ b: -4, factor: 'réponse' }),
+    'petites-expressions': shortExpression,
+    polygone: polygon({ n: 9 }),
+    polygones: polygon,
 
-    'deux-sommes': script(
-      FLAG,
-      set('a', 2),
-      set('b', 3),
-      repeat(3, set('a', '(a) + (b)'), set('b', '(a) + (b)')),
-      say('b'),
-    ),
-    'boucle-variable': script(
-      FLAG,
-      set('n', 0),
-      set('k', 1),
-      repeat(3, repeat('k', add(10, 'n')), add(2, 'k')),
-      say('n'),
-    ),
-    'pair-impair': script(
-      FLAG,
-      set('n', 20),
-      set('k', 0),
-      until(
-        '(n) = (1)',
-        when('((n) modulo (2)) = (0)', set('n', '(n) / (2)'), [set('n', '(n) * (3)'), add(1, 'n')]),
-        add(1, 'k'),
-      ),
-      say('k'),
-    ),
-    'deux-tests': script(
-      FLAG,
-      set('n', 14),
-      when('(n) > (10)', add(-9, 'n')),
-      when('(n) < (8)', set('n', '(n) * (4)'), add(1, 'n')),
-      say('n'),
-    ),
-    'produit-variables': script(
-      FLAG,
-      ASK,
-      set('a', '(réponse) * (2)'),
-      set('b', '(a) + (1)'),
-      add(-5, 'a'),
-      say('(a) * (b)'),
-    ),
-    'selon-signe': script(FLAG, ASK, when('(réponse) < (0)', say('(réponse) * (réponse)'), say('(réponse) + (30)'))),
-    'script-eventail': script(
-      squareBlock,
-      FLAG,
-      face(90),
-      set('c', 20),
-      repeat(3, 'carré (c)', left(90), add(20, 'c')),
+    'deux-sommes': twoSums({ a: 2, b: 3 }),
+    'sommes-croisees': twoSums,
+    'boucle-variable': growingLoop({ k: 1, step: 2, gain: 10 }),
+    'boucles-variables': growingLoop,
+    'pair-impair': evenOrOdd({ n: 20 }),
+    'pairs-impairs': evenOrOdd,
+    'deux-tests': twoTests({ n: 14, high: 10, b: -9, low: 8, k: 4 }),
+    'tests-enchaines': twoTests,
+    'produit-variables': product({ k: 2, p: 1, m: -5 }),
+    'produits-variables': product,
+    'selon-signe': bySign({ relation: '<', b: 30 }),
+    'selon-signes': bySign,
+    'script-eventail': fanScript({ first: 20, side: 'gauche', step: 20 }),
+    'script-eventail-droite': fanScript({ first: 20, side: 'droite', step: 20 }),
+    'script-eventail-gauche': fanScript({ first: 60, side: 'gauche', step: -20 }),
+    'eventails-croises': panels(
+      'Quatre dessins de trois carrés ayant un sommet commun. Dessin 1 : le petit en haut à droite, le moyen en bas à droite, le grand en bas à gauche. Dessin 2 : le grand en haut à droite, le moyen en bas à droite, le petit en bas à gauche. Dessin 3 : le grand en haut à droite, le moyen en haut à gauche, le petit en bas à gauche. Dessin 4 : le petit en haut à droite, le moyen en haut à gauche, le grand en bas à gauche.',
+      {
+        'Dessin 1': fan([20, 0], [40, -90], [60, 180]),
+        'Dessin 2': fan([60, 0], [40, -90], [20, 180]),
+        'Dessin 3': fan([60, 0], [40, 90], [20, 180]),
+        'Dessin 4': fan([20, 0], [40, 90], [60, 180]),
+      },
+      { sameScale: true },
     ),
     eventails: panels(
       'Quatre dessins de trois carrés ayant un sommet commun. Dessin 1 : trois carrés égaux. Dessin 2 : le petit en haut à droite, le moyen en bas à droite, le grand en bas à gauche. Dessin 3 : les trois en haut à droite. Dessin 4 : le petit en haut à droite, le moyen en haut à gauche, le grand en bas à gauche.',
@@ -355,39 +445,16 @@ export default ({ plane, graph, panels, scratch, polar }) => {
       },
       { sameScale: true },
     ),
-    spirale: script(
-      FLAG,
-      goTo(10, -20),
-      face(90),
-      set('d', 20),
-      repeat(4, forward('d'), right(90), set('d', '(d) * (2)')),
-    ),
-    'frise-carres': plane(
-      'Cinq carrés de 40 pas de côté, alignés et régulièrement espacés. La frise mesure 260 pas de long.',
-      (g) => {
-        for (let i = 0; i < 5; i++)
-          g.rect([55 * i, 0], 40, 40, { color: 'teal', labels: [null, null, i ? null : '40 pas', null] });
-        g.dimension([0, 0], [260, 0], { label: '260 pas', offset: -14 });
-      },
-    ),
-    'script-frise': script(squareBlock, FLAG, face(90), repeat(5, 'carré (40)', forward('?'))),
-    decote: script(
-      FLAG,
-      set('prix', 1000),
-      set('ans', 0),
-      until('(prix) < (500)', set('prix', '(prix) * (0.8)'), add(1, 'ans')),
-      say('ans'),
-    ),
-    grimpeur: script(
-      FLAG,
-      set('h', 0),
-      NEXT_SCRIPT,
-      'quand la touche [espace v] est pressée',
-      add(30, 'h'),
-      when('(h) > (70)', 'envoyer à tous [chute v]'),
-      NEXT_SCRIPT,
-      'quand je reçois [chute v]',
-      add(-80, 'h'),
-    ),
+    spirale: spiral({ x: 10, y: -20, d: 20, side: 'droite' }),
+    spirales: spiral,
+    'frise-carres': frieze({ n: 5, side: 40, length: 260 }),
+    'frise-de-4': frieze({ n: 4, side: 60, length: 300 }),
+    'frise-de-6': frieze({ n: 6, side: 30, length: 240 }),
+    'script-frise': friezeScript({ n: 5, side: 40 }),
+    'scripts-frise': friezeScript,
+    decote: depreciation({ cost: 1000, rate: 20, limit: 500 }),
+    decotes: depreciation,
+    grimpeur: climber({ up: 30, limit: 70, fall: 80 }),
+    grimpeurs: climber,
   };
 };

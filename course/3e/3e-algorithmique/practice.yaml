@@ -12,7 +12,7 @@ questions:
           Tu as triplé l'ancienne valeur, 6. À ce moment du script, $n$ vaut déjà 10.
       - choice: $12$
         mistake: |
-          « Ajouter 4 » ne met pas la variable à 4 : il l'augmente de 4.
+          Tu as mis la variable à 4, alors que « ajouter 4 » l'augmente de 4.
       - choice: $40$
         mistake: |
           Tu as ajouté 30 à 10. « Mettre à » remplace la valeur précédente.
@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: $(-80 ; 20)$
         mistake: |
-          Dans Scratch, 180 désigne le bas. La gauche correspond à $-90$.
+          Tu l'as fait avancer vers la gauche. Dans Scratch, 180 désigne le bas. La gauche correspond à $-90$.
       - choice: $(20 ; 20)$
         mistake: |
           Tu l'as fait avancer vers la droite, sans tenir compte de son orientation.
@@ -69,7 +69,7 @@ questions:
           Tu as exécuté les deux branches. Après la première, on saute la partie « sinon ».
       - choice: $90$
         mistake: |
-          La branche « sinon » ne sert que si la condition est fausse. Or $9 > 5$.
+          Tu as suivi la branche « sinon », qui ne sert que si la condition est fausse. Or $9 > 5$.
       - choice: $-3$
         mistake: |
           Tu as retiré 6 deux fois. Un bloc « si » n'est pas une boucle.
@@ -91,7 +91,7 @@ questions:
           Le bloc « bond » contient deux instructions : tu as oublié les 10 pas de la seconde.
       - choice: 75 pas
         mistake: |
-          Toute la définition s'exécute à chaque appel : les 10 pas comptent deux fois.
+          Tu n'as compté les 10 pas qu'une fois. Toute la définition s'exécute à chaque appel.
       - choice: 100 pas
         mistake: |
           Au second appel, le paramètre ne vaut plus 40, mais 25.
@@ -110,7 +110,7 @@ questions:
           Tu as oublié le troisième script, que le message déclenche.
       - choice: $13$
         mistake: |
-          Le message est envoyé à chaque clic sur le lutin, donc deux fois.
+          Tu n'as compté le bonus qu'une fois. Le message est envoyé à chaque clic sur le lutin, donc deux fois.
       - choice: $8$
         mistake: |
           Tu as lu chaque script une seule fois. Il y a deux clics sur le lutin.
@@ -145,10 +145,10 @@ questions:
     wrong:
       - choice: 180 pas
         mistake: |
-          Le bloc « avancer de 5 pas » n'est pas dans la petite boucle : il n'agit que 3 fois.
+          Tu as mis le bloc « avancer de 5 pas » dans la petite boucle. Il n'agit que 3 fois.
       - choice: 125 pas
         mistake: |
-          Le bloc « avancer de 5 pas » est dans la grande boucle : il agit à chacun de ses tours.
+          Tu n'as compté les 5 pas qu'une fois. Ce bloc agit à chaque tour de la grande boucle.
       - choice: 85 pas
         mistake: |
           Tu as compté $3 + 4$ passages dans la petite boucle, au lieu de $3 \times 4$.
@@ -164,7 +164,7 @@ questions:
     wrong:
       - choice: $27$
         mistake: |
-          27 ne dépasse pas 30 : la condition est encore fausse, donc la boucle continue.
+          Tu as quitté la boucle trop tôt. 27 ne dépasse pas 30 : la condition est encore fausse, donc la boucle continue.
       - choice: $243$
         mistake: |
           Un tour de trop : dès que $n$ dépasse 30, on sort.

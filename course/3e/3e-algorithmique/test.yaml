@@ -42,7 +42,7 @@ questions:
           Dans le second test, tu as exécuté les deux branches.
       - choice: $5$
         mistake: |
-          Les deux blocs « si » se suivent : le second est exécuté quel que soit le résultat du premier.
+          Tu as sauté le second test. Il est exécuté quel que soit le résultat du premier.
     explanation: |
       Comme $14 > 10$, la variable passe à 5. Le second test utilise cette nouvelle valeur : $5 < 8$, donc elle passe à $5 \times 4 = 20$. La branche « sinon » est ignorée.
     check:
@@ -64,10 +64,10 @@ questions:
           Tu as ignoré le message « chute », envoyé dès que $h$ dépasse 70.
       - choice: $-10$
         mistake: |
-          Au cinquième appui, $h$ vaut 70, qui n'est pas strictement supérieur à 70 : pas de seconde chute.
+          Tu as compté une seconde chute. Au cinquième appui, $h$ vaut 70, qui n'est pas strictement supérieur à 70.
       - choice: $10$
         mistake: |
-          La chute n'arrête pas le jeu : les deux derniers appuis comptent aussi.
+          Tu as arrêté le jeu à la chute, mais les deux derniers appuis comptent aussi.
     explanation: |
       Les trois premiers appuis donnent 30, 60 et 90. Comme $90 > 70$, le message ramène $h$ à 10. Les deux derniers donnent 40, puis 70, sans nouvelle chute.
     check:
@@ -256,7 +256,7 @@ questions:
           Tu l'as fait tourner à gauche. Après le premier virage à droite, il descend.
       - choice: $(10 ; -20)$
         mistake: |
-          Il ne trace pas un carré : la variable $d$ double à chaque tour.
+          Tu as laissé $d$ à 20, ce qui trace un carré. Or $d$ double à chaque tour.
       - choice: $(-60 ; 120)$
         mistake: |
           Les déplacements sont justes, mais le lutin ne part pas de l'origine.
