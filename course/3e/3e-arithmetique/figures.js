@@ -26,6 +26,8 @@ export default ({ plane, panels, venn, numberLine, polar }) => {
       g.rect([0, 0], width, height, { fill, labels: [`${width} ${unit}`, `${height} ${unit}`, null, null] }),
     );
 
+  const plot = ({ a, b }) => field(`Un rectangle de ${a} m sur ${b} m.`, a, b, 'm', 'green');
+
   return {
     'deux-arbres': panels(
       'Deux arbres de facteurs de 60. L’un passe par 6 et 10, l’autre par 4 et 15. Tous deux finissent sur 2, 2, 3 et 5.',
@@ -55,6 +57,7 @@ export default ({ plane, panels, venn, numberLine, polar }) => {
       },
     ),
     terrasse: field('Un rectangle de 540 cm sur 315 cm.', 540, 315, 'cm', 'orange'),
-    terrain: field('Un rectangle de 96 m sur 60 m.', 96, 60, 'm', 'green'),
+    terrain: plot({ a: 96, b: 60 }),
+    terrains: plot,
   };
 };

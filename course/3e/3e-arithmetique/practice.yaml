@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          Un reste est plus petit que le diviseur. Dans 9, il y a encore une fois 7.
+          Tu as recopié le 9 de l'égalité, mais un reste est plus petit que le diviseur. Dans 9, il y a encore une fois 7.
       - choice: $14$
         mistake: |
           C'est le quotient de cette division.
@@ -45,7 +45,7 @@ questions:
     wrong:
       - choice: $57$
         mistake: |
-          La somme de ses chiffres est 12 : $57 = 3 \times 19$.
+          Tu as oublié de tester 3. La somme de ses chiffres est 12 : $57 = 3 \times 19$.
       - choice: $77$
         mistake: |
           Il n'est divisible ni par 2, ni par 3, ni par 5, mais $77 = 7 \times 11$.

@@ -28,13 +28,13 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          La somme des chiffres serait 18 : le nombre serait divisible par 9.
+          Tu as oublié la seconde condition. La somme des chiffres serait 18 : le nombre serait divisible par 9.
       - choice: $3$
         mistake: |
           C'est la somme de tous les chiffres qui doit être un multiple de 3, et elle vaudrait 20.
       - choice: $6$
         mistake: |
-          La somme des chiffres serait 23, qui n'est pas un multiple de 3.
+          Tu as choisi un chiffre multiple de 3. Mais la somme des chiffres serait 23, qui n'est pas un multiple de 3.
     explanation: |
       Avec 7, la somme des chiffres est $5 + 8 + 7 + 4 = 24$ : c'est un multiple de 3, mais pas de 9.
     check:
