@@ -1,5 +1,67 @@
+const readers = (count, rank) =>
+  `${count} ${count > 1 ? 'élèves ont' : 'élève a'} lu ${rank + 1} livre${rank ? 's' : ''}`;
+
 export default ({ plane, graph, scratch, barChart }) => {
   const points = (alt, named) => graph(alt, { x: [-4, 4], y: [-3, 4], height: 220 }, (g) => g.points(named));
+
+  const pointK = ({ x, y }) =>
+    points(
+      `K est à ${Math.abs(y)} carreaux ${y > 0 ? 'au-dessus' : 'au-dessous'} et ${Math.abs(x)} carreaux à ${x > 0 ? 'droite' : 'gauche'} de l'origine.`,
+      { K: [x, y] },
+    );
+
+  const line = ({ a, b, through }) =>
+    graph(
+      `Une droite ${a > 0 ? 'monte' : 'descend'} en passant par les points ${through}.`,
+      { x: [-1, 5], y: [-1, 6] },
+      (g) => g.plot((x) => a * x + b),
+    );
+
+  const rightTriangle = ({ a, b, c }) =>
+    plane(`Un triangle rectangle d'hypoténuse ${c} cm, dont un autre côté mesure ${a} cm.`, (g) => {
+      const corners = [
+        [b, 0],
+        [0, 0],
+        [0, a],
+      ];
+      g.polygon(corners, { fill: 'teal', labels: [null, `${a} cm`, `${c} cm`] });
+      g.rightAngle(corners);
+    });
+
+  const outerAngle = ({ a }) =>
+    plane(
+      `[AB] et [AC] portent le même codage, l'angle BAC mesure ${a}° et C est entre B et D.`,
+      { height: 210 },
+      (g) => {
+        g.points({ A: [2, Number((2 / Math.tan((a * Math.PI) / 360)).toFixed(3))], B: [0, 0], C: [4, 0], D: [7, 0] });
+        g.polygon('ABC', { ticks: [1, 0, 1] });
+        g.segment('CD');
+        g.angle('BAC', `${a}°`);
+        g.angle('ACD', { label: '?', color: 'blue' });
+      },
+    );
+
+  const books = ({ counts }) =>
+    barChart(`Diagramme en barres : ${counts.map(readers).join(', ')}.`, {
+      labels: ['1', '2', '3', '4'],
+      values: counts,
+      step: 1,
+      xTitle: 'Livres lus',
+      yTitle: 'Élèves',
+    });
+
+  const loop = ({ first, k, m }) =>
+    scratch(
+      `Mettre a à ${first}. Répéter 3 fois : mettre a à a fois ${k}, puis mettre a à a moins ${m}. Après la boucle, dire a.`,
+      `
+      quand le drapeau vert pressé
+      mettre [a v] à (${first})
+      répéter (3) fois
+        mettre [a v] à ((a) * (${k}))
+        mettre [a v] à ((a) - (${m}))
+      fin
+      dire (a)`,
+    );
 
   return {
     isocele: plane(
@@ -73,52 +135,17 @@ export default ({ plane, graph, scratch, barChart }) => {
       mettre [r v] à ((r) * (3))
       dire (r)`,
     ),
-    'q-repere': points("K est à 3 carreaux au-dessus et 2 carreaux à gauche de l'origine.", { K: [-2, 3] }),
-    'q-droite': graph(
-      'Une droite descend en passant par les points (0 ; 5), (1 ; 3), (2 ; 1) et (2,5 ; 0).',
-      { x: [-1, 5], y: [-1, 6] },
-      (g) => g.plot((x) => 5 - 2 * x),
-    ),
-    't-rectangle': plane("Un triangle rectangle d'hypoténuse 13 cm, dont un autre côté mesure 5 cm.", (g) => {
-      const corners = [
-        [12, 0],
-        [0, 0],
-        [0, 5],
-      ];
-      g.polygon(corners, { fill: 'teal', labels: [null, '5 cm', '13 cm'] });
-      g.rightAngle(corners);
-    }),
-    't-angle': plane(
-      "[AB] et [AC] portent le même codage, l'angle BAC mesure 40° et C est entre B et D.",
-      { height: 210 },
-      (g) => {
-        g.points({ A: [2, 5.495], B: [0, 0], C: [4, 0], D: [7, 0] });
-        g.polygon('ABC', { ticks: [1, 0, 1] });
-        g.segment('CD');
-        g.angle('BAC', '40°');
-        g.angle('ACD', { label: '?', color: 'blue' });
-      },
-    ),
-    't-livres': barChart(
-      'Diagramme en barres : 3 élèves ont lu 1 livre, 4 ont lu 2 livres, 2 ont lu 3 livres et 1 a lu 4 livres.',
-      {
-        labels: ['1', '2', '3', '4'],
-        values: [3, 4, 2, 1],
-        step: 1,
-        xTitle: 'Livres lus',
-        yTitle: 'Élèves',
-      },
-    ),
-    't-script': scratch(
-      'Mettre a à 2. Répéter 3 fois : mettre a à a fois 2, puis mettre a à a moins 3. Après la boucle, dire a.',
-      `
-      quand le drapeau vert pressé
-      mettre [a v] à (2)
-      répéter (3) fois
-        mettre [a v] à ((a) * (2))
-        mettre [a v] à ((a) - (3))
-      fin
-      dire (a)`,
-    ),
+    'q-repere': pointK({ x: -2, y: 3 }),
+    'q-reperes': pointK,
+    'q-droite': line({ a: -2, b: 5, through: '(0 ; 5), (1 ; 3), (2 ; 1) et (2,5 ; 0)' }),
+    'q-droites': line,
+    't-rectangle': rightTriangle({ a: 5, b: 12, c: 13 }),
+    't-rectangles': rightTriangle,
+    't-angle': outerAngle({ a: 40 }),
+    't-angles': outerAngle,
+    't-livres': books({ counts: [3, 4, 2, 1] }),
+    't-lectures': books,
+    't-script': loop({ first: 2, k: 2, m: 3 }),
+    't-scripts': loop,
   };
 };

@@ -30,10 +30,10 @@ questions:
           Tu as commencé par l'ordonnée.
       - choice: $(2 ; 3)$
         mistake: |
-          À gauche de l'origine, l'abscisse est négative.
+          Tu as oublié le signe de l'abscisse : à gauche de l'origine, elle est négative.
       - choice: $(-2 ; -3)$
         mistake: |
-          Au-dessus de l'origine, l'ordonnée est positive.
+          Tu as mis un signe moins à l'ordonnée : au-dessus de l'origine, elle est positive.
     explanation: |
       On lit $-2$ sur l'axe horizontal, puis 3 sur l'axe vertical.
     unchecked: read on the figure
