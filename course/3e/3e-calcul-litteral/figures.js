@@ -8,6 +8,44 @@ export default ({ plane }) => {
       g.rect([w1, 0], w2, h2, { fill: 'blue', label: cells[3] });
     });
 
+  const plot = ({ a, b }) =>
+    quartered(
+      `Un rectangle partagé en quatre. Un côté est formé des longueurs x et ${a}, l’autre des longueurs x et ${b}.`,
+      [
+        [4, '$x$'],
+        [a, String(a)],
+      ],
+      [
+        [4, '$x$'],
+        [b, String(b)],
+      ],
+    );
+
+  const frame = ({ a, w }) =>
+    plane(
+      `Une photo rectangulaire de côtés x plus ${a} et x, entourée d’un cadre de largeur ${w}.`,
+      { height: 200 },
+      (g) => {
+        g.rect([0, 0], 8 + a + 2 * w, 8 + 2 * w, { fill: 'orange' });
+        g.rect([w, w], 8 + a, 8, { fill: 'white' });
+        g.text([w + 4 + a / 2, w], `$x + ${a}$`, { at: 'n' });
+        g.text([w, w + 4], '$x$', { at: 'e' });
+        g.dimension([8 + a + w, w + 4], [8 + a + 2 * w, w + 4], { label: String(w), offset: 0 });
+        g.dimension([w + 4 + a / 2, 8 + w], [w + 4 + a / 2, 8 + 2 * w], { label: String(w), offset: 0 });
+      },
+    );
+
+  const rightTriangle = ({ a, b }) =>
+    plane(
+      `Un triangle ABC rectangle en A. AC mesure x ${a < 0 ? 'moins' : 'plus'} ${Math.abs(a)} et BC mesure x plus ${b}.`,
+      { height: 170 },
+      (g) => {
+        g.points({ A: [0, 0], B: [12, 0], C: [0, 5] });
+        g.polygon('ABC', { fill: 'teal', labels: [null, `$x + ${b}$`, `$x ${a < 0 ? '-' : '+'} ${Math.abs(a)}$`] });
+        g.rightAngle('BAC');
+      },
+    );
+
   return {
     'quatre-aires': quartered(
       'Un rectangle de côtés a plus b et c plus d, partagé en quatre rectangles d’aires ac, bc, ad et bd.',
@@ -78,37 +116,11 @@ export default ({ plane }) => {
         g.rect([9, 0], 10, 4, { fill: 'orange', labels: ['$2x + 4$', '$2x - 2$', null, null] });
       },
     ),
-    parcelle: quartered(
-      'Un rectangle partagé en quatre. Un côté est formé des longueurs x et 6, l’autre des longueurs x et 1.',
-      [
-        [4, '$x$'],
-        [6, '6'],
-      ],
-      [
-        [4, '$x$'],
-        [1, '1'],
-      ],
-    ),
-    cadre: plane(
-      'Une photo rectangulaire de côtés x plus 4 et x, entourée d’un cadre de largeur 2.',
-      { height: 200 },
-      (g) => {
-        g.rect([0, 0], 16, 12, { fill: 'orange' });
-        g.rect([2, 2], 12, 8, { fill: 'white' });
-        g.text([8, 2], '$x + 4$', { at: 'n' });
-        g.text([2, 6], '$x$', { at: 'e' });
-        g.dimension([14, 6], [16, 6], { label: '2', offset: 0 });
-        g.dimension([8, 10], [8, 12], { label: '2', offset: 0 });
-      },
-    ),
-    'triangle-litteral': plane(
-      'Un triangle ABC rectangle en A. AC mesure x moins 1 et BC mesure x plus 7.',
-      { height: 170 },
-      (g) => {
-        g.points({ A: [0, 0], B: [12, 0], C: [0, 5] });
-        g.polygon('ABC', { fill: 'teal', labels: [null, '$x + 7$', '$x - 1$'] });
-        g.rightAngle('BAC');
-      },
-    ),
+    parcelle: plot({ a: 6, b: 1 }),
+    parcelles: plot,
+    cadre: frame({ a: 4, w: 2 }),
+    cadres: frame,
+    'triangle-litteral': rightTriangle({ a: -1, b: 7 }),
+    'triangles-litteraux': rightTriangle,
   };
 };

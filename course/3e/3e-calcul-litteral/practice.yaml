@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $4x^2$
         mistake: |
-          Le carré porte sur toute la parenthèse, donc aussi sur le 4.
+          Tu n'as élevé que $x$ au carré. Le carré porte aussi sur le 4.
       - choice: $8x$
         mistake: |
           Tu as doublé $4x$ au lieu de le multiplier par lui-même.
@@ -29,7 +29,7 @@ questions:
           Seul le premier terme a changé de signe. L'opposé de $-8$ est $+8$.
       - choice: $3x + 8$
         mistake: |
-          Il faut aussi prendre l'opposé du terme $3x$.
+          Tu n'as changé que le signe de $-8$. Il faut aussi prendre l'opposé du terme $3x$.
       - choice: $\frac{1}{3x - 8}$
         mistake: |
           Tu as confondu l'opposé et l'inverse.
@@ -99,13 +99,13 @@ questions:
     wrong:
       - choice: $x^2 + 81$
         mistake: |
-          Le produit de $-9$ par 9 est négatif.
+          Tu as additionné les deux carrés. Le produit de $-9$ par 9 est négatif.
       - choice: $x^2 - 18$
         mistake: |
-          Le carré de 9 est $9 \times 9$, et non $9 \times 2$.
+          Tu as doublé 9. Son carré est $9 \times 9$.
       - choice: $x^2 - 18x - 81$
         mistake: |
-          Les termes du milieu sont $+9x$ et $-9x$ : ils s'annulent.
+          Tu as compté deux fois $-9x$. Les termes du milieu sont $+9x$ et $-9x$ : ils s'annulent.
     explanation: |
       On applique $(a - b)(a + b) = a^2 - b^2$ avec $a = x$ et $b = 9$ : on obtient $x^2 - 81$.
     check: (x - 9)(x + 9)
@@ -138,7 +138,7 @@ questions:
           Le carré d'une somme n'est pas la somme des carrés : il manque deux produits égaux à $7x$.
       - choice: $x^2 + 7x + 49$
         mistake: |
-          Le produit $7x$ apparaît deux fois dans le développement.
+          Tu n'as compté qu'un produit $7x$. Il apparaît deux fois dans le développement.
       - choice: $x^2 + 14x + 14$
         mistake: |
           Le dernier produit est $7 \times 7$, et non $7 + 7$.

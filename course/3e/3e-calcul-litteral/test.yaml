@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $x^2 + 4x - 4$
         mistake: |
-          $(3x)^2$ vaut $9x^2$, et non $3x^2$.
+          Tu n'as pas élevé le 3 au carré : $(3x)^2$ vaut $9x^2$, et non $3x^2$.
       - choice: $7x^2 - 6x + 4$
         mistake: |
           Tu n'as changé que le signe de $2x^2$. Le signe moins agit sur les trois termes.
@@ -31,10 +31,10 @@ questions:
           Tu as élevé 5 et $4x$ au carré séparément. Il faut développer $(4x - 5)(4x - 5)$.
       - choice: $4x^2 - 40x + 25$
         mistake: |
-          Le premier produit est $4x \times 4x = 16x^2$.
+          Tu n'as pas élevé le 4 au carré. Le premier produit est $4x \times 4x = 16x^2$.
       - choice: $16x^2 - 40x - 25$
         mistake: |
-          Le dernier produit, $(-5) \times (-5)$, est positif.
+          Tu as gardé le signe moins devant 25. Le dernier produit, $(-5) \times (-5)$, est positif.
     explanation: |
       $(4x - 5)(4x - 5) = 16x^2 - 20x - 20x + 25 = 16x^2 - 40x + 25$.
     check: (4x - 5)^2
@@ -109,7 +109,7 @@ questions:
           Dans $a^2 - b^2$, c'est $b^2$ qui vaut 36. Il faut donc prendre $b = 6$.
       - choice: $(3x - 4)(3x + 4)$
         mistake: |
-          Le second facteur n'est pas $3x + 4$ : il s'obtient en ajoutant 6 à $3x + 2$.
+          Tu as seulement changé le signe dans $3x - 4$. Le second facteur s'obtient en ajoutant 6 à $3x + 2$.
       - choice: $3x(3x + 12)$
         mistake: |
           Tu as ajouté 2 avant de tripler, ce qui donne $(3x + 6)^2 - 36$.
@@ -150,7 +150,7 @@ questions:
           Le périmètre ne change pas, mais dans un produit, « plus 8 » et « moins 8 » ne se compensent pas.
       - choice: Elle augmente de 64 m²
         mistake: |
-          Le produit de 8 par $-8$ est négatif.
+          Tu as ajouté 64, mais le produit de 8 par $-8$ est négatif.
       - choice: Elle diminue de 16 m²
         mistake: |
           Tu as pris le double de 8 au lieu de son carré.
