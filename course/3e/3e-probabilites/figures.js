@@ -1,4 +1,6 @@
-export default ({ tree, plane, panels, graph, scratch }) => {
+const readOut = (numbers) => `${numbers.slice(0, -1).join(', ')} et ${numbers.at(-1)}`.replaceAll('-', 'moins ');
+
+export default ({ tree, plane, panels, graph, scratch, tex }) => {
   const wheel = (labels) =>
     plane((g) =>
       labels.forEach((label, k) => {
@@ -10,6 +12,18 @@ export default ({ tree, plane, panels, graph, scratch }) => {
       }),
     );
   const BALLS = ['$R_1$', '$R_2$', '$V$'];
+  const numberWheels = ({ first, second }) =>
+    panels(`Une roue marquée ${readOut(first)}, et une roue marquée ${readOut(second)}.`, [
+      wheel(first),
+      wheel(second),
+    ]);
+
+  const simulation = ({ games, n, s }) =>
+    scratch(
+      `Mettre gagnées à 0. Répéter ${tex(games)} fois : tirer au hasard un entier a, puis un entier b, entre 1 et ${n} ; si a plus b égale ${s}, ajouter 1 à gagnées.`,
+      `mettre [gagnées v] à (0)\nrépéter (${games}) fois\nmettre [a v] à (nombre aléatoire entre (1) et (${n}))\nmettre [b v] à (nombre aléatoire entre (1) et (${n}))\nsi <((a) + (b)) = (${s})> alors\najouter (1) à [gagnées v]\nfin\nfin`,
+    );
+
   return {
     'deux-lancers': tree(
       'Un arbre à quatre chemins : pile-pile, pile-face, face-pile et face-face.',
@@ -52,13 +66,9 @@ export default ({ tree, plane, panels, graph, scratch }) => {
       'Une roue de trois secteurs, dont un G et deux P, et une roue de quatre secteurs, dont deux G et deux P.',
       [wheel(['G', 'P', 'P']), wheel(['G', 'P', 'G', 'P'])],
     ),
-    'roues-nombres': panels('Une roue marquée moins 3, moins 1 et 2, et une roue marquée 1, moins 2, 4 et 5.', [
-      wheel([-3, -1, 2]),
-      wheel([1, -2, 4, 5]),
-    ]),
-    'code-simulation': scratch(
-      'Mettre gagnées à 0. Répéter 9 000 fois : tirer au hasard un entier a, puis un entier b, entre 1 et 3 ; si a plus b égale 4, ajouter 1 à gagnées.',
-      'mettre [gagnées v] à (0)\nrépéter (9000) fois\nmettre [a v] à (nombre aléatoire entre (1) et (3))\nmettre [b v] à (nombre aléatoire entre (1) et (3))\nsi <((a) + (b)) = (4)> alors\najouter (1) à [gagnées v]\nfin\nfin',
-    ),
+    'roues-nombres': numberWheels({ first: [-3, -1, 2], second: [1, -2, 4, 5] }),
+    'roues-signes': numberWheels,
+    'code-simulation': simulation({ games: 9000, n: 3, s: 4 }),
+    simulations: simulation,
   };
 };

@@ -86,7 +86,7 @@ questions:
           Tu as additionné deux probabilités. Exiger les deux résultats rend l'évènement plus rare.
       - choice: $\frac{1}{12}$
         mistake: |
-          Il y a deux multiples de 3 sur le dé : 3 et 6.
+          Tu n'as compté qu'un multiple de 3. Il y en a deux sur le dé : 3 et 6.
       - choice: $\frac{3}{8}$
         mistake: |
           Tu as additionné les faces. Il y a $2 \times 6$ issues, et non $2 + 6$.
@@ -102,10 +102,10 @@ questions:
     wrong:
       - choice: $\frac{1}{11}$
         mistake: |
-          Les onze sommes ne sont pas équiprobables.
+          Tu as compté une somme sur onze, mais elles ne sont pas équiprobables.
       - choice: $\frac{1}{18}$
         mistake: |
-          Chacune des deux décompositions de 5 s'obtient dans deux ordres.
+          Tu n'as compté qu'un ordre. Chacune des deux décompositions de 5 s'obtient dans deux ordres.
       - choice: $\frac{1}{3}$
         mistake: |
           Tu as divisé par 12, alors qu'il y a 36 couples.
@@ -124,7 +124,7 @@ questions:
           C'est la fréquence observée sur dix lancers. Elle ne change pas le dé.
       - choice: $0,4$
         mistake: |
-          Le dé ne cherche pas à compenser les lancers précédents.
+          C'est la fréquence observée des autres faces. Le dé ne cherche pas à compenser les lancers précédents.
       - choice: $0,1$
         mistake: |
           Tu as divisé par le nombre de lancers, au lieu du nombre de faces.

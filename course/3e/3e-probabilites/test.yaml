@@ -57,7 +57,7 @@ questions:
           Tu as additionné 3 lettres et 5 chiffres, au lieu de les multiplier.
       - choice: $\frac{1}{5}$
         mistake: |
-          Il faut aussi deviner la lettre.
+          Tu n'as compté que les chiffres. Il faut aussi deviner la lettre.
     explanation: |
       Il reste $3 \times 5 = 15$ codes, dont un seul est bon.
     check:
@@ -95,7 +95,7 @@ questions:
           Tu as oublié que deux facteurs négatifs donnent un produit positif.
       - choice: $\frac{1}{2}$
         mistake: |
-          Les deux signes ne sont pas équiprobables : il faut compter les cases.
+          Tu as supposé les deux signes équiprobables : il faut compter les cases.
       - choice: $\frac{7}{12}$
         mistake: |
           C'est la probabilité d'un produit négatif.
@@ -197,7 +197,7 @@ questions:
           Tu as oublié le couple $(2 ; 2)$, ou l'un des deux ordres de 1 et 3.
       - choice: $4 500$
         mistake: |
-          Gagner et perdre ne sont pas équiprobables.
+          Tu as compté une partie sur deux. Gagner et perdre ne sont pas équiprobables.
     explanation: |
       Trois couples sur neuf ont pour somme 4. La fréquence sera proche de $\frac{1}{3}$, soit environ 3 000 parties.
     check:
