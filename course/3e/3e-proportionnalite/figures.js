@@ -1,4 +1,4 @@
-export default ({ plane, barModel, barChart, space }) => {
+export default ({ plane, barModel, barChart, space, tex }) => {
   const box = (alt, sizes, unit, fill) =>
     space(alt, { height: 170 }, (g) => {
       const [width, depth, height] = sizes;
@@ -9,6 +9,18 @@ export default ({ plane, barModel, barChart, space }) => {
       g.segment([0, 0, 0], [0, 0, height], { label: written[2], at: 'w' });
     });
   const shares = (label, count, colour) => ({ label, parts: Array.from({ length: count }, () => [1, '', colour]) });
+  const nests = ({ before, after, event }) =>
+    barChart(`${before} nids avant ${event}, ${after} après.`, {
+      labels: ['Avant', 'Après'],
+      values: [before, after],
+      yTitle: 'Nids',
+      showValues: true,
+      color: 'green',
+    });
+
+  const pool = ({ a, b, h }) =>
+    box(`Un pavé droit de ${a} m sur ${b} m, profond de ${tex(h)} m.`, [a, b, h], 'm', 'blue');
+
   return {
     'retour-arriere': plane(
       'On passe de l’ancien prix à 27 euros en multipliant par 1,08, et on revient en divisant par 1,08.',
@@ -24,13 +36,9 @@ export default ({ plane, barModel, barChart, space }) => {
       rows: [shares('$a$', 2, 'teal'), shares('$b$', 3, 'orange'), shares('$c$', 5, 'blue')],
     }),
     pave: box('Un pavé droit de 8 cm sur 4 cm, haut de 2,5 cm.', [8, 4, 2.5], 'cm', 'amber'),
-    nids: barChart('128 nids avant la protection, 176 après.', {
-      labels: ['Avant', 'Après'],
-      values: [128, 176],
-      yTitle: 'Nids',
-      showValues: true,
-      color: 'green',
-    }),
-    bassin: box('Un pavé droit de 6 m sur 4 m, profond de 1,2 m.', [6, 4, 1.2], 'm', 'blue'),
+    nids: nests({ before: 128, after: 176, event: 'la protection' }),
+    comptages: nests,
+    bassin: pool({ a: 6, b: 4, h: 1.2 }),
+    bassins: pool,
   };
 };

@@ -93,7 +93,7 @@ questions:
           C'est la valeur d'une part.
       - choice: 70°
         mistake: |
-          Avec 10° par part, la somme ne ferait que 120°.
+          Tu as compté 10° par part. La somme ne ferait alors que 120°.
     explanation: |
       Il y a 12 parts de $180 \div 12 = 15$ degrés. Le plus grand angle en compte 7, soit 105°.
     check: \frac{7}{2 + 3 + 7} \times 180
