@@ -27,7 +27,7 @@ questions:
     wrong:
       - choice: $-9$
         mistake: |
-          Le signe de l'exposant demande l'inverse, pas l'opposé.
+          Tu as pris l'opposé de $3^2$. Le signe de l'exposant demande l'inverse.
       - choice: $-6$
         mistake: |
           Tu as multiplié 3 par l'exposant.
@@ -45,10 +45,10 @@ questions:
     wrong:
       - choice: $2^{15}$
         mistake: |
-          Trois facteurs, puis cinq autres, cela fait huit facteurs.
+          Tu as multiplié les exposants. Trois facteurs, puis cinq autres, cela fait huit facteurs.
       - choice: $4^8$
         mistake: |
-          Les facteurs restent des 2 : seul leur nombre change.
+          Tu as aussi multiplié 2 par 2. Les facteurs restent des 2 : seul leur nombre change.
       - choice: $4^{15}$
         mistake: |
           Tu as multiplié les nombres entre eux, et les exposants entre eux.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: $6^4$
         mistake: |
-          Les quatre facteurs qui restent sont au dénominateur.
+          Tu as soustrait les exposants dans le mauvais ordre. Les quatre facteurs qui restent sont au dénominateur.
       - choice: $6^{-3}$
         mistake: |
           Tu as divisé 6 par 2. On retire deux facteurs sur six.

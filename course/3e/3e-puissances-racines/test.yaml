@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $26$
         mistake: |
-          Sans parenthèses, l'exposant 4 ne porte pas sur le signe moins.
+          Tu as compté 16 pour $-2^4$. Sans parenthèses, l'exposant 4 ne porte pas sur le signe moins.
       - choice: $-7$
         mistake: |
           Tu as remplacé $5^0$ par 0. Il vaut 1.
       - choice: $-24$
         mistake: |
-          Le carré de $-3$ est positif.
+          Tu as compté $-9$ pour $(-3)^2$. Le carré de $-3$ est positif.
     explanation: |
       $-16 + 9 + 1 = -6$.
     check: -2^4 + (-3)^2 + 5^0
@@ -110,7 +110,7 @@ questions:
           Tu as multiplié les deux masses, au lieu de les diviser.
       - choice: $5 \times 10^{24}$
         mistake: |
-          En passant de 0,5 à 5, il faut diminuer l'exposant de 1.
+          En passant de 0,5 à 5, tu as augmenté l'exposant de 1 au lieu de le diminuer.
     explanation: |
       Un gramme vaut $10^{-3}$ kg.
       $$\frac{10^{-3}}{2 \times 10^{-26}} = 0,5 \times 10^{23} = 5 \times 10^{22}$$
@@ -125,7 +125,7 @@ questions:
     wrong:
       - choice: $1,2 \times 10^{-7}$
         mistake: |
-          En notation scientifique, un autre a l'exposant $-8$.
+          Tu as pris le seul nombre déjà en notation scientifique. Une fois converti, un autre a l'exposant $-8$.
       - choice: $0,04 \times 10^{-5}$
         mistake: |
           Son premier facteur est le plus petit, mais il vaut $4 \times 10^{-7}$.
