@@ -122,7 +122,7 @@ inconnue-deux-cotes:
   wrong:
     - choice: $<<decimalOrFrac(d + b, k)>>$
       mistake: |
-        Tu as changé <<b>> de membre sans changer son signe, d'où $<<k>>x = <<d + b>>$.
+        Tu as fait passer <<b>> dans l'autre membre sans changer son signe, d'où $<<k>>x = <<d + b>>$.
     - choice: $<<decimalOrFrac(d - b, a + c)>>$
       mistake: |
         Tu as ajouté $<<c>>x$ à gauche au lieu de le soustraire, d'où $<<a + c>>x = <<d - b>>$.
@@ -188,7 +188,7 @@ developper-dabord:
         Tu n'as multiplié que $x$ par <<a>>. Le membre de gauche est $<<poly(a, a * b)>>$.
     - choice: $<<decimalOrFrac(d + a * b, k)>>$
       mistake: |
-        Tu as changé <<a * b>> de membre sans changer son signe.
+        Tu as fait passer <<a * b>> dans l'autre membre sans changer son signe.
     - choice: $<<decimalOrFrac(k * s, a + c)>>$
       mistake: |
         Tu as ajouté $<<c>>x$ à gauche au lieu de le soustraire, d'où $<<a + c>>x = <<k * s>>$.

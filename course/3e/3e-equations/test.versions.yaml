@@ -217,7 +217,7 @@ location-car:
         C'est la solution de l'équation, c'est-à-dire le nombre de participants.
     - choice: <<b * n>> €
       mistake: |
-        C'est la somme récoltée à <<b>> € par personne. Elle dépasse le prix de <<extra>> €.
+        C'est la somme récoltée à <<b>> € par personne. Elle dépasse de <<extra>> € le prix de la location.
     - choice: <<a * n>> €
       mistake: |
         C'est la somme récoltée à <<a>> € par personne. Il y manque <<short>> €.
@@ -260,7 +260,7 @@ ecran:
   draw: { x: 3..15 }
   let:
     diagonal: c * x
-  where: diagonal >= 35 && diagonal <= 70 && diagonal != 60
+  where: diagonal >= 40 && diagonal % 10 == 0 && diagonal != 60
   prompt: |
     Un écran rectangulaire a pour longueur $<<a>>x$ et pour largeur $<<b>>x$, en centimètres. Sa diagonale mesure <<diagonal>> cm. Quel est son périmètre ?
   drawing: ecrans
