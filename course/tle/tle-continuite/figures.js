@@ -3,6 +3,9 @@ export default ({ graph, panels, signTable, numberLine }) => {
   const small = (draw) => graph({ x: [0, 4], y: [0, 4], xTicks: [2], yTicks: false, width: 145, height: 135 }, draw);
   const variations = (alt, x, cells, label = 'f') => signTable(alt, { x, rows: [{ label, variations: cells }] });
 
+  const say = (n) => String(n).replace('-', '−').replace('.', ',');
+  const through = (points) => points.map(([x, y]) => `(${say(x)} ; ${say(y)})`).join(', ');
+
   return {
     saut: panels("À gauche, une courbe d'un seul tenant. À droite, une courbe qui fait un saut à l'abscisse 2.", {
       'Continue en 2': small((g) => {
@@ -108,5 +111,29 @@ export default ({ graph, panels, signTable, numberLine }) => {
       ['+ -1', '- -3', '+ +\\infty'],
       'g',
     ),
+
+    'sauts-et-pointes': ({ one, two }) =>
+      graph(
+        `Une courbe faite de segments. Un morceau relie ${through(one)}, et finit par un point creux. L'autre commence par un point plein et relie ${through(two)}.`,
+        { x: [-1, 6], y: [-2, 4] },
+        (g) => {
+          [one, two].forEach((points) => g.path(points, { bold: true, ...teal }));
+          g.point(one.at(-1), { mark: 'open', ...teal });
+          g.point(two[0], { mark: 'dot', ...teal });
+        },
+      ),
+    'tableaux-quiz': ({ v }) =>
+      variations(
+        `Tableau de variations : en −5, −1, 2 et 8, f vaut successivement ${v.map(say).join(', ')}. Une flèche relie chaque valeur à la suivante.`,
+        [-5, -1, 2, 8],
+        v.map((y, i) => `${y > v[i ? i - 1 : 1] ? '+' : '-'} ${y}`),
+      ),
+    'tableaux-auxiliaires': ({ limit, peak, at }) =>
+      variations(
+        `Tableau de variations : g va de ${say(limit)}, sa limite en moins l'infini, à ${say(peak)}, atteint en ${say(at)}, puis ${peak > limit ? 'décroît vers moins' : 'croît vers plus'} l'infini.`,
+        ['-\\infty', at, '+\\infty'],
+        peak > limit ? [`- ${limit}`, `+ ${peak}`, '- -\\infty'] : [`+ ${limit}`, `- ${peak}`, '+ +\\infty'],
+        'g',
+      ),
   };
 };

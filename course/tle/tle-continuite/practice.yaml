@@ -12,7 +12,7 @@ questions:
           En 1, la pointe empêche la dérivabilité, mais pas la continuité.
       - choice: En 3 et en 5
         mistake: |
-          En 5, la fonction s'annule, sans faire aucun saut.
+          Tu as compté 5, où la fonction s'annule sans faire aucun saut.
       - choice: En aucun réel
         mistake: |
           Avoir une image en 3 ne suffit pas : il faut que la limite soit égale à cette image.
@@ -63,7 +63,7 @@ questions:
     wrong:
       - choice: Elle a exactement une solution
         mistake: |
-          Rien ne dit que $f$ est strictement monotone : elle peut passer plusieurs fois par 6.
+          Tu as supposé $f$ strictement monotone. Or elle peut passer plusieurs fois par 6.
       - choice: Elle n'a pas de solution
         mistake: |
           Tu as comparé 6 aux bornes 0 et 5. Il faut le comparer aux images.
@@ -100,10 +100,10 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          Chaque flèche ne donne pas une solution : la dernière s'arrête à 3.
+          Tu as compté une solution par flèche, mais la dernière s'arrête à 3.
       - choice: $1$
         mistake: |
-          Après avoir dépassé 4 en montant, la fonction repasse par 4 en descendant.
+          Tu n'as compté que la première flèche. Après avoir dépassé 4 en montant, la fonction repasse par 4 en descendant.
       - choice: $0$
         mistake: |
           Le nombre 4 n'est pas écrit, mais une flèche passe par toutes les valeurs intermédiaires.
@@ -129,7 +129,7 @@ questions:
           Tu as donné les images. La solution se lit sur la ligne des $x$.
       - choice: $[2,1 ; 2,2]$
         mistake: |
-          Ces deux images dépassent 1 : il en faut une de chaque côté.
+          Tu as choisi deux images qui dépassent 1 : il en faut une de chaque côté.
     explanation: |
       On a $f(2,2) > 1$ et $f(2,3) < 1$. La solution est donc entre 2,2 et 2,3.
     check:

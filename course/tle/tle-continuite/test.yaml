@@ -88,7 +88,7 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          La fonction n'est pas monotone sur $\R$, et son maximum local dépasse 0,5.
+          Tu n'as compté que la solution positive. La fonction n'est pas monotone sur $\R$, et son maximum local dépasse 0,5.
       - choice: $2$
         mistake: |
           Le maximum local est proche de 0,5, mais strictement supérieur : il y a une solution de chaque côté.
