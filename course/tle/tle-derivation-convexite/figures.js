@@ -14,6 +14,19 @@ export default ({ plane, graph, panels, signTable }) => {
       g.point([0, 0], { mark: 'dot' });
     });
 
+  const say = (n) => String(n).replace('-', '−').replace('.', ',');
+  const shapes = [
+    ['descend de plus en plus vite', (x) => 3.6 - x ** 3 / 15],
+    ['monte de plus en plus vite', (x) => 0.5 + x ** 3 / 15],
+    ['descend de moins en moins vite', (x) => 0.5 + (4 - x) ** 3 / 15],
+    ['monte de moins en moins vite', (x) => 3.6 - (4 - x) ** 3 / 15],
+  ];
+  const fourShapes = ({ order }) =>
+    panels(
+      `La courbe ${order.map((k, i) => `${i + 1} ${shapes[k][0]}`).join(', la ')}.`,
+      Object.fromEntries(order.map((k, i) => [`Courbe ${i + 1}`, shape(shapes[k][1])])),
+    );
+
   return {
     chaine: plane(
       'Le nombre x est transformé par u en u(x), puis par v en v(u(x)). La composée v rond u fait tout le trajet.',
@@ -130,15 +143,6 @@ export default ({ plane, graph, panels, signTable }) => {
         g.plot((x) => 3 * Math.exp((-x * x) / 8), { from: 0, to: 6, ends: true });
       },
     ),
-    'quatre-allures': panels(
-      'La courbe 1 descend de plus en plus vite, la 2 monte de plus en plus vite, la 3 descend de moins en moins vite, la 4 monte de moins en moins vite.',
-      {
-        'Courbe 1': shape((x) => 3.6 - x ** 3 / 15),
-        'Courbe 2': shape((x) => 0.5 + x ** 3 / 15),
-        'Courbe 3': shape((x) => 0.5 + (4 - x) ** 3 / 15),
-        'Courbe 4': shape((x) => 3.6 - (4 - x) ** 3 / 15),
-      },
-    ),
     'quiz-derivee': graph(
       'La courbe de f prime est une parabole tournée vers le bas, de sommet (1 ; 2), qui coupe l’axe des abscisses en −1 et en 3.',
       { x: [-3, 5], y: [-3, 3], xTicks: 1 },
@@ -162,5 +166,28 @@ export default ({ plane, graph, panels, signTable }) => {
         );
       },
     ),
+    'quatre-allures': fourShapes({ order: [0, 1, 2, 3] }),
+    allures: fourShapes,
+    'quiz-derivees': ({ m, s }) =>
+      graph(
+        `La courbe de f prime est une parabole tournée vers le ${s > 0 ? 'haut' : 'bas'}, de sommet (${say(m)} ; ${say(-2 * s)}), qui coupe l’axe des abscisses en ${say(m - 2)} et en ${m + 2}.`,
+        { x: [m - 4, m + 4], y: [-3, 3], xTicks: 1 },
+        (g) => {
+          g.plot((x) => s * ((x - m) ** 2 / 2 - 2), {
+            from: m - 3,
+            to: m + 3,
+            ends: true,
+            label: "$\\mathcal{C}_{f'}$",
+          });
+        },
+      ),
+    'tests-seconde': ({ points }) =>
+      graph(
+        `La courbe de f seconde passe par ${points.map(([x, y]) => `(${say(x)} ; ${say(y)})`).join(', ')}. Elle est monotone d’un de ces points au suivant.`,
+        { x: [-4, 4], y: [-4, 4], xTicks: 1 },
+        (g) => {
+          g.spline(points, { ends: true, label: "$\\mathcal{C}_{f''}$" });
+        },
+      ),
   };
 };

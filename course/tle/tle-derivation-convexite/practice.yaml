@@ -124,7 +124,7 @@ questions:
     wrong:
       - choice: $]-\infty ; -3]$
         mistake: |
-          Sur cet intervalle, $f''$ est négative : $f$ y est concave.
+          Tu as gardé le côté où $f''$ est négative : $f$ y est concave.
       - choice: $[0 ; +\infty[$
         mistake: |
           C'est un intervalle où $f$ croît. La convexité dépend du signe de $f''$, et elle commence avant 0.
