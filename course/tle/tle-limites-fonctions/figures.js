@@ -4,6 +4,8 @@ export default ({ graph, signTable, range }) => {
   const ticks = (from, to, ...moved) => range(from, to).map((value) => (moved.includes(value) ? [value, ''] : value));
   const curve = { color: 'teal', label: '$\\mathcal{C}_f$' };
 
+  const say = (n) => String(n).replace('-', '−').replace('.', ',');
+
   return {
     'asymptote-horizontale': graph(
       "Une courbe qui monte, traverse la droite d'équation y = 2, puis redescend en s'en approchant vers la droite.",
@@ -93,5 +95,41 @@ export default ({ graph, signTable, range }) => {
         g.plot((x) => (8 - 2 * x) / (x - 3), curve);
       },
     ),
+    hyperboles: ({ a, b, k }) =>
+      graph(
+        `Une courbe en deux branches ${k > 0 ? 'décroissantes' : 'croissantes'}, avec une asymptote verticale d'abscisse ${say(a)} et une asymptote horizontale d'ordonnée ${say(b)}. Le long de la verticale, la branche de gauche ${k > 0 ? 'plonge et celle de droite vient du haut' : "s'élève et celle de droite vient du bas"}.`,
+        { x: [a - 6, a + 6], y: [b - 5, b + 5], xTicks: 1, yTicks: 1 },
+        (g) => {
+          g.vline(a, { color: 'grey' });
+          g.hline(b, { color: 'grey' });
+          g.plot((x) => b + k / (x - a), curve);
+        },
+      ),
+    'tableaux-quiz': ({ a, b, m, e, s }) => {
+      const [near, far, toward, back, side, other] =
+        s > 0 ? ['+', '-', 'croît', 'décroît', 'plus', 'moins'] : ['-', '+', 'décroît', 'croît', 'moins', 'plus'];
+      return signTable(
+        `Tableau de variations : f ${toward} de ${other} l'infini à ${e}, atteint en ${say(m)}, puis ${back} vers ${other} l'infini jusqu'à la valeur interdite ${say(a)}. Ensuite, elle ${back} de ${side} l'infini à ${say(b)}.`,
+        {
+          x: ['-\\infty', m, a, '+\\infty'],
+          rows: [
+            {
+              label: 'f',
+              variations: [
+                `${far} ${far}\\infty`,
+                `${near} ${e}`,
+                `${far} ${far}\\infty || ${near} ${near}\\infty`,
+                `${far} ${b}`,
+              ],
+            },
+          ],
+        },
+      );
+    },
+    'tableaux-controle': ({ L, m }) =>
+      signTable(
+        `Tableau de variations : f décroît de plus l'infini à ${say(m)}, atteint en 0, puis croît vers ${L} en plus l'infini.`,
+        { x: ['-\\infty', 0, '+\\infty'], rows: [{ label: 'f', variations: ['+ +\\infty', `- ${m}`, `+ ${L}`] }] },
+      ),
   };
 };

@@ -85,7 +85,7 @@ questions:
           Tu as divisé les coefficients sans regarder les degrés : il reste un $x$ au dénominateur.
       - choice: $1$
         mistake: |
-          Deux quantités qui tendent vers l'infini n'y vont pas forcément à la même vitesse.
+          Tu as simplifié un infini par un autre. Deux quantités qui tendent vers l'infini n'y vont pas forcément à la même vitesse.
       - choice: $3$
         mistake: |
           C'est la valeur en 0. En l'infini, les constantes deviennent négligeables.
@@ -175,10 +175,10 @@ questions:
           Le numérateur tend vers 0, mais le dénominateur aussi : la forme est indéterminée.
       - choice: $1$
         mistake: |
-          Deux quantités qui tendent vers 0 ne sont pas égales pour autant. Factorise.
+          Tu as simplifié « 0 sur 0 » en 1, mais cette forme est indéterminée. Factorise.
       - choice: $+\infty$
         mistake: |
-          Un dénominateur qui tend vers 0 ne suffit pas : regarde aussi le numérateur.
+          Tu n'as regardé que le dénominateur. Le numérateur tend lui aussi vers 0.
     explanation: |
       Comme $x^2 - 16 = (x - 4)(x + 4)$, le quotient vaut $x + 4$ pour $x \ne 4$. Il tend vers 8.
     check: \lim_{x \to 4} \frac{x^2 - 16}{x - 4}

@@ -12,7 +12,7 @@ questions:
           Une limite finie en l'infini donne une asymptote horizontale, dont l'équation commence par $y$.
       - choice: $y = 1$
         mistake: |
-          Le terme dominant de $1 - 3x$ est $-3x$, et non 1.
+          Tu as pris les coefficients écrits en premier : $\frac{1 \times 2}{2}$. Dans $1 - 3x$, le coefficient de $x$ est $-3$.
       - choice: $y = 5$
         mistake: |
           Tu as gardé les termes constants, ce qui donne $f(0)$.
