@@ -64,5 +64,16 @@ export default ({ graph, panels, range }) => {
         );
       },
     ),
+    nuages: ({ L, a, q }) => {
+      const points = terms((n) => L + a * q ** n, 0, 13);
+      const heights = points.map(([, u]) => String(Math.round(u * 100) / 100).replace('.', ','));
+      return graph(
+        `Les termes d'une suite, du rang 0 au rang 13 : ${heights.join(' ; ')}.`,
+        { x: [0, 14], y: [0, 6], xTicks: 2, ...axes },
+        (g) => {
+          g.scatter(points, { mark: 'dot', color: 'teal' });
+        },
+      );
+    },
   };
 };

@@ -81,7 +81,7 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          Deux infinis ne se compensent pas forcément : c'est une forme indéterminée, qu'il faut lever.
+          Tu as compensé les deux infinis. C'est une forme indéterminée, qu'il faut lever.
       - choice: $+\infty$
         mistake: |
           Les premiers termes augmentent, mais $2n^2$ finit par l'emporter sur $50n$.

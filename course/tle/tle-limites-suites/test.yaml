@@ -189,7 +189,7 @@ questions:
           0 est un minorant, pas la limite : tous les termes dépassent $\frac{10}{7}$.
       - choice: $-\infty$
         mistake: |
-          Une suite décroissante et minorée converge.
+          Tu n'as retenu que la décroissance. La suite est aussi minorée, donc elle converge.
     explanation: |
       Décroissante et minorée, la suite converge vers un réel $\ell \le 4$. En passant à la limite, $7\ell = \ell^2 + 10$. Les solutions sont 2 et 5, donc $\ell = 2$.
     check:
