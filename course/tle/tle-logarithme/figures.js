@@ -79,5 +79,23 @@ export default ({ graph, panels, signTable }) => {
         g.points({ A: [1, 2], B: [2, 3] });
       },
     ),
+    'courbes-decalees': ({ shifts }) => {
+      const zeros = shifts.map(([h, v]) => String(Math.round(10 * (Math.exp(-v) - h)) / 10).replace('.', ','));
+      return panels(
+        `Quatre courbes croissantes. Elles coupent l’axe des abscisses ${zeros.map((x, i) => `vers ${x} pour la courbe ${i + 1}`).join(', ')}.`,
+        Object.fromEntries(shifts.map(([h, v], i) => [`Courbe ${i + 1}`, candidate((x) => Math.log(x + h) + v, -h)])),
+      );
+    },
+    'autres-coefficients': ({ a, b, m }) =>
+      graph(
+        `La courbe de f et sa tangente au point A(1 ; ${a}), qui passe par B(3 ; ${a + 2 * m}).`,
+        { x: [0, 6], y: [-1, Math.max(a, a + 2 * m) + 1] },
+        (g) => {
+          const f = (x) => (a + b * Math.log(x)) / x;
+          g.plot(f, { from: 0.15, label: '$\\mathcal{C}_f$' });
+          g.tangent(f, 1);
+          g.points({ A: [1, a], B: [3, a + 2 * m] });
+        },
+      ),
   };
 };

@@ -48,7 +48,7 @@ questions:
           Ce n'est pas $x$ qui doit être strictement positif, mais $12 - 3x$.
       - choice: $]-\infty ; 4]$
         mistake: |
-          Pour $x = 4$, il faudrait calculer $\ln 0$, qui n'existe pas.
+          Tu as gardé la borne 4. Il faudrait alors calculer $\ln 0$, qui n'existe pas.
       - choice: $]4 ; +\infty[$
         mistake: |
           En divisant $-3x > -12$ par $-3$, il faut changer le sens de l'inégalité.
@@ -141,7 +141,7 @@ questions:
           $\frac{\ln x}{x}$ ne tend pas vers 1 : ses deux termes ne grandissent pas à la même vitesse.
       - choice: $+\infty$
         mistake: |
-          C'est $x$ qui l'emporte sur $\ln x$, et non l'inverse.
+          Tu as fait gagner $\ln x$. C'est $x$ qui l'emporte.
       - choice: $0$
         mistake: |
           Seul $\frac{2\ln x}{x}$ tend vers 0. Il reste le terme $\frac{3x}{x}$.
