@@ -5,6 +5,29 @@ export default ({ graph, panels }) => {
       [2, 0.7, -0.7, -2].forEach((c) => g.plot((x) => c * Math.exp(a * x), { color: c > 0 ? 'teal' : 'orange' }));
     });
 
+  const say = (n) => String(n).replace('-', '−').replace('.', ',');
+  const parabola = ({ m, s }) =>
+    graph(
+      `La courbe de f est une parabole tournée vers le ${s > 0 ? 'haut' : 'bas'}, de sommet (${say(m)} ; ${say(-2 * s)}), qui coupe l’axe des abscisses en ${say(m - 2)} et en ${m + 2}.`,
+      { x: [m - 4, m + 4], y: [-3, 3], xTicks: 1 },
+      (g) => {
+        g.plot((x) => s * ((x - m) ** 2 / 2 - 2), { from: m - 3, to: m + 3, ends: true, label: '$\\mathcal{C}_f$' });
+      },
+    );
+  const solution = ({ L, v, a, w }) =>
+    graph(
+      `Une courbe ${v < L ? 'croissante' : 'décroissante'} d’asymptote y = ${L}. Sa tangente en A(0 ; ${v}) passe par B(1 ; ${w}).`,
+      { x: [-2, a > -1 ? 8 : 5], y: [-1, 6], yTicks: 1 },
+      (g) => {
+        const f = (x) => L + (v - L) * Math.exp(a * x);
+        g.hline(L);
+        g.plot(f, { label: '$\\mathcal{C}_f$' });
+        g.tangent(f, 0);
+        g.point('A', [0, v], { at: v < L ? 'se' : 'ne' });
+        g.point('B', [1, w]);
+      },
+    );
+
   return {
     'famille-primitives': graph(
       'Trois paraboles décalées verticalement, pour C = −1, 1 et 3. Celle du milieu passe par A(2 ; 3).',
@@ -60,24 +83,9 @@ export default ({ graph, panels }) => {
         [0, 1, 2].forEach((k) => g.plot((x) => (x + k) * Math.exp(-x), { color: colours[k] }));
       },
     ),
-    'signe-f': graph(
-      'La courbe de f est une parabole tournée vers le haut, de sommet (1 ; −2), qui coupe l’axe des abscisses en −1 et en 3.',
-      { x: [-3, 5], y: [-3, 3], xTicks: 1 },
-      (g) => {
-        g.plot((x) => (x - 1) ** 2 / 2 - 2, { from: -2, to: 4, ends: true, label: '$\\mathcal{C}_f$' });
-      },
-    ),
-    'lire-equation': graph(
-      'Une courbe croissante d’asymptote y = 3. Sa tangente en A(0 ; 1) passe par B(1 ; 5).',
-      { x: [-2, 5], y: [-1, 6], yTicks: 1 },
-      (g) => {
-        const f = (x) => 3 - 2 * Math.exp(-2 * x);
-        g.hline(3);
-        g.plot(f, { label: '$\\mathcal{C}_f$' });
-        g.tangent(f, 0);
-        g.point('A', [0, 1], { at: 'se' });
-        g.point('B', [1, 5]);
-      },
-    ),
+    'signe-f': parabola({ m: 1, s: 1 }),
+    'signes-f': parabola,
+    'lire-equation': solution({ L: 3, v: 1, a: -2, w: 5 }),
+    'lire-equations': solution,
   };
 };

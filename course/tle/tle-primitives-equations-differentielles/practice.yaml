@@ -107,7 +107,7 @@ questions:
           C'est $f$ qui décroît sur cet intervalle. Les variations de $F$ dépendent du signe de $f$.
       - choice: $[3 ; 4]$
         mistake: |
-          Ici, $f$ est positive, donc $F$ est croissante.
+          Tu as inversé la règle : ici, $f$ est positive, donc $F$ est croissante.
       - choice: $[-2 ; -1]$
         mistake: |
           La courbe descend, mais elle reste au-dessus de l'axe : $F$ y est croissante.

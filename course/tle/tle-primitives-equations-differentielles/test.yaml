@@ -40,7 +40,7 @@ questions:
       $f = 4u'u$ avec $u = \ln$, donc $F(x) = 2(\ln x)^2 + C$. Comme $F(\e) = 2 + C = 5$, on a $C = 3$. Alors $F(\e^3) = 2 \times 9 + 3 = 21$.
     check: 5 + \int_{\e}^{\e^3} \frac{4\ln(x)}{x} dx
   - id: coefficients-primitive
-    section: verifier
+    section: identifier
     points: 2
     prompt: |
       La fonction $F : x \mapsto (ax + b)\e^{2x}$ est une primitive de $f : x \mapsto (6x + 7)\e^{2x}$ sur $\R$. Que vaut le couple $(a ; b)$ ?
@@ -141,7 +141,7 @@ questions:
           Cette fonction est solution de $y' + 3y = 6x + 1$ : le signe devant $3y$ a changé.
       - choice: $-2x + 1$
         mistake: |
-          De $-2 - 3p = 1$, on tire $-3p = 3$, donc $p = -1$.
+          Tu as perdu un signe en calculant $p$. De $-2 - 3p = 1$, on tire $-3p = 3$, donc $p = -1$.
     explanation: |
       Avec $y = mx + p$, le membre de gauche vaut $-3mx + m - 3p$. On identifie : $-3m = 6$ et $m - 3p = 1$. Donc $m = -2$ et $p = -1$.
     check:
