@@ -45,6 +45,20 @@ export default ({ plane, graph, panels, signTable, polar }) => {
     });
   };
 
+  const say = (n) => String(n).replace('-', '−').replace('.', ',');
+  const pane = ({ r }) =>
+    plane(
+      `Un rectangle MNPQ avec P et Q sur le diamètre, M et N sur le demi-cercle de centre O. Q est sous M, OM mesure ${say(r)} m et l’angle QOM est noté x.`,
+      (g) => {
+        const M = polar(O, r, 35);
+        g.sector(O, r, 0, 180);
+        g.points({ M, N: [-M[0], M[1]], P: [-M[0], 0], Q: [M[0], 0], O });
+        g.polygon('MNPQ', { fill: 'blue' });
+        g.segment('OM', `${say(r)} m`);
+        g.angle('QOM', '$x$');
+      },
+    );
+
   return {
     cercle: plane(
       'Sur le cercle trigonométrique, le point M associé à x a pour abscisse cos x et pour ordonnée sin x.',
@@ -201,16 +215,28 @@ export default ({ plane, graph, panels, signTable, polar }) => {
       },
       (g) => g.plot((x) => 2 * cos(3 * x) + 1),
     ),
-    vitre: plane(
-      'Un rectangle MNPQ avec P et Q sur le diamètre, M et N sur le demi-cercle de centre O. Q est sous M, OM mesure 3 m et l’angle QOM est noté x.',
-      (g) => {
-        const M = polar(O, 3, 35);
-        g.sector(O, 3, 0, 180);
-        g.points({ M, N: [-M[0], M[1]], P: [-M[0], 0], Q: [M[0], 0], O });
-        g.polygon('MNPQ', { fill: 'blue' });
-        g.segment('OM', '3 m');
-        g.angle('QOM', '$x$');
-      },
-    ),
+    vitre: pane({ r: 3 }),
+    vitres: pane,
+    cosinusoides: ({ a, k }) =>
+      graph(
+        `Une sinusoïde qui a un sommet de hauteur ${a} en 0, puis descend jusqu’à −${a}, atteint en ${k > 1 ? `pi sur ${k}` : 'pi'}.`,
+        { x: [-PI, PI, PI / 4], y: [-3, 3], xTicks: halves, equal: false, height: 200 },
+        (g) => g.plot((x) => a * cos(k * x)),
+      ),
+    signaux: ({ a, b, c }) =>
+      graph(
+        `Une sinusoïde qui vaut ${a + c} en 0, descend à ${say(c - a)} en pi sur ${b}, puis remonte à ${a + c} et recommence.`,
+        {
+          x: [0, (5 * PI) / 4, PI / 4],
+          y: [Math.min(c - a - 1, 0), c + a + 1],
+          xTicks: [
+            [PI / 2, '$\\frac{\\pi}{2}$'],
+            [PI, '$\\pi$'],
+          ],
+          yTicks: 1,
+          equal: false,
+        },
+        (g) => g.plot((x) => a * cos(b * x) + c),
+      ),
   };
 };

@@ -50,7 +50,7 @@ questions:
           Le facteur 3 règle la hauteur des oscillations. Il n'agit pas sur la période.
       - choice: $\frac{\pi}{4}$
         mistake: |
-          Un tour complet mesure $2\pi$, et non $\pi$.
+          Tu as divisé $\pi$ par 4. Un tour complet mesure $2\pi$.
     explanation: |
       L'angle $4x$ augmente de $2\pi$ quand $x$ augmente de $\frac{2\pi}{4} = \frac{\pi}{2}$.
     check:

@@ -203,7 +203,7 @@ questions:
           La largeur $PQ$ vaut deux fois $OQ$ : tu n'as compté que la moitié de la vitre.
       - choice: $18$
         mistake: |
-          Le sinus et le cosinus ne peuvent pas valoir 1 en même temps.
+          Tu as remplacé le sinus et le cosinus par 1. Ils ne peuvent pas valoir 1 en même temps.
       - choice: $3$
         mistake: |
           Le rayon multiplie les deux dimensions, donc l'aire contient le facteur $3^2$.
