@@ -93,7 +93,7 @@ questions:
       Par linéarité, l'intégrale vaut $2 \times 7 - 5 \times (4 - 1) = -1$.
     check: 2 \times 7 - \int_1^4 5 dx
   - id: chasles
-    section: proprietes
+    section: sans-primitive
     prompt: |
       Une fonction continue $f$ vérifie $\int_0^8 f(x) \dd x = 4$ et $\int_0^3 f(x) \dd x = 10$. Que vaut $\int_3^8 f(x) \dd x$ ?
     right: $-6$

@@ -1,7 +1,7 @@
 calculator: true
 questions:
   - id: forme-composee
-    section: calculer
+    section: forme-composee
     points: 1.5
     prompt: |
       Que vaut $\int_1^3 \frac{x}{x^2 + 3} \dd x$ ?
