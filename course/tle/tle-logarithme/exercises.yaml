@@ -7,8 +7,29 @@
     c. $C = \e^{-\ln 3} + \ln(\e^2)$
   hint: |
     Fais apparaître des puissances de 2. Pour $C$, écris $-\ln 3$ comme un seul logarithme.
-  answer: |
-    $A = 3\ln 2$ ; $B = \frac{7}{2}\ln 2$ ; $C = \frac{7}{3}$.
+  parts:
+    a:
+      section: simplifier
+      ask: La valeur de $k$
+      expected: 3
+      check: \frac{\ln(32) + \ln(\frac{1}{4})}{\ln(2)}
+      nudge: Écris 32 et 4 comme des puissances de 2.
+      wrong:
+        7: Le logarithme d'un inverse est l'opposé du logarithme.
+        8: Tu as trouvé $\ln 8$. Il reste à l'écrire avec $\ln 2$.
+    b:
+      ask: La valeur de $k$
+      expected: 7/2
+      check: \frac{\ln(56) - \ln(7) + \ln(\sqrt{2})}{\ln(2)}
+      nudge: Regroupe les deux premiers logarithmes, puis applique la règle de la racine carrée.
+      wrong:
+        4: $\ln(\sqrt{2})$ ne vaut que la moitié de $\ln 2$.
+    c:
+      expected: 7/3
+      check: \e^{-\ln(3)} + \ln(\e^2)
+      nudge: Un exposant opposé donne un inverse.
+      wrong:
+        -1: 'Une exponentielle est positive : $\e^{-\ln 3}$ ne vaut pas $-3$.'
   solution: |
     a. Comme $32 = 2^5$ et $4 = 2^2$, on a $A = 5\ln 2 - 2\ln 2 = 3\ln 2$.
     b. On a $\ln 56 - \ln 7 = \ln 8$, donc $B = 3\ln 2 + \frac{1}{2}\ln 2 = \frac{7}{2}\ln 2$.
@@ -22,8 +43,30 @@
     c. $\ln(x + 5) = \ln(1 - x)$
   hint: |
     Isole l'exponentielle ou le logarithme. Dès qu'il y a un logarithme, précise où l'équation a un sens.
-  answer: |
-    a. $\frac{\ln 7}{2}$ ; b. $\e^{-0,5}$ ; c. $-2$.
+  parts:
+    a:
+      section: equations
+      expected: ln(7)/2
+      check:
+        solve: 3\e^{2x} - 21 = 0
+      nudge: Isole $\e^{2x}$ avant d'appliquer le logarithme.
+      wrong:
+        ln(7): C'est la valeur de $2x$.
+        ln(7/2): On divise par 2 après avoir appliqué $\ln$, pas à l'intérieur.
+    b:
+      expected: e^(-0,5)
+      check:
+        solve: 4\ln(x) + 2 = 0
+      nudge: Isole $\ln x$, puis applique l'exponentielle.
+      wrong:
+        -0,5: C'est la valeur de $\ln x$, pas celle de $x$.
+    c:
+      expected: -2
+      check:
+        solve: \ln(x + 5) = \ln(1 - x)
+      nudge: Deux nombres strictement positifs qui ont le même logarithme sont égaux.
+      wrong:
+        -4: C'est la valeur de $2x$.
   solution: |
     a. L'équation équivaut à $\e^{2x} = 7$, soit $2x = \ln 7$. La solution est $\frac{\ln 7}{2}$.
     b. Pour $x > 0$, elle équivaut à $\ln x = -0,5$. La solution est $\e^{-0,5}$, qui est bien strictement positive.
@@ -37,8 +80,27 @@
     c. $h(x) = (\ln x)^2$ sur $]0 ; +\infty[$.
   hint: |
     Reconnais une somme, puis la forme $\ln u$, puis la forme $u^2$.
-  answer: |
-    $f'(x) = \frac{5}{x} - 2x$ ; $g'(x) = -\frac{3}{8 - 3x}$ ; $h'(x) = \frac{2\ln x}{x}$.
+  parts:
+    a:
+      section: derivee
+      expected: 5/x - 2x
+      check: \frac{d}{dx}(5\ln(x) - x^2)
+      nudge: 'Dérive terme à terme : un coefficient reste en facteur.'
+      wrong:
+        1/x - 2x: Le facteur 5 a disparu.
+    b:
+      expected: -3/(8 - 3x)
+      check: \frac{d}{dx}(\ln(8 - 3x))
+      nudge: Applique $(\ln u)' = \frac{u'}{u}$.
+      wrong:
+        1/(8 - 3x): Il manque la dérivée de $8 - 3x$ au numérateur.
+    c:
+      expected: 2ln(x)/x
+      check: \frac{d}{dx}((\ln(x))^2)
+      nudge: "C'est le carré d'une fonction : utilise $2u'u$."
+      wrong:
+        2/x: Tu as dérivé $\ln(x^2)$. Ici, le carré porte sur le logarithme.
+        2ln(x): Il reste à multiplier par la dérivée de $\ln$.
   solution: |
     a. On dérive terme à terme : $f'(x) = \frac{5}{x} - 2x$.
     b. $g = \ln u$ avec $u(x) = 8 - 3x$, strictement positif pour $x \le 2$, et $u'(x) = -3$. Donc $g'(x) = -\frac{3}{8 - 3x}$.
@@ -51,8 +113,23 @@
     b. $(\ln x)^2 - \ln x - 2 < 0$
   hint: |
     Commence par les conditions d'existence. En b, pose $t = \ln x$.
-  answer: |
-    a. $]1 ; 2]$ ; b. $]\e^{-1} ; \e^2[$.
+  parts:
+    a:
+      section: inequations
+      expected: ']1 ; 2]'
+      check:
+        solve: \ln(x - 1) + \ln(x + 2) \le 2\ln(2)
+      nudge: Note les conditions d'existence, puis écris chaque membre comme un seul logarithme.
+      wrong:
+        '[-3 ; 2]': Le trinôme est bien étudié, mais tu as oublié les conditions d'existence.
+    b:
+      expected: ']e^(-1) ; e^2['
+      check:
+        solve: (\ln(x))^2 - \ln(x) - 2 < 0
+      nudge: Étudie le signe du trinôme en $t$, puis reviens à $x$.
+      wrong:
+        ']-1 ; 2[': Ce sont les valeurs de $\ln x$.
+        ']1 ; e^2[': Tu as imposé $\ln x > 0$. C'est $x$ qui doit être positif.
   solution: |
     a. Il faut $x > 1$ et $x > -2$ : on résout dans $]1 ; +\infty[$.
     L'inéquation s'écrit $\ln((x - 1)(x + 2)) \le \ln 4$. Par stricte croissance de $\ln$, elle équivaut à $x^2 + x - 6 \le 0$.
@@ -68,8 +145,23 @@
     b. Inès changera de batterie dès que l'autonomie passera sous 70 km. Au bout de combien de mois ? Résous une inéquation.
   hint: |
     Divise par 120 avant d'appliquer le logarithme, puis surveille le signe du nombre par lequel tu divises.
-  answer: |
-    $u_n = 120 \times 0,985^n$ ; au bout de 36 mois.
+  parts:
+    a:
+      section: seuil
+      expected: 120×0,985^n
+      check: 120 \times (1 - \frac{1,5}{100})^n
+      nudge: Par quel nombre l'autonomie est-elle multipliée chaque mois ?
+      wrong:
+        120×0,85^n: Ce coefficient correspond à une baisse de 15 %.
+        120 - 1,8n: La baisse porte sur l'autonomie du mois précédent, pas sur celle du départ.
+    b:
+      expected: 36
+      unit: mois
+      check:
+        python: print(next(n for n in range(999) if 120 * 0.985**n < 70))
+      nudge: Isole la puissance, puis applique $\ln$ pour faire descendre l'exposant.
+      wrong:
+        35: "Tu as arrondi par défaut : l'autonomie dépasse alors encore 70 km."
   solution: |
     a. Chaque mois, l'autonomie est multipliée par 0,985, et $u_0 = 120$. Donc $u_n = 120 \times 0,985^n$.
     b. $u_n < 70$ équivaut à $0,985^n < \frac{7}{12}$. La fonction $\ln$ étant strictement croissante :
@@ -86,8 +178,28 @@
     c. $\ln(3x + 1) - \ln(x + 4)$ en $+\infty$.
   hint: |
     Les trois formes sont indéterminées. Factorise dans les deux premières, regroupe les logarithmes dans la dernière.
-  answer: |
-    a. $-\infty$ ; b. $+\infty$ ; c. $\ln 3$.
+  parts:
+    a:
+      section: limites
+      expected: -∞
+      check: \lim_{x \to +\infty} (\ln(x) - x^2)
+      nudge: Mets $x^2$ en facteur.
+      wrong:
+        -1: C'est la limite de la parenthèse. Il reste le facteur $x^2$.
+    b:
+      expected: +∞
+      check: \lim_{x \to 0^+} (\frac{1}{x} + \ln(x))
+      nudge: Réduis au même dénominateur pour faire apparaître $x\ln x$.
+      wrong:
+        -∞: Tu as suivi le logarithme, mais $\frac{1}{x}$ l'emporte.
+    c:
+      expected: ln(3)
+      keys: + ∞
+      check: \lim_{x \to +\infty} (\ln(3x + 1) - \ln(x + 4))
+      nudge: Écris la différence comme le logarithme d'un quotient.
+      wrong:
+        3: "C'est la limite du quotient : il reste à en prendre le logarithme."
+        0: Tu as compensé deux infinis.
   solution: |
     a. On écrit $\ln x - x^2 = x^2\left(\frac{\ln x}{x^2} - 1\right)$. Par croissance comparée, la parenthèse tend vers $-1$. Par produit, la limite est $-\infty$.
     b. On écrit $\frac{1}{x} + \ln x = \frac{1}{x}(1 + x\ln x)$. Par croissance comparée, la parenthèse tend vers 1, et $\frac{1}{x}$ tend vers $+\infty$. La limite est $+\infty$.
@@ -105,8 +217,65 @@
     d. Démontre que le minimum de $f$ vaut $2\alpha - \frac{1}{\alpha}$.
   hint: |
     Étudie les variations et les limites de $g$. En d, l'égalité $g(\alpha) = 0$ permet de remplacer $\ln \alpha$.
-  answer: |
-    $1,31 < \alpha < 1,32$ ; limites $+\infty$ ; $f$ décroît sur $]0 ; \alpha]$ puis croît.
+  let:
+    - g(x) = x^2 - 2 + \ln(x)
+  parts:
+    a1:
+      section: etude
+      ask: L'existence et l'unicité de $\alpha$
+      criteria:
+        - "$g'(x) = 2x + \\frac{1}{x} > 0$ : $g$ est continue et strictement croissante."
+        - Ses limites sont $-\infty$ en 0 et $+\infty$ en $+\infty$.
+        - Tu conclus par le corollaire du théorème des valeurs intermédiaires.
+      nudge: Dresse le tableau de variations de $g$, limites comprises.
+    a2:
+      ask: Les deux centièmes qui encadrent $\alpha$, dans l'ordre croissant
+      expected: 1,31 ; 1,32
+      check:
+        test: g(X_1) < 0 \land g(X_2) > 0 \land X_2 - X_1 < 0,011
+      nudge: Tabule $g$ et resserre le pas autour du changement de signe.
+      wrong:
+        1,3 ; 1,4: "C'est un encadrement au dixième : affine encore."
+    a3:
+      ask: Le signe de $g$
+      right: Négative avant $\alpha$, positive après
+      wrong:
+        Positive avant $\alpha$, négative après: Calcule $g(1)$.
+        Positive sur tout l'intervalle: C'est le signe de $g'$, pas celui de $g$.
+      nudge: Place $\alpha$ et son image sur la flèche du tableau.
+    b1:
+      section: limites
+      ask: La limite en 0
+      expected: +∞
+      check: \lim_{x \to 0^+} (x + \frac{1 - \ln(x)}{x})
+      nudge: "Cherche la limite de $1 - \\ln x$ : le quotient n'est pas indéterminé."
+      wrong:
+        -∞: Le logarithme est précédé d'un signe moins.
+    b2:
+      ask: La limite en $+\infty$
+      expected: +∞
+      check: \lim_{x \to +\infty} (x + \frac{1 - \ln(x)}{x})
+      nudge: Coupe la fraction en deux pour isoler $\frac{\ln x}{x}$.
+      wrong:
+        0: C'est la limite de la fraction. Il reste le terme $x$.
+    c1:
+      section: derivee
+      ask: Le calcul de $f'(x)$
+      criteria: La fraction a pour dérivée $\frac{\ln x - 2}{x^2}$. On lui ajoute 1, écrit $\frac{x^2}{x^2}$.
+      nudge: Dérive la fraction à part, puis réduis au même dénominateur.
+    c2:
+      section: etude
+      ask: Les variations de $f$
+      right: Elle décroît jusqu'à $\alpha$, puis croît
+      wrong:
+        Elle croît jusqu'à $\alpha$, puis décroît: Reprends le signe de $g$ avant $\alpha$.
+        Elle croît sur tout l'intervalle: C'est le sens de variation de $g$. Seul son signe compte ici.
+      nudge: 'Le dénominateur $x^2$ est positif : utilise la question a.'
+    d:
+      criteria:
+        - $g(\alpha) = 0$ donne $\ln \alpha = 2 - \alpha^2$.
+        - Alors $f(\alpha) = \alpha + \frac{\alpha^2 - 1}{\alpha}$, que l'on simplifie.
+      nudge: Isole $\ln \alpha$ dans l'équation qui définit $\alpha$.
   solution: |
     a. Pour $x > 0$, $g'(x) = 2x + \frac{1}{x} > 0$. La fonction $g$ est continue et strictement croissante, de limites $-\infty$ en 0 et $+\infty$ en $+\infty$. D'après le corollaire du théorème des valeurs intermédiaires, elle s'annule une seule fois.
     Comme $g(1,31) \approx -0,014$ et $g(1,32) \approx 0,020$, on a $1,31 < \alpha < 1,32$. La fonction $g$ est négative avant $\alpha$ et positive après.
@@ -129,8 +298,53 @@
     d. Détermine par le calcul le plus petit entier $n$ tel que $u_n \ge 8,99$.
   hint: |
     Écris $\ln(u_{n+1})$ à l'aide de $\ln(u_n)$, et remarque que $\ln 9 = 2\ln 3$.
-  answer: |
-    Raison $0,5$ ; $u_n = 9\e^{-0,5^n \ln 9}$, de limite 9 ; $n = 11$.
+  parts:
+    a:
+      section: definition
+      criteria:
+        - 'Initialisation : $u_0 = 1 > 0$.'
+        - 'Hérédité : si $u_n > 0$, sa racine carrée existe et $3\sqrt{u_n} > 0$.'
+      nudge: Quel est le signe de la racine carrée d'un nombre strictement positif ?
+    b1:
+      section: proprietes
+      ask: La raison
+      expected: 0,5
+      check: \frac{\ln(3) - \ln(9)}{\ln(1) - \ln(9)}
+      nudge: Développe $\ln(3\sqrt{u_n})$ avec les règles du produit et de la racine.
+      wrong:
+        3: Par le logarithme, le facteur 3 devient un terme $\ln 3$. La raison vient de la racine.
+    b2:
+      ask: La démonstration
+      criteria: Pour tout $n$, $v_{n+1} = \frac{1}{2}\ln(u_n) - \ln 3$, qui se factorise en $\frac{1}{2}v_n$.
+      nudge: 'Deux termes ne suffisent pas : exprime $v_{n+1}$ pour un rang quelconque, puis factorise.'
+    c1:
+      section: simplifier
+      ask: $u_n$
+      right: $9\e^{-0,5^n \ln 9}$
+      wrong:
+        $9\e^{0,5^n \ln 9}$: Revois le signe de $v_0 = \ln 1 - \ln 9$.
+        $9 + \e^{-0,5^n \ln 9}$: L'exponentielle d'une somme est un produit.
+        $9 + \e^{0,5^n \ln 9}$: 'Teste cette formule au rang 0 : elle doit donner 1.'
+      nudge: Écris d'abord $v_n$, puis applique l'exponentielle à $\ln(u_n) = v_n + \ln 9$.
+    c2:
+      section: limites
+      ask: La limite
+      expected: 9
+      keys: + ∞
+      check:
+        solve: x = 3\sqrt{x}
+        in: '[1 ; 100]'
+      nudge: Vers quoi l'exposant tend-il ?
+      wrong:
+        0: C'est la limite de $v_n$. Or $\e^0 = 1$.
+    d:
+      section: seuil
+      expected: 11
+      check:
+        python: print(next(n for n in range(99) if 9 ** (1 - 0.5**n) >= 8.99))
+      nudge: Applique $\ln$ une première fois pour isoler $0,5^n$, puis une seconde pour isoler $n$.
+      wrong:
+        10: "Tu as arrondi par défaut : le seuil n'est pas encore atteint."
   solution: |
     a. On a $u_0 = 1 > 0$. Si $u_n > 0$ pour un entier $n$, alors $3\sqrt{u_n} > 0$, soit $u_{n+1} > 0$. Par récurrence, tous les termes sont strictement positifs.
     b. On utilise les règles du produit et de la racine.
@@ -153,8 +367,50 @@
   figure: paraboles
   hint: |
     Les abscisses des points communs sont les solutions de $f(x) = k$. Compare $k$ au maximum de $f$.
-  answer: |
-    Deux points si $k < \frac{1}{2\e}$, un seul si $k = \frac{1}{2\e}$, aucun si $k > \frac{1}{2\e}$.
+  let:
+    - f(x) = \frac{\ln(x)}{x^2}
+  parts:
+    a1:
+      section: limites
+      ask: La limite en 0
+      expected: -∞
+      check: \lim_{x \to 0^+} \frac{\ln(x)}{x^2}
+      nudge: Écris $f(x)$ comme le produit de $\ln x$ et de $\frac{1}{x^2}$.
+      wrong:
+        0: La croissance comparée en 0 concerne le produit $x^2\ln x$, pas ce quotient.
+    a2:
+      ask: La limite en $+\infty$
+      expected: 0
+      keys: + ∞
+      check: \lim_{x \to +\infty} \frac{\ln(x)}{x^2}
+      nudge: Du logarithme et du carré, lequel grandit le plus vite ?
+    a3:
+      section: etude
+      ask: La valeur exacte du maximum
+      expected: 1/(2e)
+      check: f(\e^{0,5})
+      nudge: Dérive le quotient, simplifie par $x$, puis cherche où le numérateur s'annule.
+      wrong:
+        e^(0,5): "C'est l'abscisse du maximum : calcule son image."
+    a4:
+      ask: Le tableau
+      criteria:
+        - $f'(x) = \frac{1 - 2\ln x}{x^3}$ est positif avant $\sqrt{\e}$, négatif après.
+        - Il y a une double barre en 0. Les flèches portent les deux limites et le maximum.
+      nudge: Réunis le signe de la dérivée et les trois résultats précédents.
+    b:
+      ask: Le nombre de points quand $k$ est inférieur, égal, puis supérieur au maximum de $f$
+      expected: 2 ; 1 ; 0
+      unchecked: read on the table of variations
+      nudge: Dans chaque cas, compte les flèches qui passent par la valeur $k$, qui est strictement positive.
+      wrong:
+        2 ; 2 ; 0: Au maximum, les deux flèches partagent la même solution.
+    c:
+      section: derivee
+      criteria:
+        - Le point commun a pour abscisse $\sqrt{\e}$, avec $k = \frac{1}{2\e}$.
+        - Les deux pentes, $\frac{1}{x}$ et $2kx$, y valent $\frac{1}{\sqrt{\e}}$.
+      nudge: 'Les deux tangentes passent déjà par le même point : compare leurs coefficients directeurs.'
   solution: |
     a. En 0, $\ln x$ tend vers $-\infty$ et $\frac{1}{x^2}$ vers $+\infty$ : $f(x)$ tend vers $-\infty$. En $+\infty$, $f(x)$ tend vers 0 par croissance comparée.
     $$f'(x) = \frac{x - 2x\ln x}{x^4} = \frac{1 - 2\ln x}{x^3}$$
