@@ -7,6 +7,7 @@ const short = (latex) =>
   latex
     .replace(/\\text\{([^}]*)\}/g, '$1')
     .replace(/\\left|\\right|\\mathbf|\$/g, '')
+    .replace(/\\underline/g, '_')
     .replace(/\\,/g, ' ')
     .replace(
       /\\(times|div|approx|sqrt|frac|Delta)/g,
@@ -17,6 +18,16 @@ const short = (latex) =>
 
 // prettier-ignore
 const WORKING = [
+  ['fractions', { text: 'B = 2/3 − 5/3 × 1/4 =' }, ['B = 2/3 - _{5/3 × 1/4}', 'B = 2/3 - 5/12', 'B = 8/12 - 5/12', 'B = 3/12', 'B = 1/4']],
+  ['fractions', { text: '5 − 2 × [3 + 4 × (−2)]' }, ['A = 5 - 2 × [3 + _{4 × (-2)}]', 'A = 5 - _{2 × (-5)}', 'A = 5 + 10']],
+  ['fractions', { text: '(3×10^5×4×10^−2)/(6×10²)' }, ['A = 2 × 10^{5 + (-2) - 2}', 'A = 20']],
+  ['equations', { text: 'a) x/3 − 2 = (x + 1)/4.' }, ['4x - 24 = 3(x + 1)', '4x - 24 = 3x + 3', 'x = 27']],
+  ['equations', { text: '2x(x − 1)(3x + 6) = 0' }, ['x = 0  ou  x = 1  ou  x = -2']],
+  ['quadratic', { text: '4x² = 9' }, ['4x^2 - 9 = 0', '(2x)^2 - 3^2 = 0', '(2x - 3)(2x + 3) = 0']],
+  ['gcd-lcm', { mode: 'primes', a: '84', b: '36' }, ['84 = _2 × _2 × _3 × 7', '36 = _2 × _2 × _3 × 3', 'PGCD(84 ; 36) = 2^2 × 3 = 12']],
+  ['pythagoras', { mode: 'leg', hypotenuse: '√20 cm', leg: '2', points: 'RST', corner: '2' }, ['RT^2 = RS^2 + ST^2', '20 = 4 + ST^2', 'ST = √16 = 4 cm']],
+  ['units', { value: '1h30', from: 'h', to: 'min' }, ['1 h\\ 30 min = 1 × 60 min + 30 min = 90 min']],
+  ['units', { value: '3×10^5', from: 'km', to: 'm' }, ['3 × 10^5 = 300 000']],
   ['gcd-lcm', { a: '36', b: '84' }, ['84 = 36 × 2 + 12', '36 = 12 × 3 + 0', 'PGCD(36 ; 84) = 12']],
   ['gcd-lcm', { a: '999999937', b: '999999929' }, ['PPCM(999 999 937 ; 999 999 929) = 999 999 937 × 999 999 929 = 999 999 866 000 004 473']],
   ['prime-factors', { n: '360' }, ['360 = 2^3 × 3^2 × 5']],
@@ -33,7 +44,7 @@ const WORKING = [
   ['units', { value: '100', from: 'min', to: 'h' }, ['100 min = 5/3 h ≈ 1,67 h', '100 min = 1 × 60 min + 40 min = 1 h\\ 40 min']],
   ['units', { value: '1,51', from: 'h', to: 'min' }, ['1,51 h = 5 436 s = 1 × 3 600 s + 30 × 60 s + 36 s = 1 h\\ 30 min\\ 36 s']],
   ['fractions', { mode: 'add', left: '0,5', right: '0,5' }, ['0,5 = 5/10', '1 - 5/10 = 10/10 - 5/10 = 5/10']],
-  ['percentages', { mode: 'change', from: '3', to: '4' }, ['t = 1/3', '1/3 × 100 = 100/3']],
+  ['percentages', { mode: 'change', from: '3', to: '4' }, ['t = 1/3 ≈ 0,3333', 't ≈ 33,33 \\%']],
   ['percentages', { mode: 'apply', rate: '-10', value: '-50' }, ['-50 - (-5) = -45']],
   ['mean-median', { values: '1/2 ; -1/3 ; 2' }, ['1/2 + (-1/3) + 2 = {3 + (-2) + 12}/6 = 13/6']],
   ['equations', { a: '1', b: '2', c: '-1', d: '0' }, ['2x + 2 - 2 = 0 - 2', '-1 + 2 = 1', '-(-1) = 1']],
@@ -45,7 +56,8 @@ const WORKING = [
 
 for (const [toolId, input, expected] of WORKING) {
   test(`the working of ${toolId} ${JSON.stringify(input)}`, () => {
-    const lines = explain(toolId, solve(toolId, input)).steps.flatMap((step) => step.lines.map(short));
+    const { steps, further } = explain(toolId, solve(toolId, input));
+    const lines = [...steps, ...further].flatMap((step) => step.lines.map(short));
     assert.deepEqual(
       lines.filter((line) => expected.includes(line)),
       expected,
@@ -85,9 +97,29 @@ for (const [toolId, input, expected] of RULES) {
 
 const explained = (toolId, input) => explain(toolId, solve(toolId, input));
 
-test('a rise has its sign before the rounded rate too', () => {
-  const [rate] = explained('percentages', { mode: 'change', from: '3', to: '4' }).results;
-  assert.equal(short(rate.text), '+100/3 \\% ≈ +33,33 \\%');
+// prettier-ignore
+const FIGURES = [
+  ['percentages', { mode: 'change', from: '59,90', to: '44,90' }, ['≈ −25,04 %', '≈ 0,7496']],
+  ['percentages', { mode: 'change', from: '300', to: '301' }, ['≈ +0,33 %', '≈ 1,0033']],
+  ['percentages', { mode: 'apply', rate: '−30 %', value: '45 €' }, ['31,50 €', '0,7']],
+  ['mean-median', { values: '15/20 ; 12/20 ; 13/20' }, ['≈ 13,33/20', '40/3', '13/20', '3', '3']],
+];
+
+test('a result leads with its decimal', () => {
+  for (const [toolId, input, expected] of FIGURES)
+    assert.deepEqual(
+      explained(toolId, input).results.map(({ figure, text }) => figure?.replace(/\s/g, ' ') ?? short(text)),
+      expected,
+    );
+});
+
+test('the range comes in 3e and the quartiles in 2de', () => {
+  const solution = solve('mean-median', { values: '9 ; 2 ; 5 ; 3' });
+  const last = ({ results, steps }) => `${results.at(-1).label} ${steps.at(-1).rule}`;
+  assert.deepEqual(
+    ['4e', '3e', '2de'].map((grade) => last(explain('mean-median', solution, grade))),
+    ['count check', 'range range', 'q3 thirdQuartile'],
+  );
 });
 
 test('a fall of more than 100 % comes with a caution', () => {
@@ -112,12 +144,4 @@ test('the conversion table puts each digit in its column', () => {
   assert.deepEqual(table.groups, ['dam³', 'm³', 'dm³']);
   assert.deepEqual(table.aliases.slice(5), ['kL', 'hL', 'daL', 'L']);
   assert.deepEqual(table.rows.map(read), ['_____0,4__', '______400']);
-});
-
-test('a multiplier is rounded as finely as its rate', () => {
-  const { results } = explain('percentages', solve('percentages', { mode: 'change', from: '300', to: '301' }));
-  assert.deepEqual(
-    results.map(({ text }) => short(text).split('≈ ')[1]),
-    ['+0,33 \\%', '1,0033'],
-  );
 });

@@ -30,6 +30,14 @@ const anyFraction = fc.oneof(
 const inMode = (modes, fields) => fc.record({ mode: fc.constantFrom(...modes), ...fields }, { noNullPrototype: true });
 const main = (fields) => inMode(['main'], fields);
 
+const notAMark = number.filter((text) => !/\/[12]0$/.test(text));
+const listOf = (item) => fc.array(item, { minLength: 1, maxLength: 24, size: 'max' });
+const side = fc.oneof(
+  length,
+  length,
+  fc.tuple(fc.constantFrom('', '', '2', '3'), whole(1, 60)).map((parts) => parts.join('√')),
+);
+
 const rightTriangle = fc
   .tuple(fc.integer({ min: 1, max: 20 }), fc.integer({ min: 1, max: 9 }), fc.constantFrom('', '/10'), fc.nat(2))
   .map(([n, gap, scale, turn]) => {
@@ -44,7 +52,7 @@ const withRoots = fc
   .map(([p, q, r, s]) => ({ mode: 'main', a: String(p * r), b: String(p * s + q * r), c: String(q * s) }));
 
 export const INPUTS = {
-  'gcd-lcm': main({ a: integer(1), b: integer(1) }),
+  'gcd-lcm': inMode(['main', 'primes'], { a: integer(1), b: integer(1) }),
   'prime-factors': main({ n: integer(2) }),
   fractions: fc.oneof(
     {
@@ -56,15 +64,31 @@ export const INPUTS = {
   percentages: fc.oneof(
     inMode(['of', 'apply'], { rate: number, value: number }),
     inMode(['change'], { from: nonZero(number), to: number }),
+    inMode(['original'], { rate: fc.oneof(unsigned, whole(-99, 0)), value: number }),
+    inMode(['share'], { part: number, whole: nonZero(number) }),
   ),
-  'cross-multiplication': main({ a: nonZero(number), b: nonZero(number), c: nonZero(number) }),
-  'mean-median': main({
-    values: fc.array(number, { minLength: 1, maxLength: 24, size: 'max' }).map((items) => items.join(' ; ')),
-  }),
+  'cross-multiplication': fc.oneof(
+    main({ a: nonZero(number), b: nonZero(number), c: nonZero(number) }),
+    inMode(['findC'], { a: number, b: nonZero(number), d: nonZero(number) }),
+    inMode(['findB'], { a: nonZero(number), c: nonZero(number), d: nonZero(number) }),
+    inMode(['findA'], { b: nonZero(number), c: number, d: nonZero(number) }),
+  ),
+  'mean-median': fc.oneof(
+    main({ values: listOf(notAMark).map((items) => items.join(' ; ')) }),
+    ...[whole(0, 9), fc.constantFrom('0,5', '1', '2', '1/3')].map((count) =>
+      listOf(fc.tuple(notAMark, count))
+        .filter((rows) => rows.some(([, each]) => each !== '0'))
+        .map((rows) => ({
+          mode: 'counts',
+          values: rows.map(([value]) => value).join(' ; '),
+          counts: rows.map(([, each]) => each).join(' ; '),
+        })),
+    ),
+  ),
   pythagoras: fc.oneof(
-    inMode(['hypotenuse'], { a: length, b: length }),
-    inMode(['leg'], { hypotenuse: length, leg: length }),
-    inMode(['check'], { a: whole(1, 12), b: whole(1, 12), c: length }),
+    inMode(['hypotenuse'], { a: side, b: side }),
+    inMode(['leg'], { hypotenuse: side, leg: side }),
+    inMode(['check'], { a: whole(1, 12), b: whole(1, 12), c: side }),
     rightTriangle,
   ),
   equations: fc.oneof(

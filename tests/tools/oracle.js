@@ -3,7 +3,14 @@ import { all, create } from 'mathjs';
 
 export const math = create(all, { number: 'BigNumber', precision: 120, relTol: 1e-90, absTol: 1e-90 });
 
-export const readTyped = (text) => math.evaluate(text.replace(/−/g, '-').replace(/,/g, '.').replace(/ /g, ''));
+export const readTyped = (text) =>
+  math.evaluate(
+    text
+      .replace(/−/g, '-')
+      .replace(/,/g, '.')
+      .replace(/ /g, '')
+      .replace(/√(\d+)/, ' sqrt($1)'),
+  );
 
 /** One of the tools' exact values. */
 export function toDecimal(value) {
@@ -11,6 +18,10 @@ export function toDecimal(value) {
   if (value.r) return toDecimal(value.q).times(toDecimal(value.r).sqrt()).plus(toDecimal(value.p));
   return toDecimal(value.s * value.n).div(toDecimal(value.d));
 }
+
+/** A scope for mathjs, from the exact values that are defined. */
+export const toDecimals = (values) =>
+  Object.fromEntries(Object.entries(values).flatMap(([name, value]) => (value ? [[name, toDecimal(value)]] : [])));
 
 export const isClose = (a, b) => a.minus(b).abs().lte(a.abs().plus(1).times('1e-70'));
 
@@ -28,6 +39,7 @@ const unitSizes = new Map();
 
 /** The size of a unit, such as `cm2`, in SI units. */
 export function sizeOf(id) {
+  if (id.includes('/')) return math.divide(...id.split('/').map(sizeOf));
   if (!unitSizes.has(id)) {
     const size = math.evaluate(`1 ${MATHJS_UNITS[id] ?? id.replace(/\d/, '^$&')}`).value;
     // mathjs keeps its prefixes as doubles.
@@ -36,19 +48,22 @@ export function sizeOf(id) {
   return unitSizes.get(id);
 }
 
-/** The value of LaTeX as it is displayed, with the letters of `scope`. */
-export function evaluateLatex(latex, scope) {
+const ONE_LETTER = { '\\Delta': 'D', '\\alpha': 'F', '\\beta': 'G', '\\text{étendue}': 'H', Q_1: 'J', Q_3: 'K' };
+
+/** LaTeX as it is displayed, as a function of its letters. */
+export function compileLatex(latex) {
   let text = latex
     .replace(/\\left|\\right|\\,/g, '')
     .replace(/(\d),(\d)/g, '$1.$2')
     .replace(/\\text\{(PGCD|PPCM)\}\((\d+) ; (\d+)\)/g, (_, name, a, b) =>
       math[name === 'PGCD' ? 'gcd' : 'lcm'](math.bignumber(a), math.bignumber(b)).toFixed(),
     )
-    .replace(/\\text\{ (\w+)\}(?:\^(\d))?/g, (_, stem, power = '') => `*${sizeOf(stem + power).toFixed()}`)
+    .replace(/\\text\{ ([\w/]+)\}(?:\^(\d))?/g, (_, stem, power = '') => `*${sizeOf(stem + power).toFixed()}`)
     .replace(/\\text\{m(oyenne|édiane)\}/g, (name) => (name.includes('oyenne') ? 'M' : 'N'))
     .replace(/\\mathbf\{(\d+)\}/g, '$1')
-    .replace(/\\Delta/g, 'D')
-    .replace(/x_(\d)/g, (_, index) => 'UVW'[index])
+    .replace(/\\Delta|\\alpha|\\beta|\\text\{étendue\}|Q_\d/g, (name) => ONE_LETTER[name])
+    .replace(/\\underline/g, '¶')
+    .replace(/[a-z]_(\d)/g, (_, index) => 'UVW'[index])
     .replace(/AB|AC|BC/g, (side) => ({ AB: 'P', AC: 'Q', BC: 'R' })[side])
     .replace(/\\times/g, '*')
     .replace(/\\div/g, '/')
@@ -56,11 +71,22 @@ export function evaluateLatex(latex, scope) {
     .replace(/\\ /g, '+')
     .replace(/\\sqrt/g, '√')
     .replace(/\\frac/g, '§')
-    .replace(/[A-Za-z]/g, '($&)')
-    .replace(/\^\{(\d+)\}/g, '^$1');
+    .replace(/[A-Za-z]/g, '($&)');
   for (let before; before !== text;) {
     before = text;
-    text = text.replace(/√\{([^{}]*)\}/g, '(sqrt($1))').replace(/§\{([^{}]*)\}\{([^{}]*)\}/g, '(($1)/($2))');
+    text = text
+      .replace(/¶\{([^{}]*)\}/g, '$1')
+      .replace(/\^\{([^{}]*)\}/g, '^($1)')
+      .replace(/√\{([^{}]*)\}/g, '(sqrt($1))')
+      .replace(/§\{([^{}]*)\}\{([^{}]*)\}/g, '(($1)/($2))');
   }
-  return math.evaluate(text.replace(/([\d)])\(/g, '$1*('), { ...scope });
+  const compiled = math.compile(
+    text
+      .replace(/\[/g, '(')
+      .replace(/]/g, ')')
+      .replace(/([\d)])\(/g, '$1*('),
+  );
+  return (scope) => compiled.evaluate({ ...scope });
 }
+
+export const evaluateLatex = (latex, scope) => compileLatex(latex)(scope);

@@ -9,7 +9,7 @@ const RESULTS = 1000;
 const scopeOf = (input) =>
   Object.fromEntries(
     Object.entries(input).flatMap(([name, text]) =>
-      /^[-−\d,/]+$/.test(text) ? [[name.replace('to', 'end_'), readTyped(text)]] : [],
+      /^[-−\d,/√]+$/.test(text) ? [[name.replace('to', 'end_'), readTyped(text)]] : [],
     ),
   );
 const signOf = (value) => (isClose(value, math.bignumber(0)) ? 0 : value.s);
@@ -26,14 +26,37 @@ const EXPECTED = {
   fractions: ({ mode }, { left, right }) => ({ result: mode === 'simplify' ? left : math[mode](left, right) }),
   percentages: ({ mode }, scope) => ({
     result: math.evaluate(
-      { of: 'rate / 100 * value', apply: 'value + value * rate / 100', change: '100 * end_ / from - 100' }[mode],
+      {
+        of: 'rate / 100 * value',
+        apply: 'value + value * rate / 100',
+        change: '100 * end_ / from - 100',
+        original: '100 * value / (100 + rate)',
+        share: '100 * part / whole',
+      }[mode],
       scope,
     ),
   }),
-  'cross-multiplication': (_, scope) => ({ x: math.evaluate('c / (a / b)', scope) }),
-  'mean-median'({ values }) {
-    const series = values.split(';').map(readTyped);
-    return { count: math.bignumber(series.length), mean: math.mean(series), median: math.median(series) };
+  'cross-multiplication': ({ mode }, scope) => ({
+    x: math.evaluate(
+      { main: 'c / (a / b)', findC: 'a / b * d', findB: 'a / (c / d)', findA: 'c / d * b' }[mode],
+      scope,
+    ),
+  }),
+  'mean-median'({ values, counts }) {
+    const listed = values.split(';').map(readTyped);
+    const weights = counts?.split(';').map(readTyped);
+    if (weights?.some((weight) => !weight.isInteger()))
+      return { mean: math.dot(listed, weights).div(math.sum(weights)), median: undefined };
+    const series = math.sort(listed.flatMap((value, index) => Array(weights?.[index].toNumber() ?? 1).fill(value)));
+    const quartile = (share) => series.find((_, index) => index + 1 >= share * series.length);
+    return {
+      count: math.bignumber(series.length),
+      mean: math.mean(series),
+      median: math.median(series),
+      range: math.max(series).minus(math.min(series)),
+      q1: quartile(0.25),
+      q3: quartile(0.75),
+    };
   },
   pythagoras({ mode }, { a, b, c, hypotenuse, leg }) {
     if (mode === 'hypotenuse') return { length: math.hypot(a, b) };

@@ -6,7 +6,8 @@ import { exampleInput, readInput, solve, TOOL_MODES } from '../../src/domain/too
 import { explain, prompt, statement } from '../../src/domain/tools/wording/index.js';
 import { WARNINGS } from '../../src/domain/tools/wording/warnings.js';
 import { INPUTS, sampleOf } from './inputs.js';
-import { evaluateLatex, isClose, math, readTyped, toDecimal } from './oracle.js';
+import { evaluateLatex, isClose, math, readTyped, toDecimal, toDecimals } from './oracle.js';
+import { PROBLEMS } from './problems.js';
 
 const WORDED = 1000;
 const VERIFIED = Number(process.env.TOOLS_VERIFIED ?? 100);
@@ -24,15 +25,19 @@ const FAULTS = {
 
 const formulasOf = (markup = '') =>
   spansOf(parseMarkup(markup)).flatMap(({ kind, value }) => (kind === 'formula' ? value : []));
-const workingOf = ({ results, steps }) => [
-  ...results.flatMap(({ text }) => formulasOf(text)),
-  ...steps.flatMap(({ lines, after }) => [...lines, ...formulasOf(after)]),
+const stepsOf = ({ steps, further }) => [...steps, ...further];
+const workingOf = (answer) => [
+  ...answer.results.flatMap(({ text }) => formulasOf(text)),
+  ...stepsOf(answer).flatMap(({ lines, after }) => [...lines, ...formulasOf(after)]),
 ];
 const examplesOf = (toolId) =>
   TOOL_MODES[toolId].flatMap((mode) => mode.examples.map((_, index) => exampleInput(mode, index)));
 
 function solved(toolId, count) {
-  return [...examplesOf(toolId), ...sampleOf(INPUTS[toolId], count)].flatMap((input) => {
+  const written = PROBLEMS[toolId]
+    ? sampleOf(PROBLEMS[toolId], Math.ceil(count / 2)).map(({ text }) => ({ mode: 'written', text }))
+    : [];
+  return [...examplesOf(toolId), ...sampleOf(INPUTS[toolId], count), ...written].flatMap((input) => {
     const solution = solve(toolId, input);
     return solution.errors ? [] : { input, values: solution.values, answer: explain(toolId, solution) };
   });
@@ -44,11 +49,15 @@ function lettersOf(toolId, input, values) {
   const [a, b, c] = ['a', 'b', 'c'].map(typed);
   switch (toolId) {
     case 'percentages':
-      return { t: toDecimal(values.result).div(100) };
+      return {
+        t: toDecimal(values.result).div(100),
+        p: toDecimal(values.result).div(100),
+        V: toDecimal(values.result),
+      };
     case 'cross-multiplication':
       return { x: toDecimal(values.x) };
     case 'mean-median':
-      return { M: toDecimal(values.mean), N: toDecimal(values.median) };
+      return toDecimals({ M: values.mean, N: values.median, H: values.range, J: values.q1, K: values.q3 });
     case 'pythagoras':
       if (input.mode === 'leg') return { P: typed('leg'), Q: toDecimal(values.length), R: typed('hypotenuse') };
       return { P: a, Q: b, R: c ?? toDecimal(values.length) };
@@ -57,7 +66,17 @@ function lettersOf(toolId, input, values) {
     case 'quadratic': {
       const roots = values.roots.map(toDecimal);
       if (a.isNegative()) roots.reverse();
-      return { a, b, c, x: math.bignumber('1.234'), D: toDecimal(values.delta), U: roots[0], V: roots[0], W: roots[1] };
+      return {
+        a,
+        b,
+        c,
+        x: math.bignumber('1.234'),
+        D: toDecimal(values.delta),
+        ...toDecimals({ F: values.canonical.alpha, G: values.canonical.beta }),
+        U: roots[0],
+        V: roots[0],
+        W: roots[1],
+      };
     }
     default:
       return {};
@@ -86,16 +105,17 @@ for (const toolId of Object.keys(TOOL_MODES)) {
   test(`${toolId}: steps are written as in a copybook`, () => {
     for (const { input, answer } of solved(toolId, WORDED)) {
       assert.ok(answer.steps.length > 0 && answer.idea && answer.trap);
-      for (const { text, lines } of answer.steps) {
+      for (const { text, lines } of stepsOf(answer)) {
         assert.match(text, /^[A-ZÀ*].*[.:]$/);
-        for (const line of lines) assert.match(line, /=|<|\\le|\\ne/, JSON.stringify(input));
+        for (const line of lines) assert.match(line, /[=<>]|\\(le|ge|ne|approx)/, JSON.stringify(input));
       }
-      const texts = answer.steps.flatMap(({ text, after = '', drawing }) => [text, after, drawing?.alt ?? '']);
+      const texts = stepsOf(answer).flatMap(({ text, after = '', drawing }) => [text, after, drawing?.alt ?? '']);
       const problem = toolId === 'fractions' ? answer.results.flatMap(({ text }) => formulasOf(text)) : [];
       for (const text of [...texts, ...workingOf(answer)]) {
         for (const [fault, pattern] of Object.entries(FAULTS)) {
-          // The pupil may have asked for that very division.
-          if (fault === 'a division by 1' && pattern.test(problem[0] ?? '')) continue;
+          // The pupil may have typed that very coefficient or division.
+          if (fault === 'a coefficient of 1' && /1[a-z]/i.test(input.text)) continue;
+          if (fault === 'a division by 1' && (input.text || pattern.test(problem[0] ?? ''))) continue;
           assert.doesNotMatch(text, pattern, `${fault} in ${text} for ${JSON.stringify(input)}`);
         }
       }
@@ -103,7 +123,10 @@ for (const toolId of Object.keys(TOOL_MODES)) {
   });
 
   test(`${toolId}: every equality shown is true`, () => {
-    for (const { input, values, answer } of solved(toolId, VERIFIED)) {
+    // Written problems and named triangles have their own tests.
+    for (const { input, values, answer } of solved(toolId, VERIFIED).filter(
+      (each) => !each.input.text && !each.input.points,
+    )) {
       const letters = lettersOf(toolId, input, values);
       for (const line of workingOf(answer).filter((latex) => !/^S =|\\dots/.test(latex))) {
         const parts = line.split(/ (=|<|>|\\ne|\\le|\\approx) /);
@@ -122,15 +145,16 @@ for (const toolId of Object.keys(TOOL_MODES)) {
     const blanks = TOOL_MODES[toolId].map(({ id }) => readInput(toolId, { mode: id, from: 'm', to: 'cm' }));
     const markup = blanks.flatMap((read) => [statement(toolId, read), prompt(toolId, read, {}).text]);
     const formulas = solved(toolId, TYPESET).flatMap(({ input, answer }) => {
-      const drawn = answer.steps.flatMap(
-        ({ drawing }) => drawing?.cells ?? drawing?.bars?.map(({ label }) => label) ?? [],
-      );
+      const drawn = stepsOf(answer).flatMap(({ drawing }) => [
+        ...(drawing?.cells ?? drawing?.roots ?? []),
+        ...(drawing?.bars ?? drawing?.rows ?? []).map(({ label }) => label),
+      ]);
       markup.push(
         statement(toolId, readInput(toolId, input)),
         answer.idea,
         answer.trap,
         ...drawn,
-        ...answer.steps.map(({ text }) => text),
+        ...stepsOf(answer).flatMap(({ text, caution }) => [text, caution]),
       );
       return workingOf(answer);
     });

@@ -35,6 +35,9 @@ const Key = memo(function Key({ name, entry, tint }) {
   );
 });
 
+// Letters have their own colour, or x would pass for ×.
+const isLetter = (name) => /^[a-z]$/.test(name);
+
 const DIGIT_TINT = { ground: tints.grey.ground, ink: palette.ink };
 
 /** The digits, the comma and `signs`, for the fields of `entry`. Its last key submits, and is named `submitLabel`. */
@@ -57,7 +60,13 @@ export function MathsKeypad({ entry, signs, submitLabel, canSubmit = true, onSub
   const drawRows = (rows, tint) =>
     rows.map((keys, index) => (
       <View key={index} style={styles.row}>
-        {keys.map((name) => (name === 'submit' ? submit : <Key key={name} name={name} entry={entry} tint={tint} />))}
+        {keys.map((name) =>
+          name === 'submit' ? (
+            submit
+          ) : (
+            <Key key={name} name={name} entry={entry} tint={isLetter(name) ? tints.orange : tint} />
+          ),
+        )}
       </View>
     ));
 

@@ -80,7 +80,11 @@ export function product(factors) {
   return kept.length ? times(...kept) : '1';
 }
 
-export const squared = (latex) => `${/^[\d,\\]+$|^[A-Za-z]+$/.test(latex) ? latex : inBrackets(latex)}^2`;
+const asBase = (latex) => (/^[\d,\\]+$|^[A-Za-z]+$/.test(latex) ? latex : inBrackets(latex));
+
+export const squared = (latex) => `${asBase(latex)}^2`;
+
+export const raisedTo = (latex, exponent) => `${asBase(latex)}^{${exponent}}`;
 
 export const power = (base, exponent) => (exponent === 1 ? base : `${base}^{${exponent}}`);
 
@@ -146,10 +150,11 @@ export function decimalTail(value, written, unit = '', places) {
 export const exactly = (value, written, unit = '', places) =>
   written + unit + decimalTail(value, written, unit, places);
 
-/** A number, or a simple fraction, as plain text. */
+/** A number, a root or a simple fraction, as plain text. */
 export const toPlain = (latex) =>
   latex
     .replace(/\\,/g, '\u00a0')
+    .replace(/\\sqrt\{([^{}]*)\}/g, '√$1')
     .replace(/\\frac\{(.*)\}\{(.*)\}/, '$1/$2')
     .replace(/-/g, '−');
 

@@ -7,14 +7,15 @@ const mapValues = (object, change) =>
 
 /**
  * Reads the text of each field, without solving. Gives the `mode`, the `readings` of the fields that are right, and
- * `errors`, if there is any, as `{ [field]: { error, ...details } }`.
+ * `errors`, if there is any, as `{ [field]: { error, ...details } }`. Among the details, `offers` are ways out:
+ * `{ label, input, toolId? }`, a change to the input or an input for another tool.
  */
 export function readInput(toolId, input) {
-  const mode = findMode(toolId, input.mode);
+  const mode = findMode(toolId, input.mode, input);
   const readings = {};
   let errors;
   for (const { name, read } of mode.fields) {
-    const reading = read(String(input[name] ?? ''));
+    const reading = read(String(input[name] ?? ''), input);
     if (reading.error) errors = { ...errors, [name]: reading };
     else readings[name] = reading;
   }

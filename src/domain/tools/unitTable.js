@@ -28,21 +28,30 @@ const duration = (id, milliseconds, stem = id) => ({
   size: ratio(milliseconds),
 });
 
+const LENGTHS = prefixed('length', 'm');
+const DURATIONS = [
+  duration('d', 86400000, 'j'),
+  duration('h', 3600000),
+  duration('min', 60000),
+  duration('s', 1000),
+  duration('ms', 1),
+];
+
+function speed(id) {
+  const [distance, time] = id.split('/').map((part) => [...LENGTHS, ...DURATIONS].find((unit) => unit.id === part));
+  return { id, symbol: id, stem: id, quantity: 'speed', distance, time, size: distance.size.div(time.size) };
+}
+
 /** From the largest unit to the smallest. */
 export const UNITS = {
-  length: prefixed('length', 'm'),
+  length: LENGTHS,
   mass: [metric('mass', 't', 6), metric('mass', 'q', 5), ...prefixed('mass', 'g')],
   capacity: prefixed('volume', 'L', 1, -3),
   area: prefixed('area', 'm', 2),
   land: [metric('area', 'ha', 4), metric('area', 'a', 2)],
   volume: prefixed('volume', 'm', 3),
-  time: [
-    duration('d', 86400000, 'j'),
-    duration('h', 3600000),
-    duration('min', 60000),
-    duration('s', 1000),
-    duration('ms', 1),
-  ],
+  time: DURATIONS,
+  speed: ['km/s', 'km/min', 'm/s', 'km/h', 'm/min', 'cm/s'].map(speed),
 };
 
 const byId = new Map(
@@ -50,3 +59,5 @@ const byId = new Map(
 );
 
 export const findUnit = (id) => byId.get(id);
+
+export const unitOfSymbol = (symbol) => [...byId.values()].find((unit) => unit.symbol === symbol);

@@ -4,7 +4,16 @@ const DIGIT_ROWS = [[...'789'], [...'456'], [...'123'], ['0', ',', 'erase']];
 const WIDEST_ROW = 6;
 const BESIDE_DIGITS = 11;
 const ARROWS = ['back', 'forward'];
-const WRITTEN = { ';': ' ; ', ln: 'ln(', cos: 'cos(', sin: 'sin(', tan: 'tan(', min: ' min ', ou: ' ou ' };
+const WRITTEN = {
+  '×10ⁿ': '×10^',
+  ';': ' ; ',
+  ln: 'ln(',
+  cos: 'cos(',
+  sin: 'sin(',
+  tan: 'tan(',
+  min: ' min ',
+  ou: ' ou ',
+};
 
 /** What a key writes. */
 export const textOfKey = (key) => WRITTEN[key] ?? key;

@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -8,19 +8,27 @@ import { toolStrings } from '../../strings/tools';
 import { GUTTER } from '../../styles/theme';
 import { ResultPanel } from './answer/ResultPanel';
 import { StepList } from './answer/StepList';
-import { KeyRow } from './form/KeyRow';
+import { ToolFooter } from './form/ToolFooter';
 import { ToolForm } from './form/ToolForm';
-import { useCaret } from './form/useCaret';
+import { useFieldFocus } from './form/useFieldFocus';
 import { useToolForm } from './form/useToolForm';
 import { LessonLinks } from './LessonLinks';
 import { LiveMarkup } from './LiveMarkup';
 import { useTypesetAhead } from './useTypesetAhead';
 
+const Theo = memo(function Theo({ mood, text }) {
+  return (
+    <RobotSays mood={mood} title={toolStrings.robot[mood]}>
+      <LiveMarkup text={text} />
+    </RobotSays>
+  );
+});
+
 export function Workbench({ toolId, preset }) {
   const scrollRef = useRef(null);
   const formHeight = useRef(0);
   const form = useToolForm(toolId, preset);
-  const caret = useCaret(form, scrollRef);
+  const focus = useFieldFocus(form, scrollRef);
   useTypesetAhead(toolId, form.input);
   const { height } = useWindowDimensions();
   const isStill = useReducedMotion();
@@ -32,32 +40,27 @@ export function Workbench({ toolId, preset }) {
   }, [answer, isStill]);
 
   const calculate = () => {
-    if (!form.isValid) return;
-    Keyboard.dismiss();
-    form.calculate();
+    focus.leave();
+    if (form.isValid) form.calculate();
   };
 
   return (
     <ScreenFrame
       title={strings.tools.names[toolId]}
       scrollRef={scrollRef}
-      onLayout={caret.keepInView}
-      footer={
-        <KeyRow fields={form.mode.fields} onKey={caret.press} canCalculate={form.isValid} onCalculate={calculate} />
-      }
+      onLayout={focus.onResize}
+      footer={<ToolFooter form={form} focus={focus} onCalculate={calculate} />}
     >
       <View onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}>
-        <ToolForm toolId={toolId} form={form} caret={caret} onSubmit={calculate} />
+        <ToolForm toolId={toolId} form={form} focus={focus} onSubmit={calculate} />
       </View>
       {/* Tall from the start, so that the result can scroll to the top while the steps are still mounting. */}
       <View style={[styles.below, answer && { minHeight: height }]}>
         <View>
           <View aria-live="polite">{answer && <ResultPanel rows={answer.results} />}</View>
-          <RobotSays mood={robot.mood} title={toolStrings.robot[robot.mood]}>
-            <LiveMarkup text={robot.text} />
-          </RobotSays>
+          <Theo {...robot} />
         </View>
-        {answer && <StepList steps={answer.steps} trap={answer.trap} />}
+        {answer && <StepList steps={answer.steps} further={answer.further} trap={answer.trap} />}
         <LessonLinks toolId={toolId} />
       </View>
     </ScreenFrame>

@@ -3,8 +3,11 @@ import { MathsSource } from '../../components/maths/MathsSource';
 import { parseMarkup, spansOf } from '../../domain/text/markup';
 import { exampleInput, findMode, solve } from '../../domain/tools';
 import { explain } from '../../domain/tools/wording';
+import { lineMarkup } from '../../domain/tools/wording/phrases';
 
 const PAUSE_IN_TYPING = 250;
+// A written problem changes its formulas at every key, and the next key would wait for them.
+const PAUSE_IN_WRITING = 900;
 const BETWEEN_FORMULAS = 20;
 const FIRST_STEPS = 2;
 
@@ -14,7 +17,7 @@ function openingFormulas(toolId, input) {
   const { results, idea, steps } = explain(toolId, solution);
   const opening = steps
     .slice(0, FIRST_STEPS)
-    .flatMap(({ text, lines }) => [text, ...lines.slice(0, 3).map((latex) => `$${latex}$`)]);
+    .flatMap(({ text, lines }) => [text, ...lines.slice(0, 3).map(lineMarkup)]);
   const markup = [...results.map(({ text = '' }) => text), idea, ...opening].join('\n');
   return spansOf(parseMarkup(markup)).flatMap(({ kind, value }) => (kind === 'formula' ? value : []));
 }
@@ -33,7 +36,10 @@ export function useTypesetAhead(toolId, input) {
       maths.formula(latex);
       timer = setTimeout(() => typesetNext(rest), BETWEEN_FORMULAS);
     };
-    timer = setTimeout(() => typesetNext(openingFormulas(toolId, input)), PAUSE_IN_TYPING);
+    timer = setTimeout(
+      () => typesetNext(openingFormulas(toolId, input)),
+      input.mode === 'written' ? PAUSE_IN_WRITING : PAUSE_IN_TYPING,
+    );
     return () => clearTimeout(timer);
   }, [maths, toolId, input]);
 }

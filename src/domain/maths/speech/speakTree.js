@@ -93,6 +93,7 @@ function speakScripts(node, before, baseWords) {
   }
   if (/^m(over|under)$/.test(node.kind)) {
     const mark = lower ?? upper;
+    if (lower && /[‾¯―]/.test(textOf(itemsOf(lower)[0]))) return speak(base);
     return speakAccent(base, textOf(itemsOf(mark)[0]) ?? '') ?? `${speak(base)}, ${speak(mark)},`;
   }
   const power = { 2: '²', 3: '³' }[textOf(itemsOf(upper)[0])];

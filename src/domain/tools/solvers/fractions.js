@@ -3,10 +3,11 @@ import { toDecimal } from '../../numbers/decimals.js';
 import { absolute, gcd, lcm, numeratorOf, ratio } from '../../numbers/exact.js';
 
 const valueOf = ({ top, bottom }) => ratio(top, bottom);
-const pairOf = (value) => ({ top: numeratorOf(value), bottom: value.d });
+export const pairOf = (value) => ({ top: numeratorOf(value), bottom: value.d });
 const reduced = (pair) => pairOf(valueOf(pair));
 const negated = ({ top, bottom }) => ({ top: -top, bottom });
-const positive = ({ top, bottom }) => ({ top: absolute(top), bottom });
+export const inverseOf = ({ top, bottom }) => ({ top: top < 0n ? -bottom : bottom, bottom: absolute(top) });
+export const positive = ({ top, bottom }) => ({ top: absolute(top), bottom });
 const isMinusOne = ({ top, bottom }) => top === -bottom;
 const isOne = ({ top, bottom }) => top === bottom;
 
@@ -25,7 +26,7 @@ function tidy(reading, steps) {
   return withPositiveBottom(whole, steps);
 }
 
-function reduce(before, steps) {
+export function reduce(before, steps) {
   if (before.bottom === 1n) return;
   const after = reduced(before);
   if (after.bottom === 1n) steps.push({ rule: 'wholeQuotient', before, after });
@@ -56,7 +57,7 @@ function addOrSubtract(operation, left, right, steps) {
 const CANCELLING_ORDER = [[0, 1], [1, 0], [0, 0], [1, 1]];
 
 /** Splits each term into the factors that cancel and the `rest`. */
-function cancel(pairs) {
+export function cancel(pairs) {
   const [tops, bottoms] = ['top', 'bottom'].map((side) => pairs.map((pair) => ({ rest: pair[side], shared: [] })));
   for (const [above, below] of CANCELLING_ORDER) {
     const factor = gcd(tops[above].rest, bottoms[below].rest);
@@ -91,7 +92,7 @@ function divide(left, right, steps) {
     steps.push({ rule: 'divideIntegers', left, right, result: quotient });
     return withPositiveBottom(quotient, steps);
   }
-  const inverse = { top: right.top < 0n ? -right.bottom : right.bottom, bottom: absolute(right.top) };
+  const inverse = inverseOf(right);
   steps.push({ rule: 'invert', left, right, inverse });
   if (!isOne(left)) return multiply(left, inverse, steps);
   steps.push({ rule: 'timesOne', operation: 'multiply', left, right: inverse, result: inverse });

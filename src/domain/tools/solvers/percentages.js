@@ -1,6 +1,6 @@
+import { toDecimal } from '../../numbers/decimals.js';
 import { signOf } from '../../numbers/exact.js';
-
-const stepsOf = (rules, numbers) => rules.filter(Boolean).map((rule) => ({ rule, ...numbers }));
+import { stepsOf } from './stepsOf.js';
 
 export function takePercentage({ rate, value }) {
   const multiplier = rate.div(100);
@@ -26,4 +26,20 @@ export function findChange({ from, to }) {
     ? ['difference', 'relativeChange', 'toPercent', 'checkChange']
     : ['difference', 'noChange'];
   return { values: { result, multiplier }, steps: stepsOf(rules, { from, to, difference, share, result, multiplier }) };
+}
+
+export const refuseOriginal = ({ rate }) => (rate.lte(-100) ? { rate: { error: 'totalFall' } } : undefined);
+
+export function findOriginal({ rate, value }) {
+  const multiplier = rate.div(100).add(1);
+  const result = value.div(multiplier);
+  const rules = signOf(rate) ? ['multiplier', 'undo', toDecimal(result) && 'checkOriginal'] : ['zeroRate'];
+  return { values: { result, multiplier }, steps: stepsOf(rules, { rate, value, multiplier, result }) };
+}
+
+export function findShare({ part, whole }) {
+  const multiplier = part.div(whole);
+  const result = multiplier.mul(100);
+  const rules = ['proportion', 'proportionInPercent', toDecimal(multiplier) && 'checkProportion'];
+  return { values: { result, multiplier }, steps: stepsOf(rules, { part, whole, multiplier, result }) };
 }

@@ -16,20 +16,19 @@ import {
   stacked,
   times,
 } from '../../numbers/latex.js';
+import { inverseOf } from '../solvers/fractions.js';
+import * as calculation from './calculation.js';
+import { scaled, show, withShared } from './pairs.js';
 import { BLANK, centred, enumerate, resultRow, sayInteger as say } from './phrases.js';
+import * as powers from './powers.js';
 
 const OPERATIONS = { add: plus, subtract: minus, multiply: times, divide: dividedBy };
 const MOST_PARTS = 24n;
 const MOST_WHOLES = 3n;
 
-const show = ({ top, bottom }) => (bottom < 0n ? stacked : fractionOf)(integer(top), integer(bottom));
 const showReduced = ({ top, bottom }) => asFraction(ratio(top, bottom));
 const signOnTop = ({ top, bottom }) => (bottom === 1n ? integer(top) : stacked(integer(top), integer(bottom)));
 const written = (operation, left, right) => OPERATIONS[operation](show(left), show(right));
-
-/** The fraction with both its terms multiplied by `factor`, not worked out. */
-const scaled = ({ top, bottom }, factor) =>
-  fractionOf(times(integer(top), integer(factor)), product([integer(bottom), integer(factor)]));
 
 const reduction = ({ before, after }) =>
   chain(show(before), after.bottom > 1n && scaled(after, before.bottom / after.bottom), show(after));
@@ -58,6 +57,12 @@ const SAME_PARTS =
 
 export const advice = {
   hint: 'Écris chaque fraction avec une barre, comme 3/4. Un entier ou un nombre décimal convient aussi.',
+  written: {
+    hint: 'Recopie ton calcul comme sur ta feuille, avec ses fractions, ses parenthèses et ses puissances.',
+    idea: 'Je respecte les **priorités** : les parenthèses, les puissances, les multiplications et les divisions, puis les additions et les soustractions.',
+    trap: 'Recopie **tout** le calcul à chaque ligne, même ce que tu ne calcules pas encore. Sinon, ton signe $=$ devient faux.',
+  },
+  powers: powers.advice,
   simplify: {
     hint: 'Écris ta fraction avec une barre, comme 18/24. Je la rends irréductible.',
     idea: 'Une fraction garde sa valeur quand on divise son numérateur et son dénominateur par un **même nombre** non nul.',
@@ -108,8 +113,7 @@ function undoing({ operation, left, right, result }) {
     }));
     return [written(undo, result, right), ...(result.top ? [written(undo, first, second), show(back)] : [])];
   }
-  const inverse = { top: right.top < 0n ? -right.bottom : right.bottom, bottom: absolute(right.top) };
-  const factor = operation === 'multiply' ? inverse : right;
+  const factor = operation === 'multiply' ? inverseOf(right) : right;
   return [
     operation === 'multiply' && written('divide', result, right),
     written('multiply', result, factor),
@@ -123,6 +127,8 @@ const plain = (text) => (step) => ({
 });
 
 export const rules = {
+  ...calculation.rules,
+  ...powers.rules,
   clearDecimals: ({ reading, scale, after }) => ({
     text: reading.denominator.equals(1)
       ? `On écrit ${inProse(asDecimal(reading.value))} sous la forme d'une fraction décimale.`
@@ -236,17 +242,13 @@ export const rules = {
     };
   },
   cancel: ({ tops, bottoms, sign, result }) => {
-    const split = (terms) =>
-      product(
-        terms.flatMap(({ rest, shared }) => [integer(rest), ...shared.map((factor) => `\\mathbf{${integer(factor)}}`)]),
-      );
     const remaining = (terms) => product(terms.map(({ rest }) => integer(rest)));
     const shared = tops.flatMap((term) => term.shared);
     return {
       text: `Avant de calculer, on fait apparaître les facteurs communs, puis on **simplifie** ${enumerate(shared.map((factor) => `par ${say(factor)}`))}.`,
       lines: [
         chain(
-          signed(sign, stacked(split(tops), split(bottoms))),
+          signed(sign, stacked(withShared(tops), withShared(bottoms))),
           signed(sign, fractionOf(remaining(tops), remaining(bottoms))),
           show(result),
         ),
@@ -263,7 +265,9 @@ export const rules = {
   },
 };
 
-export function results({ values: { result }, mode, readings: { left, right } }) {
+export function results({ values: { result }, mode, endsOnBar, readings: { left, right, text } }) {
+  if (text)
+    return [resultRow('result', chain(text.name, exactly(result, (endsOnBar ? asFraction : asDecimal)(result))))];
   const start = mode === 'simplify' ? asTyped(left) : OPERATIONS[mode](asTyped(left), asTyped(right));
   const fraction = asFraction(result);
   const line =

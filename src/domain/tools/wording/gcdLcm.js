@@ -1,5 +1,5 @@
-import { chain, integer, stacked, times, toPlain } from '../../numbers/latex.js';
-import { centred, sayInteger as say } from './phrases.js';
+import { chain, integer, power, product, stacked, times, toPlain } from '../../numbers/latex.js';
+import { centred, marked, sayInteger as say } from './phrases.js';
 
 const named = (name, a, b) => `\\text{${name}}(${a} ; ${b})`;
 const gcdOf = ({ a, b }) => named('PGCD', integer(a), integer(b));
@@ -11,10 +11,30 @@ const lcmLine = (step, ...working) => chain(lcmOf(step), ...working, integer(ste
 export const problem = ({ a = 'a', b = 'b' }) => [named('PGCD', a, b), named('PPCM', a, b)].map(centred).join('\n');
 
 export const advice = {
+  primes: {
+    idea: 'Je décompose les deux nombres en **facteurs premiers**, puis je regarde ceux qu’ils ont en commun.',
+  },
   hint: 'Donne-moi deux nombres entiers. Je cherche leur plus grand diviseur commun, le PGCD, et leur plus petit multiple commun non nul, le PPCM.',
   idea: "J'utilise l'**algorithme d'Euclide** : on ne change pas le PGCD en remplaçant le plus grand nombre par le reste de sa division par l'autre.",
   trap: 'Ne les échange pas ! Le PGCD **divise** tes deux nombres : il ne dépasse pas le plus petit. Le PPCM est un **multiple** des deux : il vaut au moins le plus grand.',
 };
+
+const MOST_FACTORS_SPELT = 10;
+
+const raised = (prime, exponent) => (exponent ? [power(integer(prime), exponent)] : []);
+
+/** The prime factors of the first or second number, with those that both have underlined. */
+function factorsOf({ primes }, index) {
+  const isSpelt = primes.reduce((count, { exponents }) => count + Math.max(...exponents), 0) <= MOST_FACTORS_SPELT;
+  const repeated = (prime, count) => (isSpelt ? Array(count).fill(integer(prime)) : raised(prime, count));
+  return primes.flatMap(({ prime, exponents }) => {
+    const shared = Math.min(...exponents);
+    return [...repeated(prime, shared).map(marked), ...repeated(prime, exponents[index] - shared)];
+  });
+}
+
+const powersOf = ({ primes }, pick) =>
+  product(primes.flatMap(({ prime, exponents }) => raised(prime, pick(...exponents))));
 
 function whyDivide({ rank, dividend, divisor }) {
   if (rank === 0)
@@ -25,6 +45,41 @@ function whyDivide({ rank, dividend, divisor }) {
 }
 
 export const rules = {
+  decompose(step) {
+    const lines = [step.a, step.b].map((number, index) =>
+      chain(
+        integer(number),
+        powersOf(step, (...exponents) => exponents[index]),
+      ),
+    );
+    const whole = [step.a, step.b].filter((_, index) => !lines[index].includes('='));
+    const remarks = whole.map((number) =>
+      number === 1n ? "Le nombre 1 n'a aucun facteur premier." : `Le nombre ${say(number)} est déjà premier.`,
+    );
+    return {
+      text: ['On décompose chaque nombre en **produit de facteurs premiers**.', ...new Set(remarks)].join(' '),
+      lines: [...new Set(lines)].filter((line) => line.includes('=')),
+    };
+  },
+  sharedFactors: (step) =>
+    step.coprime
+      ? {
+          text: "Les deux nombres n'ont aucun facteur premier commun : leur seul diviseur commun est 1.",
+          lines: [gcdLine(step)],
+        }
+      : {
+          text: 'On souligne les **facteurs communs** aux deux décompositions. Le PGCD est leur produit.',
+          lines: [
+            ...new Set(
+              [step.a, step.b].map((number, index) => chain(integer(number), times(...factorsOf(step, index)))),
+            ),
+            chain(gcdOf(step), powersOf(step, Math.min), integer(step.gcd)),
+          ],
+        },
+  allFactors: (step) => ({
+    text: 'Pour le PPCM, on prend tous les facteurs premiers qui apparaissent, chacun avec son **plus grand exposant**.',
+    lines: [lcmLine(step, powersOf(step, Math.max))],
+  }),
   divide: (step) => ({
     text: whyDivide(step),
     lines: [`${integer(step.dividend)} = ${productOf(step.divisor, step.quotient)} + ${integer(step.remainder)}`],

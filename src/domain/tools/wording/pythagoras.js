@@ -1,7 +1,7 @@
 import {
   asSurd,
   chain,
-  decimalTail,
+  exactly,
   integer,
   minus,
   plus,
@@ -12,31 +12,55 @@ import {
   toPlain,
 } from '../../numbers/latex.js';
 import { isSurd } from '../../numbers/surd.js';
+import { toLatex } from '../../typed/index.js';
+import { nameSides } from '../solvers/pythagoras.js';
 import { BLANK, resultRow } from './phrases.js';
 
 const LONGEST_LABEL = 9;
 
 const squareOf = (length) => length.mul(length);
 const lengthOf = ({ square, length }, write) => (isSurd(length) ? radical(write(square)) : write(length));
-const lengthWithTail = (step, write) => lengthOf(step, write) + decimalTail(step.length, lengthOf(step, write));
+const sideOf = ({ tree, value }, write) => (tree ? toLatex(tree) : write(value));
 
-/** Three sides as `{ name, size, label }`: the two that meet at `corner`, then the longest. */
-function triangle(sides, corner, isRight) {
-  const told = sides.map(({ name, label }) => (label === '?' ? `${name} est cherché` : `${name} mesure ${label}`));
+function lengthWithTail(step, write) {
+  const unit = step.unit ? `\\text{ ${step.unit}}` : '';
+  return exactly(step.length, lengthOf(step, write), unit);
+}
+
+/** The two sides that meet at the corner, then the longest. */
+function drawTriangle({ triangle, square }, sides, isRight, write) {
+  const drawn = sides.map((side) => ({
+    name: side.name,
+    size: Math.sqrt((side.square ?? square).valueOf()),
+    label: side.value ? toPlain(sideOf(side, write)) : '?',
+  }));
+  const isPlain = ({ label }) => !/[\\{]/.test(label);
+  const told = drawn
+    .filter(isPlain)
+    .map(({ name, label }) => (label === '?' ? `${name} est cherché` : `${name} mesure ${label}`));
+  const corner = sides[2].facing;
   return {
     kind: 'triangle',
-    sides: sides.map((side) => ({ ...side, label: side.label.length > LONGEST_LABEL ? side.name : side.label })),
+    sides: drawn.map((side) => ({
+      ...side,
+      label: side.label.length > LONGEST_LABEL || !isPlain(side) ? side.name : side.label,
+    })),
     corner,
     isRight,
-    alt: `Triangle ABC${isRight ? ` rectangle en ${corner}` : ''} : ${told.join(', ')}.`,
+    alt: `Triangle ${triangle}${isRight ? ` rectangle en ${corner}` : ''} : ${told.join(', ')}.`,
   };
 }
 
-export function problem({ a = BLANK, b = BLANK, c = BLANK, hypotenuse = BLANK, leg = BLANK }, mode) {
-  if (mode === 'check') return `$AB = ${a}$, $AC = ${b}$ et $BC = ${c}$.\nLe triangle $ABC$ est-il rectangle ?`;
-  const [given, unknown] =
-    mode === 'leg' ? [`$BC = ${hypotenuse}$ et $AB = ${leg}$`, 'AC'] : [`$AB = ${a}$ et $AC = ${b}$`, 'BC'];
-  return `$ABC$ est rectangle en $A$.\n${given}. Calculer $${unknown}$.`;
+export function problem(shown, mode, readings) {
+  const points = readings.points?.value;
+  const sides = nameSides({ points, corner: readings.corner?.value });
+  const triangle = points?.join('') ?? 'ABC';
+  const given = (field) =>
+    `$${sides[field].name} = ${readings[field]?.tree ? toLatex(readings[field].tree) : (shown[field] ?? BLANK)}$`;
+  if (mode === 'check')
+    return `${given('a')}, ${given('b')} et ${given('c')}.\nLe triangle $${triangle}$ est-il rectangle ?`;
+  const [first, second, unknown] = mode === 'leg' ? ['hypotenuse', 'leg', 'b'] : ['a', 'b', 'c'];
+  return `$${triangle}$ est rectangle en $${sides.c.facing}$.\n${given(first)} et ${given(second)}. Calculer $${sides[unknown].name}$.`;
 }
 
 export const advice = {
@@ -60,37 +84,35 @@ export const advice = {
 const equality = ({ longest, others }, relation) =>
   `${squared(longest.name)} ${relation} ${plus(...others.map(({ name }) => squared(name)))}`;
 
+/** 3² + 4², then 9 + 16. */
+const sumOfSquares = (sides, write) => [
+  plus(...sides.map((side) => squared(sideOf(side, write)))),
+  plus(...sides.map(({ square }) => write(square))),
+];
+
 export const rules = {
-  rightTriangle({ known, square }, write) {
-    const side = (name) => ({
-      name,
-      size: Math.sqrt((known[name] ? squareOf(known[name]) : square).valueOf()),
-      label: known[name] ? toPlain(write(known[name])) : '?',
-    });
-    return {
-      text: "Le triangle $ABC$ est rectangle en $A$. Son **hypoténuse** est le côté opposé à l'angle droit : $[BC]$.",
-      drawing: triangle(['AB', 'AC', 'BC'].map(side), 'A', true),
-    };
-  },
-  theorem: () => ({ text: "D'après le **théorème de Pythagore**, on a :", lines: ['BC^2 = AB^2 + AC^2'] }),
-  addSquares: ({ known: { AB, AC }, square }, write) => ({
-    text: 'On remplace par les longueurs connues, puis on calcule.',
-    lines: [
-      plus(squared(write(AB)), squared(write(AC))),
-      plus(write(squareOf(AB)), write(squareOf(AC))),
-      write(square),
-    ].map((link) => chain('BC^2', link)),
+  rightTriangle: (step, write) => ({
+    text: `Le triangle $${step.triangle}$ est rectangle en $${step.sides[2].facing}$. Son **hypoténuse** est le côté opposé à l'angle droit : $[${step.sides[2].name}]$.`,
+    drawing: drawTriangle(step, step.sides, true, write),
   }),
-  substitute: ({ known: { AB, BC } }, write) => ({
+  theorem: ({ sides }) => ({
+    text: "D'après le **théorème de Pythagore**, on a :",
+    lines: [equality({ longest: sides[2], others: sides.slice(0, 2) }, '=')],
+  }),
+  addSquares: ({ sides, unknown, square }, write) => ({
+    text: 'On remplace par les longueurs connues, puis on calcule.',
+    lines: [...sumOfSquares(sides.slice(0, 2), write), write(square)].map((link) => chain(squared(unknown), link)),
+  }),
+  substitute: ({ sides: [leg, , hypotenuse], unknown }, write) => ({
     text: 'On remplace par les longueurs connues.',
     lines: [
-      chain(squared(write(BC)), plus(squared(write(AB)), 'AC^2')),
-      chain(write(squareOf(BC)), plus(write(squareOf(AB)), 'AC^2')),
+      chain(squared(sideOf(hypotenuse, write)), plus(squared(sideOf(leg, write)), squared(unknown))),
+      chain(write(hypotenuse.square), plus(write(leg.square), squared(unknown))),
     ],
   }),
-  subtractSquares: ({ known: { AB, BC }, square }, write) => ({
-    text: 'On isole $AC^2$ par une soustraction.',
-    lines: [chain('AC^2', minus(write(squareOf(BC)), write(squareOf(AB))), write(square))],
+  subtractSquares: ({ sides: [leg, , hypotenuse], unknown, square }, write) => ({
+    text: `On isole $${squared(unknown)}$ par une soustraction.`,
+    lines: [chain(squared(unknown), minus(write(hypotenuse.square), write(leg.square)), write(square))],
   }),
   root: (step, write) => ({
     text: `Comme $${step.unknown}$ est une longueur, c'est un nombre positif : on prend la **racine carrée**.`,
@@ -100,18 +122,27 @@ export const rules = {
       : undefined,
   }),
   checkHypotenuse(step, write) {
-    const { AB, AC } = step.known;
+    const [first, second] = step.sides;
     return {
       text: "On contrôle : l'hypoténuse est plus longue que chacun des deux autres côtés, et plus courte que leur somme.",
-      lines: [`${write(AB.gt(AC) ? AB : AC)} < ${lengthOf(step, write)} < ${plus(write(AB), write(AC))}`],
+      lines: [
+        `${sideOf(first.square.gt(second.square) ? first : second, write)} < ${lengthOf(step, write)} < ${plus(sideOf(first, write), sideOf(second, write))}`,
+      ],
     };
   },
   checkLeg(step, write) {
-    const { AB, BC } = step.known;
-    const squares = plus(squared(write(AB)), squared(lengthOf(step, write)));
+    const [leg, , hypotenuse] = step.sides;
+    const squares = plus(squared(sideOf(leg, write)), squared(lengthOf(step, write)));
     return {
       text: "On vérifie qu'on retrouve le carré de l'hypoténuse.",
-      lines: [chain(squares, plus(write(squareOf(AB)), write(step.square)), write(squareOf(BC)), squared(write(BC)))],
+      lines: [
+        chain(
+          squares,
+          plus(write(leg.square), write(step.square)),
+          write(hypotenuse.square),
+          squared(sideOf(hypotenuse, write)),
+        ),
+      ],
     };
   },
   simplifyRoot: ({ square, length }, write) => ({
@@ -120,52 +151,40 @@ export const rules = {
       chain(radical(write(square)), radical(times(write(squareOf(length.q)), integer(length.r))), asSurd(length)),
     ],
   }),
-  longestSide({ longest, others }, write) {
-    const isTied = others.some(({ length }) => length.equals(longest.length));
-    const sides = [...others, longest].map(({ name, length }) => ({
-      name,
-      size: length.valueOf(),
-      label: toPlain(write(length)),
-    }));
+  longestSide(step, write) {
+    const { longest, others, triangle } = step;
+    const isTied = others.some(({ square }) => square.equals(longest.square));
     return {
       text: isTied
-        ? `Dans le triangle $ABC$, aucun côté n'est plus long que $[${longest.name}]$ : c'est avec lui qu'on fait le test.`
-        : `Dans le triangle $ABC$, le plus long côté est $[${longest.name}]$ : lui seul peut être l'hypoténuse.`,
-      drawing: triangle(sides, longest.facing, false),
+        ? `Dans le triangle $${triangle}$, aucun côté n'est plus long que $[${longest.name}]$ : c'est avec lui qu'on fait le test.`
+        : `Dans le triangle $${triangle}$, le plus long côté est $[${longest.name}]$ : lui seul peut être l'hypoténuse.`,
+      drawing: drawTriangle(step, [...others, longest], false, write),
     };
   },
-  longestSquare: ({ longest, square }, write) => ({
+  longestSquare: ({ longest }, write) => ({
     text: "**D'une part**, on calcule le carré de sa longueur.",
-    lines: [chain(squared(longest.name), squared(write(longest.length)), write(square))],
+    lines: [chain(squared(longest.name), squared(sideOf(longest, write)), write(longest.square))],
   }),
-  otherSquares({ others, otherSquares }, write) {
-    const added = (term) => plus(...others.map(term));
-    return {
-      text: "**D'autre part**, on calcule la somme des carrés des deux autres longueurs.",
-      lines: [
-        chain(
-          added(({ name }) => squared(name)),
-          added(({ length }) => squared(write(length))),
-          added(({ length }) => write(squareOf(length))),
-          write(otherSquares),
-        ),
-      ],
-    };
-  },
+  otherSquares: ({ others, otherSquares }, write) => ({
+    text: "**D'autre part**, on calcule la somme des carrés des deux autres longueurs.",
+    lines: [
+      chain(plus(...others.map(({ name }) => squared(name))), ...sumOfSquares(others, write), write(otherSquares)),
+    ],
+  }),
   converse: (step) => ({
     text: 'On constate que les deux résultats sont égaux.',
     lines: [equality(step, '=')],
-    after: `D'après la **réciproque** du théorème de Pythagore, le triangle $ABC$ est rectangle en $${step.longest.facing}$.`,
+    after: `D'après la **réciproque** du théorème de Pythagore, le triangle $${step.triangle}$ est rectangle en $${step.longest.facing}$.`,
   }),
   contrapositive: (step) => ({
     text: 'On constate que les deux résultats sont différents.',
     lines: [equality(step, '\\ne')],
-    after: "D'après la **contraposée** du théorème de Pythagore, le triangle $ABC$ n'est pas rectangle.",
+    after: `D'après la **contraposée** du théorème de Pythagore, le triangle $${step.triangle}$ n'est pas rectangle.`,
   }),
 };
 
-export function results({ values, mode }, write) {
+export function results({ values, mode, steps: [step] }, write) {
   if (mode === 'check')
     return [{ verdict: values.rightAngled ? 'rightAngled' : 'notRightAngled', detail: values.vertex }];
-  return [resultRow(mode, chain(mode === 'leg' ? 'AC' : 'BC', lengthWithTail(values, write)))];
+  return [resultRow(mode, chain(step.unknown, lengthWithTail(step, write)))];
 }

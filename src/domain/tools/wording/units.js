@@ -1,15 +1,45 @@
-import { asDecimal, chain, dividedBy, exactly, integer, plus, times, toPlain } from '../../numbers/latex.js';
-import { findUnit, UNITS } from '../unitTable.js';
-import { BLANK, centred, resultRow, sayInteger } from './phrases.js';
+import {
+  asDecimal,
+  chain,
+  dividedBy,
+  exactly,
+  inProse,
+  integer,
+  over,
+  plus,
+  times,
+  toPlain,
+} from '../../numbers/latex.js';
+import { findUnit, unitOfSymbol, UNITS } from '../unitTable.js';
+import { BLANK, centred, enumerate, leadingTo, resultRow, sayInteger } from './phrases.js';
 
 const unitOf = ({ stem, digits = 1 }) => `\\text{ ${stem}}${digits > 1 ? `^${digits}` : ''}`;
 const measure = (latex, unit) => latex + unitOf(unit);
 const onAClock = (parts) => parts.map(({ count, unit }) => measure(integer(count), unit)).join('\\ ');
-const conversion = ({ value, from, result, to }, write) =>
-  `${measure(write(value), from)} = ${exactly(result, write(result), unitOf(to))}`;
+const conversion = ({ value, from, result, to, clock }, write) =>
+  `${clock ? onAClock(partsOf(clock)) : measure(write(value), from)} = ${exactly(result, write(result), unitOf(to))}`;
 
-export const problem = ({ value = BLANK }, _mode, { from, to }) =>
-  from && to ? centred(`${measure(value, from.value)} = ${measure('{?}', to.value)}`) : '';
+const sayMeasure = (latex, unit) => `$${measure(latex, unit)}$`;
+const partsOf = (clock) => clock.map(({ count, unit }) => ({ count, unit: unitOfSymbol(unit) }));
+
+/** A typed « 1 h 30 », part by part, in one unit: by default its largest. */
+export function clockLine(clock, write, to = unitOfSymbol(clock[0].unit)) {
+  const parts = partsOf(clock);
+  const inTarget = ({ count, unit }) => {
+    const size = unit.size.div(to.size);
+    return measure(size.gt(1) ? times(integer(count), integer(size.n)) : over(integer(count), integer(size.d)), to);
+  };
+  const total = parts.map(({ count, unit }) => unit.size.mul(count).div(to.size)).reduce((all, part) => all.add(part));
+  return chain(onAClock(parts), plus(...parts.map(inTarget)), exactly(total, write(total), unitOf(to)));
+}
+
+export const showsClocks = true;
+
+export function problem({ value = BLANK }, _mode, { value: typed, from, to }) {
+  if (!from || !to) return '';
+  const given = typed?.clock ? onAClock(partsOf(typed.clock)) : measure(value, unitOfSymbol(typed?.unit) ?? from.value);
+  return centred(`${given} = ${measure('{?}', to.value)}`);
+}
 
 export const advice = {
   hint: "Écris ta mesure, puis choisis l'unité de départ et l'unité d'arrivée.",
@@ -19,6 +49,10 @@ export const advice = {
     trap: 'Un carré de 1 m de côté contient $10 \\times 10$ carrés de 1 dm de côté : 1 m² vaut 100 dm², et non 10 dm².',
   },
   volume: { trap: "Un litre, c'est 1 dm³ : un cube de 10 cm d'arête. Dans 1 m³, il y en a 1 000 !" },
+  speed: {
+    idea: 'Une vitesse est une **distance** parcourue en une **durée**. Je convertis l’une, puis l’autre.',
+    trap: 'Une même vitesse s’écrit avec un nombre plus grand en km/h qu’en m/s : 10 m/s, c’est 36 km/h.',
+  },
   time: { trap: "Une heure compte 60 minutes, pas 100 : 1,5 h, c'est 1 h 30 min, et non 1 h 50 min." },
 };
 
@@ -61,9 +95,52 @@ const TIME_FACTS = {
   s: 'une seconde dure 1 000 millisecondes',
 };
 
+const timePath = (largest, smallest) => UNITS.time.filter(({ size }) => size.lte(largest) && size.gte(smallest));
+
+const timeFacts = (path) => `On sait ${enumerate(path.slice(0, -1).map(({ id }) => `qu'${TIME_FACTS[id]}`))}.`;
+
+const distanceOf = ({ value, from, to }) => value.mul(from.distance.size).div(to.distance.size);
+
+const speedLine = ({ value, from, result, to }, write) =>
+  leadingTo([measure(write(value), from)], result, write, unitOf(to));
+
+const SPEED_SHORTCUTS = {
+  'km/h m/s': 'À retenir : pour passer des km/h aux m/s, on divise par 3,6.',
+  'm/s km/h': 'À retenir : pour passer des m/s aux km/h, on multiplie par 3,6.',
+};
+
 const COLUMNS = ['', 'une colonne', 'deux colonnes', 'trois colonnes'];
 
 export const rules = {
+  fromClock({ clock, to }, write) {
+    const sizes = [to, ...partsOf(clock).map(({ unit }) => unit)].map(({ size }) => size).sort((a, b) => b.compare(a));
+    return {
+      text: `${timeFacts(timePath(sizes[0], sizes.at(-1)))} On convertit chaque partie de la durée, puis on additionne.`,
+      lines: [clockLine(clock, write, to)],
+    };
+  },
+  speedMeans: ({ value, from }, write) => ({
+    text: `À la vitesse de ${sayMeasure(write(value), from)}, on parcourt ${sayMeasure(write(value), from.distance)} en ${sayMeasure('1', from.time)}.`,
+  }),
+  speedDistance: (step, write) => ({
+    text: `On convertit la **distance** : ${linkInWords(step.from.distance, step.to.distance)}.`,
+    lines: [chain(measure(write(step.value), step.from.distance), measure(write(distanceOf(step)), step.to.distance))],
+  }),
+  speedTime(step, write) {
+    const { from, to, result } = step;
+    const isShorter = to.time.size.lt(from.time.size);
+    const { n, d } = from.time.size.div(to.time.size);
+    const factor = integer(n * d);
+    return {
+      text: `On change de **durée** : ${linkInWords(from.time, to.time)}. En ${sayMeasure('1', to.time)}, on parcourt donc une distance ${inProse(factor)} fois plus ${isShorter ? 'petite' : 'grande'}.`,
+      lines: [leadingTo([(isShorter ? dividedBy : times)(write(distanceOf(step)), factor)], result, write)],
+    };
+  },
+  speed: (step, write) => ({
+    text: `La distance parcourue en ${sayMeasure('1', step.to.time)} donne la vitesse en ${step.to.symbol}.`,
+    lines: [speedLine(step, write)],
+    after: SPEED_SHORTCUTS[`${step.from.id} ${step.to.id}`],
+  }),
   sameUnit: () => ({ text: "L'unité d'arrivée est la même que l'unité de départ : la mesure ne change pas." }),
   zero: (step, write) => ({
     text: "Une mesure nulle reste nulle, quelle que soit l'unité.",
@@ -78,14 +155,10 @@ export const rules = {
     lines: [chain(measure('1', step.large), measure(integer(step.factor.n), step.small))],
   }),
   timeRelation({ large, small, factor }) {
-    const path = UNITS.time.filter(({ size }) => size.lte(large.size) && size.gte(small.size));
+    const path = timePath(large.size, small.size);
     const factors = path.slice(1).map((unit, index) => integer(path[index].size.n / unit.size.n));
     return {
-      text: `On sait qu'${path
-        .slice(0, -1)
-        .map(({ id }) => TIME_FACTS[id])
-        .join(", qu'")
-        .replace(/, (?!.*, )/, ' et ')}.`,
+      text: timeFacts(path),
       lines: [chain(measure('1', large), measure(times(...factors), small), measure(integer(factor.n), small))],
     };
   },
@@ -132,6 +205,6 @@ export const rules = {
 };
 
 export function results({ values: { parts }, steps: [step] }, write) {
-  const row = resultRow('result', conversion(step, write));
+  const row = resultRow('result', (step.rule === 'speedMeans' ? speedLine : conversion)(step, write));
   return parts ? [row, resultRow('duration', onAClock(parts))] : [row];
 }

@@ -1,15 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Markup } from '../../../components/maths/Markup';
+import { RobotSays } from '../../../components/robot/RobotSays';
 import { NumberedStep } from '../../../components/ui/NumberedStep';
+import { lineMarkup } from '../../../domain/tools/wording/phrases';
 import { useGradualCount } from '../../../hooks/useGradualCount';
+import { toolStrings } from '../../../strings/tools';
 import { tints } from '../../../styles/theme';
 import { StepDrawing } from '../drawings/StepDrawing';
 import { LiveMarkup } from '../LiveMarkup';
 
 const FIRST_LINES = 3;
 
-export const ExplainedStep = memo(function ExplainedStep({ number, step: { text, lines, after, drawing } }) {
+export const ExplainedStep = memo(function ExplainedStep({ number, step: { text, lines, after, drawing, caution } }) {
   const count = useGradualCount(lines.length, FIRST_LINES);
   return (
     <View role="listitem" style={styles.step}>
@@ -18,13 +21,18 @@ export const ExplainedStep = memo(function ExplainedStep({ number, step: { text,
         {lines.length > 0 && (
           <View style={styles.working}>
             {lines.slice(0, count).map((latex, index) => (
-              <LiveMarkup key={index} text={`$${latex}$`} />
+              <LiveMarkup key={index} text={lineMarkup(latex)} />
             ))}
           </View>
         )}
         {after && <Markup text={after} size="body" />}
       </NumberedStep>
       {drawing && <StepDrawing {...drawing} />}
+      {caution && (
+        <RobotSays mood="warning" live={false} title={toolStrings.robot.warning}>
+          <Markup text={caution} size="body" />
+        </RobotSays>
+      )}
     </View>
   );
 });

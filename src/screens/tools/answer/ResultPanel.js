@@ -13,7 +13,7 @@ export const ResultPanel = memo(function ResultPanel({ rows }) {
   useEffect(() => announce(toolStrings.result), [rows]);
   return (
     <Panel testID="result" role="region" aria-label={toolStrings.result} style={styles.panel}>
-      {rows.map(({ label, text, figure, verdict, detail }) =>
+      {rows.map(({ label, text, figure, isMinor, verdict, detail }) =>
         verdict ? (
           <Words
             key={verdict}
@@ -30,7 +30,11 @@ export const ResultPanel = memo(function ResultPanel({ rows }) {
               {toolStrings.labels[label]}
             </Words>
             {figure ? (
-              <Words bold size={figure.length > LONGEST_LARGE_FIGURE ? 'bar' : 'display'} color={palette.white}>
+              <Words
+                bold
+                size={figure.length > LONGEST_LARGE_FIGURE ? 'bar' : isMinor ? 'heading' : 'display'}
+                color={palette.white}
+              >
                 {figure}
               </Words>
             ) : (

@@ -14,7 +14,7 @@ const LEVELS = [
 ];
 
 /** The shape of a parabola against the x axis, not to scale. `marks` are the indices of its roots, from left to right. */
-export function Parabola({ opensUp, marks }) {
+export function Parabola({ letter, opensUp, marks }) {
   const { vertex, axis } = LEVELS[marks.length];
   const y = (level) => (opensUp ? level : HEIGHT - level);
   const spread = marks.length === 2 ? HALF_WIDTH * Math.sqrt((vertex - axis) / (vertex - TIPS)) : 0;
@@ -22,7 +22,7 @@ export function Parabola({ opensUp, marks }) {
     <Sketch height={HEIGHT}>
       <Path d={`M10 ${y(axis)}H290m-8 -5l8 5l-8 5`} fill="none" stroke={palette.ink} strokeWidth={1.5} />
       <SketchLabel x={284} y={y(axis) + 15} size={14}>
-        x
+        {letter}
       </SketchLabel>
       <Path
         d={`M${CENTRE - HALF_WIDTH} ${y(TIPS)}Q${CENTRE} ${y(2 * vertex - TIPS)} ${CENTRE + HALF_WIDTH} ${y(TIPS)}`}
@@ -42,7 +42,7 @@ export function Parabola({ opensUp, marks }) {
           <G key={mark}>
             <Circle cx={x} cy={y(axis)} r={5} fill={tints.orange.ink} />
             <SketchLabel x={labelX} y={y(axis + 17)} anchor="end" color={tints.orange.ink}>
-              x
+              {letter}
             </SketchLabel>
             <SketchLabel x={labelX} y={y(axis + 17) + 5} anchor="start" size={11} color={tints.orange.ink}>
               {mark}

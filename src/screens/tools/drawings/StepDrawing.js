@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import { ConversionTable } from './ConversionTable';
+import { CountsTable } from './CountsTable';
 import { CrossTable } from './CrossTable';
 import { FractionBars } from './FractionBars';
 import { Ladder } from './Ladder';
+import { NumberLine } from './NumberLine';
 import { Parabola } from './Parabola';
 import { Series } from './Series';
+import { SignTable } from './SignTable';
 import { Triangle } from './Triangle';
 
 const PICTURES = {
@@ -12,13 +15,17 @@ const PICTURES = {
   conversion: ConversionTable,
   cross: CrossTable,
   ladder: Ladder,
+  line: NumberLine,
   parabola: Parabola,
+  signs: SignTable,
   triangle: Triangle,
 };
+const LISTINGS = { counts: CountsTable, series: Series };
 
 /** A screen reader hears a picture as its `alt`, and a series value by value. */
 export function StepDrawing({ kind, alt, ...drawing }) {
   const Picture = PICTURES[kind];
+  const Drawn = Picture ?? LISTINGS[kind];
   return (
     <View
       lang="fr"
@@ -28,7 +35,7 @@ export function StepDrawing({ kind, alt, ...drawing }) {
       role={Picture ? 'figure' : 'group'}
       aria-label={alt}
     >
-      {Picture ? <Picture {...drawing} /> : <Series {...drawing} />}
+      <Drawn {...drawing} />
     </View>
   );
 }

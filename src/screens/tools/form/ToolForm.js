@@ -1,24 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { TypedReading } from '../../../components/entry/TypedReading';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Panel } from '../../../components/ui/Panel';
 import { Segments } from '../../../components/ui/Segments';
 import { TOOL_MODES } from '../../../domain/tools';
+import { findUnit } from '../../../domain/tools/unitTable';
 import { toolStrings } from '../../../strings/tools';
-import { fieldLabel } from '../../../strings/tools/messages';
 import { radius, tints, wrappingRow } from '../../../styles/theme';
 import { LiveMarkup } from '../LiveMarkup';
+import { ChipChoice } from './ChipChoice';
 import { TypedFields } from './TypedFields';
-import { UnitChoice } from './UnitChoice';
 
-const optionOf = ({ id }) => ({ value: id, label: toolStrings.modes[id], spoken: toolStrings.spokenModes[id] });
+const MODE_COLUMNS = { 'cross-multiplication': 2, fractions: 3 };
 
-export function ToolForm({ toolId, form, caret, onSubmit }) {
-  const { mode, input } = form;
+const optionOf = (toolId, id) => ({
+  value: id,
+  label: id === 'main' ? toolStrings.mainModes[toolId] : toolStrings.modes[id],
+  spoken: toolStrings.spokenModes[id],
+});
+
+export function ToolForm({ toolId, form, focus, onSubmit }) {
+  const { mode, input, fields } = form;
   const modes = TOOL_MODES[toolId];
-  const fields = mode.fields.map((field) => ({ ...field, label: fieldLabel(toolId, mode.id, field.name) }));
-  const units = fields.filter(({ kind }) => kind === 'unit');
-  const typed = fields.filter(({ kind }) => kind !== 'unit');
-  const isList = typed[0].kind === 'list';
+  const chosen = fields.filter(({ choices }) => choices);
+  const typed = fields.filter(({ choices }) => !choices);
+  const [{ kind, source, options }] = typed;
+  const isList = kind === 'list';
+  const symbols = { unit: (id) => findUnit(id).symbol, corner: (rank) => form.points[rank - 1] };
 
   // A series can be 200 values long, so it is read back under its field, where it pushes nothing out of sight.
   const problem = (
@@ -32,19 +40,22 @@ export function ToolForm({ toolId, form, caret, onSubmit }) {
       {modes.length > 1 && (
         <Segments
           label={toolStrings.modeChoice}
-          options={modes.map(optionOf)}
+          options={modes.map(({ id }) => optionOf(toolId, id))}
+          columns={MODE_COLUMNS[toolId]}
           value={mode.id}
           onChange={form.chooseMode}
         />
       )}
-      {!isList && problem}
-      <TypedFields fields={typed} form={form} caret={caret} onSubmit={onSubmit} />
+      {!isList && kind !== 'maths' && problem}
+      <TypedFields fields={typed} form={form} focus={focus} onSubmit={onSubmit} />
       {isList && problem}
-      {units.map(({ name, label, choices }) => (
-        <UnitChoice
+      {kind === 'maths' && <TypedReading text={source(input.text)} options={options} />}
+      {chosen.map(({ name, label, choices, kind: chipKind }) => (
+        <ChipChoice
           key={name}
           label={label}
           choices={choices}
+          symbolOf={symbols[chipKind]}
           value={input[name]}
           onChange={(id) => form.change({ [name]: id })}
         />
@@ -68,7 +79,7 @@ export function ToolForm({ toolId, form, caret, onSubmit }) {
             onPress={form.clear}
           />
         )}
-        {units.length > 0 && (
+        {toolId === 'units' && (
           <ActionButton
             variant="soft"
             size="small"

@@ -1,39 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton } from '../../../components/ui/ActionButton';
-import { toolStrings } from '../../../strings/tools';
-import { errorMessage } from '../../../strings/tools/messages';
+import { EntryError } from '../../../components/entry/EntryError';
+import { MathsField } from '../../../components/entry/MathsField';
+import { LONGEST_LIST } from '../../../domain/numbers/parseList';
+import { editNumber } from '../../../domain/tools/typing';
 import { useTextScale } from '../../../hooks/useTextScale';
-import { FieldError } from './FieldError';
-import { TypedField } from './TypedField';
+import { errorMessage } from '../../../strings/tools/messages';
+import { Offers } from './Offers';
+
+// In a series, Enter separates values. Letters that name points are the one thing typed on the system keyboard.
+const PROPS = {
+  number: { edit: editNumber },
+  list: { multiline: true, maxLength: LONGEST_LIST + 1, onSubmitEditing: undefined },
+  points: { inputMode: 'text', autoCapitalize: 'characters', placeholder: 'ABC' },
+};
 
 /** Fields side by side. Their errors come under the row, where a sentence has room. */
-export function TypedFields({ fields, form, caret, onSubmit }) {
-  const navigation = useNavigation();
+export function TypedFields({ fields, form, focus, onSubmit }) {
   const id = useId();
   const { input, errors } = form;
-  const narrowest = (fields.length === 3 ? 72 : 120) * useTextScale();
-  const openEquations = () => navigation.push('Tool', { toolId: 'equations', a: input.b, b: input.c, c: '0', d: '0' });
+  const numbers = fields.filter(({ kind }) => kind === 'number');
+  const narrowest = (numbers.length === 3 ? 72 : 120) * useTextScale();
 
   return (
-    <View style={styles.fields}>
+    <View ref={focus.areaRef} onLayout={focus.reveal} style={styles.fields}>
       <View style={styles.row}>
         {fields.map(({ name, kind, label }, index) => {
-          const next = fields[index + 1];
+          const next = fields.slice(index + 1).find((field) => field.kind !== 'points');
           return (
-            <TypedField
+            <MathsField
               key={name}
-              kind={kind}
+              entry={focus.entry}
               label={label}
-              narrowest={narrowest}
               errorId={errors[name] && id + name}
-              isFocused={form.focused === name}
               value={input[name]}
               onChangeText={(text) => form.change({ [name]: text })}
-              enterKeyHint={next ? 'next' : 'done'}
-              onSubmitEditing={next ? () => caret.focus(next.name) : onSubmit}
-              {...caret.follow(name)}
+              onSubmitEditing={next ? () => focus.moveTo(next.name) : onSubmit}
+              style={[styles.field, { flexBasis: narrowest }]}
+              {...PROPS[kind]}
+              {...focus.follow(name)}
             />
           );
         })}
@@ -41,11 +46,17 @@ export function TypedFields({ fields, form, caret, onSubmit }) {
       {fields.map(
         ({ name, label }) =>
           errors[name] && (
-            <FieldError key={name} id={id + name} message={errorMessage(errors[name], fields.length > 1 && label)} />
+            <View key={name} style={styles.fields}>
+              <EntryError
+                id={id + name}
+                message={errorMessage(errors[name], fields.length > 1 && label)}
+                text={input[name]}
+                refusal={errors[name]}
+                onPick={(text) => form.change({ [name]: text })}
+              />
+              <Offers offers={errors[name].offers} onChange={form.change} />
+            </View>
           ),
-      )}
-      {errors.a?.error === 'notQuadratic' && (
-        <ActionButton variant="outlined" icon="arrow-forward" label={toolStrings.toEquations} onPress={openEquations} />
       )}
     </View>
   );
@@ -54,4 +65,5 @@ export function TypedFields({ fields, form, caret, onSubmit }) {
 const styles = StyleSheet.create({
   fields: { gap: 8 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 8 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 import { Touch } from '../../../components/ui/Touch';
 import { Words } from '../../../components/ui/Words';
-import { findUnit } from '../../../domain/tools/unitTable';
 import { palette, radius, tints } from '../../../styles/theme';
 
-export function UnitChoice({ label, choices, value, onChange }) {
+/** One of a few short `choices`, each shown as `symbolOf` gives it. */
+export function ChipChoice({ label, choices, symbolOf, value, onChange }) {
   return (
     <View style={styles.choice}>
       <Words bold size="small">
         {label}
       </Words>
-      <View role="radiogroup" aria-label={label} style={styles.units}>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
         {choices.map((id) => (
           <Touch
             key={id}
             role="radio"
             aria-checked={id === value}
             onPress={() => onChange(id)}
-            style={[styles.unit, id === value && styles.chosen]}
+            style={[styles.chip, id === value && styles.chosen]}
           >
             <Words bold centred size="small" color={id === value ? palette.white : tints.grey.ink}>
-              {findUnit(id).symbol}
+              {symbolOf(id)}
             </Words>
           </Touch>
         ))}
@@ -31,8 +31,8 @@ export function UnitChoice({ label, choices, value, onChange }) {
 
 const styles = StyleSheet.create({
   choice: { gap: 4 },
-  units: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  unit: {
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: {
     justifyContent: 'center',
     paddingHorizontal: 3,
     borderRadius: radius.control,
