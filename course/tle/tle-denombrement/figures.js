@@ -66,5 +66,12 @@ export default ({ plane, tree, range }) => {
       4,
       { A: [0, 0], B: [6, 4], C: [2, 2] },
     ),
+    quartiers: ({ w, h, x, y }) =>
+      streets(
+        `Un quadrillage de ${w} pas de large et ${h} pas de haut. A est en bas à gauche, B en haut à droite, et C à ${x} pas à droite et ${y} pas au-dessus de A.`,
+        w,
+        h,
+        { A: [0, 0], B: [w, h], C: [x, y] },
+      ),
   };
 };

@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $25$
         mistake: |
-          Les deux groupes ne sont pas disjoints : 4 élèves sont comptés deux fois.
+          Tu as additionné les effectifs. Les deux groupes ne sont pas disjoints : 4 élèves sont comptés deux fois.
       - choice: $17$
         mistake: |
           Tu as compté ceux qui font une seule activité. « Au moins une » inclut ceux qui font les deux.

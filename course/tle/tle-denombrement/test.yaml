@@ -31,7 +31,7 @@ questions:
           Tu as pris $7^3$. Ce sont les élèves qui choisissent : sept facteurs égaux à 3.
       - choice: $2186$
         mistake: |
-          Il y a trois façons d'être tous ensemble, une par atelier.
+          Tu n'as retiré qu'un cas. Il y a trois façons d'être tous ensemble, une par atelier.
       - choice: $207$
         mistake: |
           Avec $7 \times 6 \times 5$, tu ne places qu'un élève dans chaque atelier.

@@ -93,5 +93,15 @@ export default ({ space, panels }) => {
       g.segment('AH', { color: 'teal', dashed: true });
     }),
     'cube-bh': cube('Un cube ABCDEFGH et sa diagonale [BH].', (g) => g.segment('BH', { ...orange, dashed: true })),
+    'cube-diagonale': ({ from, to }) =>
+      cube(`Un cube ABCDEFGH et sa diagonale [${from}${to}].`, (g) => g.segment(from, to, { ...orange, dashed: true })),
+    'cube-triangle': ({ plan, hidden }) =>
+      cube(`Un cube ABCDEFGH et le triangle ${plan}.`, (g) => {
+        g.polygon(plan, { fill: 'teal', stroke: false });
+        [...plan].forEach((vertex, rank) => {
+          const side = vertex + plan[(rank + 1) % 3];
+          g.segment(side, { color: 'teal', dashed: hidden.includes(side) });
+        });
+      }),
   };
 };

@@ -126,7 +126,7 @@ questions:
           Il faudrait $\vec{u}$ colinéaire au vecteur normal. Ici, il lui est orthogonal.
       - choice: Incluse dans le plan
         mistake: |
-          Le point $A$ ne vérifie pas l'équation.
+          Tu as conclu avec le seul produit scalaire. Le point $A$ ne vérifie pas l'équation.
       - choice: Sécante, non orthogonale
         mistake: |
           Une sécante donnerait un produit scalaire non nul. Vérifie les signes.

@@ -53,7 +53,7 @@ questions:
           C'est le plan $(AFH)$ lui-même.
       - choice: $x + y + z - 2 = 0$
         mistake: |
-          Ce plan contient $C$, $F$ et $H$ : il coupe $(AFH)$.
+          Tu as vérifié le point $C$, mais pas le parallélisme. Ce plan contient $C$, $F$ et $H$ : il coupe $(AFH)$.
       - choice: $x - z - 1 = 0$
         mistake: |
           Son vecteur normal est orthogonal à $\vec{AF}$, mais pas à $\vec{AH}$.
@@ -134,7 +134,7 @@ questions:
           C'est un point de la droite, pas un vecteur directeur.
       - choice: $(1 ; -1 ; 0)$
         mistake: |
-          Cette direction est parallèle au premier plan seulement.
+          Tu n'as testé qu'une équation. Cette direction est parallèle au premier plan seulement.
       - choice: $(3 ; 2 ; 0)$
         mistake: |
           Tu as additionné les deux triplets de coefficients, au lieu de résoudre le système.

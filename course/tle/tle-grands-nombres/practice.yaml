@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $13$
         mistake: |
-          La constante compte dans une espérance.
+          Tu as oublié d'ajouter $4$. La constante compte dans une espérance.
       - choice: $21$
         mistake: |
           Tu as ajouté $E(Y)$ au lieu de la retirer.
@@ -30,7 +30,7 @@ questions:
           Le coefficient $4$ doit être élevé au carré.
       - choice: $49$
         mistake: |
-          Ajouter une constante ne change pas la dispersion.
+          Tu as ajouté $1$ à la variance. Ajouter une constante ne change pas la dispersion.
       - choice: $13$
         mistake: |
           Tu as appliqué la règle de l'espérance.
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          Retirer une quantité aléatoire indépendante ajoute de la dispersion.
+          Tu as soustrait les variances. Retirer une quantité aléatoire indépendante ajoute de la dispersion.
       - choice: $64$
         mistake: |
           Tu as élevé les variances au carré, puis tu les as soustraites.
       - choice: $136$
         mistake: |
-          Les nombres donnés sont déjà des variances.
+          Tu as calculé $10^2 + 6^2$. Les nombres donnés sont déjà des variances.
     explanation: |
       On a $V(-Y) = V(Y)$. Par indépendance, la variance vaut $10 + 6 = 16$.
     check:
@@ -109,7 +109,7 @@ questions:
           C'est l'écart type de la somme.
       - choice: $10$
         mistake: |
-          L'espérance est conservée, mais la dispersion diminue.
+          Tu as gardé l'écart type d'une seule valeur. L'espérance est conservée, mais la dispersion diminue.
     explanation: |
       L'écart type de la moyenne vaut $\frac{10}{\sqrt{25}} = 2$.
     check:
@@ -122,7 +122,7 @@ questions:
     wrong:
       - choice: $0,8$
         mistake: |
-          Il faut diviser par le carré de l'écart.
+          Tu as divisé par $5$. Il faut diviser par le carré de l'écart.
       - choice: $0,08$
         mistake: |
           Au numérateur, c'est la variance, pas l'écart type.

@@ -12,7 +12,7 @@ questions:
           Tu as oublié les billets d'entrée.
       - choice: $280$ €
         mistake: |
-          Seule la location est aléatoire : tous les visiteurs paient l'entrée.
+          Tu as aussi multiplié l'entrée par $0,35$. Seule la location est aléatoire : tous les visiteurs paient l'entrée.
       - choice: $508$ €
         mistake: |
           Le nombre moyen de locations doit être multiplié par leur prix.
@@ -195,10 +195,10 @@ questions:
           C'est la probabilité de gagner une seule partie.
       - choice: $0,5$
         mistake: |
-          La moyenne se concentre autour de son espérance, qui n'est pas nulle.
+          Tu as supposé le jeu équitable. La moyenne se concentre autour de son espérance, qui n'est pas nulle.
       - choice: $1$
         mistake: |
-          Les gains sont gros, mais trop rares pour compenser les pertes.
+          Tu as comparé les montants sans leurs probabilités. Les gains sont gros, mais trop rares pour compenser les pertes.
     explanation: |
       L'espérance d'un gain vaut $0,8 - 0,9 = -0,1$. L'évènement $M_n \ge 0$ entraîne $|M_n + 0,1| \ge 0,1$, dont la probabilité tend vers $0$ d'après la loi des grands nombres.
     unchecked: follows from the law of large numbers

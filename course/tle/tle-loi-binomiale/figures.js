@@ -1,4 +1,4 @@
-export default ({ tree, barChart, range }) => {
+export default ({ tree, barChart, range, tex }) => {
   const choose = (n, k) => (k === 0 ? 1 : (choose(n - 1, k - 1) * n) / k);
   const law = (n, p) => range(0, n).map((k) => choose(n, k) * p ** k * (1 - p) ** (n - k));
   const twoLevels = (alt, [a, b], [pA, pNotA], afterA, afterNotA) => {
@@ -11,6 +11,7 @@ export default ({ tree, barChart, range }) => {
       [`$\\overline{${a}}$`, pNotA, leaves(afterNotA)],
     ]);
   };
+  const split = (p) => [p, Number((1 - p).toFixed(2))];
   const trials = (left, successes = 0) =>
     left === 0
       ? `$X = ${successes}$`
@@ -57,5 +58,21 @@ export default ({ tree, barChart, range }) => {
       [0.7, 0.3],
       ['$x$', '$1 - x$'],
     ),
+    arbres: ({ a, b, c }) =>
+      twoLevels(
+        `Arbre : A a pour probabilité ${tex(a)}. B a pour probabilité ${tex(b)} après A et ${tex(c)} après non A.`,
+        'AB',
+        split(a),
+        split(b),
+        split(c),
+      ),
+    'arbres-inconnus': ({ a, b }) =>
+      twoLevels(
+        `Arbre : A a pour probabilité ${tex(a)}. B a pour probabilité ${tex(b)} après A et x après non A.`,
+        'AB',
+        split(a),
+        split(b),
+        ['$x$', '$1 - x$'],
+      ),
   };
 };

@@ -182,7 +182,7 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          Avec huit lancers, la probabilité n'est que d'environ $0,767$.
+          Tu as arrondi le seuil vers le bas. Avec huit lancers, la probabilité n'est que d'environ $0,767$.
       - choice: $5$
         mistake: |
           Tu as ajouté $\frac{1}{6}$ à chaque lancer, comme si les succès étaient incompatibles.

@@ -115,7 +115,7 @@ questions:
     wrong:
       - choice: $7$
         mistake: |
-          Avec sept détecteurs, le risque de tout manquer dépasse encore $0,001$.
+          Tu as pris le dernier entier avant le seuil. Avec sept détecteurs, le risque de tout manquer dépasse encore $0,001$.
       - choice: $14$
         mistake: |
           La probabilité d'échec d'un détecteur est $0,4$, et non $0,6$.
@@ -139,7 +139,7 @@ questions:
           C'est 20 % de l'effectif, mais la demande dépasse souvent ce nombre.
       - choice: $14$
         mistake: |
-          Avec $14$ bornes, le risque est encore d'environ $0,061$.
+          Tu as pris la probabilité cumulée la plus proche de $0,95$. Avec $14$ bornes, le risque est encore d'environ $0,061$.
       - choice: $16$
         mistake: |
           Avec $k$ bornes, il en manque si la demande $X$ vérifie $X > k$, et non si $X \ge k$.

@@ -14,6 +14,16 @@ export default ({ space }) => {
       ],
       { fill: 'teal', thin: true },
     );
+  const box = ({ a, b, c }) =>
+    space(
+      `Un pavé droit ABCDEFGH avec AB = ${a}, BC = ${b} et AE = ${c}. ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.`,
+      (g) => {
+        g.cuboid(a, b, c, { names: 'ABCDEFGH' });
+        g.segment('AB', `${a}`);
+        g.segment('BC', `${b}`);
+        g.segment('AE', `${c}`);
+      },
+    );
   const blue = { color: 'blue', bold: true };
   const orange = { color: 'orange', bold: true };
 
@@ -71,15 +81,7 @@ export default ({ space }) => {
       g.point('I', [2, 0, 4], { mark: 'dot', at: 'se' });
       g.point('J', [4, 2, 0], { mark: 'dot' });
     }),
-    pave: space(
-      'Un pavé droit ABCDEFGH avec AB = 4, BC = 2 et AE = 2. ABCD est la face du bas ; E, F, G et H sont au-dessus de A, B, C et D.',
-      (g) => {
-        g.cuboid(4, 2, 2, { names: 'ABCDEFGH' });
-        g.segment('AB', '4');
-        g.segment('BC', '2');
-        g.segment('AE', '2');
-      },
-    ),
+    pave: box({ a: 4, b: 2, c: 2 }),
     regulier: space('Un tétraèdre régulier ABCD.', (g) => {
       g.pyramid(
         [
@@ -91,5 +93,6 @@ export default ({ space }) => {
         { names: 'BCDA' },
       );
     }),
+    paves: box,
   };
 };

@@ -144,7 +144,7 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          Les normes ne s'ajoutent que pour des vecteurs colinéaires de même sens.
+          Tu as calculé $3 + 5$. Les normes ne s'ajoutent que pour des vecteurs colinéaires de même sens.
       - choice: $\sqrt{34}$
         mistake: |
           Pythagore demanderait un produit scalaire nul.

@@ -16,7 +16,7 @@ questions:
           Pour aller de $B$ à $H$, on suit $-\vec{AB}$, et non $\vec{AB}$.
       - choice: $0$
         mistake: |
-          Les diagonales se coupent, mais pas à angle droit.
+          Tu as raisonné comme dans un carré. Les diagonales se coupent, mais pas à angle droit.
     explanation: |
       Dans un repère orthonormé porté par les arêtes, les vecteurs ont pour coordonnées $(4 ; 2 ; 2)$ et $(-4 ; 2 ; 2)$. Le produit vaut $-16 + 4 + 4 = -8$.
     check:
@@ -97,10 +97,10 @@ questions:
     wrong:
       - choice: $(AB)$
         mistake: |
-          Elle est orthogonale à $(DH)$, mais pas à $(BD)$.
+          Tu n'as testé qu'une direction. Elle est orthogonale à $(DH)$, mais pas à $(BD)$.
       - choice: $(AG)$
         mistake: |
-          Elle est orthogonale à $(BD)$, mais pas à $(DH)$.
+          Tu as oublié la direction verticale du plan. Elle est orthogonale à $(BD)$, mais pas à $(DH)$.
       - choice: $(AE)$
         mistake: |
           Elle est orthogonale à $(BD)$, mais parallèle à $(DH)$, donc au plan.

@@ -1,4 +1,4 @@
-export default ({ plane, graph, panels, rotate, range }) => {
+export default ({ plane, graph, panels, rotate, range, tex }) => {
   const staircase = (g, f, first, steps, end) => {
     g.plot((x) => x, { color: 'grey', label: '$y = x$', to: end });
     g.plot(f, { color: 'teal', label: '$\\mathcal{C}_f$', to: end });
@@ -7,6 +7,34 @@ export default ({ plane, graph, panels, rotate, range }) => {
   const halfPlusTwo = (first, end, top) =>
     graph({ x: [0, end], y: [0, top], xTicks: false, yTicks: 2, height: 190 }, (g) =>
       staircase(g, (x) => 0.5 * x + 2, first, 2, end),
+    );
+  const readable = (points, labelX, at) => {
+    const written = points.map(([x, y]) => `(${tex(x)} ; ${tex(y)})`);
+    return graph(
+      `La courbe d'une fonction f. Elle passe par les points de coordonnées ${written.slice(0, -1).join(', ')} et ${written.at(-1)}.`,
+      { x: [0, 7], y: [0, 7] },
+      (g) => {
+        g.plot((x) => x, { color: 'grey' });
+        g.text([labelX, labelX], '$y = x$', { color: 'grey', at });
+        g.spline(points, { color: 'teal', label: '$\\mathcal{C}_f$' });
+      },
+    );
+  };
+  const crossing = ({ a, b, above }) =>
+    graph(
+      `La courbe d'une fonction croissante f coupe la droite d'équation y = x aux abscisses ${a} et ${b}. Entre les deux, elle est ${above ? 'au-dessus de' : 'sous'} la droite.`,
+      { x: [0, 7], y: [0, 7] },
+      (g) => {
+        const f = (x) => x + ((above ? -1 : 1) * (x - a) * (x - b)) / 8;
+        g.plot((x) => x, { color: 'grey' });
+        g.text([4.3, above ? 4.1 : 4.5], '$y = x$', { color: 'grey', at: above ? 'se' : 'nw' });
+        g.plot(f, { color: 'teal' });
+        g.text([4.2, f(4.2) + (above ? 0.105 : -0.105)], '$\\mathcal{C}_f$', {
+          color: 'teal',
+          at: above ? 'nw' : 'se',
+        });
+        [a, b].forEach((x) => g.point([x, x], { mark: 'dot' }));
+      },
     );
 
   return {
@@ -53,36 +81,25 @@ export default ({ plane, graph, panels, rotate, range }) => {
       },
       { columns: 1 },
     ),
-    'lecture-termes': graph(
-      "La courbe d'une fonction f. Elle passe par les points de coordonnées (0 ; 1), (1 ; 3), (2 ; 4,2), (3 ; 5), (5 ; 6) et (7 ; 6,5).",
-      { x: [0, 7], y: [0, 7] },
-      (g) => {
-        g.plot((x) => x, { color: 'grey' });
-        g.text([4.5, 4.5], '$y = x$', { color: 'grey', at: 'se' });
-        g.spline(
-          [
-            [0, 1],
-            [1, 3],
-            [2, 4.2],
-            [3, 5],
-            [5, 6],
-            [7, 6.5],
-          ],
-          { color: 'teal', label: '$\\mathcal{C}_f$' },
-        );
-      },
+    'lecture-termes': readable(
+      [
+        [0, 1],
+        [1, 3],
+        [2, 4.2],
+        [3, 5],
+        [5, 6],
+        [7, 6.5],
+      ],
+      4.5,
+      'se',
     ),
-    'courbe-et-diagonale': graph(
-      "La courbe d'une fonction croissante f coupe la droite d'équation y = x aux abscisses 2 et 6. Entre les deux, elle est sous la droite.",
-      { x: [0, 7], y: [0, 7] },
-      (g) => {
-        g.plot((x) => x, { color: 'grey' });
-        g.text([4.3, 4.5], '$y = x$', { color: 'grey', at: 'nw' });
-        g.plot((x) => (x * x + 12) / 8, { color: 'teal' });
-        g.text([4.2, 3.6], '$\\mathcal{C}_f$', { color: 'teal', at: 'se' });
-        g.point([2, 2], { mark: 'dot' });
-        g.point([6, 6], { mark: 'dot' });
-      },
-    ),
+    'courbe-et-diagonale': crossing({ a: 2, b: 6, above: false }),
+    lectures: ({ images }) =>
+      readable(
+        images.map((y, x) => [x, y]),
+        2.5,
+        'nw',
+      ),
+    diagonales: crossing,
   };
 };

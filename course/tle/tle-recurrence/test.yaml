@@ -199,7 +199,7 @@ questions:
         - f(x) = \frac{6x}{x + 2}
       test: X_1 = f(1) \land X_2 = f(6)
   - id: auxiliaire-inverse
-    section: auxiliaire
+    section: auxiliaire-quotient
     points: 2.5
     prompt: |
       On pose $u_0 = \frac{1}{4}$ et $u_{n+1} = \frac{2u_n}{1 + u_n}$. On admet que les termes sont strictement positifs et que la suite définie par $v_n = \frac{1}{u_n} - 1$ est géométrique. Quelle est l'expression de $u_n$ ?

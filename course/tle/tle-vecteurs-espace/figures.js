@@ -148,5 +148,9 @@ export default ({ space, panels }) => {
     'trois-milieux': cube('Un cube ABCDEFGH. I, J et K sont les milieux respectifs de [AB], [CG] et [EH].', (g) => {
       g.points({ I: [2, 0, 0], J: [4, 4, 2], K: [0, 2, 4] });
     }),
+    milieux: ({ edgeI, edgeJ }) =>
+      cube(`Un cube ABCDEFGH. I est le milieu de [${edgeI}] et J celui de [${edgeJ}].`, (g) => {
+        g.points({ I: g.midpoint(...edgeI), J: g.midpoint(...edgeJ) });
+      }),
   };
 };

@@ -100,7 +100,7 @@ questions:
           Ce vecteur n'est colinéaire ni à $\vec{u}$ ni à $\vec{v}$, mais il vaut $\vec{u} + \vec{v}$.
       - choice: $(2 ; 1 ; 3)$
         mistake: |
-          Il vaut $2\vec{u} - 3\vec{v}$ : les trois vecteurs sont coplanaires.
+          Tu as manqué une combinaison. Il vaut $2\vec{u} - 3\vec{v}$ : les trois vecteurs sont coplanaires.
       - choice: $(1 ; 0 ; 2)$
         mistake: |
           Une coordonnée nulle à une autre place ne suffit pas : ce vecteur vaut $\vec{u} - 2\vec{v}$.
@@ -123,7 +123,7 @@ questions:
           Les coordonnées d'un vecteur changent avec la base.
       - choice: $(1 ; 1 ; -2)$
         mistake: |
-          Ce triplet vérifie les deux premières équations, mais pas la troisième.
+          Tu as arrêté la résolution trop tôt. Ce triplet vérifie les deux premières équations, mais pas la troisième.
     explanation: |
       L'égalité $\vec{t} = a\vec{u} + b\vec{v} + c\vec{w}$ donne $a + b = 2$, $2b + c = 0$ et $a - c = 1$. Avec $a = 2 - b$ et $c = -2b$, il vient $2 + b = 1$. Donc $b = -1$, $a = 3$ et $c = 2$.
     check:
