@@ -22,6 +22,7 @@ for (const [text, expected] of [
   ['$<<root(k)>> ; <<root(9, 1, 2)>> ; <<piFrac(-2, 6)>>$', '$2\\sqrt{3} ; \\frac{3}{2} ; -\\frac{\\pi}{3}$'],
   ["<<counted(1.5, 'litre')>>, <<counted(2, 'bocal', 'bocaux')>>", '1,5 litre, 2 bocaux'],
   ["<<counted(2, 'carreau gris')>>, <<counted(3, 'bille bleue')>>", '2 carreaux gris, 3 billes bleues'],
+  ["$<<poly(2, a, 'X')>>$", '$2X - 3$'],
   ['<<price(2.5)>> ; <<price(3)>> ; <<fixed(1.005, 2)>>', '2,50 ; 3 ; 1,01'],
   ['<<clock(545)>> ; <<duration(120)>> ; <<duration(135)>>', '9 h 05 ; 2 h ; 2 h 15 min'],
   ['```python\nL = <<data>>\nx = <<b>>\n```\n<<b>>', '```python\nL = [1, 2.5]\nx = 12500.5\n```\n12 500,5'],

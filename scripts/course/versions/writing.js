@@ -53,7 +53,7 @@ export function signed(coefficient, letters) {
 export const pow = (base, exponent) => latex.power(exponent === 1 ? tex(base) : par(base), exponent);
 
 export function poly(...list) {
-  const letter = /^[a-z]$/.test(list.at(-1)) ? list.pop() : 'x';
+  const letter = /^[a-zA-Z]$/.test(list.at(-1)) ? list.pop() : 'x';
   const degree = list.length - 1;
   return terms(...list.map((coefficient, rank) => [coefficient, rank < degree ? pow(letter, degree - rank) : '']));
 }

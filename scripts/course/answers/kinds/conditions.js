@@ -66,7 +66,14 @@ export function test(source, context) {
   };
 }
 
-const plain = (text) => text.toLowerCase().replace(/[$*`]/g, '').replace(/’/g, "'").replace(/\s+/g, ' ').trim();
+const plain = (text) =>
+  text
+    .toLowerCase()
+    .replace(/[$*`]/g, '')
+    .replace(/_\{(\w)\}/g, '_$1')
+    .replace(/’/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
 
 function holdsWords(text, words) {
   const escaped = words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
