@@ -1,3 +1,6 @@
+// Evaluated as this file loads, and not at the first tap.
+import '../content/catalogue';
+
 export { ChallengeScreen as Challenge } from './challenge/ChallengeScreen';
 export { ChapterScreen as Chapter } from './course/ChapterScreen';
 export { GradeScreen as Grade } from './course/GradeScreen';

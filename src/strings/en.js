@@ -98,6 +98,7 @@ export const en = {
     tryAgain: 'Try another word, such as the title of the lesson in your copybook.',
     inGrade: (grade) => `In ${grade}`,
     otherGrades: 'In other grades',
+    more: 'Show more results',
     inCourse: 'In the course',
     wholeChapter: 'Whole chapter',
   },

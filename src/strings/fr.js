@@ -104,6 +104,7 @@ export const fr = {
     tryAgain: 'Essaie un autre mot, par exemple le titre de la leçon dans ton cahier.',
     inGrade: (grade) => `En ${grade}`,
     otherGrades: 'Dans les autres classes',
+    more: 'Afficher plus de résultats',
     inCourse: 'Dans le cours',
     wholeChapter: 'Tout le chapitre',
   },

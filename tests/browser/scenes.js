@@ -22,6 +22,7 @@ export const SCENES = {
   outline: [tab('lesson'), press(/^Outline/)],
   essentials: [tab('lesson'), press('Essentials')],
   exercises: [tab('exercises')],
+  exercise: [at(`/exercise/${CHAPTER}/${generated(CHAPTER).exercises[0].id.split('.').at(-1)}`)],
   'enlarged figure': [tab('exercises'), press(/Enlarge the figure/)],
   'quiz tab': [tab('quizzes')],
   question: [quiz('practice')],

@@ -5,7 +5,7 @@ import { Image, Linking } from 'react-native';
 import * as catalogue from '../../src/content/catalogue';
 import { watchNetwork } from '../../src/services/network';
 import { skiaState } from './fakeSkia';
-import { control, launch, layOutLesson, openChapter, tap } from './phone';
+import { control, launch, layOutList, openChapter, tap } from './phone';
 
 const CHAPTER = '4e-fractions';
 
@@ -35,7 +35,7 @@ test('a still stands in when Skia fails', async () => {
 test('a lesson’s lines are said whole, formulas in French, and an example unfolds step by step', async () => {
   await launch();
   await openChapter(CHAPTER);
-  await layOutLesson();
+  await layOutList('lesson');
   expect(screen.getByLabelText(/peut s’écrire a sur b/)).toBeOnTheScreen();
   const robots = () => screen.getAllByTestId(/^robot-/).length;
   const before = robots();

@@ -62,9 +62,16 @@ export async function startQuiz(chapterId, kind) {
   return questionsOf(chapterId, kind);
 }
 
-/** Nothing has a size in jest, so a windowed list mounts nothing. This gives the lesson a screen tall enough for all of it. */
-export async function layOutLesson() {
-  const layout = { x: 0, y: 0, width: 360, height: 30_000 };
-  fireEvent(screen.getByTestId('lesson'), 'layout', { nativeEvent: { layout } });
+export const layOut = (view, layout) =>
+  act(async () =>
+    view.props.onLayout({ persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 360, ...layout } } }),
+  );
+
+/** Nothing has a size in jest, so a windowed list mounts nothing. This gives it a screen tall enough for all its rows. */
+export async function layOutList(testID) {
+  const list = screen.getByTestId(testID);
+  await layOut(list, { height: 30_000 });
+  const views = list.findAll(({ type, props }) => type === 'View' && props.onLayout);
+  for (const view of views) await layOut(view, { height: 100 });
   await wait(500);
 }

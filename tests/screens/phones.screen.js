@@ -3,19 +3,18 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 import { AccessibilityInfo, DeviceEventEmitter, Image, Platform, ScrollView, StyleSheet } from 'react-native';
 import { Words } from '../../src/components/ui/Words';
 import { Sketch } from '../../src/screens/tools/drawings/Sketch';
-import { choose, launch, layOutLesson, openChapter, startQuiz, tap, wait } from './phone';
+import { choose, launch, layOut, layOutList, openChapter, startQuiz, tap, wait } from './phone';
 
 const CHAPTER = '4e-fractions';
 const hosts = (isWanted) => screen.UNSAFE_root.findAll((node) => typeof node.type === 'string' && isWanted(node));
 const heard = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([message]) => message);
-const layOut = (view, layout) => act(async () => view.props.onLayout({ persist() {}, nativeEvent: { layout } }));
 
 beforeEach(() => jest.clearAllMocks());
 
 test('every formula is drawn at one scale, once its size is cut to whole points', async () => {
   await launch();
   await openChapter(CHAPTER);
-  await layOutLesson();
+  await layOutList('lesson');
   const scales = hosts(({ type }) => /^RNSVGSvgView/.test(type)).map(({ props }) => {
     const { width, height } = StyleSheet.flatten(props.style);
     return Math.min(width / props.vbWidth, height / props.vbHeight).toFixed(6);
@@ -47,7 +46,9 @@ test('a favourite exercise is scrolled to once it is mounted, not from within it
   await launch();
   await openChapter(CHAPTER, 'Exercises');
   await tap('Favourite: Exercise 1', 'checkbox');
-  for (const name of ['Back', 'Back', 'Favourites', /^Exercise 1/]) await tap(name);
+  for (const name of ['Back', 'Back', 'Favourites']) await tap(name);
+  await layOutList('favourites');
+  await tap(/^Exercise 1/);
   await layOut(screen.getAllByTestId(/\.exercise\./)[0], { y: 912 });
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalledWith({ y: 900, animated: false });
   await wait();

@@ -1,18 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePageTitle } from '../../hooks/usePageTitle';
 import { strings } from '../../strings';
 import { column, GUTTER, palette } from '../../styles/theme';
 import { AboveKeyboard } from './AboveKeyboard';
+import { PageTitle } from './PageTitle';
 import { TopBar } from './TopBar';
 
 /** Every screen past Home: the top bar, an optional `pinned` strip under it, then `children` down to the keyboard. */
 export function ScreenChrome({ title, action, pinned, children }) {
   const { top } = useSafeAreaInsets();
-  usePageTitle(`${title} · ${strings.appName}`, useIsFocused());
   return (
     <AboveKeyboard role="main" style={styles.screen}>
+      <PageTitle title={`${title} · ${strings.appName}`} />
       <View style={[styles.head, { paddingTop: top }]}>
         <TopBar title={title} action={action} />
         {pinned && <View style={styles.pinned}>{pinned}</View>}

@@ -14,16 +14,17 @@ import { strings } from '../../strings';
 import { MissingScreen } from '../MissingScreen';
 import { SearchAction } from '../search/SearchAction';
 import { ChapterRow } from './ChapterRow';
+import { LessonRehearsal } from './lesson/LessonRehearsal';
+
+const ROWS_A_FRAME = 5;
 
 export function GradeScreen({ route }) {
   const { gradeCode } = route.params;
   const grade = findGrade(gradeCode);
   const done = useProgress(completedCount, chapterIdsOf(grade?.code));
   const chapters = chaptersOfGrade(gradeCode);
-  const groups = THEMES.map((theme) => [theme, chapters.filter((chapter) => chapter.theme === theme)]).filter(
-    ([, group]) => group.length,
-  );
-  const count = useGradualCount(groups.length, 2);
+  const byTheme = THEMES.flatMap((theme) => chapters.filter((chapter) => chapter.theme === theme));
+  const count = ROWS_A_FRAME * useGradualCount(Math.ceil(chapters.length / ROWS_A_FRAME));
   if (!grade) return <MissingScreen />;
 
   return (
@@ -32,14 +33,13 @@ export function GradeScreen({ route }) {
         <Words bold>{strings.grade.progress(done, chapters.length)}</Words>
         <ProgressTrack value={done} total={chapters.length} />
       </Panel>
-      {groups.slice(0, count).map(([theme, group]) => (
-        <Fragment key={theme}>
-          <GroupTitle>{strings.themes[theme]}</GroupTitle>
-          {group.map((chapter) => (
-            <ChapterRow key={chapter.id} chapter={chapter} />
-          ))}
+      {byTheme.slice(0, count).map((chapter, index) => (
+        <Fragment key={chapter.id}>
+          {chapter.theme !== byTheme[index - 1]?.theme && <GroupTitle>{strings.themes[chapter.theme]}</GroupTitle>}
+          <ChapterRow chapter={chapter} />
         </Fragment>
       ))}
+      {count >= chapters.length && <LessonRehearsal chapterId={byTheme[0].id} />}
     </ScreenFrame>
   );
 }

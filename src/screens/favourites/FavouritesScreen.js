@@ -24,6 +24,7 @@ export function FavouritesScreen() {
     <GestureHandlerRootView style={styles.root}>
       <ScreenChrome title={strings.favourites.title}>
         <WindowedList
+          testID="favourites"
           data={favourites}
           keyExtractor={idOf}
           renderItem={drawRow}

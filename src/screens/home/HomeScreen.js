@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GroupTitle } from '../../components/lists/GroupTitle';
+import { PageTitle } from '../../components/ui/PageTitle';
 import { Words } from '../../components/ui/Words';
 import { findGrade, GRADES } from '../../config/course';
 import { useProgress, useSetting } from '../../context/ProgressContext';
 import { useLoaded } from '../../hooks/useLoaded';
-import { usePageTitle } from '../../hooks/usePageTitle';
+import { afterPaint } from '../../services/frames';
 import { strings } from '../../strings';
 import { column, GUTTER, palette, radius, row, softShadow } from '../../styles/theme';
 import { innerLoader } from '../innerLoader';
@@ -17,7 +17,6 @@ import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen({ navigation }) {
   const { top, bottom } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [preferredGrade, setPreferredGrade] = useSetting('preferredGrade');
   const [lastGrade, setLastGrade] = useSetting('lastGrade');
   const gradeCode = lastGrade ?? preferredGrade;
@@ -25,16 +24,17 @@ export function HomeScreen({ navigation }) {
   const isOpen = useProgress((state) => state.isOpen);
   const inner = useLoaded(isOpen ? innerLoader : undefined, { isOptional: true });
 
-  usePageTitle(strings.appName, isFocused);
-
   function openGrade(code) {
     navigation.navigate('Grade', { gradeCode: code });
-    if (code !== lastGrade) setLastGrade(code);
-    if (!preferredGrade) setPreferredGrade(code);
+    afterPaint(() => {
+      if (code !== lastGrade) setLastGrade(code);
+      if (!preferredGrade) setPreferredGrade(code);
+    });
   }
 
   return (
     <View role="main" style={[styles.page, { paddingTop: top }]}>
+      <PageTitle title={strings.appName} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + GUTTER }]}>
         <View style={styles.banner}>
           <View style={styles.name}>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { LinkRow } from '../../components/lists/LinkRow';
 import { strings } from '../../strings';
 import { sectionLooks, themeLooks, toolLooks } from '../../styles/looks';
@@ -9,7 +10,7 @@ function lookOf({ id, chapter, section }) {
   return { ...look, detail: `${chapter.gradeCode} · ${section ? chapter.title : strings.search.wholeChapter}` };
 }
 
-export function FindingRow({ finding }) {
+export const FindingRow = memo(function FindingRow({ finding }) {
   const navigation = useNavigation();
   const { id, title, chapter, section } = finding;
   const open = () =>
@@ -17,4 +18,4 @@ export function FindingRow({ finding }) {
       ? navigation.push('Chapter', { chapterId: chapter.id, item: section?.id })
       : navigation.push('Tool', { toolId: id });
   return <LinkRow testID="finding" {...lookOf(finding)} title={title} onPress={open} />;
-}
+});

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { GroupTitle } from '../../components/lists/GroupTitle';
-import { WindowedList } from '../../components/lists/WindowedList';
+import { ShortList } from '../../components/lists/ShortList';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ScrollingColumn } from '../../components/ui/ScrollingColumn';
 import { Words } from '../../components/ui/Words';
@@ -10,13 +9,6 @@ import { FindingRow } from './FindingRow';
 
 // Under this, a word is not yet looked up by its beginning.
 const SHORTEST_QUERY = 3;
-
-const idOf = (item) => item.id;
-const drawRow = ({ item }) => (
-  <View style={styles.apart}>
-    {item.heading ? <GroupTitle>{item.heading}</GroupTitle> : <FindingRow finding={item} />}
-  </View>
-);
 
 /** What `query` finds: in the grade `gradeCode` first, then among the tools, then in the rest of the course. */
 export const Findings = memo(function Findings({ search, query, gradeCode }) {
@@ -38,18 +30,26 @@ export const Findings = memo(function Findings({ search, query, gradeCode }) {
     );
   }
 
-  const rows = [
-    [words.inGrade(gradeCode), found.filter(({ chapter }) => chapter?.gradeCode === gradeCode)],
-    [strings.tools.title, found.filter(({ chapter }) => !chapter)],
-    [
-      gradeCode ? words.otherGrades : words.inCourse,
-      found.filter(({ chapter }) => chapter && chapter.gradeCode !== gradeCode),
-    ],
-  ].flatMap(([heading, group]) => (group.length ? [{ id: heading, heading }, ...group] : []));
+  // Rows are keyed by rank, so that the next letter only changes their words.
+  const drawGroup = (heading, first, isIn) =>
+    found.some(isIn) && (
+      <>
+        <GroupTitle>{heading}</GroupTitle>
+        <ShortList items={found.filter(isIn)} first={first} more={words.more}>
+          {(finding, rank) => <FindingRow key={rank} finding={finding} />}
+        </ShortList>
+      </>
+    );
 
-  return <WindowedList key={query} data={rows} keyExtractor={idOf} renderItem={drawRow} />;
-});
-
-const styles = StyleSheet.create({
-  apart: { paddingTop: 8 },
+  return (
+    <ScrollingColumn pageKey={query}>
+      {gradeCode && drawGroup(words.inGrade(gradeCode), 4, ({ chapter }) => chapter?.gradeCode === gradeCode)}
+      {drawGroup(strings.tools.title, 2, ({ chapter }) => !chapter)}
+      {drawGroup(
+        gradeCode ? words.otherGrades : words.inCourse,
+        4,
+        ({ chapter }) => chapter && chapter.gradeCode !== gradeCode,
+      )}
+    </ScrollingColumn>
+  );
 });

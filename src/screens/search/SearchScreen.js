@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScreenChrome } from '../../components/ui/ScreenChrome';
 import { allChapters } from '../../content/catalogue';
 import { useSetting } from '../../context/ProgressContext';
@@ -23,7 +23,7 @@ export function SearchScreen({ route: { params }, navigation }) {
   const search = useLoaded(searchLoader);
   const [ownGrade] = useSetting('preferredGrade');
   const [typed, setTyped] = useState(String(params?.q ?? '').slice(0, LONGEST_QUERY));
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
 
   useEffect(() => {
     const timer = setTimeout(() => navigation.setParams({ q: query || undefined }), PAUSE_MS);
