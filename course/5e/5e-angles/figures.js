@@ -76,6 +76,123 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
   const numbered = (first) =>
     Object.fromEntries(['ne', 'nw', 'sw', 'se'].map((quadrant, i) => [quadrant, `${first + i}`]));
 
+  const PLACES = { ne: 'en haut à droite', nw: 'en haut à gauche', sw: 'en bas à gauche', se: 'en bas à droite' };
+  const CORNERS = {
+    SAF: ['top', 'ne'],
+    SAE: ['top', 'nw'],
+    EAB: ['top', 'sw'],
+    FAB: ['top', 'se'],
+    ABH: ['bottom', 'ne'],
+    GBA: ['bottom', 'nw'],
+  };
+  const slantFor = (quadrant, degrees) => (['ne', 'sw'].includes(quadrant) ? degrees : 180 - degrees);
+  const pairToName = ({ slant, top, bottom }) => {
+    const marks = (quadrants) => Object.fromEntries(quadrants.map((quadrant) => [quadrant, green]));
+    const told = (quadrants, level) =>
+      quadrants.map((quadrant) => `l’angle ${PLACES[quadrant]} du croisement du ${level}`);
+    return secant(
+      `Deux droites et une sécante. Sont marqués ${[...told(top, 'haut'), ...told(bottom, 'bas')].join(' et ')}.`,
+      { slant, tilt: -6, top: marks(top), bottom: marks(bottom) },
+    );
+  };
+  const lettered = ({ slant, marked, letters }) =>
+    secant(
+      `Au croisement du haut, l’angle ${PLACES[marked]} est orange. À celui du bas : ${Object.values(PLACES)
+        .map((place, i) => `${letters[i]} ${place}`)
+        .join(', ')}.`,
+      {
+        slant,
+        tilt: 5,
+        top: { [marked]: orange },
+        bottom: Object.fromEntries(Object.keys(PLACES).map((quadrant, i) => [quadrant, `$${letters[i]}$`])),
+      },
+    );
+  const crossings = ({ a, given, sought }) =>
+    secant(
+      `Au croisement du haut, l’angle ${PLACES[given]} mesure ${a} degrés. On cherche, à celui du bas, l’angle ${PLACES[sought]}.`,
+      { slant: slantFor(given, a), top: { [given]: `${a}°` }, bottom: { [sought]: '?' } },
+    );
+  const namedAngles = ({ a, given, sought }) => {
+    const marks = { top: {}, bottom: {} };
+    for (const [name, label] of Object.entries({ [given]: `${a}°`, [sought]: '?' })) {
+      const [level, quadrant] = CORNERS[name];
+      marks[level][quadrant] = label;
+    }
+    return secant(`L’angle ${given} mesure ${a} degrés.`, {
+      slant: slantFor(CORNERS[given][1], a),
+      named: true,
+      ...marks,
+    });
+  };
+  const flatAngle = ({ a, b }) =>
+    fan(
+      `L’angle plat AOB est partagé en trois : AOD de ${a} degrés, DOC, puis COB de ${b} degrés.`,
+      { A: 180, B: 0, C: b, D: 180 - a },
+      { AOD: `${a}°`, BOC: `${b}°`, COD: '?' },
+    );
+  const star = ({ a, b }) =>
+    plane(
+      `Trois droites forment six angles. En tournant : ${a} degrés, un angle sans marque, ${b} degrés, un angle sans marque, l’angle cherché, un angle sans marque.`,
+      (g) => {
+        for (const degrees of [0, a, 180 - b]) g.segment(polar(O, -3, degrees), polar(O, 3, degrees));
+        for (const [from, to, label] of [
+          [0, a, `${a}°`],
+          [180 - b, 180, `${b}°`],
+          [180 + a, 360 - b, '?'],
+        ]) {
+          g.angle([polar(O, 1, from), O, polar(O, 1, to)], style(label));
+        }
+      },
+    );
+  const threeLines = ({ a, b, c }) =>
+    plane(
+      `Une sécante coupe trois droites. Angle en haut à droite : ${a} degrés sur d1, ${b} degrés sur d2. Angle en haut à gauche : ${c} degrés sur d3.`,
+      (g) => {
+        g.segment(polar(O, -1, a), polar(O, 6, a), { color: 'blue' });
+        [
+          [4.4, 0, { ne: `${a}°` }],
+          [2.2, a - b, { ne: `${b}°` }],
+          [0, a + c - 180, { nw: `${c}°` }],
+        ].forEach(([height, tilt, marks], i) => {
+          const P = polar(O, height, a);
+          const [left, right] = [-3, 4.5].map((x) => meet(P, tilt, [x, 0], 90));
+          g.segment(left, right);
+          g.text(right, `$(d_${i + 1})$`, { at: 'e' });
+          markCrossing(g, P, tilt, a, marks);
+        });
+      },
+    );
+  const truss = ({ b, c, sought }) =>
+    plane(`Le triangle ABC et le segment [MN]. L’angle en B mesure ${b} degrés et l’angle en C, ${c} degrés.`, (g) => {
+      const C = [8, 0];
+      const A = meet(O, b, C, 180 - c);
+      g.points({ A, B: O, C, M: along(A, O, 0.5), N: along(A, C, 0.5) });
+      g.polygon('ABC');
+      g.segment('MN');
+      g.angle('ABC', style(`${b}°`));
+      g.angle('ACB', style(`${c}°`));
+      g.angle(sought, style('?'));
+    });
+  const river = ({ a, b, sought }) => {
+    const [known, degrees] = sought === 'AMC' ? ['DCM', b] : ['AMC', a + b];
+    return zigzag(
+      `M est entre les rives, à droite de A et de C. B est à droite de A, et D à droite de C. L’angle BAM mesure ${a} degrés et l’angle ${known}, ${degrees} degrés.`,
+      a,
+      b,
+      { BAM: `${a}°`, [known]: `${degrees}°`, [sought]: '?' },
+    );
+  };
+  const trapezium = ({ a, b }) =>
+    plane(`Le quadrilatère ABCD et sa diagonale [BD]. L’angle BDC mesure ${a} degrés.`, (g) => {
+      const C = [8, 0];
+      const B = meet(O, a, C, b);
+      g.points({ A: [0.8, B[1]], B, C, D: O });
+      g.polygon('ABCD');
+      g.segment('BD');
+      g.angle('BDC', style(`${a}°`));
+      g.angle('DBC', style('?'));
+    });
+
   return {
     supplementaires: fan(
       'A, O et B sont alignés et l’angle BOC mesure 50 degrés.',
@@ -201,96 +318,26 @@ export default ({ plane, polar, intersection, along, midpoint }) => {
       top: { se: green },
       bottom: { se: green },
     }),
-    lettres: secant(
-      'Au croisement du haut, l’angle en bas à droite est orange. À celui du bas : a en haut à droite, b en haut à gauche, c en bas à gauche, d en bas à droite.',
-      { slant: 110, tilt: 5, top: { se: orange }, bottom: { ne: '$a$', nw: '$b$', sw: '$c$', se: '$d$' } },
-    ),
-    'z-direct': secant(
-      'Au croisement du haut, l’angle en bas à droite mesure 54 degrés. On cherche, à celui du bas, l’angle en haut à gauche.',
-      { slant: 126, top: { se: '54°' }, bottom: { nw: '?' } },
-    ),
-    eventail: fan(
-      'L’angle plat AOB est partagé en trois : AOD de 60 degrés, DOC, puis COB de 35 degrés.',
-      { A: 180, B: 0, C: 35, D: 120 },
-      { AOD: '60°', BOC: '35°', COD: '?' },
-    ),
-    'meme-cote': secant('L’angle ABH mesure 49 degrés.', {
-      slant: 49,
-      named: true,
-      top: { se: '?' },
-      bottom: { ne: '49°' },
-    }),
-    regler: secant('L’angle SAF mesure 67 degrés.', {
-      slant: 67,
-      named: true,
-      top: { ne: '67°' },
-      bottom: { nw: '?' },
-    }),
-    etoile: plane(
-      'Trois droites forment six angles. En tournant : 48 degrés, un angle sans marque, 71 degrés, un angle sans marque, l’angle cherché, un angle sans marque.',
-      (g) => {
-        for (const degrees of [0, 48, 109]) g.segment(polar(O, -3, degrees), polar(O, 3, degrees));
-        for (const [from, to, label] of [
-          [0, 48, '48°'],
-          [109, 180, '71°'],
-          [228, 289, '?'],
-        ]) {
-          g.angle([polar(O, 1, from), O, polar(O, 1, to)], style(label));
-        }
-      },
-    ),
-    parking: secant(
-      'Au croisement du haut, l’angle en haut à droite mesure 124 degrés. On cherche, à celui du bas, l’angle en bas à droite.',
-      { slant: 124, top: { ne: '124°' }, bottom: { se: '?' } },
-    ),
-    'trois-lignes': plane(
-      'Une sécante coupe trois droites. Angle en haut à droite : 72 degrés sur d1, 73 degrés sur d2. Angle en haut à gauche : 108 degrés sur d3.',
-      (g) => {
-        g.segment(polar(O, -1, 72), polar(O, 6, 72), { color: 'blue' });
-        [
-          [4.4, 0, { ne: '72°' }],
-          [2.2, -1, { ne: '73°' }],
-          [0, 0, { nw: '108°' }],
-        ].forEach(([height, tilt, marks], i) => {
-          const P = polar(O, height, 72);
-          const [left, right] = [-3, 4.5].map((x) => meet(P, tilt, [x, 0], 90));
-          g.segment(left, right);
-          g.text(right, `$(d_${i + 1})$`, { at: 'e' });
-          markCrossing(g, P, tilt, 72, marks);
-        });
-      },
-    ),
-    charpente: plane(
-      'Le triangle ABC et le segment [MN]. L’angle en B mesure 57 degrés et l’angle en C, 43 degrés.',
-      (g) => {
-        const C = [8, 0];
-        const A = meet(O, 57, C, 137);
-        g.points({ A, B: O, C, M: along(A, O, 0.5), N: along(A, C, 0.5) });
-        g.polygon('ABC');
-        g.segment('MN');
-        g.angle('ABC', style('57°'));
-        g.angle('ACB', style('43°'));
-        g.angle('MNC', style('?'));
-      },
-    ),
-    riviere: zigzag(
-      'M est entre les rives, à droite de A et de C. B est à droite de A, et D à droite de C. L’angle BAM mesure 29 degrés et l’angle AMC, 81 degrés.',
-      29,
-      52,
-      {
-        BAM: '29°',
-        AMC: '81°',
-        DCM: '?',
-      },
-    ),
-    trapeze: plane('Le quadrilatère ABCD et sa diagonale [BD]. L’angle BDC mesure 35 degrés.', (g) => {
-      const C = [8, 0];
-      const B = meet(O, 35, C, 118);
-      g.points({ A: [0.8, B[1]], B, C, D: O });
-      g.polygon('ABCD');
-      g.segment('BD');
-      g.angle('BDC', style('35°'));
-      g.angle('DBC', style('?'));
-    }),
+    lettres: lettered({ slant: 110, marked: 'se', letters: 'abcd' }),
+    'z-direct': crossings({ a: 54, given: 'se', sought: 'nw' }),
+    eventail: flatAngle({ a: 60, b: 35 }),
+    'meme-cote': namedAngles({ a: 49, given: 'ABH', sought: 'FAB' }),
+    regler: namedAngles({ a: 67, given: 'SAF', sought: 'GBA' }),
+    etoile: star({ a: 48, b: 71 }),
+    parking: crossings({ a: 124, given: 'ne', sought: 'se' }),
+    'trois-lignes': threeLines({ a: 72, b: 73, c: 108 }),
+    charpente: truss({ b: 57, c: 43, sought: 'MNC' }),
+    riviere: river({ a: 29, b: 52, sought: 'DCM' }),
+    trapeze: trapezium({ a: 35, b: 118 }),
+    'paires-a-nommer': pairToName,
+    'angles-lettres': lettered,
+    croisements: crossings,
+    eventails: flatAngle,
+    'angles-nommes': namedAngles,
+    etoiles: star,
+    'lignes-a-comparer': threeLines,
+    charpentes: truss,
+    rivieres: river,
+    trapezes: trapezium,
   };
 };

@@ -47,13 +47,13 @@ questions:
     wrong:
       - choice: Alternes-internes
         mistake: |
-          Ils seraient tous deux entre les droites, de part et d'autre de la sécante.
+          Tu as confondu les deux noms. Des angles alternes-internes sont tous deux entre les droites, de part et d'autre de la sécante.
       - choice: Opposés par le sommet
         mistake: |
-          Ces deux angles n'ont pas le même sommet.
+          Tu as donné le nom de deux angles d'un même croisement. Ceux-ci n'ont pas le même sommet.
       - choice: Adjacents
         mistake: |
-          Des angles adjacents ont le même sommet.
+          Tu les as vus tous deux contre la sécante, mais des angles adjacents ont le même sommet.
     explanation: |
       Ils sont du même côté de la sécante, un à chaque croisement, l'un entre les droites et l'autre à l'extérieur : ils sont correspondants.
   - id: trouver-alterne
@@ -90,7 +90,7 @@ questions:
           Tu as complété à $90°$, sans angle droit sur la figure.
       - choice: $27°$
         mistake: |
-          Les deux angles ne se partagent pas $54°$ : chacun a cette mesure.
+          Tu as partagé $54°$ entre les deux angles, alors que chacun a cette mesure.
     explanation: |
       Les deux angles sont alternes-internes et les droites sont parallèles. Ils mesurent donc tous les deux $54°$.
     unchecked: direct use of a property, nothing to compute
@@ -102,13 +102,13 @@ questions:
     wrong:
       - choice: Il mesure forcément $80°$
         mistake: |
-          Il faudrait savoir que les droites sont parallèles.
+          Tu as supposé les droites parallèles, mais l'énoncé ne le dit pas.
       - choice: Il mesure forcément $100°$
         mistake: |
-          Rien n'oblige des angles alternes-internes à être supplémentaires.
+          Tu as complété à $180°$. Rien n'oblige des angles alternes-internes à être supplémentaires.
       - choice: Il mesure forcément $10°$
         mistake: |
-          Rien n'indique que les deux angles font $90°$ ensemble.
+          Tu as complété à $90°$. Rien n'indique que les deux angles font un angle droit ensemble.
     explanation: |
       Le mot « alternes-internes » décrit une position. Sans information sur les droites, il ne donne aucune mesure.
   - id: trois-adjacents
@@ -126,7 +126,7 @@ questions:
           Tu n'as retiré que l'angle de $35°$.
       - choice: $90°$
         mistake: |
-          Il a l'air droit, mais seul le calcul permet de le savoir.
+          Tu as jugé à l'œil. Il a l'air droit, mais seul le calcul donne sa mesure.
     explanation: |
       Les trois angles forment un angle plat : $\widehat{COD} = 180° - 60° - 35° = 85°$.
     check:
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: $49°$
         mistake: |
-          Ces angles sont du même côté de la sécante : ils ne sont pas alternes-internes.
+          Tu as pris ces angles pour des alternes-internes, mais ils sont du même côté de la sécante.
       - choice: $41°$
         mistake: |
           Tu as complété à $90°$. Un angle plat mesure $180°$.
@@ -159,10 +159,10 @@ questions:
     wrong:
       - choice: Parallèles, car $89 + 91 = 180$
         mistake: |
-          Des angles correspondants doivent être égaux, et non supplémentaires.
+          Tu as cherché une somme de $180°$. Pour des parallèles, les angles correspondants doivent être égaux.
       - choice: Parallèles, car l'écart est petit
         mistake: |
-          Le moindre écart suffit pour que les droites se coupent.
+          Tu as négligé l'écart. Le moindre écart suffit pour que les droites se coupent.
       - choice: Perpendiculaires entre elles
         mistake: |
           Ces angles sont formés avec la sécante, pas entre les deux droites.

@@ -50,13 +50,13 @@ questions:
     wrong:
       - choice: $48°$
         mistake: |
-          L'angle cherché n'est pas opposé par le sommet à celui de $48°$.
+          Tu as recopié $48°$, mais l'angle cherché n'est pas opposé par le sommet à celui-là.
       - choice: $119°$
         mistake: |
           C'est la somme des deux angles connus.
       - choice: $71°$
         mistake: |
-          L'angle cherché n'est pas en face de celui de $71°$.
+          Tu as recopié $71°$, mais l'angle cherché n'est pas en face de celui-là.
     explanation: |
       L'angle situé entre les deux angles connus mesure $180° - 48° - 71° = 61°$. L'angle cherché lui est opposé par le sommet.
     check:
@@ -71,7 +71,7 @@ questions:
     wrong:
       - choice: $124°$
         mistake: |
-          Ces deux angles ne sont pas correspondants : ils sont tous deux à l'extérieur.
+          Tu as pris ces deux angles pour des correspondants, mais ils sont tous deux à l'extérieur.
       - choice: $34°$
         mistake: |
           Tu as retiré $90°$, mais il n'y a pas d'angle droit.
@@ -92,10 +92,10 @@ questions:
     wrong:
       - choice: $(d_1)$ et $(d_2)$ seulement
         mistake: |
-          Leurs angles correspondants mesurent $72°$ et $73°$ : ils sont différents.
+          Tu as négligé un degré d'écart : leurs angles correspondants mesurent $72°$ et $73°$.
       - choice: $(d_2)$ et $(d_3)$ seulement
         mistake: |
-          Le supplémentaire de $108°$ est $72°$, et non $73°$.
+          Tu as pris $73°$ pour le supplémentaire de $108°$, qui est $72°$.
       - choice: Les trois droites
         mistake: |
           Elles en ont l'air, mais les angles correspondants ne sont pas tous égaux.
@@ -171,13 +171,13 @@ questions:
     wrong:
       - choice: $29°$
         mistake: |
-          Les deux angles aux rives n'ont pas la même sécante : ils ne sont pas alternes-internes.
+          Tu as pris les deux angles aux rives pour des alternes-internes, mais ils n'ont pas la même sécante.
       - choice: $70°$
         mistake: |
           Tu as complété à $180°$, comme si les trois angles étaient ceux d'un triangle.
       - choice: $110°$
         mistake: |
-          L'angle de $29°$ est une partie de l'angle en $M$ : il faut le retirer.
+          Tu as ajouté $29°$. C'est la mesure d'une partie de l'angle en $M$ : il faut la retirer.
     explanation: |
       La parallèle aux rives passant par $M$ partage l'angle de $81°$. Grâce aux angles alternes-internes, une part vaut $29°$ et l'autre est égale à $\widehat{DCM}$. Donc $\widehat{DCM} = 81° - 29° = 52°$.
     check:
@@ -198,7 +198,7 @@ questions:
           C'est le supplémentaire de $118°$, c'est-à-dire l'angle en $C$.
       - choice: $59°$
         mistake: |
-          Rien ne dit que $[BD)$ est la bissectrice de l'angle en $B$.
+          Tu as partagé $118°$ en deux, mais rien ne dit que $[BD)$ est la bissectrice de cet angle.
     explanation: |
       $\widehat{ABD}$ et $\widehat{BDC}$ sont alternes-internes entre deux parallèles : ils mesurent $35°$. Donc $\widehat{DBC} = 118° - 35° = 83°$.
     check:

@@ -5,6 +5,83 @@ export default ({ graph, scratch }) => {
   const asks = (says, block) =>
     scratch(`Le programme demande un nombre, puis dit ${says}.`, `demander [Nombre ?] et attendre\ndire ${block}`);
   const draws = (alt, script) => scratch(alt, `stylo en position d'écriture\n${script}`);
+  const flight = ({ up, high, flat }) =>
+    curve(
+      `Un carreau vaut 10 sur chaque axe. Le temps, en secondes, est en abscisse ; la hauteur, en mètres, est en ordonnée. La ligne part de l’origine et monte jusqu’au point situé ${up} ${up > 1 ? 'carreaux' : 'carreau'} à droite et ${high} plus haut. Elle reste horizontale sur ${flat} carreaux, puis rejoint l’axe horizontal un carreau plus loin.`,
+      [0, 10 * (up + flat + 2), 10],
+      [0, 10 * (high + 1), 10],
+      'Temps (s)',
+      'Hauteur (m)',
+      joined([
+        [0, 0],
+        [10 * up, 10 * high],
+        [10 * (up + flat), 10 * high],
+        [10 * (up + flat + 1), 0],
+      ]),
+    );
+  const sumTimes = ({ a, k }) => asks(`le bloc « réponse plus ${a} », fois ${k}`, `(((réponse) + (${a})) * (${k}))`);
+  const straightWalk = ({ n, a, b }) =>
+    scratch(
+      `Répéter ${n} fois : avancer de ${a} pas. Après la boucle : avancer de ${b} pas.`,
+      `répéter (${n}) fois\navancer de (${a}) pas\nfin\navancer de (${b}) pas`,
+    );
+  const polygonScript = ({ n }) =>
+    draws(
+      `Répéter ${n} fois : avancer de 40 pas, tourner à droite d’un angle à compléter.`,
+      `répéter (${n}) fois\navancer de (40) pas\ntourner droite de () degrés\nfin`,
+    );
+  const tide = ({ level, top, from, to, first, last }) => {
+    const peak = (from + to) / 2;
+    const readings = [
+      [0, first],
+      [from, level],
+      [peak, top],
+      [to, level],
+      [12, last],
+    ];
+    return curve(
+      `La courbe monte de 0 h à ${peak} h, puis descend jusqu’à 12 h. La hauteur d’eau vaut ${readings.map(([hour, depth]) => `${depth} m à ${hour} h`).join(', ')}.`,
+      [0, 12],
+      [0, 8],
+      'Heure',
+      'Hauteur d’eau (m)',
+      (g) => g.spline(readings),
+    );
+  };
+  const ride = ({ out, back, end }) =>
+    curve(
+      `La distance part de 0 km, monte à ${out} km à 10 minutes, redescend à ${back} km à 20 minutes, y reste jusqu’à 25 minutes, puis monte à ${end} km à 50 minutes.`,
+      [0, 55, 5],
+      [0, 7],
+      'Temps (min)',
+      'Distance (km)',
+      joined([
+        [0, 0],
+        [10, out],
+        [20, back],
+        [25, back],
+        [50, end],
+      ]),
+      { xTicks: 10 },
+    );
+  const threeBlocks = ({ a, b }) =>
+    asks(
+      `le bloc « réponse plus ${a} », fois le bloc « réponse moins ${b} »`,
+      `(((réponse) + (${a})) * ((réponse) - (${b})))`,
+    );
+  const outline = ({ first, n, a, b }) => {
+    const turn = 180 / n;
+    return draws(
+      `Avancer de ${first} pas. Puis répéter ${n} fois : avancer de ${a} pas, tourner de ${turn} degrés, avancer de ${b} pas, tourner de ${turn} degrés.`,
+      `avancer de (${first}) pas\nrépéter (${n}) fois\navancer de (${a}) pas\ntourner droite de (${turn}) degrés\navancer de (${b}) pas\ntourner droite de (${turn}) degrés\nfin`,
+    );
+  };
+  const loopToSet = ({ a, b, last }) =>
+    scratch(
+      `Répéter un nombre de fois à compléter : avancer de ${a} pas, attendre, avancer de ${b} pas. Après la boucle : avancer de ${last} pas.`,
+      `répéter () fois\navancer de (${a}) pas\nattendre (1) secondes\navancer de (${b}) pas\nfin\navancer de (${last}) pas`,
+    );
+
   return {
     bambou: curve(
       'Quatre points alignés : 10 cm à 0 jour, 20 cm à 2 jours, 30 cm à 4 jours et 40 cm à 6 jours.',
@@ -122,29 +199,11 @@ export default ({ graph, scratch }) => {
       (g) => g.scatter([1, 2, 3, 4, 5].map((x) => [x, x * (6 - x)])),
       { yTicks: 2 },
     ),
-    drone: curve(
-      'Un carreau vaut 10 sur chaque axe. Le temps, en secondes, est en abscisse ; la hauteur, en mètres, est en ordonnée. La ligne part de l’origine et monte jusqu’au point situé 2 carreaux à droite et 4 plus haut. Elle reste horizontale sur 3 carreaux, puis rejoint l’axe horizontal un carreau plus loin.',
-      [0, 70, 10],
-      [0, 50, 10],
-      'Temps (s)',
-      'Hauteur (m)',
-      joined([
-        [0, 0],
-        [20, 40],
-        [50, 40],
-        [60, 0],
-      ]),
-    ),
-    'code-somme-produit': asks('le bloc « réponse plus 5 », fois 3', '(((réponse) + (5)) * (3))'),
+    drone: flight({ up: 2, high: 4, flat: 3 }),
+    'code-somme-produit': sumTimes({ a: 5, k: 3 }),
     'code-difference': asks('20 moins le bloc « 2 fois réponse »', '((20) - ((2) * (réponse)))'),
-    'code-ligne': scratch(
-      'Répéter 4 fois : avancer de 10 pas. Après la boucle : avancer de 30 pas.',
-      'répéter (4) fois\navancer de (10) pas\nfin\navancer de (30) pas',
-    ),
-    'code-octogone': draws(
-      'Répéter 8 fois : avancer de 40 pas, tourner à droite d’un angle à compléter.',
-      'répéter (8) fois\navancer de (40) pas\ntourner droite de () degrés\nfin',
-    ),
+    'code-ligne': straightWalk({ n: 4, a: 10, b: 30 }),
+    'code-octogone': polygonScript({ n: 8 }),
     port: curve(
       'La courbe monte de 0 h à 6 h, puis descend jusqu’à 12 h. La hauteur d’eau vaut 1 m à 0 h, 4 m à 3 h, 7 m à 6 h, 4 m à 9 h et 1 m à 12 h.',
       [0, 12],
@@ -153,32 +212,19 @@ export default ({ graph, scratch }) => {
       'Hauteur d’eau (m)',
       (g) => g.plot((hour) => 4 - 3 * Math.cos((Math.PI * hour) / 6)),
     ),
-    oubli: curve(
-      'La distance part de 0 km, monte à 2 km à 10 minutes, redescend à 0 km à 20 minutes, y reste jusqu’à 25 minutes, puis monte à 6 km à 50 minutes.',
-      [0, 55, 5],
-      [0, 7],
-      'Temps (min)',
-      'Distance (km)',
-      joined([
-        [0, 0],
-        [10, 2],
-        [20, 0],
-        [25, 0],
-        [50, 6],
-      ]),
-      { xTicks: 10 },
-    ),
-    'code-trois-blocs': asks(
-      'le bloc « réponse plus 2 », fois le bloc « réponse moins 2 »',
-      '(((réponse) + (2)) * ((réponse) - (2)))',
-    ),
-    'code-rectangle': draws(
-      'Avancer de 25 pas. Puis répéter 2 fois : avancer de 80 pas, tourner de 90 degrés, avancer de 40 pas, tourner de 90 degrés.',
-      'avancer de (25) pas\nrépéter (2) fois\navancer de (80) pas\ntourner droite de (90) degrés\navancer de (40) pas\ntourner droite de (90) degrés\nfin',
-    ),
-    'code-a-regler': scratch(
-      'Répéter un nombre de fois à compléter : avancer de 15 pas, attendre, avancer de 10 pas. Après la boucle : avancer de 50 pas.',
-      'répéter () fois\navancer de (15) pas\nattendre (1) secondes\navancer de (10) pas\nfin\navancer de (50) pas',
-    ),
+    oubli: ride({ out: 2, back: 0, end: 6 }),
+    'code-trois-blocs': threeBlocks({ a: 2, b: 2 }),
+    'code-rectangle': outline({ first: 25, n: 2, a: 80, b: 40 }),
+    'code-a-regler': loopToSet({ a: 15, b: 10, last: 50 }),
+    vols: flight,
+    codes: ({ says, block }) => asks(says, block),
+    'codes-somme-produit': sumTimes,
+    'codes-ligne': straightWalk,
+    'codes-polygone': polygonScript,
+    marees: tide,
+    trajets: ride,
+    'codes-trois-blocs': threeBlocks,
+    'codes-contour': outline,
+    'codes-a-regler': loopToSet,
   };
 };

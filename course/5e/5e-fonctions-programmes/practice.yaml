@@ -54,7 +54,7 @@ questions:
           Tu as repéré l'âge, mais il faut ensuite monter jusqu'à la masse.
       - choice: $(0 ; 2)$
         mistake: |
-          Ce point voudrait dire qu'il pesait 2 kg à la naissance.
+          Tu as oublié l'âge. Ce point voudrait dire qu'il pesait 2 kg à la naissance.
     explanation: |
       L'âge, 3, est l'abscisse. La masse, 2, est l'ordonnée.
     unchecked: a matter of convention
@@ -104,13 +104,13 @@ questions:
     wrong:
       - choice: La route descend.
         mistake: |
-          La courbe ne dessine pas la route. En descente, la vitesse aurait plutôt tendance à augmenter.
+          Tu as lu la courbe comme un dessin de la route. Elle donne seulement la vitesse.
       - choice: Le vélo fait demi-tour.
         mistake: |
-          Ce graphique ne dit pas où est le vélo, seulement à quelle vitesse il roule.
+          Tu as lu la courbe comme une distance. Elle dit seulement à quelle vitesse roule le vélo.
       - choice: Le vélo est arrêté.
         mistake: |
-          À l'arrêt, la vitesse est nulle : la courbe serait sur l'axe horizontal.
+          Tu as confondu une vitesse qui baisse et une vitesse nulle. À l'arrêt, la courbe serait sur l'axe horizontal.
     explanation: |
       La grandeur en ordonnée est la vitesse. Si la courbe descend, c'est la vitesse qui diminue.
   - id: que-dit-il
@@ -180,10 +180,10 @@ questions:
     wrong:
       - choice: 90°
         mistake: |
-          Le lutin tracerait deux fois le même carré.
+          Tu as gardé l'angle du carré : le lutin tracerait deux fois le même carré.
       - choice: 8°
         mistake: |
-          Huit virages de 8° ne font pas un tour complet.
+          Tu as recopié le nombre de côtés. Huit virages de 8° ne font pas un tour complet.
       - choice: 22,5°
         mistake: |
           Tu as partagé un demi-tour : le polygone resterait ouvert.

@@ -33,7 +33,7 @@ questions:
           Elle convient pour la première colonne, mais donne 8 pour la deuxième.
       - choice: $y = x + 3$
         mistake: |
-          Elle donne 5 pour la deuxième colonne.
+          Tu n'as testé que la première colonne : elle donne 5 pour la deuxième.
       - choice: $y = x^2 + 3$
         mistake: |
           Elle convient pour deux colonnes, mais donne 28 pour la troisième.
@@ -199,7 +199,7 @@ questions:
           Tu as comparé 4 € et 6 €, en oubliant la carte.
       - choice: $3$
         mistake: |
-          Trois parties au tarif B coûtent 22 €, contre 18 € au tarif A.
+          Tu as sans doute divisé 10 par 4. La carte se rembourse grâce aux 2 € économisés par partie.
     explanation: |
       On dresse un tableau de valeurs.
       | Parties | 4 | 5 | 6 |

@@ -35,6 +35,57 @@ export default ({ plane, panels, graph, polar }) => {
       if (perpendicular) g.rightAngle([vertices[0], O, vertices[1]]);
     });
 
+  const angleToFind = ({ a, sought }) =>
+    plane(`Le parallélogramme EFGH, avec un angle de ${a} degrés en E.`, (g) => {
+      draw(g, 'EFGH', slanted(6, polar(O, 3.4, a)));
+      g.angle('FEH', { label: `${a}°`, color: 'teal' });
+      g.angle(sought, '?');
+    });
+  const perpendicularDiagonals = ({ ticks }) => {
+    const areEqual = ticks[0] === ticks[1];
+    const marks = areEqual
+      ? '[OR], [OS], [OT] et [OU] portent le même codage'
+      : '[OR] et [OT] portent un même codage, [OS] et [OU] un autre';
+    return plane(`Les diagonales du quadrilatère RSTU se coupent en O, où un angle droit est codé. ${marks}.`, (g) => {
+      const vertices = centred(polar(O, 3, 165), polar(O, areEqual ? 3 : 2, 75));
+      draw(g, 'RSTU', vertices);
+      diagonals(g, vertices, ticks);
+      g.point('O', O);
+      g.rightAngle('ROS');
+    });
+  };
+  const threeVertices = ({ A, B, C }) =>
+    graph(
+      `Dans un repère, les points A(${A.join(' ; ')}), B(${B.join(' ; ')}) et C(${C.join(' ; ')}).`,
+      { x: [0, 11], y: [0, 6], equal: true, xTicks: 1, yTicks: 1 },
+      (g) => {
+        g.points({ A, B, C });
+        g.path('ABC', { color: 'teal' });
+      },
+    );
+  const rectangle = ({ a, sought }) =>
+    plane(`Le rectangle KLMN de centre O. L’angle OKL mesure ${a} degrés.`, (g) => {
+      const vertices = centred(polar(O, 4, 180 + a), polar(O, 4, -a));
+      draw(g, 'KLMN', vertices);
+      diagonals(g, vertices, []);
+      g.point('O', O, { at: 'n' });
+      g.angle('OKL', { label: `${a}°`, color: 'teal' });
+      g.angle(sought, '?');
+    });
+  const plate = ({ b, h, s }) =>
+    plane(`Un parallélogramme de base ${10 * b} cm et de hauteur ${10 * h} cm, percé d’un trou carré.`, (g) => {
+      g.polygon(slanted(b, [2.5, h]), { fill: 'blue', labels: [`${10 * b} cm`, null, null, null] });
+      g.rect([b - s - 0.7, 2.3], s, s, { fill: 'white' });
+      height(g, [2.5, h], `${10 * h} cm`);
+    });
+  const field = ({ b, e, h }) =>
+    plane(`AB = ${b} m et BE = ${e} m. La hauteur du parallélogramme ABCD associée à [AB] mesure ${h} m.`, (g) => {
+      draw(g, 'ABCD', slanted(b, [45, h]), { fill: 'green', labels: [`${b} m`, null, null, null] });
+      g.point('E', [b + e, 0]);
+      g.polygon('BEC', { fill: 'amber', labels: [`${e} m`, null, null] });
+      height(g, [45, h], `${h} m`);
+    });
+
   return {
     definition: plane('Deux paires de droites parallèles forment le parallélogramme ABCD.', (g) => {
       draw(g, 'ABCD', slanted(5, [1.5, 2.6]), { fill: 'teal' });
@@ -159,11 +210,7 @@ export default ({ plane, panels, graph, polar }) => {
         g.dimension([5, 0], [7.5, 0], { label: '2,5 m', offset: -12 });
       },
     ),
-    'angle-voisin': plane('Le parallélogramme EFGH, avec un angle de 64 degrés en E.', (g) => {
-      draw(g, 'EFGH', slanted(6, polar(O, 3.4, 64)));
-      g.angle('FEH', { label: '64°', color: 'teal' });
-      g.angle('EFG', '?');
-    }),
+    'angle-voisin': angleToFind({ a: 64, sought: 'EFG' }),
     'aire-lue': measured('Un parallélogramme de base 9 cm, de hauteur 6 cm, dont l’autre côté mesure 7 cm.', 9, 7, 6),
     codage: plane(
       'Les diagonales du quadrilatère RSTU se coupent en O. [OR], [OS], [OT] et [OU] portent le même codage. Aucun angle droit n’est codé.',
@@ -174,32 +221,17 @@ export default ({ plane, panels, graph, polar }) => {
         g.point('O', O);
       },
     ),
-    repere: graph(
-      'Dans un repère, les points A(1 ; 1), B(5 ; 1) et C(6 ; 4).',
-      { x: [0, 11], y: [0, 6], equal: true, xTicks: 1, yTicks: 1 },
-      (g) => {
-        g.points({ A: [1, 1], B: [5, 1], C: [6, 4] });
-        g.path('ABC', { color: 'teal' });
-      },
-    ),
-    rectangle: plane('Le rectangle KLMN de centre O. L’angle OKL mesure 27 degrés.', (g) => {
-      const vertices = centred(polar(O, 4, 207), polar(O, 4, -27));
-      draw(g, 'KLMN', vertices);
-      diagonals(g, vertices, []);
-      g.point('O', O, { at: 'n' });
-      g.angle('OKL', { label: '27°', color: 'teal' });
-      g.angle('KOL', '?');
-    }),
-    plaque: plane('Un parallélogramme de base 90 cm et de hauteur 60 cm, percé d’un trou carré.', (g) => {
-      g.polygon(slanted(9, [2.5, 6]), { fill: 'blue', labels: ['90 cm', null, null, null] });
-      g.rect([6.3, 2.3], 2, 2, { fill: 'white' });
-      height(g, [2.5, 6], '60 cm');
-    }),
-    champ: plane('AB = 160 m et BE = 80 m. La hauteur du parallélogramme ABCD associée à [AB] mesure 125 m.', (g) => {
-      draw(g, 'ABCD', slanted(160, [45, 125]), { fill: 'green', labels: ['160 m', null, null, null] });
-      g.point('E', [240, 0]);
-      g.polygon('BEC', { fill: 'amber', labels: ['80 m', null, null] });
-      height(g, [45, 125], '125 m');
-    }),
+    repere: threeVertices({ A: [1, 1], B: [5, 1], C: [6, 4] }),
+    rectangle: rectangle({ a: 27, sought: 'KOL' }),
+    plaque: plate({ b: 9, h: 6, s: 2 }),
+    champ: field({ b: 160, e: 80, h: 125 }),
+    'angles-cherches': angleToFind,
+    'aires-lues': ({ b, s, h }) =>
+      measured(`Un parallélogramme de base ${b} cm, de hauteur ${h} cm, dont l’autre côté mesure ${s} cm.`, b, s, h),
+    codages: perpendicularDiagonals,
+    reperes: threeVertices,
+    rectangles: rectangle,
+    plaques: plate,
+    champs: field,
   };
 };

@@ -63,13 +63,13 @@ questions:
     wrong:
       - choice: Tout rectangle est un carré
         mistake: |
-          Un rectangle de 5 cm sur 2 cm n'est pas un carré.
+          Tu as retourné la propriété. Un rectangle de 5 cm sur 2 cm n'est pas un carré.
       - choice: Aucun carré n'est un losange
         mistake: |
-          Un carré a quatre côtés égaux : c'est un losange.
+          Tu as cru qu'une figure n'avait qu'un nom. Un carré a quatre côtés égaux : c'est aussi un losange.
       - choice: Tout losange est un rectangle
         mistake: |
-          Un losange n'a pas forcément d'angle droit.
+          Tu as pensé au carré, qui est un cas particulier. Un losange n'a pas forcément d'angle droit.
     explanation: |
       Un rectangle est un quadrilatère à quatre angles droits. C'est le cas de tous les carrés.
   - id: angle-voisin
@@ -123,7 +123,7 @@ questions:
           Tu as converti comme des longueurs.
       - choice: 3200 cm²
         mistake: |
-          Il faut multiplier deux fois par 100, donc par 10 000.
+          Tu as multiplié par 1000. Il faut multiplier deux fois par 100, donc par 10 000.
       - choice: 0,00032 cm²
         mistake: |
           Tu as divisé. Avec une unité plus petite, le nombre grandit.
@@ -140,10 +140,10 @@ questions:
     wrong:
       - choice: Un losange
         mistake: |
-          Aucun angle droit n'est codé entre les diagonales.
+          Tu as vu quatre longueurs égales, mais ce sont des demi-diagonales, pas des côtés.
       - choice: Un carré
         mistake: |
-          Il faudrait aussi des diagonales perpendiculaires.
+          Tu as supposé les diagonales perpendiculaires, mais aucun angle droit n'est codé.
       - choice: Un parallélogramme quelconque
         mistake: |
           On sait davantage : les quatre demi-diagonales sont égales.

@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: $RSTV$
         mistake: |
-          Ses diagonales seraient $[RT]$ et $[SV]$, qui n'ont pas le même milieu.
+          Tu as suivi l'ordre alphabétique. Les diagonales seraient $[RT]$ et $[SV]$, qui n'ont pas le même milieu.
       - choice: $RVST$
         mistake: |
           $[RV]$ doit être une diagonale, pas un côté.
@@ -69,10 +69,10 @@ questions:
           L'angle droit est entre les diagonales, et non entre deux côtés.
       - choice: Un carré
         mistake: |
-          Il faudrait $OE = OF$, donc deux angles égaux dans le triangle $OEF$.
+          Tu as conclu dès l'angle droit en $O$. Il faudrait aussi $OE = OF$, donc deux angles égaux dans $OEF$.
       - choice: Ni un losange ni un rectangle
         mistake: |
-          Calcule l'angle en $O$ : il est particulier.
+          Tu n'as regardé que les deux angles donnés. Calcule l'angle en $O$ : il est droit.
     explanation: |
       $\widehat{EOF} = 180° - 32° - 58° = 90°$ : les diagonales sont perpendiculaires, c'est un losange. $OEF$ n'est pas isocèle, donc les diagonales sont inégales : ce n'est pas un carré.
   - id: angle-rectangle
@@ -85,7 +85,7 @@ questions:
     wrong:
       - choice: $90°$
         mistake: |
-          Les diagonales d'un rectangle ne sont pas toujours perpendiculaires.
+          Tu as supposé les diagonales perpendiculaires, comme dans un losange.
       - choice: $153°$
         mistake: |
           Tu n'as retiré qu'un des deux angles à la base de $KOL$.

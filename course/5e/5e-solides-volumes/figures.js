@@ -1,4 +1,4 @@
-export default ({ plane, space, panels }) => {
+export default ({ plane, space, panels, tex }) => {
   const O = [0, 0];
   const HOUSE = [O, [6, 0], [6, 2], [3, 3], [0, 2]];
 
@@ -50,6 +50,80 @@ export default ({ plane, space, panels }) => {
     g.circle([4.5, 3.5], 1, { fill: 'orange' });
     g.segment([4.5, 3.5], [5.5, 3.5], { label: radius, at: 'n' });
   };
+
+  const namedPrism = ({ names, base, floor }) => {
+    const [near, far] = [names.slice(0, base.length), names.slice(base.length)];
+    const edges = [...near].map((name, i) => `[${name}${far[i]}]`).join(', ');
+    const shape = base.length === 3 ? 'un triangle' : 'un trapèze, plus étroit en haut';
+    return space(
+      `Un prisme ${names} posé sur sa face ${floor}. Sa face avant, ${near}, est ${shape}. Les arêtes ${edges} partent vers l’arrière.`,
+      (g) => {
+        lying(g, base, 7, { names });
+      },
+    );
+  };
+  const ramp = ({ a, b, h }) =>
+    wedge(
+      `Un prisme couché, long de ${h} cm. Sa face avant est un triangle rectangle de ${a} cm sur ${b} cm.`,
+      a,
+      b,
+      h,
+    );
+  const wrapper = ({ r }) =>
+    plane(
+      `Deux disques de rayon ${tex(r)} cm et un rectangle dont on cherche la longueur.`,
+      cylinderNet(`${tex(r)} cm`, '?', null),
+    );
+  const netsToSort = ({ nets }) => {
+    const told = nets.map(
+      ([count, triangles], i) =>
+        `Figure ${i + 1} : ${count} rectangles, ${triangles.map(([, side]) => `un triangle ${side > 0 ? 'au-dessus' : 'en dessous'}`).join(', puis ')}.`,
+    );
+    return panels(
+      `Chaque figure est une bande de rectangles identiques, bordée de triangles équilatéraux. ${told.join(' ')}`,
+      Object.fromEntries(nets.map((net, i) => [`Figure ${i + 1}`, plane(band(...net))])),
+      { sameScale: true },
+    );
+  };
+  const pool = ({ long, wide, low, deep }) =>
+    space(
+      `Une piscine de ${long} m sur ${wide} m, profonde de ${tex(low)} m à un bout et de ${tex(deep)} m à l’autre.`,
+      (g) => {
+        lying(
+          g,
+          [
+            [0, deep - low],
+            [long, 0],
+            [long, deep],
+            [0, deep],
+          ],
+          wide,
+          { fill: 'blue' },
+        );
+        g.segment([0, wide, deep], [long, wide, deep], { label: `${long} m`, at: 'n' });
+        g.segment([0, 0, deep], [0, wide, deep], { label: `${wide} m`, at: 'nw' });
+        g.segment([0, 0, deep - low], [0, 0, deep], { label: `${tex(low)} m`, at: 'w' });
+        g.segment([long, wide, 0], [long, wide, deep], { label: `${tex(deep)} m`, at: 'e' });
+      },
+    );
+  const cuboidNet = ({ a, b, h }) =>
+    plane(
+      `Un patron. Sa bande de quatre rectangles, tour à tour étroits et larges, est haute de ${h} cm. Deux rectangles hauts de ${a} cm sont attachés au-dessus et en dessous du premier rectangle large. Les deux derniers rectangles de la bande, un étroit et un large, mesurent ensemble ${a + b} cm de long.`,
+      (g) => {
+        const end = 2 * (a + b);
+        for (const [x, width] of [
+          [0, a],
+          [a, b],
+          [a + b, a],
+          [2 * a + b, b],
+        ])
+          g.rect([x, 0], width, h, { fill: 'teal' });
+        for (const y of [-a, h]) g.rect([a, y], b, a, { fill: 'teal' });
+        g.segment([end, 0], [end, h], { label: `${h} cm`, at: 'e' });
+        g.segment([a, h], [a, h + a], { label: `${a} cm`, at: 'w' });
+        g.dimension([a + b, h], [end, h], { label: `${a + b} cm`, offset: 10 });
+      },
+    );
 
   return {
     prismes: panels(
@@ -159,11 +233,8 @@ export default ({ plane, space, panels }) => {
         [1, -1],
       ]),
     ),
-    rampe: wedge('Un prisme couché, long de 9 cm. Sa face avant est un triangle rectangle de 6 cm sur 4 cm.', 6, 4, 9),
-    etiquette: plane(
-      'Deux disques de rayon 5 cm et un rectangle dont on cherche la longueur.',
-      cylinderNet('5 cm', '?', null),
-    ),
+    rampe: ramp({ a: 6, b: 4, h: 9 }),
+    etiquette: wrapper({ r: 5 }),
     patrons: panels(
       'Chaque figure est une bande de rectangles identiques, avec deux triangles équilatéraux. Figure 1 : trois rectangles, les deux triangles au-dessus. Figure 2 : quatre rectangles, un triangle au-dessus, un en dessous. Figure 3 : deux rectangles, un triangle au-dessus, un en dessous. Figure 4 : trois rectangles, un triangle au-dessus, un en dessous.',
       {
@@ -194,38 +265,15 @@ export default ({ plane, space, panels }) => {
       },
       { sameScale: true },
     ),
-    piscine: space('Une piscine de 10 m sur 5 m, profonde de 1 m à un bout et de 3 m à l’autre.', (g) => {
-      lying(
-        g,
-        [
-          [0, 2],
-          [10, 0],
-          [10, 3],
-          [0, 3],
-        ],
-        5,
-        { fill: 'blue' },
-      );
-      g.segment([0, 5, 3], [10, 5, 3], { label: '10 m', at: 'n' });
-      g.segment([0, 0, 3], [0, 5, 3], { label: '5 m', at: 'nw' });
-      g.segment([0, 0, 2], [0, 0, 3], { label: '1 m', at: 'w' });
-      g.segment([10, 5, 0], [10, 5, 3], { label: '3 m', at: 'e' });
-    }),
-    'patron-pave': plane(
-      'Le patron d’un pavé. Sa bande de quatre rectangles, tour à tour étroits et larges, est haute de 5 cm. Deux rectangles hauts de 2 cm sont attachés au-dessus et en dessous du premier rectangle large. Les deux derniers rectangles de la bande, un étroit et un large, mesurent ensemble 9 cm de long.',
-      (g) => {
-        for (const [x, width] of [
-          [0, 2],
-          [2, 7],
-          [9, 2],
-          [11, 7],
-        ])
-          g.rect([x, 0], width, 5, { fill: 'teal' });
-        for (const y of [-2, 5]) g.rect([2, y], 7, 2, { fill: 'teal' });
-        g.segment([18, 0], [18, 5], { label: '5 cm', at: 'e' });
-        g.segment([2, 5], [2, 7], { label: '2 cm', at: 'w' });
-        g.dimension([9, 5], [18, 5], { label: '9 cm', offset: 10 });
-      },
-    ),
+    piscine: pool({ long: 10, wide: 5, low: 1, deep: 3 }),
+    'patron-pave': cuboidNet({ a: 2, b: 7, h: 5 }),
+    'prismes-couches': namedPrism,
+    'patron-rond': () =>
+      plane('Un patron formé d’un rectangle et de deux disques de rayon 4 cm.', cylinderNet('4 cm', null, null)),
+    rampes: ramp,
+    etiquettes: wrapper,
+    'patrons-a-trier': netsToSort,
+    piscines: pool,
+    'patrons-de-pave': cuboidNet,
   };
 };

@@ -34,7 +34,7 @@ questions:
           Ce rectangle relie les deux triangles : c'est une face latérale.
       - choice: $ACFD$
         mistake: |
-          Aucune autre face ne lui est parallèle.
+          Tu as choisi une face latérale : aucune autre face ne lui est parallèle.
     explanation: |
       Les bases sont les deux faces parallèles et superposables : les triangles $ABC$ et $DEF$.
     unchecked: read on the figure
@@ -66,13 +66,13 @@ questions:
     wrong:
       - choice: Un pavé droit
         mistake: |
-          Un pavé a six faces, toutes rectangulaires.
+          Tu n'as regardé que les rectangles. Un pavé a six faces, toutes rectangulaires.
       - choice: Une pyramide à base rectangulaire
         mistake: |
-          Elle aurait quatre triangles et un seul rectangle.
+          Tu as pris un rectangle pour la base. Une telle pyramide aurait quatre triangles et un seul rectangle.
       - choice: Un cylindre de révolution
         mistake: |
-          Son patron contient deux disques.
+          Tu as enroulé la bande au lieu de la plier. Un cylindre aurait deux disques pour bases.
     explanation: |
       Les deux triangles sont les bases. Les trois rectangles se replient pour former les faces latérales d'un prisme droit.
   - id: metres-cubes

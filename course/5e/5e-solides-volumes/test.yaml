@@ -51,10 +51,10 @@ questions:
           Cela fait 35 dm³. Or 0,04 m³ vaut 40 dm³, et non 4 dm³.
       - choice: 9000 cm³
         mistake: |
-          Il faut diviser par 1000 : cela ne fait que 9 dm³.
+          Tu as choisi le plus grand nombre, sans convertir : cela ne fait que 9 dm³.
       - choice: 800 cL
         mistake: |
-          Cela fait 8 L, soit 8 dm³.
+          Tu as sans doute divisé par 10 au lieu de 100. Cela fait 8 L, soit 8 dm³.
     explanation: |
       En litres, 0,04 m³ vaut 40 L, 9000 cm³ valent 9 L et 800 cL valent 8 L. Le plus grand est 40 L, devant 35 L.
     check:
@@ -132,7 +132,7 @@ questions:
     wrong:
       - choice: 2 cm
         mistake: |
-          36 L font 36 000 cm³, et non 3600 cm³.
+          Tu as converti 36 L en 3600 cm³. Cela fait 36 000 cm³.
       - choice: 50 cm
         mistake: |
           Tu as divisé l'aire du fond par 36.
@@ -194,7 +194,7 @@ questions:
     wrong:
       - choice: 3 L
         mistake: |
-          Le rayon intervient deux fois dans la formule : le volume fait plus que doubler.
+          Tu as seulement doublé la contenance. Le rayon intervient deux fois dans la formule.
       - choice: 12 L
         mistake: |
           Tu as aussi doublé la hauteur.

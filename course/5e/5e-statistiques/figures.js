@@ -1,6 +1,56 @@
 export default ({ barChart, pieChart, lineChart, graph, panels }) => {
   const bars = (g, heights, base) =>
     heights.forEach((height, k) => g.rect([k + 0.7, base], 0.6, height - base, { fill: 'teal', color: 'teal' }));
+  const baskets = ({ counts }) =>
+    barChart(
+      `${counts[0]} élèves ont réussi 0 panier, ${counts[1]} en ont réussi 1, ${counts[2]} en ont réussi 2, ${counts[3]} en ont réussi 3 et ${counts[4]} en ont réussi 4.`,
+      {
+        labels: ['0', '1', '2', '3', '4'],
+        values: counts,
+        xTitle: 'Paniers réussis',
+        yTitle: 'Élèves',
+        step: 2,
+        color: 'orange',
+      },
+    );
+  const sports = ({ angles }) =>
+    pieChart(
+      `Un diagramme circulaire. Football : ${angles[0]} degrés. Danse : ${angles[1]}. Natation : ${angles[2]}. Tennis : ${angles[3]}.`,
+      { labels: ['Football', 'Danse', 'Natation', 'Tennis'], values: angles, show: 'angle' },
+    );
+  const visitors = ({ counts }) =>
+    barChart(
+      `Un diagramme en barres du nombre de visiteurs. Mercredi : ${counts[0]}. Jeudi : ${counts[1]}. Vendredi : ${counts[2]}. Samedi : ${counts[3]}. Dimanche : ${counts[4]}.`,
+      {
+        labels: ['Mer.', 'Jeu.', 'Ven.', 'Sam.', 'Dim.'],
+        values: counts,
+        yTitle: 'Visiteurs',
+        showValues: true,
+        color: 'purple',
+      },
+    );
+  const park = ({ a, b, c }) =>
+    pieChart(
+      `Un diagramme circulaire. Bouleaux : ${a} degrés. Pins : ${b}. Hêtres : ${c}. Les chênes occupent le reste.`,
+      {
+        labels: ['Bouleaux', 'Pins', 'Hêtres', 'Chênes'],
+        values: [a, b, c, 360 - a - b - c],
+        show: [`${a}°`, `${b}°`, `${c}°`, '?'],
+      },
+    );
+  const subscribers = ({ counts, start, step }) =>
+    lineChart(
+      `Abonnés de janvier à avril : ${counts.slice(0, 3).join(', ')} et ${counts[3]}. L’axe commence à ${start}.`,
+      {
+        labels: ['Janv.', 'Févr.', 'Mars', 'Avril'],
+        values: counts,
+        min: start,
+        max: counts[3] + step,
+        step,
+        yTitle: 'Abonnés',
+      },
+    );
+
   return {
     livres: barChart('3 élèves ont lu 0 livre, 8 en ont lu 1, 5 en ont lu 2 et 4 en ont lu 3.', {
       labels: ['0', '1', '2', '3'],
@@ -68,47 +118,15 @@ export default ({ barChart, pieChart, lineChart, graph, panels }) => {
       },
       { columns: 1 },
     ),
-    paniers: barChart(
-      '2 élèves ont réussi 0 panier, 4 en ont réussi 1, 8 en ont réussi 2, 6 en ont réussi 3 et 4 en ont réussi 4.',
-      {
-        labels: ['0', '1', '2', '3', '4'],
-        values: [2, 4, 8, 6, 4],
-        xTitle: 'Paniers réussis',
-        yTitle: 'Élèves',
-        step: 2,
-        color: 'orange',
-      },
-    ),
-    sports: pieChart('Un diagramme circulaire. Football : 150 degrés. Danse : 90. Natation : 60. Tennis : 60.', {
-      labels: ['Football', 'Danse', 'Natation', 'Tennis'],
-      values: [25, 15, 10, 10],
-      show: 'angle',
-    }),
-    visiteurs: barChart(
-      'Un diagramme en barres du nombre de visiteurs. Mercredi : 80. Jeudi : 0. Vendredi : 120. Samedi : 260. Dimanche : 140.',
-      {
-        labels: ['Mer.', 'Jeu.', 'Ven.', 'Sam.', 'Dim.'],
-        values: [80, 0, 120, 260, 140],
-        yTitle: 'Visiteurs',
-        showValues: true,
-        color: 'purple',
-      },
-    ),
-    arbres: pieChart(
-      'Un diagramme circulaire. Bouleaux : 45 degrés. Pins : 80. Hêtres : 100. Les chênes occupent le reste.',
-      {
-        labels: ['Bouleaux', 'Pins', 'Hêtres', 'Chênes'],
-        values: [45, 80, 100, 135],
-        show: ['45°', '80°', '100°', '?'],
-      },
-    ),
-    abonnes: lineChart('Abonnés de janvier à avril : 500, 525, 550 et 600. L’axe commence à 450.', {
-      labels: ['Janv.', 'Févr.', 'Mars', 'Avril'],
-      values: [500, 525, 550, 600],
-      min: 450,
-      max: 625,
-      step: 25,
-      yTitle: 'Abonnés',
-    }),
+    paniers: baskets({ counts: [2, 4, 8, 6, 4] }),
+    sports: sports({ angles: [150, 90, 60, 60] }),
+    visiteurs: visitors({ counts: [80, 0, 120, 260, 140] }),
+    arbres: park({ a: 45, b: 80, c: 100 }),
+    abonnes: subscribers({ counts: [500, 525, 550, 600], start: 450, step: 25 }),
+    'series-de-paniers': baskets,
+    'sports-preferes': sports,
+    frequentations: visitors,
+    parcs: park,
+    abonnements: subscribers,
   };
 };

@@ -158,10 +158,10 @@ questions:
           Il a le plus grand effectif de pommes abîmées, mais cela ne fait que 6 % du lot.
       - choice: Le lot B
         mistake: |
-          C'est le plus petit lot, mais sa fréquence n'est que de 7,5 %.
+          Tu as choisi le plus petit lot, mais sa fréquence n'est que de 7,5 %.
       - choice: Le lot C
         mistake: |
-          Sa fréquence est 9 %. Sept pommes sur 70, c'est davantage.
+          Tu as sans doute jugé 0,09 plus grand que 0,1. Sept pommes sur 70, c'est plus que 9 %.
     explanation: |
       Les fréquences sont 0,06 ; 0,075 ; 0,09 et 0,1. La plus grande est $\frac{7}{70} = 0,1$.
     check:
@@ -179,7 +179,7 @@ questions:
     wrong:
       - choice: 18 km
         mistake: |
-          Cela ne rattrape pas les 4 km de retard.
+          Tu as recopié la moyenne visée. Cela ne rattrape pas les 4 km de retard.
       - choice: 19 km
         mistake: |
           Ils ont 1 km de retard par jour, mais pendant quatre jours.

@@ -1,4 +1,4 @@
-export default ({ plane, panels, reflect, translate, rotate, triangle, polar, intersection }) => {
+export default ({ plane, panels, reflect, translate, rotate, triangle, polar, intersection, tex }) => {
   const O = [0, 0];
   const guide = { dashed: true, thin: true, color: 'grey' };
   const FLAG = [
@@ -53,6 +53,91 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
     [-3, 2],
   ];
   const EQUILATERAL = [90, 210, 330].map((degrees) => polar(O, 2, degrees));
+
+  const candidates = ({ x, y, key, across, under, near }) => {
+    const points = { M: [x, y], [key]: [-x, -y], [across]: [-x, y], [under]: [x, -y], [near]: [-x / 2, -y / 2] };
+    const told = [...'MABCD'].map((name) => {
+      const [dx, dy] = points[name];
+      return `${name}, ${Math.abs(dx)} à ${dx > 0 ? 'droite' : 'gauche'} et ${Math.abs(dy)} en ${dy > 0 ? 'haut' : 'bas'}`;
+    });
+    return plane(`Depuis O, en carreaux : ${told.join(' ; ')}.`, { grid: true }, (g) => {
+      g.points({ O, ...points });
+    });
+  };
+  const flagPairs = ({ key, mirror, slid, far, turn }) => {
+    const images = {
+      [key]: [reflect(FLAG, O), 'son mât et sa toile sont tous deux en sens contraire, et il est aussi loin de O'],
+      [mirror]: [reflect(FLAG, O, [0, 1]), 'son mât est dans le même sens et sa toile en sens contraire'],
+      [slid]: [translate(FLAG, [4.5, -3.5]), 'son mât et sa toile sont dans le même sens'],
+      [far]: [
+        reflect(FLAG, [1.5, -0.25]),
+        'son mât et sa toile sont tous deux en sens contraire, et il est deux fois plus loin de O',
+      ],
+    };
+    const pair = (image) =>
+      plane({ height: 170 }, (g) => {
+        flag(g, rotate(FLAG, O, turn), 'teal');
+        flag(g, rotate(image, O, turn), 'orange');
+        g.point('O', O);
+      });
+    const numbered = Object.entries(images);
+    return panels(
+      `Sur chaque figure, deux drapeaux sont de part et d’autre de O. On compare le second au premier. ${numbered.map(([n, [, told]]) => `Figure ${n} : ${told}.`).join(' ')}`,
+      Object.fromEntries(numbered.map(([n, [image]]) => [`Figure ${n}`, pair(image)])),
+      { sameScale: true },
+    );
+  };
+  const ELL = [O, [2.5, 0], [2.5, 1], [1, 1], [1, 4], [0, 4]];
+  const MOTIFS = {
+    rectangle: ['un rectangle non carré', [O, [4, 0], [4, 2.4], [0, 2.4]]],
+    parallelogram: ['un parallélogramme penché, plus long que large', [O, [4, 0], [5.4, 2.4], [1.4, 2.4]]],
+    kite: [
+      'un cerf-volant, avec deux petits côtés égaux en haut et deux grands côtés égaux en bas',
+      [O, [1.4, 3], [0, 4], [-1.4, 3]],
+    ],
+    zed: ['un Z à angles droits, aux deux bouts identiques', ZED],
+    ell: ['un L aux branches inégales', ELL],
+  };
+  const motifs = ({ kinds }) =>
+    panels(
+      kinds.map((kind, i) => `Motif ${i + 1} : ${MOTIFS[kind][0]}.`).join(' '),
+      Object.fromEntries(kinds.map((kind, i) => [`Motif ${i + 1}`, shape(MOTIFS[kind][1])])),
+    );
+  const butterfly = ({ a, o }) =>
+    plane(`Les triangles OAB et OCD. Dans OAB, l’angle en A mesure ${a} degrés et l’angle en O, ${o} degrés.`, (g) => {
+      const A = polar(O, 4, 160);
+      const B = intersection(O, polar(O, 1, 160 + o), A, rotate(O, A, -a));
+      g.points({ A, B, O, C: reflect(A, O), D: reflect(B, O) });
+      g.polygon('OAB', { fill: 'teal' });
+      g.polygon('OCD', { fill: 'orange' });
+      g.angle('OAB', `${a}°`);
+      g.angle('AOB', `${o}°`);
+    });
+  const outline = ({ a, b, c }) =>
+    plane(
+      `Le triangle ABC, avec AB = ${tex(a)} cm, AC = ${tex(b)} cm et BC = ${c} cm, complété par le point D.`,
+      (g) => {
+        g.points('ABC', triangle(a, b, c));
+        g.point('I', g.midpoint('B', 'C'));
+        g.point('D', g.reflect('A', 'I'));
+        g.polygon('ABDC', { labels: [`${tex(a)} cm`, null, null, `${tex(b)} cm`] });
+        g.segment('BC', { dashed: true });
+        g.text(g.along('C', 'B', 0.25), `${c} cm`, { at: 'ne' });
+      },
+    );
+  const tiling = ({ cells }) =>
+    plane(
+      `Une grille de 4 cases sur 4, de centre O. Cases coloriées, en comptant les lignes depuis le haut : ${cells
+        .map(([x, y]) => `ligne ${4 - y}, colonne ${x + 1}`)
+        .sort()
+        .join(' ; ')}.`,
+      { grid: [0, 4, 0, 4], height: 190 },
+      (g) => {
+        for (const corner of cells) g.rect(corner, 1, 1, { fill: 'purple', color: 'purple' });
+        g.rect(O, 4, 4);
+        g.point('O', [2, 2], { mark: 'dot', at: 'sw' });
+      },
+    );
 
   return {
     'demi-tour': plane('Un drapeau vert et son image orange, tête en bas, après un demi-tour autour de O.', (g) => {
@@ -177,44 +262,25 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
             [1, 1],
           ]).flat(),
         ),
-        'Motif 4': shape([O, [2.5, 0], [2.5, 1], [1, 1], [1, 4], [0, 4]]),
+        'Motif 4': shape(ELL),
       },
     ),
-    papillon: plane(
-      'Les triangles OAB et OCD. Dans OAB, l’angle en A mesure 75 degrés et l’angle en O, 43 degrés.',
-      (g) => {
-        const A = polar(O, 4, 160);
-        const B = intersection(O, polar(O, 1, 203), A, rotate(O, A, -75));
-        g.points({ A, B, O, C: reflect(A, O), D: reflect(B, O) });
-        g.polygon('OAB', { fill: 'teal' });
-        g.polygon('OCD', { fill: 'orange' });
-        g.angle('OAB', '75°');
-        g.angle('AOB', '43°');
-      },
-    ),
-    contour: plane('Le triangle ABC, avec AB = 6 cm, AC = 4,5 cm et BC = 7 cm, complété par le point D.', (g) => {
-      g.points('ABC', triangle(6, 4.5, 7));
-      g.point('I', g.midpoint('B', 'C'));
-      g.point('D', g.reflect('A', 'I'));
-      g.polygon('ABDC', { labels: ['6 cm', null, null, '4,5 cm'] });
-      g.segment('BC', { dashed: true });
-      g.text(g.along('C', 'B', 0.25), '7 cm', { at: 'ne' });
+    papillon: butterfly({ a: 75, o: 43 }),
+    contour: outline({ a: 6, b: 4.5, c: 7 }),
+    carrelage: tiling({
+      cells: [
+        [0, 3],
+        [3, 0],
+        [1, 3],
+        [0, 1],
+        [2, 2],
+      ],
     }),
-    carrelage: plane(
-      'Une grille de 4 cases sur 4, de centre O. Cases coloriées, de haut en bas : ligne 1, colonnes 1 et 2 ; ligne 2, colonne 3 ; ligne 3, colonne 1 ; ligne 4, colonne 4.',
-      { grid: [0, 4, 0, 4], height: 190 },
-      (g) => {
-        for (const corner of [
-          [0, 3],
-          [3, 0],
-          [1, 3],
-          [0, 1],
-          [2, 2],
-        ])
-          g.rect(corner, 1, 1, { fill: 'purple', color: 'purple' });
-        g.rect(O, 4, 4);
-        g.point('O', [2, 2], { mark: 'dot', at: 'sw' });
-      },
-    ),
+    'points-candidats': candidates,
+    drapeaux: flagPairs,
+    'series-de-motifs': motifs,
+    papillons: butterfly,
+    contours: outline,
+    carrelages: tiling,
   };
 };

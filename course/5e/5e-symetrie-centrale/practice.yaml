@@ -33,7 +33,7 @@ questions:
           Tu as pris $R$ pour centre. Le centre est nommé après « par rapport à ».
       - choice: $RS$ est le double de $ST$
         mistake: |
-          Le point et son image sont à la même distance du centre.
+          Tu as confondu $RS$ et $RT$. Le point et son image sont à la même distance du centre.
     explanation: |
       Le centre est $S$. C'est le milieu du segment qui joint le point $R$ à son image $T$.
   - id: distance-image
@@ -87,7 +87,7 @@ questions:
           Tu as ajouté $180°$. L'angle tourne, mais il ne s'ouvre pas davantage.
       - choice: $70°$
         mistake: |
-          Le demi-tour ne double pas les mesures.
+          Tu as doublé la mesure, alors que le demi-tour ne la change pas.
     explanation: |
       La symétrie centrale conserve les angles : l'image mesure aussi $35°$.
     unchecked: direct use of a property, nothing to compute
@@ -105,7 +105,7 @@ questions:
           Tu as compté le carré et son image.
       - choice: 24,5 cm²
         mistake: |
-          Un demi-tour ne divise pas l'aire par 2.
+          Tu as divisé l'aire par 2, mais un demi-tour ne la change pas.
     explanation: |
       Le carré a pour aire $7 \times 7 = 49$ cm². La symétrie centrale conserve les aires.
     check:

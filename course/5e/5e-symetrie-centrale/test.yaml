@@ -29,7 +29,7 @@ questions:
     wrong:
       - choice: Motif 1
         mistake: |
-          Ce triangle équilatéral a trois axes et pas de centre.
+          Tu as confondu centre et axe : ce triangle équilatéral a trois axes et pas de centre.
       - choice: Motif 3
         mistake: |
           Cette croix a un centre, mais aussi quatre axes.

@@ -47,6 +47,63 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
         g.segment(side, { ...label, dashed: side.includes('H'), thin: true });
     });
 
+  const obtuse = ({ gap, b, h }) =>
+    outerHeight(
+      `Le triangle RST. H, S et T sont alignés dans cet ordre : HS = ${gap} cm, ST = ${b} cm. [RH] est perpendiculaire à (ST) et mesure ${h} cm.`,
+      'RST',
+      gap,
+      b,
+      h,
+      { ST: { label: `${b} cm`, at: 's' }, HS: { label: `${gap} cm`, at: 's' } },
+    );
+  const exteriorAngle = ({ a }) =>
+    plane(`ABC est isocèle en A. Le côté [BC] est prolongé après C jusqu’à D. L’angle ACD mesure ${a} degrés.`, (g) => {
+      draw(g, 'ABC', [meet(O, 180 - a, [5, 0], a), O, [5, 0]], { ticks: [1, 0, 1] });
+      g.segment('C', [8, 0]);
+      g.point('D', [7.5, 0]);
+      g.angle('ACD', `${a}°`);
+    });
+  const threeLines = ({ foot, altitude, middle, bisector }) =>
+    plane(
+      [
+        `d${altitude} passe par A et est perpendiculaire à (BC).`,
+        `d${middle} passe par A et le milieu de [BC].`,
+        `d${bisector} est perpendiculaire à [BC] en son milieu.`,
+      ]
+        .sort()
+        .join(' '),
+      (g) => {
+        const [A, B, C] = [[foot, 4], O, [6, 0]];
+        const blue = { color: 'blue' };
+        draw(g, 'ABC', [A, B, C]);
+        const M = halve(g, B, C);
+        through(g, A, height(g, A, B, C, blue), blue);
+        through(g, A, M, blue);
+        through(g, [3, 4], M, blue);
+        g.rightAngle([[3, 1], M, C]);
+        g.text([foot, -0.6], `$(d_${altitude})$`, { at: 's' });
+        g.text(along(A, M, 1.15), `$(d_${middle})$`, { at: 'se' });
+        g.text([3, 4.3], `$(d_${bisector})$`, { at: 'e' });
+      },
+    );
+  const framed = ({ w, h, x, y }) =>
+    plane(
+      `Un rectangle large de ${w} carreaux et haut de ${h}. Le triangle vert joint le coin en bas à gauche, le point du bord droit à ${y} carreaux du bas et le point du bord haut à ${x} carreaux de la gauche.`,
+      { grid: true },
+      (g) => {
+        g.rect(O, w, h);
+        g.polygon([O, [w, y], [x, h]], { fill: 'teal' });
+      },
+    );
+  const angleAndHeight = ({ a, b }) =>
+    plane(`Le triangle ABC et sa hauteur (AH), avec H sur [BC]. L’angle en B mesure ${b} degrés.`, (g) => {
+      const vertices = [meet(O, b, [7, 0], a + b), O, [7, 0]];
+      draw(g, 'ABC', vertices);
+      g.point('H', height(g, ...vertices));
+      g.angle('ABC', { label: `${b}°`, color: 'teal' });
+      g.angle('HAC', '?');
+    });
+
   return {
     somme: plane(
       'Le triangle ABC et la parallèle à (BC) passant par A. Trois angles colorés forment en A un angle plat.',
@@ -173,62 +230,37 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
         through(g, O, halve(g, 'V', 'W'));
       },
     ),
-    'aire-obtus': outerHeight(
-      'Le triangle RST. H, S et T sont alignés dans cet ordre : HS = 3 cm, ST = 5 cm. [RH] est perpendiculaire à (ST) et mesure 6 cm.',
-      'RST',
-      3,
-      5,
-      6,
-      { ST: { label: '5 cm', at: 's' }, HS: { label: '3 cm', at: 's' } },
-    ),
-    exterieur: plane(
-      'ABC est isocèle en A. Le côté [BC] est prolongé après C jusqu’à D. L’angle ACD mesure 122 degrés.',
-      (g) => {
-        draw(g, 'ABC', [meet(O, 58, [5, 0], 122), O, [5, 0]], { ticks: [1, 0, 1] });
-        g.segment('C', [8, 0]);
-        g.point('D', [7.5, 0]);
-        g.angle('ACD', '122°');
-      },
-    ),
-    'bonne-hauteur': plane(
-      'd1 passe par A et est perpendiculaire à (BC). d2 passe par A et le milieu de [BC]. d3 est perpendiculaire à [BC] en son milieu.',
-      (g) => {
-        const [A, B, C] = [[-2, 4], O, [6, 0]];
-        const blue = { color: 'blue' };
-        draw(g, 'ABC', [A, B, C]);
-        const M = halve(g, B, C);
-        through(g, A, height(g, A, B, C, blue), blue);
-        through(g, A, M, blue);
-        through(g, [3, 4], M, blue);
-        g.rightAngle([[3, 1], M, C]);
-        g.text([-2, -0.6], '$(d_1)$', { at: 's' });
-        g.text(along(A, M, 1.15), '$(d_2)$', { at: 'se' });
-        g.text([3, 4.3], '$(d_3)$', { at: 'e' });
-      },
-    ),
+    'aire-obtus': obtuse({ gap: 3, b: 5, h: 6 }),
+    exterieur: exteriorAngle({ a: 122 }),
+    'bonne-hauteur': threeLines({ foot: -2, altitude: 1, middle: 2, bisector: 3 }),
     vitrail: plane('Le triangle ABC, découpé par les segments [AM] et [MN].', (g) => {
       draw(g, 'ABC', SCALENE);
       g.points({ M: halve(g, 'B', 'C'), N: halve(g, 'A', 'C', 1) });
       g.polygon('ABMN', { fill: 'purple' });
       g.segment('AM');
     }),
-    encadre: plane(
-      'Un rectangle large de 6 carreaux et haut de 5. Le triangle vert joint le coin en bas à gauche, le point du bord droit à 2 carreaux du bas et le point du bord haut à 2 carreaux de la gauche.',
-      { grid: true },
-      (g) => {
-        g.rect(O, 6, 5);
-        g.polygon([O, [6, 2], [2, 5]], { fill: 'teal' });
-      },
-    ),
-    'angle-hauteur': plane(
-      'Le triangle ABC et sa hauteur (AH), avec H sur [BC]. L’angle en B mesure 65 degrés.',
-      (g) => {
-        const vertices = [meet(O, 65, [7, 0], 139), O, [7, 0]];
-        draw(g, 'ABC', vertices);
-        g.point('H', height(g, ...vertices));
-        g.angle('ABC', { label: '65°', color: 'teal' });
-        g.angle('HAC', '?');
-      },
-    ),
+    encadre: framed({ w: 6, h: 5, x: 2, y: 2 }),
+    'angle-hauteur': angleAndHeight({ a: 74, b: 65 }),
+    'droite-par-sommet': () =>
+      plane('Une droite rouge passe par le sommet W et coupe [UV] en formant un angle droit codé.', (g) => {
+        const [U, V, W] = [O, [7, 0], [5, 3.5]];
+        draw(g, 'UVW', [U, V, W]);
+        through(g, W, height(g, W, U, V));
+      }),
+    'droite-par-milieu': () =>
+      plane(
+        'Une droite rouge coupe [UV] à angle droit, en deux segments codés de même longueur. Elle ne passe pas par W.',
+        (g) => {
+          draw(g, 'UVW', [O, [7, 0], [1.5, 3.5]]);
+          const M = halve(g, 'U', 'V');
+          through(g, [3.5, 3.5], M);
+          g.rightAngle([[3.5, 1], M, 'V']);
+        },
+      ),
+    'triangles-obtus': obtuse,
+    'angles-exterieurs': exteriorAngle,
+    'trois-droites': threeLines,
+    'triangles-encadres': framed,
+    'angles-et-hauteurs': angleAndHeight,
   };
 };

@@ -28,7 +28,7 @@ questions:
     wrong:
       - choice: Une hauteur
         mistake: |
-          Il faudrait un angle droit avec le côté opposé.
+          Tu as vu qu'elle part d'un sommet, mais il faudrait un angle droit avec le côté opposé.
       - choice: Une médiatrice
         mistake: |
           Elle passe bien par un milieu, mais sans être perpendiculaire au côté.
@@ -64,10 +64,10 @@ questions:
     wrong:
       - choice: Les médiatrices
         mistake: |
-          Elles se coupent au centre du cercle circonscrit.
+          Tu as confondu l'orthocentre et le centre du cercle circonscrit.
       - choice: Les médianes
         mistake: |
-          Elles sont concourantes, mais en un autre point.
+          Tu as pris d'autres droites issues des sommets. « Ortho » signifie « droit » : pense aux angles droits.
       - choice: Les bissectrices
         mistake: |
           Elles partagent les angles et ne définissent pas l'orthocentre.
@@ -106,7 +106,7 @@ questions:
           Tu as pris la moitié d'un côté de l'angle droit.
       - choice: 4 cm
         mistake: |
-          Le centre n'est pas le milieu du plus petit côté.
+          Tu as pris la moitié du plus petit côté, au lieu de celle de l'hypoténuse.
     explanation: |
       Le centre est le milieu de l'hypoténuse, le plus long côté. Le rayon vaut $17 \div 2 = 8,5$ cm.
     check:
@@ -177,7 +177,7 @@ questions:
     wrong:
       - choice: 4 cm
         mistake: |
-          Avec 4 cm, l'aire serait 20 cm² : la formule contient une division par 2.
+          Tu as divisé l'aire par la base, comme pour un rectangle. Il faut d'abord la doubler.
       - choice: 2 cm
         mistake: |
           Tu as divisé l'aire par 2, alors qu'il faut la doubler.

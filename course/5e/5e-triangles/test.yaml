@@ -34,7 +34,7 @@ questions:
           Tu as fait comme si le triangle était isocèle en $C$.
       - choice: $122°$
         mistake: |
-          Tu n'as retiré de $180°$ qu'un seul angle à la base.
+          Tu as recopié l'angle donné, ou retiré de $180°$ un seul angle à la base.
     explanation: |
       $\widehat{ACB} = 180° - 122° = 58°$, et l'angle en $B$ lui est égal. Donc $\widehat{BAC} = 180° - 2 \times 58° = 64°$.
     check:
@@ -74,7 +74,7 @@ questions:
           Elle ne passe pas par $A$ : c'est la médiatrice de $[BC]$.
       - choice: $(AB)$
         mistake: |
-          Ce côté n'est pas perpendiculaire à $(BC)$.
+          Tu as pris un côté pour la hauteur, mais il n'est pas perpendiculaire à $(BC)$.
     explanation: |
       La hauteur issue de $A$ passe par $A$ et est perpendiculaire à $(BC)$. Ici, elle tombe à l'extérieur du triangle.
     unchecked: read on the figure
@@ -113,7 +113,7 @@ questions:
           C'est le périmètre de $JKL$.
       - choice: 30 cm
         mistake: |
-          $(KO)$ partage l'aire en deux, mais pas le périmètre.
+          Tu as pris la moitié du périmètre de $JKL$. $(KO)$ partage l'aire en deux, mais pas le périmètre.
     explanation: |
       $O$ est le milieu de l'hypoténuse, donc $OJ = OK = 26 \div 2 = 13$ cm. Le périmètre est $13 + 13 + 10 = 36$ cm.
     check:
@@ -130,7 +130,7 @@ questions:
           Tu as divisé l'aire par la base sans la doubler d'abord.
       - choice: 8 cm
         mistake: |
-          Quand la base change, la hauteur associée change aussi.
+          Tu as gardé la même hauteur. Quand la base change, la hauteur associée change aussi.
       - choice: 24 cm
         mistake: |
           Tu as pris 120 cm² pour aire, en oubliant de diviser par 2.
@@ -154,7 +154,7 @@ questions:
           C'est l'aire de $ABM$. Il manque celle de $AMN$.
       - choice: 64 dm²
         mistake: |
-          Les trois morceaux n'ont pas la même aire.
+          Tu as partagé le vitrail en trois parts égales, mais les trois morceaux n'ont pas la même aire.
     explanation: |
       La médiane $(AM)$ donne deux triangles de 48 dm². Dans $AMC$, la médiane $(MN)$ donne deux triangles de 24 dm². L'aire de $ABMN$ est $48 + 24 = 72$ dm².
     check:
