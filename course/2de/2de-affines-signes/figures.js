@@ -6,6 +6,32 @@ export default ({ graph, panels, signTable }) => {
   const table = (alt, values, ...rows) => signTable(alt, overReals(values, rows));
   const slope = (m, p) =>
     graph({ x: [-2, 3], y: [-2, 3], width: 145, xTicks: [1], yTicks: [1] }, (g) => g.plot((x) => m * x + p));
+  const said = (n) => String(n).replace('-', '−');
+  const line = ({ m, p }) =>
+    graph(
+      `Une droite qui passe par les points de coordonnées (0 ; ${said(p)}) et (1 ; ${said(m + p)}).`,
+      { x: [-2, 4], y: [Math.min(-3, p - 1), 4] },
+      (g) => {
+        g.plot((x) => m * x + p);
+        g.scatter([
+          [0, p],
+          [1, m + p],
+        ]);
+      },
+    );
+  /** A quotient that is zero at z and undefined at v, with the sign of s between them. */
+  const quotient = ({ z, v, s, n }) => {
+    const [a, b] = [Math.min(z, v), Math.max(z, v)];
+    const [inner, outer] = s > 0 ? '+-' : '-+';
+    const word = { '+': 'plus', '-': 'moins' };
+    const mark = (x) => (x === z ? '0' : '||');
+    const told = (x) => `${x === z ? 'zéro' : 'double barre'} en ${said(x)}`;
+    return table(
+      `Signes de ${n}(x) : ${word[outer]}, ${told(a)}, ${word[inner]}, ${told(b)}, ${word[outer]}.`,
+      [a, b],
+      [`${n}(x)`, `${outer} ${mark(a)} ${inner} ${mark(b)} ${outer}`],
+    );
+  };
   return {
     taux: graph(
       'La droite de la fonction 2x − 1 coupe l’axe des ordonnées en −1. Quand on avance de 1, elle monte de 2.',
@@ -82,28 +108,10 @@ export default ({ graph, panels, signTable }) => {
       ['x + 3', '- 0 + | +'],
       ['Q(x)', '- || + 0 -'],
     ),
-    'p-droite': graph(
-      'Une droite qui passe par les points de coordonnées (0 ; −2) et (1 ; 1).',
-      { x: [-2, 4], y: [-3, 4] },
-      (g) => {
-        g.plot((x) => 3 * x - 2);
-        g.scatter([
-          [0, -2],
-          [1, 1],
-        ]);
-      },
-    ),
+    'p-droite': line({ m: 3, p: -2 }),
     'p-tableau': table('f(x) est positif avant 2, nul en 2, négatif après.', [2], ['f(x)', '+ 0 -']),
-    'p-double-barre': table(
-      'Signes de Q(x) : moins, zéro en −4, plus, double barre en 1, moins.',
-      [-4, 1],
-      ['Q(x)', '- 0 + || -'],
-    ),
-    't-tableau': table(
-      'Signes de f(x) : moins, double barre en −2, plus, zéro en 5, moins.',
-      [-2, 5],
-      ['f(x)', '- || + 0 -'],
-    ),
+    'p-double-barre': quotient({ z: -4, v: 1, s: 1, n: 'Q' }),
+    't-tableau': quotient({ z: 5, v: -2, s: 1, n: 'f' }),
     't-droites': graph(
       'La droite de f monte et coupe l’axe des abscisses en −1. La droite de g descend et le coupe en 3. Elles se croisent au point (1 ; 2).',
       { x: [-3, 5], y: [-2, 5] },
@@ -112,5 +120,22 @@ export default ({ graph, panels, signTable }) => {
         g.plot((x) => 3 - x, { label: '$\\mathcal{C}_g$', color: 'orange' });
       },
     ),
+    droite: line,
+    'signes-quotient': quotient,
+    'signes-affine': ({ m, z }) =>
+      table(
+        `f(x) est ${m > 0 ? 'négatif' : 'positif'} avant ${said(z)}, nul en ${said(z)}, ${m > 0 ? 'positif' : 'négatif'} après.`,
+        [z],
+        ['f(x)', m > 0 ? '- 0 +' : '+ 0 -'],
+      ),
+    'deux-droites': ({ a, b, m, n }) =>
+      graph(
+        `La droite de f ${m > 0 ? 'monte' : 'descend'} et coupe l’axe des abscisses en ${said(a)}. La droite de g ${n > 0 ? 'monte' : 'descend'} et le coupe en ${said(b)}.`,
+        { x: [a - 3, b + 2], y: [-3, 4] },
+        (g) => {
+          g.plot((x) => m * (x - a), { label: '$\\mathcal{C}_f$', color: 'blue' });
+          g.plot((x) => n * (x - b), { label: '$\\mathcal{C}_g$', color: 'orange' });
+        },
+      ),
   };
 };

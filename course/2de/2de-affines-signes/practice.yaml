@@ -85,10 +85,10 @@ questions:
     wrong:
       - choice: $f(x) = 5x - 10$
         mistake: |
-          Elle s'annule en 2, mais elle est croissante : moins, puis plus.
+          Tu n'as vérifié que le zéro. Cette fonction est croissante : moins, puis plus.
       - choice: $f(x) = -5x - 10$
         mistake: |
-          Elle s'annule en $-2$ : le zéro est en $-\frac{p}{m}$.
+          Tu as oublié le signe moins de $-\frac{p}{m}$ : elle s'annule en $-2$.
       - choice: $f(x) = -5x + 2$
         mistake: |
           Le 2 du tableau n'est pas $p$ : c'est la valeur qui annule $f$.
@@ -107,7 +107,7 @@ questions:
           Tu as écrit « moins, puis plus », alors que $m$ est négatif.
       - choice: $]-\infty ; 6[$
         mistake: |
-          L'expression s'annule en $-6$, et non en 6.
+          Tu as perdu un signe : $-3x = 18$ donne $-6$, et non 6.
       - choice: $]-\infty ; 0[$
         mistake: |
           Le signe de $-3x$ ne suffit pas : il faut tenir compte de $-18$.
@@ -124,7 +124,7 @@ questions:
     wrong:
       - choice: $[-4 ; 1]$
         mistake: |
-          La double barre indique que $Q(1)$ n'existe pas.
+          Tu as inclus 1. La double barre indique que $Q(1)$ n'existe pas.
       - choice: $]-4 ; 1[$
         mistake: |
           L'inégalité est large et $Q(-4) = 0$ : $-4$ est solution.
@@ -145,7 +145,7 @@ questions:
           Les facteurs s'annulent en 1 et en $-7$ : tu as pris les opposés.
       - choice: $]-\infty ; -7[$
         mistake: |
-          Les deux facteurs y sont négatifs, donc leur produit y est positif.
+          Tu as cherché où les deux facteurs sont négatifs. Leur produit y est positif.
       - choice: $]-\infty ; 1[$
         mistake: |
           Tu n'as étudié que le premier facteur.
@@ -180,7 +180,7 @@ questions:
     wrong:
       - choice: $[-3 ; 6]$
         mistake: |
-          Le nombre 6 annule le dénominateur : il est interdit.
+          Tu as inclus 6, qui annule le dénominateur.
       - choice: $]-3 ; 6]$
         mistake: |
           La valeur interdite vient du dénominateur, pas du numérateur.

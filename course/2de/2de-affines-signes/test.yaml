@@ -52,7 +52,7 @@ questions:
           L'expression $6 - 2k$ est positive avant 3, et non après.
       - choice: $]-\infty ; 3]$
         mistake: |
-          Pour $k = 3$, la fonction est constante.
+          Tu as inclus $k = 3$, qui rend la fonction constante.
       - choice: $]-\infty ; 0,5[$
         mistake: |
           Tu as inclus $-5$ dans le coefficient, alors qu'il ne multiplie pas $x$.
@@ -93,7 +93,7 @@ questions:
           Les valeurs sont bien placées, mais ce quotient est négatif pour $x = 0$.
       - choice: $\frac{x + 2}{5 - x}$
         mistake: |
-          Sa double barre serait en 5 et son zéro en $-2$.
+          Tu as échangé le zéro et la valeur interdite.
       - choice: $(5 - x)(x + 2)$
         mistake: |
           Ce produit existe en $-2$ : il n'aurait pas de double barre.
@@ -153,7 +153,7 @@ questions:
           Tu as multiplié par $x + 1$, qui peut être négatif.
       - choice: $[-1 ; 4]$
         mistake: |
-          La valeur $-1$ annule le dénominateur.
+          Tu as inclus $-1$, qui annule le dénominateur.
       - choice: $]-1 ; 6]$
         mistake: |
           Le numérateur est $5 - (x + 1)$, soit $4 - x$ : n'oublie pas les parenthèses.

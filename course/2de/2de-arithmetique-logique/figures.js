@@ -6,6 +6,13 @@ export default ({ plane, panels, venn }) => {
         g.circle([Math.floor(i / 2), i % 2], 0.38, { color, fill: color });
       }
     });
+  const cards = ({ faces }) =>
+    plane(`Quatre cartes qui montrent ${[...faces.slice(0, 3)].join(', ')} et ${faces[3]}.`, (g) => {
+      [...faces].forEach((face, i) => {
+        g.rect([2.5 * i, 0], 2, 3, { color: 'blue', fill: 'blue' });
+        g.text([2.5 * i + 1, 1.5], face, { size: 26 });
+      });
+    });
   return {
     jetons: panels(
       'Huit jetons forment quatre paires. Neuf jetons forment quatre paires et un jeton seul.',
@@ -31,11 +38,7 @@ export default ({ plane, panels, venn }) => {
         regions: { A: 30, B: 15, out: 12 },
       },
     ),
-    't-cartes': plane('Quatre cartes qui montrent E, K, 4 et 7.', (g) => {
-      ['E', 'K', '4', '7'].forEach((face, i) => {
-        g.rect([2.5 * i, 0], 2, 3, { color: 'blue', fill: 'blue' });
-        g.text([2.5 * i + 1, 1.5], face, { size: 26 });
-      });
-    }),
+    't-cartes': cards({ faces: 'EK47' }),
+    cartes: cards,
   };
 };

@@ -120,10 +120,10 @@ questions:
     wrong:
       - choice: $27$
         mistake: |
-          Il est multiple de 3 et de 9 : il ne contredit pas la phrase.
+          Tu as choisi un exemple qui confirme la phrase : il est multiple de 3 et de 9.
       - choice: $19$
         mistake: |
-          Il n'est pas multiple de 3 : la phrase ne dit rien de lui.
+          Tu n'as pas vérifié l'hypothèse : 19 n'est pas multiple de 3.
       - choice: $0$
         mistake: |
           Zéro est multiple de tous les entiers, donc de 9 aussi.

@@ -86,7 +86,7 @@ questions:
           Le produit $7x$ doit être doublé.
       - choice: $x^2 - 14x - 49$
         mistake: |
-          Le dernier terme est un carré : il est positif.
+          Tu as soustrait le dernier terme. C'est un carré : il est positif.
     explanation: |
       La deuxième identité donne $x^2 - 2 \times x \times 7 + 7^2$, soit $x^2 - 14x + 49$.
     check: (x - 7)^2
@@ -116,7 +116,7 @@ questions:
     wrong:
       - choice: $(4x - 9)^2$
         mistake: |
-          Ce carré contiendrait le double produit $-72x$.
+          Tu as écrit le carré d'une différence, qui contiendrait le double produit $-72x$.
       - choice: $(16x - 9)(16x + 9)$
         mistake: |
           Le terme $16x^2$ est le carré de $4x$, pas de $16x$.

@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: $2 - \sqrt{7}$
         mistake: |
-          Ce nombre est strictement négatif : il ne peut pas être une racine carrée.
+          Tu as effacé la racine et le carré sans regarder le signe : ce nombre est strictement négatif.
       - choice: $2 + \sqrt{7}$
         mistake: |
           Pour prendre l'opposé d'une différence, il faut changer les deux signes.

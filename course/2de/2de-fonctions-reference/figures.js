@@ -13,6 +13,70 @@ export default ({ graph, panels, signTable }) => {
   const drop = (g, x, y) => g.segment([x, y], [x, 0], { dashed: true, thin: true, color: 'orange' });
   const sketch = (f) => graph({ x: [-3, 3], y: [-3, 3], xTicks: [1], yTicks: [1] }, (g) => curve(g, f));
 
+  const SHAPES = {
+    carré: [square, 'un U'],
+    cube: [cube, 'une courbe qui monte en traversant l’origine'],
+    inverse: [inverse, 'deux branches séparées'],
+    'racine carrée': [Math.sqrt, 'un arc qui part de l’origine vers la droite'],
+    'valeur absolue': [Math.abs, 'un V'],
+  };
+  /** Numbered sketches, from each number's function name. */
+  const sketches = (names) =>
+    panels(
+      Object.entries(names)
+        .map(([n, name]) => `Courbe ${n} : ${SHAPES[name][1]}.`)
+        .join(' '),
+      Object.fromEntries(Object.entries(names).map(([n, name]) => [`Courbe ${n}`, sketch(SHAPES[name][0])])),
+    );
+  /** The three curves over [0 ; 1] or [1 ; 2], with their numbers from the highest down. */
+  const threeCurves = ({ end, high, middle, low }) =>
+    graph(
+      `Trois courbes ${end === 1 ? 'relient l’origine au' : 'montent depuis le'} point (1 ; 1). C${high} est la plus haute, C${low} la plus basse.`,
+      end === 1
+        ? { x: [0, 1.1, 0.25], y: [0, 1.1, 0.25], equal: true, grid: false, xTicks: [1], yTicks: [1] }
+        : { x: [0, 2.5, 0.5], y: [0, 9], equal: false, grid: false, xTicks: [1, 2], yTicks: [1] },
+      (g) => {
+        const curves =
+          end === 1
+            ? [
+                [high, Math.sqrt, 'orange', [0.3, 0.64]],
+                [middle, square, 'blue', [0.55, 0.41]],
+                [low, cube, 'purple', [0.77, 0.3]],
+              ]
+            : [
+                [high, cube, 'orange', [2.15, 8]],
+                [middle, square, 'purple', [2.15, 4]],
+                [low, Math.sqrt, 'blue', [2.15, 1.4]],
+              ];
+        for (const [n, f, color, place] of curves) {
+          g.plot(f, { from: end - 1, to: end, color });
+          g.text(place, `$C_${n}$`, { color });
+        }
+      },
+    );
+  /** The vault m − ax², which meets the ground at ±s and the height h at ±r. */
+  const tunnel = ({ m, a, h, r, s }) => {
+    const height = `${String(h).replace('.', ',')} m`;
+    return graph(
+      `Une voûte symétrique par rapport à l’axe des ordonnées, et une ligne horizontale à ${height} du sol.`,
+      {
+        x: [-s - 2, s + 2],
+        y: [-1, Math.ceil(m) + 1],
+        equal: true,
+        grid: false,
+        xTicks: false,
+        yTicks: false,
+        height: 210,
+      },
+      (g) => {
+        g.plot((x) => m - a * x * x, { from: -s, to: s, color: 'blue' });
+        g.segment([-r, h], [r, h], { dashed: true, color: 'orange' });
+        g.segment([r, h], [s + 1, h], { dashed: true, thin: true, color: 'grey' });
+        g.segment([s + 1, 0], [s + 1, h], { ends: true, label: height, at: 'e' });
+      },
+    );
+  };
+
   return {
     parabole: graph(
       'La parabole passe par (−2 ; 4), (−1 ; 1), l’origine, (1 ; 1) et (2 ; 4).',
@@ -145,46 +209,19 @@ export default ({ graph, panels, signTable }) => {
         ],
       },
     ),
-    'p-courbes': panels(
-      'Courbe 1 : un V. Courbe 2 : un arc qui part de l’origine vers la droite. Courbe 3 : une courbe qui monte en traversant l’origine. Courbe 4 : un U.',
-      {
-        'Courbe 1': sketch(Math.abs),
-        'Courbe 2': sketch(Math.sqrt),
-        'Courbe 3': sketch(cube),
-        'Courbe 4': sketch(square),
-      },
-    ),
+    'p-courbes': sketches({ 1: 'valeur absolue', 2: 'racine carrée', 3: 'cube', 4: 'carré' }),
     'p-absolue': graph('La courbe de la fonction valeur absolue.', { x: [-5, 5], y: [-1, 5] }, (g) =>
       curve(g, Math.abs),
     ),
-    't-trois-courbes': graph(
-      'Trois courbes relient l’origine au point (1 ; 1). C1 est la plus haute, C3 la plus basse.',
-      { x: [0, 1.1, 0.25], y: [0, 1.1, 0.25], equal: true, grid: false, xTicks: [1], yTicks: [1] },
-      (g) => {
-        for (const [n, f, color, place] of [
-          [1, Math.sqrt, 'orange', [0.3, 0.64]],
-          [2, square, 'blue', [0.55, 0.41]],
-          [3, cube, 'purple', [0.77, 0.3]],
-        ]) {
-          g.plot(f, { from: 0, to: 1, color });
-          g.text(place, `$C_${n}$`, { color });
-        }
-      },
-    ),
+    't-trois-courbes': threeCurves({ end: 1, high: 1, middle: 2, low: 3 }),
     't-hyperbole': graph(
       'L’hyperbole qui représente la fonction inverse.',
       { x: [-5, 5], y: [-3, 3], negativesAcross: 'xy' },
       (g) => curve(g, inverse),
     ),
-    't-tunnel': graph(
-      'Une voûte symétrique par rapport à l’axe des ordonnées, et une ligne horizontale à 3,5 m du sol.',
-      { x: [-6, 6], y: [-1, 9], equal: true, grid: false, xTicks: false, yTicks: false, height: 210 },
-      (g) => {
-        g.plot((x) => 8 - 0.5 * x * x, { from: -4, to: 4, color: 'blue' });
-        g.segment([-3, 3.5], [3, 3.5], { dashed: true, color: 'orange' });
-        g.segment([3, 3.5], [5, 3.5], { dashed: true, thin: true, color: 'grey' });
-        g.segment([5, 0], [5, 3.5], { ends: true, label: '3,5 m', at: 'e' });
-      },
-    ),
+    't-tunnel': tunnel({ m: 8, a: 0.5, h: 3.5, r: 3, s: 4 }),
+    courbes: ({ w, r, u, v, z, A, B, C }) => sketches({ [r]: w, [u]: A, [v]: B, [z]: C }),
+    'trois-courbes': threeCurves,
+    tunnel,
   };
 };

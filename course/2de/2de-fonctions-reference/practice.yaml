@@ -52,7 +52,7 @@ questions:
           Tu as doublé 16 au lieu de l'élever au carré.
       - choice: $\{-256 ; 256\}$
         mistake: |
-          Le nombre $-256$ n'a pas de racine carrée.
+          Tu as ajouté une solution opposée, comme pour un carré. Or $-256$ n'a pas de racine carrée.
     explanation: |
       Comme 16 est positif, l'équation équivaut à $x = 16^2$, soit $x = 256$.
     check:
@@ -103,7 +103,7 @@ questions:
     wrong:
       - choice: $]-\infty ; 6]$
         mistake: |
-          Teste $-7$ : il est inférieur à 6, mais son carré dépasse 36.
+          Tu as pris la racine sans penser aux négatifs : $-7$ est inférieur à 6, mais son carré dépasse 36.
       - choice: $[0 ; 6]$
         mistake: |
           Tu as oublié la moitié gauche de la parabole : $-5$ est aussi solution.
@@ -167,7 +167,7 @@ questions:
           Ce nombre est inférieur à 1, mais négatif. Son carré, positif, est plus grand que lui.
       - choice: $1$
         mistake: |
-          Le nombre 1 est égal à son carré.
+          Tu as accepté l'égalité : le nombre 1 est égal à son carré.
     explanation: |
       On a $x^2 < x$ exactement lorsque $0 < x < 1$. C'est le cas de $\frac{6}{7}$.
     check:

@@ -40,6 +40,63 @@ export default ({ plane, graph, panels, signTable }) => {
       g.spline(points, { dots: true, color: 'blue' }),
     );
 
+  const spoken = (points) =>
+    points
+      .map(([x, y]) => `(${x} ; ${y})`)
+      .join(', ')
+      .replaceAll('-', '−');
+  /** One wave, moved h to the right, that crosses the level k three times. */
+  const wave = ({ h, k }) => {
+    const at = (x, y) => spoken([[x + h, y + k]]);
+    return graph(
+      `La courbe part de ${at(-3, -4)}, monte en passant par ${at(-2, 0)}, redescend par ${at(1, 0)}, puis remonte par ${at(3, 0)} jusqu’à ${at(4, 3)}.`,
+      { x: [h - 4, h + 5], y: [k - 5, k + 4] },
+      (g) => {
+        g.plot((x) => ((x - h + 2) * (x - h - 1) * (x - h - 3)) / 6 + k, {
+          from: h - 3,
+          to: h + 4,
+          ends: true,
+          label: CF,
+          color: 'blue',
+        });
+      },
+    );
+  };
+  const solar = (alt, produced, used) =>
+    graph(
+      alt,
+      { x: [7, 20], y: [0, 11], xTitle: '$t$ (h)', yTitle: 'Puissance (kW)', xTicks: [9, 11, 13, 15, 17, 19] },
+      (g) => {
+        g.plot(produced, { from: 8, to: 19, ends: true, label: '$P$', color: 'blue' });
+        g.plot(used, { from: 8, to: 19, ends: true, label: '$C$', color: 'orange' });
+      },
+    );
+  const net = (side) =>
+    plane(
+      `Un carré de ${side} cm de côté, avec un petit carré de côté x découpé à chaque coin.`,
+      { height: 170 },
+      (g) => {
+        g.rect([0, 0], 18, 18, { fill: 'amber' });
+        for (const y of [0, 14]) for (const x of [0, 14]) g.rect([x, y], 4, 4, { fill: 'white' });
+        g.rect([4, 4], 10, 10, { dashed: true, thin: true });
+        g.dimension([0, 0], [18, 0], `${side} cm`);
+        g.segment([0, 18], [4, 18], { label: '$x$', at: 'n' });
+        g.segment([0, 14], [0, 18], { label: '$x$', at: 'w' });
+      },
+    );
+  const volume = ({ c }) => {
+    const f = (x) => x * (c - 2 * x) ** 2;
+    const top = Math.round(500 * (c / 18) ** 3);
+    return graph(
+      `La courbe du volume monte de x = 0 à x = ${c / 6}, puis descend jusqu’à x = ${c / 2}. L’axe vertical n’est pas gradué.`,
+      { x: [0, c / 2 + 1], y: [0, top, top], yTicks: false, xTitle: '$x$ (cm)', yTitle: 'Volume', height: 190 },
+      (g) => {
+        g.plot(f, { from: 0, to: c / 2, color: 'blue' });
+        g.point([c / 6, f(c / 6)], { mark: 'dot', color: 'blue' });
+      },
+    );
+  };
+
   return {
     'point-courbe': graph(
       'La courbe de f passe par A(2 ; 1). Le point B(−1,5 ; 0) en est très proche.',
@@ -236,20 +293,11 @@ export default ({ plane, graph, panels, signTable }) => {
         g.plot((x) => x + 1, { from: -2, to: 3, ends: true, label: CG, color: 'orange' });
       },
     ),
-    't-vague': graph(
-      'La courbe part de (−3 ; −2), monte en passant par (−2 ; 2), redescend par (1 ; 2), puis remonte par (3 ; 2) jusqu’à (4 ; 5).',
-      { x: [-4, 5], y: [-3, 6] },
-      (g) => {
-        g.plot((x) => ((x + 2) * (x - 1) * (x - 3)) / 6 + 2, { from: -3, to: 4, ends: true, label: CF, color: 'blue' });
-      },
-    ),
-    't-solaire': graph(
+    't-vague': wave({ h: 0, k: 2 }),
+    't-solaire': solar(
       'De 8 h à 19 h, la courbe P, en arche, coupe le segment C en (9 ; 5) et (15 ; 8). À 13 h, P vaut 9 et C vaut 7.',
-      { x: [7, 20], y: [0, 11], xTitle: '$t$ (h)', yTitle: 'Puissance (kW)', xTicks: [9, 11, 13, 15, 17, 19] },
-      (g) => {
-        g.plot((t) => 9 - (t - 13) ** 2 / 4, { from: 8, to: 19, ends: true, label: '$P$', color: 'blue' });
-        g.plot((t) => (t + 1) / 2, { from: 8, to: 19, ends: true, label: '$C$', color: 'orange' });
-      },
+      (t) => 9 - (t - 13) ** 2 / 4,
+      (t) => (t + 1) / 2,
     ),
     't-tableau': table('f', [
       [-4, 8],
@@ -263,31 +311,72 @@ export default ({ plane, graph, panels, signTable }) => {
       [4, 7],
       [9, 2],
     ]),
-    't-patron': plane(
-      'Un carré de 18 cm de côté, avec un petit carré de côté x découpé à chaque coin.',
-      { height: 170 },
-      (g) => {
-        g.rect([0, 0], 18, 18, { fill: 'amber' });
-        for (const corner of [
-          [0, 0],
-          [14, 0],
-          [0, 14],
-          [14, 14],
-        ])
-          g.rect(corner, 4, 4, { fill: 'white' });
-        g.rect([4, 4], 10, 10, { dashed: true, thin: true });
-        g.dimension([0, 0], [18, 0], '18 cm');
-        g.segment([0, 18], [4, 18], { label: '$x$', at: 'n' });
-        g.segment([0, 14], [0, 18], { label: '$x$', at: 'w' });
-      },
-    ),
-    't-volume': graph(
-      'La courbe du volume monte de x = 0 à x = 3, puis descend jusqu’à x = 9. L’axe vertical n’est pas gradué.',
-      { x: [0, 10], y: [0, 500, 500], yTicks: false, xTitle: '$x$ (cm)', yTitle: 'Volume', height: 190 },
-      (g) => {
-        g.plot((x) => x * (18 - 2 * x) ** 2, { from: 0, to: 9, color: 'blue' });
-        g.point([3, 432], { mark: 'dot', color: 'blue' });
-      },
-    ),
+    't-patron': net(18),
+    't-volume': volume({ c: 18 }),
+    't-patron-12': net(12),
+    't-patron-30': net(30),
+    'p-tableau-bosse': table('f', [
+      [-2, -1],
+      [1, 2],
+      [3, 0],
+    ]),
+    'p-tableau-creux': table('f', [
+      [-2, 2],
+      [-1, 0],
+      [3, 3],
+    ]),
+    vague: wave,
+    volume,
+    variations: ({ n, a, b, c, d, A, B, C, D }) =>
+      table(n, [
+        [a, A],
+        [b, B],
+        [c, C],
+        [d, D],
+      ]),
+    parabole: ({ s, h, m }) => {
+      const f = (x) => s * (x - h) ** 2 + m;
+      const points = [-3, -2, -1, 0, 1, 2, 3].map((x) => [x + h, f(x + h)]);
+      return graph(
+        `Une courbe en ${s > 0 ? 'creux' : 'arche'} passe par ${spoken(points)}.`,
+        { x: [h - 4, h + 4], y: [Math.min(m, m + 9 * s) - 1, Math.max(m, m + 9 * s) + 1], equal: false },
+        (g) => g.plot(f, { from: h - 3, to: h + 3, ends: true, label: CF, color: 'blue' }),
+      );
+    },
+    candidates: ({ r, u, v, w, a, b, c, d }) => {
+      const curve = (left, turn, right) => [[-2, left], turn, [3, right]];
+      const curves = Object.entries({
+        [r]: curve(a, [b, c], d),
+        [u]: curve(a, [c, b], d),
+        [v]: curve(2 - a, [b, 2 - c], 2 - d),
+        [w]: curve(d, [b, c], a),
+      });
+      return panels(
+        `Extrémités et point de changement de sens. ${curves.map(([n, points]) => `Courbe ${n} : ${spoken(points)}.`).join(' ')}`,
+        Object.fromEntries(curves.map(([n, points]) => [`Courbe ${n}`, candidate(points)])),
+      );
+    },
+    croisement: ({ a, b, s, p }) => {
+      const f = (x) => x + p + s * (x - a) * (x - b);
+      return graph(
+        `La courbe de f, en ${s > 0 ? 'creux' : 'arche'}, et celle de g, un segment, se coupent en ${spoken([[a, a + p]])} et ${spoken([[b, b + p]])}. f(0) = ${f(0)} et g(0) = ${p}.`,
+        { x: [a - 2, b + 2], y: s > 0 ? [-1, 10] : [-5, 6], equal: false },
+        (g) => {
+          g.plot(f, { from: a - 1, to: b + 1, ends: true, label: CF, color: 'blue' });
+          g.plot((x) => x + p, { from: a - 1, to: b + 1, ends: true, label: CG, color: 'orange' });
+        },
+      );
+    },
+    solaire: ({ a, b, u, v }) => {
+      const used = (t) => u + ((v - u) * (t - a)) / (b - a);
+      const gap = (t) => (t - a) * (t - b);
+      // The steepest arch that stays above zero all day.
+      const bend = Math.min(used(8) / gap(8), used(19) / gap(19));
+      return solar(
+        `De 8 h à 19 h, la courbe P, en arche, coupe le segment C en (${a} ; ${u}) et (${b} ; ${v}). À 13 h, P est au-dessus de C.`,
+        (t) => used(t) - bend * gap(t),
+        used,
+      );
+    },
   };
 };

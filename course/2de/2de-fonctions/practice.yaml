@@ -149,7 +149,7 @@ questions:
           Tu as échangé les deux lignes : le minimum vaut $-1$ et il est atteint en 1.
       - choice: La courbe 2
         mistake: |
-          Celle-ci monte puis descend. Les flèches indiquent le contraire.
+          Tu as lu les flèches à l'envers : cette courbe monte puis descend.
       - choice: La courbe 4
         mistake: |
           Le minimum convient, mais les images de $-2$ et de 3 sont échangées.
@@ -171,7 +171,7 @@ questions:
           En $-1$ et en 2, les images sont égales. L'inégalité stricte exclut ces bornes.
       - choice: $[-2 ; -1[ \cup ]2 ; 3]$
         mistake: |
-          Là, c'est la courbe de $f$ qui est au-dessus.
+          Tu as résolu $f(x) > g(x)$ : là, la courbe de $f$ est au-dessus.
     explanation: |
       Les courbes se coupent aux points d'abscisses $-1$ et 2. Entre ces deux valeurs exclues, $\mathcal{C}_f$ est strictement en dessous de $\mathcal{C}_g$.
     check:

@@ -114,7 +114,7 @@ questions:
     wrong:
       - choice: $g(0) < g(6)$
         mistake: |
-          Ces deux images peuvent être entre 2 et 7, dans n'importe quel ordre.
+          Tu as gardé l'ordre de 0 et 6, mais le sens change en 4. Ces images peuvent être dans n'importe quel ordre.
       - choice: $g(5) < g(8)$
         mistake: |
           Sur $[4 ; 9]$, $g$ est positive mais décroissante : elle inverse l'ordre.

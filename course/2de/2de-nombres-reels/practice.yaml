@@ -105,7 +105,7 @@ questions:
           L'inclusion est dans l'autre sens : $\frac{1}{3}$ est rationnel sans être décimal.
       - choice: $\Z \subset \N$
         mistake: |
-          Le nombre $-1$ est dans $\Z$, mais pas dans $\N$.
+          Tu as lu l'inclusion à l'envers : $-1$ est dans $\Z$, mais pas dans $\N$.
       - choice: $\pi \in \D$
         mistake: |
           Le décimal 3,14 n'est qu'une valeur approchée de $\pi$, qui est irrationnel.
@@ -142,7 +142,7 @@ questions:
           Tu as trouvé l'intersection. La réunion garde tout ce qui est dans au moins un intervalle.
       - choice: $[-5 ; +\infty[$
         mistake: |
-          Le nombre $-5$ n'appartient à aucun des deux intervalles.
+          Tu as inclus $-5$, qui n'appartient à aucun des deux intervalles.
       - choice: $]-5 ; -1[ \cup ]2 ; +\infty[$
         mistake: |
           Tu as retiré la partie commune, alors qu'elle fait partie de la réunion.
