@@ -11,7 +11,52 @@ export default ({ plane, graph, apex }) => {
     return corner;
   };
 
+  const fleche = ({ a, b, c, d }) =>
+    frame(
+      `Le vecteur u part du point (${a} ; ${b}) et arrive au point (${c} ; ${d}).`.replaceAll('-', '−'),
+      [-3, 4],
+      [-1, 4],
+      (g) => arrow(g, [a, b], [c, d], 'u'),
+    );
+  const longueur = ({ a, b, c, d }) =>
+    frame(`Les points C(${a} ; ${b}) et D(${c} ; ${d}).`.replaceAll('-', '−'), [-3, 5], [-2, 3], (g) => {
+      g.points({ C: [a, b], D: [c, d] }, { mark: 'dot' });
+      g.segment('CD', { color: 'blue' });
+    });
+  const fleches = ({ A, B, C, D }) =>
+    frame(
+      `Le vecteur u va de (${A.join(' ; ')}) à (${B.join(' ; ')}). Le vecteur v va de (${C.join(' ; ')}) à (${D.join(' ; ')}).`.replaceAll(
+        '-',
+        '−',
+      ),
+      [-5, 4],
+      [-1, 4],
+      (g) => {
+        arrow(g, A, B, 'u');
+        arrow(g, C, D, 'v', 'orange');
+      },
+    );
+  const sommets = ({ a, b, c, d, e, f }) =>
+    frame(
+      `Les points E(${a} ; ${b}), F(${c} ; ${d}) et G(${e} ; ${f}).`.replaceAll('-', '−'),
+      [-3, 5],
+      [-3, 4],
+      (g) => {
+        g.points({ E: [a, b], F: [c, d], G: [e, f] }, { color: 'blue' });
+      },
+    );
+  const bille = ({ a, b, c, d }) =>
+    frame(`La bille va de A(${a} ; ${b}) vers B(${c} ; ${d}).`.replaceAll('-', '−'), [-3, 8], [-1, 6], (g) => {
+      g.points({ A: [a, b], B: [c, d] }, { mark: 'dot' });
+      g.vector('AB', { color: 'blue' });
+    });
+
   return {
+    fleche,
+    longueur,
+    fleches,
+    sommets,
+    bille,
     base: graph(
       'Les vecteurs de base i et j, et un vecteur u qui avance de 4 unités et descend de 3.',
       { x: [-1, 8], y: [-1, 6], equal: true, origin: 'O', xTicks: false, yTicks: false },
@@ -107,28 +152,10 @@ export default ({ plane, graph, apex }) => {
         g.polygon('ABCD');
       },
     ),
-    'p-lire': frame('Le vecteur u part du point (3 ; 1) et arrive au point (−2 ; 3).', [-3, 4], [-1, 4], (g) =>
-      arrow(g, [3, 1], [-2, 3], 'u'),
-    ),
-    'p-distance': frame('Les points C(−2 ; 2) et D(4 ; −1).', [-3, 5], [-2, 3], (g) => {
-      g.points({ C: [-2, 2], D: [4, -1] }, { mark: 'dot' });
-      g.segment('CD', { color: 'blue' });
-    }),
-    't-combiner': frame(
-      'Le vecteur u va de (−4 ; 3) à (−1 ; 2). Le vecteur v va de (3 ; 2) à (1 ; 1).',
-      [-5, 4],
-      [-1, 4],
-      (g) => {
-        arrow(g, [-4, 3], [-1, 2], 'u');
-        arrow(g, [3, 2], [1, 1], 'v', 'orange');
-      },
-    ),
-    't-sommet': frame('Les points E(−2 ; 1), F(3 ; 3) et G(1 ; −2).', [-3, 5], [-3, 4], (g) => {
-      g.points({ E: [-2, 1], F: [3, 3], G: [1, -2] }, { color: 'blue' });
-    }),
-    't-bille': frame('La bille va de A(−2 ; 5) vers B(3 ; 2).', [-3, 8], [-1, 6], (g) => {
-      g.points({ A: [-2, 5], B: [3, 2] }, { mark: 'dot' });
-      g.vector('AB', { color: 'blue' });
-    }),
+    'p-lire': fleche({ a: 3, b: 1, c: -2, d: 3 }),
+    'p-distance': longueur({ a: -2, b: 2, c: 4, d: -1 }),
+    't-combiner': fleches({ A: [-4, 3], B: [-1, 2], C: [3, 2], D: [1, 1] }),
+    't-sommet': sommets({ a: -2, b: 1, c: 3, d: 3, e: 1, f: -2 }),
+    't-bille': bille({ a: -2, b: 5, c: 3, d: 2 }),
   };
 };

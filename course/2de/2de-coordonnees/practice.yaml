@@ -15,7 +15,7 @@ questions:
           Ce sont les coordonnées du point d'arrivée, pas celles du déplacement.
       - choice: $(2 ; -5)$
         mistake: |
-          Le déplacement horizontal s'écrit en premier.
+          Tu as échangé les coordonnées : le déplacement horizontal s'écrit en premier.
     explanation: |
       Du début de la flèche à sa pointe, on va de 5 unités vers la gauche et de 2 vers le haut : $\vec{u}(-5 ; 2)$.
     check: (-2 - 3 ; 3 - 1)
@@ -33,7 +33,7 @@ questions:
           Tu as additionné les coordonnées au lieu de les soustraire.
       - choice: $(-3 ; 2)$
         mistake: |
-          Soustraire $-3$ revient à ajouter 3.
+          Tu as calculé $5 - 3$. Soustraire $-3$ revient à ajouter 3.
     explanation: |
       On retire les coordonnées de $A$ à celles de $B$ : $1 - 4 = -3$ et $5 - (-3) = 8$.
     check:

@@ -72,7 +72,7 @@ questions:
     wrong:
       - choice: Il est rectangle en B.
         mistake: |
-          Le plus long côté est $[BC]$. L'angle droit se trouve en face de lui.
+          Tu as placé l'angle droit à une extrémité du plus long côté, $[BC]$. Il se trouve en face de lui.
       - choice: Il est isocèle en C.
         mistake: |
           Tu as comparé les longueurs à vue d'œil : $CA = \sqrt{45}$ et $CB = \sqrt{65}$.

@@ -13,7 +13,108 @@ export default ({ plane, graph, panels }) => {
     [3, 2.6],
   ];
 
+  const parallele = ({ axis, n }) =>
+    frame(
+      (axis === 'x'
+        ? `La droite d passe par les points (${n} ; 0) et (${n} ; 2).`
+        : `La droite d passe par les points (0 ; ${n}) et (3 ; ${n}).`
+      ).replaceAll('-', '−'),
+      n < 0 ? [-5, 3] : [-2, 6],
+      [-2, 4],
+      (g) => {
+        g[axis === 'x' ? 'vline' : 'hline'](n, { dashed: false, color: 'blue', label: '$d$' });
+      },
+    );
+  const oblique = ({ p, u, v }) =>
+    frame(
+      `La droite d passe par les points (0 ; ${p}) et (${u} ; ${p + v}).`.replaceAll('-', '−'),
+      [-2, 6],
+      [-3, 3],
+      (g) => {
+        line(g, v / u, p, '$d$');
+        dots(g, [
+          [0, p],
+          [u, p + v],
+        ]);
+      },
+    );
+  const quatre = ({ lines }) =>
+    frame(
+      `${lines.map(([x, y], rank) => `d${rank + 1} passe par (0 ; ${y}) et (${x} ; 0)`).join(', ')}.`.replaceAll(
+        '-',
+        '−',
+      ),
+      [-5, 6],
+      [-4, 5],
+      (g) =>
+        lines.forEach(([x, y], rank) =>
+          line(g, -y / x, y, `$d_${rank + 1}$`, ['orange', 'purple', 'blue', 'teal'][rank]),
+        ),
+    );
+  const droite = ({ a, b, c, d }) =>
+    frame(`La droite passant par A(${a} ; ${b}) et B(${c} ; ${d}).`.replaceAll('-', '−'), [-4, 5], [-1, 5], (g) => {
+      line(g, (d - b) / (c - a), (b * c - a * d) / (c - a));
+      g.points({ A: [a, b], B: [c, d] }, { mark: 'dot', at: d < b ? 'ne' : 'nw' });
+    });
+  const secantes = ({ p, a, b, q, c, d }) =>
+    frame(
+      `La droite d passe par (0 ; ${p}) et (${a} ; ${b}). La droite d prime passe par (0 ; ${q}) et (${c} ; ${d}).`.replaceAll(
+        '-',
+        '−',
+      ),
+      [-2, 6],
+      [-2, 5],
+      (g) => {
+        line(g, (b - p) / a, p, '$d$');
+        line(g, (d - q) / c, q, "$d'$", 'orange');
+        dots(g, [
+          [0, p],
+          [a, b],
+          [0, q],
+          [c, d],
+        ]);
+      },
+    );
+  const aire = ({ left, right, x, y }) =>
+    graph(
+      'Un triangle limité par deux droites et par l’axe des abscisses, dans un repère non gradué.',
+      { x: [left - 1, right + 2], y: [-1, y + 2], equal: true, grid: false, xTicks: false, yTicks: false },
+      (g) => {
+        g.polygon(
+          [
+            [left, 0],
+            [right, 0],
+            [x, y],
+          ],
+          { fill: 'teal', stroke: false },
+        );
+        line(g, y / (x - left), (-left * y) / (x - left));
+        line(g, -1, right, undefined, 'orange');
+      },
+    );
+  const carre = ({ n, side }) =>
+    plane(
+      `Un carré ABCD, le point M de [BC] tel que BC = ${n} BM, et le point K où se coupent [AM] et [BD]. On cherche la distance de K à (${side}).`,
+      { height: 210 },
+      (g) => {
+        const [x, y] = [(10 * n) / (n + 1), 10 / (n + 1)];
+        g.points({ A: [0, 0], B: [10, 0], C: [10, 10], D: [0, 10], M: [10, 10 / n] });
+        g.polygon('ABCD');
+        for (const ends of ['AM', 'BD']) g.segment(ends, { color: 'blue' });
+        g.point('K', [x, y], { mark: 'dot', label: false });
+        g.text([x + 0.2, y + 0.9], 'K');
+        g.segment('K', side === 'AB' ? [x, 0] : [0, y], { dashed: true, color: 'orange', label: '?' });
+      },
+    );
+
   return {
+    parallele,
+    oblique,
+    quatre,
+    droite,
+    secantes,
+    aire,
+    carre,
     directeurs: frame(
       'Une droite d passant par A, et deux vecteurs directeurs : u(2 ; 1) et v(−4 ; −2).',
       [-2, 7],
@@ -101,16 +202,8 @@ export default ({ plane, graph, panels }) => {
       g.segment([0, 0], [12, 3], { color: 'blue' });
       g.segment([8, 0], [8, 2], { dashed: true, color: 'orange', label: '?', at: 'w' });
     }),
-    'p-verticale': frame('La droite d passe par les points (3 ; 0) et (3 ; 2).', [-2, 6], [-2, 4], (g) => {
-      g.vline(3, { dashed: false, color: 'blue', label: '$d$' });
-    }),
-    'p-reduite': frame('La droite d passe par les points (0 ; −1) et (3 ; 1).', [-2, 6], [-3, 3], (g) => {
-      line(g, 2 / 3, -1, '$d$');
-      dots(g, [
-        [0, -1],
-        [3, 1],
-      ]);
-    }),
+    'p-verticale': parallele({ axis: 'x', n: 3 }),
+    'p-reduite': oblique({ p: -1, u: 3, v: 2 }),
     'p-quatre': frame(
       'd1 passe par (0 ; 4) et (2 ; 0), d2 par (0 ; 2) et (1 ; 4), d3 par (0 ; 2) et (4 ; 0), d4 par (0 ; −2) et (−4 ; 0).',
       [-5, 6],
@@ -127,41 +220,9 @@ export default ({ plane, graph, panels }) => {
         }
       },
     ),
-    't-deux-points': frame('La droite passant par A(−2 ; 3) et B(3 ; 1).', [-4, 5], [-1, 5], (g) => {
-      line(g, -0.4, 2.2);
-      g.points({ A: [-2, 3], B: [3, 1] }, { mark: 'dot', at: 'ne' });
-    }),
-    't-hors-cadre': frame(
-      'La droite d passe par (0 ; 2) et (3 ; 3). La droite d prime passe par (0 ; −1) et (4 ; 1).',
-      [-2, 6],
-      [-2, 5],
-      (g) => {
-        line(g, 1 / 3, 2, '$d$');
-        line(g, 0.5, -1, "$d'$", 'orange');
-        dots(g, [
-          [0, 2],
-          [3, 3],
-          [0, -1],
-          [4, 1],
-        ]);
-      },
-    ),
-    't-triangle': graph(
-      'Un triangle limité par deux droites et par l’axe des abscisses, dans un repère non gradué.',
-      { x: [-2, 7], y: [-1, 6], equal: true, grid: false, xTicks: false, yTicks: false },
-      (g) => {
-        g.polygon(
-          [
-            [-1, 0],
-            [5, 0],
-            [1, 4],
-          ],
-          { fill: 'teal', stroke: false },
-        );
-        line(g, 2, 2);
-        line(g, -1, 5, undefined, 'orange');
-      },
-    ),
+    't-deux-points': droite({ a: -2, b: 3, c: 3, d: 1 }),
+    't-hors-cadre': secantes({ p: 2, a: 3, b: 3, q: -1, c: 4, d: 1 }),
+    't-triangle': aire({ left: -1, right: 5, x: 1, y: 4 }),
     't-carre': plane(
       'Un carré ABCD, le milieu M de [BC], et le point K où se coupent [AM] et [BD].',
       { height: 210 },

@@ -9,10 +9,10 @@ questions:
     wrong:
       - choice: $y = 3$
         mistake: |
-          Cette équation décrit les points d'ordonnée 3 : une droite horizontale.
+          Tu as échangé les axes. Cette équation décrit les points d'ordonnée 3 : une droite horizontale.
       - choice: $y = 3x$
         mistake: |
-          Cette droite est oblique et passe par l'origine. Une droite verticale n'a pas de pente.
+          Tu as pris 3 pour une pente. Une droite verticale n'en a pas.
       - choice: $x + 3 = 0$
         mistake: |
           Attention au signe : cette équation équivaut à $x = -3$.
@@ -34,7 +34,7 @@ questions:
           Ce sont les coefficients de l'équation, pas les coordonnées d'un de ses points.
       - choice: $(0 ; -2)$
         mistake: |
-          Pour $y = -2$, le terme $-y$ vaut 2 : on obtient 4, et non 0.
+          Tu as oublié le signe moins devant $y$. Pour $y = -2$, le terme $-y$ vaut 2 : on obtient 4, et non 0.
     explanation: |
       On remplace $x$ par 1 et $y$ par 5 : $3 \times 1 - 5 + 2 = 0$. L'équation est vérifiée.
     check:
@@ -180,7 +180,7 @@ questions:
     wrong:
       - choice: $(4 ; 3)$
         mistake: |
-          L'abscisse s'écrit en premier.
+          Tu as échangé les coordonnées : l'abscisse s'écrit en premier.
       - choice: $(6 ; 13)$
         mistake: |
           Tu as obtenu $2x = 12$. Pour éliminer $-x$, il faut ajouter $x$ aux deux membres.

@@ -33,10 +33,10 @@ questions:
           Les pentes sont égales, mais pas les ordonnées à l'origine : pour isoler $y$, on divise 10 par 4, et non par 2.
       - choice: Elles sont sécantes en $(0 ; 5)$.
         mistake: |
-          Ce point est sur la seconde droite seulement : $-4 \times 5 + 10 \ne 0$.
+          Tu n'as testé ce point que dans la seconde équation. Dans la première, $-4 \times 5 + 10 \ne 0$.
       - choice: Elles sont sécantes en $(1 ; 4)$.
         mistake: |
-          Ce point est sur la première droite seulement : $1,5 \times 1 + 5 \ne 4$.
+          Tu n'as testé ce point que dans la première équation. Dans la seconde, $1,5 \times 1 + 5 \ne 4$.
     explanation: |
       La première équation s'écrit $4y = 6x + 10$, soit $y = 1,5x + 2,5$. Les droites ont la même pente et des ordonnées à l'origine différentes : elles n'ont aucun point commun.
   - id: descente-avion

@@ -1,6 +1,17 @@
 export default ({ plane, barChart }) => {
   const boxes = (g, names) => names.forEach((name, index) => g.text([4 * index, 0], name, { box: 'teal' }));
+  const comptages = ({ a, b, c }) =>
+    barChart(`Nombre de nids aux trois comptages : ${a}, puis ${b}, puis ${c}.`, {
+      labels: ['Premier', 'Deuxième', 'Troisième'],
+      values: [a, b, c],
+      xTitle: 'Comptage',
+      yTitle: 'Nids',
+      showValues: true,
+      color: 'blue',
+    });
+
   return {
+    comptages,
     mangas: plane(
       'Un carré de 100 cases. Quatre colonnes sur dix sont les bandes dessinées ; dans ces colonnes, trois lignes sur dix, soit 12 cases, sont les mangas.',
       { height: 230 },
@@ -39,13 +50,6 @@ export default ({ plane, barChart }) => {
       yTitle: 'Entrées (milliers)',
       showValues: true,
     }),
-    nids: barChart('Nombre de nids aux trois comptages : 240, puis 210, puis 175.', {
-      labels: ['Premier', 'Deuxième', 'Troisième'],
-      values: [240, 210, 175],
-      xTitle: 'Comptage',
-      yTitle: 'Nids',
-      showValues: true,
-      color: 'blue',
-    }),
+    nids: comptages({ a: 240, b: 210, c: 175 }),
   };
 };

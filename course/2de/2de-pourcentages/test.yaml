@@ -89,7 +89,7 @@ questions:
     wrong:
       - choice: 28 %
         mistake: |
-          Cette baisse porterait sur un tarif plus élevé, et descendrait sous le niveau initial.
+          Tu as repris le taux de la hausse. Cette baisse porterait sur un tarif plus élevé, et descendrait sous le niveau initial.
       - choice: 78,1 %
         mistake: |
           Le nombre 0,781 est le coefficient réciproque. La baisse est ce qui lui manque pour faire 1.

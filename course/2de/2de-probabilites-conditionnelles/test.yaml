@@ -172,7 +172,7 @@ questions:
           C'est la probabilité d'être signalée sachant que la photo montre un lynx.
       - choice: $0,05$
         mistake: |
-          Tu as divisé par les 2 000 photos, sans utiliser le signalement.
+          Tu as repris les 5 % de l'énoncé, ou divisé par les 2 000 photos. Il faut se limiter aux photos signalées.
       - choice: $0,63$
         mistake: |
           Tu as divisé par les seules fausses alertes, au lieu de toutes les photos signalées.

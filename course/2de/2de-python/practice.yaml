@@ -99,10 +99,10 @@ questions:
           Tu as exécuté deux blocs. Quand le `if` réussit, le `elif` n'est même pas testé.
       - choice: $36$
         mistake: |
-          La seconde condition est vraie aussi, mais la première passe avant.
+          Tu as exécuté le `elif`. Sa condition est vraie aussi, mais la première passe avant.
       - choice: $0$
         mistake: |
-          Le bloc `else` ne sert que si aucune condition n'est vraie.
+          Tu as exécuté le bloc `else`, qui ne sert que si aucune condition n'est vraie.
     explanation: |
       Comme $12 > 5$, seul le premier bloc est exécuté : `x` devient $12 - 4 = 8$.
     check:

@@ -4,7 +4,66 @@ export default ({ boxPlot, histogram, barChart, graph }) => {
       g.scatter(points, { join: true });
       more(g);
     });
+  const boite = ({ values }) =>
+    boxPlot(`Un diagramme en boîte dont les cinq traits sont à ${values.slice(0, 4).join(', ')} et ${values[4]}.`, {
+      from: 0,
+      to: 20,
+      step: 2,
+      title: 'Note',
+      series: [{ values }],
+    });
+  const distances = ({ a, b, c }) =>
+    histogram(`${a} cyclistes de 0 à 20 kilomètres, ${b} de 20 à 40 et ${c} de 40 à 60.`, {
+      bounds: [0, 20, 40, 60],
+      values: [a, b, c],
+      xTitle: 'Distance (km)',
+      yTitle: 'Cyclistes',
+      step: 1,
+    });
+  const masses = ({ a, b, c }) =>
+    cumulative(
+      `Le polygone part de 0, puis passe par ${a} % à 2 kilogrammes, ${b} % à 4, ${c} % à 6 et 100 % à 8.`,
+      [0, 8, 1],
+      'Masse (kg)',
+      [0, a, b, c, 100].map((share, rank) => [2 * rank, share]),
+      10,
+    );
+  const paires = ({ counts }) =>
+    barChart(
+      `Paires vendues : ${counts
+        .slice(0, 5)
+        .map((count, rank) => `${count} en ${37 + rank}`)
+        .join(', ')} et ${counts[5]} en 42.`,
+      {
+        labels: ['37', '38', '39', '40', '41', '42'],
+        values: counts,
+        xTitle: 'Pointure',
+        yTitle: 'Paires',
+        showValues: true,
+      },
+    );
+  const climats = ({ A, B }) =>
+    boxPlot(
+      `Deux diagrammes en boîte, lus du minimum au maximum. Ville A : les cinq traits sont à ${A.slice(0, 4).join(', ')} et ${A[4]} degrés. Ville B : à ${B.slice(0, 4).join(', ')} et ${B[4]} degrés.`,
+      {
+        from: 0,
+        to: 32,
+        step: 4,
+        title: 'Température (°C)',
+        showValues: true,
+        series: [
+          { label: 'A', values: A },
+          { label: 'B', values: B },
+        ],
+      },
+    );
+
   return {
+    boite,
+    distances,
+    masses,
+    paires,
+    climats,
     'boite-trajets': boxPlot(
       'Diagramme en boîte : minimum 5, premier quartile 10, médiane 15, troisième quartile 25, maximum 45.',
       {
@@ -78,53 +137,10 @@ export default ({ boxPlot, histogram, barChart, graph }) => {
       ],
       25,
     ),
-    'boite-notes': boxPlot('Un diagramme en boîte dont les cinq traits sont à 2, 6, 12, 14 et 18.', {
-      from: 0,
-      to: 20,
-      step: 2,
-      title: 'Note',
-      series: [{ values: [2, 6, 12, 14, 18] }],
-    }),
-    cyclistes: histogram('2 cyclistes de 0 à 20 kilomètres, 5 de 20 à 40 et 3 de 40 à 60.', {
-      bounds: [0, 20, 40, 60],
-      values: [2, 5, 3],
-      xTitle: 'Distance (km)',
-      yTitle: 'Cyclistes',
-      step: 1,
-    }),
-    colis: cumulative(
-      'Le polygone part de 0, puis passe par 30 % à 2 kilogrammes, 70 % à 4, 90 % à 6 et 100 % à 8.',
-      [0, 8, 1],
-      'Masse (kg)',
-      [
-        [0, 0],
-        [2, 30],
-        [4, 70],
-        [6, 90],
-        [8, 100],
-      ],
-      10,
-    ),
-    ventes: barChart('Paires vendues : 5 en 37, 9 en 38, 12 en 39, 11 en 40, 9 en 41 et 4 en 42.', {
-      labels: ['37', '38', '39', '40', '41', '42'],
-      values: [5, 9, 12, 11, 9, 4],
-      xTitle: 'Pointure',
-      yTitle: 'Paires',
-      showValues: true,
-    }),
-    villes: boxPlot(
-      'Deux diagrammes en boîte, lus du minimum au maximum. Ville A : les cinq traits sont à 4, 10, 14, 18 et 26 degrés. Ville B : à 0, 6, 14, 22 et 32 degrés.',
-      {
-        from: 0,
-        to: 32,
-        step: 4,
-        title: 'Température (°C)',
-        showValues: true,
-        series: [
-          { label: 'A', values: [4, 10, 14, 18, 26] },
-          { label: 'B', values: [0, 6, 14, 22, 32] },
-        ],
-      },
-    ),
+    'boite-notes': boite({ values: [2, 6, 12, 14, 18] }),
+    cyclistes: distances({ a: 2, b: 5, c: 3 }),
+    colis: masses({ a: 30, b: 70, c: 90 }),
+    ventes: paires({ counts: [5, 9, 12, 11, 9, 4] }),
+    villes: climats({ A: [4, 10, 14, 18, 26], B: [0, 6, 14, 22, 32] }),
   };
 };

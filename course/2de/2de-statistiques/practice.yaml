@@ -105,7 +105,7 @@ questions:
     wrong:
       - choice: 11 et 5
         mistake: |
-          Toutes les notes montent ensemble : leurs écarts ne bougent pas.
+          Tu as aussi ajouté 2 à l'écart type. Toutes les notes montent ensemble : leurs écarts ne bougent pas.
       - choice: 9 et 5
         mistake: |
           C'est la position de la série qui change, pas sa dispersion.
@@ -147,7 +147,7 @@ questions:
           L'écart type tient compte de chaque valeur, et surtout des plus éloignées.
       - choice: Aucun, car ils sont tous faussés
         mistake: |
-          Le prix mal saisi reste le dernier du classement : les autres rangs ne bougent pas.
+          Tu as supposé que chaque indicateur utilise tous les prix. Le prix mal saisi reste le dernier du classement : les autres rangs ne bougent pas.
     explanation: |
       La médiane et les quartiles sont les valeurs de rangs 8, 4 et 12. Modifier le quinzième prix en l'augmentant ne les change pas.
   - id: centres
@@ -182,7 +182,7 @@ questions:
           C'est le milieu de l'axe horizontal. À 4 kg, le cumul atteint déjà 70 %.
       - choice: 2 kg
         mistake: |
-          À 2 kg, le cumul n'est que de 30 %. La médiane est à l'intérieur de la classe suivante.
+          Tu as pris le début de la classe médiane. À 2 kg, le cumul n'est que de 30 %.
       - choice: 50 kg
         mistake: |
           Le nombre 50 est le pourcentage dont on part. La médiane se lit sur l'autre axe.

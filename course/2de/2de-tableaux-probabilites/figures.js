@@ -18,10 +18,30 @@ const endingNear = (probability) => {
   }
 };
 
-export default ({ venn, panels, graph }) => {
+export default ({ venn, panels, graph, tex }) => {
   const sets = ['$A$', '$B$'];
   const axes = { x: [0, 1000, 200], xTitle: 'Répétitions', yTitle: 'Fréquence', equal: false };
+  const issues = ({ a, i, b, o }) =>
+    venn(`${a} issues sont seulement dans A, ${i} dans A et dans B, ${b} seulement dans B, et ${o} hors des deux.`, {
+      sets,
+      universe: '$\\Omega$',
+      regions: { A: a, AB: i, B: b, out: o },
+    });
+  const coloriage = ({ shade, told }) =>
+    venn(`Deux ovales A et B se chevauchent dans un rectangle. ${told}`, { sets, universe: '$\\Omega$', shade });
+  const tirages = ({ p }) =>
+    graph(
+      `La fréquence varie fortement au début, puis reste proche de ${tex(p)}.`,
+      { ...axes, y: [0, 1, 0.1] },
+      (g) => {
+        g.path(endingNear(p), { color: 'green' });
+      },
+    );
+
   return {
+    issues,
+    coloriage,
+    tirages,
     'trois-operations': panels(
       'Trois diagrammes. L’intersection est la zone commune à A et B ; la réunion couvre A et B ; le contraire de A est tout ce qui est hors de A.',
       {
@@ -47,25 +67,11 @@ export default ({ venn, panels, graph }) => {
         g.path(endingNear(0.3), { color: 'teal' });
       },
     ),
-    zones: venn('9 issues sont seulement dans A, 4 dans A et dans B, 6 seulement dans B, et 11 hors des deux.', {
-      sets,
-      universe: '$\\Omega$',
-      regions: { A: 9, AB: 4, B: 6, out: 11 },
+    zones: issues({ a: 9, i: 4, b: 6, o: 11 }),
+    'hors-des-deux': coloriage({
+      shade: ['out'],
+      told: 'Seule la partie du rectangle extérieure aux deux ovales est colorée.',
     }),
-    'hors-des-deux': venn(
-      'Deux ovales A et B se chevauchent dans un rectangle. Seule la partie du rectangle extérieure aux deux ovales est colorée.',
-      {
-        sets,
-        universe: '$\\Omega$',
-        shade: ['out'],
-      },
-    ),
-    'billes-vertes': graph(
-      'La fréquence varie fortement au début, puis reste proche de 0,6.',
-      { ...axes, y: [0, 1, 0.1] },
-      (g) => {
-        g.path(endingNear(0.6), { color: 'green' });
-      },
-    ),
+    'billes-vertes': tirages({ p: 0.6 }),
   };
 };

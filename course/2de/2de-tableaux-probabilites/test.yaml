@@ -73,10 +73,10 @@ questions:
     wrong:
       - choice: $\overline{A} \cup \overline{B}$
         mistake: |
-          Il contient aussi les issues qui ne sont que dans l'un des deux évènements.
+          Tu as traduit « ni l'un ni l'autre » par une réunion. Elle contient aussi les issues qui ne sont que dans l'un des deux évènements.
       - choice: $\overline{A \cap B}$
         mistake: |
-          Cet évènement n'exclut que la zone commune.
+          Tu as pris le contraire de l'intersection, qui n'exclut que la zone commune.
       - choice: $A \cup B$
         mistake: |
           C'est la zone restée blanche.

@@ -1,4 +1,4 @@
-export default ({ plane, panels, translate, along, midpoint, polar, range }) => {
+export default ({ plane, panels, translate, along, midpoint, polar, range, tex }) => {
   const name = (letter) => `$\\vec{${letter}}$`;
   const arrow = (g, start, move, label, color = 'blue') => g.vector(start, translate(start, move), { label, color });
   const parallelogram = (g) => {
@@ -11,7 +11,100 @@ export default ({ plane, panels, translate, along, midpoint, polar, range }) => 
     g.point('A', [4, 1], { at: 'sw' });
   };
 
+  const fleches = ({ u, moves, starts }) => {
+    const names = ['AB', 'CD', 'EF', 'GH'];
+    const told = ([x, y]) =>
+      `${Math.abs(x)} à ${x > 0 ? 'droite' : 'gauche'}, ${Math.abs(y)} en ${y > 0 ? 'haut' : 'bas'}.`;
+    return plane(
+      `Déplacements en carreaux. u : ${told(u)} ${names.map((ends, i) => `${ends} : ${told(moves[i])}`).join(' ')}`,
+      { grid: true },
+      (g) => {
+        arrow(g, [Math.max(0, -u[0]), 5], u, name('u'), 'orange');
+        g.points(
+          Object.fromEntries(
+            names.flatMap(([from, to], i) => [
+              [from, starts[i]],
+              [to, translate(starts[i], moves[i])],
+            ]),
+          ),
+          { mark: 'none' },
+        );
+        for (const ends of names) g.vector(ends, { color: 'blue' });
+      },
+    );
+  };
+  const graduee = ({ a, b, c }) => {
+    const told = (x) => `${Math.abs(x - a)} graduations à ${x > a ? 'droite' : 'gauche'} de A`;
+    return plane(`Sur une droite graduée, C est ${told(c)} et B est ${told(b)}.`, (g) => {
+      g.segment([-0.5, 0], [9.5, 0]);
+      for (const x of range(0, 9)) g.segment([x, -0.15], [x, 0.15], { thin: true });
+      g.points({ C: [c, 0], A: [a, 0], B: [b, 0] }, { mark: 'dot', at: 'n', color: 'blue' });
+    });
+  };
+  const combinaison = ({ x, y, grid }) =>
+    plane(
+      `Déplacements en carreaux. u : 2 à droite. v : 1 à droite, 2 en haut. w : ${Math.abs(x)} à ${x > 0 ? 'droite' : 'gauche'}, ${Math.abs(y)} en ${y > 0 ? 'haut' : 'bas'}.`,
+      { grid },
+      (g) => {
+        arrow(g, [0, 0], [2, 0], name('u'));
+        arrow(g, [0, 0], [1, 2], name('v'), 'orange');
+        arrow(g, [0, 0], [x, y], name('w'), 'purple');
+      },
+    );
+  const papillon = ({ b, m }) =>
+    plane('A est entre M et B, et entre N et C. Les segments [MN] et [BC] sont parallèles.', { height: 220 }, (g) => {
+      const A = [0, 0];
+      const B = [-4.2, -5.6];
+      const C = [5.5, -5.6];
+      g.points({ A, B, C, M: along(A, B, -m / b), N: along(A, C, -m / b) });
+      g.segment('AB', String(b));
+      g.segment('AM', String(m));
+      g.segment('CN');
+      for (const ends of ['BC', 'MN']) g.segment(ends, { color: 'blue' });
+    });
+  const riviere = ({ v, c }) =>
+    plane(
+      `Depuis la berge, un vecteur perpendiculaire de ${tex(v)} m/s, suivi d’un vecteur parallèle à la berge de ${tex(c)} m/s.`,
+      { height: 190 },
+      (g) => {
+        g.rect([-1.5, 0], 4.3, 3.2, { fill: 'blue', stroke: false });
+        g.segment([-1.5, 0], [2.8, 0], { label: 'berge', at: 's', bold: true });
+        g.vector([0, 0], [0, v], { label: `${tex(v)} m/s`, color: 'blue', at: 'w' });
+        g.vector([0, v], [c, v], { label: `${tex(c)} m/s`, color: 'orange', at: 'n' });
+        g.rightAngle([
+          [0, 0],
+          [0, v],
+          [c, v],
+        ]);
+      },
+    );
+  const remorqueurs = ({ force, angle }) =>
+    plane(
+      `Deux vecteurs OA et OB de même norme forment un angle de ${angle}°. I est le milieu de [AB].`,
+      { height: 200 },
+      (g) => {
+        g.points({ O: [0, 0], A: polar([0, 0], 5, angle / 2), B: polar([0, 0], 5, -angle / 2) });
+        for (const ends of ['OA', 'OB']) g.vector(ends, { color: 'blue', label: `${force} kN` });
+        g.segment('AB', { dashed: true, thin: true });
+        g.point('I', g.midpoint('A', 'B'));
+        g.angle('AOB', `${angle}°`);
+      },
+    );
+  const trajet = ({ p, q, place }) =>
+    plane(`Un parallélogramme ABCD, M milieu de [BC], et N ${place} de [DC] en partant de D.`, (g) => {
+      parallelogram(g);
+      g.points({ M: g.midpoint('B', 'C'), N: g.along('D', 'C', p / q) });
+      g.vector('MN', { color: 'purple' });
+    });
+
   return {
+    fleches,
+    graduee,
+    combinaison,
+    papillon,
+    riviere,
+    remorqueurs,
+    trajet,
     representants: plane(
       'Trois flèches AB, CD et EF font chacune 4 carreaux vers la droite et 2 vers le haut.',
       { grid: true },
@@ -162,35 +255,23 @@ export default ({ plane, panels, translate, along, midpoint, polar, range }) => 
       );
       g.polygon('IJKL', { color: 'teal', dashed: true });
     }),
-    'p-egal': plane(
-      'Déplacements en carreaux. u : 3 à droite, 1 en haut. AB : 3 à droite, 1 en bas. CD : 3 à gauche, 1 en bas. EF : 1 à droite, 3 en haut. GH : 3 à droite, 1 en haut.',
-      { grid: true },
-      (g) => {
-        arrow(g, [0, 5], [3, 1], name('u'), 'orange');
-        g.points(
-          { A: [5, 6], B: [8, 5], C: [3, 3], D: [0, 2], E: [8, 0], F: [9, 3], G: [3, 0], H: [6, 1] },
-          { mark: 'none' },
-        );
-        for (const ends of ['AB', 'CD', 'EF', 'GH']) g.vector(ends, { color: 'blue' });
-      },
-    ),
-    'p-droite': plane(
-      'Sur une droite graduée, C est 2 graduations à gauche de A et B est 5 graduations à droite de A.',
-      (g) => {
-        g.segment([-0.5, 0], [9.5, 0]);
-        for (const x of range(0, 9)) g.segment([x, -0.15], [x, 0.15], { thin: true });
-        g.points({ C: [1, 0], A: [3, 0], B: [8, 0] }, { mark: 'dot', at: 'n', color: 'blue' });
-      },
-    ),
-    'p-decomposer': plane(
-      'Déplacements en carreaux. u : 2 à droite. v : 1 à droite, 2 en haut. w : 5 à droite, 2 en bas.',
-      { grid: [-1, 7, -3, 3] },
-      (g) => {
-        arrow(g, [0, 0], [2, 0], name('u'));
-        arrow(g, [0, 0], [1, 2], name('v'), 'orange');
-        arrow(g, [0, 0], [5, -2], name('w'), 'purple');
-      },
-    ),
+    'p-egal': fleches({
+      u: [3, 1],
+      moves: [
+        [3, -1],
+        [-3, -1],
+        [1, 3],
+        [3, 1],
+      ],
+      starts: [
+        [5, 6],
+        [3, 3],
+        [8, 0],
+        [3, 0],
+      ],
+    }),
+    'p-droite': graduee({ a: 3, b: 8, c: 1 }),
+    'p-decomposer': combinaison({ x: 5, y: -2, grid: [-1, 7, -3, 3] }),
     't-hexagone': plane(
       'Un hexagone régulier ABCDEF de centre O, partagé en six triangles équilatéraux.',
       { height: 200 },
@@ -204,50 +285,9 @@ export default ({ plane, panels, translate, along, midpoint, polar, range }) => 
         g.point('O', [0, 0], { mark: 'dot' });
       },
     ),
-    't-papillon': plane(
-      'A est entre M et B, et entre N et C. Les segments [MN] et [BC] sont parallèles.',
-      { height: 220 },
-      (g) => {
-        const A = [0, 0];
-        const B = [-4.2, -5.6];
-        const C = [5.5, -5.6];
-        g.points({ A, B, C, M: along(A, B, -3 / 7), N: along(A, C, -3 / 7) });
-        g.segment('AB', '7');
-        g.segment('AM', '3');
-        g.segment('CN');
-        for (const ends of ['BC', 'MN']) g.segment(ends, { color: 'blue' });
-      },
-    ),
-    't-riviere': plane(
-      'Depuis la berge, un vecteur perpendiculaire de 2,5 m/s, suivi d’un vecteur parallèle à la berge de 1,2 m/s.',
-      { height: 190 },
-      (g) => {
-        g.rect([-1.5, 0], 4.3, 3.2, { fill: 'blue', stroke: false });
-        g.segment([-1.5, 0], [2.8, 0], { label: 'berge', at: 's', bold: true });
-        g.vector([0, 0], [0, 2.5], { label: '2,5 m/s', color: 'blue', at: 'w' });
-        g.vector([0, 2.5], [1.2, 2.5], { label: '1,2 m/s', color: 'orange', at: 'n' });
-        g.rightAngle([
-          [0, 0],
-          [0, 2.5],
-          [1.2, 2.5],
-        ]);
-      },
-    ),
-    't-remorqueurs': plane(
-      'Deux vecteurs OA et OB de même norme forment un angle de 50°. I est le milieu de [AB].',
-      { height: 200 },
-      (g) => {
-        g.points({ O: [0, 0], A: polar([0, 0], 5, 25), B: polar([0, 0], 5, -25) });
-        for (const ends of ['OA', 'OB']) g.vector(ends, { color: 'blue', label: '50 kN' });
-        g.segment('AB', { dashed: true, thin: true });
-        g.point('I', g.midpoint('A', 'B'));
-        g.angle('AOB', '50°');
-      },
-    ),
-    't-decomposer': plane('Un parallélogramme ABCD, M milieu de [BC], et N au tiers de [DC] en partant de D.', (g) => {
-      parallelogram(g);
-      g.points({ M: g.midpoint('B', 'C'), N: g.along('D', 'C', 1 / 3) });
-      g.vector('MN', { color: 'purple' });
-    }),
+    't-papillon': papillon({ b: 7, m: 3 }),
+    't-riviere': riviere({ v: 2.5, c: 1.2 }),
+    't-remorqueurs': remorqueurs({ force: 50, angle: 50 }),
+    't-decomposer': trajet({ p: 1, q: 3, place: 'au tiers' }),
   };
 };

@@ -55,7 +55,7 @@ questions:
           Tu as gardé la première et la dernière lettre, mais $S$ et $T$ ne se raccordent pas.
       - choice: $\vec{RT}$
         mistake: |
-          Ce serait le résultat de $\vec{RS} + \vec{ST}$.
+          Tu as relié les origines des deux vecteurs, au lieu de les mettre bout à bout.
     explanation: |
       On change l'ordre des termes, puis on applique la relation de Chasles : $\vec{TR} + \vec{RS} = \vec{TS}$.
     check:

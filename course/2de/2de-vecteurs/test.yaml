@@ -75,7 +75,7 @@ questions:
           Les normes égales sont celles des diagonales, pas celles de deux côtés consécutifs.
       - choice: C'est un carré.
         mistake: |
-          Rien n'impose $AB = AD$ : un rectangle de 5 sur 2 vérifie les deux conditions.
+          Tu as supposé en plus que $AB = AD$, mais rien ne l'impose : un rectangle de 5 sur 2 vérifie les deux conditions.
       - choice: C'est impossible.
         mistake: |
           La somme et la différence sont deux vecteurs distincts, mais elles peuvent avoir la même norme.
