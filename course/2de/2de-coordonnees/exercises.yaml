@@ -5,8 +5,37 @@
   figure: e-lire
   hint: |
     Seul compte le déplacement du début de la flèche à sa pointe, pas sa position dans le repère.
-  answer: |
-    $\vec{u}(3 ; 2)$, $\vec{v}(-2 ; 3)$, $\vec{w}(0 ; -2)$ ; somme : $(1 ; 3)$.
+  parts:
+    q1:
+      section: base
+      ask: $\vec{u}$
+      expected: (3 ; 2)
+      check: (-1 + 4 ; 3 - 1)
+      nudge: Pars du début de la flèche. Compte les carreaux à l'horizontale, puis à la verticale.
+      wrong:
+        (-1 ; 3): C'est la position de la pointe, pas le déplacement.
+    q2:
+      ask: $\vec{v}$
+      expected: (-2 ; 3)
+      check: (2 - 4 ; 4 - 1)
+      nudge: Un déplacement vers la gauche se compte négativement.
+      wrong:
+        (2 ; 4): Tu as lu le point d'arrivée. Compte depuis le début de la flèche.
+    q3:
+      ask: $\vec{w}$
+      expected: (0 ; -2)
+      check: (-3 + 3 ; -3 + 1)
+      nudge: Cette flèche est verticale. De combien avance-t-elle vers la droite ?
+      wrong:
+        (-3 ; -2): Tu as lu l'abscisse de la flèche, au lieu de son déplacement horizontal.
+    q4:
+      section: operations
+      ask: La somme
+      expected: (1 ; 3)
+      check: (-1 + 4 + 2 - 4 ; 3 - 1 + 4 - 1 - 3 + 1)
+      nudge: Additionne les trois premières coordonnées, puis les trois secondes.
+      wrong:
+        (5 ; 7): Tu as additionné sans tenir compte des signes.
   solution: |
     - $\vec{u}$ : 3 unités à droite et 2 en haut, donc $\vec{u}(3 ; 2)$.
     - $\vec{v}$ : 2 unités à gauche et 3 en haut, donc $\vec{v}(-2 ; 3)$.
@@ -21,8 +50,33 @@
     c. les coordonnées du milieu $M$ de $[AB]$.
   hint: |
     Le résultat de la question a sert pour la question b. Pour le milieu, repars des points.
-  answer: |
-    a. $(8 ; -15)$ ; b. $17$ ; c. $(-1 ; -0,5)$.
+  let:
+    - A = (-5 ; 7)
+    - B = (3 ; -8)
+  parts:
+    a:
+      section: vecteur-ab
+      expected: (8 ; -15)
+      check: \vec{AB}
+      nudge: Pour chaque coordonnée, calcule arrivée moins départ.
+      wrong:
+        (-8 ; 15): "C'est $\\vec{BA}$ : tu as calculé départ moins arrivée."
+        (-2 ; -15): Soustraire $-5$ revient à ajouter 5.
+    b:
+      section: distance
+      expected: 17
+      check: AB
+      nudge: Additionne les carrés des coordonnées du vecteur, puis prends la racine carrée.
+      wrong:
+        289: "C'est $AB^2$ : il manque la racine carrée."
+        √161: Le carré d'un nombre négatif est positif.
+    c:
+      section: milieu
+      expected: (-1 ; -0,5)
+      check: ((-5 + 3)/2 ; (7 - 8)/2)
+      nudge: Fais la moyenne des abscisses, puis celle des ordonnées.
+      wrong:
+        (4 ; -7,5): Tu as pris les demi-différences, au lieu des demi-sommes.
   solution: |
     a. $3 - (-5) = 8$ et $-8 - 7 = -15$, donc $\vec{AB}(8 ; -15)$.
     b. $AB = \sqrt{8^2 + (-15)^2} = \sqrt{289} = 17$.
@@ -35,8 +89,18 @@
     b. $\vec{a}(4 ; 7)$ et $\vec{b}(-4 ; 7)$.
   hint: |
     Écris les coordonnées en colonnes et calcule la différence des produits en croix.
-  answer: |
-    a. Oui ; b. non.
+  parts:
+    a:
+      section: determinant
+      right: Oui
+      wrong:
+        Non: Vérifie le signe de $(-10) \times (-9)$, puis soustrais ce produit à l'autre.
+      nudge: Compare les produits en croix $6 \times 15$ et $(-10) \times (-9)$.
+    b:
+      right: Non
+      wrong:
+        Oui: 'Une seule coordonnée a changé de signe : ces vecteurs ne sont pas opposés.'
+      nudge: Peut-on passer de $\vec{a}$ à $\vec{b}$ en multipliant les deux coordonnées par un même réel ?
   solution: |
     a. Le déterminant vaut $6 \times 15 - (-10) \times (-9) = 90 - 90 = 0$. Les vecteurs sont colinéaires : $\vec{v} = -1,5\vec{u}$.
     b. Le déterminant vaut $4 \times 7 - 7 \times (-4) = 56$. Il n'est pas nul, donc les vecteurs ne sont pas colinéaires.
@@ -46,8 +110,15 @@
     Dans un repère, on donne $A(2 ; -1)$, $B(5 ; 1)$ et $C(0 ; 3)$. Calcule les coordonnées du point $M$ tel que $\vec{AM} = 2\vec{AB} - \frac{1}{2}\vec{AC}$.
   hint: |
     Calcule d'abord les coordonnées du membre de droite. Ce sont celles de $\vec{AM}$, pas encore celles de $M$.
-  answer: |
-    $M(9 ; 1)$.
+  parts:
+    q1:
+      section: trouver-point
+      expected: (9 ; 1)
+      check: (2 + 2(5 - 2) - (0 - 2)/2 ; -1 + 2(1 + 1) - (3 + 1)/2)
+      nudge: Calcule $\vec{AB}$ et $\vec{AC}$, combine-les, puis reporte le résultat à partir de $A$.
+      wrong:
+        (7 ; 2): C'est $\vec{AM}$. Ajoute les coordonnées de $A$.
+        (7 ; 5): Tu as ajouté $\frac{1}{2}\vec{AC}$ au lieu de le soustraire.
   solution: |
     On a $\vec{AB}(3 ; 2)$ et $\vec{AC}(-2 ; 4)$.
     Le membre de droite a pour coordonnées $2 \times 3 - \frac{1}{2} \times (-2) = 7$ et $2 \times 2 - \frac{1}{2} \times 4 = 2$.
@@ -59,8 +130,28 @@
   figure: e-triangle
   hint: |
     Calcule les carrés des trois longueurs et compare-les.
-  answer: |
-    Rectangle et isocèle en $S$ ; aire : 12,5 unités d'aire.
+  let:
+    - R = (-2 ; -1)
+    - S = (1 ; 3)
+    - T = (5 ; 0)
+  parts:
+    q1:
+      section: nature
+      ask: Sa nature
+      right: Rectangle et isocèle
+      wrong:
+        Rectangle, non isocèle: Compare aussi $RS^2$ et $ST^2$.
+        Isocèle, non rectangle: Compare aussi $RS^2 + ST^2$ à $RT^2$.
+        Équilatéral: 'Calcule $RT^2$ : ce côté est plus long que les autres.'
+      nudge: Parmi les carrés des côtés, cherche-en deux égaux, puis teste l'égalité de Pythagore.
+    q2:
+      section: distance
+      ask: Son aire, en unités d'aire
+      expected: 12,5
+      check: RS \times ST / 2
+      nudge: Choisis $[RS]$ pour base. Quelle est la hauteur correspondante ?
+      wrong:
+        25: Tu as oublié de diviser par 2.
   solution: |
     On a $\vec{RS}(3 ; 4)$, $\vec{ST}(4 ; -3)$ et $\vec{RT}(7 ; 1)$.
     $$RS^2 = 9 + 16 = 25$$
@@ -76,8 +167,21 @@
   figure: e-trapeze
   hint: |
     Repère sur la figure les côtés qui semblent parallèles, puis calcule un déterminant.
-  answer: |
-    $(KL) \parallel (NM)$, mais ce n'est pas un parallélogramme.
+  parts:
+    q1:
+      section: alignement
+      ask: La démonstration
+      criteria:
+        - Les coordonnées de $\vec{KL}$ et de $\vec{NM}$ sont calculées.
+        - Leur déterminant est nul, donc $(KL)$ et $(NM)$ sont parallèles.
+      nudge: Il suffit que deux côtés opposés soient portés par des vecteurs colinéaires.
+    q2:
+      section: nature
+      ask: Est-ce un parallélogramme ?
+      right: Non
+      wrong:
+        Oui: "Des vecteurs colinéaires ne suffisent pas : il faudrait qu'ils soient égaux."
+      nudge: Les vecteurs $\vec{KL}$ et $\vec{NM}$ ont-ils les mêmes coordonnées ?
   solution: |
     On a $\vec{KL}(9 ; 3)$ et $\vec{NM}(3 ; 1)$. Leur déterminant vaut $9 \times 1 - 3 \times 3 = 0$.
     Ces vecteurs sont colinéaires, donc $(KL)$ et $(NM)$ sont parallèles : $KLMN$ est un trapèze.
@@ -91,8 +195,21 @@
   figure: e-antenne
   hint: |
     Pose $M(x ; 0)$ et compare les carrés des distances, pour éviter les racines.
-  answer: |
-    a. $M(5 ; 0)$. b. Oui, car $\sqrt{20} < 4,5$.
+  parts:
+    a:
+      section: distance
+      expected: (5 ; 0)
+      check:
+        test: X_2 = 0 \land (X_1 - 1)^2 + 2^2 = (X_1 - 7)^2 + 4^2
+      nudge: "Écris $AM^2 = BM^2$ et développe : les termes en $x^2$ s'éliminent."
+      wrong:
+        (4 ; 3): C'est le milieu de $[AB]$, qui n'est pas sur la route.
+        (4 ; 0): Tu as pris l'abscisse du milieu. Mais $B$ est plus loin de la route que $A$.
+    b:
+      right: Oui
+      wrong:
+        Non: La portée se compare à $AM$, en ligne droite, et non à $AM^2$ ou à $AB$.
+      nudge: Compare $AM^2$ au carré de la portée.
   solution: |
     a. Une distance est positive, donc $AM = BM$ équivaut à $AM^2 = BM^2$. Avec $M(x ; 0)$ :
     $$(x - 1)^2 + 4 = (x - 7)^2 + 16$$
@@ -107,8 +224,29 @@
   figure: e-carre
   hint: |
     Dans ce repère, $B(1 ; 0)$ et $D(0 ; 1)$. La hauteur d'un triangle équilatéral tombe au milieu d'un côté.
-  answer: |
-    $\det(\vec{DE} ; \vec{DF}) = 0$, donc les points sont alignés.
+  parts:
+    q1:
+      section: base
+      ask: Les coordonnées de $E$
+      expected: (1/2 ; √3/2)
+      check: (\cos(60°) ; \sin(60°))
+      nudge: $E$ est à la verticale du milieu de $[AB]$.
+      wrong:
+        (1/2 ; 1): C'est le côté du triangle qui mesure 1, pas sa hauteur.
+    q2:
+      ask: Les coordonnées de $F$
+      expected: (1 + √3/2 ; 1/2)
+      check: (1 + \cos(30°) ; \sin(30°))
+      nudge: Pars du milieu de $[BC]$ et avance de la hauteur du triangle.
+      wrong:
+        (√3/2 ; 1/2): "L'abscisse se compte depuis $A$ : il faut d'abord traverser le carré."
+    q3:
+      section: alignement
+      ask: La démonstration
+      criteria:
+        - Les coordonnées exactes de $\vec{DE}$ et de $\vec{DF}$ sont calculées.
+        - 'Les deux produits en croix valent $-\frac{1}{4}$ : le déterminant est nul, donc les points sont alignés.'
+      nudge: Dans le déterminant de $\vec{DE}$ et $\vec{DF}$, reconnais un produit $(a - b)(a + b)$.
   solution: |
     On a $D(0 ; 1)$, $E\left(\frac{1}{2} ; \frac{\sqrt{3}}{2}\right)$ et $F\left(1 + \frac{\sqrt{3}}{2} ; \frac{1}{2}\right)$.
     Donc $\vec{DE}\left(\frac{1}{2} ; \frac{\sqrt{3}}{2} - 1\right)$ et $\vec{DF}\left(\frac{\sqrt{3}}{2} + 1 ; -\frac{1}{2}\right)$.
@@ -122,8 +260,16 @@
     Pour quelles valeurs de $m$ ces trois points sont-ils alignés ?
   hint: |
     Exprime le déterminant de $\vec{AB}$ et $\vec{AC}$ en fonction de $m$, sans le développer.
-  answer: |
-    $m = -3$ ou $m = 5$.
+  parts:
+    q1:
+      section: parallele-inconnue
+      expected: '{-3 ; 5}'
+      check:
+        solve: (m - 1)(m + 1 - 2) - (4 - 2)(9 - 1) = 0
+      nudge: Le déterminant est une différence de deux carrés. Factorise-le.
+      wrong:
+        '{5}': 'Deux nombres ont pour carré 16 : $m - 1$ peut être négatif.'
+        '{-4 ; 4}': Ce sont les valeurs de $m - 1$.
   solution: |
     On a $\vec{AB}(m - 1 ; 2)$ et $\vec{AC}(8 ; m - 1)$. Les points sont alignés si et seulement si le déterminant est nul :
     $$(m - 1)^2 - 16 = 0$$

@@ -8,8 +8,30 @@
   figure: reseau
   hint: |
     Décris chaque vecteur par un trajet le long des lignes, puis refais ce trajet depuis le point demandé.
-  answer: |
-    a. $\vec{JG}$ ; b. $\vec{DB}$ ; c. $H$.
+  parts:
+    a:
+      section: egaux-opposes
+      right: $\vec{JG}$
+      wrong:
+        $\vec{JF}$: Tu as monté d'une rangée, sans avancer d'une case.
+        $\vec{JE}$: De $E$ à $B$, on va vers la droite.
+        $\vec{JD}$: Tu as fait le trajet deux fois.
+      nudge: De $E$ à $B$, compte les cases et les rangées, puis repars de $J$.
+    b:
+      right: $\vec{DB}$
+      wrong:
+        $\vec{DC}$: De $I$ à $K$, il y a deux cases.
+        $\vec{DA}$: Compte les cases, pas les points.
+        $\vec{DL}$: Deux vecteurs opposés ont la même direction.
+      nudge: Garde la direction et la longueur de $\vec{IK}$, mais change son sens.
+    c:
+      section: vecteur
+      right: Le point $H$
+      wrong:
+        Le point $G$: Tu n'as avancé que d'une case.
+        Le point $K$: C'est l'image de $E$. Le trajet doit partir de $B$.
+        Le point $D$: Il reste à descendre d'une rangée.
+      nudge: Fais glisser la flèche $\vec{EK}$ pour qu'elle parte de $B$.
   solution: |
     a. De $E$ à $B$, on avance d'une case vers la droite et on monte d'une rangée. Depuis $J$, ce trajet mène à $G$ : $\vec{EB} = \vec{JG}$.
     b. De $I$ à $K$, on avance de deux cases vers la droite. L'opposé fait reculer de deux cases : c'est $\vec{DB}$.
@@ -23,8 +45,26 @@
     c. $\vec{KL} + \vec{MK} - \vec{ML}$.
   hint: |
     Transforme les différences en sommes, puis change l'ordre des termes pour les mettre bout à bout.
-  answer: |
-    a. $\vec{FG}$ ; b. $\vec{RS}$ ; c. $\vec{0}$.
+  parts:
+    a:
+      section: chasles
+      right: $\vec{FG}$
+      wrong:
+        $\vec{GF}$: Tu as barré les $E$ sans remettre les vecteurs bout à bout.
+        $\vec{0}$: $G$ et $F$ ne se raccordent pas.
+      nudge: Échange les deux termes, pour que le premier finisse où le second commence.
+    b:
+      right: $\vec{RS}$
+      wrong:
+        $\vec{SR}$: C'est le second vecteur qu'il faut retourner.
+        $\vec{TS}$: "C'est seulement $-\\vec{ST}$ : il reste le premier terme."
+      nudge: Soustraire un vecteur, c'est ajouter son opposé.
+    c:
+      right: $\vec{0}$
+      wrong:
+        $2\vec{ML}$: Tu as perdu le signe moins.
+        $\vec{ML}$: Tu as oublié le dernier terme.
+      nudge: Réunis d'abord les deux premiers termes, puis compare au troisième.
   solution: |
     On utilise la relation de Chasles.
     a. $\vec{EG} + \vec{FE} = \vec{FE} + \vec{EG} = \vec{FG}$.
@@ -38,8 +78,29 @@
   figure: e-construire
   hint: |
     Pars de $A$ et mets les flèches bout à bout. Pour $-\vec{v}$, fais le trajet de $\vec{v}$ à l'envers.
-  answer: |
-    $M$ : 3 à droite, 1 en bas. $N$ : 3 à droite, 4 en haut.
+  parts:
+    q1:
+      section: somme
+      ask: La construction
+      criteria:
+        - Depuis $A$, $\vec{u}$ puis $\vec{v}$ sont mis bout à bout jusqu'à $M$.
+        - Depuis $A$, deux fois $\vec{u}$ puis l'opposé de $\vec{v}$ mènent à $N$.
+      nudge: Chaque nouvelle flèche part de la pointe de la précédente.
+    q2:
+      ask: 'De $A$ à $M$ : les carreaux vers la droite, puis vers le bas'
+      expected: 3 ; 1
+      check: (2 + 1 ; 2 - 1)
+      nudge: Fais le bilan des déplacements horizontaux, puis celui des déplacements verticaux.
+      wrong:
+        3 ; 3: '$\vec{u}$ monte et $\vec{v}$ descend : ils se compensent en partie.'
+    q3:
+      section: produit
+      ask: 'De $A$ à $N$ : les carreaux vers la droite, puis vers le haut'
+      expected: 3 ; 4
+      check: (2 \times 2 - 1 ; 2 \times 1 + 2)
+      nudge: Décris séparément les trajets de $2\vec{u}$ et de $-\vec{v}$.
+      wrong:
+        5 ; 0: Tu as ajouté $\vec{v}$, au lieu de son opposé.
   solution: |
     Le vecteur $\vec{u}$ déplace de 2 carreaux à droite et 1 en haut ; $\vec{v}$ déplace de 1 à droite et 2 en bas.
     En enchaînant $\vec{u}$ et $\vec{v}$ depuis $A$, on atteint $M$ : 3 carreaux à droite et 1 en bas.
@@ -52,8 +113,22 @@
     Que représente $T$ pour le segment $[UV]$ ? Démontre-le.
   hint: |
     Fais une figure, puis cherche dans chaque parallélogramme un vecteur égal à $\vec{RS}$.
-  answer: |
-    $\vec{UT} = \vec{TV}$, donc $T$ est le milieu de $[UV]$.
+  parts:
+    q1:
+      section: milieu
+      ask: La position de $T$
+      right: Au milieu de $[UV]$
+      wrong:
+        Au tiers de $[UV]$: Compare $UT$ et $TV$ à la longueur $RS$.
+        En dehors de $[UV]$: Vérifie l'ordre des sommets de tes deux parallélogrammes.
+      nudge: Construis $U$ et $V$ en respectant l'ordre des lettres.
+    q2:
+      section: parallelogramme
+      ask: La démonstration
+      criteria:
+        - Les deux parallélogrammes donnent $\vec{RS} = \vec{UT}$ et $\vec{RS} = \vec{TV}$.
+        - Donc $\vec{UT} = \vec{TV}$, ce qui caractérise le milieu.
+      nudge: 'Une égalité de longueurs ne suffit pas : traduis chaque parallélogramme par une égalité de vecteurs.'
   solution: |
     ![](e-milieu)
     $RSTU$ est un parallélogramme, donc $\vec{RS} = \vec{UT}$.
@@ -68,8 +143,29 @@
     Réduis ces écritures. Les vecteurs $\vec{a}$ et $\vec{b}$ sont-ils colinéaires ?
   hint: |
     Après avoir réduit, compare le quotient des coefficients de $\vec{u}$ et celui des coefficients de $\vec{v}$.
-  answer: |
-    Oui : $\vec{b} = -\frac{3}{2}\vec{a}$.
+  parts:
+    q1:
+      section: produit
+      ask: Dans $\vec{a}$, le coefficient de $\vec{u}$, puis celui de $\vec{v}$
+      expected: 4 ; -6
+      check: (3 + 1 ; 3 \times (-2))
+      nudge: Développe comme en calcul littéral, puis regroupe les termes en $\vec{u}$.
+      wrong:
+        4 ; -2: Le facteur 3 multiplie aussi $-2\vec{v}$.
+    q2:
+      ask: Dans $\vec{b}$, le coefficient de $\vec{u}$, puis celui de $\vec{v}$
+      expected: -6 ; 9
+      check: (-2 \times 3 ; 5 - 2 \times (-2))
+      nudge: Distribue $-2$, avec son signe, sur les deux termes.
+      wrong:
+        -6 ; 1: Le produit de $-2$ par $-2$ est positif.
+    q3:
+      section: colinearite
+      ask: Sont-ils colinéaires ?
+      right: Oui
+      wrong:
+        Non: Le multiplicateur peut être négatif, et ne pas être entier.
+      nudge: Un même réel fait-il passer des coefficients de $\vec{a}$ à ceux de $\vec{b}$ ?
   solution: |
     $$\vec{a} = 3\vec{u} - 6\vec{v} + \vec{u} = 4\vec{u} - 6\vec{v}$$
     $$\vec{b} = 5\vec{v} - 6\vec{u} + 4\vec{v} = -6\vec{u} + 9\vec{v}$$
@@ -83,8 +179,26 @@
     b. $\lVert \vec{AB} + \vec{AC} \rVert$.
   hint: |
     Remplace chaque expression par un seul vecteur. Pour la somme, fais intervenir le point $I$.
-  answer: |
-    a. $6$ ; b. $6\sqrt{3}$.
+  let:
+    - A = (0 ; 0)
+    - B = (6 ; 0)
+    - C = (6\cos(60°) ; 6\sin(60°))
+  parts:
+    a:
+      section: chasles
+      expected: 6
+      check: \lVert \vec{AB} - \vec{AC} \rVert
+      nudge: Remplace $-\vec{AC}$ par $\vec{CA}$, puis mets les vecteurs bout à bout.
+      wrong:
+        0: Tu as soustrait les normes. Ces vecteurs ne sont pas égaux.
+    b:
+      section: norme-somme
+      expected: 6√3
+      check: \lVert \vec{AB} + \vec{AC} \rVert
+      nudge: Exprime la somme avec $\vec{AI}$, puis travaille dans le triangle rectangle $ABI$.
+      wrong:
+        12: Les normes ne s'ajoutent pas, car les directions diffèrent.
+        3√3: C'est $AI$. La somme vaut $2\vec{AI}$.
   solution: |
     a. $\vec{AB} - \vec{AC} = \vec{CA} + \vec{AB} = \vec{CB}$. Sa norme est $CB = 6$.
     b. $I$ est le milieu de $[BC]$, donc $\vec{AB} + \vec{AC} = 2\vec{AI}$.
@@ -100,8 +214,41 @@
   figure: e-varignon
   hint: |
     Pour aller de $I$ à $J$, passe par $B$. Chaque morceau du trajet est la moitié d'un côté.
-  answer: |
-    a. $\vec{IJ} = \vec{LK} = \frac{1}{2}\vec{AC}$ : c'est un parallélogramme. b. 16 cm.
+  parts:
+    a1:
+      section: milieu
+      ask: Le réel $k$ tel que $\vec{IJ} = k\vec{AC}$
+      expected: 1/2
+      check:
+        solve: (4 + 9)/2 - (0 + 4)/2 = k(9 - 0)
+      nudge: Écris $\vec{IJ} = \vec{IB} + \vec{BJ}$, puis utilise les milieux.
+      wrong:
+        2: Tu as exprimé $\vec{AC}$ en fonction de $\vec{IJ}$.
+    a2:
+      ask: Le réel $m$ tel que $\vec{LK} = m\vec{AC}$
+      expected: 1/2
+      check:
+        solve: (3 + 9)/2 - (0 + 3)/2 = m(9 - 0)
+      nudge: Pour aller de $L$ à $K$, passe par $D$.
+      wrong:
+        -1/2: C'est le coefficient de $\vec{KL}$.
+    a3:
+      section: parallelogramme
+      ask: $IJKL$ est toujours…
+      right: un parallélogramme
+      wrong:
+        un losange: Il faudrait en plus que $AC = BD$.
+        un rectangle: Il faudrait en plus que $(AC)$ et $(BD)$ soient perpendiculaires.
+      nudge: Compare $\vec{IJ}$ et $\vec{LK}$. Ne conclus que ce que cela prouve.
+    b:
+      section: produit
+      expected: 16
+      unit: cm
+      check: 2(9/2 + 7/2)
+      nudge: Relie $JK$ à la diagonale $[BD]$, comme tu as relié $IJ$ à $[AC]$.
+      wrong:
+        8: Tu n'as compté que deux côtés.
+        32: Un côté ne mesure que la moitié d'une diagonale.
   solution: |
     a. $I$ et $J$ sont des milieux, donc $\vec{IB} = \frac{1}{2}\vec{AB}$ et $\vec{BJ} = \frac{1}{2}\vec{BC}$. Par la relation de Chasles :
     $$\vec{IJ} = \frac{1}{2}(\vec{AB} + \vec{BC}) = \frac{1}{2}\vec{AC}$$
@@ -118,8 +265,28 @@
     b. Démontre que $P$, $Q$ et $R$ sont alignés.
   hint: |
     Pour $\vec{PQ}$, passe par $A$. Pour $\vec{PR}$, passe par $B$, puis décompose $\vec{BC}$.
-  answer: |
-    $\vec{PQ} = -\frac{1}{3}\vec{AB} + \frac{1}{2}\vec{AC}$ et $\vec{PR} = 4\vec{PQ}$.
+  parts:
+    a1:
+      section: decomposer
+      ask: Dans $\vec{PQ}$, le coefficient de $\vec{AB}$, puis celui de $\vec{AC}$
+      expected: -1/3 ; 1/2
+      check: (0 - 1/3 ; 1/2 - 0)
+      nudge: Écris $\vec{PQ} = \vec{PA} + \vec{AQ}$.
+      wrong:
+        1/3 ; 1/2: $\vec{PA}$ est l'opposé de $\vec{AP}$.
+    a2:
+      ask: Dans $\vec{PR}$, le coefficient de $\vec{AB}$, puis celui de $\vec{AC}$
+      expected: -4/3 ; 2
+      check: (1 + 2(0 - 1) - 1/3 ; 2(1 - 0))
+      nudge: Dans $\vec{PB} + \vec{BR}$, remplace $\vec{BC}$ par $\vec{BA} + \vec{AC}$.
+      wrong:
+        2/3 ; 2: Tu as remplacé $\vec{BC}$ par $\vec{AC}$, en oubliant $\vec{BA}$.
+    b:
+      section: alignement
+      criteria:
+        - On remarque que $\vec{PR} = 4\vec{PQ}$.
+        - Ces vecteurs de même origine sont colinéaires, donc les trois points sont alignés.
+      nudge: Par quel réel passe-t-on des coefficients de $\vec{PQ}$ à ceux de $\vec{PR}$ ?
   solution: |
     a. Par la relation de Chasles :
     $$\vec{PQ} = \vec{PA} + \vec{AQ} = -\frac{1}{3}\vec{AB} + \frac{1}{2}\vec{AC}$$
@@ -135,8 +302,23 @@
     b. On suppose que $AB = AC = 13$ et $BC = 10$. Calcule $AG$.
   hint: |
     Remplace $\vec{GB} + \vec{GC}$ grâce au milieu $I$, puis fais apparaître $A$ avec la relation de Chasles.
-  answer: |
-    a. $\vec{AG} = \frac{2}{3}\vec{AI}$ ; b. $AG = 8$.
+  parts:
+    a:
+      section: milieu
+      ask: Le réel $k$ tel que $\vec{AG} = k\vec{AI}$
+      expected: 2/3
+      check:
+        solve: (0 - k) + 2(1 - k) = 0
+      nudge: Utilise $\vec{GB} + \vec{GC} = 2\vec{GI}$, puis décompose $\vec{GI}$ en passant par $A$.
+      wrong:
+        1/2: La somme $\vec{GB} + \vec{GC}$ vaut deux fois $\vec{GI}$.
+    b:
+      section: produit
+      expected: 8
+      check: \frac{2}{3}\sqrt{13^2 - (10/2)^2}
+      nudge: "Le triangle est isocèle : que peux-tu dire de l'angle en $I$ dans $ABI$ ?"
+      wrong:
+        12: C'est $AI$. Il reste à utiliser la question a.
   solution: |
     a. $I$ est le milieu de $[BC]$, donc $\vec{GB} + \vec{GC} = 2\vec{GI}$. L'égalité devient :
     $$\vec{GA} + 2(\vec{GA} + \vec{AI}) = \vec{0}$$
