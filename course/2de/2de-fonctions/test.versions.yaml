@@ -82,7 +82,7 @@ inequation-graphique:
 panneaux-solaires:
   cases:
     - { a: 11, b: 16, u: 5, v: 7 }
-    - { a: 10, b: 18, u: 3, v: 7 }
+    - { a: 10, b: 14, u: 7, v: 8 }
   drawing: solaire
   right: <<a - 8 + 19 - b>> h
   wrong:
