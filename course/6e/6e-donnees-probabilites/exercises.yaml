@@ -7,8 +7,24 @@
     b. Combien d'élèves ont au moins 2 frères et sœurs ?
   hint: |
     Barre chaque réponse quand tu la comptes. « Au moins 2 » veut dire « 2 ou plus ».
-  answer: |
-    a. Effectifs : 3, 6, 4 et 2 ; b. 6 élèves.
+  parts:
+    a:
+      section: recueillir
+      ask: Les effectifs des réponses 0, 1, 2 et 3, dans cet ordre
+      expected: 3 ; 6 ; 4 ; 2
+      check:
+        python: print([[1,2,0,1,3,1,2,1,0,2,1,1,3,2,0].count(k) for k in range(4)])
+      nudge: Barre chaque réponse quand tu la comptes. Le total doit faire 15.
+    b:
+      section: filtrer
+      expected: 6
+      unit: élèves
+      check:
+        python: print(sum(k>=2 for k in [1,2,0,1,3,1,2,1,0,2,1,1,3,2,0]))
+      nudge: « Au moins 2 » veut dire 2 ou plus.
+      wrong:
+        4: Ceux qui ont répondu 3 comptent aussi.
+        13: Tu as compté « au plus 2 ».
   solution: |
     a. On compte chaque réponse.
     | Réponse | 0 | 1 | 2 | 3 |
@@ -25,8 +41,29 @@
   figure: oiseaux
   hint: |
     Compte les intervalles entre 0 et 10.
-  answer: |
-    a. 2 oiseaux ; b. 14 mésanges ; c. 44 oiseaux.
+  parts:
+    a:
+      section: barres
+      expected: 2
+      unit: oiseaux
+      check: 10/5
+      nudge: Compte les intervalles entre 0 et 10.
+      wrong:
+        1: Avec 1 par graduation, arriverais-tu à 10 au bon endroit ?
+    b:
+      expected: 14
+      unit: mésanges
+      check: 7 \times 10/5
+      nudge: De combien de graduations leur barre dépasse-t-elle 10 ?
+      wrong:
+        12: Une graduation vaut plus d'un oiseau.
+    c:
+      expected: 44
+      unit: oiseaux
+      check: (9+7+4+2) \times 10/5
+      nudge: Lis les quatre barres, puis additionne.
+      wrong:
+        22: Tu as compté les graduations, pas les oiseaux.
   solution: |
     a. Entre 0 et 10, il y a 5 intervalles. Une graduation vaut $10 \div 5 = 2$ oiseaux.
     b. La barre s'arrête 2 graduations au-dessus de 10 : le club a compté 14 mésanges.
@@ -43,8 +80,37 @@
     d. Obtenir un nombre entier.
   hint: |
     Écris les dix issues. Pour chaque évènement, compte celles qui conviennent.
-  answer: |
-    a. 0,1 ; b. 0,5 ; c. 0 ; d. 1.
+  parts:
+    a:
+      section: calculer
+      expected: 1/10
+      check:
+        python: print(sum(k==4 for k in range(1,11))/10)
+      nudge: Combien de cartes portent ce numéro ?
+      wrong:
+        4/10: 4 est le numéro de la carte, pas un nombre de cartes.
+    b:
+      expected: 1/2
+      check:
+        python: print(sum(k%2 for k in range(1,11))/10)
+      nudge: Fais la liste des cartes impaires.
+      wrong:
+        5: C'est le nombre de cartes. Une probabilité ne dépasse pas 1.
+    c:
+      section: probabilite
+      expected: 0
+      check:
+        python: print(sum(k==12 for k in range(1,11))/10)
+      nudge: Cette carte est-elle dans le paquet ?
+      wrong:
+        1/12: Aucune carte ne porte le 12.
+    d:
+      expected: 1
+      check:
+        python: print(len(range(1,11))/10)
+      nudge: Y a-t-il une carte qui ne convient pas ?
+      wrong:
+        10: Divise par le nombre total de cartes.
   solution: |
     Les 10 cartes ont la même chance d'être tirées.
     a. Une seule carte convient : la probabilité est $\frac{1}{10} = 0,1$.
@@ -61,8 +127,27 @@
   figure: randonnee
   hint: |
     Quand l'altitude ne change pas, la courbe est horizontale. Attention : le départ n'est pas à l'altitude 0.
-  answer: |
-    a. 800 m ; b. 1 h ; c. 1 000 m.
+  parts:
+    a:
+      section: courbe
+      expected: 800
+      unit: m
+      unchecked: read on the figure
+      nudge: Monte de 10 h jusqu'à la courbe, puis lis sur l'axe vertical.
+    b:
+      expected: 1
+      unit: h
+      check: 13-12
+      nudge: Repère le morceau horizontal, tout en haut.
+      wrong:
+        12: C'est son heure d'arrivée. On cherche une durée.
+    c:
+      expected: 1000
+      unit: m
+      check: 1400-400
+      nudge: Lis l'altitude du départ et celle du sommet.
+      wrong:
+        1400: Elle n'est pas partie de l'altitude 0.
   solution: |
     Une graduation de l'axe vertical vaut 200 m.
     a. À 10 h, on lit 800 m.
@@ -77,8 +162,22 @@
   figure: budget
   hint: |
     Le disque entier représente 100 %, c'est-à-dire 600 €.
-  answer: |
-    a. 15 % ; b. sorties 300 €, jeux 150 €, plantes 90 €, goûters 60 €.
+  parts:
+    a:
+      section: circulaire
+      expected: 15
+      unit: '%'
+      check: 100-50-25-10
+      nudge: Le disque entier représente 100 %.
+      wrong:
+        85: C'est le total des trois autres catégories.
+    b:
+      ask: Sorties, jeux, goûters, puis plantes, en euros
+      expected: 300 ; 150 ; 60 ; 90
+      check: (600 \times 0,5 ; 600 \times 0,25 ; 600 \times 0,1 ; 600 \times (1-0,85))
+      nudge: Prends la moitié, le quart et le dixième de la dépense. Les plantes ont le reste.
+      wrong:
+        50 ; 25 ; 10 ; 15: Ce sont les pourcentages. Applique-les aux 600 €.
   solution: |
     a. $100 - (50 + 25 + 10) = 15$. Les plantes représentent 15 % des dépenses.
     b. Sorties : la moitié, soit $600 \div 2 = 300$ €.
@@ -93,8 +192,21 @@
     Calcule la probabilité de tirer chaque lettre. Gabin a-t-il raison ?
   hint: |
     Ce sont les jetons qui ont tous la même chance d'être tirés.
-  answer: |
-    Non : $\frac{1}{2}$ pour A, $\frac{1}{3}$ pour N et $\frac{1}{6}$ pour S.
+  parts:
+    q1:
+      section: calculer
+      ask: Les probabilités de A, de N, puis de S
+      expected: 1/2 ; 1/3 ; 1/6
+      check: ((1+1+1)/6 ; (1+1)/6 ; 1/6)
+      nudge: Compte les jetons qui portent chaque lettre.
+      wrong:
+        1/3 ; 1/3 ; 1/3: Certaines lettres sont sur plusieurs jetons.
+    q2:
+      ask: Gabin a-t-il raison ?
+      right: Non
+      nudge: Compare la probabilité du A à une chance sur trois.
+      wrong:
+        Oui: Les trois lettres n'ont pas autant de jetons.
   solution: |
     Les 6 jetons ont la même chance d'être tirés.
     - 3 jetons portent un A : la probabilité est $\frac{3}{6} = \frac{1}{2}$.
@@ -113,8 +225,27 @@
     b. On tire au sort un des 50 élèves. Quelle est la probabilité que ce soit un élève de 5e qui fait de la batterie ? Donne-la en pourcentage.
   hint: |
     Commence par une ligne ou une colonne où il ne manque qu'un nombre.
-  answer: |
-    a. Ligne par ligne : 12, puis 15, 5 et 20, puis 17 ; b. 10 %.
+  parts:
+    a1:
+      section: filtrer
+      ask: 'La ligne des 5e : chant, batterie, total'
+      expected: 15 ; 5 ; 20
+      check: (33-18 ; 50-30-(33-18) ; 50-30)
+      nudge: Commence par les colonnes où il ne manque qu'un nombre.
+    a2:
+      ask: 'La batterie : en 6e, puis au total'
+      expected: 12 ; 17
+      check: (30-18 ; 50-33)
+      nudge: Sur chaque ligne, enlève le chant au total.
+    b:
+      section: calculer
+      expected: 10
+      unit: '%'
+      check: (50-30-(33-18))/50 \times 100
+      nudge: Repère la bonne case, puis compare-la aux 50 élèves.
+      wrong:
+        25: On tire parmi tous les élèves, pas seulement les 5e.
+        5: C'est un effectif sur 50. Ramène-le sur 100.
   solution: |
     a. En 6e, $30 - 18 = 12$ élèves font de la batterie.
     Il y a $50 - 30 = 20$ élèves de 5e. Parmi eux, $33 - 18 = 15$ chantent, donc $20 - 15 = 5$ font de la batterie.
@@ -134,8 +265,31 @@
     c. En 400 essais, une classe a obtenu 108 fois deux « pile ». Ce résultat est-il surprenant ?
   hint: |
     Pour chaque côté de la pièce de 1 €, la pièce de 2 € peut tomber de deux façons.
-  answer: |
-    a. Pile-pile, pile-face, face-pile, face-face ; b. $\frac{1}{4}$ ; c. non, 108 est proche de 100.
+  parts:
+    a:
+      section: calculer
+      ask: Coche les issues. La pièce de 1 € est citée en premier.
+      right:
+        - Pile-pile
+        - Pile-face
+        - Face-pile
+        - Face-face
+      nudge: Pour chaque côté de la première pièce, la seconde a deux possibilités.
+      wrong:
+        Pile: Une issue donne le résultat des deux pièces.
+        Face: Il manque le résultat de la seconde pièce.
+    b:
+      expected: 1/4
+      check: 1/(2 \times 2)
+      nudge: Parmi tes issues, combien conviennent ?
+      wrong:
+        1/3: Pile-face et face-pile sont deux issues différentes.
+    c:
+      section: repeter
+      right: Non
+      nudge: À combien de réussites peut-on s'attendre en 400 essais ?
+      wrong:
+        Oui: Le hasard donne rarement le nombre attendu exactement. En est-on loin ?
   solution: |
     a. En citant d'abord la pièce de 1 € : pile-pile, pile-face, face-pile et face-face.
     b. Ces 4 issues ont la même chance, et une seule convient. La probabilité est $\frac{1}{4} = 0,25$.
@@ -151,8 +305,22 @@
     b. Combien de tickets dorés Omar doit-il ajouter pour que les chances soient les mêmes dans les deux boîtes ?
   hint: |
     Écris les deux probabilités avec le même dénominateur. Pour la suite, regarde combien il y a de dorés pour 2 blancs chez Lise.
-  answer: |
-    a. Celle de Lise ; b. 10 tickets dorés.
+  parts:
+    a:
+      section: calculer
+      right: Celle de Lise
+      nudge: Écris les deux probabilités en vingtièmes.
+      wrong:
+        Celle d'Omar: Il a plus de tickets dorés, mais aussi bien plus de blancs.
+        Peu importe: Dans une seule boîte, plus de la moitié des tickets sont dorés.
+    b:
+      expected: 10
+      unit: tickets
+      check: 12/2 \times 3-8
+      nudge: Chez Lise, il y a 3 dorés pour 2 blancs. Et pour 12 blancs ?
+      wrong:
+        18: Omar a déjà 8 tickets dorés.
+        4: En ajoutant des tickets, tu changes aussi le total.
   solution: |
     a. Chez Lise, la probabilité de gagner est $\frac{3}{5} = \frac{12}{20}$. Chez Omar, elle est $\frac{8}{20}$.
     Il vaut mieux choisir la boîte de Lise, même si elle contient moins de tickets dorés.
