@@ -1,11 +1,11 @@
 // From one lift of the finger to the next, and how far it may drift meanwhile.
-const DOUBLE_TAP_MS = 450;
+export const DOUBLE_TAP_MS = 450;
 const DRIFT = 32;
 
-/** @typedef {{ x: number, y: number, time: number, isKey?: boolean }} Tap */
+/** @typedef {{ x: number, y: number, time: number, isKey?: boolean, submits?: boolean }} Tap */
 
-/** Whether `tap` is the second half of a double tap that began with `last`. One keypad key after another never is. */
+/** Whether `tap` is the second half of a double tap that began with `last`. A key after one that typed never is. */
 export const isSecondHalf = (last, tap) =>
-  !(last.isKey && tap.isKey) &&
+  !(last.isKey && !last.submits && tap.isKey) &&
   tap.time - last.time < DOUBLE_TAP_MS &&
   Math.hypot(tap.x - last.x, tap.y - last.y) < DRIFT;

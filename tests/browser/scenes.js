@@ -15,6 +15,7 @@ const times = (count, ...steps) => Array(count).fill(steps).flat();
 /** Every screen and dialog, with the steps that reach it from a restored profile. */
 export const SCENES = {
   home: [at('/')],
+  'home with a quiz to resume': [quiz('practice'), answer, (page) => page.waitForTimeout(500), at('/')],
   grade: [at('/'), press(/^4e,/)],
   search: [at('/search?q=pythagore')],
   lesson: [at('/grade/4e'), press(/Pythagore/)],
@@ -35,6 +36,7 @@ export const SCENES = {
   correction: [quiz('test'), answer, press('Submit'), press('Submit anyway')],
   tools: [at('/tools')],
   tool: [at('/tools/fractions'), press(/example/i)],
+  'tool’s steps': [at('/tools/gcd-lcm'), press(/example/i), press('Calculate')],
   levels: [at('/challenge')],
   challenge: [at('/challenge'), press(/^Sixième/)],
   'challenge summary': [at('/challenge'), press(/^Sixième/), ...times(10, missSum)],

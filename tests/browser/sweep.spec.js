@@ -63,7 +63,7 @@ for (const { id, sections } of chapters.filter((chapter) => isWhole || SAMPLE.in
     await openTab('Exercises');
     await button(page, 'Go on to the quiz').waitFor();
     await pressAll('Hint');
-    await expect(page.getByTestId('robot-thinking')).toHaveCount(9);
+    await expect(page.getByTestId('robot-thinking').filter({ visible: true })).toHaveCount(9);
     await expectWhole('exercises');
 
     for (const [rank, exercise] of generated(id)

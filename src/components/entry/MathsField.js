@@ -1,8 +1,10 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
 import { applyKey } from '../../domain/typed/keys';
 import { MAX_LENGTH } from '../../domain/typed/parse';
+import { useJustShown } from '../../hooks/useJustShown';
 import { faces, palette, radius, row, tints, typeSizes } from '../../styles/theme';
 import { Words } from '../ui/Words';
 
@@ -23,6 +25,8 @@ export function MathsField({
   ref,
   ...input
 }) {
+  // The second half of the double tap that brought it must not take the caret here.
+  const isNew = useJustShown(DOUBLE_TAP_MS);
   const box = useRef(null);
   const selection = useRef(null);
   const [wanted, setWanted] = useState(null);
@@ -50,7 +54,7 @@ export function MathsField({
   }, [wanted]);
 
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, isNew && styles.deaf, style]}>
       {!hidesLabel && (
         <Words bold size="small" aria-hidden>
           {label}
@@ -93,6 +97,7 @@ export function MathsField({
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
+  deaf: { pointerEvents: 'none' },
   box: {
     flex: 1,
     width: 0,

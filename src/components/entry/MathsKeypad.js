@@ -47,6 +47,7 @@ export function MathsKeypad({ entry, signs, submitLabel, canSubmit = true, onSub
     <Touch
       key="submit"
       isKey
+      submits
       aria-label={submitLabel}
       testID="key-submit"
       disabled={!canSubmit}

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ActionButton } from '../../components/ui/ActionButton';
@@ -6,6 +5,7 @@ import { ScoreTile } from '../../components/ui/ScoreTile';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Words } from '../../components/ui/Words';
 import { summaryOf } from '../../domain/challenge/run';
+import { useJustShown } from '../../hooks/useJustShown';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
 import { lastVerdict } from './lastVerdict';
@@ -15,11 +15,7 @@ const LATE_KEYS_MS = 1000;
 /** A finished `run`. `beaten` is `{ points, streak }`: whether each of the level's records fell. */
 export function ChallengeSummary({ run, beaten, onRetry, onLevels }) {
   // After a time-out, the buttons appear under a thumb that is still typing.
-  const [isEarly, setEarly] = useState(run.results.at(-1).isLate);
-  useEffect(() => {
-    const timer = setTimeout(() => setEarly(false), LATE_KEYS_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isEarly = useJustShown(LATE_KEYS_MS) && run.results.at(-1).isLate;
 
   const { points, correct, bestStreak } = summaryOf(run);
   const isRecord = beaten.points || beaten.streak;
