@@ -21,7 +21,7 @@
       check: (12 + 18)/(12 + 10 + 18)
       nudge: Que vaut la somme des probabilités de deux évènements contraires ?
       wrong:
-        2/3: "Les trois styles n'ont pas autant de titres : ils ne sont pas équiprobables."
+        2/3: "Les trois styles n'ont pas le même nombre de titres : ils ne sont pas équiprobables."
   solution: |
     Il y a 40 titres équiprobables. La probabilité du rock est $\frac{10}{40} = \frac{1}{4}$.
     Celle de l'évènement contraire est $1 - \frac{1}{4} = \frac{3}{4}$.
@@ -183,7 +183,7 @@
         python: print(sum(abs(a - b) <= 2 for a in range(1, 7) for b in range(1, 7)) / 36)
       nudge: Remplis le tableau des écarts, puis compte les cases d'Inès.
       wrong:
-        1/2: Chacun a trois écarts, mais ceux-ci n'occupent pas autant de cases.
+        1/2: Chacun a trois écarts, mais les écarts n'occupent pas tous le même nombre de cases.
     a2:
       ask: Le jeu est-il équitable ?
       right: Non

@@ -107,7 +107,7 @@
   keywords: [simulation, estimer une probabilité]
   body: |
     Quand on répète une expérience un très grand nombre de fois, la **fréquence** d'un évènement se stabilise autour de sa **probabilité**.
-    **Estimer un total.** Un sac de billes en contient 30 rouges. En 1 000 tirages avec remise, on obtient 150 fois une rouge, soit une fréquence de 0,15. Les rouges forment donc environ 15 % du sac, qui contient à peu près $30 \div 0,15 = 200$ billes.
+    **Estimer un total.** Un sac contient des billes, dont 30 rouges. En 1 000 tirages avec remise, on obtient 150 fois une rouge, soit une fréquence de 0,15. Les rouges forment donc environ 15 % du sac, qui contient à peu près $30 \div 0,15 = 200$ billes.
     Le graphique suit la fréquence de pile pendant 500 lancers simulés d'une pièce équilibrée. On peut ainsi estimer une probabilité inconnue, ou prévoir à peu près un effectif : environ $500 \times \frac{1}{2} = 250$ piles.
   figure: stabilisation
   mood: warning

@@ -117,7 +117,7 @@ somme-neuf:
       mistake: |
         C'est la probabilité qu'il perde.
   explanation: |
-    Les sommes <<list(sums.slice(0, -1), ', ')>> et <<sums.at(-1)>> occupent $<<list(cells, ' + ')>> = <<good>>$ cases : $\frac{<<good>>}{<<n * n>>}<<gcd(good, n * n) > 1 ? ' = ' + frac(good, n * n) : ''>>$.
+    Dans le tableau des deux dés, les sommes <<list(sums.slice(0, -1), ', ')>> et <<sums.at(-1)>> occupent $<<list(cells, ' + ')>> = <<good>>$ cases : $\frac{<<good>>}{<<n * n>>}<<gcd(good, n * n) > 1 ? ' = ' + frac(good, n * n) : ''>>$.
   check:
     python: print(sum(a + b <<relation>> <<s>> for a in range(1, <<n>> + 1) for b in range(1, <<n>> + 1)) / <<n>> ** 2)
 roues-relatifs:
@@ -258,7 +258,7 @@ etang:
         Tu as ajouté les <<n - seen>> prises non marquées aux <<marked>> poissons marqués. Un poisson peut être pêché plusieurs fois, ou jamais.
     - choice: $<<round(seen * n / marked)>>$
       mistake: |
-        Tu as échangé <<seen>> et <<marked>> dans le calcul.
+        Tu as échangé <<seen>> et <<marked>> dans le produit en croix. La proportion de poissons marqués est proche de $\frac{<<seen>>}{<<n>>}$.
     - choice: $<<10 * total>>$
       mistake: |
         Tu as décalé la virgule : la fréquence est <<seen / n>>, et non <<seen / n / 10>>.

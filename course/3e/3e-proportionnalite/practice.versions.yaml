@@ -52,7 +52,7 @@ deux-soeurs:
     total: k * (a + b)
   where: gcd(a, b) == 1 && a + b < 11
   prompt: |
-    Deux sœurs partagent <<total>> € dans le ratio <<min(a, b)>> : <<max(a, b)>>. Combien reçoit celle qui a la plus <<a < b ? 'petite' : 'grande'>> part ?
+    Deux sœurs partagent <<total>> € dans le ratio <<min(a, b)>> : <<max(a, b)>>. Quelle somme revient à celle qui reçoit le <<a < b ? 'moins' : 'plus'>> ?
   right: <<a * k>> €
   wrong:
     - choice: <<total * a / b>> €
@@ -184,7 +184,7 @@ vent:
     explanation: |
       En une heure, l'air parcourt $<<v>> \times 3 600 = <<3600 * v>>$ m, soit <<3.6 * v>> km.
     check: \frac{<<v>> \times 60 \times 60}{1000}
-  - draw: { v: [ 18, 36, 72, 108 ] }
+  - draw: { v: [ 18, 36, 90, 108 ] }
     prompt: |
       Le vent souffle à <<v>> km/h. Quelle est sa vitesse en m/s ?
     right: <<v / 3.6>> m/s
@@ -255,7 +255,7 @@ avant-soldes:
   let:
     k: 1 - t / 100
     paid: old * k
-  where: whole(paid)
+  where: whole(paid) && (old != 56 || t != 25)
   prompt: |
     Après une remise de <<t>> %, un jean coûte <<paid>> €. Quel était son prix avant la remise ?
   right: <<old>> €

@@ -39,7 +39,7 @@ questions:
   - id: deux-soeurs
     section: partager
     prompt: |
-      Deux sœurs partagent 56 € dans le ratio 3 : 4. Combien reçoit celle qui a la plus petite part ?
+      Deux sœurs partagent 56 € dans le ratio 3 : 4. Quelle somme revient à celle qui reçoit le moins ?
     right: 24 €
     wrong:
       - choice: 42 €

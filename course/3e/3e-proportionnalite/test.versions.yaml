@@ -46,11 +46,11 @@ tortues:
     $<<after>> \div <<before>> = <<after / before>>$ : c'est une <<after > before ? 'hausse' : 'baisse'>> de <<100 * gap / before>> %.
   check: \frac{|<<after>> - <<before>>|}{<<before>>}
 pain:
-  draw: { dough: 300..950 by 5, t: [ 12, 15, 16, 20, 24 ] }
+  draw: { dough: 300..950 by 5, t: [ 12, 15, 16, 20, 24, 25 ] }
   let:
     k: 1 - t / 100
     bread: dough * k
-  where: whole(bread) && dough % 50 > 0
+  where: whole(bread / 10) && dough % 100 > 0
   prompt: |
     À la cuisson, une pâte à pain perd <<t>> % de sa masse. Quelle masse de pâte faut-il pour obtenir un pain de <<bread>> g ?
   right: <<dough>> g
@@ -76,7 +76,7 @@ deux-baisses:
   let:
     k: (1 - a / 100) * (1 - b / 100)
     t: 100 - 100 * k
-  where: whole(t)
+  where: whole(t) && a != 15
   prompt: |
     Un vélo à <<cost>> € est soldé de <<a>> %. À la caisse, on retire encore <<b>> % du prix soldé. Quelle est la remise totale, en pourcentage du prix de départ ?
   right: <<t>> %
@@ -155,7 +155,7 @@ sirop:
 piscine:
   cases:
     - { a: 6, b: 3, h: 1.5, level: deux tiers, n: 2, d: 3, flow: 40 }
-    - { a: 5, b: 4, h: 1.3, level: trois cinquièmes, n: 3, d: 5, flow: 50 }
+    - { a: 6.5, b: 2.5, h: 1.6, level: trois cinquièmes, n: 3, d: 5, flow: 50 }
   let:
     volume: a * b * h * n / d
     t: 1000 * volume / flow

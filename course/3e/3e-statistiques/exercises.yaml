@@ -1,7 +1,7 @@
 - id: sauts
   stars: 1
   statement: |
-    Voici sept sauts en longueur de Naïm, en centimètres : 410 ; 385 ; 430 ; 395 ; 440 ; 400 ; 410.
+    Voici sept sauts en longueur de Naïm, en centimètres : 405 ; 385 ; 430 ; 395 ; 450 ; 400 ; 405.
     Calcule la moyenne, la médiane et l'étendue.
   hint: |
     Range d'abord les sauts : cela servira pour deux des trois indicateurs.
@@ -11,32 +11,33 @@
       ask: La moyenne
       expected: 410
       unit: cm
-      check: \mean(410 ; 385 ; 430 ; 395 ; 440 ; 400 ; 410)
+      check: \mean(405 ; 385 ; 430 ; 395 ; 450 ; 400 ; 405)
       nudge: Additionne tous les sauts, même ceux de même longueur, puis partage le total.
       wrong:
         2870: C'est la somme. Il reste à la diviser par le nombre de sauts.
     q2:
       section: mediane-liste
       ask: La médiane
-      expected: 410
+      expected: 405
       unit: cm
-      check: \median(410 ; 385 ; 430 ; 395 ; 440 ; 400 ; 410)
+      check: \median(405 ; 385 ; 430 ; 395 ; 450 ; 400 ; 405)
       nudge: Dans la liste rangée, quel saut en laisse autant avant lui qu'après ?
       wrong:
         395: Tu as pris le milieu de la liste sans la ranger.
+        410: C'est la moyenne. La médiane se lit dans la liste rangée.
         4: C'est le rang de la médiane. Quelle longueur s'y trouve ?
     q3:
       section: etendue
       ask: L'étendue
-      expected: 55
+      expected: 65
       unit: cm
-      check: 440 - 385
+      check: 450 - 385
       nudge: Repère le meilleur saut de Naïm, et le moins bon.
       wrong:
         0: Tu as comparé le dernier saut au premier. Ce ne sont pas les extrêmes.
   solution: |
-    La série rangée est 385 ; 395 ; 400 ; 410 ; 410 ; 430 ; 440.
-    La somme vaut 2 870, donc la moyenne est $2 870 \div 7 = 410$ cm. La médiane est la quatrième valeur, 410 cm. L'étendue est $440 - 385 = 55$ cm.
+    La série rangée est 385 ; 395 ; 400 ; 405 ; 405 ; 430 ; 450.
+    La somme vaut 2 870, donc la moyenne est $2 870 \div 7 = 410$ cm. La médiane est la quatrième valeur, 405 cm. L'étendue est $450 - 385 = 65$ cm.
 - id: avis
   stars: 1
   statement: |

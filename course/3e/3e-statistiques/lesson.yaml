@@ -20,7 +20,7 @@
     - |
       Range les valeurs : 9 ; 11 ; 12 ; 14 ; 17 ; 30.
     - |
-      Si l'effectif est impair, prends la valeur du milieu. S'il est pair, comme ici, prends la moyenne des deux valeurs du milieu.
+      Si l'effectif est impair, prends la valeur du milieu. S'il est pair, comme ici, tout nombre entre les deux valeurs du milieu convient : par convention, prends leur moyenne.
     - |
       Conclus : la médiane est $\frac{12 + 14}{2} = 13$.
   tutor: |

@@ -245,7 +245,7 @@ formule-moyenne:
       La fonction MEDIANE range elle-même les valeurs de la plage, puis donne celle du milieu.
 interpreter:
   - prompt: |
-      L'étendue des prix des casques d'un magasin est 60 €. Que peut-on affirmer ?
+      L'étendue des prix des casques d'un magasin est de 60 €. Que peut-on affirmer ?
     right: Les prix extrêmes diffèrent de 60 €.
     wrong:
       - choice: Le casque le plus cher coûte 60 €.

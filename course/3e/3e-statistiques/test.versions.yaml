@@ -3,23 +3,28 @@ chronos:
   let:
     serie: '[a, b, c, d, e, f, g, h]'
     s: sorted(serie)
-  where: distinct(...serie)
+    digits: 'serie.map((x) => 100 * floor(x) + round((x % 1) * (whole(x, 1) ? 10 : 100)))'
+    misread: sorted(digits).map((x) => serie[digits.indexOf(x)])
+    slip: round((misread[3] + misread[4]) / 2, 2)
+  where: distinct(...serie) && distinct(...digits)
   prompt: |
     Voici les temps d'une finale de 100 m, en secondes : <<list(serie)>>. Quel est le temps médian ?
   right: <<median(serie)>> s
   wrong:
     - choice: <<(d + e) / 2>> s
-      when: (d + e) / 2 < s[3] || (d + e) / 2 > s[4]
+      when: (d + e) / 2 < s[3] - 0.005 || (d + e) / 2 > s[4] + 0.005
       mistake: |
         Tu as pris les deux temps du milieu sans ranger la liste.
-    - choice: <<s[3]>> s
+    - choice: <<slip>> s
+      when: slip < s[3] - 0.005 || slip > s[4] + 0.005
       mistake: |
-        Tu as gardé le quatrième temps. L'effectif est pair : il faut sa moyenne avec le cinquième.
-    - choice: <<s[4]>> s
+        Tu as rangé les parties décimales comme des entiers. Écris d'abord tous les temps avec deux décimales.
+    - choice: <<round(mean(serie), 2)>> s
+      when: whole(mean(serie), 2) && (mean(serie) < s[3] - 0.005 || mean(serie) > s[4] + 0.005)
       mistake: |
-        Tu as gardé le cinquième temps. L'effectif est pair : il faut sa moyenne avec le quatrième.
+        Tu as calculé la moyenne des huit temps.
     - choice: <<(s[0] + s[7]) / 2>> s
-      when: (s[0] + s[7]) / 2 < s[3] || (s[0] + s[7]) / 2 > s[4]
+      when: (s[0] + s[7]) / 2 < s[3] - 0.005 || (s[0] + s[7]) / 2 > s[4] + 0.005
       mistake: |
         Tu as pris le milieu entre le meilleur et le moins bon temps.
   explanation: |
@@ -60,6 +65,7 @@ mediane-pointures:
     cumuls: effectifs.map((n, i) => sum(effectifs.slice(0, i + 1)))
     u: p + cumuls.findIndex((n) => n >= N / 2)
     v: p + cumuls.findIndex((n) => n > N / 2)
+    mode: p + effectifs.indexOf(max(...effectifs))
   where: N % 2 == 0 && distinct(...effectifs) && N < 68
   prompt: |
     Une patinoire a loué <<N>> paires de patins. Quelle est la pointure médiane ?
@@ -71,9 +77,11 @@ mediane-pointures:
       mistake: |
         Tu as donné un rang. Il faut lire les pointures des rangs <<N / 2>> et <<N / 2 + 1>>.
     - choice: $<<p + 2>>$
+      when: p + 2 < u || p + 2 > v
       mistake: |
         Tu as pris la colonne du milieu, sans cumuler les effectifs.
-    - choice: $<<p + effectifs.indexOf(max(...effectifs))>>$
+    - choice: $<<mode>>$
+      when: mode < u || mode > v
       mistake: |
         Tu as choisi la pointure la plus demandée.
     - choice: $<<median(effectifs)>>$

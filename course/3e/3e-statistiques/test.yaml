@@ -1,6 +1,7 @@
 calculator: true
 questions:
   - id: chronos
+    retired: [1]
     section: mediane-liste
     points: 1.5
     prompt: |
@@ -41,6 +42,7 @@ questions:
       Il y a $14 + 22 + 21 + 24 + 12 = 93$ personnes dans 40 logements : $93 \div 40 = 2,325$.
     check: \frac{14 + 2 \times 11 + 3 \times 7 + 4 \times 6 + 6 \times 2}{14 + 11 + 7 + 6 + 2}
   - id: mediane-pointures
+    retired: [1]
     section: mediane-tableau
     points: 2
     prompt: |

@@ -106,7 +106,7 @@ quatre-reglages:
   wrong:
     - choice: <<y>> cm et <<z>> cm
       mistake: |
-        Tu as comparé des arrondis. Ils valent <<fixed(p / q, 2)>>, mais $<<a>> \times <<z>> \ne <<c>> \times <<y>>$.
+        Tu as comparé des arrondis. Les deux quotients sont proches de <<fixed(p / q, 2)>>, mais $<<a>> \times <<z>> \ne <<c>> \times <<y>>$.
     - choice: <<z + a - c>> cm et <<z>> cm
       mistake: |
         Tu as conservé l'écart de <<abs(a - c)>> cm, et non le quotient.

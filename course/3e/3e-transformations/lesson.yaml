@@ -19,7 +19,7 @@
     Une **rotation** fait tourner une figure autour d'un point. Elle est définie par un **centre**, un **angle** et un **sens** : horaire (celui des aiguilles d'une montre) ou antihoraire.
     Par une rotation de centre $O$ et d'angle $a$, l'image d'un point $M$ distinct de $O$ est le point $M'$ tel que $OM' = OM$ et $\widehat{MOM'} = a$, en tournant dans le sens indiqué.
     Le centre ne bouge pas. Une rotation de $180°$ est une symétrie centrale.
-    Sur la figure, l'angle est de $60°$. Avec $40°$, le triangle $OMM'$ serait toujours **isocèle** en $O$, et on aurait $\widehat{OMM'} = (180° - 40°) \div 2 = 70°$.
+    Sur la figure, l'angle est de $60°$. Comme $OM' = OM$, le triangle $OMM'$ est **isocèle** en $O$. Avec un angle de $40°$, on aurait donc $\widehat{OMM'} = (180° - 40°) \div 2 = 70°$.
   figure: rotation
   mood: warning
   tutor: |
@@ -143,7 +143,7 @@
     - |
       C'est la rotation de centre $O$ et d'angle $2 \times 72° = 144°$, dans le sens horaire.
     - |
-      **À l'inverse**, une rotation de $216°$ fait $216 \div 72 = 3$ pas. Dans le sens antihoraire, le pétale 1 passe par les places 5 et 4, et arrive lui aussi sur le pétale 3.
+      **À l'inverse**, une rotation de $216°$ fait $216 \div 72 = 3$ pas. Dans le sens antihoraire, le pétale 1 passe par les places 5 et 4, et arrive là encore sur le pétale 3.
   mood: thinking
   tutor: |
     Compte les sauts, pas les pétales : de 1 à 3, il n'y a que deux sauts. Et une rotation se décrit toujours avec ses trois ingrédients.

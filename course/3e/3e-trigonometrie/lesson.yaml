@@ -153,6 +153,6 @@
     - |
       On ajoute la hauteur de l'œil : le phare mesure environ 27,7 m.
     - |
-      **Avec deux visées**, on calcule dans deux triangles rectangles, puis on soustrait les longueurs. Une fenêtre vue sous $20°$ est à $40 \times \tan 33° - 40 \times \tan 20° \approx 11,4$ m sous le sommet.
+      **Avec deux visées**, on calcule dans deux triangles rectangles, puis on soustrait les longueurs. Une fenêtre visée à $20°$ au-dessus de l'horizontale est à $40 \times \tan 33° - 40 \times \tan 20° \approx 11,4$ m sous le sommet.
   tutor: |
     Une verticale et une horizontale, et voilà un triangle rectangle gratuit ! Relis la question à la fin : ton triangle ne descend pas toujours jusqu'au sol.

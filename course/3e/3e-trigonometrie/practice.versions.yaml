@@ -171,7 +171,7 @@ adjacent:
     round: 1
 sapin:
   draw: { d: 8..22, a: 26..58 }
-  where: abs(a - 45) > 3
+  where: abs(a - 45) > 3 && d * abs(tan(a * DEGREE) - cos(a * DEGREE)) > 0.3
   prompt: |
     L'ombre d'un sapin vertical mesure <<d>> m sur un sol horizontal. Les rayons du soleil font un angle de $<<a>>°$ avec le sol. Quelle est la hauteur du sapin, au dixième de mètre près ?
   right: <<fixed(d * tan(a * DEGREE), 1)>> m

@@ -261,7 +261,7 @@ avion:
   let:
     D: round(h / sin(a * DEGREE), 0)
     t: round(h / sin(a * DEGREE) / v, 0)
-  where: abs(D / v - t) < 0.45
+  where: abs(D / v - t) < 0.45 && t - round(h / tan(a * DEGREE) / v, 0) > 1
   prompt: |
     Un avion monte en ligne droite à <<v>> m/s, sur une trajectoire qui fait un angle de $<<a>>°$ avec l'horizontale. Combien de temps met-il pour s'élever de <<h>> m, à la seconde près ?
   right: <<t>> s
