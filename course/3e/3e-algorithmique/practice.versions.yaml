@@ -149,7 +149,7 @@ angle-polygone:
         Tu as partagé 180° en <<n>>. Le lutin ne ferait qu'un demi-tour.
     - choice: <<360 / (n - 1)>>°
       mistake: |
-        Tu as compté <<n - 1>> virages. Le polygone a <<n>> sommets, donc <<n>> virages.
+        Tu as <<n == 5 ? 'gardé le virage du carré, ou compté' : 'compté'>> <<n - 1>> virages. Le polygone a <<n>> sommets, donc <<n>> virages.
     - choice: 90°
       when: n > 5
       mistake: |

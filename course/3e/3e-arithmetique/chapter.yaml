@@ -6,7 +6,7 @@ essentials:
   - |
     **Division euclidienne** : $a = b \times q + r$, avec $0 \le r < b$. Si $r = 0$, $b$ est un diviseur de $a$.
   - |
-    Un **nombre premier** a exactement deux diviseurs : 2, 3, 5, 7, 11, 13, 17, 19, 23, 29… Le nombre 1 n'est pas premier.
+    Un **nombre premier** a exactement deux diviseurs, 1 et lui-même. Les plus petits nombres premiers sont 2, 3, 5, 7, 11, 13, 17, 19, 23, 29… Le nombre 1 n'est pas premier.
   - |
     **Décompose** jusqu'à n'avoir que des facteurs premiers : $60 = 2^2 \times 3 \times 5$.
   - |

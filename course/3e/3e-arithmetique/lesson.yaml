@@ -20,7 +20,7 @@
     | 3 | la somme de ses chiffres est un multiple de 3 |
     | 9 | la somme de ses chiffres est un multiple de 9 |
     Pour 4 185, la somme des chiffres est 18. Ce nombre est donc divisible par 3 et par 9, ainsi que par 5, mais pas par 2.
-    **Un chiffre caché.** Un multiple de 3 à trois chiffres commence par 7 et finit par 1. Comme $7 + 1 = 8$, la somme peut valoir 9, 12 ou 15 : c'est 711, 741 ou 771. Seul 711 est divisible par 9.
+    **Un chiffre caché.** Cherchons un multiple de 3 à trois chiffres qui commence par 7 et finit par 1. Comme $7 + 1 = 8$, la somme de ses chiffres peut valoir 9, 12 ou 15 : c'est 711, 741 ou 771. Seul 711 est divisible par 9.
   tutor: |
     Deux familles, deux réflexes. Pour 2, 5 et 10, un coup d'œil au dernier chiffre suffit. Pour 3 et 9, tous les chiffres ont leur mot à dire.
 - id: premiers

@@ -212,7 +212,7 @@ phares:
         Tu as multiplié les durées. Ils brilleront bien ensemble à ce moment-là, mais pas pour la première fois.
     - choice: <<g>> s
       mistake: |
-        C'est un diviseur commun. Au bout de <<g>> s, aucun phare n'a encore brillé.
+        C'est un diviseur commun. Au bout de <<g>> s, aucun phare n'a brillé de nouveau.
     - choice: <<a + b>> s
       mistake: |
         Tu as additionné les durées : <<a + b>> n'est un multiple ni de <<a>> ni de <<b>>.

@@ -141,7 +141,7 @@ questions:
     wrong:
       - choice: 5 s
         mistake: |
-          C'est un diviseur commun. Au bout de 5 s, aucun phare n'a encore brillé.
+          C'est un diviseur commun. Au bout de 5 s, aucun phare n'a brillé de nouveau.
       - choice: 250 s
         mistake: |
           Ils brilleront bien ensemble à ce moment-là, mais ce sera la cinquième fois.

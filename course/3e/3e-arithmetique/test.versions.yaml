@@ -224,7 +224,7 @@ carre-de-briques:
         Tu as calculé $<<a>> \times <<b>>$. Ces cartes forment bien un carré, mais il en existe un plus petit.
     - choice: $<<m / a + m / b>>$
       mistake: |
-        Il faut <<m / a>> cartes dans un sens et <<m / b>> dans l'autre : tu as additionné au lieu de multiplier.
+        Il faut <<m / b>> rangées de <<m / a>> cartes : tu as additionné au lieu de multiplier.
     - choice: $<<m * m>>$
       mistake: |
         C'est l'aire du carré, en cm². Il reste à la diviser par celle d'une carte.
@@ -240,7 +240,7 @@ groupes-de-visite:
     n: fit.at(-1)
   where: gcd(u, v) == 1 && n < guides && fit.length > 2 && (a + b) / n <= 28
   prompt: |
-    On répartit <<a>> collégiens et <<b>> écoliers en groupes de même composition, sans oublier personne. Le musée n'a que <<guides>> guides, un par groupe. Combien de groupes peut-on former au maximum ?
+    Pour visiter un musée, on répartit <<a>> collégiens et <<b>> écoliers en groupes de même composition, sans oublier personne. Il n'y a que <<guides>> guides, un par groupe. Combien de groupes peut-on former au maximum ?
   right: $<<n>>$
   wrong:
     - choice: $<<g>>$

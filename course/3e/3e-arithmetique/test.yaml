@@ -174,7 +174,7 @@ questions:
           Tu as construit un carré de 140 cm de côté. Il en existe un plus petit.
       - choice: $12$
         mistake: |
-          Il faut 5 cartes dans un sens et 7 dans l'autre : ces nombres se multiplient.
+          Il faut 7 rangées de 5 cartes : ces nombres se multiplient.
     explanation: |
       Le côté du carré est un multiple de 14 et de 10, donc au moins 70 cm. Il faut $5 \times 7 = 35$ cartes.
     check: \frac{\lcm(14 ; 10)^2}{14 \times 10}
@@ -182,7 +182,7 @@ questions:
     section: partage
     points: 2
     prompt: |
-      On répartit 108 collégiens et 72 écoliers en groupes de même composition, sans oublier personne. Le musée n'a que 15 guides, un par groupe. Combien de groupes peut-on former au maximum ?
+      Pour visiter un musée, on répartit 108 collégiens et 72 écoliers en groupes de même composition, sans oublier personne. Il n'y a que 15 guides, un par groupe. Combien de groupes peut-on former au maximum ?
     right: $12$
     wrong:
       - choice: $36$

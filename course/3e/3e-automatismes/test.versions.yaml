@@ -51,7 +51,7 @@ reste:
     Après la première dépense, il reste <<left>> €. Il en dépense <<second>>, soit <<spent>> €. Il a encore $<<left>> - <<spent>> = <<left - spent>>$ €.
   check: <<total>> \times (1 - 1/<<a>>) \times (1 - <<n>>/<<d>>)
 deux-remises:
-  draw: { cost: 200..600 by 100, a: [ -50, -40, -30, -20, 10, 20 ], b: [ 10, 20, 50 ] }
+  draw: { cost: 200..600 by 100, a: [ -50, -40, -30, -20, 10, 20 ], b: [ 10, 20, 30 ] }
   let:
     middle: cost * (1 + a / 100)
     last: middle * (1 - b / 100)

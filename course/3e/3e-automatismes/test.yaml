@@ -160,6 +160,7 @@ questions:
       Il y a 6 multiples de 3 : 3, 6, 9, 12, 15 et 18. Il reste 14 jetons, et $\frac{14}{20} = 0,7$.
     check: 1 - \lfloor 20/3 \rfloor/20
   - id: deux-membres
+    retired: [1]
     section: litteral
     points: 2
     prompt: |

@@ -215,7 +215,7 @@
       nudge: Écris 37 et 43 à partir de 40.
       wrong:
         1609: Le carré de 3 se soustrait.
-        1600: 'Les écarts ne se compensent pas dans un produit : il manque le carré de 3 à retirer.'
+        1600: 'Les écarts ne se compensent pas dans un produit : il reste à retirer le carré de 3.'
     b:
       section: factoriser-carres
       expected: 150

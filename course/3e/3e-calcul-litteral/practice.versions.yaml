@@ -182,7 +182,7 @@ carre-somme:
   draw: { a: -9..11 }
   where: abs(a) > 2
   prompt: |
-    Un carré a pour côté $<<poly(1, a)>>$. Quelle expression donne son aire ?
+    Un carré a pour côté $<<poly(1, a)>>$, avec $x > <<max(0, -a)>>$. Quelle expression donne son aire ?
   right: $<<poly(1, 2 * a, a * a)>>$
   wrong:
     - choice: $<<poly(1, 0, a * a)>>$

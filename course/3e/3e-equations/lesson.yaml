@@ -64,7 +64,7 @@
     - $(x - 1)(x + 4) = 0$ en est une.
     - $(x - 1) + (x + 4) = 0$ n'en est pas une : c'est une somme.
     - $(x - 1)(x + 4) = 12$ non plus : le produit ne vaut pas 0.
-    Si le produit ne vaut pas 0, on développe et on essaie de s'y ramener. Ainsi, $(x - 2)(x + 2) = 32$ devient $x^2 - 4 = 32$, puis $x^2 - 36 = 0$, soit $(x - 6)(x + 6) = 0$. Les solutions sont 6 et $-6$.
+    Si le produit ne vaut pas 0, on développe et on essaie de se ramener à un produit nul. Ainsi, $(x - 2)(x + 2) = 32$ devient $x^2 - 4 = 32$, puis $x^2 - 36 = 0$, soit $(x - 6)(x + 6) = 0$. Les solutions sont 6 et $-6$.
   mood: warning
   tutor: |
     Ce pouvoir n'appartient qu'à zéro. Un produit égal à 12 peut être $3 \times 4$, $2 \times 6$ ou $0,5 \times 24$ : rien n'oblige un facteur à valoir 12.

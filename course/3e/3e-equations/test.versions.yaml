@@ -183,6 +183,7 @@ randonnee:
       mistake: |
         Tu as pris les <<rest>> km pour la part déjà parcourue, alors que c'est ce qui reste.
     - choice: <<k>> km
+      when: k != rest
       mistake: |
         En multipliant les deux membres par <<m>>, tu as oublié de multiplier <<rest>>.
     - choice: <<rest * m>> km

@@ -78,7 +78,7 @@
     - |
       Au total, $72\pi + 18\pi = 90\pi \approx 283$ dm³. Le réservoir contient environ 283 L.
     - |
-      **Un objet immergé** fait monter l'eau de son volume divisé par l'aire du fond. Dans la partie cylindrique, une pierre de 14 dm³ la ferait monter de $14 \div (9\pi) \approx 0,5$ dm.
+      **Un objet entièrement immergé** déplace son propre volume d'eau. Dans un cylindre, on divise ce volume par l'aire du fond pour trouver la hausse du niveau. Tant que l'eau reste dans la partie cylindrique, une pierre de 14 dm³ la fait monter de $14 \div (9\pi) \approx 0,5$ dm.
   mood: thinking
   tutor: |
     Démonte le solide comme un jeu de construction. Une pièce en plus s'ajoute, un trou se soustrait. Et garde $\pi$ jusqu'à la dernière ligne.

@@ -274,7 +274,7 @@ tarifs-egaux:
   draw: { p: 7..12, q: 3..7, n: 4..12 }
   let:
     c: (p - q) * n
-  where: p - q > 1 && c <= 60 && c >= 12
+  where: p - q > 1 && c <= 60 && c >= 12 && distinct(n, p, q)
   prompt: |
     Au cinéma, une place coûte <<p>> €. Avec une carte à <<c>> €, elle ne coûte plus que <<q>> €. Pour combien de places la dépense totale est-elle la même avec ou sans carte ?
   right: <<n>> places

@@ -121,7 +121,7 @@ formule-du-tableau:
           Tu n'as testé que les deux premières colonnes : pour $x = 1$, on obtient <<c - a>>.
       - choice: $(<<a>>x)^2 <<signed(c)>>$
         mistake: |
-          Tu n'as élevé que $x$ au carré. Avec ces parenthèses, pour $x = 1$, on obtient <<a * a + c>>.
+          En testant, tu n'as élevé que $x$ au carré. Or le carré porte sur toute la parenthèse : pour $x = 1$, on obtient <<a * a + c>>.
       - choice: $<<poly(1, a - 1, c)>>$
         mistake: |
           Tu as sauté la première colonne : pour $x = -1$, on obtient <<2 - a + c>>.
