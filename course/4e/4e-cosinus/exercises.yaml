@@ -5,8 +5,24 @@
   figure: ex-deux-cosinus
   hint: |
     L'hypoténuse est la même pour les deux angles. Seul le côté adjacent change.
-  answer: |
-    $\cos \widehat{INL} = \frac{15}{17}$ et $\cos \widehat{ILN} = \frac{8}{17}$.
+  parts:
+    q1:
+      section: cosinus
+      ask: $\cos \widehat{INL}$
+      expected: 15/17
+      form: fraction
+      check: 15/\sqrt{15^2+8^2}
+      nudge: Repère l'hypoténuse, puis l'autre côté qui part de $N$.
+      wrong:
+        8/17: $[IL]$ ne touche pas le sommet $N$.
+    q2:
+      ask: $\cos \widehat{ILN}$
+      expected: 8/17
+      form: fraction
+      check: 8/\sqrt{15^2+8^2}
+      nudge: L'hypoténuse reste la même, mais le côté adjacent change.
+      wrong:
+        8/15: On divise toujours par l'hypoténuse.
   solution: |
     Le triangle $NIL$ est rectangle en $I$ : son hypoténuse est $[NL]$.
     Le côté adjacent à $\widehat{INL}$ est $[NI]$, donc $\cos \widehat{INL} = \frac{NI}{NL} = \frac{15}{17}$.
@@ -18,8 +34,16 @@
     Le triangle $MER$ est rectangle en $E$, avec $MR = 9$ cm et $\widehat{EMR} = 28°$. Calcule $ME$, arrondie au millimètre.
   hint: |
     Sur un croquis, repasse l'hypoténuse et le côté adjacent à l'angle connu, puis écris le cosinus.
-  answer: |
-    $ME \approx 7,9$ cm.
+  parts:
+    q1:
+      section: calculer-adjacent
+      expected: 7,9
+      unit: cm
+      round: 1
+      check: 9 \times \cos(28°)
+      nudge: Écris le cosinus de l'angle en $M$ avec $ME$ et $MR$.
+      wrong:
+        10,2: "Tu as divisé par le cosinus : $ME$ dépasserait l'hypoténuse."
   solution: |
     Dans le triangle $MER$ rectangle en $E$, on a $\cos \widehat{EMR} = \frac{ME}{MR}$.
     Donc $\cos(28°) = \frac{ME}{9}$, d'où :
@@ -32,8 +56,16 @@
     Le triangle $SOL$ est rectangle en $O$, avec $SO = 3$ cm et $SL = 7$ cm. Calcule la mesure de $\widehat{OSL}$, arrondie au degré.
   hint: |
     Écris d'abord le cosinus de cet angle sous forme de fraction.
-  answer: |
-    $\widehat{OSL} \approx 65°$.
+  parts:
+    q1:
+      section: calculer-angle
+      expected: 65
+      unit: °
+      round: 0
+      check: \arccos(3/7) \times 180/\pi
+      nudge: Écris le cosinus de cet angle, puis utilise la touche arccos.
+      wrong:
+        25: C'est l'autre angle aigu, en $L$.
   solution: |
     Dans le triangle $SOL$ rectangle en $O$ :
     $$\cos \widehat{OSL} = \frac{SO}{SL} = \frac{3}{7}$$
@@ -47,8 +79,24 @@
   figure: hauban
   hint: |
     Quel rôle joue le câble dans le triangle rectangle ? Calcule sa longueur avant de penser aux quatre.
-  answer: |
-    Non : il faut environ 41,8 m de câble.
+  parts:
+    q1:
+      section: calculer-hypotenuse
+      ask: La longueur totale de câble, au dixième de mètre
+      expected: 41,8
+      unit: m
+      round: 1
+      check: 4 \times 6/\cos(55°)
+      nudge: Un câble est l'hypoténuse de $APS$. N'arrondis qu'à la fin.
+      wrong:
+        10,5: C'est la longueur d'un seul câble.
+        13,8: Pour trouver l'hypoténuse, on divise par le cosinus.
+    q2:
+      ask: La bobine suffit-elle ?
+      right: Non
+      nudge: Compare la longueur nécessaire à celle de la bobine.
+      wrong:
+        Oui: Avec 40 m, chaque câble mesurerait au plus 10 m.
   solution: |
     Le triangle $APS$ est rectangle en $P$, donc $\cos \widehat{PAS} = \frac{AP}{AS}$.
     $$AS = \frac{6}{\cos(55°)} \approx 10,46$$
@@ -63,8 +111,24 @@
     Respecte-t-il la notice ? Sinon, doit-il rapprocher ou éloigner le pied du mur ?
   hint: |
     Fais un schéma et exprime les deux longueurs dans la même unité.
-  answer: |
-    Non, l'angle mesure environ $80°$ : il doit éloigner le pied du mur.
+  parts:
+    q1:
+      section: calculer-angle
+      ask: L'angle avec le sol, arrondi au degré
+      expected: 80
+      unit: °
+      round: 0
+      check: \arccos(0,9/5) \times 180/\pi
+      nudge: Fais un croquis et mets les deux longueurs en mètres.
+      wrong:
+        10: C'est l'angle avec le mur.
+    q2:
+      ask: Respecte-t-il la notice ?
+      right: Non, il doit éloigner le pied.
+      nudge: Imagine le pied qui glisse sur le sol. Comment l'angle change-t-il ?
+      wrong:
+        Non, il doit rapprocher le pied.: L'échelle serait encore plus redressée.
+        Oui, il ne doit rien changer.: L'angle ne doit pas dépasser 75°.
   solution: |
     Le mur, le sol et l'échelle forment un triangle rectangle dont l'échelle est l'hypoténuse. Le côté adjacent à l'angle cherché mesure 0,9 m.
     Le cosinus de cet angle vaut $\frac{0,9}{5} = 0,18$. La calculatrice donne un angle d'environ $80°$, supérieur à $75°$.
@@ -77,8 +141,17 @@
     À quelle altitude se trouve l'arrivée ? Arrondis au mètre.
   hint: |
     Sur un schéma, repère le dénivelé. À quel angle aigu ce côté est-il adjacent ?
-  answer: |
-    Environ 1697 m.
+  parts:
+    q1:
+      section: calculer-adjacent
+      expected: 1697
+      unit: m
+      round: 0
+      check: 1420+850 \times \cos(71°)
+      nudge: "Cherche l'angle entre le téléski et la verticale : le dénivelé lui est adjacent."
+      wrong:
+        277: C'est le dénivelé. Ajoute l'altitude du départ.
+        2224: Avec 19°, tu as calculé la distance horizontale.
   solution: |
     Le téléski est l'hypoténuse d'un triangle rectangle dont le côté vertical est le dénivelé $h$, en mètres.
     L'angle entre le téléski et la verticale mesure $90° - 19° = 71°$. Le côté vertical est adjacent à cet angle, donc $\cos(71°) = \frac{h}{850}$.
@@ -92,8 +165,41 @@
     Détermine les mesures de ses trois angles, arrondies au degré si nécessaire. Justifie chaque étape.
   hint: |
     Que faut-il avoir démontré avant d'écrire un cosinus ?
-  answer: |
-    $\widehat{BAC} = 90°$, $\widehat{ABC} \approx 49°$ et $\widehat{ACB} \approx 41°$.
+  parts:
+    q1:
+      section: cote-adjacent
+      ask: $\widehat{BAC}$
+      expected: 90
+      unit: °
+      check:
+        python: print(round(__import__('math').degrees(__import__('math').acos((4.8**2+5.5**2-7.3**2)/(2*4.8*5.5)))))
+      nudge: Compare le carré du plus grand côté à la somme des deux autres carrés.
+    q2:
+      section: calculer-angle
+      ask: $\widehat{ABC}$
+      expected: 49
+      unit: °
+      round: 0
+      check: \arccos(4,8/7,3) \times 180/\pi
+      nudge: Quels sont les deux côtés qui partent de $B$ ?
+      wrong:
+        41: $[AC]$ n'est pas adjacent à l'angle en $B$.
+    q3:
+      ask: $\widehat{ACB}$
+      expected: 41
+      unit: °
+      round: 0
+      check: \arccos(5,5/7,3) \times 180/\pi
+      nudge: La somme des angles t'évite un second cosinus.
+      wrong:
+        131: Enlève aussi l'angle en $A$.
+    q4:
+      ask: Les justifications
+      criteria:
+        - "$BC^2$ et $AB^2 + AC^2$ valent 53,29 : d'après la réciproque du théorème de Pythagore, $ABC$ est rectangle en $A$."
+        - On peut alors écrire $\cos \widehat{ABC} = \frac{AB}{BC}$.
+        - Les deux angles aigus ont pour somme 90°.
+      nudge: Que faut-il avoir prouvé avant d'écrire un cosinus ?
   solution: |
     Le plus grand côté est $[BC]$. D'une part, $BC^2 = 7,3^2 = 53,29$. D'autre part, $AB^2 + AC^2 = 23,04 + 30,25 = 53,29$.
     D'après la réciproque du théorème de Pythagore, $ABC$ est rectangle en $A$ : $\widehat{BAC} = 90°$.
@@ -110,8 +216,17 @@
   figure: balancoire
   hint: |
     Le point $H$ est à la même hauteur que $S$. Calcule $OH$, puis demande-toi de combien le siège est monté.
-  answer: |
-    Environ 103 cm.
+  parts:
+    q1:
+      section: calculer-adjacent
+      expected: 103
+      unit: cm
+      round: 0
+      check: 250+45-250 \times \cos(40°)
+      nudge: Calcule $OH$, puis la hauteur de $O$ au-dessus du sol.
+      wrong:
+        192: C'est $OH$, mesurée depuis le haut.
+        58: Le siège est monté de cette hauteur, mais il ne partait pas du sol.
   solution: |
     La corde garde sa longueur : $OS = OR = 250$ cm.
     Dans le triangle $OHS$ rectangle en $H$, on a $\cos \widehat{HOS} = \frac{OH}{OS}$.
@@ -128,8 +243,21 @@
   figure: equilateral
   hint: |
     L'angle de sommet $B$ appartient à deux triangles rectangles. Attention, ils n'ont pas la même hypoténuse.
-  answer: |
-    a. $\cos(60°) = \frac{BH}{BA} = \frac{3}{6}$ ; b. $BK = 1,5$ cm.
+  parts:
+    a:
+      section: cosinus
+      criteria:
+        - $ABC$ est équilatéral, donc l'angle en $B$ mesure 60° et $H$ est le milieu de $[BC]$.
+        - Dans $ABH$ rectangle en $H$, $\cos(60°) = \frac{BH}{BA} = \frac{3}{6}$.
+      nudge: Où tombe la hauteur dans un triangle équilatéral ?
+    b:
+      section: calculer-adjacent
+      expected: 1,5
+      unit: cm
+      check: 6/2 \times \cos(60°)
+      nudge: Place-toi dans le triangle $BKH$. Quelle est son hypoténuse ?
+      wrong:
+        3: Dans ce petit triangle, l'hypoténuse est $[BH]$, pas $[BA]$.
   solution: |
     a. Dans un triangle équilatéral, les angles mesurent $60°$ et chaque hauteur passe par le milieu du côté opposé. Donc $\widehat{ABH} = 60°$ et $BH = 3$ cm.
     Dans le triangle $ABH$ rectangle en $H$ :

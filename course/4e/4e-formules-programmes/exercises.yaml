@@ -7,8 +7,27 @@
     c. Le prix est-il proportionnel au nombre de photos ?
   hint: |
     La livraison n'est payée qu'une fois, quel que soit le nombre de photos.
-  answer: |
-    a. $P = 0,2n + 3$ ; b. 5 € et 7 € ; c. non.
+  parts:
+    a:
+      section: formule
+      expected: 0,2n + 3
+      check: 20/100 \times n+3
+      nudge: Distingue ce qui se paie pour chaque photo de ce qui se paie une fois.
+      wrong:
+        3,2n: La livraison n'est payée qu'une fois.
+    b:
+      ask: Les deux prix, dans l'ordre, en euros
+      expected: 5 ; 7
+      check: (0,2 \times 10+3 ; 0,2 \times 20+3)
+      nudge: Utilise ta formule deux fois.
+      wrong:
+        5 ; 10: Les frais de livraison ne doublent pas.
+        2 ; 4: Il manque la livraison.
+    c:
+      right: Non
+      nudge: Quand le nombre de photos double, que fait le prix ?
+      wrong:
+        Oui: Ce serait vrai sans les frais de livraison.
   solution: |
     a. Les photos coûtent $0,2n$ euros. Avec la livraison, $P = 0,2n + 3$.
     b. Pour 10 photos : $0,2 \times 10 + 3 = 5$ euros. Pour 20 photos : $0,2 \times 20 + 3 = 7$ euros.
@@ -20,8 +39,16 @@
   figure: deux-variables
   hint: |
     Fais deux colonnes, une par variable, et remplis une ligne après chaque bloc.
-  answer: |
-    $a = 10$ et $b = 2$.
+  parts:
+    q1:
+      section: suivre
+      ask: La valeur de a, puis celle de b
+      expected: 10 ; 2
+      check: (4+6 ; 4 \times 3-(4+6))
+      nudge: Fais un tableau, avec une ligne par bloc.
+      wrong:
+        10 ; 8: Au dernier bloc, a ne vaut plus 4.
+        10 ; 20: Modifier a ne recalcule pas b.
   solution: |
     | Après le bloc | $a$ | $b$ |
     | mettre $a$ à 4 | 4 | ? |
@@ -39,8 +66,28 @@
   figure: the
   hint: |
     Pour une durée, pars de l'axe horizontal. Pour une température, pars de l'axe vertical.
-  answer: |
-    a. 100 °C ; b. 40 °C ; c. 10 min.
+  parts:
+    a:
+      section: lire
+      expected: 100
+      unit: °C
+      within: 1
+      unchecked: read on the figure
+      nudge: Regarde où la courbe touche l'axe vertical.
+      wrong:
+        0: C'est le temps du départ. Lis l'ordonnée.
+    b:
+      expected: 40
+      unit: °C
+      within: 1
+      unchecked: read on the figure
+      nudge: Pars de 20 sur l'axe du temps et monte jusqu'à la courbe.
+    c:
+      expected: 10
+      unit: min
+      within: '0.5'
+      unchecked: read on the figure
+      nudge: Cette fois, pars de l'axe des températures.
   solution: |
     a. Le point de la courbe d'abscisse 0 a pour ordonnée 100 : le thé est à 100 °C.
     b. Le point d'abscisse 20 a pour ordonnée 40 : il est à 40 °C.
@@ -54,8 +101,36 @@
     c. Trace le graphique. Est-ce une situation de proportionnalité ?
   hint: |
     Écris l'aire du rectangle avec $x$ et $y$, puis cherche comment retrouver $y$.
-  answer: |
-    a. $y = \frac{12}{x}$ ; b. 12, 6, 4, 3 et 2 ; c. non.
+  parts:
+    a:
+      section: formule
+      expected: 12/x
+      unchecked: the formula only rearranges the given area
+      nudge: Écris l'aire avec $x$ et $y$, puis isole $y$.
+      wrong:
+        12 - x: L'aire est un produit, pas une somme.
+        12x: C'est le produit des deux côtés qui vaut 12.
+    b:
+      ask: Les cinq valeurs, dans l'ordre
+      expected: 12 ; 6 ; 4 ; 3 ; 2
+      check:
+        python: print([12//x for x in (1,2,3,4,6)])
+      nudge: Pour chaque largeur, cherche le côté qui redonne l'aire.
+      wrong:
+        11 ; 10 ; 9 ; 8 ; 6: Tu as soustrait au lieu de diviser.
+    c1:
+      section: tracer
+      ask: Le graphique
+      criteria:
+        - $x$ est en abscisse, $y$ en ordonnée, et les cinq points du tableau sont placés.
+        - Ils sont reliés par une courbe qui descend de moins en moins vite.
+      nudge: Chaque colonne de ton tableau donne un point.
+    c2:
+      ask: Y a-t-il proportionnalité ?
+      right: Non
+      nudge: À quoi reconnaît-on la proportionnalité sur un graphique ?
+      wrong:
+        Oui: Les points devraient être alignés avec l'origine.
   solution: |
     a. On a $x \times y = 12$, donc $y = \frac{12}{x}$.
     b. On divise 12 par chaque valeur de $x$.
@@ -72,8 +147,22 @@
   figure: tarif-groupe
   hint: |
     Pour chaque nombre, décide d'abord si la condition est vraie. Le signe $>$ est strict.
-  answer: |
-    a. 56, 70 et 68. b. Un groupe de 12 paie moins qu'un groupe de 10.
+  parts:
+    a:
+      section: conditions
+      ask: Les trois réponses, dans l'ordre
+      expected: 56 ; 70 ; 68
+      check:
+        python: print([n*5+8 if n>10 else n*7 for n in (8,10,12)])
+      nudge: Pour chaque nombre, décide d'abord si la condition est vraie.
+      wrong:
+        56 ; 58 ; 68: 10 n'est pas strictement supérieur à 10.
+    b:
+      right: Le groupe de 12 paie moins.
+      nudge: Compare les deux derniers prix.
+      wrong:
+        Le groupe de 12 paie plus.: Les deux groupes n'ont pas le même tarif.
+        Les deux groupes paient autant.: Les prix sont proches, mais pas égaux.
   solution: |
     a. Pour 8, la condition est fausse : le lutin dit $8 \times 7 = 56$.
     Pour 10, elle est encore fausse, car 10 n'est pas strictement supérieur à 10 : il dit $10 \times 7 = 70$.
@@ -87,8 +176,23 @@
   figure: script-losange
   hint: |
     Marche sur le losange : quel est le premier sommet rencontré ? Prolonge le côté pour voir le virage.
-  answer: |
-    A vaut 2, B vaut 50 et C vaut 130.
+  parts:
+    q1:
+      section: boucles
+      ask: A
+      expected: 2
+      check: 4/(1+1)
+      nudge: Combien de côtés un seul passage dans la boucle trace-t-il ?
+      wrong:
+        4: Le lutin ferait deux fois le tour.
+    q2:
+      section: angle-exterieur
+      ask: B, puis C
+      expected: 50 ; 130
+      check: (180-130 ; 180-(180-130))
+      nudge: "Prolonge le côté parcouru : le lutin tourne de l'angle extérieur."
+      wrong:
+        130 ; 50: Ce sont les angles du losange, pas ceux dont le lutin tourne.
   solution: |
     La boucle trace deux côtés. Il en faut quatre, donc A vaut 2.
     Au premier sommet rencontré, l'angle du losange mesure 130°. Le lutin tourne de $180 - 130 = 50$ degrés : B vaut 50.
@@ -103,8 +207,30 @@
   figure: retrouver-depart
   hint: |
     Suis la variable avec une lettre. Le bloc « réponse » garde toujours le nombre saisi.
-  answer: |
-    a. 9 ; b. $3n + 12$ ; c. $-4$.
+  parts:
+    a:
+      section: suivre
+      expected: 9
+      check: (-1+3) \times 4-(-1)
+      nudge: Note la valeur de la variable après chaque bloc.
+      wrong:
+        7: Soustraire $-1$ revient à ajouter 1.
+    b:
+      section: variables
+      expected: 3n + 12
+      form: expanded
+      check: 4(n+3)-n
+      nudge: Le bloc « réponse » garde la valeur $n$ jusqu'à la fin.
+      wrong:
+        3n + 3: Toute la somme est multipliée par 4.
+        4n + 12: Il reste un bloc à exécuter.
+    c:
+      expected: -4
+      check:
+        solve: 4(x+3)-x=0
+      nudge: Écris une équation avec ton expression.
+      wrong:
+        12: C'est ce que dit le lutin quand on saisit 0.
   solution: |
     a. La variable vaut $-1 + 3 = 2$, puis $2 \times 4 = 8$, puis $8 - (-1) = 9$. Le lutin dit 9.
     b. Elle vaut $n + 3$, puis $4(n + 3)$, puis :
@@ -119,8 +245,50 @@
     c. Calcule cette durée exactement, en heures et minutes.
   hint: |
     Deux hauteurs égales, c'est un point commun sur le graphique, et une équation dans le calcul.
-  answer: |
-    a. $24 - 4t$ et $15 - 1,5t$ ; b. environ 3,5 h ; c. 3 h 36 min.
+  parts:
+    a1:
+      section: formule
+      ask: La hauteur de A
+      expected: 24 - 4t
+      check: 24-4 \times t
+      nudge: Combien de centimètres A a-t-elle perdus après $t$ heures ?
+      wrong:
+        4t: C'est la hauteur fondue, pas celle qui reste.
+        24 + 4t: Une bougie allumée raccourcit.
+    a2:
+      ask: La hauteur de B
+      expected: 15 - 1,5t
+      check: 15-1,5 \times t
+      nudge: Pars de la hauteur de B au moment où on l'allume.
+      wrong:
+        13,5t: Seule la perte par heure est multipliée par $t$.
+    b1:
+      section: tracer
+      ask: Le graphique
+      criteria:
+        - Pour A, un segment joint $(0 ; 24)$ à $(6 ; 0)$.
+        - Pour B, un segment joint $(0 ; 15)$ à $(10 ; 0)$.
+      nudge: Place le point où chaque bougie s'allume, et celui où elle s'éteint.
+    b2:
+      section: lire
+      ask: La durée lue
+      expected: 3,5
+      unit: h
+      within: '0.5'
+      unchecked: read on the pupil's own graph
+      nudge: Lis l'abscisse du point où les tracés se croisent.
+      wrong:
+        9,6: C'est la hauteur commune. Lis l'autre axe.
+    c:
+      section: formule
+      expected: 3 h 36 min
+      form: same
+      check:
+        value: 60 \times (24-15)/(4-1,5)
+        unit: min
+      nudge: Écris que les hauteurs sont égales, puis convertis la partie décimale.
+      wrong:
+        3 h 06 min: Un dixième d'heure dure 6 minutes.
   solution: |
     a. La hauteur de A est $24 - 4t$, jusqu'à $t = 6$. Celle de B est $15 - 1,5t$, jusqu'à $t = 10$.
     b. Les tracés se coupent pour $t$ voisin de 3,5.
@@ -138,8 +306,30 @@
   figure: script-spirale
   hint: |
     Compte les segments et relève leurs longueurs, en pas, dans l'ordre du tracé.
-  answer: |
-    a. A vaut 20, B vaut 7, C vaut 10. b. 350 pas. c. Un carré de 20 pas de côté.
+  parts:
+    a:
+      section: completer
+      ask: A, B, puis C
+      expected: 20 ; 7 ; 10
+      unchecked: read on the figure
+      nudge: Relève la longueur de chaque segment, en pas.
+      wrong:
+        2 ; 7 ; 1: Le script compte en pas, pas en carreaux.
+    b:
+      expected: 350
+      unit: pas
+      check:
+        python: print(sum(20+10*k for k in range(7)))
+      nudge: Additionne les longueurs de tous les segments.
+      wrong:
+        140: Les segments s'allongent à chaque tour.
+    c:
+      section: boucles
+      right: Un carré de 20 pas de côté
+      nudge: La variable change-t-elle encore pendant les répétitions ?
+      wrong:
+        La même spirale qu'avant: La longueur n'augmenterait qu'une fois le dessin fini.
+        Un carré de 30 pas de côté: L'ajout a lieu après le tracé, pas avant.
   solution: |
     a. Les segments mesurent 20, 30, 40, 50, 60, 70 et 80 pas. Le premier mesure 20 pas, donc A vaut 20. Il y en a sept, donc B vaut 7. Chacun mesure 10 pas de plus que le précédent, donc C vaut 10.
     b. Le tracé mesure $20 + 30 + 40 + 50 + 60 + 70 + 80 = 350$ pas.

@@ -5,8 +5,15 @@
     $-\frac{3}{4}$ ; $\frac{-1}{-2}$ ; $\frac{-7}{8}$ ; $\frac{3}{8}$
   hint: |
     Trouve le signe de chaque nombre, puis écris-les tous en huitièmes.
-  answer: |
-    $\frac{-7}{8} < -\frac{3}{4} < \frac{3}{8} < \frac{-1}{-2}$
+  parts:
+    q1:
+      section: comparer
+      order:
+        - $\frac{-7}{8}$
+        - $-\frac{3}{4}$
+        - $\frac{3}{8}$
+        - $\frac{-1}{-2}$
+      nudge: Trouve le signe de chaque nombre, puis écris-les tous en huitièmes.
   solution: |
     On a $-\frac{3}{4} = \frac{-6}{8}$ et $\frac{-1}{-2} = \frac{1}{2} = \frac{4}{8}$.
     Les numérateurs se rangent ainsi : $-7 < -6 < 3 < 4$. Donc :
@@ -20,8 +27,31 @@
     c. $-2 + \frac{3}{7}$
   hint: |
     Il faut un même dénominateur. Un entier peut lui aussi s'écrire comme une fraction.
-  answer: |
-    $-\frac{2}{3}$ ; $-\frac{7}{20}$ ; $-\frac{11}{7}$
+  parts:
+    a:
+      section: additionner
+      expected: -2/3
+      form: irreducible
+      check: -11/9+5/9
+      nudge: 'Le dénominateur est déjà commun : occupe-toi des numérateurs.'
+      wrong:
+        -16/9: $-11$ et 5 sont de signes contraires.
+    b:
+      expected: -7/20
+      form: irreducible
+      check: 2/5-3/4
+      nudge: Cherche un multiple commun à 5 et à 4.
+      wrong:
+        -1: On ne soustrait pas les dénominateurs.
+        -1/20: Transforme aussi les numérateurs.
+    c:
+      expected: -11/7
+      form: irreducible
+      check: -2+3/7
+      nudge: Écris $-2$ en septièmes.
+      wrong:
+        1/7: $-2$ ne vaut pas $-2$ septièmes.
+        -17/7: La fraction ajoutée est positive.
   solution: |
     a. $\frac{-11 + 5}{9} = \frac{-6}{9} = -\frac{2}{3}$
     b. $\frac{2}{5} - \frac{3}{4} = \frac{8}{20} - \frac{15}{20} = -\frac{7}{20}$
@@ -35,8 +65,30 @@
     c. $\frac{-5}{6} \div 4$
   hint: |
     Remplace chaque division par une multiplication par l'inverse du diviseur.
-  answer: |
-    $\frac{8}{21}$ ; $\frac{6}{35}$ ; $-\frac{5}{24}$
+  parts:
+    a:
+      section: multiplier
+      expected: 8/21
+      form: fraction
+      check: (-4/7) \times (-2/3)
+      nudge: Décide du signe, puis multiplie en haut et en bas.
+      wrong:
+        6/7: Tu as multiplié en croix, comme pour une division.
+    b:
+      section: diviser
+      expected: 6/35
+      form: fraction
+      check: (3/5)/(7/2)
+      nudge: Diviser, c'est multiplier par l'inverse du diviseur.
+      wrong:
+        21/10: Tu as oublié d'inverser la seconde fraction.
+    c:
+      expected: -5/24
+      form: fraction
+      check: (-5/6)/4
+      nudge: Quel est l'inverse de 4 ?
+      wrong:
+        -10/3: Tu as multiplié par 4.
   solution: |
     a. Les deux facteurs sont négatifs, donc le produit est positif : $\frac{4 \times 2}{7 \times 3} = \frac{8}{21}$.
     b. L'inverse de $\frac{7}{2}$ est $\frac{2}{7}$ : on calcule $\frac{3}{5} \times \frac{2}{7} = \frac{6}{35}$.
@@ -49,8 +101,25 @@
     $$B = \frac{-22}{15} \div \frac{-33}{40}$$
   hint: |
     Décompose chaque nombre pour faire apparaître les mêmes facteurs en haut et en bas.
-  answer: |
-    $A = -\frac{21}{10}$ et $B = \frac{16}{9}$.
+  parts:
+    q1:
+      section: simplifier
+      ask: $A$, sous la forme d'une fraction simplifiée
+      expected: -21/10
+      form: irreducible
+      check: (-27/35) \times (49/18)
+      nudge: Cherche un facteur commun à 27 et 18, puis à 49 et 35.
+      wrong:
+        -3/10: En simplifiant 49 par 7, il reste un facteur 7.
+    q2:
+      section: diviser
+      ask: $B$, sous la même forme
+      expected: 16/9
+      form: irreducible
+      check: (-22/15)/(-33/40)
+      nudge: Transforme d'abord le quotient en produit. Tu simplifieras ensuite.
+      wrong:
+        121/100: Il faut multiplier par l'inverse de la seconde fraction.
   solution: |
     $A$ est négatif. On simplifie par 9 et par 7.
     $$A = -\frac{9 \times 3 \times 7 \times 7}{7 \times 5 \times 9 \times 2} = -\frac{21}{10}$$
@@ -64,8 +133,21 @@
     b. L'orchestre compte 64 musiciens. Combien y a-t-il de violonistes ?
   hint: |
     « Parmi eux » annonce une fraction d'une fraction.
-  answer: |
-    Les $\frac{3}{8}$ de l'orchestre, soit 24 violonistes.
+  parts:
+    a:
+      section: fraction-de-fraction
+      expected: 3/8
+      check: 3/5 \times 5/8
+      nudge: « Parmi eux » annonce une fraction d'une fraction.
+      wrong:
+        3/5: C'est leur part parmi les cordes, pas dans tout l'orchestre.
+    b:
+      expected: 24
+      unit: violonistes
+      check: 64 \times 5/8 \times 3/5
+      nudge: Applique ta fraction à l'orchestre entier.
+      wrong:
+        40: Ce sont tous les joueurs d'instruments à cordes.
   solution: |
     a. On prend les $\frac{3}{5}$ de $\frac{5}{8}$.
     $$\frac{3}{5} \times \frac{5}{8} = \frac{3}{8}$$
@@ -79,8 +161,27 @@
   figure: rectangle
   hint: |
     L'aire est le produit de la longueur par la largeur. Quelle opération permet de retrouver un facteur ?
-  answer: |
-    Largeur : $\frac{2}{3}$ m. Périmètre : $\frac{35}{6}$ m.
+  parts:
+    q1:
+      section: diviser
+      ask: La largeur
+      expected: 2/3
+      unit: m
+      form: fraction
+      check: (3/2)/(9/4)
+      nudge: Quelle opération ferais-tu si l'aire et la longueur étaient entières ?
+      wrong:
+        27/8: Tu as multiplié l'aire par la longueur.
+    q2:
+      section: enchainer
+      ask: Le périmètre
+      expected: 35/6
+      unit: m
+      form: fraction
+      check: 2 \times (9/4+(3/2)/(9/4))
+      nudge: Écris la longueur et la largeur en douzièmes.
+      wrong:
+        35/12: Ce n'est que la moitié du tour.
   solution: |
     On divise l'aire par la longueur.
     $$\frac{3}{2} \div \frac{9}{4} = \frac{3}{2} \times \frac{4}{9} = \frac{2}{3}$$
@@ -95,8 +196,30 @@
     $$B = \left(\frac{1}{2} + \frac{1}{3}\right) \div \left(\frac{1}{3} - \frac{3}{4}\right)$$
   hint: |
     Calcule $A$ et $B$ en respectant les priorités. Que doit valoir le produit de deux nombres inverses ?
-  answer: |
-    $A = -\frac{1}{2}$ et $B = -2$, donc $A \times B = 1$.
+  parts:
+    q1:
+      section: enchainer
+      ask: $A$
+      expected: -1/2
+      check: 2/3-5/3 \times 7/10
+      nudge: Repère l'opération prioritaire.
+      wrong:
+        -7/10: Le produit passe avant la soustraction.
+    q2:
+      ask: $B$
+      expected: -2
+      check: (1/2+1/3)/(1/3-3/4)
+      nudge: Réduis chaque parenthèse à une seule fraction.
+      wrong:
+        -25/72: Tu as multiplié les parenthèses au lieu de les diviser.
+    q3:
+      section: inverse
+      ask: Pourquoi sont-ils inverses ?
+      right: Leur produit vaut 1.
+      nudge: Reviens à la définition de deux nombres inverses.
+      wrong:
+        Leur somme vaut 0.: C'est ce qui définit deux opposés.
+        Ils ont le même signe.: C'est vrai, mais cela ne suffit pas.
   solution: |
     Dans $A$, on commence par le produit, que l'on simplifie par 5.
     $$A = \frac{2}{3} - \frac{7}{6} = \frac{4}{6} - \frac{7}{6} = -\frac{1}{2}$$
@@ -112,8 +235,30 @@
     c. Il verse le miel qu'il garde dans des pots de $\frac{3}{8}$ kg. Combien de pots remplit-il ?
   hint: |
     Cherche la fraction qui reste après le marché. Quelle part de ce reste ne va pas à l'épicerie ?
-  answer: |
-    $\frac{5}{28}$ de la récolte ; 84 kg ; 40 pots.
+  parts:
+    a:
+      section: probleme
+      expected: 5/28
+      check: (1-2/7) \times (1-3/4)
+      nudge: Que reste-t-il après le marché ? Quelle part de ce reste garde-t-il ?
+      wrong:
+        15/28: C'est la part vendue à l'épicerie.
+        1/4: Il garde le quart du reste, pas de la récolte.
+    b:
+      expected: 84
+      unit: kg
+      check: 15/((1-2/7) \times (1-3/4))
+      nudge: Les 15 kg représentent la fraction trouvée. Cherche la masse d'une seule part.
+      wrong:
+        60: C'est ce qui reste après le marché.
+    c:
+      section: diviser
+      expected: 40
+      unit: pots
+      check: 15/(3/8)
+      nudge: Combien de fois la masse d'un pot tient-elle dans 15 kg ?
+      wrong:
+        45/8: 'Un pot contient moins de 1 kg : il y en a donc plus de 15.'
   solution: |
     a. Après le marché, il reste $1 - \frac{2}{7} = \frac{5}{7}$ de la récolte. Il en garde le quart, soit $\frac{1}{4} \times \frac{5}{7} = \frac{5}{28}$ de la récolte.
     b. Ces $\frac{5}{28}$ pèsent 15 kg, donc $\frac{1}{28}$ pèse 3 kg. La récolte pèse $28 \times 3 = 84$ kg.
@@ -125,8 +270,18 @@
     Combien de temps faut-il pour vider le bassin avec les deux pompes à la fois ? Réponds en heures et minutes.
   hint: |
     Quelle fraction du bassin chaque pompe vide-t-elle en une heure ?
-  answer: |
-    2 h 24 min.
+  parts:
+    q1:
+      section: probleme
+      expected: 2 h 24 min
+      form: same
+      check:
+        value: 60/(1/4+1/6)
+        unit: min
+      nudge: Quelle fraction du bassin les deux pompes vident-elles en une heure ?
+      wrong:
+        5 h 00 min: À deux, elles vont plus vite que la plus rapide.
+        2 h 40 min: 0,4 h ne fait pas 40 minutes.
   solution: |
     En une heure, les deux pompes vident ensemble $\frac{1}{4} + \frac{1}{6} = \frac{3}{12} + \frac{2}{12} = \frac{5}{12}$ du bassin.
     On cherche combien de fois cette fraction est contenue dans un bassin entier.

@@ -8,8 +8,66 @@
     d. $0,2^3$
   hint: |
     L'exposant donne le nombre de facteurs. Compte ceux qui sont négatifs pour trouver le signe.
-  answer: |
-    $64$ ; $25$ ; $-1$ ; $0,008$.
+  parts:
+    a1:
+      section: puissance
+      ask: Le produit
+      expected: 4×4×4
+      form: same
+      check: 4^3
+      nudge: L'exposant compte les facteurs.
+      wrong:
+        4×3: L'exposant n'est pas un facteur.
+    a2:
+      ask: Sa valeur
+      expected: 64
+      check: 4^3
+      nudge: Multiplie les deux premiers facteurs, puis continue.
+      wrong:
+        12: Les facteurs se multiplient, ils ne s'ajoutent pas.
+    b1:
+      ask: Le produit
+      right: $(-5) \times (-5)$
+      nudge: Tout le contenu des parenthèses se répète.
+      wrong:
+        $(-5) \times 2$: Un carré n'est pas un double.
+        $-(5 \times 5)$: 'Le signe moins est dans la parenthèse : il se répète aussi.'
+    b2:
+      ask: Sa valeur
+      expected: 25
+      check: (-5)^2
+      nudge: Applique la règle des signes à ton produit.
+      wrong:
+        -25: Deux facteurs négatifs donnent un produit positif.
+    c1:
+      ask: Le produit
+      right: Cinq facteurs égaux à $-1$
+      nudge: Quel nombre est répété, et combien de fois ?
+      wrong:
+        Un facteur $-1$ et un facteur 5: 'Le 5 est un exposant : il compte les facteurs.'
+        Six facteurs égaux à $-1$: L'exposant compte les facteurs, pas les signes $\times$.
+    c2:
+      ask: Sa valeur
+      expected: -1
+      check: (-1)^5
+      nudge: Le nombre de facteurs négatifs est-il pair ou impair ?
+      wrong:
+        -5: Tu as multiplié par l'exposant.
+    d1:
+      ask: Le produit
+      expected: 0,2×0,2×0,2
+      form: same
+      check: 0,2^3
+      nudge: Un décimal se répète comme un entier.
+      wrong:
+        0,2×3: Ce produit est un triple, pas un cube.
+    d2:
+      ask: Sa valeur
+      expected: 0,008
+      check: 0,2^3
+      nudge: Compte les chiffres après la virgule dans tous les facteurs.
+      wrong:
+        0,8: Chaque facteur apporte un chiffre après la virgule.
   solution: |
     a. $4^3 = 4 \times 4 \times 4 = 64$
     b. $(-5)^2 = (-5) \times (-5) = 25$
@@ -25,8 +83,39 @@
     d. $91 \times 10^{-4}$
   hint: |
     Un exposant négatif annonce une division par 10, 100, 1 000…
-  answer: |
-    $10000000$ ; $0,00001$ ; $2080$ ; $0,0091$.
+  parts:
+    a:
+      section: puissances-de-dix
+      expected: 10 000 000
+      form: decimal
+      check: 10^7
+      nudge: Chaque facteur 10 apporte un zéro.
+      wrong:
+        70: Il y a sept facteurs 10, pas sept dizaines.
+        100 000 000: Les sept zéros se placent après 1, pas après 10.
+    b:
+      expected: 0,00001
+      form: decimal
+      check: 10^{-5}
+      nudge: L'exposant donne le rang du 1 après la virgule.
+      wrong:
+        -100000: Un exposant négatif donne un inverse, pas un nombre négatif.
+        0,000001: Ton 1 est au sixième rang.
+    c:
+      section: ecriture-decimale
+      expected: 2080
+      form: decimal
+      check: 2,08 \times 10^3
+      nudge: Le chiffre des unités devient celui des milliers.
+      wrong:
+        208000: "On n'ajoute pas trois zéros : les chiffres glissent de trois rangs."
+    d:
+      expected: 0,0091
+      form: decimal
+      check: 91 \times 10^{-4}
+      nudge: Cela revient à diviser par 10 000.
+      wrong:
+        0,00091: C'est le 1, chiffre des unités, qui va au quatrième rang.
   solution: |
     a. On écrit 1 suivi de sept zéros : $10^7 = 10000000$.
     b. Le 1 est au cinquième rang après la virgule : $10^{-5} = 0,00001$.
@@ -41,8 +130,33 @@
     c. L'altitude de l'Everest : 8 849 m.
   hint: |
     Place la virgule après le premier chiffre non nul, puis cherche le rang de ce chiffre dans le nombre de départ.
-  answer: |
-    $3,844 \times 10^5$ km ; $7 \times 10^{-5}$ m ; $8,849 \times 10^3$ m.
+  parts:
+    a:
+      section: ecrire
+      expected: 3,844×10^5
+      unit: km
+      form: scientific
+      check: '384400'
+      nudge: Garde un seul chiffre avant la virgule. Quel était son rang ?
+      wrong:
+        3,844×10^2: L'exposant ne compte pas les zéros, mais les rangs.
+    b:
+      expected: 7×10^-5
+      unit: m
+      form: scientific
+      check: 0,00007
+      nudge: À quel rang après la virgule se trouve le 7 ?
+      wrong:
+        7×10^5: Un nombre entre 0 et 1 a un exposant négatif.
+        7×10^-4: Compte aussi le rang du 7 lui-même.
+    c:
+      expected: 8,849×10^3
+      unit: m
+      form: scientific
+      check: '8849'
+      nudge: Le premier chiffre compte des milliers.
+      wrong:
+        8,849×10^4: L'exposant n'est pas le nombre de chiffres.
   solution: |
     a. Le 3 est le chiffre des centaines de milliers : $384400 = 3,844 \times 10^5$.
     b. Le 7 est au cinquième rang après la virgule : $0,00007 = 7 \times 10^{-5}$.
@@ -56,8 +170,31 @@
     $$C = -10^2 + 10^{-1}$$
   hint: |
     Commence par les parenthèses, puis les puissances. Dans $C$, le premier signe moins est-il concerné par le carré ?
-  answer: |
-    $A = -47$, $B = 4$ et $C = -99,9$.
+  parts:
+    q1:
+      section: priorites
+      ask: $A$
+      expected: -47
+      check: 7-2 \times 3^3
+      nudge: La puissance d'abord, puis le produit.
+      wrong:
+        135: La soustraction se fait en dernier.
+        -209: L'exposant ne porte que sur 3.
+    q2:
+      ask: $B$
+      expected: 4
+      check: (4-6)^5+6^2
+      nudge: Calcule la parenthèse, puis cherche le signe de sa puissance.
+      wrong:
+        68: Cinq facteurs négatifs donnent un produit négatif.
+    q3:
+      ask: $C$
+      expected: -99,9
+      check: -(10^2)+10^{-1}
+      nudge: Sans parenthèses, sur quoi porte le carré ?
+      wrong:
+        100,1: Le signe moins n'est pas élevé au carré.
+        -110: $10^{-1}$ est l'inverse de 10, pas son opposé.
   solution: |
     Dans $A$, on calcule la puissance, puis le produit.
     $$A = 7 - 2 \times 27 = 7 - 54 = -47$$
@@ -75,8 +212,54 @@
     - Une bactérie : $0,000002$ m.
   hint: |
     Remplace chaque préfixe par sa puissance de 10. Tu peux passer par l'écriture décimale.
-  answer: |
-    En mètres : $1,2 \times 10^{-7}$ (virus) ; $2 \times 10^{-6}$ (bactérie) ; $7,5 \times 10^{-6}$ (globule) ; $3 \times 10^{-5}$ (pollen).
+  parts:
+    q1:
+      section: prefixes
+      ask: Le globule rouge
+      expected: 7,5×10^-6
+      unit: m
+      form: scientific
+      check: 7,5/1000000
+      nudge: « Micro » veut dire un millionième.
+      wrong:
+        7,5×10^-3: Ce serait 7,5 millimètres.
+    q2:
+      ask: Le virus
+      expected: 1,2×10^-7
+      unit: m
+      form: scientific
+      check: 120 \times 10^{-9}
+      nudge: Remplace « nano » par sa puissance de 10, puis transforme 120.
+      wrong:
+        1,2×10^-11: En passant de 120 à 1,2, l'exposant doit augmenter.
+    q3:
+      ask: Le grain de pollen
+      expected: 3×10^-5
+      unit: m
+      form: scientific
+      check: 0,03/1000
+      nudge: Convertis d'abord les millimètres en mètres.
+      wrong:
+        3×10^-2: Cette taille est encore en millimètres.
+    q4:
+      section: ecrire
+      ask: La bactérie
+      expected: 2×10^-6
+      unit: m
+      form: scientific
+      check: 0,000002
+      nudge: "L'unité est déjà la bonne : repère le rang du 2."
+      wrong:
+        2×10^-5: Il y a cinq zéros après la virgule, et le 2 vient ensuite.
+    q5:
+      section: comparer
+      ask: L'ordre croissant
+      order:
+        - Le virus
+        - La bactérie
+        - Le globule rouge
+        - Le grain de pollen
+      nudge: Compare les exposants. S'ils sont égaux, compare les nombres placés devant.
   solution: |
     - Globule rouge : $7,5 \times 10^{-6}$ m.
     - Virus : $120 \times 10^{-9} = 1,2 \times 10^{-7}$ m.
@@ -93,8 +276,32 @@
   figure: triangles
   hint: |
     Par combien le nombre de triangles colorés est-il multiplié d'une étape à la suivante ?
-  answer: |
-    $3^4 = 81$ triangles ; à partir de l'étape 7.
+  parts:
+    a1:
+      section: puissance
+      ask: La puissance
+      expected: 3^4
+      form: power
+      check: 3 \times 3 \times 3 \times 3
+      nudge: Par combien multiplie-t-on à chaque étape, et combien de fois ?
+      wrong:
+        4^3: L'exposant est le nombre d'étapes.
+    a2:
+      ask: Sa valeur
+      expected: 81
+      unit: triangles
+      check: 9 \times 3 \times 3
+      nudge: Repars des neuf triangles de l'étape 2.
+      wrong:
+        27: C'est l'étape 3.
+    b:
+      ask: Le numéro de l'étape
+      expected: 7
+      check:
+        python: print(min(n for n in range(20) if 3**n>2000))
+      nudge: Continue à tripler en notant le numéro de chaque étape.
+      wrong:
+        6: À cette étape, il n'y a que 729 triangles.
   solution: |
     a. Le nombre de triangles colorés est multiplié par 3 à chaque étape. À l'étape 4, il y en a $3^4 = 81$.
     b. On continue : $3^5 = 243$, $3^6 = 729$ et $3^7 = 2187$. On dépasse 2 000 à partir de l'étape 7.
@@ -107,8 +314,44 @@
     c. Quelle distance la lumière parcourt-elle en une heure ? Donne sa notation scientifique, puis un ordre de grandeur.
   hint: |
     La durée est le quotient de la distance par la vitesse. Une heure compte 3 600 secondes.
-  answer: |
-    $1,5 \times 10^8$ km ; 8 min 20 s ; $1,08 \times 10^9$ km, soit environ $10^9$ km.
+  parts:
+    a:
+      section: ecrire
+      expected: 1,5×10^8
+      unit: km
+      form: scientific
+      check: 150 \times 10^6
+      nudge: Écris d'abord 150 millions en chiffres.
+      wrong:
+        1,5×10^6: Cela ne fait qu'un million et demi.
+    b:
+      section: calculer
+      expected: 8 min 20 s
+      form: same
+      check:
+        value: 150 \times 10^6/(3 \times 10^5)/60
+        unit: min
+      nudge: 'Divise la distance par la vitesse : tu obtiens des secondes.'
+      wrong:
+        8 min 33 s: Les décimales d'un nombre de minutes ne sont pas des secondes.
+    c1:
+      section: ecrire
+      ask: La notation scientifique
+      expected: 1,08×10^9
+      unit: km
+      form: scientific
+      check: 3600 \times 3 \times 10^5
+      nudge: Combien de secondes y a-t-il dans une heure ?
+      wrong:
+        1,8×10^7: C'est la distance parcourue en une minute.
+    c2:
+      section: ordre-de-grandeur
+      ask: L'ordre de grandeur
+      right: Un milliard de kilomètres
+      nudge: Cherche la puissance de 10 la plus proche de ton résultat.
+      wrong:
+        Un million de kilomètres: Un million, c'est $10^6$.
+        Dix milliards de kilomètres: Le nombre placé devant ta puissance est plus proche de 1 que de 10.
   solution: |
     a. $150000000 = 1,5 \times 10^8$. La distance est de $1,5 \times 10^8$ km.
     b. On divise la distance par la vitesse, en simplifiant par $10^5$.
@@ -125,8 +368,34 @@
     c. Combien de plis faut-il au minimum pour dépasser les 330 m de la tour Eiffel ?
   hint: |
     Après $n$ plis, l'épaisseur de départ est multipliée par $2^n$. Fais des essais à la calculatrice.
-  answer: |
-    $10^{-4}$ m ; 10,24 cm ; 22 plis.
+  parts:
+    a:
+      section: prefixes
+      expected: 10^-4
+      unit: m
+      form: power
+      check: 100 \times 10^{-6}
+      nudge: Écris 100 et « micro » comme des puissances de 10.
+      wrong:
+        10^-8: Multiplier par 100 fait augmenter l'exposant.
+        10^-6: C'est un seul micromètre.
+    b:
+      section: puissance
+      expected: 10,24
+      unit: cm
+      check: 2^{10} \times 100 \times 10^{-6} \times 100
+      nudge: Doubler dix fois, c'est multiplier par quelle puissance ?
+      wrong:
+        0,2: Doubler dix fois ne revient pas à multiplier par 20.
+        0,1024: Ce sont des mètres.
+    c:
+      expected: 22
+      unit: plis
+      check:
+        python: print(min(n for n in range(40) if 2**n/10000>330))
+      nudge: Essaie 20 plis à la calculatrice, puis ajuste.
+      wrong:
+        21: On n'atteint qu'environ 210 m.
   solution: |
     a. $100 \times 10^{-6} = 0,0001 = 10^{-4}$. L'épaisseur est de $10^{-4}$ m.
     b. $2^{10} \times 10^{-4} = 0,1024$. On obtient 0,1024 m, soit 10,24 cm.
@@ -141,8 +410,27 @@
     Sans calculer $2^9$ ni $5^7$, trouve la notation scientifique de $N$. Combien de chiffres son écriture décimale a-t-elle ?
   hint: |
     Imagine tous les facteurs écrits, et associe un 2 avec un 5 autant de fois que possible.
-  answer: |
-    $N = 4 \times 10^7$, qui a 8 chiffres.
+  parts:
+    q1:
+      section: notation-scientifique
+      ask: La notation scientifique
+      expected: 4×10^7
+      form: scientific
+      check: 2^9 \times 5^7
+      nudge: Associe chaque facteur 5 à un facteur 2.
+      wrong:
+        1×10^16: Il faut un 2 et un 5 pour faire un seul facteur 10.
+        2×10^7: Il reste deux facteurs 2, à multiplier entre eux.
+    q2:
+      section: ecriture-decimale
+      ask: Le nombre de chiffres
+      expected: 8
+      unit: chiffres
+      check:
+        python: print(len(str(2**9*5**7)))
+      nudge: Écris $N$ en entier à partir de sa notation scientifique.
+      wrong:
+        7: Tu n'as compté que les zéros.
   solution: |
     $N$ contient neuf facteurs 2 et sept facteurs 5. On forme sept paires $2 \times 5$, qui valent chacune 10. Il reste deux facteurs 2.
     $$N = 2 \times 2 \times 10^7 = 4 \times 10^7$$
