@@ -18,6 +18,9 @@
       section: encadrer
       ask: Le plus petit entier, puis le plus grand
       expected: 7 ; 8
+      also:
+        - 7 ; √55 ; 8
+        - 8 ; 7
       check: (\lfloor \sqrt{55} \rfloor ; \lceil \sqrt{55} \rceil)
       nudge: Entre quels carrés parfaits se trouve 55 ?
       wrong:

@@ -69,7 +69,7 @@
     d:
       section: unites
       expected: 700
-      unit: ans
+      unit: années
       check: 7 \times 100
       nudge: Combien d'années dure un siècle ?
       wrong:

@@ -182,11 +182,17 @@
       section: encadrer-intercaler
       ask: "À l'unité : le plus petit nombre, puis le plus grand"
       expected: 27 ; 28
+      also:
+        - 27 ; 27,964 ; 28
+        - 28 ; 27
       check: (\lfloor 27,964 \rfloor ; \lfloor 27,964 \rfloor+1)
       nudge: Cherche les deux entiers qui se suivent autour de ce nombre.
     a2:
       ask: Au dixième, dans le même ordre
       expected: 27,9 ; 28
+      also:
+        - 27,9 ; 27,964 ; 28
+        - 28 ; 27,9
       check: (\lfloor 279,64 \rfloor/10 ; \lceil 279,64 \rceil/10)
       nudge: Coupe après les dixièmes, puis ajoute un dixième.
       wrong:
@@ -194,6 +200,9 @@
     a3:
       ask: Au centième, dans le même ordre
       expected: 27,96 ; 27,97
+      also:
+        - 27,96 ; 27,964 ; 27,97
+        - 27,97 ; 27,96
       check: (\lfloor 2796,4 \rfloor/100 ; \lceil 2796,4 \rceil/100)
       nudge: Garde deux chiffres après la virgule, puis passe au centième suivant.
     b:
