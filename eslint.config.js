@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import react from 'eslint-plugin-react';
 import hooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { constantExports } from './scripts/constantExports.js';
 
 // Each device library has one file of services/. Skia draws, so its one file sits with the robot.
 const DEVICE_LIBRARIES = {
@@ -56,7 +57,7 @@ export default [
   { files: ['src/**/*.web.js', 'src/services/website.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['App.js', 'src/**', 'tests/screens/**'],
-    plugins: { react, 'react-hooks': hooks },
+    plugins: { react, 'react-hooks': hooks, own: { rules: { 'constant-exports': constantExports } } },
     languageOptions: {
       parserOptions: { ecmaFeatures: { jsx: true } },
       globals: {
@@ -69,6 +70,7 @@ export default [
       },
     },
     rules: {
+      'own/constant-exports': 'error',
       'react/jsx-uses-vars': 'error',
       'react/jsx-no-undef': 'error',
       'react/jsx-key': 'error',

@@ -1,17 +1,21 @@
 // Builds what the app bundles (src/content/generated) and serves (public). A chapter is redone only when it changed.
-import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import Tinypool from 'tinypool';
 import { GRADES } from '../../src/config/course.js';
+import { gatherLicences } from '../licences.js';
 import { chapterFingerprint, codeFingerprint } from './fingerprint.js';
 import { findChapters, GENERATED, PUBLIC, ROOT } from './paths.js';
 
-const { resolve } = createRequire(import.meta.url);
+const require = createRequire(import.meta.url);
+const { resolve } = require;
+const skia = require('@shopify/react-native-skia/package.json');
 const COMPILER = join(ROOT, 'scripts/course/buildChapter.js');
 const STATIC_FILES = {
-  'canvaskit.wasm': resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
+  [`skia/${skia.version}/canvaskit.wasm`]: resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
+  'site/404.html': join(ROOT, 'scripts/website/404.html'),
   'site/site.css': join(ROOT, 'scripts/website/site.css'),
   'site/theo.png': join(ROOT, 'assets/robot/explaining.png'),
   'site/regular.ttf': resolve('@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf'),
@@ -34,8 +38,8 @@ async function built(id) {
 }
 
 mkdirSync(GENERATED, { recursive: true });
-mkdirSync(join(PUBLIC, 'site'), { recursive: true });
-for (const [name, path] of Object.entries(STATIC_FILES)) copyFileSync(path, join(PUBLIC, name));
+rmSync(join(PUBLIC, 'skia'), { recursive: true, force: true });
+for (const [name, path] of Object.entries(STATIC_FILES)) cpSync(path, join(PUBLIC, name));
 
 const results = await Promise.all(findChapters(process.argv.slice(2)).map(built));
 await pool.destroy();
@@ -55,6 +59,7 @@ const files = {
   'searchTerms.json': JSON.stringify(Object.assign({}, ...results.map(({ searchTerms }) => searchTerms))),
   'shapes.json': JSON.stringify(Object.assign({}, ...results.map(({ shapes }) => shapes))),
   'questions.json': JSON.stringify(Object.fromEntries(results.map((each) => [each.entry.id, each.questionIndex]))),
+  'licences.js': `export const licences = ${JSON.stringify(gatherLicences())};\n`,
   'modules.js': exportLoaders('chapterModules', 'module') + exportLoaders('versionModules', 'versions'),
 };
 for (const [name, text] of Object.entries(files)) writeFileSync(join(GENERATED, name), text);

@@ -16,7 +16,7 @@ export function figuresOf(source) {
     Object.fromEntries(
       Object.entries(all)
         .filter(([name]) => names.includes(name))
-        .map(([name, { alt, width, height }]) => [name, { alt: setProse(alt), width, height }]),
+        .map(([name, { alt, width, height, printedCm }]) => [name, { alt: setProse(alt), width, height, printedCm }]),
     );
 }
 

@@ -30,8 +30,8 @@ export async function writeImages(dir, { names, figures }) {
       if (before[name]) manifest[name] = before[name];
       continue;
     }
-    const { svg, alt, width, height, hash } = figures.get(name);
-    manifest[name] = { alt, width, height, hash };
+    const { svg, alt, width, height, printedCm, hash } = figures.get(name);
+    manifest[name] = { alt, width, height, printedCm, hash };
     if (before[name]?.hash === hash && existsSync(file)) continue;
     writeFileSync(file, await rasterise(svg));
     redrawn += 1;

@@ -33,8 +33,9 @@ export function createHtmlWriter(figures) {
       .replace(/(<svg(?:(?!<svg).)*?<\/svg>)<\/span>([^ <]+)/g, '<span class="glued">$1$2</span></span>');
 
   function figure(name) {
-    const { alt, width, height } = figures[name];
-    return `<img class="figure" src="${name}.webp" alt="${escape(alt)}" width="${width}" height="${height}">`;
+    const { alt, width, height, printedCm } = figures[name];
+    const look = printedCm ? `class="figure true-size" style="--printed:${printedCm}cm"` : 'class="figure"';
+    return `<img ${look} src="${name}.webp" alt="${escape(alt)}" width="${width}" height="${height}">`;
   }
 
   const BLOCKS = {

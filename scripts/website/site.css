@@ -171,6 +171,14 @@ tr:first-child {
   .figure {
     zoom: 0.85;
   }
+  .true-size {
+    zoom: 1;
+    width: var(--printed);
+    max-width: none;
+  }
+  section:has(.true-size) {
+    column-span: all;
+  }
   .table {
     overflow: visible;
   }

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+export class NotLoaded extends Error {}
+
 /**
  * A loader's value, or undefined while it loads. A failure goes to the nearest error boundary, unless the value
  * `isOptional`. Unlike Suspense, this shows no placeholder for a value that is already there, and holds none back for
@@ -15,6 +17,7 @@ export function useLoaded(loader, { isOptional } = {}) {
       (error) => setOutcome({ loader, error }),
     );
   }, [loader, value]);
-  if (outcome?.error && outcome.loader === loader && !isOptional) throw outcome.error;
+  if (outcome?.error && outcome.loader === loader && !isOptional)
+    throw new NotLoaded('A file of the app did not load', { cause: outcome.error });
   return value;
 }

@@ -21,7 +21,7 @@ const shell = ({ children }) => <ScreenShell>{children}</ScreenShell>;
 export function RootStack() {
   const hasFonts = useFontsSettled();
   const isReady = useProgress((state) => state.isHomeOpen) && hasFonts;
-  const skia = useWarmUp(isReady);
+  const { skia, OfflineKeeper } = useWarmUp(isReady);
   if (!isReady) return null;
 
   return (
@@ -36,6 +36,7 @@ export function RootStack() {
             <Stack.Screen key={name} name={name} component={name === 'Home' ? HomeScreen : InnerScreen} />
           ))}
         </Stack.Navigator>
+        {OfflineKeeper && <OfflineKeeper />}
       </NavigationContainer>
     </SkiaContext>
   );

@@ -15,6 +15,7 @@ export const linking = {
       Challenge: 'challenge',
       Favourites: 'favourites',
       Profile: 'profile',
+      Licences: 'licences',
       Missing: '*',
     },
   },

@@ -9,6 +9,8 @@ export { FavouritesScreen as Favourites } from './favourites/FavouritesScreen';
 export { OpenQuizzes } from './home/OpenQuizzes';
 export { Proposal } from './home/Proposal';
 export { MissingScreen as Missing } from './MissingScreen';
+export { OfflineKeeper } from './offline/OfflineKeeper';
+export { LicencesScreen as Licences } from './profile/LicencesScreen';
 export { ProfileScreen as Profile } from './profile/ProfileScreen';
 export { QuizScreen as Quiz } from './quiz/QuizScreen';
 export { SearchScreen as Search } from './search/SearchScreen';

@@ -1,2 +1,2 @@
 /** A phone's bundle is already on the phone. */
-export async function keepForOffline() {}
+export const offlineStorage = null;

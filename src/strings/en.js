@@ -10,6 +10,10 @@ export const en = {
   loading: 'Loading',
   calculator: (isAllowed) => (isAllowed ? 'Calculator allowed' : 'No calculator'),
   missing: { title: 'Page not found', message: 'This address leads to no page of the course.' },
+  notLoaded: {
+    title: 'This page is not on your device yet',
+    message: 'I will open it as soon as there is a connection.',
+  },
   crash: { title: 'Oops, a short circuit!', message: 'I could not show this screen. Your progress is safe.' },
   storage: {
     unsaved: 'Progress could not be saved',
@@ -225,6 +229,7 @@ export const en = {
     preferredGrade: 'Preferred grade',
     audio: 'Théo’s voice (6e and 4e)',
     haptics: 'Vibration in the challenge',
+    licences: 'Licences',
     voiceCredit: 'Synthetic voice: Kokoro-82M (Apache 2.0), trained on the SIWIS corpus (CC BY 4.0).',
     reset: 'Reset progress',
     confirmReset: {

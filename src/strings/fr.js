@@ -10,6 +10,10 @@ export const fr = {
   loading: 'Chargement',
   calculator: (isAllowed) => (isAllowed ? 'Calculatrice autorisée' : 'Sans calculatrice'),
   missing: { title: 'Page introuvable', message: 'Cette adresse ne mène à aucune page du cours.' },
+  notLoaded: {
+    title: 'Cette page n’est pas encore sur ton appareil',
+    message: 'Je l’ouvrirai dès que la connexion sera là.',
+  },
   crash: {
     title: 'Oups, un court-circuit\u00a0!',
     message: 'Je n’ai pas pu afficher cet écran. Ta progression est intacte.',
@@ -231,6 +235,7 @@ export const fr = {
     preferredGrade: 'Ma classe',
     audio: 'Voix de Théo (6e et 4e)',
     haptics: 'Vibrations pendant le défi',
+    licences: 'Licences',
     voiceCredit: 'Voix de synthèse\u00a0: Kokoro-82M (Apache 2.0), entraînée sur le corpus SIWIS (CC BY 4.0).',
     reset: 'Effacer la progression',
     confirmReset: {

@@ -100,8 +100,10 @@ test.describe(() => {
     context,
   }) => {
     test.setTimeout(240_000);
+    await page.goto('/profile');
+    await page.addLocatorHandler(button(page, /^Save the rest/), (rest) => rest.click());
+    await expect(page.getByTestId('offline-ready')).toBeVisible({ timeout: 200_000 });
     await page.goto(`/chapter/${CHAPTER}?tab=exercises`);
-    await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 200_000 });
     await context.setOffline(true);
     const answerKey = button(page, /^Answer key on the website/).first();
     await expect(answerKey).toBeDisabled();

@@ -249,7 +249,7 @@ export default ({ plane, panels, numberLine, rotate, apex, triangle, tex }) => {
     ),
     quadrillage: plane(
       'Un triangle MNP sur un quadrillage. De M à N : 4 carreaux à droite et 2 vers le bas. De N à P : 2 à droite et 4 vers le haut.',
-      { grid: true },
+      { grid: true, inCentimetres: true },
       (g) => {
         g.points({ M: [0, 2], N: [4, 0], P: [6, 4] });
         g.polygon('MNP', { color: 'blue' });

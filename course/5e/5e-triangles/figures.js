@@ -181,7 +181,7 @@ export default ({ plane, panels, polar, intersection, projection, along, triangl
     }),
     carreaux: plane(
       'Le côté [KL] est horizontal et long de 7 carreaux. M est 3 carreaux plus haut.',
-      { grid: true },
+      { grid: true, inCentimetres: true },
       (g) => {
         draw(g, 'KLM', [O, [7, 0], [5, 3]], { fill: 'teal' });
       },

@@ -2,6 +2,7 @@ import { fieldOf } from '../../../src/domain/answers/field.js';
 import { judge } from '../../../src/domain/answers/index.js';
 import { parseMarkup } from '../../../src/domain/text/markup.js';
 import { textOfKey } from '../../../src/domain/typed/keys.js';
+import { readManifest } from '../../figures/chapter.js';
 import { checkAnswerKey } from '../answers/index.js';
 import { FIVE_ROWS, keystrokesOf, signsOf } from '../parts/keypad.js';
 import { answerToLatex } from '../parts/shortAnswer.js';
@@ -95,6 +96,12 @@ function asQuestion({ expected, right, typical }, check) {
   return { right: `$${answerToLatex(shown, expected)}$`, wrong: [], check: options };
 }
 
+/** The statement, then what its figures show. */
+function dataOf({ statement, figure }, { places }) {
+  const names = [figure, ...parseMarkup(statement).map(({ name }) => name)].filter(Boolean);
+  return [statement, ...names.map((name) => readManifest(places.figures)[name]?.alt)].join('\n');
+}
+
 export async function* expectedAnswersAreRight(source) {
   for (const { exercise, part, fault } of partsOf(source)) {
     if (part.check === undefined) {
@@ -104,7 +111,7 @@ export async function* expectedAnswersAreRight(source) {
     } else {
       const check = typeof part.check === 'string' ? { value: part.check } : part.check;
       const question = asQuestion(part, { ...check, let: [exercise.let, check.let ?? []].flat() });
-      yield* (await checkAnswerKey({ prompt: exercise.statement, ...question })).map(fault);
+      yield* (await checkAnswerKey({ prompt: dataOf(exercise, source), ...question })).map(fault);
     }
   }
 }

@@ -31,5 +31,6 @@ export function toSvg(figure) {
   const warnings = [...drawing.warnings];
   if (zoom < 0.8) warnings.push(`too wide, so reduced to ${Math.round(zoom * 100)} %: shorten or split it`);
   const hash = createHash('sha256').update(RASTER_VERSION).update(svg).update(alt).digest('hex').slice(0, 16);
-  return { svg, alt, width, height, hash, warnings };
+  const printedCm = drawing.centimetre ? Number((width / zoom / drawing.centimetre).toFixed(2)) : undefined;
+  return { svg, alt, width, height, printedCm, hash, warnings };
 }

@@ -20,7 +20,7 @@ function gridBox(grid, extent) {
 
 export const plane = kind((room, ...args) => {
   const [options, draw] = optionsAndDraw(...args);
-  const { grid } = checked(options, 'grid width height', 'plane');
+  const { grid, inCentimetres } = checked(options, 'grid inCentimetres width height', 'plane');
   const scene = new Scene();
   draw(createPen(scene));
   if (!grid) return fit(scene.extent, roomFor(room, options), (canvas, px) => scene.paint(canvas, px));
@@ -31,5 +31,6 @@ export const plane = kind((room, ...args) => {
     canvas.frame = boxOf(corners(box).map(px));
     scene.paint(canvas, px, canvas.frame);
   };
-  return fit(corners(box), roomFor(room, options), paint, LARGEST_SQUARE);
+  const drawing = fit(corners(box), roomFor(room, options), paint, LARGEST_SQUARE);
+  return { ...drawing, centimetre: inCentimetres && drawing.scale };
 });

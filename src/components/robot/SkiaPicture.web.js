@@ -1,6 +1,7 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/module/skia/web';
 import { JsiSkSurface } from '@shopify/react-native-skia/lib/module/skia/web/JsiSkSurface';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
+import { version } from '@shopify/react-native-skia/package.json';
 import { useLayoutEffect, useRef } from 'react';
 import { createBrush } from './brush';
 
@@ -35,6 +36,6 @@ export function SkiaPicture({ width, height, draw }) {
 }
 
 export async function loadSkia() {
-  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+  await LoadSkiaWeb({ locateFile: (file) => `/skia/${version}/${file}` });
   Skia = JsiSkApi(globalThis.CanvasKit);
 }

@@ -6,7 +6,7 @@ import { IconAction } from './IconAction';
 import { Words } from './Words';
 
 /** A strip under the screen. It takes room of its own, so it hides nothing. */
-export function Toast({ message, onClose }) {
+export function Toast({ message, action, onClose }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.strip, { paddingBottom: bottom }]}>
@@ -14,6 +14,7 @@ export function Toast({ message, onClose }) {
         <Words role="alert" bold size="small" color={palette.white} style={styles.message}>
           {message}
         </Words>
+        {action}
         <IconAction icon="close" color={palette.white} label={strings.dismiss} onPress={onClose} />
       </View>
     </View>

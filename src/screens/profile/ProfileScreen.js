@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { GroupTitle } from '../../components/lists/GroupTitle';
+import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
 import { ScoreTile } from '../../components/ui/ScoreTile';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
@@ -11,6 +12,8 @@ import { formatCount } from '../../domain/numbers/figures';
 import { completedCount, recordOf } from '../../domain/progress/selectors';
 import { strings } from '../../strings';
 import { wrappingRow } from '../../styles/theme';
+import { keeper } from '../offline/keeper';
+import { OfflinePanel } from '../offline/OfflinePanel';
 import { BestScores } from './BestScores';
 import { GradeProgress } from './GradeProgress';
 import { PointsToReview } from './PointsToReview';
@@ -19,7 +22,7 @@ import { SettingsPanel } from './SettingsPanel';
 const ALL_CHAPTER_IDS = GRADES.flatMap(({ code }) => chapterIdsOf(code));
 const totalPoints = (state) => GRADES.reduce((sum, { code }) => sum + (recordOf(state, code)?.totalPoints ?? 0), 0);
 
-export function ProfileScreen() {
+export function ProfileScreen({ navigation }) {
   const completed = useProgress(completedCount, ALL_CHAPTER_IDS);
   const points = useProgress(totalPoints);
   const words = strings.profile;
@@ -40,6 +43,13 @@ export function ProfileScreen() {
       <BestScores />
       <GroupTitle>{words.settings}</GroupTitle>
       <SettingsPanel />
+      {keeper && <OfflinePanel />}
+      <ActionButton
+        size="small"
+        variant="soft"
+        label={words.licences}
+        onPress={() => navigation.navigate('Licences')}
+      />
       <Words centred size="tiny">
         {words.voiceCredit}
       </Words>

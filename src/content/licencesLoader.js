@@ -1,0 +1,3 @@
+import { createLoader } from '../domain/loader';
+
+export const licencesLoader = createLoader(() => import('./generated/licences'));
