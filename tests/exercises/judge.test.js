@@ -33,6 +33,8 @@ const OUTCOMES = [
   [{ answer: '520', unit: 'cm', form: 'decimal' }, { '5,2 m': 'convert', '520 cm': 'right' }],
   [{ answer: '1 h 33 min' }, { '93 min': 'right', '1H33': 'right', '1,33': 'missingUnit' }],
   [{ answer: '1 h 33 min', form: 'same' }, { '93 min': 'same', '1 h 33': 'right' }],
+  [{ answer: '2 h 05', typical: [{ answer: '205 min', mistake: 'Non.' }] }, { '3h25': 'typical' }],
+  [{ answer: '72', unit: 'km/h' }, { '20 m/s': 'right' }],
   [{ answer: '20,4', round: 1 }, { 'environ 20,4': 'right', '√416': 'round', '20,396': 'round', '20,3': 'rounding' }],
   [{ answer: '−1,25', round: 1 }, { '-1,3': 'right' }],
   [{ answer: '6,4', within: 0.1 }, { '6,5': 'right', '6,6': undefined }],

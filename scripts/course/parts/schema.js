@@ -39,7 +39,7 @@ const part = v.pipe(
     if (answer === undefined) return { ...rest, typical, answer: shortAnswer(rest) };
     const expected = { answer, form, unit, round, within, also, typical };
     try {
-      for (const each of [...(also ?? []), ...Object.keys(wrong)]) fieldOf({ ...expected, answer: each });
+      for (const each of [...(also ?? []), ...Object.keys(wrong)]) fieldOf(expected, each);
       return { ...rest, typical, expected, answer: shortAnswer({ expected }) };
     } catch ({ message }) {
       addIssue({ message });

@@ -12,8 +12,15 @@ export const combine = (type, left, right) => ({ type, left, right, start: left.
 export const constant = (value) => ({ type: 'number', value });
 export const opposite = (operand) => combine('multiply', operand, constant(ratio(-1)));
 
+function onceForEachTree(work) {
+  const results = new WeakMap();
+  return (tree) => results.get(tree) ?? results.set(tree, work(tree)).get(tree);
+}
+
+export const exactOf = onceForEachTree(exactValue);
+
 /** The letters that vary: e is Euler's number. */
-export const variablesOf = (tree) => lettersOf(tree).filter((letter) => letter !== 'e');
+export const variablesOf = onceForEachTree((tree) => lettersOf(tree).filter((letter) => letter !== 'e'));
 
 function pointsFor(...trees) {
   const letters = [...new Set(trees.flatMap(variablesOf))];
@@ -31,7 +38,7 @@ const hasLongNumber = (tree) =>
 
 /** Expressions are compared where both are defined. */
 export function areEqual(expected, typed) {
-  const [exact, given] = [exactValue(expected).value, exactValue(typed).value];
+  const [exact, given] = [exactOf(expected).value, exactOf(typed).value];
   if (exact && given) return exact.equals(given);
   if ((given && given.n * given.d > MANY_DIGITS) || (hasLongNumber(typed) && !hasLongNumber(expected))) return false;
   let [defined, shared] = [0, 0];

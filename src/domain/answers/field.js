@@ -22,10 +22,12 @@ function kindOf(tree) {
   return kinds[tree.type] ?? (variablesOf(tree).length ? 'expression' : 'number');
 }
 
-/** An Expected, with its `tree`, its `kind`, its `letters`, its `units`, and the `options` with which a pupil is read. */
-export function fieldOf(expected) {
-  const { answer } = expected;
-  const duration = answer.match(DURATION)?.[1];
+/**
+ * An Expected, with its `tree`, its `kind`, its `letters`, its `units`, and the `options` with which a pupil is read.
+ * Given one of its other answers, right or wrong, that one takes the place of its own.
+ */
+export function fieldOf(expected, answer = expected.answer) {
+  const duration = (expected.answer.match(DURATION) ?? answer.match(DURATION))?.[1];
   const { tree, error } = parseTyped(answer, { letters: 'x', units: duration && unitsFor(duration, '').spellings });
   if (error) throw new Error(`The answer "${answer}" cannot be read: ${error}`);
   const kind = kindOf(tree);
@@ -33,5 +35,5 @@ export function fieldOf(expected) {
   const unit = expected.unit ?? duration;
   const units = unit && unit !== '%' ? unitsFor(unit, letters) : undefined;
   const options = { letters: kind === 'inequality' ? '' : letters, labels: true, units: units?.spellings };
-  return { ...expected, tree, kind, letters, units, options };
+  return { ...expected, answer, tree, kind, letters, units, options };
 }

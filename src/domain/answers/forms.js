@@ -2,15 +2,15 @@
 import { gcd, isWhole } from '../numbers/exact.js';
 import { smallPrimes } from '../numbers/primes.js';
 import { squareRoot } from '../numbers/surd.js';
-import { childrenOf, exactValue, findNode, withoutBrackets } from '../typed/index.js';
-import { variablesOf } from './equality.js';
+import { childrenOf, findNode, withoutBrackets } from '../typed/index.js';
+import { exactOf, variablesOf } from './equality.js';
 
 const isSum = ({ type }) => type === 'add' || type === 'subtract';
 const isQuotient = ({ type }) => type === 'fraction' || type === 'divide';
 const isRoot = ({ name }) => name === 'sqrt';
 const isNumber = ({ type }) => type === 'number';
 const isNatural = (node) => isNumber(node) && isWhole(node.value);
-const isRational = (node) => Boolean(exactValue(node).value);
+const isRational = (node) => Boolean(exactOf(node).value);
 const varies = (node) => variablesOf(node).length > 0;
 const hasRepeats = (texts) => new Set(texts).size < texts.length;
 
@@ -52,7 +52,7 @@ const isFraction = (node) => node.type === 'fraction' && childrenOf(node).map(un
 function isPlainNumber(tree) {
   const [first, second, third] = factorsOf(tree);
   if (second) return !third && isNumber(first) && isPowerOfTen(second);
-  if (isFraction(first)) return !isWhole(exactValue(first).value);
+  if (isFraction(first)) return !isWhole(exactOf(first).value);
   return isNumber(first.type === 'percent' ? first.operand : first) || isPowerOfTen(first);
 }
 
@@ -98,7 +98,7 @@ function countFactors(tree) {
 }
 
 const coefficientOf = (tree) =>
-  factorsOf(tree).reduce((product, factor) => product * (exactValue(factor).value?.valueOf() ?? 1), 1);
+  factorsOf(tree).reduce((product, factor) => product * (exactOf(factor).value?.valueOf() ?? 1), 1);
 
 function isFactorised(tree, model) {
   const takesOutNumber = factorsOf(model).filter(isSum).length === 1 && coefficientOf(model) > 1;

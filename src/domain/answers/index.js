@@ -1,4 +1,4 @@
-import { MAX_LENGTH, orRefusal, parseTyped } from '../typed/index.js';
+import { MAX_LENGTH, orRefusal, parseTyped, refuse } from '../typed/index.js';
 import { areEqual, areProportional, combine, variablesOf } from './equality.js';
 import { fieldOf } from './field.js';
 import { leftToDo } from './forms.js';
@@ -7,6 +7,7 @@ import { compareTuples } from './tuples.js';
 import { compareValues, requireValue, unlabelled } from './values.js';
 import { isEqual, RIGHT, unfinished, wrong } from './verdicts.js';
 
+const MOST_MEMBERS = 8;
 const NO_SOLUTION = /^\s*(aucune?( solution)?|(il n.y a )?pas de solutions?|(ensemble )?vide)\W*$/i;
 const AROUND_THE_ANSWER = /^\s*(environ|[=≈])|\.\s*$/gi;
 
@@ -26,6 +27,7 @@ function compareOneValue(expected, tree, field) {
   const typed = unlabelled(tree);
   if (typed.type === 'set' && typed.items.length === 1) return compareValues(expected, typed.items[0], field);
   if (!typed.signs?.every((sign) => sign === '=' || sign === '≈')) return compareValues(expected, typed, field);
+  if (typed.items.length > MOST_MEMBERS) refuse('notACalculation', typed);
   const isName = (item, index) => !index && variablesOf(item).some((letter) => !field.letters.includes(letter));
   const members = typed.items.flatMap((item, index) =>
     isName(item, index) ? [] : compareValues(expected, item, field),
@@ -43,8 +45,7 @@ const COMPARERS = {
   inequality: compareSets,
 };
 
-function compare(field, text) {
-  const read = parseTyped(text, field.options);
+function compare(field, text, read = parseTyped(text, field.options)) {
   const result = read.tree
     ? orRefusal(() => (COMPARERS[field.kind] ?? compareOneValue)(field.tree, read.tree, field))
     : read;
@@ -63,9 +64,10 @@ export function judge(expected, typed) {
   const field = fieldOf(expected);
   if (typed.length > MAX_LENGTH) return compare(field, typed);
   const text = typed.replace(NO_SOLUTION, '∅').replace(AROUND_THE_ANSWER, (found) => ' '.repeat(found.length));
-  const against = (answer) => compare(fieldOf({ ...expected, answer }), text);
+  const read = parseTyped(text, field.options);
+  const against = (answer) => compare(fieldOf(expected, answer), text, read);
 
-  const judgements = [compare(field, text), ...(expected.also ?? []).map(against)];
+  const judgements = [compare(field, text, read), ...(expected.also ?? []).map(against)];
   const best = judgements.includes(RIGHT) ? RIGHT : (judgements.find(isEqual) ?? judgements[0]);
   if (best.verdict !== 'wrong') return best;
 

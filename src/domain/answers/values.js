@@ -1,7 +1,16 @@
 /** Compares one number, quantity or expression. */
 import { ratio } from '../numbers/exact.js';
-import { exactValue, findNode, refuse, withoutBrackets } from '../typed/index.js';
-import { areEqual, combine, constant, isDefinedSomewhere, opposite, steadyValue, variablesOf } from './equality.js';
+import { findNode, refuse, withoutBrackets } from '../typed/index.js';
+import {
+  areEqual,
+  combine,
+  constant,
+  isDefinedSomewhere,
+  opposite,
+  steadyValue,
+  exactOf,
+  variablesOf,
+} from './equality.js';
 import { estimate } from './estimate.js';
 import { FORMS, leftToDo } from './forms.js';
 import { convert } from './units.js';
@@ -28,7 +37,7 @@ function amountOf(node, { unit, units }) {
 export const sizeOf = (node, field) => infinitySign(node) * Infinity || estimate(amountOf(node, field) ?? node).value;
 
 export function requireValue(tree) {
-  const exact = exactValue(tree);
+  const exact = exactOf(tree);
   if (NO_VALUE.includes(exact.error)) refuse(exact.error, exact);
   if (!exact.value && !isDefinedSomewhere(tree)) refuse('undefined', tree);
 }
@@ -36,7 +45,7 @@ export function requireValue(tree) {
 /** The Fraction with `places` decimals that is nearest to a tree's value. A half goes away from zero. */
 export function roundedValue(tree, places) {
   const scale = ratio(10).pow(places);
-  const value = exactValue(tree).value?.mul(scale) ?? ratio(Math.round(estimate(tree).value * 10 ** places));
+  const value = exactOf(tree).value?.mul(scale) ?? ratio(Math.round(estimate(tree).value * 10 ** places));
   return value.abs().round().mul(value.s).div(scale);
 }
 

@@ -23,7 +23,11 @@ export function findNode(node, test) {
 }
 
 /** The different letters of a tree, in the order in which they come. */
-export const lettersOf = (node) =>
-  node.type === 'letter' ? [node.name] : [...new Set(childrenOf(node).flatMap(lettersOf))];
+export function lettersOf(tree) {
+  const letters = new Set();
+  const visit = (node) => (node.type === 'letter' ? letters.add(node.name) : childrenOf(node).forEach(visit));
+  visit(tree);
+  return [...letters];
+}
 
 export const withoutBrackets = (node) => (node.type === 'group' ? withoutBrackets(node.operand) : node);
