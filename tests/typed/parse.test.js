@@ -5,7 +5,7 @@ import { all, create } from 'mathjs';
 import { typeset } from '../../src/domain/maths/typeset.js';
 import { exactValue, parseTyped, polynomialAt, toLatex, toPolynomial } from '../../src/domain/typed/index.js';
 
-const ANSWER = { labels: true, units: ['min', 'cm2', 'cm', 'h', '°', '€'] };
+const ANSWER = { labels: true, isUnit: (text) => ['min', 'cm2', 'cm', 'h', '°', '€'].includes(text) };
 const reading = (text, options) => toLatex(parseTyped(text, options).tree).replace(/ |\\left|\\right/g, '');
 
 test('calculations have their exact value', () => {

@@ -89,9 +89,9 @@ export function* nudgesKeepTheAnswerBack(source) {
 /** A part as the question that the answer checks know. The check's value counts the part's unit. */
 function asQuestion({ expected, right, typical }, check) {
   if (!expected) return { right, wrong: typical.map(({ answer }) => answer), check };
-  const { tree, kind, units, round } = fieldOf(expected);
+  const { tree, kind, unit, round } = fieldOf(expected);
   const options = { ...(round !== undefined && { round: `${round}` }), ...check };
-  if (kind === 'duration') return { right: expected.answer, wrong: [], check: { unit: units.own.symbol, ...options } };
+  if (kind === 'duration') return { right: expected.answer, wrong: [], check: { unit, ...options } };
   const shown = kind === 'solutions' && 'python' in check ? { ...tree, type: 'tuple' } : tree;
   return { right: `$${answerToLatex(shown, expected)}$`, wrong: [], check: options };
 }

@@ -1,6 +1,6 @@
 import { parseTyped } from '../typed/index.js';
 import { variablesOf } from './equality.js';
-import { unitsFor } from './units.js';
+import { unitTest } from './units.js';
 
 /**
  * @typedef {object} Expected
@@ -23,17 +23,16 @@ function kindOf(tree) {
 }
 
 /**
- * An Expected, with its `tree`, its `kind`, its `letters`, its `units`, and the `options` with which a pupil is read.
+ * An Expected, with its `tree`, its `kind`, its `letters`, and the `options` with which a pupil is read.
  * Given one of its other answers, right or wrong, that one takes the place of its own.
  */
 export function fieldOf(expected, answer = expected.answer) {
   const duration = (expected.answer.match(DURATION) ?? answer.match(DURATION))?.[1];
-  const { tree, error } = parseTyped(answer, { letters: 'x', units: duration && unitsFor(duration, '').spellings });
+  const { tree, error } = parseTyped(answer, { letters: 'x', isUnit: duration && unitTest(duration, '') });
   if (error) throw new Error(`The answer "${answer}" cannot be read: ${error}`);
   const kind = kindOf(tree);
   const letters = variablesOf(tree).join('') + (kind === 'equation' ? 'xyz' : '');
   const unit = expected.unit ?? duration;
-  const units = unit && unit !== '%' ? unitsFor(unit, letters) : undefined;
-  const options = { letters: kind === 'inequality' ? '' : letters, labels: true, units: units?.spellings };
-  return { ...expected, answer, tree, kind, letters, units, options };
+  const options = { letters: kind === 'inequality' ? '' : letters, labels: true, isUnit: unitTest(unit, letters) };
+  return { ...expected, answer, tree, kind, letters, unit, options };
 }

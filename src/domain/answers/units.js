@@ -1,5 +1,5 @@
-import { speakUnit } from '../maths/speech/units.js';
 import { ratio } from '../numbers/exact.js';
+import { unitSymbol } from '../numbers/unitNames.js';
 import { UNITS } from '../tools/unitTable.js';
 import { refuse } from '../typed/index.js';
 import { combine, constant } from './equality.js';
@@ -7,40 +7,30 @@ import { combine, constant } from './equality.js';
 const ONE = ratio(1);
 // What the bare number of « 1 h 30 » or « 1 m 50 » is a part of.
 const PARTS = { h: 60, min: 60, m: 100, '€': 100 };
-const OTHER_NAMES = { min: ['mn'], j: ['jour', 'jours'], a: ['are', 'ares'], '°C': ['°', 'degré', 'degrés'] };
+const KNOWN = Object.values(UNITS).flat();
+// Where no unit is asked for, these are more likely unknowns than ares, days, quintals or tonnes.
+const LIKELY_LETTERS = 'ajqt';
 
-function spellingsOf(symbol) {
-  const names = ['1', '2']
-    .map((amount) => speakUnit(symbol, amount))
-    .filter((name) => name && !name.includes('undefined'));
-  const powers = ['', '^'].map((caret) => symbol.replace(/[²³]/, (power) => caret + power.normalize('NFKC')));
-  const singular = symbol.replace(/(?<=\w{2})[sx]$/, '');
-  return [symbol, singular, ...powers, ...names, ...(OTHER_NAMES[symbol] ?? [])].map((text) => text.toLowerCase());
+/** Any word can be a unit, such as « pizzas »: it is then a quantity of its own. */
+function unitOf(text) {
+  const symbol = unitSymbol(text) ?? text.toLowerCase().replace(/(?<=..)[sx]$/, '');
+  return KNOWN.find((unit) => unit.symbol === symbol) ?? { symbol, quantity: symbol, size: ONE };
 }
 
-const entriesOf = (unit) => spellingsOf(unit.symbol).map((spelling) => [spelling, unit]);
-const alone = (symbol) => ({ symbol, quantity: symbol, size: ONE });
-const KNOWN = [...Object.values(UNITS).flat(), alone('€'), alone('°')];
-const tables = new Map();
+/** What a field reads as a unit. Beside an expression, whose letters could be taken for units, only its own. */
+export function unitTest(unit, letters) {
+  const isOwn = (text) => Boolean(unit) && unitOf(text).symbol === unitOf(unit).symbol;
+  const isOther = (text) => !letters && Boolean(unitSymbol(text)) && (Boolean(unit) || !LIKELY_LETTERS.includes(text));
+  return (text) => !letters.includes(text.toLowerCase()) && (isOther(text) || isOwn(text));
+}
 
 /**
- * The units that a field in `symbol` reads: `{ own, bySpelling, spellings }`. Any word can be a unit, such as « pizzas ».
- * Beside an expression, whose letters could be taken for units, only its own is read.
+ * A `measure` node as a tree that counts the field's `unit`. Undefined for another kind of quantity. A field with no
+ * unit takes the number as it is written.
  */
-export function unitsFor(symbol, letters) {
-  const key = `${symbol} ${letters}`;
-  if (!tables.has(key)) {
-    const own = KNOWN.find((unit) => spellingsOf(unit.symbol).includes(symbol.toLowerCase())) ?? alone(symbol);
-    const bySpelling = new Map([...(letters ? [] : KNOWN), own].flatMap(entriesOf));
-    const spellings = [...bySpelling.keys()].filter((text) => !letters.includes(text));
-    tables.set(key, { own, bySpelling, spellings: spellings.sort((a, b) => b.length - a.length) });
-  }
-  return tables.get(key);
-}
-
-/** A `measure` node as a tree that counts the field's own unit. Undefined for another kind of quantity. */
-export function convert(measure, { own, bySpelling }) {
-  const units = measure.units.map((text) => bySpelling.get(text.toLowerCase()));
+export function convert(measure, unit) {
+  const units = measure.units.map(unitOf);
+  const own = unit ? unitOf(unit) : units[0];
   if (units.some(({ quantity }) => quantity !== own.quantity)) return undefined;
   const last = units.at(-1);
   if (measure.items.length > units.length && !PARTS[last.symbol]) refuse('missingUnit', measure.items.at(-1));

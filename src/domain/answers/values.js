@@ -27,8 +27,8 @@ export function infinitySign({ type, operand }) {
 export const unlabelled = (node) => (node.type === 'labelled' ? node.operand : node);
 
 /** The tree that counts the field's unit, or undefined for another quantity. */
-function amountOf(node, { unit, units }) {
-  if (node.type === 'measure') return convert(node, units);
+function amountOf(node, { unit }) {
+  if (node.type === 'measure') return convert(node, unit);
   if (unit !== '%' || !findNode(node, ({ type }) => type === 'percent')) return node;
   return combine('multiply', node, constant(ratio(100)));
 }

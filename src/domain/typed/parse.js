@@ -216,7 +216,7 @@ function readTree(text, options) {
  * @param {string} text
  * @param {object} [options]
  * @param {string} [options.letters] Letters known to stand for numbers: x among them never multiplies.
- * @param {string[]} [options.units] What may follow a value as its unit, in lower case, the longest first.
+ * @param {(text: string) => boolean} [options.isUnit] Whether this may follow a value as its unit.
  * @param {boolean} [options.labels] Reads `AB =`, `f'(x) =` and the M of `M(1 ; 2)` as labels.
  * @param {boolean} [options.isDraft] Closes what is open at the end, and puts a `hole` for a missing last value.
  * @returns {{ tree: import('./tree.js').Node } | import('./refusal.js').Refusal}

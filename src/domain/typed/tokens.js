@@ -54,14 +54,19 @@ function readLabel(rest, letters) {
   return text && [text.length, { kind: 'label', text }];
 }
 
-function readUnit(rest, lower, units) {
-  const endsAt = (unit) => !(/\d$/.test(unit) ? /[a-zà-ÿ\d]/ : /[a-zà-ÿ]/).test(lower.charAt(unit.length));
-  const unit = units.find((candidate) => lower.startsWith(candidate) && endsAt(candidate));
-  return unit && [unit.length, { kind: 'unit', text: rest.slice(0, unit.length) }];
+/** The longest unit that ends where a word does. */
+function readUnit(rest, isUnit) {
+  const [run = ''] = rest.match(/^[a-zà-öù-ÿœ°€][a-zà-öù-ÿœ°€²³^23/. -]{0,24}/i) ?? [];
+  for (let length = run.length; length > 0; length -= 1) {
+    const text = run.slice(0, length);
+    const goesOn = (/\d$/.test(text) ? /[a-z\d]/i : /[a-zà-öù-ÿ]/i).test(rest.charAt(length));
+    if (!goesOn && !text.endsWith(' ') && isUnit(text)) return [length, { kind: 'unit', text }];
+  }
+  return undefined;
 }
 
 /** How many characters the next token takes, and the token. */
-function readToken(text, start, previous, { letters = '', units, labels }) {
+function readToken(text, start, previous, { letters = '', isUnit, labels }) {
   const rest = text.slice(start);
   const lower = rest.toLowerCase();
   const followsValue = ENDS_VALUE.includes(previous) || previous === 'letter';
@@ -69,7 +74,7 @@ function readToken(text, start, previous, { letters = '', units, labels }) {
 
   const named =
     (labels && BEFORE_ITEM.includes(previous) && readLabel(rest, letters)) ||
-    (units && followsValue && readUnit(rest, lower, units));
+    (isUnit && followsValue && readUnit(rest, isUnit));
   if (named) return named;
   if (previous && text[start - 1] === ' ' && JOINER.test(lower)) return [2, { kind: lower.slice(0, 2) }];
   const [word, name] = lower.match(WORD) ?? [];
