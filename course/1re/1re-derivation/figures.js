@@ -3,6 +3,36 @@ export default ({ graph, plane, panels }) => {
   const dot = (at) => ({ mark: 'dot', at });
   const square = (x) => x * x;
 
+  const plain = (n) => String(n).replace('-', '−');
+  const pair = (x, y) => `(${plain(x)} ; ${plain(y)})`;
+  const vShape = (alt, a, b) =>
+    graph(alt, { x: [a - 3, a + 3], y: [b - 1, b + 3], height: 180 }, (g) => g.plot((x) => Math.abs(x - a) + b, teal));
+  const givenDerivative = ({ k, s, t }) => {
+    const slope = (x) => k * (x - s) ** 2 + t;
+    const points = [-2, -1, 0, 1, 2].map((step) => [s + step, slope(s + step)]);
+    const names = points.map(([x, y]) => pair(x, y));
+    return graph(
+      `La courbe de la dérivée est une parabole qui passe par ${names.slice(0, -1).join(', ')} et ${names.at(-1)}.`,
+      { x: [-2, 5], y: [-3, 4] },
+      (g) => {
+        g.plot(slope, { color: 'orange', label: "$\\mathcal{C}_{f'}$" });
+        for (const point of points) g.point(point, { mark: 'dot' });
+      },
+    );
+  };
+  const curveOfU = ({ a, y, b, z }) =>
+    graph(
+      `La courbe de u et sa tangente en A${pair(a, y)}, qui passe par B${pair(b, z)}.`,
+      { x: [-1, 6], y: [-1, 5] },
+      (g) => {
+        const side = dot(z < y ? 'ne' : 'nw');
+        g.plot((x) => y + ((z - y) / (b - a)) * (x - a) - 0.4 * (x - a) ** 2, { ...teal, label: '$\\mathcal{C}_u$' });
+        g.line([a, y], [b, z], { color: 'orange' });
+        g.point('A', [a, y], side);
+        g.point('B', [b, z], side);
+      },
+    );
+
   return {
     'carre-et-derivee': panels(
       'En haut, la parabole de la fonction carré et ses tangentes en −1, 0 et 1. En bas, la droite de sa dérivée, par les points (−1 ; −2), (0 ; 0) et (1 ; 2).',
@@ -76,29 +106,17 @@ export default ({ graph, plane, panels }) => {
         g.plot((x) => 1 / x, { color: 'purple', label: '$\\mathcal{H}$' });
       },
     ),
-    'valeur-absolue': graph(
-      'La courbe de la fonction valeur absolue, en forme de V.',
-      { x: [-3, 3], y: [-1, 3], height: 180 },
-      (g) => g.plot(Math.abs, teal),
-    ),
-    'derivee-donnee': graph(
-      'La courbe de la dérivée est une parabole qui passe par (−1 ; 2), (0 ; −1), (1 ; −2), (2 ; −1) et (3 ; 2).',
-      { x: [-2, 5], y: [-3, 4] },
-      (g) => {
-        const slope = (x) => x * x - 2 * x - 1;
-        g.plot(slope, { color: 'orange', label: "$\\mathcal{C}_{f'}$" });
-        for (const x of [-1, 0, 1, 2, 3]) g.point([x, slope(x)], { mark: 'dot' });
-      },
-    ),
-    'courbe-u': graph(
-      'La courbe de u et sa tangente en A(2 ; 3), qui passe par B(4 ; 2).',
-      { x: [-1, 6], y: [-1, 5] },
-      (g) => {
-        g.plot((x) => 3 - 0.5 * (x - 2) - 0.4 * (x - 2) ** 2, { ...teal, label: '$\\mathcal{C}_u$' });
-        g.line([2, 3], [4, 2], { color: 'orange' });
-        g.point('A', [2, 3], dot('ne'));
-        g.point('B', [4, 2], dot('ne'));
-      },
-    ),
+    'valeur-absolue': vShape('La courbe de la fonction valeur absolue, en forme de V.', 0, 0),
+    'courbes-en-v': ({ a, b }) => vShape(`Une courbe en forme de V, dont la pointe est en ${pair(a, b)}.`, a, b),
+    'courbe-racine': () =>
+      graph(
+        "La courbe de la racine carrée part de l'origine en longeant l'axe des ordonnées, puis monte de moins en moins vite.",
+        { x: [-1, 5], y: [-1, 3], height: 180 },
+        (g) => g.curve((t) => [t * t, t], { from: 0, to: Math.sqrt(5), ...teal }),
+      ),
+    'derivee-donnee': givenDerivative({ k: 1, s: 1, t: -2 }),
+    'derivees-donnees': givenDerivative,
+    'courbe-u': curveOfU({ a: 2, y: 3, b: 4, z: 2 }),
+    'courbes-u': curveOfU,
   };
 };

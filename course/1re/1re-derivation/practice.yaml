@@ -110,7 +110,7 @@ questions:
           Tu as dérivé le dénominateur sur place. La dérivée d'un inverse n'est pas l'inverse de la dérivée.
       - choice: $\frac{5}{x^6}$
         mistake: |
-          L'exposant qui passe devant est $-5$, avec son signe.
+          Tu as multiplié par $5$. L'exposant qui passe devant est $-5$, avec son signe.
     explanation: |
       On écrit $f(x) = x^{-5}$. Alors $f'(x) = -5x^{-6} = -\frac{5}{x^6}$.
     check: \frac{d}{dx}(\frac{1}{x^5})
@@ -146,10 +146,10 @@ questions:
           Il manque $v'(x)$ au numérateur : ici, le dénominateur n'a pas pour dérivée 1.
       - choice: $\frac{6x}{(3x^2 + 2)^2}$
         mistake: |
-          La dérivée de $\frac{1}{v}$ porte un signe moins, comme celle de la fonction inverse.
+          Tu as oublié le signe moins de la formule $-\frac{v'}{v^2}$.
       - choice: $-\frac{6x}{3x^2 + 2}$
         mistake: |
-          Le dénominateur doit être élevé au carré.
+          Tu as oublié d'élever le dénominateur au carré.
     explanation: |
       On pose $v(x) = 3x^2 + 2$, qui ne s'annule pas. Comme $v'(x) = 6x$, la formule $-\frac{v'}{v^2}$ donne $f'(x) = -\frac{6x}{(3x^2 + 2)^2}$.
     check: \frac{d}{dx}(\frac{1}{3x^2 + 2})

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $2x^3 - \frac{3}{x^2}$
         mistake: |
-          La dérivée de $\frac{1}{x}$ est $-\frac{1}{x^2}$. Multipliée par $-3$, elle devient positive.
+          Tu as gardé le signe du second terme. La dérivée de $\frac{1}{x}$ est $-\frac{1}{x^2}$. Multipliée par $-3$, elle devient positive.
       - choice: $4x^3 + \frac{3}{x^2}$
         mistake: |
           Le dénominateur 2 est un coefficient $\frac{1}{2}$ : il ne disparaît pas en dérivant.
@@ -164,7 +164,7 @@ questions:
           C'est $f(0)$ qui vaut $0$. Le nombre dérivé est la limite de $\frac{f(h)}{h}$.
       - choice: Elle n'y est pas définie
         mistake: |
-          La racine carrée de $0$ existe et vaut $0$. Donc $f(0)$ existe.
+          Tu as confondu « définie » et « dérivable » pour la racine carrée. Comme $\sqrt{0} = 0$, $f(0)$ existe.
     explanation: |
       On a $f(0) = 0$. Pour $h > 0$, le taux vaut $\frac{h(\sqrt{h} + 2)}{h} = \sqrt{h} + 2$. Il tend vers $2$ quand $h$ tend vers $0$ : $f$ est dérivable en $0$ et $f'(0) = 2$.
     check: \lim_{h \to 0^+} \frac{h(\sqrt{h} + 2) - 0}{h}

@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $\e^{15}$
         mistake: |
-          Dans un produit, les exposants s'ajoutent.
+          Tu as multiplié les exposants. Dans un produit, ils s'ajoutent.
       - choice: $\e^3 + \e^5$
         mistake: |
           La somme se fait dans l'exposant, pas entre les exponentielles.
       - choice: $2\e^8$
         mistake: |
-          Deux facteurs ne font pas apparaître un coefficient $2$.
+          Tu as compté les deux facteurs $\e$ comme dans une somme. Aucun coefficient $2$ n'apparaît.
     explanation: |
       On ajoute les exposants : $\e^3 \times \e^5 = \e^{3+5} = \e^8$.
     check:
@@ -50,13 +50,13 @@ questions:
     wrong:
       - choice: $\e^{-4} < 0$
         mistake: |
-          Une exponentielle est strictement positive, même si l'exposant est négatif.
+          Tu as donné à l'exponentielle le signe de son exposant. Elle est toujours strictement positive.
       - choice: $\e^{-4} > 1$
         mistake: |
-          Cela demanderait un exposant strictement positif.
+          Tu as oublié le signe de l'exposant : il faudrait qu'il soit strictement positif.
       - choice: $\e^{-4} > \e^{-3}$
         mistake: |
-          Comme $-4 < -3$, les images sont rangées dans ce même ordre.
+          Tu as comparé les exposants sans leurs signes. Comme $-4 < -3$, les images sont rangées dans ce même ordre.
     explanation: |
       Une exponentielle est strictement positive. De plus $-4 < 0$, donc $\e^{-4} < \e^0$.
     check:
@@ -112,7 +112,7 @@ questions:
           L'exposant doit valoir $0$, et non $1$.
       - choice: $\{4\}$
         mistake: |
-          De $3x + 12 = 0$, on tire $3x = -12$.
+          Tu as déplacé $12$ sans changer son signe. De $3x + 12 = 0$, on tire $3x = -12$.
       - choice: $\{0\}$
         mistake: |
           C'est tout l'exposant qui doit être nul, pas $x$.
@@ -130,13 +130,13 @@ questions:
     wrong:
       - choice: $3\e^{0,5x}$
         mistake: |
-          Avec un coefficient positif dans l'exposant, la courbe monterait.
+          Tu n'as vérifié que $f(0)$. Avec un coefficient positif dans l'exposant, la courbe monterait.
       - choice: $-3\e^{0,5x}$
         mistake: |
-          Cette fonction décroît, mais elle est négative.
+          Tu as placé le signe moins devant l'exponentielle. Cette fonction décroît, mais elle est négative.
       - choice: $\e^{-3x}$
         mistake: |
-          Cette fonction vaut $1$ en $0$, alors qu'on lit $3$.
+          Tu as placé $3$ dans l'exposant. Cette fonction vaut $1$ en $0$, alors qu'on lit $3$.
     explanation: |
       On lit $f(0) = 3$, ce qui donne le facteur devant l'exponentielle. La courbe descend : le coefficient de $x$ est négatif.
     check:
@@ -150,10 +150,10 @@ questions:
     wrong:
       - choice: $]-3 ; +\infty[$
         mistake: |
-          Diviser par $-2$ change le sens de l'inégalité.
+          Tu as gardé le sens de l'inégalité. Diviser par $-2$ le change.
       - choice: $]-\infty ; 3[$
         mistake: |
-          Le quotient de $6$ par $-2$ est négatif.
+          Tu as perdu un signe : le quotient de $6$ par $-2$ est négatif.
       - choice: $\varnothing$
         mistake: |
           Le nombre $\e^{-2x}$ n'est pas négatif : il peut être très grand.

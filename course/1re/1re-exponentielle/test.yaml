@@ -12,7 +12,7 @@ questions:
           Le carré double tout l'exposant : il donne $2x + 2$, pas $2x + 1$.
       - choice: $\e^{1-2x}$
         mistake: |
-          Soustraire $1 - x$ revient à ajouter $x - 1$.
+          Tu n'as changé que le signe de $1$. Soustraire $1 - x$ revient à ajouter $x - 1$.
       - choice: $\e^{3-2x}$
         mistake: |
           Tu as ajouté l'exposant du dénominateur.
@@ -98,7 +98,7 @@ questions:
           Le facteur $-2$ manque dans la dérivée.
       - choice: $y = -6x + 3$
         mistake: |
-          Le terme $x$ a pour dérivée $1$.
+          Tu as oublié le terme $x$, qui a pour dérivée $1$.
       - choice: $y = x$
         mistake: |
           Tu as remplacé $\e^0$ par $0$ au lieu de $1$.
@@ -122,7 +122,7 @@ questions:
           C'est la pente $f'(0)$, qui vaut $C \times a$ et non $a$.
       - choice: $0,5$
         mistake: |
-          La fonction décroît : $a$ est négatif.
+          Tu as perdu le signe de la pente. La fonction décroît : $a$ est négatif.
       - choice: $4$
         mistake: |
           C'est $C$, la valeur de la fonction en $0$.

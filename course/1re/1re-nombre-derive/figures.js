@@ -20,6 +20,39 @@ export default ({ graph }) => {
   };
   const outsideFrame = { x: [-4, 5], y: [-4, 12, 2] };
 
+  const plain = (n) => String(n).replace('-', '−');
+  const pair = (x, y) => `(${plain(x)} ; ${plain(y)})`;
+  const tangentText = ({ a, y, b, z }) => `sa tangente en A${pair(a, y)}, qui passe par B${pair(b, z)}`;
+  const touchedParabola = (frame, { a, y, b, z, bend, sides }) =>
+    graph(`Une courbe et ${tangentText({ a, y, b, z })}.`, frame, (g) =>
+      contact(g, (x) => y + ((z - y) / (b - a)) * (x - a) + bend * (x - a) ** 2, [a, y], [b, z], sides),
+    );
+  const simpleSlope = (values) => touchedParabola({ x: [-3, 5], y: [-2, 6] }, values);
+  const scaledSlope = ({ side, ...values }) =>
+    touchedParabola({ x: [0, 4, 0.5], y: [0, 60, 10], xTicks: 1 }, { ...values, bend: -8, sides: [side, side] });
+  const tank = ({ a, y, b, z }) => {
+    const slope = (z - y) / (b - a);
+    // The hyperbola through the origin that has this slope at A.
+    const shift = (slope * a * a) / (y - slope * a);
+    return graph(
+      `Une courbe croissante et ${tangentText({ a, y, b, z })}.`,
+      { x: [0, 12, 2], y: [0, 300, 50], xTitle: '$t$ (min)', yTitle: '$V$ (L)' },
+      (g) => contact(g, (t) => (y * (a + shift) * t) / (a * (t + shift)), [a, y], [b, z], ['nw', 'nw'], 0),
+    );
+  };
+  const threeSlopes = ({ k, xs, sides }) => {
+    const f = (x) => (k * (x ** 3 - 12 * x)) / 8 + 1;
+    const move = (x) => {
+      if (Math.abs(x) === 2) return `atteint un ${k * x > 0 ? 'creux' : 'sommet'} en`;
+      return `${k * (x * x - 4) > 0 ? 'monte' : 'descend'} en passant par`;
+    };
+    const [first, second, third] = xs.map((x, rank) => `${move(x)} ${'ABC'[rank]}, d'abscisse ${plain(x)}`);
+    return graph(`Une courbe ${first}, ${second}, et ${third}.`, { x: [-5, 5], y: [-3, 4] }, (g) => {
+      g.plot(f, curve);
+      xs.forEach((x, rank) => g.point('ABC'[rank], [x, f(x)], dot(sides[rank])));
+    });
+  };
+
   return {
     secante: graph(
       'La courbe de la fonction carré et la sécante par A(1 ; 1) et B(3 ; 9) : on avance de 2 et on monte de 8.',
@@ -128,35 +161,13 @@ export default ({ graph }) => {
         g.point('Q', [0, 8 / 3], dot('sw'));
       },
     ),
-    'pente-simple': graph(
-      'Une courbe et sa tangente en A(1 ; 3), qui passe par B(3 ; −1).',
-      { x: [-3, 5], y: [-2, 6] },
-      (g) => {
-        contact(g, (x) => 4 - x * x, [1, 3], [3, -1], ['ne', 'e']);
-      },
-    ),
-    cuve: graph(
-      'Une courbe croissante et sa tangente en A(4 ; 150), qui passe par B(8 ; 250).',
-      { x: [0, 12, 2], y: [0, 300, 50], xTitle: '$t$ (min)', yTitle: '$V$ (L)' },
-      (g) => contact(g, (t) => (450 * t) / (t + 8), [4, 150], [8, 250], ['nw', 'nw'], 0),
-    ),
-    ranger: graph(
-      "Une courbe monte en passant par A, d'abscisse −3, redescend en passant par B, d'abscisse 0, et atteint un creux en C, d'abscisse 2.",
-      { x: [-5, 5], y: [-3, 4] },
-      (g) => {
-        const f = (x) => (x ** 3 - 12 * x) / 8 + 1;
-        g.plot(f, curve);
-        g.point('A', [-3, f(-3)], dot('nw'));
-        g.point('B', [0, 1], dot('ne'));
-        g.point('C', [2, -1], dot('s'));
-      },
-    ),
-    'equation-echelles': graph(
-      'Une courbe et sa tangente en A(2 ; 30), qui passe par B(3 ; 10).',
-      { x: [0, 4, 0.5], y: [0, 60, 10], xTicks: 1 },
-      (g) => {
-        contact(g, (x) => 30 - 20 * (x - 2) - 8 * (x - 2) ** 2, [2, 30], [3, 10], ['ne', 'ne']);
-      },
-    ),
+    'pente-simple': simpleSlope({ a: 1, y: 3, b: 3, z: -1, bend: -1, sides: ['ne', 'e'] }),
+    'pentes-simples': simpleSlope,
+    cuve: tank({ a: 4, y: 150, b: 8, z: 250 }),
+    cuves: tank,
+    ranger: threeSlopes({ k: 1, xs: [-3, 0, 2], sides: ['nw', 'ne', 's'] }),
+    'pentes-a-ranger': threeSlopes,
+    'equation-echelles': scaledSlope({ a: 2, y: 30, b: 3, z: 10, side: 'ne' }),
+    'equations-echelles': scaledSlope,
   };
 };

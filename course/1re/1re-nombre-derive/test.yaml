@@ -190,7 +190,7 @@ questions:
           C'est la pente voulue, donc la valeur de $f'(a)$. On demande l'abscisse $a$.
       - choice: $-1$
         mistake: |
-          Tu as résolu $f'(a) = 1$. La pente de la droite est $-5$ ; le nombre 1 est son ordonnée à l'origine.
+          Tu as pris l'ordonnée à l'origine 1 pour pente, ou déplacé 3 sans changer son signe dans $2a + 3 = -5$.
       - choice: $-8$
         mistake: |
           Tu as obtenu $f'(a) = a + 3$. Le double produit de $(a + h)^2$ est $2ah$.

@@ -3,6 +3,55 @@ export default ({ graph, plane, signTable }) => {
   const variations = (alt, vertex, cells) =>
     signTable(alt, { x: ['-\\infty', vertex, '+\\infty'], rows: [{ label: 'f', variations: cells }] });
 
+  const plain = (n) => String(n).replace('-', '−');
+  const pair = (x, y) => `(${plain(x)} ; ${plain(y)})`;
+  const vertexAndPoint = ({ a, s, t, frame }) => {
+    const f = (x) => a * (x - s) ** 2 + t;
+    return graph(
+      `Une parabole tournée vers le ${a > 0 ? 'haut' : 'bas'}, de sommet S${pair(s, t)}, passe par A${pair(0, f(0))}.`,
+      { x: frame.slice(0, 2), y: frame.slice(2) },
+      (g) => {
+        g.plot(f, { color: 'teal' });
+        g.point('S', [s, t], { mark: 'dot', at: a > 0 ? 's' : 'n' });
+        g.point('A', [0, f(0)], { mark: 'dot', at: 'e' });
+      },
+    );
+  };
+  const vertexAndRoots = ({ a, p, q }) => {
+    const f = (x) => a * (x - p) * (x - q);
+    const s = (p + q) / 2;
+    return graph(
+      `Une parabole de sommet S${pair(s, f(s))} coupe l'axe des abscisses en ${plain(p)} et en ${plain(q)}.`,
+      { x: [s - 4, s + 4], y: [-3, 3] },
+      (g) => {
+        g.plot(f, curve);
+        g.point('S', [s, f(s)], { mark: 'dot', at: a > 0 ? 's' : 'n' });
+        for (const root of [p, q]) g.point([root, 0], { mark: 'dot' });
+      },
+    );
+  };
+  const givenTable = ({ a, s, t }) =>
+    variations(
+      `La fonction f ${a > 0 ? 'décroît' : 'croît'} jusqu'à la valeur ${plain(t)}, atteinte en ${plain(s)}, puis ${a > 0 ? 'croît' : 'décroît'}.`,
+      s,
+      a > 0 ? ['+', `- ${t}`, '+'] : ['-', `+ ${t}`, '-'],
+    );
+  const tunnel = ({ r, H, w }) =>
+    plane(
+      `Une voûte parabolique de ${2 * r} m de large et ${H} m de haut. Un rectangle centré, de largeur ${2 * w} m et de hauteur h, la touche.`,
+      (g) => {
+        const vault = (x) => H - (H * x * x) / (r * r);
+        g.rect([-w, 0], 2 * w, vault(w), { fill: 'orange' });
+        g.curve((x) => [x, vault(x)], { from: -r, to: r, color: 'teal', bold: true });
+        g.segment([-r - 0.5, 0], [r + 1, 0]);
+        g.dimension([-w, 1], [w, 1], { label: `${2 * w} m`, offset: 0 });
+        g.text([w, Math.min(2, vault(w) / 2)], '$h$', { at: 'e' });
+        g.dimension([-r, 0], [r, 0], { label: `${2 * r} m`, offset: -12 });
+        g.segment([0, H], [r + 1, H], { dashed: true, thin: true, color: 'grey' });
+        g.dimension([r + 1, 0], [r + 1, H], { label: `${H} m`, offset: -4 });
+      },
+    );
+
   return {
     racines: graph(
       "Une parabole tournée vers le haut coupe l'axe des abscisses en −1 et en 3.",
@@ -93,41 +142,13 @@ export default ({ graph, plane, signTable }) => {
       g.dimension([0, 0], [2, 0], { label: '2 m', offset: -10 });
       g.dimension([0, 0], [10, 0], { label: '10 m', offset: -40 });
     }),
-    'parabole-s-a': graph(
-      'Une parabole tournée vers le haut, de sommet S(−1 ; −4), passe par A(0 ; −2).',
-      { x: [-4, 3], y: [-5, 3] },
-      (g) => {
-        g.plot((x) => 2 * (x + 1) ** 2 - 4, { color: 'teal' });
-        g.point('S', [-1, -4], { mark: 'dot', at: 's' });
-        g.point('A', [0, -2], { mark: 'dot', at: 'e' });
-      },
-    ),
-    'hors-cadre': graph(
-      "Une parabole de sommet S(−1 ; 2) coupe l'axe des abscisses en −3 et en 1.",
-      { x: [-5, 3], y: [-3, 3] },
-      (g) => {
-        g.plot((x) => (-(x + 3) * (x - 1)) / 2, curve);
-        g.point('S', [-1, 2], { mark: 'dot', at: 'n' });
-        for (const root of [-3, 1]) g.point([root, 0], { mark: 'dot' });
-      },
-    ),
-    'tableau-donne': variations("La fonction f croît jusqu'à la valeur 5, atteinte en −2, puis décroît.", -2, [
-      '-',
-      '+ 5',
-      '-',
-    ]),
-    tunnel: plane(
-      'Une voûte parabolique de 8 m de large et 6 m de haut. Un rectangle centré, de largeur 4 m et de hauteur h, la touche.',
-      (g) => {
-        g.rect([-2, 0], 4, 4.5, { fill: 'orange' });
-        g.curve((x) => [x, 6 - (3 * x * x) / 8], { from: -4, to: 4, color: 'teal', bold: true });
-        g.segment([-4.5, 0], [5, 0]);
-        g.dimension([-2, 1], [2, 1], { label: '4 m', offset: 0 });
-        g.text([2, 2], '$h$', { at: 'e' });
-        g.dimension([-4, 0], [4, 0], { label: '8 m', offset: -12 });
-        g.segment([0, 6], [5, 6], { dashed: true, thin: true, color: 'grey' });
-        g.dimension([5, 0], [5, 6], { label: '6 m', offset: -4 });
-      },
-    ),
+    'parabole-s-a': vertexAndPoint({ a: 2, s: -1, t: -4, frame: [-4, 3, -5, 3] }),
+    'paraboles-s-a': vertexAndPoint,
+    'hors-cadre': vertexAndRoots({ a: -0.5, p: -3, q: 1 }),
+    'hors-cadres': vertexAndRoots,
+    'tableau-donne': givenTable({ a: -2, s: -2, t: 5 }),
+    'tableaux-donnes': givenTable,
+    tunnel: tunnel({ r: 4, H: 6, w: 2 }),
+    tunnels: tunnel,
   };
 };

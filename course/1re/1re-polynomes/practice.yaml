@@ -45,7 +45,7 @@ questions:
     wrong:
       - choice: $(4 ; 7)$
         mistake: |
-          Le carré s'annule pour $x = -4$, et non pour $x = 4$.
+          Tu as recopié le nombre de la parenthèse. Le carré s'annule pour $x = -4$, et non pour $x = 4$.
       - choice: $(-4 ; -7)$
         mistake: |
           Le signe moins ne porte que sur le carré : l'ordonnée $7$ se lit telle quelle.
@@ -66,7 +66,7 @@ questions:
     wrong:
       - choice: Un maximum égal à $-9$
         mistake: |
-          Avec $a = 4$, positif, la parabole est tournée vers le haut : son sommet est son point le plus bas.
+          Tu as inversé le rôle du signe de $a$. Avec $a = 4$, positif, la parabole est tournée vers le haut : son sommet est son point le plus bas.
       - choice: Un minimum égal à $2$
         mistake: |
           Le nombre $2$ indique où le minimum est atteint. Sa valeur est $f(2)$.
@@ -189,7 +189,7 @@ questions:
           Le sommet convient, mais l'image de 0 serait $-3$. Le point $A$ sert à calculer $a$.
       - choice: $f(x) = -2(x + 1)^2 - 4$
         mistake: |
-          La parabole est tournée vers le haut : la fonction a un minimum, donc $a$ est positif.
+          Tu as pris l'ordonnée de $A$ pour $a$, ou perdu un signe. La parabole est tournée vers le haut, donc $a$ est positif.
     explanation: |
       Le sommet est $S(-1 ; -4)$, donc $f(x) = a(x + 1)^2 - 4$. Le point $A(0 ; -2)$ donne $a - 4 = -2$, d'où $a = 2$.
     check:

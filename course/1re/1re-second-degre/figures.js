@@ -10,6 +10,31 @@ export default ({ graph, plane, panels, signTable }) => {
     });
   const signs = (alt, x, rows) => signTable(alt, { x: ['-\\infty', ...x, '+\\infty'], rows });
   const parabola = { color: 'teal', label: '$\\mathcal{P}$' };
+  const againstAxis = ({ a, s, t }) =>
+    graph(
+      `Une parabole tournée vers le ${a > 0 ? 'haut' : 'bas'}, dont le sommet a pour coordonnées (${s} ; ${String(t).replace('-', '−')}).`,
+      { x: [-3, 5], y: a > 0 ? [-3, 3] : [-5, 1] },
+      (g) => g.plot((x) => t + a * (x - s) ** 2, { color: 'teal' }),
+    );
+  const underLine = ({ b, c, m, p, x = [-5, 5], y = [-4, 8], name = [m > 0 ? -3.5 : 2.8, 7] }) =>
+    graph(
+      'La parabole P, tournée vers le haut, est coupée en deux points par la droite d.',
+      { x, y, grid: false, xTicks: false, yTicks: false },
+      (g) => {
+        g.plot((t) => t * t + b * t + c, { color: 'teal' });
+        g.text(name, parabola.label, { color: 'teal' });
+        g.plot((t) => m * t + p, { color: 'orange', label: '$d$' });
+      },
+    );
+  const pond = ({ a, b }) =>
+    plane(`Un bassin de ${a} m sur ${b} m, entouré d'une allée de largeur x.`, { height: 210 }, (g) => {
+      g.rect([-1.4, -1.4], a + 2.8, b + 2.8);
+      g.rect([0, 0], a, b, { fill: 'blue' });
+      g.text([a / 2, 0], `${a} m`, { at: 'n' });
+      g.text([0, b / 2], `${b} m`, { at: 'e' });
+      g.dimension([a, b / 2], [a + 1.4, b / 2], { label: '$x$', offset: 0 });
+      g.dimension([a / 2, b], [a / 2, b + 1.4], { label: '$x$', offset: 0 });
+    });
 
   return {
     'six-cas': panels(
@@ -104,29 +129,11 @@ export default ({ graph, plane, panels, signTable }) => {
         g.plot((x) => x - 1, { color: 'orange', label: '$d_1$' });
       },
     ),
-    'sous-axe': graph(
-      'Une parabole tournée vers le bas, dont le sommet a pour coordonnées (1 ; −1).',
-      { x: [-3, 5], y: [-5, 1] },
-      (g) => {
-        g.plot((x) => -1 - 0.6 * (x - 1) ** 2, { color: 'teal' });
-      },
-    ),
-    'sous-la-droite': graph(
-      'La parabole P, tournée vers le haut, est coupée en deux points par la droite d.',
-      { x: [-2, 5], y: [-4, 6], grid: false, xTicks: false, yTicks: false },
-      (g) => {
-        g.plot((x) => x * x - 2 * x - 1, { color: 'teal' });
-        g.text([-1.2, 5], parabola.label, { color: 'teal' });
-        g.plot((x) => 2 * x - 3, { color: 'orange', label: '$d$' });
-      },
-    ),
-    bassin: plane("Un bassin de 8 m sur 6 m, entouré d'une allée de largeur x.", { height: 210 }, (g) => {
-      g.rect([-1.4, -1.4], 10.8, 8.8);
-      g.rect([0, 0], 8, 6, { fill: 'blue' });
-      g.text([4, 0], '8 m', { at: 'n' });
-      g.text([0, 3], '6 m', { at: 'e' });
-      g.dimension([8, 3], [9.4, 3], { label: '$x$', offset: 0 });
-      g.dimension([4, 6], [4, 7.4], { label: '$x$', offset: 0 });
-    }),
+    'sous-axe': againstAxis({ a: -0.6, s: 1, t: -1 }),
+    'paraboles-et-axe': againstAxis,
+    'sous-la-droite': underLine({ b: -2, c: -1, m: 2, p: -3, x: [-2, 5], y: [-4, 6], name: [-1.2, 5] }),
+    'sous-les-droites': underLine,
+    bassin: pond({ a: 8, b: 6 }),
+    bassins: pond,
   };
 };

@@ -84,7 +84,7 @@ questions:
     wrong:
       - choice: $a > 0$ et $\Delta < 0$
         mistake: |
-          La parabole est tournée vers le bas : le trinôme a un maximum, donc $a$ est négatif.
+          Tu as inversé la règle. La parabole est tournée vers le bas : le trinôme a un maximum, donc $a$ est négatif.
       - choice: $a < 0$ et $\Delta > 0$
         mistake: |
           Tu as peut-être compté le point sur l'axe des ordonnées. Les racines se lisent sur l'axe des abscisses, que la courbe ne touche pas.
@@ -142,7 +142,7 @@ questions:
           À l'extérieur des racines, le trinôme a le signe de $a$, qui est ici négatif.
       - choice: $[-5 ; 3]$
         mistake: |
-          Tu as divisé par $2$ au lieu de $2a = -2$, ce qui change le signe des racines.
+          Tu as divisé par $2$ au lieu de $2a = -2$, ou pris $b$ pour $-b$, ce qui change le signe des racines.
       - choice: $\{-3 ; 5\}$
         mistake: |
           Ce sont les solutions de l'équation. Il reste à chercher où le trinôme est positif.

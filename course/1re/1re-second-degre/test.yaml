@@ -55,7 +55,7 @@ questions:
           Tu as distribué $6$ au lieu de $-6$ : ce produit est l'opposé du trinôme.
       - choice: $(1 - 2x)(3x + 2)$
         mistake: |
-          Ce produit s'annule en $\frac{1}{2}$ et en $-\frac{2}{3}$. Tu as divisé par $12$ au lieu de $2a = -12$.
+          Ce produit s'annule en $\frac{1}{2}$ et en $-\frac{2}{3}$. Tu as divisé par $12$ au lieu de $2a = -12$, ou pris $b$ pour $-b$.
     explanation: |
       On a $\Delta = 1 + 48 = 49$. Les racines sont $\frac{-1 - 7}{-12} = \frac{2}{3}$ et $\frac{-1 + 7}{-12} = -\frac{1}{2}$.
       Le trinôme vaut $-6\left(x + \frac{1}{2}\right)\left(x - \frac{2}{3}\right)$. On distribue $2$ dans la première parenthèse et $-3$ dans la seconde : $(2x + 1)(2 - 3x)$.

@@ -5,6 +5,14 @@ export default ({ plane, graph, panels, range }) => {
       { color: 'blue', mark: 'dot' },
     );
   const small = (f) => graph({ x: [0, 5], y: [0, 10, 2], height: 120 }, (g) => dots(g, f));
+  const aligned = ({ u, r }) => {
+    const heights = range(0, 4).map((n) => String(u + r * n).replace('.', ','));
+    return graph(
+      `Cinq points alignés, de hauteurs ${heights.slice(0, -1).join(Number.isInteger(r) ? ', ' : ' ; ')} et ${heights.at(-1)}, aux rangs 0 à 4.`,
+      { x: [0, 5], y: [0, 10, 1], yTicks: 1, xTitle: '$n$', yTitle: '$u_n$' },
+      (g) => dots(g, (n) => u + r * n),
+    );
+  };
 
   return {
     sauts: plane('Quatre termes, 5, 8, 11 et 14, reliés par trois sauts de plus 3.', (g) => {
@@ -44,10 +52,7 @@ export default ({ plane, graph, panels, range }) => {
         g.rect([2, 2], 1, 2, { fill: 'blue', label: '$a_3$' });
       },
     ),
-    'points-alignes': graph(
-      'Cinq points alignés, de hauteurs 9, 7, 5, 3 et 1, aux rangs 0 à 4.',
-      { x: [0, 5], y: [0, 10, 1], yTicks: 1, xTitle: '$n$', yTitle: '$u_n$' },
-      (g) => dots(g, (n) => 9 - 2 * n),
-    ),
+    'points-alignes': aligned({ u: 9, r: -2 }),
+    alignements: aligned,
   };
 };

@@ -54,7 +54,7 @@ questions:
           Tu as ajouté la raison au lieu de multiplier par elle.
       - choice: $18$
         mistake: |
-          C'est $u_2$ : il faut multiplier trois fois par $3$.
+          Tu as donné $u_2$, ou calculé $3 \times 3$ pour $3^3$. Il faut multiplier trois fois par $3$.
     explanation: |
       On applique $u_n = u_0 \times q^n$ : $u_3 = 2 \times 27 = 54$.
     check:
@@ -69,7 +69,7 @@ questions:
     wrong:
       - choice: $2$
         mistake: |
-          Les termes diminuent : la raison est négative.
+          Tu as soustrait dans le mauvais ordre. Les termes diminuent : la raison est négative.
       - choice: $9$
         mistake: |
           C'est le premier terme, $u_0$.
@@ -110,7 +110,7 @@ questions:
           Ici, on ajoute $4$ à chaque rang : la suite est arithmétique.
       - choice: $4^n + 3$
         mistake: |
-          Les termes $4$, $7$ et $19$ n'ont pas un quotient constant.
+          Tu as vu $n$ en exposant, mais les termes $4$, $7$ et $19$ n'ont pas un quotient constant.
       - choice: $3n^4$
         mistake: |
           Le rang doit être en exposant. Ici, $u_0 = 0$ et $u_1 = 3$ : aucune raison ne convient.

@@ -75,10 +75,10 @@ questions:
           La raison dépasse $1$, mais le premier terme est négatif : la suite décroît.
       - choice: $5 \times 0,4^n$
         mistake: |
-          Avec un premier terme positif et une raison entre $0$ et $1$, la suite décroît.
+          Tu as confondu « positive » et « croissante ». Avec un premier terme positif et une raison entre $0$ et $1$, la suite décroît.
       - choice: $5 \times (-4)^n$
         mistake: |
-          La raison est négative : les signes alternent.
+          Tu as regardé les termes sans leurs signes. La raison est négative : ils alternent.
     explanation: |
       La suite de terme général $0,4^n$ décroît. Multiplier par $-5$ inverse l'ordre : on obtient $-5$, $-2$, $-0,8$, etc.
     unchecked: monotonicity of four sequences
@@ -209,7 +209,7 @@ questions:
     wrong:
       - choice: $21$
         mistake: |
-          Tu as utilisé $\frac{n(n - 1)}{2}$, qui s'arrête à la rangée précédente.
+          Tu as utilisé $\frac{n(n - 1)}{2}$, ou pris $b$ pour $-b$ dans la formule des racines.
       - choice: $14$
         mistake: |
           Tu as résolu $n(n + 1) = 210$, sans la division par $2$.

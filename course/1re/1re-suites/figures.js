@@ -26,6 +26,27 @@ export default ({ plane, graph, panels, range }) => {
     });
   const small = (f) =>
     graph({ x: [0, 10, 2], y: [0, 8, 2], height: 120 }, (g) => g.scatter(terms(f, 8), { color: 'blue', mark: 'dot' }));
+  const reading = ({ u }) =>
+    cloud(
+      `Six points, d’abscisses 0 à 5 et d’ordonnées ${u.slice(0, -1).join(', ')} et ${u.at(-1)}, dans cet ordre.`,
+      terms((n) => u[n], 5),
+      [0, 7],
+    );
+  const branched = (arms, n) =>
+    plane((g) => {
+      for (const k of range(arms === 3 ? -n : 0, n)) g.rect([k, 0], 1, 1, { fill: 'teal' });
+      for (const k of range(1, n)) g.rect([0, k], 1, 1, { fill: 'teal' });
+    });
+  const curveThrough = (points) => {
+    const names = points.map(([x, y]) => `(${x} ; ${y})`);
+    return graph(
+      `Une courbe passant par ${names.slice(0, -1).join(', ')} et ${names.at(-1)}.`,
+      { x: [0, 7], y: [0, 7] },
+      (g) => {
+        g.spline(points, { dots: true, label: '$\\mathcal{C}_f$' });
+      },
+    );
+  };
 
   return {
     triangles: panels(
@@ -67,32 +88,27 @@ export default ({ plane, graph, panels, range }) => {
       { '$n = 1$': strip(1), '$n = 2$': strip(2), '$n = 3$': strip(3) },
       { sameScale: true },
     ),
-    lecture: cloud(
-      'Six points, d’abscisses 0 à 5 et d’ordonnées 1, 3, 5, 6, 2 et 4, dans cet ordre.',
-      terms((n) => [1, 3, 5, 6, 2, 4][n], 5),
-      [0, 7],
-    ),
+    lecture: reading({ u: [1, 3, 5, 6, 2, 4] }),
+    lectures: reading,
+    branches: ({ arms }) =>
+      panels(
+        `Trois motifs formés d’un carreau d’où partent ${arms} branches. Chaque branche compte un carreau dans le motif 1, deux dans le motif 2 et trois dans le motif 3.`,
+        Object.fromEntries(range(1, 3).map((n) => [`Motif ${n}`, branched(arms, n)])),
+        { sameScale: true },
+      ),
     croix: panels(
       'Trois croix formées d’un carreau central et de quatre branches. Chaque branche compte un carreau dans le motif 1, deux dans le motif 2 et trois dans le motif 3.',
       { 'Motif 1': cross(1), 'Motif 2': cross(2), 'Motif 3': cross(3) },
       { sameScale: true },
     ),
-    'courbe-f': graph(
-      'Une courbe passant par (0 ; 1), (1 ; 4), (3 ; 6), (4 ; 5), (5 ; 2) et (6 ; 0).',
-      { x: [0, 7], y: [0, 7] },
-      (g) => {
-        g.spline(
-          [
-            [0, 1],
-            [1, 4],
-            [3, 6],
-            [4, 5],
-            [5, 2],
-            [6, 0],
-          ],
-          { dots: true, label: '$\\mathcal{C}_f$' },
-        );
-      },
-    ),
+    'courbe-f': curveThrough([
+      [0, 1],
+      [1, 4],
+      [3, 6],
+      [4, 5],
+      [5, 2],
+      [6, 0],
+    ]),
+    'courbes-f': ({ f }) => curveThrough(f.map((y, x) => [x, y])),
   };
 };

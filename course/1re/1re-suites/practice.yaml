@@ -155,7 +155,7 @@ questions:
       - choice: |
           Elle est croissante.
         mistake: |
-          Rien n'empêche $u_3$ d'être plus petit que $u_2$.
+          Tu as conclu à partir de trois termes. Rien n'empêche $u_3$ d'être plus petit que $u_2$.
       - choice: |
           Elle n'est pas monotone.
         mistake: |

@@ -128,7 +128,7 @@ questions:
           C'est le rang à partir duquel les termes sont strictement positifs. Il faut le signe de la différence.
       - choice: $4$
         mistake: |
-          Pour $n = 4$, la différence vaut $-3$ : la suite descend encore.
+          Tu as pris l'entier juste avant $4,75$. Pour $n = 4$, la différence vaut $-3$ : la suite descend encore.
       - choice: $6$
         mistake: |
           Le sommet de la parabole est en $5,25$, mais on a déjà $u_6 > u_5$.
@@ -210,7 +210,7 @@ questions:
       - choice: |
           La suite est croissante.
         mistake: |
-          La différence $u_{n+1} - u_n$ est l'opposé d'un carré : elle n'est jamais strictement positive.
+          Tu as sans doute oublié un signe moins. La différence $u_{n+1} - u_n$ est l'opposé d'un carré : elle n'est jamais strictement positive.
       - choice: |
           La suite est constante.
         mistake: |

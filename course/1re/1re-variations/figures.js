@@ -25,6 +25,49 @@ export default ({ graph, plane, space, panels, signTable }) => {
       g.tangent(f, a, { arrows: true, color: 'orange' });
     });
 
+  const plain = (n) => String(n).replace('-', '−');
+  const pair = (x, y) => `(${plain(x)} ; ${plain(y)})`;
+  const wave = (alt, y, points) =>
+    graph(alt, { x: [-4, 5], y }, (g) => {
+      g.spline(points, { ...curve, ends: true });
+      for (const [a, b, slope] of points) if (slope === 0) g.point([a, b], { mark: 'dot' });
+    });
+  const gapTable = ({ s, t, top }) =>
+    signTable(
+      `La fonction d ${top ? 'croît' : 'décroît'} jusqu'à la valeur ${plain(t)}, atteinte en ${plain(s)}, puis ${top ? 'décroît' : 'croît'}.`,
+      {
+        x: [left, s, right],
+        rows: [{ label: 'd', variations: top ? ['-', `+ ${t}`, '-'] : ['+', `- ${t}`, '+'] }],
+      },
+    );
+  const derivativeArch = ({ k, p }) =>
+    graph(
+      `La courbe de la dérivée est une parabole de sommet ${pair(p + 2, -4 * k)}, qui coupe l'axe des abscisses en ${plain(p)} et en ${plain(p + 4)}.`,
+      { x: [p - 2, p + 6], y: [-3, 3] },
+      (g) => g.plot((x) => k * (x - p) * (x - p - 4), { ...derivative, from: p - 1, to: p + 5, ends: true }),
+    );
+  const pens = ({ n }) =>
+    plane(
+      `Un terrain rectangulaire contre un mur. Le grillage suit le côté opposé au mur et ${n === 3 ? 'trois' : 'quatre'} segments de longueur x perpendiculaires au mur.`,
+      (g) => {
+        const fence = { color: 'orange', bold: true };
+        const gap = 8 / (n - 1);
+        g.rect([0, 0], 8, 4, { fill: 'green', stroke: false });
+        g.rect([-1, 4], 10, 0.8, { fill: 'grey', label: 'mur' });
+        g.path(
+          [
+            [0, 4],
+            [0, 0],
+            [8, 0],
+            [8, 4],
+          ],
+          fence,
+        );
+        for (let k = 1; k < n - 1; k += 1) g.segment([k * gap, 0], [k * gap, 4], fence);
+        g.dimension([0, 0], [0, 4], '$x$');
+      },
+    );
+
   return {
     'paire-impaire': panels(
       "Une courbe symétrique par rapport à l'axe des ordonnées, et une courbe symétrique par rapport à l'origine.",
@@ -150,56 +193,32 @@ export default ({ graph, plane, space, panels, signTable }) => {
         g.point([1, 1], { mark: 'dot' });
       },
     ),
-    'courbe-f': graph(
+    'courbe-f': wave(
       "La courbe part de (−3 ; 2), atteint un sommet en (−2 ; 3), coupe l'axe en 0, atteint un creux en (2 ; −1), recoupe l'axe en 3 et finit en (4 ; 2).",
-      { x: [-4, 5], y: [-2, 4] },
-      (g) => {
-        g.spline(
-          [
-            [-3, 2, 2],
-            [-2, 3, 0],
-            [0, 0, -1.3],
-            [2, -1, 0],
-            [3, 0, 1.7],
-            [4, 2, 2.2],
-          ],
-          { ...curve, ends: true },
-        );
-        for (const point of [
-          [-2, 3],
-          [2, -1],
-        ])
-          g.point(point, { mark: 'dot' });
-      },
+      [-2, 4],
+      [
+        [-3, 2, 2],
+        [-2, 3, 0],
+        [0, 0, -1.3],
+        [2, -1, 0],
+        [3, 0, 1.7],
+        [4, 2, 2.2],
+      ],
     ),
-    'tableau-ecart': signTable("La fonction d décroît jusqu'à la valeur 2, atteinte en −1, puis croît.", {
-      x: [left, -1, right],
-      rows: [{ label: 'd', variations: ['+', '- 2', '+'] }],
-    }),
-    'derivee-controle': graph(
-      "La courbe de la dérivée est une parabole de sommet (−1 ; 2), qui coupe l'axe des abscisses en −3 et en 1.",
-      { x: [-5, 3], y: [-3, 3] },
-      (g) => {
-        g.plot((x) => ((x + 3) * (1 - x)) / 2, { ...derivative, from: -4, to: 2, ends: true });
-      },
-    ),
-    enclos: plane(
-      'Un terrain rectangulaire contre un mur. Le grillage suit le côté opposé au mur et trois segments de longueur x perpendiculaires au mur.',
-      (g) => {
-        g.rect([0, 0], 8, 4, { fill: 'green', stroke: false });
-        g.rect([-1, 4], 10, 0.8, { fill: 'grey', label: 'mur' });
-        g.path(
-          [
-            [0, 4],
-            [0, 0],
-            [8, 0],
-            [8, 4],
-          ],
-          { color: 'orange', bold: true },
-        );
-        g.segment([4, 0], [4, 4], { color: 'orange', bold: true });
-        g.dimension([0, 0], [0, 4], '$x$');
-      },
-    ),
+    'courbes-f': ({ s, zero, points }) => {
+      const [start, first, , second, end] = points.map(([x, y]) => pair(x, y));
+      const turns = s > 0 ? ['creux', 'sommet'] : ['sommet', 'creux'];
+      return wave(
+        `La courbe part de ${start}, atteint un ${turns[0]} en ${first}, coupe l'axe en ${zero}, atteint un ${turns[1]} en ${second} et finit en ${end}.`,
+        [-3, 4],
+        points,
+      );
+    },
+    'tableau-ecart': gapTable({ s: -1, t: 2, top: false }),
+    'tableaux-ecart': gapTable,
+    'derivee-controle': derivativeArch({ k: -0.5, p: -3 }),
+    'derivees-controle': derivativeArch,
+    enclos: pens({ n: 3 }),
+    'enclos-partages': pens,
   };
 };

@@ -75,7 +75,7 @@ questions:
           Sur cet intervalle, c'est $f$ qui est négative. Le signe de $f'$ dépend du sens de variation.
       - choice: $[-3 ; -2] \cup [2 ; 4]$
         mistake: |
-          Là, la courbe monte : la dérivée y est positive.
+          Tu as inversé la règle. Là, la courbe monte : la dérivée y est positive.
       - choice: $[-1 ; 3]$
         mistake: |
           Tu as lu les ordonnées du creux et du sommet. Les valeurs de $x$ se lisent en abscisse.
@@ -168,7 +168,7 @@ questions:
           Le minimum est atteint en $5$. Sa valeur est $f(5)$.
       - choice: $26$
         mistake: |
-          Tu as calculé $f(25)$. La dérivée s'annule pour $x^2 = 25$, donc pour $x = 5$.
+          Tu as calculé $f(25)$ ou $f(1)$. La dérivée s'annule pour $x^2 = 25$, donc pour $x = 5$.
       - choice: $0$
         mistake: |
           Tu as remplacé $x$ par $5$ dans $f'$. Les extremums se calculent avec $f$.

@@ -58,7 +58,7 @@ questions:
           Le numérateur de $f'(x)$ commence par $-2x^2$ : il est négatif à l'extérieur de ses racines.
       - choice: $[-1 ; 4]$
         mistake: |
-          Il manquait des parenthèses : $-2x(2x + 3)$ donne le terme $-6x$, et non $6x$.
+          Tu as trouvé les opposés des racines. Vérifie le terme $-6x$, qui vient de $-2x(2x + 3)$, puis les signes de $-b$ et de $2a$.
     explanation: |
       Le dénominateur de $f'(x)$ est un carré non nul. Son numérateur est $2(x^2 + 4) - 2x(2x + 3) = -2x^2 - 6x + 8$.
       Ce trinôme a pour racines $-4$ et $1$, et il est positif entre elles. Donc $f$ est croissante sur $[-4 ; 1]$.
