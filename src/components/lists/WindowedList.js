@@ -3,6 +3,8 @@ import { Platform, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, GUTTER } from '../../styles/theme';
 
+// How far beyond the screen rows are mounted. More would take the densest lessons past 600 views.
+const AHEAD = 130;
 const FILL = { flex: 1 };
 
 // In a browser the list is a plain element, not a ScrollView.
@@ -19,6 +21,7 @@ export function WindowedList({ testID, ...props }) {
   return (
     <LegendList
       recycleItems={false}
+      drawDistance={AHEAD}
       style={FILL}
       contentContainerStyle={{ paddingLeft: side, paddingRight: side, paddingBottom: 24 + bottom }}
       {...scrollerProps(testID)}
