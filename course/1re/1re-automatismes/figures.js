@@ -10,6 +10,51 @@ export default ({ graph, signTable, barChart, boxPlot, tree }) => {
     ]);
   };
 
+  const plain = (n) => String(n).replace('-', '−').replace('.', ',');
+  const line = ({ p, a, b }) =>
+    graph(`Une droite passant par A(0 ; ${plain(p)}) et B(${a} ; ${plain(b)}).`, { x: [-1, 7], y: [-1, 5] }, (g) => {
+      g.plot((x) => p + ((b - p) * x) / a);
+      g.points({ A: [0, p], B: [a, b] });
+    });
+  const marks = ({ lo, q, m, r, hi }) =>
+    boxPlot(`Une boîte de ${q} à ${r}, coupée en ${m}, avec des moustaches de ${lo} à ${hi}.`, {
+      from: 0,
+      to: 20,
+      step: 2,
+      series: [{ values: [lo, q, m, r, hi] }],
+    });
+  const twoCurves = ({ a, b }) =>
+    graph(
+      `La parabole de f, tournée vers le haut, coupe la droite de g en (${plain(a)} ; ${plain(a * a - 4)}) et (${plain(b)} ; ${plain(b * b - 4)}).`,
+      { x: [-4, 4], y: [-6, 6], equal: false },
+      (g) => {
+        g.plot((x) => x * x - 4, { from: -3, to: 3, ends: true, label: '$\\mathcal{C}_f$' });
+        g.plot((x) => (a + b) * x - a * b - 4, {
+          from: -3,
+          to: 3,
+          ends: true,
+          color: 'orange',
+          label: '$\\mathcal{C}_g$',
+        });
+      },
+    );
+  const books = ({ a, b, c, d }) =>
+    barChart(`Pour 1, 2, 3 et 4 livres, on compte ${a}, ${b}, ${c} et ${d} élèves.`, {
+      labels: ['1', '2', '3', '4'],
+      values: [a, b, c, d],
+      xTitle: 'Livres lus',
+      yTitle: 'Élèves',
+      step: 2,
+    });
+  const partialTree = ({ a, b, c }) =>
+    twoLevels(
+      `Arbre incomplet. La branche de A porte ${plain(a)}. Après A, celle de B porte ${plain(b)}. Après non A, celle de non B porte ${plain(c)}. Les autres sont vides.`,
+      'A',
+      'B',
+      [a, b, null],
+      [null, null, c],
+    );
+
   return {
     'signes-produit': signTable(
       'Tableau de signes. x + 1 est négatif avant −1, positif après. 6 − 2x est positif avant 3, négatif après. Le produit est nul en −1 et en 3, positif entre ces valeurs, négatif ailleurs.',
@@ -65,37 +110,15 @@ export default ({ graph, signTable, barChart, boxPlot, tree }) => {
         ],
       },
     ),
-    droite: graph('Une droite passant par A(0 ; 3) et B(4 ; 1).', { x: [-1, 7], y: [-1, 5] }, (g) => {
-      g.plot((x) => 3 - x / 2);
-      g.points({ A: [0, 3], B: [4, 1] });
-    }),
-    'boite-notes': boxPlot('Une boîte de 6 à 16, coupée en 12, avec des moustaches de 2 à 18.', {
-      from: 0,
-      to: 20,
-      step: 2,
-      series: [{ values: [2, 6, 12, 16, 18] }],
-    }),
-    'deux-courbes': graph(
-      'La parabole de f, tournée vers le haut, coupe la droite de g en (−2 ; 0) et (1 ; −3).',
-      { x: [-4, 4], y: [-6, 6], equal: false },
-      (g) => {
-        g.plot((x) => x * x - 4, { from: -3, to: 3, ends: true, label: '$\\mathcal{C}_f$' });
-        g.plot((x) => -x - 2, { from: -3, to: 3, ends: true, color: 'orange', label: '$\\mathcal{C}_g$' });
-      },
-    ),
-    livres: barChart('Pour 1, 2, 3 et 4 livres, on compte 8, 4, 4 et 4 élèves.', {
-      labels: ['1', '2', '3', '4'],
-      values: [8, 4, 4, 4],
-      xTitle: 'Livres lus',
-      yTitle: 'Élèves',
-      step: 2,
-    }),
-    'arbre-incomplet': twoLevels(
-      'Arbre incomplet. La branche de A porte 0,2. Après A, celle de B porte 0,7. Après non A, celle de non B porte 0,6. Les autres sont vides.',
-      'A',
-      'B',
-      [0.2, 0.7, null],
-      [null, null, 0.6],
-    ),
+    droite: line({ p: 3, a: 4, b: 1 }),
+    droites: line,
+    'boite-notes': marks({ lo: 2, q: 6, m: 12, r: 16, hi: 18 }),
+    boites: marks,
+    'deux-courbes': twoCurves({ a: -2, b: 1 }),
+    courbes: twoCurves,
+    livres: books({ a: 8, b: 4, c: 4, d: 4 }),
+    lectures: books,
+    'arbre-incomplet': partialTree({ a: 0.2, b: 0.7, c: 0.6 }),
+    arbres: partialTree,
   };
 };

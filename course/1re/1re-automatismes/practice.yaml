@@ -11,10 +11,10 @@ questions:
           Tu as multiplié les exposants au lieu de les ajouter.
       - choice: $25^7$
         mistake: |
-          La base reste $5$ : on compte seulement les facteurs.
+          Tu as multiplié les bases. La base reste $5$.
       - choice: $5^1$
         mistake: |
-          On soustrait les exposants dans un quotient, pas dans un produit.
+          Tu as soustrait les exposants, comme pour un quotient.
     explanation: |
       Quatre facteurs $5$, puis trois autres : $5^4 \times 5^3 = 5^7$.
     check:
@@ -50,7 +50,7 @@ questions:
       - choice: |
           20 km/h
         mistake: |
-          Quinze minutes font 0,25 h, et non 0,15 h.
+          Tu as pris 15 minutes pour 0,15 h, au lieu de 0,25 h.
       - choice: |
           0,2 km/h
         mistake: |
@@ -119,10 +119,10 @@ questions:
           C'est le développement de $(3x - 4)(3x + 4)$.
       - choice: $9x^2 - 12x + 16$
         mistake: |
-          Le terme du milieu est le double du produit.
+          Tu as oublié de doubler le produit dans le terme du milieu.
       - choice: $3x^2 - 24x + 16$
         mistake: |
-          Le carré de $3x$ est $9x^2$.
+          Tu n'as élevé que $x$ au carré. Le carré de $3x$ est $9x^2$.
     explanation: |
       On calcule $(3x)^2 - 2 \times 3x \times 4 + 4^2 = 9x^2 - 24x + 16$.
     check:
@@ -136,7 +136,7 @@ questions:
     wrong:
       - choice: $]-\infty ; 2]$
         mistake: |
-          Diviser par $-3$ change le sens de l'inégalité.
+          Tu as divisé par $-3$ sans changer le sens de l'inégalité.
       - choice: $[-2 ; +\infty[$
         mistake: |
           Le quotient de $-6$ par $-3$ est positif.
@@ -163,7 +163,7 @@ questions:
           La droite descend : son coefficient directeur est négatif.
       - choice: $y = -\frac{1}{2}x + 6$
         mistake: |
-          L'ordonnée à l'origine se lit sur l'axe vertical.
+          Tu as lu $6$ sur l'axe horizontal. L'ordonnée à l'origine se lit sur l'axe vertical.
     explanation: |
       De $A(0 ; 3)$ à $B(4 ; 1)$, on avance de $4$ et on descend de $2$. Donc $m = -\frac{1}{2}$, et $p = 3$.
     check:

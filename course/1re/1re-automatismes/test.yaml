@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $\frac{5}{2}$
         mistake: |
-          Le produit $ab$ est négatif.
+          Tu as perdu un signe : le produit $ab$ est négatif.
       - choice: $-\frac{5}{72}$
         mistake: |
           Tu as multiplié par $ab$ au lieu de diviser.
@@ -225,7 +225,7 @@ questions:
           Au numérateur, tu as multiplié les exposants $10$ et $3$.
       - choice: $2^{10}$
         mistake: |
-          Il faut d'abord écrire $4^5$ comme une puissance de $2$.
+          Tu as remplacé $4^5$ par $2^5$, au lieu de $2^{10}$.
     explanation: |
       Comme $4^5 = 2^{10}$, l'exposant final est $10 + 3 - (-2) = 15$.
     check:

@@ -3,6 +3,33 @@ export default ({ graph, plane }) => {
   const line = { color: 'blue', label: '$d$' };
   const teal = { color: 'teal' };
   const dot = { mark: 'dot' };
+  const plain = (n) => String(n).replace('-', '−').replace('.', ',');
+  const circle = ({ a, b, r }) =>
+    axes(
+      `Un cercle dont le point le plus à gauche est (${plain(a - r)} ; ${plain(b)}) et le point le plus à droite (${plain(a + r)} ; ${plain(b)}).`,
+      [a - r - 1, a + r + 2],
+      [b - r - 1, b + r + 1],
+      (g) => {
+        g.circle([a, b], r, teal);
+        g.point([a, b], { ...dot, label: '$\\Omega$' });
+      },
+    );
+  const lineThrough = ({ a, b, u, v }) =>
+    axes(`Une droite d passe par A(${a} ; ${b}) et B(${a + u} ; ${b + v}).`, [-2, 6], [-1, 5], (g) => {
+      g.line([a, b], [a + u, b + v], line);
+      g.point('A', [a, b], dot);
+      g.point('B', [a + u, b + v], dot);
+    });
+  const triangle = ({ a, b, c, h }) =>
+    axes(
+      `Le triangle de sommets A(${plain(a)} ; 1), B(${b} ; 1) et C(${plain(c)} ; ${1 + h}).`,
+      [a - 1, b + 1],
+      [-1, h + 2],
+      (g) => {
+        g.points({ A: [a, 1], B: [b, 1], C: [c, 1 + h] });
+        g.polygon('ABC', teal);
+      },
+    );
   return {
     normal: axes(
       'La droite d passe par A(2 ; 1). Le vecteur u(−2 ; 1) la dirige, et le vecteur n(1 ; 2) forme un angle droit avec elle.',
@@ -76,20 +103,10 @@ export default ({ graph, plane }) => {
         g.rightAngle([[1, 1], 'T', [4, 0]]);
       },
     ),
-    'lire-cercle': axes(
-      'Un cercle dont le point le plus à gauche est (−5 ; 1) et le point le plus à droite (1 ; 1).',
-      [-6, 3],
-      [-3, 5],
-      (g) => {
-        g.circle([-2, 1], 3, teal);
-        g.point([-2, 1], { ...dot, label: '$\\Omega$' });
-      },
-    ),
-    'lire-droite': axes('Une droite d passe par A(1 ; 1) et B(4 ; 3).', [-2, 6], [-1, 5], (g) => {
-      g.line([1, 1], [4, 3], line);
-      g.point('A', [1, 1], dot);
-      g.point('B', [4, 3], dot);
-    }),
+    'lire-cercle': circle({ a: -2, b: 1, r: 3 }),
+    cercles: circle,
+    'lire-droite': lineThrough({ a: 1, b: 1, u: 3, v: 2 }),
+    droites: lineThrough,
     antenne: axes(
       'Une antenne est en A(2 ; 1). Une route rectiligne passe par les points (0 ; 4) et (4 ; 0).',
       [-2, 7],
@@ -103,9 +120,7 @@ export default ({ graph, plane }) => {
       g.points({ A: [-1, 1], B: [5, 1], C: [6, 8] });
       g.polygon('ABC', teal);
     }),
-    orthocentre: axes('Le triangle de sommets A(−2 ; 1), B(4 ; 1) et C(2 ; 5).', [-3, 5], [-1, 6], (g) => {
-      g.points({ A: [-2, 1], B: [4, 1], C: [2, 5] });
-      g.polygon('ABC', teal);
-    }),
+    orthocentre: triangle({ a: -2, b: 4, c: 2, h: 4 }),
+    triangles: triangle,
   };
 };

@@ -12,7 +12,7 @@ questions:
           En gardant le même vecteur normal, tu obtiens la parallèle.
       - choice: $5x - 2y + 9 = 0$
         mistake: |
-          Les vecteurs $(5 ; -2)$ et $(2 ; -5)$ ne sont pas orthogonaux.
+          Tu as échangé les coordonnées et changé les deux signes au lieu d'un : $(5 ; -2)$ et $(2 ; -5)$ ne sont pas orthogonaux.
       - choice: $5x + 2y - 1 = 0$
         mistake: |
           La constante a le mauvais signe : cette droite ne passe pas par $A$.
@@ -52,10 +52,10 @@ questions:
           Les signes sont inversés : $(x - 3)^2$ donne l'abscisse $3$.
       - choice: $(6 ; -4)$
         mistake: |
-          Il faut diviser l'équation par $2$ avant de compléter les carrés.
+          Il te manque une division par $2$ : on divise l'équation, puis on prend la moitié des coefficients.
       - choice: $(3 ; 2)$
         mistake: |
-          $(y + 2)^2$ s'annule pour $y = -2$.
+          Tu as recopié le signe de $(y + 2)^2$, qui s'annule pour $y = -2$.
     explanation: |
       On divise par $2$ : $x^2 + y^2 - 6x + 4y - 3 = 0$. Cela s'écrit $(x - 3)^2 + (y + 2)^2 = 16$.
     check:

@@ -81,7 +81,7 @@ questions:
       - choice: |
           Exactement une boule n'est pas rouge.
         mistake: |
-          Il peut y avoir plusieurs exceptions.
+          Tu as imposé une seule exception. Il peut y en avoir plusieurs.
     explanation: |
       On remplace « toutes » par « au moins une », et on nie la propriété « être rouge ».
   - id: complementaire
@@ -162,7 +162,7 @@ questions:
           Le réel $5$ la vérifie sans être strictement supérieur à $5$.
       - choice: $x^2 > 25$
         mistake: |
-          Le réel $-6$ la vérifie aussi.
+          Tu as oublié les négatifs : $-6$ la vérifie aussi.
     explanation: |
       Si $x > 8$, alors $x > 5$ : l'implication est vraie, donc $x > 8$ est une condition suffisante.
     unchecked: an implication between conditions

@@ -113,10 +113,10 @@ questions:
     wrong:
       - choice: $7$
         mistake: |
-          On peut garantir mieux : avec au plus 7 livres partout, on n'en range que 42.
+          Tu as négligé le reste de la division : avec au plus 7 livres partout, on n'en range que 42.
       - choice: $9$
         mistake: |
-          Une étagère de 8 livres et cinq de 7 donnent un contre-exemple.
+          Tu as confondu « possible » et « certain ». Une étagère de 8 livres et cinq de 7 donnent un contre-exemple.
       - choice: $38$
         mistake: |
           Tu as pris un rangement particulier. La phrase doit valoir pour tous.

@@ -18,6 +18,25 @@ export default ({ tree, plane }) => {
       if (left > 1) return [`$${letter}$`, weight, trials(left - 1, word)];
       return word.replaceAll('E', '') === 'S' ? [`$${letter}$`, weight, word, 'orange'] : [`$${letter}$`, weight];
     });
+  const plain = (p) => String(Number(p.toFixed(2))).replace('.', ',');
+  const fullTree = ({ a, b, c }) => {
+    const pair = (p) => [p, Number((1 - p).toFixed(2))];
+    return twoLevels(
+      `Arbre : A a pour probabilité ${plain(a)} et non A ${plain(1 - a)}. Sachant A, B a pour probabilité ${plain(b)} et non B ${plain(1 - b)}. Sachant non A, B a pour probabilité ${plain(c)} et non B ${plain(1 - c)}.`,
+      'AB',
+      pair(a),
+      pair(b),
+      pair(c),
+    );
+  };
+  const unknownBranch = ({ a, b }) =>
+    twoLevels(
+      `Arbre incomplet : A a pour probabilité ${plain(a)}. Sachant A, B a pour probabilité ${plain(b)}. Sachant non A, B a pour probabilité x.`,
+      'AB',
+      [a, null],
+      [b, null],
+      ['$x$', null],
+    );
   return {
     velo: twoLevels(
       'Arbre : V a pour probabilité 0,4. Sachant V, R a pour probabilité 0,1. Sachant non V, R a pour probabilité 0,3.',
@@ -64,19 +83,9 @@ export default ({ tree, plane }) => {
       [0.9, null],
       [null, 0.6],
     ),
-    lecture: twoLevels(
-      'Arbre : A a pour probabilité 0,3 et non A 0,7. Sachant A, B a pour probabilité 0,6 et non B 0,4. Sachant non A, B a pour probabilité 0,2 et non B 0,8.',
-      'AB',
-      [0.3, 0.7],
-      [0.6, 0.4],
-      [0.2, 0.8],
-    ),
-    inconnue: twoLevels(
-      'Arbre incomplet : A a pour probabilité 0,4. Sachant A, B a pour probabilité 0,8. Sachant non A, B a pour probabilité x.',
-      'AB',
-      [0.4, null],
-      [0.8, null],
-      ['$x$', null],
-    ),
+    lecture: fullTree({ a: 0.3, b: 0.6, c: 0.2 }),
+    arbres: fullTree,
+    inconnue: unknownBranch({ a: 0.4, b: 0.8 }),
+    inconnues: unknownBranch,
   };
 };

@@ -103,7 +103,7 @@ questions:
     wrong:
       - choice: Ils sont incompatibles
         mistake: |
-          Il faudrait que leur intersection soit vide, donc de probabilité nulle.
+          Tu as confondu « incompatibles » et « indépendants » : leur intersection n'est pas vide.
       - choice: Ils sont contraires
         mistake: |
           Les probabilités de deux évènements contraires ont pour somme 1.
@@ -132,7 +132,7 @@ questions:
           Les deux tirages doivent réussir : on multiplie leurs probabilités.
       - choice: $\frac{1}{4}$
         mistake: |
-          Les deux couleurs ne sont pas équiprobables.
+          Tu as compté un chemin sur quatre, mais les deux couleurs ne sont pas équiprobables.
     explanation: |
       Les tirages sont indépendants : $\frac{2}{5} \times \frac{2}{5} = \frac{4}{25}$.
     check: (\frac{2}{2 + 3})^2

@@ -50,7 +50,7 @@ questions:
           Sans remise, les tirages ne sont pas indépendants : il ne reste que 5 chaussettes.
       - choice: $\frac{2}{5}$
         mistake: |
-          Tu as oublié la paire blanche.
+          Tu n'as compté que la paire noire.
       - choice: $\frac{4}{5}$
         mistake: |
           Tu as additionné $\frac{3}{5}$ et $\frac{1}{5}$ sans tenir compte du premier tirage.

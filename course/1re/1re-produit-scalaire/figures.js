@@ -31,6 +31,42 @@ export default ({ plane, panels, polar, triangle }) => {
     g.points({ A: O, B: [width, 0], C: [width, height], D: [0, height] });
     g.polygon('ABCD', { labels });
   };
+  const onGrid = ({ b, x, y }) =>
+    plane(
+      `Depuis A, le point B est ${b} carreaux à droite. Le point C est ${Math.abs(x)} carreaux à ${x < 0 ? 'gauche' : 'droite'} et ${y} carreaux plus haut.`,
+      { grid: true, height: 200 },
+      (g) => {
+        g.points({ A: O, B: [b, 0], C: [x, y] }, { mark: 'dot' });
+        g.vector('AB', blue);
+        g.vector('AC', orange);
+      },
+    );
+  const isosceles = ({ b, c }) =>
+    plane(`Un triangle ABC isocèle en C, avec AB = ${b} et AC = BC = ${c}.`, small, (g) => {
+      g.points('ABC', triangle(b, c, c));
+      g.polygon('ABC', { fill: 'teal', labels: [b, c, c] });
+    });
+  const withMidpoint = ({ a, b }) =>
+    plane(`Un rectangle ABCD avec AB = ${a} et AD = ${b}. E est le milieu de [AB].`, small, (g) => {
+      rectangle(g, a, b, [null, null, a, b]);
+      g.point('E', [a / 2, 0]);
+      g.vector('AC', blue);
+      g.vector('DE', orange);
+    });
+  const parallelogram = ({ a, b, t }) =>
+    plane(`Un parallélogramme ABCD avec AB = ${a}, AD = ${b} et un angle de ${t} degrés en A.`, small, (g) => {
+      const D = polar(O, b, t);
+      g.points({ A: O, B: [a, 0], C: [a + D[0], D[1]], D });
+      g.polygon('ABCD', { fill: 'teal', labels: [a, null, null, b] });
+      g.angle('BAD', `${t}°`);
+    });
+  const squareAngle = (alt, { c, i, j }) =>
+    plane(alt, small, (g) => {
+      rectangle(g, c, c);
+      g.points({ I: [i, 0], J: [c, j] });
+      g.path('IDJ', blue);
+      g.angle('IDJ');
+    });
   return {
     signes: panels(
       'Angle aigu : produit positif. Angle droit : produit nul. Angle obtus : produit négatif.',
@@ -56,16 +92,16 @@ export default ({ plane, panels, polar, triangle }) => {
         g.segment('DI', orange);
       },
     ),
-    'carre-angle': plane(
-      'Un carré ABCD, avec I milieu de [AB] et J milieu de [BC]. L’angle IDJ est marqué.',
-      small,
-      (g) => {
-        rectangle(g, 2, 2);
-        g.points({ I: [1, 0], J: [2, 1] });
-        g.path('IDJ', blue);
-        g.angle('IDJ');
-      },
-    ),
+    'carre-angle': squareAngle('Un carré ABCD, avec I milieu de [AB] et J milieu de [BC]. L’angle IDJ est marqué.', {
+      c: 2,
+      i: 1,
+      j: 1,
+    }),
+    carres: ({ c, i, j }) =>
+      squareAngle(
+        `Un carré ABCD de côté ${c}, avec I sur [AB] et J sur [BC]. AI = ${i} et BJ = ${j}. L’angle IDJ est marqué.`,
+        { c, i, j },
+      ),
     'angle-repere': plane(
       'Sur un quadrillage, le triangle ABC et son angle en A.',
       { grid: true, height: 200 },
@@ -119,30 +155,13 @@ export default ({ plane, panels, polar, triangle }) => {
         g.segment('PQ', orange);
       },
     ),
-    quadrillage: plane(
-      'Depuis A, le point B est 4 carreaux à droite. Le point C est 2 carreaux à gauche et 3 carreaux plus haut.',
-      { grid: true, height: 200 },
-      (g) => {
-        g.points({ A: O, B: [4, 0], C: [-2, 3] }, { mark: 'dot' });
-        g.vector('AB', blue);
-        g.vector('AC', orange);
-      },
-    ),
-    isocele: plane('Un triangle ABC isocèle en C, avec AB = 6 et AC = BC = 5.', small, (g) => {
-      g.points('ABC', triangle(6, 5, 5));
-      g.polygon('ABC', { fill: 'teal', labels: [6, 5, 5] });
-    }),
-    'rectangle-milieu': plane('Un rectangle ABCD avec AB = 8 et AD = 3. E est le milieu de [AB].', small, (g) => {
-      rectangle(g, 8, 3, [null, null, 8, 3]);
-      g.point('E', [4, 0]);
-      g.vector('AC', blue);
-      g.vector('DE', orange);
-    }),
-    parallelogramme: plane('Un parallélogramme ABCD avec AB = 6, AD = 4 et un angle de 60 degrés en A.', small, (g) => {
-      const D = polar(O, 4, 60);
-      g.points({ A: O, B: [6, 0], C: [6 + D[0], D[1]], D });
-      g.polygon('ABCD', { fill: 'teal', labels: [6, null, null, 4] });
-      g.angle('BAD', '60°');
-    }),
+    quadrillage: onGrid({ b: 4, x: -2, y: 3 }),
+    quadrillages: onGrid,
+    isocele: isosceles({ b: 6, c: 5 }),
+    isoceles: isosceles,
+    'rectangle-milieu': withMidpoint({ a: 8, b: 3 }),
+    rectangles: withMidpoint,
+    parallelogramme: parallelogram({ a: 6, b: 4, t: 60 }),
+    parallelogrammes: parallelogram,
   };
 };

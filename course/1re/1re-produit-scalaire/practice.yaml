@@ -157,7 +157,7 @@ questions:
           Le produit scalaire est strictement négatif : l'angle ne peut pas être aigu.
       - choice: $150°$
         mistake: |
-          Le cosinus de cet angle est $-\frac{\sqrt{3}}{2}$, et non $-\frac{1}{2}$.
+          Tu as confondu deux valeurs remarquables : le cosinus de cet angle est $-\frac{\sqrt{3}}{2}$, et non $-\frac{1}{2}$.
       - choice: $180°$
         mistake: |
           Tu as divisé par $AC$ seulement. Il faut diviser par $AB \times AC$.

@@ -33,7 +33,7 @@ questions:
           Les vecteurs n'ont pas la même origine : leur angle mesure $120°$, pas $60°$.
       - choice: $-8\sqrt{3}$
         mistake: |
-          Le cosinus de $60°$ vaut $\frac{1}{2}$, et non $\frac{\sqrt{3}}{2}$.
+          Tu as pris le sinus de $60°$. Son cosinus vaut $\frac{1}{2}$, et non $\frac{\sqrt{3}}{2}$.
       - choice: $4$
         mistake: |
           Tu as appliqué la relation de Chasles, qui concerne la somme, puis pris $AC$.

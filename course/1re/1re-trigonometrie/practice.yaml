@@ -99,7 +99,7 @@ questions:
     wrong:
       - choice: $\left(-\frac{1}{2} ; -\frac{\sqrt{3}}{2}\right)$
         mistake: |
-          Le cosinus ne change pas de signe : $\cos(-x) = \cos x$.
+          Tu as aussi changé le signe du cosinus. Or $\cos(-x) = \cos x$.
       - choice: $\left(\frac{\sqrt{3}}{2} ; -\frac{1}{2}\right)$
         mistake: |
           Tu as utilisé les valeurs de $\frac{\pi}{6}$.
@@ -120,7 +120,7 @@ questions:
           Ajouter $\pi$ fait faire un demi-tour seulement.
       - choice: $-\frac{\pi}{5}$
         mistake: |
-          Ce point a la même abscisse, mais il est sous l'axe.
+          Tu as pris l'opposé : son point image a la même abscisse, mais il est sous l'axe.
       - choice: $\frac{3\pi}{5}$
         mistake: |
           Tu as ajouté $2\pi$ au numérateur. Un tour vaut $\frac{10\pi}{5}$.

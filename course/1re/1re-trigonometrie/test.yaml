@@ -68,7 +68,7 @@ questions:
     wrong:
       - choice: $-3$
         mistake: |
-          Le premier terme est positif, car $\cos(-x) = \cos x$.
+          Tu as sorti le signe moins du premier cosinus, alors que $\cos(-x) = \cos x$.
       - choice: $0$
         mistake: |
           $5\pi$ représente deux tours et demi : son cosinus vaut $-1$, et non $1$.
@@ -90,7 +90,7 @@ questions:
           Tu as sorti le signe moins de $\cos(-x)$, qui vaut pourtant $\cos x$.
       - choice: $5\cos(x)$
         mistake: |
-          Les images de $x$ et de $\pi - x$ ont des abscisses opposées.
+          Tu as remplacé $\cos(\pi - x)$ par $\cos x$. Or les deux images ont des abscisses opposées.
       - choice: $2\cos(x) + \sin(x)$
         mistake: |
           Passer de $x$ à $\frac{\pi}{2} - x$ échange le cosinus et le sinus.

@@ -29,6 +29,17 @@ export default ({ barChart, panels, plane, polar, graph, tree }) => {
     ['$R$', '$\\frac{1}{3}$', first],
     ['$B$', '$\\frac{2}{3}$', second],
   ];
+  const sticks = ({ a, b, c, d }) =>
+    barChart(
+      `Diagramme en bâtons. Les valeurs 1, 2, 3 et 4 ont pour probabilités 0,${a} ; 0,${b} ; 0,${c} et 0,${d}.`,
+      law(
+        [1, 2, 3, 4],
+        [a, b, c, d].map((tenths) => tenths / 10),
+        titles,
+      ),
+    );
+  const fairWheel = ({ a, b }) =>
+    wheel(`Une roue à huit secteurs égaux : cinq à 0 €, deux à ${a} € et un à ${b} €.`, [0, a, 0, 0, b, 0, a, 0]);
   return {
     roue: wheel(
       'Une roue à dix secteurs égaux : cinq à 0 €, quatre à 2 € et un à 7 €.',
@@ -47,10 +58,9 @@ export default ({ barChart, panels, plane, polar, graph, tree }) => {
       { '20 échantillons de taille 25': samples(25), '20 échantillons de taille 400': samples(400) },
       { columns: 1 },
     ),
-    batons: barChart(
-      'Diagramme en bâtons. Les valeurs 1, 2, 3 et 4 ont pour probabilités 0,1 ; 0,2 ; 0,4 et 0,3.',
-      law([1, 2, 3, 4], [0.1, 0.2, 0.4, 0.3], titles),
-    ),
-    kermesse: wheel('Une roue à huit secteurs égaux : cinq à 0 €, deux à 4 € et un à 12 €.', [0, 4, 0, 0, 12, 0, 4, 0]),
+    batons: sticks({ a: 1, b: 2, c: 4, d: 3 }),
+    lois: sticks,
+    kermesse: fairWheel({ a: 4, b: 12 }),
+    roues: fairWheel,
   };
 };

@@ -16,7 +16,7 @@ questions:
           Une probabilité n'est pas la moyenne de ses voisines dans le tableau.
       - choice: $\frac{1}{3}$
         mistake: |
-          Les trois valeurs ne sont pas équiprobables.
+          Tu as supposé les trois valeurs équiprobables.
     explanation: |
       La somme des probabilités vaut 1, donc $p = 1 - 0,25 - 0,15 = 0,6$.
     check:
@@ -71,7 +71,7 @@ questions:
           C'est la moyenne simple des valeurs, sans leurs probabilités.
       - choice: $3,3$
         mistake: |
-          Le premier produit est négatif.
+          Tu as perdu le signe du premier produit, qui est négatif.
       - choice: $\frac{13}{30}$
         mistake: |
           Il n'y a pas à diviser par 3 : les probabilités ont déjà pour somme 1.

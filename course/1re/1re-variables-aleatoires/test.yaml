@@ -15,7 +15,7 @@ questions:
           C'est $P(X \le 4)$.
       - choice: $\frac{1}{6}$
         mistake: |
-          Les six valeurs de $X$ ne sont pas équiprobables.
+          Tu as supposé les six valeurs de $X$ équiprobables, ou bien oublié le double 4.
     explanation: |
       Parmi les 36 couples, 16 vérifient $X \le 4$ et 9 vérifient $X \le 3$. Il en reste 7 pour $X = 4$.
     check:
@@ -94,7 +94,7 @@ questions:
           Tu as oublié de retirer $E(X)^2$.
       - choice: $\sqrt{1,2}$
         mistake: |
-          Le carré de $-3$ est $9$, et non $-9$.
+          Tu as pris $-9$ pour le carré de $-3$.
       - choice: $4,8$
         mistake: |
           Il s'agit de la variance, dont il faut prendre la racine carrée.
