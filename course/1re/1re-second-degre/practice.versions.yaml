@@ -212,8 +212,8 @@ inequation-a-negatif:
     solve: <<f>> <<op>> 0
 valeurs-exactes:
   cases:
-    - { which: grande, s: + }
-    - { which: petite, s: '-' }
+    - { which: grande, side: 1, s: + }
+    - { which: petite, side: -1, s: '-' }
   draw: { h: -4..4, n: [ 2, 3, 5, 6, 7, 10, 11 ] }
   let:
     c: n - h * h
@@ -238,7 +238,7 @@ valeurs-exactes:
   check:
     let:
       - f(x) = <<poly(1, 2 * h, 0)>>
-    test: f(X) = <<c>> \land f(X <<s>> 1) > <<c>>
+    test: f(X) = <<c>> \land <<side>> \times f'(X) > 0
 potager:
   cases:
     - { side: largeur, i: 0, op: + }

@@ -189,41 +189,25 @@ difference-fraction:
     Sur le dénominateur $<<D>>$, le numérateur est $(n <<signed(a + 1)>>)(n + <<b>>) - (n <<signed(a)>>)(n + <<b + 1>>) = <<b - a>>$. La suite est strictement <<b > a ? 'croissante' : 'décroissante'>>.
   check: \frac{n + 1 + <<a>>}{n + 1 + <<b>>} - \frac{n + <<a>>}{n + <<b>>}
 tournoi:
-  - cases:
-      - k: 1
-        times: une
-        who: équipe
-        lead: Dans un tournoi, chaque équipe rencontre une fois chacune des autres
-        what: matchs
-      - k: 3
-        times: trois
-        who: joueuse
-        lead: Dans un club d'échecs, chaque joueuse dispute trois parties contre chacune des autres
-        what: parties
-      - k: 4
-        times: quatre
-        who: équipe
-        lead: Dans une ligue de hockey, chaque équipe rencontre quatre fois chacune des autres
-        what: matchs
-    prompt: |
-      <<lead>>. On note $m_n$ le nombre de <<what>> pour $n$ <<who>>s, avec $n \ge 2$. Que vaut $m_{n+1} - m_n$ ?
-    right: $<<term(k, 'n')>>$
+  - prompt: |
+      Dans un tournoi, chaque équipe rencontre une seule fois chacune des autres. On note $m_n$ le nombre de matchs pour $n$ équipes, avec $n \ge 2$. Que vaut $m_{n+1} - m_n$ ?
+    right: $n$
     wrong:
-      - choice: $<<poly(k, k, 'n')>>$
+      - choice: $n + 1$
         mistake: |
-          Tu as compté $n + 1$ adversaires. La nouvelle <<who>> ne joue pas contre elle-même.
-      - choice: $<<poly(k, -k, 'n')>>$
+          Tu as compté $n + 1$ adversaires. La nouvelle équipe ne joue pas contre elle-même.
+      - choice: $n - 1$
         mistake: |
-          Tu as compté $n - 1$ adversaires. La nouvelle <<who>> en a $n$.
-      - choice: $<<2 * k>>n$
+          Tu as compté $n - 1$ adversaires. La nouvelle équipe en a $n$.
+      - choice: $2n$
         mistake: |
           Tu as compté chaque rencontre deux fois, une par adversaire.
-      - choice: $<<k>>$
+      - choice: $1$
         mistake: |
-          Tu n'as fait jouer la nouvelle <<who>> que contre une seule adversaire.
+          Tu n'as fait jouer la nouvelle équipe que contre une seule adversaire.
     explanation: |
-      Une <<who>> de plus joue <<times>> fois contre chacune des $n$ <<who>>s déjà inscrites : $m_{n+1} = m_n + <<term(k, 'n')>>$.
-    check: \frac{<<k>> \times (n+1)n}{2} - \frac{<<k>> \times n(n-1)}{2}
+      Une équipe de plus joue une fois contre chacune des $n$ équipes déjà inscrites : $m_{n+1} = m_n + n$.
+    check: \frac{(n+1)n}{2} - \frac{n(n-1)}{2}
   - draw: { a: 1..3, b: 1..5 }
     prompt: |
       Le motif $n$ d'une mosaïque est un rectangle de $<<term(a, 'n')>>$ carreaux sur $n + <<b>>$. On note $m_n$ son nombre de carreaux, avec $n \ge 2$. Que vaut $m_{n+1} - m_n$ ?
