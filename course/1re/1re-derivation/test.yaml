@@ -193,7 +193,7 @@ questions:
         - g(x) = \frac{3 - 0,5(x - 2) - 0,4(x - 2)^2}{x}
       value: g'(2)
   - id: deux-coefficients
-    section: tangentes
+    section: coefficients
     points: 2.5
     prompt: |
       Pour $x > 0$, on pose $f(x) = ax^2 + \frac{b}{x}$, où $a$ et $b$ sont des réels. La tangente à la courbe de $f$ au point d'abscisse $1$ a pour équation $y = x + 4$. Quel est le couple $(a ; b)$ ?

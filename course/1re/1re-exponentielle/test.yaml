@@ -66,7 +66,7 @@ questions:
       in: |
         [-10 ; 10]
   - id: signe-produit
-    section: resoudre
+    section: se-ramener
     points: 2
     prompt: |
       Résous dans $\R$ l'inéquation $(4 - x)(\e^x - \e) \ge 0$.

@@ -150,7 +150,7 @@ questions:
         - f(x) = 0,1x^2 + 4x + 500
       value: f'(50)
   - id: script-pentes
-    section: nombre-derive
+    section: pentes-python
     points: 2
     prompt: |
       Ce script affiche cinq nombres, de plus en plus proches d'un entier. Quel est cet entier ?

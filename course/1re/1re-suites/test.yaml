@@ -139,7 +139,7 @@ questions:
         u = lambda n: 2*n*n - 21*n
         print(1 + max(n for n in range(200) if u(n+1) < u(n)))
   - id: difference-fraction
-    section: difference
+    section: autres-differences
     points: 2.5
     prompt: |
       Pour tout $n \in \N$, $u_n = \frac{n + 5}{n + 1}$. Pour étudier le sens de variation, on calcule $u_{n+1} - u_n$. Que trouve-t-on ?
@@ -200,7 +200,7 @@ questions:
       Pour $n = 1000$, $(-1)^n + \frac{1}{n}$ vaut $1,001$. Au rang suivant, il est proche de $-1$. Cette alternance ne s'amortit pas.
     unchecked: absence of a limit cannot be checked
   - id: monotonie-recurrente
-    section: difference
+    section: autres-differences
     points: 2
     prompt: |
       On pose $u_0 = 2$ et, pour tout $n \in \N$, $u_{n+1} = -u_n^2 + 3u_n - 1$. Quelle affirmation est vraie ?

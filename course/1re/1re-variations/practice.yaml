@@ -177,7 +177,7 @@ questions:
     check:
       python: print(min(k/10 + 250/k for k in range(1, 1001)))
   - id: maximum-a-la-borne
-    section: extremums
+    section: chercher-maximum
     prompt: |
       Quel est le maximum de $f(x) = x^3 - 6x^2 + 5$ sur $[-1 ; 7]$ ?
     right: $54$

@@ -127,7 +127,7 @@ questions:
     check:
       solve: x^3 + 2 > x^2 + 2x + 2
   - id: extremum-impose
-    section: extremums
+    section: chercher-maximum
     points: 2
     prompt: |
       Soit $f(x) = x^3 + ax^2 + 8$, où $a$ est un réel. La fonction $f$ admet un extremum local en $2$. Lequel ?
