@@ -104,6 +104,7 @@ const SOUND = {
     [{ value: r`\sqrt{x^2}`, in: r`[0 ; +\infty[` }, '$x$ § $-x$'],
   ],
   solve: [
+    [{ solve: r`|m - 80| \le 0,4` }, '$[79,6 ; 80,4]$ § $[79,6 ; 80]$'],
     [{ solve: '2x + 3 = 7' }, '$x = 2$ § 5 § Aucune solution'],
     [{ solve: '3x = 7' }, r`$\frac{7}{3}$ § 2,33`],
     [{ solve: 'x^2 = 9' }, r`$-3$ et 3 § $3$ § $S = \{-3\}$ § $[-3 ; 3]$`],

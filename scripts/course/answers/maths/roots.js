@@ -53,8 +53,9 @@ function crossing(f, from, to, landmarks) {
   const after = edge((x) => Math.sign(f(x)) === -sign, to, from);
   const middle = (before + after) / 2;
   if (f(middle) === 0) return [centre(f, middle, from, to, landmarks)];
-  // A pole or a jump changes the sign too.
-  return Math.abs(f(before)) < 1e-6 * Math.max(Math.abs(f(from)), Math.abs(f(to))) ? [middle] : [];
+  // A pole or a jump changes the sign too. Beside a landmark, f is so small that only rounding is left of it.
+  const small = Math.max(1e-6 * Math.abs(f(from)), 1e-6 * Math.abs(f(to)), 1e-14 * Math.abs(middle));
+  return Math.abs(f(before)) < small ? [middle] : [];
 }
 
 /**
