@@ -110,9 +110,6 @@ parking:
     - choice: $<<abs(a - 90)>>°$
       mistake: |
         Tu as calculé l'écart avec $90°$, mais il n'y a pas d'angle droit.
-    - choice: $<<a / 2>>°$
-      mistake: |
-        Tu as pris la moitié de l'angle donné, sans bissectrice.
     - choice: $<<360 - a>>°$
       mistake: |
         Tu as complété à un tour entier, au lieu d'un angle plat.

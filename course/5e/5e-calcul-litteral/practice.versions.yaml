@@ -75,10 +75,6 @@ addition-inverse:
     - choice: $<<b>>$
       mistake: |
         Tu as recopié la valeur de $x + <<a>>$. On cherche celle de $x$.
-    - choice: $<<a * b>>$
-      when: a * b <= 100
-      mistake: |
-        Tu as multiplié par <<a>>. C'est une soustraction qui défait une addition.
   explanation: |
     On défait l'addition : $x = <<b>> - <<a>> = <<b - a>>$.
   check:

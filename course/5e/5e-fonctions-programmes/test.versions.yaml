@@ -50,7 +50,7 @@ formule-du-tableau:
   wrong:
     - choice: $y = <<a + b>>x$
       mistake: |
-        Tu n'as testé que la première colonne : pour la deuxième, elle donne <<2 * (a + b)>>.
+        Tu n'as testé que la première colonne : pour la deuxième, cette formule donne <<2 * (a + b)>>.
     - choice: $y = x + <<a + b - 1>>$
       mistake: |
         Tu as gardé l'écart de la première colonne. Pour la deuxième, cela donne <<a + b + 1>>.
@@ -60,7 +60,7 @@ formule-du-tableau:
     - choice: $y = x^2 + <<a + b - 1>>$
       when: t + 1 != a
       mistake: |
-        Tu n'as pas testé toutes les colonnes : pour la dernière, elle donne <<t * t + a + b - 1>>.
+        Tu n'as pas testé toutes les colonnes : pour la dernière, cette formule donne <<t * t + a + b - 1>>.
   explanation: |
     $<<a>> \times 1 + <<b>> = <<a + b>>$, $<<a>> \times 2 + <<b>> = <<2 * a + b>>$ et $<<a>> \times <<t>> + <<b>> = <<t * a + b>>$.
   check:

@@ -82,10 +82,10 @@ en-pourcentage:
       mistake: |
         Tu as remplacé <<b>> par 100 sans changer le numérateur.
     - choice: <<a * b>> %
-      when: a * b <= 100
+      when: a * b < 100
       mistake: |
         Tu as multiplié <<a>> par <<b>>, alors qu'on passe de <<b>> à 100 en multipliant par <<k>>.
-    - choice: '<<a + b / (b < 10 ? 10 : 100)>> %'
+    - choice: '<<b < 10 ? a + b / 10 : fixed(a + b / 100, 2)>> %'
       mistake: |
         Tu as lu le trait de fraction comme une virgule.
     - choice: <<a + 100 - b>> %

@@ -9,7 +9,7 @@ essentials:
   - |
     Ses côtés opposés sont égaux, ses angles opposés aussi. Ses diagonales ont **le même milieu**, mais pas forcément la même longueur.
   - |
-    **Pour le prouver**, il suffit de diagonales de même milieu ou, s'il n'est pas croisé, de deux côtés opposés parallèles et égaux.
+    **Pour en reconnaître un**, montre que ses diagonales ont le même milieu ou, s'il n'est pas croisé, que deux côtés opposés sont parallèles et égaux.
   - |
     Un parallélogramme qui a un angle droit, ou des diagonales égales, est un **rectangle**.
   - |

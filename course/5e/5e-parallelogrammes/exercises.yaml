@@ -220,7 +220,7 @@
       expected: 170,5
       unit: m²
       check: 18 \times 11 - 2,5 \times 11
-      nudge: Retire l'aire de l'allée de celle du jardin. L'allée est aussi haute que lui.
+      nudge: Retire l'aire de l'allée de celle du jardin. La hauteur de ce parallélogramme est la largeur du jardin.
       wrong:
         27,5: C'est l'aire de l'allée, où l'on ne sème pas.
         198: Tu n'as pas retiré l'allée.

@@ -196,7 +196,7 @@ convertir:
           Tu as converti comme des longueurs.
       - choice: <<a * 1000>> <<small>>
         mistake: |
-          Tu as multiplié par 1000, au lieu de <<k * k>>.
+          Tu as multiplié par 1 000, au lieu de <<k * k>>.
       - choice: <<a / k / k>> <<small>>
         mistake: |
           Tu as divisé. Avec une unité plus petite, le nombre grandit.
@@ -216,7 +216,7 @@ convertir:
           Tu as converti comme des longueurs.
       - choice: <<a / 1000>> <<big>>
         mistake: |
-          Tu as divisé par 1000, au lieu de <<k * k>>.
+          Tu as divisé par 1 000, au lieu de <<k * k>>.
       - choice: <<a * k * k>> <<big>>
         mistake: |
           Tu as multiplié. Avec une unité plus grande, le nombre diminue.

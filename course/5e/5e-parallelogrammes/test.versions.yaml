@@ -254,7 +254,7 @@ carreaux:
         Tu as divisé l'aire d'un carreau par 2.
     - choice: <<n / 10>> carreaux
       mistake: |
-        Tu as compté 1000 cm² dans un mètre carré, au lieu de 10 000.
+        Tu as compté 1 000 cm² dans un mètre carré, au lieu de 10 000.
     - choice: <<b * h>> carreaux
       when: b * h != n
       mistake: |
@@ -306,7 +306,7 @@ champ:
         Tu n'as pas divisé par 2 pour le triangle.
     - choice: <<all / 1000>> ha
       mistake: |
-        Tu as divisé par 1000. Un hectare vaut 10 000 m².
+        Tu as divisé par 1 000. Un hectare vaut 10 000 m².
     - choice: <<b * h / 10000>> ha
       mistake: |
         Tu as oublié le triangle.

@@ -88,7 +88,7 @@ avec-parentheses:
   draw: { a: 30..70 by 10, b: 2..6, c: 2..7, d: 2..8 }
   let:
     s: c + d
-  where: a > b * s && s <= 11 && c != d
+  where: a > b * s && s <= 11 && c != d && b != c
   prompt: |
     Combien vaut $<<a>> - <<b>> \times (<<c>> + <<d>>)$ ?
   right: $<<a - b * s>>$

@@ -189,7 +189,7 @@
       nudge: Fais le total de chaque colonne avant de diviser.
       wrong:
         2,515: Tu as additionné les trois fréquences.
-        160: C'est l'effectif total. Il reste à le diviser par le nombre de lancers.
+        160: C'est l'effectif de l'issue « couché ». Il reste à le diviser par le nombre total de lancers.
     q3:
       ask: Laquelle renseigne le mieux ?
       right: Celle de l'ensemble

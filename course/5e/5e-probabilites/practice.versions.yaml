@@ -181,7 +181,7 @@ ananas:
       mistake: |
         Tu as choisi un papier parmi ceux qui portent un <<letter>>. On tire parmi les <<n>>.
   explanation: |
-    Il y a <<n>> papiers, dont <<f>> portent un <<letter>> : la probabilité est $<<frac(f, n)>>$.
+    Il y a <<n>> papiers, dont <<f>> portent un <<letter>> : la probabilité est $\frac{<<f>>}{<<n>>}<<gcd(f, n) > 1 ? ' = ' + frac(f, n) : ''>>$.
   check:
     python: print('<<word>>'.count('<<letter>>') / len('<<word>>'))
 secteur-b:

@@ -99,7 +99,7 @@
       expected: 8
       unit: cm
       check: 200 \div 25
-      nudge: Convertis le lit en centimètres. Sur le plan, tout est 25 fois plus petit.
+      nudge: Convertis la longueur du lit en centimètres. Sur le plan, tout est 25 fois plus petit.
       wrong:
         50: Tu as multiplié 2 par 25. Le plan réduit les longueurs.
         12,5: Tu as divisé 25 par 2. C'est la longueur du lit qu'on divise.

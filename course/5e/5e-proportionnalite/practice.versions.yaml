@@ -78,7 +78,7 @@ croissants:
       mistake: |
         C'est seulement le prix des <<b - a>> croissants en plus.
   explanation: |
-    Un croissant coûte $<<p>> \div <<a>> = <<u>>$ €, donc <<b>> croissants coûtent $<<b>> \times <<u>> = <<b * u>>$ €.
+    Un croissant coûte $<<price(p)>> \div <<a>> = <<price(u)>>$ €, donc <<b>> croissants coûtent $<<b>> \times <<price(u)>> = <<price(b * u)>>$ €.
   check:
     solve: \frac{x}{<<b>>} = \frac{<<p>>}{<<a>>}
 intrus:
@@ -233,7 +233,7 @@ casque:
     La remise est $<<n>> \times <<p / 100>> = <<r>>$ €. Le casque coûte $<<n>> - <<r>> = <<n - r>>$ €.
   check: <<n>> - \frac{<<p>>}{100} \times <<n>>
 carte:
-  draw: { s: [25000, 50000, 100000, 200000], c: 3..12 }
+  draw: { s: [25000, 50000, 200000], c: 3..12 }
   let:
     t: s * c / 100000
   where: whole(t, 1)
@@ -254,7 +254,6 @@ carte:
       mistake: |
         C'est la distance que représente un seul centimètre.
     - choice: <<c>> km
-      when: s != 100000
       mistake: |
         Tu as compté 1 km par centimètre, sans utiliser l'échelle.
   explanation: |

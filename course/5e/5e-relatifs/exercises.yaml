@@ -289,7 +289,7 @@
       expected: -4,27
       check:
         python: print(*[-n / 100 for n in range(421, 430) if sum(map(int, str(n))) == 13])
-      nudge: Entre quels dixièmes se trouve ma distance à zéro ? Cela te donne deux chiffres sur trois.
+      nudge: Entre quels dixièmes se trouve la distance à zéro de ce nombre ? Cela te donne deux chiffres sur trois.
       wrong:
         -4,36: La somme des chiffres est bonne, mais ce nombre est plus petit que $-4,3$.
         -4,18: Son opposé ne dépasse pas 4,2.

@@ -195,7 +195,7 @@ lire-m:
       mistake: |
         Tu as changé le signe de l'abscisse : M est à <<a > 0 ? 'droite' : 'gauche'>> de l'axe vertical.
   explanation: |
-    Depuis l'origine, on va <<abs(a)>> unités à <<a > 0 ? 'droite' : 'gauche'>>, puis <<-b>> unités vers le bas.
+    Depuis l'origine, on se déplace de <<abs(a)>> unités à <<a > 0 ? 'droite' : 'gauche'>>, puis de <<-b>> unités vers le bas.
 sur-un-axe:
   - draw: { a: -9..9 }
     where: abs(a) > 1

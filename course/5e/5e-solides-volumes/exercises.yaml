@@ -253,7 +253,7 @@
       ask: La durée
       expected: 6
       unit: min
-      unchecked: the key equals a length of the figure, so its check is taken for a restatement
+      check: (6 \times 2 + 6 \times (3 - 2) \div 2) \times 10 \div 25
       nudge: Combien de fois 25 m³ tiennent-ils dans la serre ?
       wrong:
         3750: Tu as multiplié le volume par 25, au lieu de le diviser.
@@ -276,7 +276,7 @@
       expected: 1,8
       unit: dm³
       check: 40 \times 25 \times 1,8 \div 1000
-      nudge: L'eau gagnée forme un pavé très plat. Calcule son volume en cm³, puis convertis.
+      nudge: Entre l'ancien niveau et le nouveau, imagine un pavé très plat. Calcule son volume en cm³, puis convertis.
       wrong:
         1800: Ce résultat est en cm³. Il reste à le convertir.
     b:

@@ -151,7 +151,7 @@ metres-cubes:
         mistake: |
           Tu as converti en cm³, c'est-à-dire en millilitres.
     explanation: |
-      1 m³ vaut 1000 dm³, soit 1000 L. La cuve contient $<<a>> \times 1000 = <<a * 1000>>$ L.
+      1 m³ vaut 1 000 dm³, soit 1 000 L. La cuve contient $<<a>> \times 1 000 = <<a * 1000>>$ L.
     check: <<a>> \times 1000
   - draw: { a: 350..4850 by 100 }
     prompt: |
@@ -166,12 +166,12 @@ metres-cubes:
           Tu as divisé par 100, comme pour des aires.
       - choice: <<a * 1000>> m³
         mistake: |
-          Tu as multiplié par 1000. Avec une unité plus grande, le nombre diminue.
+          Tu as multiplié par 1 000. Avec une unité plus grande, le nombre diminue.
       - choice: <<a / 1000000>> m³
         mistake: |
           Tu as pris un litre pour un centimètre cube.
     explanation: |
-      Il faut 1000 L pour faire 1 m³. Le volume est $<<a>> \div 1000 = <<a / 1000>>$ m³.
+      Il faut 1 000 L pour faire 1 m³. Le volume est $<<a>> \div 1 000 = <<a / 1000>>$ m³.
     check: <<a>> \div 1000
 aire-disque:
   cases:
@@ -222,7 +222,7 @@ rampe:
 etiquette:
   cases:
     - { r: 3 }
-    - { r: 1.5 }
+    - { r: 6 }
   prompt: |
     Voici le patron d'un cylindre de <<r>> cm de rayon. Quelle est la longueur du rectangle, arrondie au dixième de centimètre ?
   drawing: etiquettes
@@ -253,7 +253,7 @@ brique:
   wrong:
     - choice: <<v / 100>> L
       mistake: |
-        Tu as divisé par 100. Il y a 1000 cm³ dans un litre.
+        Tu as divisé par 100. Il y a 1 000 cm³ dans un litre.
     - choice: <<v / 10>> L
       mistake: |
         Tu as divisé par 10, comme pour des longueurs.
@@ -271,6 +271,7 @@ verre:
   let:
     r: d / 2
     v: round(PI * r * r * h)
+  where: v <= 500
   prompt: |
     Un verre cylindrique a un diamètre de <<d>> cm et une hauteur de <<h>> cm. Quel est son volume, arrondi au cm³ ?
   right: <<v>> cm³

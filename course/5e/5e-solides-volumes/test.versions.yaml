@@ -76,7 +76,7 @@ plus-grand:
   let:
     litres: '[a, b, c, d]'
     texts: '[tex(a / 1000) + '' m³'', b + '' L'', tex(c * 1000) + '' cm³'', tex(d * 100) + '' cL'']'
-    rules: '[''Un m³ fait 1000 dm³'', ''Un litre fait 1 dm³'', ''Il faut 1000 cm³ pour 1 dm³'', ''Il faut 100 cL pour 1 dm³'']'
+    rules: '[''Un m³ fait 1 000 dm³'', ''Un litre fait 1 dm³'', ''Il faut 1 000 cm³ pour 1 dm³'', ''Il faut 100 cL pour 1 dm³'']'
     best: 'word == ''grand'' ? max(a, b, c, d) : min(a, b, c, d)'
     key: litres.indexOf(best)
     i: (key + 1) % 4
@@ -97,7 +97,7 @@ plus-grand:
       mistake: |
         Tu as sans doute comparé sans tout convertir. <<rules[k]>> : ce volume vaut <<litres[k]>> dm³, contre <<best>> dm³ pour le plus <<word>>.
   explanation: |
-    En litres, <<texts[0]>> vaut <<a>> L, <<texts[2]>> valent <<c>> L et <<texts[3]>> valent <<d>> L. On les compare à <<b>> L : le plus <<word>> des quatre volumes est <<best>> L.
+    En litres, <<texts[0]>> vaut <<a>> L, <<texts[2]>> valent <<c>> L et <<texts[3]>> valent <<d>> L. Le dernier volume, <<b>> L, est déjà en litres. Le plus <<word>> est donc <<texts[key]>>.
   check:
     pick: <<pick>>
     unit: L
@@ -193,7 +193,7 @@ niveau:
         Tu as divisé le volume par le périmètre du fond.
     - choice: <<h / 10>> cm
       mistake: |
-        Tu as compté 100 cm³ dans un litre, au lieu de 1000.
+        Tu as compté 100 cm³ dans un litre, au lieu de 1 000.
     - choice: <<1000 / h>> cm
       when: whole(1000 / h, 1)
       mistake: |

@@ -166,7 +166,7 @@ falaise:
   - draw: { a: 15..45, b: 4..19 }
     where: a > b
     prompt: |
-      Un goéland vole à l'altitude <<a>> m, juste au-dessus d'un plongeur situé à $-<<b>>$ m. Quelle distance les sépare ?
+      Un goéland vole à l'altitude <<a>> m, à la verticale d'un plongeur situé à $-<<b>>$ m. Quelle distance les sépare ?
     right: $<<a + b>>$ m
     wrong:
       - choice: $<<a - b>>$ m
@@ -183,7 +183,7 @@ falaise:
     check: <<a>> - (-<<b>>)
   - draw: { a: 4..18, b: 25..48 }
     prompt: |
-      Une plongeuse nage à l'altitude $-<<a>>$ m, juste au-dessus d'une épave située à $-<<b>>$ m. Quelle distance les sépare ?
+      Une plongeuse nage à l'altitude $-<<a>>$ m, à la verticale d'une épave située à $-<<b>>$ m. Quelle distance les sépare ?
     right: $<<b - a>>$ m
     wrong:
       - choice: $<<a + b>>$ m

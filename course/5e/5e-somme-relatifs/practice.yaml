@@ -149,7 +149,7 @@ questions:
   - id: falaise
     section: ecart
     prompt: |
-      Un goéland vole à l'altitude 25 m, juste au-dessus d'un plongeur situé à $-8$ m. Quelle distance les sépare ?
+      Un goéland vole à l'altitude 25 m, à la verticale d'un plongeur situé à $-8$ m. Quelle distance les sépare ?
     right: $33$ m
     wrong:
       - choice: $17$ m

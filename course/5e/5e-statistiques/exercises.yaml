@@ -119,7 +119,7 @@
       check: 10 \times 1 + 5 \times 2 + 3 \times 3
       nudge: Pour chaque barre, cherche combien d'animaux ces élèves ont ensemble.
       wrong:
-        18: Tu as compté les élèves qui ont un animal, mais certains en ont plusieurs.
+        18: Tu as compté les élèves qui ont au moins un animal, mais certains en ont plusieurs.
         6: Tu as additionné les valeurs de l'axe horizontal, sans les effectifs.
   solution: |
     a. $7 + 10 + 5 + 3 = 25$ élèves.

@@ -51,7 +51,7 @@ moyenne-hiver:
         C'est la somme. Il reste à la diviser par le nombre de matins.
     - choice: $<<(max(a, c, e) + min(b, d)) / 2>>$ °C
       mistake: |
-        Tu n'as fait la moyenne que du matin le plus froid et du plus doux.
+        Tu as fait la moyenne des deux températures extrêmes, en oubliant les quatre autres.
   explanation: |
     La somme est $<<a + c + e>> - <<-b - d>> = <<s>>$, et $<<s>> \div 6 = <<s / 6>>$.
   check: \mean(<<b>> ; <<d>> ; <<e>> ; 0 ; <<a>> ; <<c>>)

@@ -170,7 +170,7 @@
       wrong:
         Au croisement de $(EF)$ et $(E'F')$: 'Une droite et son image sont parallèles : elles ne se coupent pas.'
         Au croisement de $(EF')$ et $(FE')$: 'Tu as relié chaque point à l''image de l''autre : ces droites sont parallèles.'
-        Au milieu de $[EF]$: Le centre est le milieu entre un point et sa propre image.
+        Au milieu de $[EF]$: Le centre est le milieu du segment qui joint un point à sa propre image.
     q2:
       ask: Ton explication
       criteria:

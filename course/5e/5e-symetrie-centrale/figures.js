@@ -122,7 +122,7 @@ export default ({ plane, panels, reflect, translate, rotate, triangle, polar, in
         g.point('D', g.reflect('A', 'I'));
         g.polygon('ABDC', { labels: [`${tex(a)} cm`, null, null, `${tex(b)} cm`] });
         g.segment('BC', { dashed: true });
-        g.text(g.along('C', 'B', 0.25), `${c} cm`, { at: 'ne' });
+        g.text(g.along('C', 'B', 0.25), `BC = ${c} cm`, { at: 'ne' });
       },
     );
   const tiling = ({ cells }) =>

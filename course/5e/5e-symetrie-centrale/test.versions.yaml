@@ -235,7 +235,7 @@ carrelage:
         C'est le nombre de cases coloriées à la fin.
     - choice: <<16 - cells.length>> cases
       mistake: |
-        Tu colories toute la grille : ce n'est pas le minimum.
+        Tu as colorié toute la grille : ce n'est pas le minimum.
     - choice: <<paired>> cases
       mistake: |
         Tu as compté les cases dont l'image est déjà coloriée.

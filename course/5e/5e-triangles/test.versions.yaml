@@ -21,10 +21,10 @@ argument:
       - choice: La perpendiculaire au côté $[BC]$
         mistake: |
           Tu as choisi la hauteur. Elle crée des angles droits, sans recopier ceux en $B$ et en $C$.
-      - choice: La médiane du triangle
+      - choice: La médiane issue de $A$
         mistake: |
           Tu as choisi une droite qui donne des longueurs égales, et non des angles égaux.
-      - choice: La bissectrice de l'angle
+      - choice: La bissectrice de l'angle en $A$
         mistake: |
           Tu as partagé l'angle en $A$, sans le relier aux deux autres.
     explanation: |
@@ -267,7 +267,7 @@ encadre:
       mistake: |
         C'est l'aire du rectangle entier.
   explanation: |
-    Le rectangle mesure $<<w>> \times <<h>> = <<w * h>>$ cm². Les triangles blancs mesurent $<<w>> \times <<y>> \div 2 = <<w * y / 2>>$, $<<w - x>> \times <<h - y>> \div 2 = <<(w - x) * (h - y) / 2>>$ et $<<x>> \times <<h>> \div 2 = <<x * h / 2>>$ cm². Il reste $<<w * h>> - <<white>> = <<w * h - white>>$ cm².
+    Le rectangle a pour aire $<<w>> \times <<h>> = <<w * h>>$ cm². Les triangles blancs ont pour aires $<<w>> \times <<y>> \div 2 = <<w * y / 2>>$, $<<w - x>> \times <<h - y>> \div 2 = <<(w - x) * (h - y) / 2>>$ et $<<x>> \times <<h>> \div 2 = <<x * h / 2>>$ cm². Il reste $<<w * h>> - <<white>> = <<w * h - white>>$ cm².
   check: <<w>> \times <<h>> - (<<w>> \times <<y>> + (<<w>> - <<x>>) \times (<<h>> - <<y>>) + <<x>> \times <<h>>) \div 2
 angle-hauteur:
   cases:
