@@ -176,7 +176,7 @@ volume-pave:
 meme-aire:
   - draw: { a: [8, 32, 50] }
     prompt: |
-      Chaque moitié de ce carré a une aire de <<a>> cm². On les assemble en un grand triangle. Quelle est son aire ?
+      Les deux moitiés de ce carré font <<a>> cm² chacune. On les assemble en un grand triangle. Quelle est son aire ?
     figure: carre-coupe
     right: <<2 * a>> cm²
     wrong:

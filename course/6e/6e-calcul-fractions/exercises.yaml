@@ -284,7 +284,7 @@
       check: (14+18)/(20+30) \times 100
       nudge: Compte tous les arrêts, puis tous les tirs.
       wrong:
-        65: "Elles n'ont pas reçu autant de tirs : repars des nombres d'arrêts."
+        65: "Elles n'ont pas reçu le même nombre de tirs : repars des nombres d'arrêts."
         130: On ne peut pas arrêter plus de 100 % des tirs.
   solution: |
     a. Pour Assia : $\frac{14}{20} = \frac{70}{100}$, soit 70 %.

@@ -141,7 +141,7 @@ autocollants:
   wrong:
     - choice: $<<k>>$
       mistake: |
-        C'est un seul <<part>>. Nina en donne <<n>>.
+        C'est un seul <<part>>. Nina donne <<n>> <<part>>s de ses autocollants.
     - choice: $<<k * d * d / n>>$
       mistake: |
         Tu as divisé par <<n>> et multiplié par <<d>>. C'est le dénominateur qui partage.

@@ -80,7 +80,7 @@ questions:
     wrong:
       - choice: $6$
         mistake: |
-          C'est un seul cinquième. Nina en donne deux.
+          C'est un seul cinquième. Nina donne deux cinquièmes de ses autocollants.
       - choice: $75$
         mistake: |
           Tu as divisé par 2 et multiplié par 5. C'est le dénominateur qui partage.

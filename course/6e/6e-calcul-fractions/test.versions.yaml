@@ -263,7 +263,7 @@ recolte:
     gift: left * t / 100
   where: d - n > 1 && gcd(n, d) == 1
   prompt: |
-    Un apiculteur récolte <<all>> kg de miel. Il en vend les $\frac{<<n>>}{<<d>>}$ au marché. Puis il offre <<t>> % **de ce qui reste** à ses voisins. Quelle masse de miel garde-t-il ?
+    Un apiculteur récolte <<all>> kg de miel. Il en vend les $\frac{<<n>>}{<<d>>}$ au marché. Puis il offre <<t>> % **de ce qui reste** à une association. Quelle masse de miel garde-t-il ?
   right: <<left - gift>> kg
   wrong:
     - choice: <<left - all * t / 100>> kg
@@ -279,7 +279,7 @@ recolte:
         Tu as continué avec les <<sold>> kg vendus, au lieu des <<left>> kg qui restent.
     - choice: <<gift>> kg
       mistake: |
-        C'est la masse offerte aux voisins, pas celle qu'il garde.
+        C'est la masse offerte à l'association, pas celle qu'il garde.
   explanation: |
     Il vend <<sold>> kg, car $(<<all>> \div <<d>>) \times <<n>> = <<sold>>$. Il reste donc <<left>> kg.
     Il offre <<t>> % de <<left>> kg, soit <<gift>> kg, car $(<<left>> \div 10) \times <<t / 10>> = <<gift>>$.

@@ -191,7 +191,7 @@ questions:
     section: fraction-quantite
     points: 2.5
     prompt: |
-      Un apiculteur récolte 240 kg de miel. Il en vend les $\frac{5}{8}$ au marché. Puis il offre 20 % **de ce qui reste** à ses voisins. Quelle masse de miel garde-t-il ?
+      Un apiculteur récolte 240 kg de miel. Il en vend les $\frac{5}{8}$ au marché. Puis il offre 20 % **de ce qui reste** à une association. Quelle masse de miel garde-t-il ?
     right: 72 kg
     wrong:
       - choice: 42 kg

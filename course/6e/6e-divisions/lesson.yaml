@@ -132,7 +132,7 @@
     - |
       **Combien d'œufs sont en dehors des boîtes pleines ?** C'est le reste : 3 œufs.
     - |
-      **75 skieurs attendent des cabines de 6 places. Combien en faut-il au minimum ?** Après 12 cabines, 3 skieurs attendent encore. Il faut donc 13 cabines. Elles offrent $13 \times 6 = 78$ places, dont $78 - 75 = 3$ restent libres.
+      **75 skieurs attendent des cabines de 6 places. Combien en faut-il au minimum ?** Après 12 cabines, 3 skieurs attendent encore. Il faut donc 13 cabines. Elles offrent $13 \times 6 = 78$ places, dont $78 - 75 = 3$ restent libres. Avec 76 skieurs, le reste serait 4, mais il y aurait 2 places libres.
     - |
       **6 amis se partagent équitablement 75 €. Combien reçoit chacun ?** Les euros se partagent en centimes, donc on poursuit la division : $75 \div 6 = 12,5$. Chacun reçoit 12,50 €.
     - |

@@ -106,6 +106,7 @@
         1/12: Aucune carte ne porte le 12.
     d:
       expected: 1
+      form: any
       check:
         python: print(len(range(1,11))/10)
       nudge: Y a-t-il une carte qui ne convient pas ?
@@ -206,7 +207,7 @@
       right: Non
       nudge: Compare la probabilité du A à une chance sur trois.
       wrong:
-        Oui: Les trois lettres n'ont pas autant de jetons.
+        Oui: Les trois lettres n'ont pas le même nombre de jetons.
   solution: |
     Les 6 jetons ont la même chance d'être tirés.
     - 3 jetons portent un A : la probabilité est $\frac{3}{6} = \frac{1}{2}$.

@@ -1,9 +1,9 @@
 filtrer-campings:
   cases:
-    - { pools: [ 1, 0, 1, 1, 0, 1, 1 ] }
-    - { pools: [ 0, 1, 1, 1, 1, 0, 1 ] }
-    - { pools: [ 1, 1, 1, 0, 1, 1, 0 ] }
-    - { pools: [ 1, 1, 1, 1, 0, 0, 1 ] }
+    - { pools: [ 1, 0, 1, 1, 0, 1, 1 ], wanted: 3 }
+    - { pools: [ 0, 1, 1, 1, 1, 0, 1 ], wanted: 2 }
+    - { pools: [ 1, 1, 1, 0, 1, 1, 1 ], wanted: 4 }
+    - { pools: [ 1, 1, 1, 1, 0, 0, 1 ], wanted: 2 }
   draw: { limit: [ 25, 30, 35 ], a: [ 18, 27, 38 ], b: [ 19, 23, 36 ], c: [ 22, 29, 39 ], d: [ 21, 26, 37 ], e: [ 24, 32, 42 ], f: [ 17, 28, 41 ] }
   let:
     costs: '[a, b, limit, c, d, e, f]'
@@ -12,7 +12,7 @@ filtrer-campings:
     n: kept.length
     cheap: costs.filter((cost) => cost < limit).length
     yes: "['non', 'oui']"
-  where: n > 1
+  where: n == wanted
   prompt: |
     Une famille cherche un camping avec piscine, à moins de <<limit>> € la nuit. Combien de ces campings conviennent ?
     | Camping | Piscine | Nuit (€) |
@@ -35,14 +35,14 @@ filtrer-campings:
       mistake: |
         Tu as filtré sur la piscine, en oubliant le prix.
     - choice: $<<sum(pools) - n - 1>>$
-      when: n < 4
+      when: n > 2
       mistake: |
         Tu as gardé les campings avec piscine à plus de <<limit>> €. On cherche les moins chers.
     - choice: $<<sum(pools) + cheap - n>>$
       mistake: |
         Tu as gardé les campings qui remplissent au moins une condition. Il faut les deux à la fois.
   explanation: |
-    Cinq campings ont une piscine. Parmi eux, <<n>> coûtent moins de <<limit>> € : <<kept.slice(0, -1).join(', ')>> et <<kept.at(-1)>>.
+    <<sum(pools) == 5 ? 'Cinq' : 'Six'>> campings ont une piscine. Parmi eux, <<n>> coûtent moins de <<limit>> € : <<kept.slice(0, -1).join(', ')>> et <<kept.at(-1)>>.
   check:
     python: print(sum(pool and cost < <<limit>> for pool, cost in zip(<<pools>>, <<costs>>)))
 completer-tableau:
@@ -299,7 +299,7 @@ chocolats:
           C'était la probabilité avant que Nour se serve. Le contenu de la boîte a changé.
       - choice: $\frac{<<a - 1>>}{<<all - 1>>}$
         mistake: |
-          Tu as enlevé un chocolat noir, alors que Nour a mangé un blanc.
+          Tu as enlevé un chocolat noir, alors que Nour en a mangé un blanc.
       - choice: $\frac{<<a>>}{<<b + c - 1>>}$
         mistake: |
           Au dénominateur, tu as oublié de compter les chocolats noirs avec les autres.

@@ -114,7 +114,7 @@
       section: calculer-duree
       ask: Le car le plus rapide
       right: Le car bleu
-      nudge: Calcule chaque durée en passant par les heures piles.
+      nudge: Calcule chaque durée en passant par les heures rondes.
       wrong:
         Le car vert: Son trajet dépasse une heure et demie. Et l'autre ?
     q2:

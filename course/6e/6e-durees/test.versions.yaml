@@ -196,7 +196,7 @@ relais:
     - choice: <<k + 1>> min <<s - 70>> s
       when: floor((a % 10 + b + c % 10) / 10) == 1
       mistake: |
-        En additionnant les secondes, tu as oublié la retenue des dizaines : il y en a <<s>>, pas <<s - 10>>.
+        En additionnant les secondes, tu as oublié une retenue : on trouve <<s>> s, et non <<s - 10>> s.
   explanation: |
     Pour les minutes : $<<m>> + <<m + 1>> + <<m>> = <<k>>$. Pour les secondes : $<<a>> + <<b>> + <<c>> = <<s>>$.
     Or <<s>> s = 1 min <<s - 60>> s. Le temps total est <<k + 1>> min <<s - 60>> s.

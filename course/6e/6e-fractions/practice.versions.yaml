@@ -249,7 +249,7 @@ entre-deux-et-trois:
         Tu as divisé <<n>> par <<d>>. Cette fraction est le quotient de <<d>> par <<n>>, inférieur à 1.
     - choice: $\frac{<<q + r>>}{<<d>>}$
       mistake: |
-        Tu as mis <<q>> parts pour les <<q>> unités. Il en faut <<q * d>>.
+        Pour écrire $<<q>> + \frac{<<r>>}{<<d>>}$, tu as ajouté <<q>> et <<r>>. Mais <<q>> unités font <<q * d>> parts, pas <<q>>.
   explanation: |
     <<q>> unités font $\frac{<<q * d>>}{<<d>>}$, et <<q + 1>> unités font $\frac{<<q * d + d>>}{<<d>>}$. Comme <<n>> est entre <<q * d>> et <<q * d + d>>, $\frac{<<n>>}{<<d>>}$ convient.
   check:

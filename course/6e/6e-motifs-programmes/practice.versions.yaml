@@ -231,7 +231,7 @@ filles-garcons:
           Tu as ajouté <<e>> à la moitié de <<t>>. L'écart serait alors de <<2 * e>>.
       - choice: <<2 * x>> filles
         mistake: |
-          Tu as enlevé l'écart. Il reste à partager en deux, puis à le rajouter pour les filles.
+          Tu as enlevé l'écart. Il reste à partager en deux, puis à rajouter l'écart pour les filles.
       - choice: <<t / 2>> filles
         mistake: |
           Tu as partagé en deux sans tenir compte de l'écart.
@@ -285,7 +285,7 @@ etape-dix:
         Tu as fait <<n>> ajouts. De l'étape 1 à l'étape <<n>>, il n'y en a que <<n - 1>>.
     - choice: <<2 * a + (n - 2) * r>> jetons
       mistake: |
-        Tu as doublé les <<a + (n / 2 - 1) * r>> jetons de l'étape <<n / 2>>. Ce motif n'est pas proportionnel.
+        Tu as doublé les <<a + (n / 2 - 1) * r>> jetons de l'étape <<n / 2>>. Leur nombre n'est pas proportionnel au numéro de l'étape.
     - choice: <<a * n>> jetons
       mistake: |
         Tu as pris <<n>> fois l'étape 1, alors qu'on ajoute <<r>> jetons par étape et non <<a>>.

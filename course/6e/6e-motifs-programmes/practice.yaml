@@ -163,7 +163,7 @@ questions:
           Tu as fait 10 ajouts. De l'étape 1 à l'étape 10, il n'y en a que 9.
       - choice: 54 jetons
         mistake: |
-          Tu as doublé les 27 jetons de l'étape 5. Ce motif n'est pas proportionnel.
+          Tu as doublé les 27 jetons de l'étape 5. Leur nombre n'est pas proportionnel au numéro de l'étape.
       - choice: 70 jetons
         mistake: |
           Tu as pris 10 fois l'étape 1, alors qu'on ajoute 5 jetons par étape et non 7.

@@ -5,7 +5,7 @@ order: 11
 tools: []
 essentials:
   - |
-    Deux grandeurs sont **proportionnelles** si l'on passe de l'une à l'autre en multipliant **toujours par le même nombre**, autre que 0. Un seul désaccord suffit pour dire non.
+    Deux grandeurs sont **proportionnelles** si l'on passe de l'une à l'autre en multipliant **toujours par le même nombre**, autre que 0. S'il y a une seule exception, elles ne le sont pas.
   - |
     « 4 **fois plus** » : on multiplie par 4. « 4 **de plus** » : on ajoute 4.
   - |

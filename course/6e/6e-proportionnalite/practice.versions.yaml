@@ -166,7 +166,7 @@ ballons:
   wrong:
     - choice: <<a * u + b - a>> €
       mistake: |
-        Tu as <<b > a ? 'ajouté' : 'enlevé'>> <<abs(b - a)>> € pour <<abs(b - a)>> ballons : cherche plutôt le prix d'un ballon.
+        Tu as <<b > a ? 'ajouté' : 'enlevé'>> <<abs(b - a)>> € pour <<abs(b - a)>> ballons de <<b > a ? 'plus' : 'moins'>> : cherche plutôt le prix d'un ballon.
     - choice: <<a * u * b>> €
       mistake: |
         Tu as pris <<a * u>> € pour le prix d'un seul ballon.

@@ -175,7 +175,7 @@ ecartement:
           Tu as comparé avec le segment entier. Il suffit de dépasser sa moitié.
       - choice: <<a>> cm
         mistake: |
-          Tu as écarté la longueur du segment. Elle convient, car elle dépasse la moitié.
+          Tu as cru qu'il fallait éviter la longueur du segment. Elle convient, car elle dépasse la moitié.
       - choice: <<a + 1>> cm
         mistake: |
           Tu as cru cet écartement trop grand. Les arcs se coupent, plus loin du segment.

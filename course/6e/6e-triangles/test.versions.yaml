@@ -43,7 +43,7 @@ troisieme-planche:
       mistake: |
         Tu as inversé la règle : $<<a>> + <<b - a - 0.2>> = <<b - 0.2>>$, alors que cette somme doit dépasser <<b>>.
   explanation: |
-    Avec <<x>> m, la plus longue planche est celle de <<b>> m. Les deux autres font $<<a>> + <<x>> = <<a + x>>$, et $<<b>> < <<a + x>>$. Le triangle existe.
+    Avec <<x>> m, la plus longue planche est celle de <<b>> m. Les deux autres font $<<a>> + <<x>> = <<a + x>>$ m, et $<<b>> < <<a + x>>$. Le triangle existe.
   check:
     test: X + <<a>> > <<b>> \land X < <<a>> + <<b>>
 nature-triangle:

@@ -37,7 +37,7 @@ questions:
         mistake: |
           Cette planche serait plus longue que les deux autres réunies, qui font 4,2 m.
     explanation: |
-      Avec 2,1 m, la plus longue planche est celle de 3 m. Les deux autres font $1,2 + 2,1 = 3,3$, et $3 < 3,3$. Le triangle existe.
+      Avec 2,1 m, la plus longue planche est celle de 3 m. Les deux autres font $1,2 + 2,1 = 3,3$ m, et $3 < 3,3$. Le triangle existe.
     check:
       test: X + 1,2 > 3 \land X < 1,2 + 3
   - id: nature-triangle
