@@ -155,7 +155,7 @@
     Pour approcher plus vite la solution de $x^3 + 2x - 5 = 0$, on remplace la courbe par une droite, on cherche où celle-ci coupe l'axe des abscisses, et on recommence.
   steps:
     - |
-      **Newton** utilise la tangente à l'abscisse $x$. Si $f'(x) \ne 0$, elle coupe l'axe en $x - \frac{f(x)}{f'(x)}$.
+      **Newton** utilise la tangente au point d'abscisse $x$. Si $f'(x) \ne 0$, elle coupe l'axe en $x - \frac{f(x)}{f'(x)}$.
       ```python
       x = 2
       for k in range(5):

@@ -4,7 +4,7 @@
   keywords: [cardinal, produit cartésien]
   body: |
     **Dénombrer** un ensemble fini $E$, c'est trouver son nombre d'éléments, appelé **cardinal** et noté $\text{Card}(E)$.
-    **Principe additif.** Si des ensembles finis sont deux à deux **disjoints**, le cardinal de leur réunion est la somme de leurs cardinaux. Si $A$ et $B$ ont des éléments communs, on retire $\text{Card}(A \cap B)$ à la somme, pour ne pas les compter deux fois. Avec 9 germanistes et 7 latinistes, dont 3 élèves qui sont les deux, on compte $9 + 7 - 3 = 13$ élèves.
+    **Principe additif.** Si des ensembles finis sont deux à deux **disjoints**, le cardinal de leur réunion est la somme de leurs cardinaux. Si $A$ et $B$ ont des éléments communs, on retire $\text{Card}(A \cap B)$ à la somme, pour ne pas les compter deux fois. Avec 9 germanistes et 7 latinistes, dont 3 étudient les deux langues, on compte $9 + 7 - 3 = 13$ élèves.
     **Principe multiplicatif.** Le **produit cartésien** $E \times F$ est l'ensemble des couples $(x ; y)$, avec $x \in E$ et $y \in F$. Son cardinal est le produit des cardinaux de $E$ et de $F$. Cela s'étend à plus de deux ensembles.
     Avec $E = \{a ; b\}$ et $F = \{1 ; 2 ; 3\}$, il y a $2 \times 3 = 6$ couples.
   figure: arbre-des-couples

@@ -480,7 +480,7 @@
       criteria:
         - Avec $w(t) = \e^{3 - 0,5t}$, on obtient $f'' = \frac{5w(w - 1)}{(1 + w)^3}$.
         - Comme $w > 0$, seul le facteur $w - 1$ peut changer de signe.
-      nudge: Écris $f'$ à l'aide de $w$, dérive le quotient et simplifie par $1 + w$.
+      nudge: Écris $f'$ à l'aide de $w(t) = \e^{3 - 0,5t}$, dérive le quotient et simplifie par $1 + w$.
     d1:
       section: inflexion
       ask: Le moment où la croissance ralentit

@@ -108,7 +108,7 @@ equation:
   draw: { a1: -4..4, a2: -4..4, a3: -4..4, n1: 1..4, n2: -4..4, n3: -3..3 }
   let:
     s: a1 * n1 + a2 * n2 + a3 * n3
-  where: s != 0 && a1 > 0 && a3 < 0 && a1 * n2 != a2 * n1
+  where: s != 0 && a1 > 0 && a3 < 0 && a1 * n2 != a2 * n1 && gcd(gcd(n1, abs(n2)), abs(n3)) == 1
   prompt: |
     Dans un repère orthonormé, quelle est une équation du plan passant par $A(<<a1>> ; <<a2>> ; <<a3>>)$, de vecteur normal $\vec{n}(<<n1>> ; <<n2>> ; <<n3>>)$ ?
   right: $<<terms([n1, 'x'], [n2, 'y'], [n3, 'z'], -s)>> = 0$

@@ -176,7 +176,7 @@
     Un pion part de 0. À chaque pas, il avance ou recule de 1, à pile ou face : c'est une **marche aléatoire**. Un pas a pour espérance $\mu = 0$ et pour écart type $\sigma = 1$.
   steps:
     - |
-      Une marche de 100 pas est un échantillon de taille 100. La position finale en est la somme, et sa moyenne a pour écart type $\frac{\sigma}{\sqrt{100}} = 0,1$.
+      Une marche de 100 pas est un échantillon de taille 100. La position finale est la somme des pas. Leur moyenne a pour écart type $\frac{\sigma}{\sqrt{100}} = 0,1$.
     - |
       On simule 500 marches. On affiche l'écart type des 500 moyennes (`pstdev`), puis la proportion de celles qui sont à au plus $k \times 0,1$ de $\mu$.
       ```python

@@ -223,7 +223,7 @@ sens-loi:
     - { jeu: 'une roue qui donne 10 points avec la probabilité 0,4, et rien sinon', m: 4, faux: 5, erreur: Tu as fait la moyenne de 0 et de 10 sans leurs probabilités., calcul: '0,4 \times 10' }
     - { jeu: 'un dé équilibré dont les faces portent 0, 6, 6, 6, 6 et 6', m: 5, faux: 3, erreur: Tu as fait la moyenne de 0 et de 6 sans leurs probabilités., calcul: '\frac{5 \times 6}{6}' }
   prompt: |
-    On lance un très grand nombre de fois <<jeu>>. D'après la loi des grands nombres, que devient la moyenne des résultats ?
+    On joue un très grand nombre de fois avec <<jeu>>. D'après la loi des grands nombres, que devient la moyenne des résultats ?
   right: Elle est très probablement proche de $<<m>>$
   wrong:
     - choice: Elle finit par valoir exactement $<<m>>$

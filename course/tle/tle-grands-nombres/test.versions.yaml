@@ -63,7 +63,7 @@ retrouver:
         Tu as pris pour $p$ le quotient de la variance par l'espérance, qui donne $1 - p$.
     - choice: $(<<(s * s) / p>> ; <<p>>)$
       mistake: |
-        Pour trouver $n$, tu as divisé la variance par $p$, au lieu de l'espérance.
+        Pour trouver $n$, tu as divisé la variance par $p$. C'est l'espérance qui vaut $np$.
     - choice: $(<<n>> ; <<q>>)$
       mistake: |
         Tu as trouvé $n$, puis donné $1 - p$ à la place de $p$.

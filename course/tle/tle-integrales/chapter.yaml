@@ -10,7 +10,7 @@ essentials:
     Si $F$ est une **primitive** de $f$, continue sur $[a ; b]$ :
     $$\int_a^b f(x) \dd x = F(b) - F(a)$$
   - |
-    $x \mapsto \int_a^x f(t) \dd t$ est la primitive de $f$ qui **s'annule en** $a$.
+    Si $f$ est continue sur un intervalle contenant $a$, $x \mapsto \int_a^x f(t) \dd t$ est sa primitive qui **s'annule en** $a$.
   - |
     L'intégrale est **linéaire**, vérifie la relation de **Chasles** et, si $a \le b$, conserve l'**ordre**.
   - |

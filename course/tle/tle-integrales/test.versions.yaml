@@ -273,7 +273,7 @@ limite-suite:
     q: c / (2 * k)
   where: whole(q, 1) && abs(q) > 1
   prompt: |
-    Pour tout entier $n \ge 1$, on pose $u_n = \int_0^n <<c>>x\e^{-<<k>>x^2} \dd x$. Quelle est la limite de la suite $(u_n)$ ?
+    Pour tout entier $n \ge 1$, on pose $u_n = \int_0^n <<c < 0 ? '(' : ''>><<c>>x\e^{-<<k>>x^2}<<c < 0 ? ')' : ''>> \dd x$. Quelle est la limite de la suite $(u_n)$ ?
   right: $<<q>>$
   wrong:
     - choice: $<<c>>$

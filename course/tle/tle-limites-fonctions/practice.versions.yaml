@@ -101,7 +101,7 @@ polynome:
         Tu as suivi le deuxième terme, ou perdu un signe dans le premier. En $<<s > 0 ? '+' : '-'>>\infty$, $x^<<n>>$ est <<S > 0 ? 'positif' : 'négatif'>>.
     - choice: $<<c>>$
       mistake: |
-        Tu as compensé les deux premiers termes. Leurs limites infinies sont opposées, mais ne s'annulent pas.
+        Tu as compensé les deux premiers termes. Deux limites infinies opposées donnent une forme indéterminée, qu'il faut lever.
     - choice: $<<a>>$
       mistake: |
         C'est le coefficient dominant. Il faut encore le multiplier par $x^<<n>>$.
@@ -171,7 +171,7 @@ enchainer:
   draw: { a: -5..6, k: -4..5, c: -4..5 }
   where: abs(a) > 1 && a + c != 0
   prompt: |
-    Pour $x > 0$, on pose $f(x) = <<a>>\e^{\frac{<<k>>}{x}} <<signed(c)>>$. Quelle est la limite de $f$ en $+\infty$ ?
+    Pour $x > 0$, on pose $f(x) = <<a>>\e^{<<k < 0 ? '-' : ''>>\frac{<<abs(k)>>}{x}} <<signed(c)>>$. Quelle est la limite de $f$ en $+\infty$ ?
   right: $<<a + c>>$
   wrong:
     - choice: $<<c>>$
@@ -187,7 +187,7 @@ enchainer:
       mistake: |
         C'est la limite du premier terme seul : il reste la constante.
   explanation: |
-    $\frac{<<k>>}{x}$ tend vers 0, et $\e^X$ tend vers 1 quand $X$ tend vers 0. La limite est $<<a>> \times 1 <<signed(c)>> = <<a + c>>$.
+    $<<k < 0 ? '-' : ''>>\frac{<<abs(k)>>}{x}$ tend vers 0, et $\e^X$ tend vers 1 quand $X$ tend vers 0. La limite est $<<a>> \times 1 <<signed(c)>> = <<a + c>>$.
   check: \lim_{x \to +\infty} (<<a>>\e^{\frac{<<k>>}{x}} <<signed(c)>>)
 
 qui-l-emporte:

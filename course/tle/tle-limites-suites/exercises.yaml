@@ -223,7 +223,7 @@
       nudge: Peut-on aller très loin en reculant un pas sur deux ?
     d2:
       ask: La justification
-      criteria: 'Un contre-exemple comme $n + (-1)^n$ : il dépasse $n - 1$, mais $u_1 < u_0$.'
+      criteria: 'Un contre-exemple comme $n + (-1)^n$ : il vaut au moins $n - 1$, mais $u_1 < u_0$.'
       nudge: Ajoute à $n$ un terme qui oscille.
   solution: |
     a. Faux. La suite de terme $(-1)^n$ est bornée par $-1$ et 1, mais n'a pas de limite.

@@ -219,7 +219,7 @@
       1.414214 1.618034
       ```
     - |
-      Les sommes $1 - \frac{1}{2} + \frac{1}{3} - \dots$ tendent vers $\ln 2$, et les sommes $4 - \frac{4}{3} + \frac{4}{5} - \dots$ vers $\pi$. Enfin, $\left(1 + \frac{1}{n}\right)^n$ tend vers $\e$.
+      Les sommes $1 - \frac{1}{2} + \frac{1}{3} - \dots$ tendent vers $\ln 2$, le réel dont l'exponentielle vaut 2, et les sommes $4 - \frac{4}{3} + \frac{4}{5} - \dots$ vers $\pi$. Enfin, $\left(1 + \frac{1}{n}\right)^n$ tend vers $\e$.
       ```python
       n = 20000
       s, p = 0, 0

@@ -126,7 +126,7 @@
       expected: ']e^(-1) ; e^2['
       check:
         solve: (\ln(x))^2 - \ln(x) - 2 < 0
-      nudge: Étudie le signe du trinôme en $t$, puis reviens à $x$.
+      nudge: Pose $t = \ln x$, étudie le signe du trinôme obtenu, puis reviens à $x$.
       wrong:
         ']-1 ; 2[': Ce sont les valeurs de $\ln x$.
         ']1 ; e^2[': Tu as imposé $\ln x > 0$. C'est $x$ qui doit être positif.

@@ -106,9 +106,9 @@ reserve-oiseaux:
     - choice: $<<ceil(ln(t) / ln(1 - q) + 1e-9)>>$
       mistake: |
         Tu as pris <<1 - q>> pour raison. Le nombre élevé à la puissance $n$ est <<q>>.
-    - choice: $<<ceil(-ln(t / q))>>$
+    - choice: $<<n + 1>>$
       mistake: |
-        Tu as remplacé le quotient des logarithmes par $-\ln\left(\frac{<<t>>}{<<q>>}\right)$.
+        Tu as arrondi <<fixed(r, 1)>> à <<n>>, puis résolu $n > <<n>>$. Or <<n>> dépasse déjà <<fixed(r, 1)>>.
     - choice: $<<ceil(ln(g / L) / ln(q))>>$
       mistake: |
         Tu as divisé l'écart <<g>> par <<L>>, au lieu de <<A>>.
@@ -131,16 +131,16 @@ deriver-quotient:
   wrong:
     - choice: $\frac{<<D>>}{<<N>>}$
       mistake: |
-        C'est $\frac{1}{u(x)}$ : il faut multiplier par $u'(x)$.
+        C'est $\frac{1}{u(x)}$, où $u(x)$ est le quotient entre parenthèses : il faut multiplier par $u'(x)$.
     - choice: "$<<s > 0 ? '\\\\frac{' + a * b + '}{(' + B + ')^2}' : '\\\\frac{-' + b + '}{' + a + 'x^2}'>>$"
       mistake: |
-        C'est $u'(x)$ seul : il faut diviser par $u(x)$.
+        C'est la dérivée du quotient entre parenthèses : il reste à la diviser par ce quotient.
     - choice: $\frac{<<poly(s * (a - 1), s * a * b)>>}{x(<<B>>)}$
       mistake: |
         Tu as dérivé $\ln(<<A>>)$ en $\frac{<<a>>}{x}$. Sa dérivée est $\frac{<<a>>}{<<A>>} = \frac{1}{x}$.
     - choice: "$<<s > 0 ? '\\\\frac{' + B + '}{x}' : '\\\\frac{x}{' + B + '}'>>$"
       mistake: |
-        Pour calculer $u'(x)$, tu as divisé les deux dérivées entre elles.
+        Pour dériver le quotient entre parenthèses, tu as divisé les deux dérivées entre elles.
   explanation: |
     Pour $x > 0$, $f(x) = \ln(<<N>>) - \ln(<<D>>)$. Donc $f'(x) = \frac{1}{<<s > 0 ? 'x' : B>>} - \frac{1}{<<s > 0 ? B : 'x'>>} = \frac{<<s * b>>}{x(<<B>>)}$.
   check: \frac{d}{dx}(\ln(\frac{<<N>>}{<<D>>}))

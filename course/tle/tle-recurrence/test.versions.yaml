@@ -60,7 +60,7 @@ rang-de-depart:
         Tu as pris le début de l'hérédité pour une initialisation. Or $<<q ** h>> < <<a * h + 1>>$.
     - choice: $0$
       mistake: |
-        Tu as initialisé à 0, mais l'hérédité ne commence qu'au rang <<h>>. D'ailleurs, $P(1)$ est fausse.
+        Tu as initialisé à 0, mais l'hérédité n'est démontrée qu'à partir du rang <<h>>. D'ailleurs, $P(1)$ est fausse.
     - choice: $<<r - 1>>$
       mistake: |
         C'est le dernier rang où la propriété est fausse.

@@ -48,7 +48,7 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          $P(0)$ est vraie, mais l'hérédité ne commence qu'au rang 3. D'ailleurs, $P(1)$ est fausse.
+          $P(0)$ est vraie, mais l'hérédité n'est démontrée qu'à partir du rang 3. D'ailleurs, $P(1)$ est fausse.
       - choice: $3$
         mistake: |
           Être héréditaire à partir du rang 3 ne rend pas $P(3)$ vraie : $8 < 19$.

@@ -24,7 +24,7 @@
     Un tour complet ramène au même point du cercle. Les deux fonctions sont donc **périodiques** de période $2\pi$ : pour tout réel $x$, $\cos(x + 2\pi) = \cos x$ et $\sin(x + 2\pi) = \sin x$. Dans un repère orthogonal, leurs courbes, des **sinusoïdes**, répètent le même motif.
     Les points du cercle associés à $x$ et à $-x$ ont la même abscisse et des ordonnées opposées. Le cosinus est donc **pair** : $\cos(-x) = \cos x$. Sa courbe est symétrique par rapport à l'axe des ordonnées.
     ![](courbe-cosinus)
-    Le sinus est **impair** : $\sin(-x) = -\sin x$. Sa courbe est symétrique par rapport à l'origine. Par exemple, $x \mapsto x\sin x$ est paire, car $(-x)\sin(-x) = x\sin x$. Voici la courbe du sinus.
+    Le sinus est **impair** : $\sin(-x) = -\sin x$. Sa courbe est symétrique par rapport à l'origine. En revanche, la fonction $x \mapsto x\sin x$ est paire, car $(-x)\sin(-x) = x\sin x$. Voici la courbe du sinus.
   figure: courbe-sinus
   tutor: |
     Pour les distinguer, regarde en 0 : le cosinus est à son sommet, le sinus traverse l'axe en montant. Comme ils oscillent sans fin, aucun des deux n'a de limite en $+\infty$.

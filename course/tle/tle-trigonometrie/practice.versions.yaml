@@ -221,7 +221,7 @@ equation-sinus:
         mistake: |
           Tu as tracé la droite horizontale du mauvais côté : le sinus cherché est <<s > 0 ? 'positif' : 'négatif'>>.
     explanation: |
-      L'équation s'écrit $\sin x = \frac{<<R>>}{2}$. Deux points du cercle ont cette ordonnée : ceux associés à $<<piFrac(s, d)>>$ et à $<<piFrac(s * (d - 1), d)>>$.
+      L'équation s'écrit $\sin x = <<s < 0 ? '-' : ''>>\frac{<<String(R).replace('-', '')>>}{2}$. Deux points du cercle ont cette ordonnée : ceux associés à $<<piFrac(s, d)>>$ et à $<<piFrac(s * (d - 1), d)>>$.
     check:
       solve: 2\sin(x) = <<R>>
       in: '[-\pi ; \pi]'
@@ -247,7 +247,7 @@ equation-sinus:
         mistake: |
           Tu as tracé la droite verticale du mauvais côté : le cosinus cherché est <<s > 0 ? 'positif' : 'négatif'>>.
     explanation: |
-      L'équation s'écrit $\cos x = \frac{<<R>>}{2}$. Deux points du cercle ont cette abscisse : ceux associés à $<<piFrac(p, d)>>$ et à son opposé.
+      L'équation s'écrit $\cos x = <<s < 0 ? '-' : ''>>\frac{<<String(R).replace('-', '')>>}{2}$. Deux points du cercle ont cette abscisse : ceux associés à $<<piFrac(p, d)>>$ et à son opposé.
     check:
       solve: 2\cos(x) = <<R>>
       in: '[-\pi ; \pi]'

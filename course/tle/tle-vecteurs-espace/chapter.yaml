@@ -13,6 +13,6 @@ essentials:
   - |
     **Deux droites** sont parallèles, sécantes ou non coplanaires. Sans point commun, elles ne sont pas forcément parallèles.
   - |
-    Une droite est **parallèle à un plan** si son vecteur directeur est coplanaire avec deux vecteurs qui dirigent ce plan. Sinon, elle le coupe en un point.
+    Une droite est **parallèle à un plan** si l'un de ses vecteurs directeurs est coplanaire avec deux vecteurs qui dirigent ce plan. Sinon, elle le coupe en un point.
   - |
     **Deux plans** sont parallèles ou se coupent suivant une droite.

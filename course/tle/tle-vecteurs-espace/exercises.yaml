@@ -321,7 +321,7 @@
       expected: 3/5
       check:
         solve: k - \frac{k}{3} = 1 - k
-      nudge: Écris trois équations. Les deux premières donnent les coefficients en fonction de $k$.
+      nudge: Décompose $\vec{AM}$ à l'aide de $\vec{AI}$ et de $\vec{AL}$. Les deux premières équations donnent les coefficients en fonction de $k$.
       wrong:
         3/4: Rien n'oblige $M$ à partager son arête comme $L$.
         2/5: C'est la cote de $M$, soit $1 - k$.

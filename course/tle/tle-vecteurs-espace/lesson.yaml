@@ -41,7 +41,7 @@
     - Trois points $A$, $B$ et $C$ sont **alignés** si et seulement si $\vec{AB}$ et $\vec{AC}$ sont colinéaires.
     - Deux droites sont **parallèles** si et seulement si leurs vecteurs directeurs sont colinéaires.
     Par exemple, si $\vec{AB} = \vec{u} - 2\vec{v}$ et $\vec{AC} = -3\vec{u} + 6\vec{v}$, alors $\vec{AC} = -3\vec{AB}$ : les trois points sont alignés.
-    Avec des coordonnées, on cherche le coefficient sur une ligne connue. Pour que $\vec{AM}(8 ; y ; z)$ soit colinéaire à $\vec{u}(2 ; -1 ; 5)$, il faut $t = 4$, donc $y = -4$ et $z = 20$.
+    Avec des coordonnées, définies plus loin, on cherche le coefficient sur une ligne connue. Pour que $\vec{AM}(8 ; y ; z)$ soit colinéaire à $\vec{u}(2 ; -1 ; 5)$, il faut $t = 4$, donc $y = -4$ et $z = 20$.
   tutor: |
     Le point dit où passe la droite, le vecteur dit comment elle est inclinée. Tu peux doubler ce vecteur ou le retourner : la droite ne bouge pas.
 - id: plans
