@@ -70,7 +70,7 @@ derive:
         C'est la distance totale $DB$. Retire les <<width>> m prévus.
     - choice: <<fixed(width - width * c, 1)>> m
       mistake: |
-        Tu as multiplié <<width>> par le cosinus, alors que $[DB]$ est l'hypoténuse : il faut diviser.
+        Tu as calculé l'écart entre <<width>> et $<<width>> \times \cos(<<angle>>°)$. Or $[DB]$ est l'hypoténuse : il faut diviser par le cosinus.
     - choice: <<fixed(width * tan(angle * DEGREE), 1)>> m
       mistake: |
         C'est la distance $AB$ le long de la rive, et non l'allongement du trajet.

@@ -66,7 +66,7 @@ valeur-finale:
   draw: { a: 2..6, b: 2..5, c: 7..12, d: 2..8 }
   let:
     blocks: "[['mettre', a], ['ajouter', b], ['mettre', c], ['ajouter', d]]"
-  where: distinct(a, b, c, d, a + b)
+  where: distinct(a, b, c, d, a + b, c + d)
   drawing: affectations
   right: $<<c + d>>$
   wrong:

@@ -63,7 +63,7 @@ duree-maree:
         <<to>> h est l'heure de fin. Il faut en retirer l'heure de début.
     - choice: <<half>> h
       mistake: |
-        Tu as compté jusqu'à la marée haute seulement<<half == 4 ? ", ou compté les heures où l'eau manque" : ''>>. Compte toutes celles où l'eau dépasse <<level>> m.
+        Tu as compté jusqu'à la marée haute seulement<<half == 4 ? ", ou compté les heures où l'eau manque" : ''>>. Il faut toute la durée pendant laquelle il y a au moins <<level>> m d'eau.
     - choice: <<peak>> h
       mistake: |
         C'est l'heure de la marée haute, pas une durée.

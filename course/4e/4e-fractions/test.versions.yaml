@@ -61,7 +61,7 @@ produit-trois-facteurs:
   draw: { u: [4, 6, 8, 9], v: [5, 7], a: 1..5, b: 2..5, c: 2..5, d: 1..5 }
   let:
     top: s * a * c
-  where: gcd(u * a, v * b) == 1 && gcd(v * c, u * d) == 1 && gcd(a * c, d) == 1 && d > 1 && b != c
+  where: gcd(u * a, v * b) == 1 && gcd(v * c, u * d) == 1 && gcd(a * c, d) == 1 && d > 1 && b != c && distinct(u, v, b)
   prompt: |
     Calcule $\frac{<<s * u * a>>}{<<v * b>>} \times \frac{<<v * c>>}{<<-u * d>>} \times (-<<b>>)$.
   right: $<<frac(top, d)>>$
@@ -146,7 +146,7 @@ difference-quotient:
   let:
     m: b * u
     t: a * u + s * c * v
-  where: gcd(a, b) == 1 && gcd(c, b) == 1 && gcd(u, v) == 1 && a != c && c != u && b != v && m <= 24 && c < b && a < 2 * b && b * c * v <= 90
+  where: gcd(a, b) == 1 && gcd(c, b) == 1 && gcd(u, v) == 1 && a != c && c != u && b != v && m <= 24 && c < b && a < 2 * b && b * c * v <= 90 && t != 0
   prompt: |
     Calcule $\frac{<<a>>}{<<b>>} <<op>> \frac{<<c>>}{<<b>>} \div \frac{<<u>>}{<<v>>}$.
   right: $<<frac(t, m)>>$

@@ -81,7 +81,7 @@ cube-negatif:
           C'est le carré de <<-a>>. Pour le cube, il faut un troisième facteur.
       - choice: $<<-(3 ** a)>>$
         mistake: |
-          Tu as calculé $-3^<<a>>$ : le nombre et l'exposant sont échangés.
+          Tu as calculé $(-3)^<<a>>$ au lieu de $(-<<a>>)^3$ : le 3 et le <<a>> sont échangés.
     explanation: |
       On multiplie trois facteurs égaux à <<-a>>. Les deux premiers donnent <<a * a>>. Avec le troisième, on obtient <<-(a ** 3)>>.
     check: (-<<a>>)^3
@@ -120,7 +120,7 @@ vers-decimal:
         Tu as décalé les chiffres dans le mauvais sens. Avec cet exposant, on <<verb>> par <<by>>.
     - choice: $<<a * n>>$
       mistake: |
-        Tu as multiplié <<a>> par l'exposant, au lieu de $10^<<n>>$.
+        Tu as multiplié <<a>> par l'exposant, au lieu de le multiplier par $10^<<n>>$.
   explanation: |
     On <<verb>> par <<by>>. Le <<floor(a)>>, chiffre des unités, devient le chiffre des <<rank>>. On obtient <<a * 10 ** n>>.
   check: <<a>> \times 10^<<n>>

@@ -7,7 +7,7 @@ essentials:
   - |
     Une **pyramide** a pour base un polygone, et ses faces latérales sont des triangles. Un **cône** a pour base un disque.
   - |
-    La **hauteur** part du sommet, perpendiculairement à la base. Ne la confonds pas avec une **génératrice** ou une arête en pente : si elle manque, pense à Pythagore.
+    La **hauteur** part du sommet, perpendiculairement à la base. Ne la confonds pas avec une **génératrice** ou une arête en pente. Si la hauteur manque, pense à Pythagore.
   - |
     **Volume**, avec $B$ l'aire de la base et $h$ la hauteur :
     $$V = \frac{B \times h}{3}$$

@@ -71,7 +71,7 @@
       check: \pi \times 4^2 \times 6/3
       nudge: Utilise la touche $\pi$, puis regarde le chiffre des dixièmes.
       wrong:
-        100: Avec 3,14, on tombe juste du mauvais côté. Prends la touche $\pi$ et arrondis.
+        100: Tu as coupé les décimales, ou pris 3,14, trop peu précis ici. Prends la touche $\pi$ et arrondis.
   solution: |
     a. L'aire de la base est $7 \times 4 = 28$ cm². Le volume est $\frac{28 \times 9}{3} = 84$ cm³.
     b. L'aire de la base est $\pi \times 4^2 = 16\pi$ cm².

@@ -129,7 +129,7 @@
       Dans une pyramide régulière à base carrée, on fait de même avec le triangle formé par la hauteur, une arête latérale et une **demi-diagonale** de la base. Si la diagonale mesure 14 cm et l'arête latérale 25 cm, alors $h^2 = 25^2 - 7^2 = 576$, donc $h = 24$ cm.
   mood: warning
   tutor: |
-    Pour te mesurer, tu gardes le dos droit, sans te pencher. C'est pareil ici : une génératrice ou une arête en pente est plus longue que la hauteur. Elle n'entre pas dans la formule du volume.
+    Pour te mesurer, tu gardes le dos droit, sans te pencher. C'est pareil ici : une génératrice ou une arête en pente est plus longue que la hauteur. C'est la hauteur qui entre dans la formule du volume.
 - id: reperage
   kind: definition
   title: Se repérer dans un pavé droit

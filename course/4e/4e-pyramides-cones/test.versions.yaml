@@ -230,7 +230,7 @@ coupes-de-jus:
     glass: small * small * h / 12
     n: jug / glass
     flat: 3 * big * level / small / h
-  where: big > small && whole(glass) && whole(n / 3) && n > 5 && n <= 36 && n != 15
+  where: big > small && PI * jug <= 3000 && whole(glass) && whole(n / 3) && n > 5 && n <= 36 && n != 15
   prompt: |
     Une carafe cylindrique de <<big>> cm de diamètre contient du jus sur <<level>> cm de hauteur. On remplit à ras bord des verres coniques de <<small>> cm de diamètre et de <<h>> cm de hauteur. Combien de verres peut-on remplir ?
   right: <<n>> verres

@@ -272,7 +272,7 @@
       ask: Les trois carrés, dans l'ordre
       expected: 20 ; 20 ; 40
       check: (4^2+2^2 ; 2^2+4^2 ; (4+2)^2+(4-2)^2)
-      nudge: Chaque côté est l'hypoténuse d'un triangle qui suit les lignes du quadrillage.
+      nudge: Chaque côté est l'hypoténuse d'un triangle rectangle dont l'angle droit suit le quadrillage.
       wrong:
         36 ; 36 ; 64: Élève chaque déplacement au carré avant d'additionner.
     b1:

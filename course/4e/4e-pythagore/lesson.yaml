@@ -79,7 +79,7 @@
     - |
       Conclus avec l'unité : « Le segment $[RT]$ mesure 10 cm. »
     - |
-      Ce triangle se cache dans d'autres figures. La **diagonale d'un rectangle** de 8 cm sur 6 cm mesure 10 cm. Le **côté d'un losange** de diagonales 16 cm et 12 cm aussi, car elles se coupent à angle droit en leur milieu.
+      Ce triangle se cache dans d'autres figures. La **diagonale d'un rectangle** de 8 cm sur 6 cm mesure 10 cm. Le **côté d'un losange** de diagonales 16 cm et 12 cm mesure aussi 10 cm, car ces diagonales se coupent à angle droit en leur milieu.
   mood: warning
   tutor: |
     Ne t'arrête pas à 100 ! Un côté de 100 cm à côté de 6 cm et 8 cm, ça ne tient pas debout. Tant qu'il reste un petit 2 sur $RT$, il manque la racine carrée.

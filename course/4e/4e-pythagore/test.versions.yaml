@@ -154,7 +154,7 @@ perimetre-losange:
     a: 2 * p
     b: 2 * q
     h: hypot(p, q)
-  where: p > q && whole(h) && h != 20
+  where: p > q && whole(h) && h != 10 && h != 20
   prompt: |
     Les diagonales d'un losange mesurent <<a>> cm et <<b>> cm. Quel est son périmètre ?
   right: <<4 * h>> cm

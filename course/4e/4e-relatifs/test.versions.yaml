@@ -316,7 +316,7 @@ quarante-cinq-facteurs:
         Le compte est bon, mais tu as inversé la règle : un nombre <<parity>> de facteurs négatifs donne un produit <<yes.toLowerCase()>>.
     - choice: <<no>>, car <<b * u>> facteurs sont négatifs
       mistake: |
-        Tu as échangé les deux groupes : <<b * u>> est le nombre de facteurs positifs.
+        Tu as échangé les deux groupes : <<b * u>> est le nombre de facteurs positifs. Avec <<a * u>> facteurs négatifs, un nombre <<parity>>, le produit est <<yes.toLowerCase()>>.
     - choice: <<yes>>, car <<b * u>> facteurs sont négatifs
       mistake: |
         Le signe est bon, mais pas la raison : tu as compté les facteurs positifs.

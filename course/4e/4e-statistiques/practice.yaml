@@ -75,6 +75,7 @@ questions:
       Un angle de 90° occupe un quart du disque. Un quart de 200 élèves, cela fait 50 élèves.
     check: \frac{90}{360} \times 200
   - id: mediane-six-nombres
+    retired: [1]
     section: trouver-mediane
     prompt: |
       Six chiots pèsent 9 ; 2 ; 13 ; 3 ; 4 et 8 kilogrammes. Quelle est leur masse médiane ?

@@ -131,7 +131,7 @@ mediane-pointures:
         C'est le rang de la médiane. Il faut la pointure qui occupe ce rang.
   explanation: |
     Il y a <<n>> joueuses, donc la médiane est la <<rank>>e pointure dans l'ordre croissant.
-    En cumulant les effectifs, on voit que la pointure <<m>> occupe les rangs <<all.indexOf(m) + 1>> à <<all.lastIndexOf(m) + 1>>. La médiane est <<m>>.
+    En cumulant les effectifs, on voit que la pointure <<m>> occupe les rangs <<all.indexOf(m) + 1>> <<counts[sizes.indexOf(m)] == 2 ? 'et' : 'à'>> <<all.lastIndexOf(m) + 1>>. La médiane est <<m>>.
   check:
     python: |
       from statistics import median

@@ -17,7 +17,7 @@ perimetre-agrandi:
         Tu as <<way > 0 ? 'ajouté' : 'retiré'>> <<abs(gap)>> cm à chaque côté au lieu de multiplier par le rapport.
     - choice: <<p * k * k>> cm
       mistake: |
-        Tu as multiplié par $k^2$. Un périmètre est une longueur : il est multiplié par $k$.
+        Tu as multiplié par le carré du rapport. Un périmètre est une longueur : il est multiplié par <<k>>.
     - choice: <<p + gap>> cm
       mistake: |
         Tu n'as <<done>> qu'un seul des trois côtés.
@@ -138,7 +138,7 @@ peinture-statue:
         Tu as multiplié par <<2 * k>>, alors que $<<k>>^2 = <<k * k>>$.
     - choice: <<10 * litres * k * k>> L
       mistake: |
-        Tu as divisé les millilitres par 100. Un litre en contient 1000.
+        Tu as divisé les millilitres par 100. Un litre en contient <<1000>>.
   explanation: |
     Le rapport est $<<cm * k>> \div <<cm>> = <<k>>$. L'aire à peindre est multipliée par <<k * k>>. Il faut $<<ml>> \times <<k * k>> = <<ml * k * k>>$ mL, soit <<litres * k * k>> L.
   check:
@@ -260,7 +260,7 @@ aire-trapeze:
         Tu as pris $MNCB$ pour une copie de $AMN$ de rapport $\frac{<<mb>>}{<<am>>}$. Il faut passer par le triangle $ABC$.
     - choice: <<area * ab / am>> cm²
       mistake: |
-        Tu as multiplié par $k$ au lieu de $k^2$, sans retirer ensuite l'aire de $AMN$.
+        Tu as multiplié par le rapport et non par son carré, sans retirer ensuite l'aire de $AMN$.
   explanation: |
     $ABC$ est un agrandissement de $AMN$ de rapport $\frac{<<ab>>}{<<am>>} = <<frac(ab, am)>>$. Son aire vaut $<<area>> \times \left(<<frac(ab, am)>>\right)^2 = <<all>>$ cm². Celle de $MNCB$ vaut donc $<<all>> - <<area>> = <<all - area>>$ cm².
   check: <<area>> \times ((<<am>> + <<mb>>)/<<am>>)^2 - <<area>>
