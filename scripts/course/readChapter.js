@@ -43,7 +43,6 @@ function withStandInParts(path, data) {
 }
 
 function readFile(path, schema) {
-  if (!existsSync(path) && path.endsWith('.versions.yaml')) return { output: {}, problems: [] };
   if (!existsSync(path)) return { problems: [{ item: 'file', cause: 'is missing' }] };
   const document = parseDocument(readFileSync(path, 'utf8').normalize(), { schema: 'failsafe' });
   const problems = syntaxProblems(document);
