@@ -148,7 +148,7 @@ deux-droites:
         Tu n'as tenu compte que du signe de $f$.
     - choice: $[<<b>> ; +\infty[$
       mistake: |
-        Tu as cherché où $g$, ou bien chacune des deux fonctions, est <<i ? 'négative' : 'positive'>>. Applique la règle des signes.
+        Tu as cherché où les deux fonctions sont <<i ? 'négatives' : 'positives'>> à la fois. Or le produit de deux négatifs est positif.
   explanation: |
     Les fonctions s'annulent en <<a>> et en <<b>>. Entre ces valeurs, elles sont de signes contraires : le produit est négatif. Ailleurs, il est positif.
   check:

@@ -21,7 +21,7 @@ lire-vecteur:
       mistake: |
         Tu as lu le point de départ, pas le déplacement.
   explanation: |
-    Du début de la flèche à sa pointe, on va de <<abs(x)>> unités vers la <<x > 0 ? 'droite' : 'gauche'>> et de <<-y>> vers le bas : $\vec{u}(<<x>> ; <<y>>)$.
+    Du début de la flèche à sa pointe, on se déplace de <<abs(x)>> unités vers la <<x > 0 ? 'droite' : 'gauche'>> et de <<-y>> vers le bas : $\vec{u}(<<x>> ; <<y>>)$.
   check: (<<c>> - <<a>> ; <<d>> - <<b>>)
 calculer-vecteur:
   draw: { a: -7..7, b: -7..7, c: -7..7, d: -7..7 }

@@ -86,25 +86,21 @@ nature-triangle:
     u: (c - a) ** 2 + (d - b) ** 2
     v: (e - c) ** 2 + (f - d) ** 2
     w: (e - a) ** 2 + (f - b) ** 2
-    R: |-
-      u + v == w ? 'rectangle' : 'non rectangle'
-    I: |-
-      u == v ? 'isocèle' : 'non isocèle'
-    notR: |-
-      u + v != w ? 'rectangle' : 'non rectangle'
-    notI: |-
-      u != v ? 'isocèle' : 'non isocèle'
+    R: 'u + v == w ? 1 : 0'
+    I: 'u == v ? 1 : 0'
+    natures: |-
+      [["n'est ni rectangle ni isocèle", 'est isocèle, mais pas rectangle'], ['est rectangle, mais pas isocèle', 'est à la fois rectangle et isocèle']]
   prompt: |
     Dans un repère orthonormé, on donne $A(<<a>> ; <<b>>)$, $B(<<c>> ; <<d>>)$ et $C(<<e>> ; <<f>>)$. Que peut-on dire du triangle $ABC$ ?
-  right: Il est <<R>> et <<I>>.
+  right: Il <<natures[R][I]>>.
   wrong:
-    - choice: Il est <<notR>> et <<I>>.
+    - choice: Il <<natures[1 - R][I]>>.
       mistake: |
         Tu as sans doute jugé l'angle en $B$ à vue d'œil. Compare $<<u>> + <<v>>$ à $AC^2 = <<w>>$.
-    - choice: Il est <<R>> et <<notI>>.
+    - choice: Il <<natures[R][1 - I]>>.
       mistake: |
-        Tu as mal comparé les côtés issus de $B$ : $AB = \sqrt{<<u>>}$ et $BC = \sqrt{<<v>>}$.
-    - choice: Il est <<notR>> et <<notI>>.
+        Tu as mal comparé les côtés issus de $B$ : $AB^2 = <<u>>$ et $BC^2 = <<v>>$.
+    - choice: Il <<natures[1 - R][1 - I]>>.
       mistake: |
         Tu as sans doute conclu sur un croquis. Les carrés des côtés valent <<u>>, <<v>> et <<w>>.
   explanation: |
@@ -115,10 +111,10 @@ nature-triangle:
       - B = (<<c>> ; <<d>>)
       - C = (<<e>> ; <<f>>)
     claims:
-      est rectangle et isocèle: (AB)^2 + (BC)^2 = (AC)^2 \land AB = BC
-      est rectangle et non isocèle: (AB)^2 + (BC)^2 = (AC)^2 \land AB \ne BC
-      non rectangle et isocèle: (AB)^2 + (BC)^2 \ne (AC)^2 \land AB = BC
-      non rectangle et non isocèle: (AB)^2 + (BC)^2 \ne (AC)^2 \land AB \ne BC
+      rectangle et isocèle: (AB)^2 + (BC)^2 = (AC)^2 \land AB = BC
+      pas isocèle: (AB)^2 + (BC)^2 = (AC)^2 \land AB \ne BC
+      pas rectangle: (AB)^2 + (BC)^2 \ne (AC)^2 \land AB = BC
+      ni rectangle ni isocèle: (AB)^2 + (BC)^2 \ne (AC)^2 \land AB \ne BC
 refuge:
   cases:
     - { x: 3, y: 4 }

@@ -197,7 +197,7 @@ encadrer:
     b: a + h
   where: a + b != 0
   prompt: |
-    Le réel $x$ parcourt $[<<a>> ; <<b>>]$. Quel intervalle parcourt $<<c>> - <<k>>x$ ?
+    Le réel $x$ parcourt $[<<a>> ; <<b>>]$. Quel intervalle le nombre $<<c>> - <<k>>x$ parcourt-il ?
   right: $[<<c - k * b>> ; <<c - k * a>>]$
   wrong:
     - choice: $[<<c + k * a>> ; <<c + k * b>>]$

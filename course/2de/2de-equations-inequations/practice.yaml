@@ -136,7 +136,7 @@ questions:
   - id: encadrer
     section: encadrements
     prompt: |
-      Le réel $x$ parcourt $[2 ; 5]$. Quel intervalle parcourt $1 - 3x$ ?
+      Le réel $x$ parcourt $[2 ; 5]$. Quel intervalle le nombre $1 - 3x$ parcourt-il ?
     right: $[-14 ; -5]$
     wrong:
       - choice: $[7 ; 16]$

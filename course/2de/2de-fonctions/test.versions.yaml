@@ -169,7 +169,7 @@ balayage:
         Tu as confondu la plus grande image et le nombre où elle est atteinte. Le programme affiche `<<s>>`.
     - choice: $<<n>>$
       mistake: |
-        C'est la dernière valeur de `k`. La variable `a` ne change que si la nouvelle image est plus grande.
+        C'est la dernière valeur de `k`. Or le programme affiche `<<s>>`, et `a` ne change que si la nouvelle image est plus grande.
     - choice: "$<<s == 'a' ? n - 1 : (n - 1) ** 2>>$"
       when: a != n - 1
       mistake: |

@@ -175,7 +175,7 @@ deux-hausses:
     t: a + b + a * b / 100
   where: a + b != 0
   prompt: |
-    Le prix des tomates <<a > 0 ? 'augmente' : 'baisse'>> de <<abs(a)>> %, puis il <<b > 0 ? 'augmente' : 'baisse'>> de <<abs(b)>> %. Quel est le taux d'évolution global ?
+    Le prix des tomates <<a > 0 ? 'augmente' : 'baisse'>> de <<abs(a)>> %, puis il <<b > 0 ? 'augmente' : 'baisse'>> <<a * b > 0 ? 'encore de' : 'de'>> <<abs(b)>> %. Quel est le taux d'évolution global ?
   right: |-
     $<<t > 0 ? '+' : ''>><<t>>$ %
   wrong:

@@ -42,7 +42,7 @@ hirondelles:
         Tu as pris pour départ le deuxième comptage au lieu du premier.
     - choice: $<<s>><<fixed(100 * c / a, 1)>>$ %
       mistake: |
-        Tu as divisé <<c>> par <<a>> : c'est le coefficient, pas le taux.
+        Tu as lu le coefficient $\frac{<<c>>}{<<a>>}$ comme le pourcentage de <<t > 0 ? 'hausse' : 'baisse'>>. Pour obtenir le taux, retire-lui 1.
   explanation: |
     $t = \frac{<<c>> - <<a>>}{<<a>>} \approx <<fixed(t, 3)>>$, soit une <<t > 0 ? 'hausse' : 'baisse'>> d'environ <<fixed(100 * abs(t), 1)>> %.
   check:
@@ -179,7 +179,7 @@ seconde-demarque:
     - choice: $<<-round(100 * b / (100 - b))>>$ %
       when: b < 50
       mistake: |
-        Tu as divisé <<1 - a / 100>> par <<1 - t / 100>> : le quotient est dans le mauvais sens.
+        Tu as divisé <<1 - a / 100>> par <<1 - t / 100>>, puis lu l'écart avec 1 comme une baisse. Le quotient est dans le mauvais sens.
     - choice: $<<(100 - a) * (100 - t) / 100 - 100>>$ %
       mistake: |
         Tu as multiplié <<1 - t / 100>> par <<1 - a / 100>>, au lieu de diviser.

@@ -120,7 +120,7 @@
     - Sa **spécificité** est $P_{\overline{M}}(\overline{T})$ : son aptitude à écarter les personnes saines.
     - Un **faux positif** est une personne saine dont le test est positif : $\overline{M} \cap T$.
     - Un **faux négatif** est un malade dont le test est négatif : $M \cap \overline{T}$.
-    **Exemple.** Un test est positif pour 46 malades sur 50, et négatif pour 240 personnes saines sur 250. Sa sensibilité est $\frac{46}{50} = 0,92$ et sa spécificité $\frac{240}{250} = 0,96$. Sur 3 000 personnes saines, on attend donc $0,04 \times 3000 = 120$ faux positifs.
+    **Exemple.** Un test est positif pour 46 malades sur 50, et négatif pour 240 personnes saines sur 250. Sa sensibilité est $\frac{46}{50} = 0,92$ et sa spécificité $\frac{240}{250} = 0,96$. Sur 3 000 personnes saines, on attend donc $0,04 \times 3\,000 = 120$ faux positifs.
   tutor: |
     Un détecteur de fumée sensible ne rate aucun incendie. Un détecteur spécifique ne sonne pas pour une tartine grillée. Ce sont deux qualités distinctes.
 - id: inverser

@@ -64,7 +64,7 @@ de-impair:
       mistake: |
         Au numérateur, tu as aussi compté les multiples de <<m>> qui sont <<other>>.
   explanation: |
-    Il reste <<kept.length>> nombres : <<list(kept)>>. Parmi eux, <<plural(k, 'seul', 'seuls')>> <<list(good, k > 2 ? ', ' : ' et ')>> <<plural(k, 'convient', 'conviennent')>>. La probabilité est $<<frac(k, kept.length)>>$.
+    Il reste <<kept.length>> nombres : <<list(kept)>>. Parmi eux, <<plural(k, 'seul', 'seuls')>> <<k > 1 ? good.slice(0, -1).join(', ') + ' et ' + good[k - 1] : good[0]>> <<plural(k, 'convient', 'conviennent')>>. La probabilité est $<<frac(k, kept.length)>>$.
   check:
     python: |
       kept = [i for i in range(1, <<n>> + 1) if i % 2 == <<r>>]
@@ -189,7 +189,7 @@ produit-chemin:
           Tu as suivi le chemin de $B$, sans voir la barre.
       - choice: $<<1 - b>>$
         mistake: |
-          C'est $P_A(\overline{B})$ : il suppose que $A$ est déjà réalisé.
+          C'est $P_A(\overline{B})$ : cette probabilité suppose que $A$ est déjà réalisé.
       - choice: $<<a + 1 - b>>$
         mistake: |
           Tu as additionné le long du chemin, et dépassé 1.

@@ -112,7 +112,7 @@ questions:
           Tu as additionné le long du chemin, et dépassé 1.
       - choice: $0,9$
         mistake: |
-          C'est $P_A(B)$ : il suppose que $A$ est déjà réalisé.
+          C'est $P_A(B)$ : cette probabilité suppose que $A$ est déjà réalisé.
       - choice: $0,36$
         mistake: |
           Tu as multiplié les deux branches qui mènent à $B$, mais elles ne sont pas sur le même chemin.

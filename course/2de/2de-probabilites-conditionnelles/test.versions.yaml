@@ -15,7 +15,7 @@ retourner-phrase:
         Tu as lu « <<b>> % des mineurs », alors que ce pourcentage porte sur tous les membres.
     - choice: $<<(a - b) / 100>>$
       mistake: |
-        C'est la part de ces mineurs parmi tous les membres. Il reste à la rapporter aux <<a>> %.
+        C'est la part, parmi tous les membres, des mineurs qui ne font pas de compétition. Il reste à la rapporter aux <<a>> %.
     - choice: $<<1 - a * b / 10000>>$
       mistake: |
         Tu as multiplié <<b / 100>> par <<a / 100>> au lieu de diviser, avant de passer au contraire.
@@ -34,7 +34,7 @@ trois-ateliers:
     k: a + b + c - bad[out - 1]
     n: 1000 - sizes[out - 1]
     rates: sum(kept.map((i) => bad[i] / sizes[i]))
-  where: distinct(...bad.map((count, i) => count / sizes[i])) && whole(k / n, 3) && whole(rates, 3) && whole(k / (a + b + c), 3)
+  where: b <= 0.15 * sizes[1] && distinct(...bad.map((count, i) => count / sizes[i])) && whole(k / n, 3) && whole(rates, 3) && whole(k / (a + b + c), 3)
   prompt: |
     Voici la production de trois ateliers. On prend au hasard une lampe qui ne vient pas de l'atelier <<out>>. Quelle est la probabilité qu'elle soit défectueuse ?
     | Atelier | 1 | 2 | 3 |

@@ -12,7 +12,7 @@ questions:
           Tu as lu « 12 % des mineurs », alors que ce pourcentage porte sur tous les membres.
       - choice: $0,18$
         mistake: |
-          C'est la part de ces mineurs parmi tous les membres. Il reste à la rapporter aux 30 %.
+          C'est la part, parmi tous les membres, des mineurs qui ne font pas de compétition. Il reste à la rapporter aux 30 %.
       - choice: $0,4$
         mistake: |
           C'est la probabilité qu'il fasse de la compétition.

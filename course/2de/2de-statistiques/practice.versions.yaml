@@ -30,7 +30,10 @@ mediane-six:
   let:
     all: '[a, b, c, d, e, f]'
     s: sorted(all)
-  where: distinct(...all) && sum(all) % 3 == 0
+  where:
+    - distinct(...all) && sum(all) % 3 == 0
+    # Any number between the two middle values also halves the series, so no wrong choice may lie there.
+    - '[(c + d) / 2, mean(all), 3.5, (s[0] + s[5]) / 2].every((x) => x < s[2] || x > s[3])'
   prompt: |
     Quelle est la médiane de la série <<list(all)>> ?
   right: $<<median(all)>>$

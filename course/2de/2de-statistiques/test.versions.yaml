@@ -21,6 +21,7 @@ deux-groupes:
       mistake: |
         Tu as divisé le temps total par le nombre de groupes, au lieu du nombre d'élèves.
   explanation: |
+    Chaque moyenne est pondérée par l'effectif de son groupe. En minutes :
     $$\frac{<<a>> \times <<m>> + <<b>> \times <<n>>}{<<N>>} = <<t / N>>$$
   check: \frac{<<a>> \times <<m>> + <<b>> \times <<n>>}{<<a>> + <<b>>}
 pointures:
@@ -66,6 +67,7 @@ derniere-note:
       mistake: |
         Tu as donné le même poids à l'ancienne moyenne et à la nouvelle note.
     - choice: $<<t + n * g>>$
+      when: t + n * g <= 20
       mistake: |
         Tu as compté le dernier devoir avec le coefficient 1.
     - choice: $<<(t + n * g) / c>>$
@@ -268,6 +270,7 @@ mediane-interpolee:
       mistake: |
         C'est le centre de la classe médiane. Le cumul y vaut <<before / 2 + size / 4>> %, et non 50 %.
     - choice: <<(a + 3 * b + 5 * c + 7 * d) / 200>> h
+      when: a + 3 * b + 5 * c + 7 * d != 200 * from
       mistake: |
         C'est l'estimation de la moyenne.
     - choice: <<from + t>> h

@@ -73,7 +73,7 @@
       expected: 1/2
       check:
         python: print(sum(n % 3 == 0 or n >= 9 for n in range(1, 13)) / 12)
-      nudge: 'Les jetons sont équiprobables : compte ceux de ta liste.'
+      nudge: 'Les issues sont équiprobables : compte celles de ta liste.'
       wrong:
         2/3: Tu as compté deux fois les issues communes.
   solution: |

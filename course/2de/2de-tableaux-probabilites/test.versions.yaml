@@ -118,7 +118,7 @@ six-favorise:
     n: 5 + k
     good: 'f % 2 == r ? 2 + k : 3'
   prompt: |
-    Sur un dé truqué à six faces, le <<f>> est <<k>> fois plus probable que chacune des cinq autres faces. Quelle est la probabilité d'obtenir un nombre <<kind>> ?
+    Sur un dé truqué à six faces, le <<f>> est <<['deux', 'trois', 'quatre', 'cinq', 'six'][k - 2]>> fois plus probable que chacune des cinq autres faces. Quelle est la probabilité d'obtenir un nombre <<kind>> ?
   right: $<<frac(good, n)>>$
   wrong:
     - choice: $\frac{1}{2}$

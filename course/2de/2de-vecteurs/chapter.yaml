@@ -13,6 +13,6 @@ essentials:
   - |
     Deux vecteurs sont **colinéaires** si l'un est le produit de l'autre par un réel. La norme de $k\vec{u}$ est $|k| \times \lVert \vec{u} \rVert$.
   - |
-    $A$, $B$ et $C$ sont **alignés** si et seulement si $\vec{AB}$ et $\vec{AC}$ sont colinéaires ; $(AB)$ et $(CD)$ sont **parallèles** si et seulement si $\vec{AB}$ et $\vec{CD}$ le sont.
+    $A$, $B$ et $C$ sont **alignés** si et seulement si $\vec{AB}$ et $\vec{AC}$ sont colinéaires ; $(AB)$ et $(CD)$ sont **parallèles** si et seulement si $\vec{AB}$ et $\vec{CD}$ sont colinéaires.
   - |
     $I$ est le **milieu** de $[AB]$ si et seulement si $\vec{AI} = \vec{IB}$.

@@ -13,7 +13,7 @@
       section: egaux-opposes
       right: $\vec{JG}$
       wrong:
-        $\vec{JF}$: Tu as monté d'une rangée, sans avancer d'une case.
+        $\vec{JF}$: Ton vecteur monte d'une rangée, sans avancer d'une case.
         $\vec{JE}$: De $E$ à $B$, on va vers la droite.
         $\vec{JD}$: Tu as fait le trajet deux fois.
       nudge: De $E$ à $B$, compte les cases et les rangées, puis repars de $J$.

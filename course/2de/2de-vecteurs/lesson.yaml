@@ -79,7 +79,7 @@
       Applique la relation de Chasles autant de fois que possible.
       $$\vec{s} = \vec{AC} + \vec{CD} = \vec{AD}$$
     - |
-      Chasles sert aussi à faire disparaître un point. Comme $\vec{MB} = \vec{MA} + \vec{AB}$ et $\vec{MC} = \vec{MA} + \vec{AC}$, en retirant deux fois $\vec{MA}$ à $\vec{MB} + \vec{MC}$, tu obtiens $\vec{AB} + \vec{AC}$, où que soit $M$.
+      La relation de Chasles sert aussi à faire disparaître un point. Comme $\vec{MB} = \vec{MA} + \vec{AB}$ et $\vec{MC} = \vec{MA} + \vec{AC}$, en retirant deux fois $\vec{MA}$ à $\vec{MB} + \vec{MC}$, tu obtiens $\vec{AB} + \vec{AC}$, où que soit $M$.
   tutor: |
     Joue aux dominos : deux vecteurs s'assemblent quand la lettre d'arrivée de l'un est la lettre de départ de l'autre. À la fin, il ne reste que les deux bouts de la chaîne.
 - id: produit

@@ -15,7 +15,7 @@ vecteur-egal:
       mistake: |
         Tu as échangé les nombres de carreaux horizontaux et verticaux.
   explanation: |
-    Le vecteur $\vec{u}$ déplace de <<abs(u[0])>> carreaux vers la <<u[0] > 0 ? 'droite' : 'gauche'>> et de <<abs(u[1])>> vers le <<u[1] > 0 ? 'haut' : 'bas'>>. Seul $\vec{<<key>>}$ donne le même déplacement.
+    Le vecteur $\vec{u}$ déplace un point de <<abs(u[0])>> carreaux vers la <<u[0] > 0 ? 'droite' : 'gauche'>> et de <<abs(u[1])>> vers le <<u[1] > 0 ? 'haut' : 'bas'>>. Seul $\vec{<<key>>}$ donne le même déplacement.
   check:
     value: (<<list(u)>>)
     let:

@@ -17,7 +17,7 @@ questions:
         mistake: |
           Tu as échangé les déplacements : celui-ci fait 1 carreau à droite et 3 en haut.
     explanation: |
-      Le vecteur $\vec{u}$ déplace de 3 carreaux vers la droite et de 1 vers le haut. Seul $\vec{GH}$ donne le même déplacement.
+      Le vecteur $\vec{u}$ déplace un point de 3 carreaux vers la droite et de 1 vers le haut. Seul $\vec{GH}$ donne le même déplacement.
     check:
       value: (3 ; 1)
       let: ['A = (5 ; 6)', 'B = (8 ; 5)', 'C = (3 ; 3)', 'D = (0 ; 2)', 'E = (8 ; 0)', 'F = (9 ; 3)', 'G = (3 ; 0)', 'H = (6 ; 1)']

@@ -286,7 +286,7 @@ alignement-parametre:
         Tu as trouvé le coefficient de $\vec{DF}$. Pour $\vec{AF}$, il faut encore ajouter $\vec{AD}$.
     - choice: $<<n>>$
       mistake: |
-        Tu as repris le coefficient de $E$ : $(EF)$ serait parallèle à $(BD)$, sans passer par $C$.
+        Tu as repris le coefficient qui définit $E$ : $(EF)$ serait parallèle à $(BD)$, sans passer par $C$.
     - choice: $<<frac(n, n + 1)>>$
       mistake: |
         Tu as écrit $\vec{EC} = <<-n - 1>>\vec{AB} + \vec{AD}$, en retirant $\vec{AB}$ au lieu de l'ajouter.
