@@ -19,20 +19,25 @@ async function openVersions(chapterId) {
 export const versionsLoader = (chapterId) =>
   chapterLoader(chapterId) && recent(chapterId, () => createLoader(() => openVersions(chapterId)));
 
-/** Unpacks the `questions` that an attempt's marked items name, with their `maths` and `assets`. */
+/**
+ * An attempt's paper: its marked `items`, and `questionAt(index)`, the version asked, which is inflated when it is first
+ * wanted. Its formulas and figures are then in `maths`.
+ */
 export function openPaper({ packs, assets, shapes }, items) {
   const formulas = {};
   const figures = {};
-  const questions = items.map(({ id, version, sectionId, points }) => {
+  const questions = [];
+  function unpack({ id, version, points }) {
     const { versions, calculator, ...drawings } = unpackVersions(packs[id]);
     Object.assign(formulas, drawings.formulas);
     Object.assign(figures, drawings.figures);
-    return { ...versions.find((each) => each.version === version), id, sectionId, points, calculator };
-  });
+    return { ...versions.find((each) => each.version === version), points, calculator };
+  }
+  const questionAt = (index) => (questions[index] ??= unpack(items[index]));
   const maths = {
     shapes,
     formula: (latex) => formulas[latex],
     figure: (name) => ({ ...figures[name], image: assets[name] }),
   };
-  return { questions, maths, assets };
+  return { items, questionAt, maths, assets };
 }

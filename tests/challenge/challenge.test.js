@@ -88,6 +88,7 @@ test('keys that come just after a time-out answer neither that question nor the 
   const late = press(['4', 'submit'], 15_600, press(['submit'], 15_000, ready));
   assert.deepEqual([late.results, late.typed], [[{ isRight: false, earned: 0, isLate: true }], '']);
   assert.equal(press(['4'], 16_000, late).typed, '4');
+  assert.deepEqual(press(['submit'], 20_000, ready).results, late.results);
 });
 
 test('an unfinished number is pointed out until the next key', () => {

@@ -19,6 +19,11 @@ test('the order of choices depends only on the seed, and favours no position', (
   );
 });
 
+test('the questions of one attempt do not share one order', () => {
+  const orders = Array.from({ length: 10 }, (_, index) => choiceOrder({ seed: 9 }, index).join());
+  assert.ok(new Set(orders).size >= 5);
+});
+
 test('a practice answer is final, and a chapter quiz answer may change', () => {
   const changed = (kind) => withAnswer(withAnswer({ kind, asked: [['q', 1]], answers: [-1] }, 0, 1), 0, 2).answers;
   assert.deepEqual(['practice10', 'review', 'chapter20'].map(changed), [[1], [1], [2]]);

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { choose, contentOf, control, launch, startQuiz, tap, wait } from './phone';
+import { choose, contentOf, control, launch, layOutLesson, startQuiz, tap, wait } from './phone';
 
 const CHAPTER = '4e-fractions';
 const MINUTE = 60_000;
@@ -39,6 +39,7 @@ test('a missed question leads to the lesson section that teaches it', async () =
   expect(screen.getByTestId('score')).toHaveTextContent('9/10');
   expect(screen.getAllByTestId('verdict')).toHaveLength(1);
   await tap(/^Go over/);
+  await layOutLesson();
   expect(
     screen.getByRole('heading', {
       name: contentOf(CHAPTER).sections.find(({ id }) => id === questions[4].sectionId).title,

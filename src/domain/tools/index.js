@@ -24,9 +24,12 @@ export function readInput(toolId, input) {
 }
 
 /**
- * From the text as typed to `{ errors }` or `{ values, steps }`. Values are exact: fractions, BigInts or surds. A step is
- * `{ rule, ...numbers }`, which `explain` puts into words with the help of `mode` and `readings`.
+ * @typedef {object} Step One move of a solution, as data: its other fields are the numbers that its rule works on.
+ * @property {string} rule Names the wording that `explain` gives it, with the help of `mode` and `readings`.
+ * @property {boolean} [isFurther] It comes past the conclusion.
  */
+
+/** From the text as typed to `{ errors }` or `{ values, steps }`. Values are exact: fractions, BigInts or surds. */
 export function solve(toolId, input) {
   const { mode, readings, values, errors } = readInput(toolId, input);
   return errors ? { errors } : { ...mode.solve(values, readings), mode: mode.id, readings };

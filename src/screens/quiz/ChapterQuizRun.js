@@ -21,17 +21,17 @@ import { QuestionPicker } from './QuestionPicker';
 import { QuizClock } from './QuizClock';
 import { useQuestionView } from './useQuestionView';
 
-export function ChapterQuizRun({ attempt, paper: { questions } }) {
+export function ChapterQuizRun({ attempt, paper: { items, questionAt } }) {
   const progress = useProgressActions();
   const view = useQuestionView();
   const [index, setIndex] = useState(() => resumeIndex(attempt));
   const [isLate, setLate] = useState(false);
   const [isAsking, setAsking] = useState(false);
   const blanks = blankCount(attempt);
-  const isLast = index === questions.length - 1;
+  const isLast = index === items.length - 1;
   const words = strings.quiz;
 
-  const finish = () => progress.finishQuiz(attempt.id, questions);
+  const finish = () => progress.finishQuiz(attempt.id, items);
   const submit = () => setAsking(true);
   const go = (step) => () => setIndex(index + step);
   const pick = useLatestCallback((choice) => progress.answer(attempt.id, index, choice));
@@ -39,16 +39,16 @@ export function ChapterQuizRun({ attempt, paper: { questions } }) {
   const badgesOf = (at) => (
     <>
       {isLate && <Pill announced tint="red" label={words.lastMinutes} />}
-      <Pill tint="blue" label={words.points(formatPoints(questions[at].points), questions[at].points)} />
-      <Pill label={strings.calculator(questions[at].calculator)} />
+      <Pill tint="blue" label={words.points(formatPoints(questionAt(at).points), questionAt(at).points)} />
+      <Pill label={strings.calculator(questionAt(at).calculator)} />
     </>
   );
 
   return (
     <ScreenFrame
-      title={words.position(index + 1, questions.length)}
+      title={words.position(index + 1, items.length)}
       action={<QuizClock attempt={attempt} onLastMinutes={setLate} />}
-      pinned={<ProgressTrack value={questions.length - blanks} total={questions.length} />}
+      pinned={<ProgressTrack value={items.length - blanks} total={items.length} />}
       pageKey={index}
       {...view.frameProps}
       footer={
@@ -61,13 +61,13 @@ export function ChapterQuizRun({ attempt, paper: { questions } }) {
         </>
       }
     >
-      <QuestionPages current={index} count={questions.length} onLayout={view.onPageLayout}>
+      <QuestionPages current={index} count={items.length} onLayout={view.onPageLayout}>
         {(at, isShown) => (
           <>
             <RobotSays mood={isLate ? 'warning' : 'thinking'} live={isShown} badge={badgesOf(at)}>
-              <Prompt question={questions[at]} />
+              <Prompt question={questionAt(at)} />
             </RobotSays>
-            <ChoiceList attempt={attempt} index={at} question={questions[at]} onPick={pick} />
+            <ChoiceList attempt={attempt} index={at} question={questionAt(at)} onPick={pick} />
           </>
         )}
       </QuestionPages>

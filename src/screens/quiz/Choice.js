@@ -19,7 +19,7 @@ const LOOKS = {
  * `state` is open, picked, right, wrong or folded. Without `onPick`, the choice is locked. One of many shows a tick
  * box, or its `rank`.
  */
-export const Choice = memo(function Choice({ text, index, state, isPicked, isOneOfMany, rank, onPick }) {
+export const Choice = memo(function Choice({ text, index, state, isPicked, isOneOfMany, rank, onAim, onPick }) {
   const name = useSpokenName(rank, text, LOOKS[state]?.note);
   if (state === 'folded') return null;
   const { icon, ground, ink, edge = ink, note } = LOOKS[state];
@@ -30,6 +30,7 @@ export const Choice = memo(function Choice({ text, index, state, isPicked, isOne
       aria-checked={isPicked}
       testID={`choice-${index}`}
       disabled={!onPick}
+      onPressIn={() => onAim?.(index)}
       onPress={() => onPick(index)}
       style={[styles.choice, { backgroundColor: ground, borderColor: edge }]}
     >

@@ -4,7 +4,7 @@ import { strings } from '../../strings';
 import { Choice } from './Choice';
 
 /** The choices of question `index`, in this attempt's order. `isMarked` keeps only the pupil's and the right one. */
-export function ChoiceList({ attempt, index, question, isMarked, onPick }) {
+export function ChoiceList({ attempt, index, question, isMarked, onAim, onPick }) {
   const answer = answerAt(attempt, index);
   const stateOf = (choice) => {
     if (isMarked && choice === question.correctIndex) return 'right';
@@ -20,6 +20,7 @@ export function ChoiceList({ attempt, index, question, isMarked, onPick }) {
           text={question.choices[choice]}
           state={stateOf(choice)}
           isPicked={choice === answer}
+          onAim={onAim}
           onPick={isMarked ? undefined : onPick}
         />
       ))}

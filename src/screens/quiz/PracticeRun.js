@@ -23,15 +23,17 @@ import { useQuestionView } from './useQuestionView';
 import { Verdict } from './Verdict';
 
 /** A practice quiz or a review run: each answer is final, and is corrected at once. */
-export function PracticeRun({ attempt, paper: { questions, assets } }) {
+export function PracticeRun({ attempt, paper: { items, questionAt, assets } }) {
   const progress = useProgressActions();
   const voice = useVoice();
   const view = useQuestionView();
   const [index, setIndex] = useState(() => resumeIndex(attempt));
-  const question = questions[index];
+  // The hidden verdict is written for the choice under the finger, so that lifting it has only to show it.
+  const [aimed, setAimed] = useState(BLANK);
+  const question = questionAt(index);
   const answer = answerAt(attempt, index);
   const isAnswered = answer !== BLANK;
-  const isLast = index === questions.length - 1;
+  const isLast = index === items.length - 1;
   const words = strings.quiz;
 
   const pick = useLatestCallback((choice) => {
@@ -41,7 +43,8 @@ export function PracticeRun({ attempt, paper: { questions, assets } }) {
 
   function next() {
     voice.stop();
-    if (isLast) progress.finishQuiz(attempt.id, questions);
+    setAimed(BLANK);
+    if (isLast) progress.finishQuiz(attempt.id, items);
     else setIndex(index + 1);
   }
 
@@ -55,19 +58,26 @@ export function PracticeRun({ attempt, paper: { questions, assets } }) {
           mood="thinking"
           live={isShown && !isMarked}
           isTalking={voice.isTalking}
-          badge={<Pill label={strings.calculator(questions[at].calculator)} />}
+          badge={<Pill label={strings.calculator(questionAt(at).calculator)} />}
           action={isShown && speaker(question.audioPromptAsset, words.listen)}
         >
-          <Prompt question={questions[at]} />
+          <Prompt question={questionAt(at)} />
         </RobotSays>
-        <ChoiceList attempt={attempt} index={at} question={questions[at]} isMarked={isMarked} onPick={pick} />
+        <ChoiceList
+          attempt={attempt}
+          index={at}
+          question={questionAt(at)}
+          isMarked={isMarked}
+          onAim={setAimed}
+          onPick={pick}
+        />
         {isShown && (
           <Prepared isShown={isMarked} onLayout={view.onVerdictLayout}>
             <Verdict
               announced={isMarked}
               live={isMarked}
               question={question}
-              answer={answer}
+              answer={isMarked ? answer : aimed}
               isTalking={voice.isTalking}
               action={speaker(question.audioExplanationAsset, tutorStrings.run.replay)}
             />
@@ -79,9 +89,9 @@ export function PracticeRun({ attempt, paper: { questions, assets } }) {
 
   return (
     <ScreenFrame
-      title={words.position(index + 1, questions.length)}
+      title={words.position(index + 1, items.length)}
       action={question.audioPromptAsset && <MuteSwitch />}
-      pinned={<ProgressTrack value={index + Number(isAnswered)} total={questions.length} />}
+      pinned={<ProgressTrack value={index + Number(isAnswered)} total={items.length} />}
       footer={
         <View style={wrappingRow}>
           {!isAnswered && <ChoicesCue view={view} />}
@@ -96,7 +106,7 @@ export function PracticeRun({ attempt, paper: { questions, assets } }) {
       pageKey={index}
       {...view.frameProps}
     >
-      <QuestionPages current={index} count={questions.length} onLayout={view.onPageLayout}>
+      <QuestionPages current={index} count={items.length} onLayout={view.onPageLayout}>
         {drawQuestion}
       </QuestionPages>
     </ScreenFrame>

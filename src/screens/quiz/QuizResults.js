@@ -25,7 +25,7 @@ const hasJustRunOut = (attempt) =>
   ranOutOfTime(attempt) && Math.abs(Date.now() - Date.parse(attempt.finishedAt)) < SURPRISE_MS;
 
 /** The mark, what to do next, then the correction: the missed items, and the right ones folded. */
-export function QuizResults({ attempt, paper: { questions }, chapter }) {
+export function QuizResults({ attempt, paper: { questionAt }, chapter }) {
   const navigation = useNavigation();
   const start = useStartQuiz();
   const isSurprise = useJustShown(hasJustRunOut(attempt) ? SURPRISE_MS : 0);
@@ -49,7 +49,7 @@ export function QuizResults({ attempt, paper: { questions }, chapter }) {
               key={index}
               rank={index + 1}
               item={item}
-              question={questions[index]}
+              question={questionAt(index)}
               showsPoints={isChapterQuiz(attempt)}
             />
           );
