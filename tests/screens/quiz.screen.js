@@ -1,6 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { choose, contentOf, control, launch, layOutLesson, startQuiz, tap, wait } from './phone';
+import { choose, contentOf, control, launch, layOutList, startQuiz, tap, wait } from './phone';
 
 const CHAPTER = '4e-fractions';
 const MINUTE = 60_000;
@@ -26,7 +26,11 @@ test('a wrong choice locks, stays with the right one alone, and has its own mist
   expect(storage.items('attempts')[0].answers[0]).toBe(wrong);
   expect(screen.getByTestId('robot-wrong')).toBeOnTheScreen();
   const said = screen.getByTestId('verdict').findAll(({ props }) => typeof props.text === 'string');
-  expect([...new Set(said.map(({ props }) => props.text))]).toEqual([question.mistakes[wrong], question.explanation]);
+  expect([...new Set(said.map(({ props }) => props.text))]).toEqual([
+    'Not quite…',
+    question.mistakes[wrong],
+    question.explanation,
+  ]);
 });
 
 test('a missed question leads to the lesson section that teaches it', async () => {
@@ -39,7 +43,7 @@ test('a missed question leads to the lesson section that teaches it', async () =
   expect(screen.getByTestId('score')).toHaveTextContent('9/10');
   expect(screen.getAllByTestId('verdict')).toHaveLength(1);
   await tap(/^Go over/);
-  await layOutLesson();
+  await layOutList('lesson');
   expect(
     screen.getByRole('heading', {
       name: contentOf(CHAPTER).sections.find(({ id }) => id === questions[4].sectionId).title,
@@ -134,8 +138,8 @@ test('a run is not called a record while the records cannot be read', async () =
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
   await tap('Challenge');
   await tap('Sixième');
-  const [a, sign, b] = within(screen.getByTestId('mental-sum')).getByText(/\d/).props.children.split(/\s/);
-  for (const digit of String({ '+': Number(a) + Number(b), '−': a - b, '×': a * b }[sign])) await tap(digit);
+  const [a, sign, b] = screen.getByTestId('mental-sum').props['aria-label'].split(/\s+/);
+  for (const digit of String({ '+': Number(a) + Number(b), moins: a - b, fois: a * b }[sign])) await tap(digit);
   await tap('Confirm');
   await phone.background(10 * MINUTE);
   await wait(3000);
