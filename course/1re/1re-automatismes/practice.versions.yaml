@@ -93,9 +93,10 @@ retrouver-tout:
     - choice: $<<n + a>>$
       mistake: |
         Tu as ajouté les pages lues au total, qui les contient déjà.
-    - choice: $<<a * t>>$
+    - choice: $<<100 * a / (100 - t)>>$
+      when: whole(100 * a / (100 - t), 0)
       mistake: |
-        Tu as multiplié par <<t>>, au lieu de diviser par <<t / 100>>.
+        Tu as divisé par <<1 - t / 100>>, la proportion qui reste à lire, au lieu de <<t / 100>>.
   explanation: |
     On divise la partie par sa proportion : $\frac{<<a>>}{<<t / 100>>} = <<n>>$ pages.
   check:

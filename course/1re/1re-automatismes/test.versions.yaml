@@ -180,6 +180,8 @@ courbe-inequation:
       axe: '[-2 ; 2]'
       double: '[-3 ; -2] \cup [2 ; 3]'
       position: en dessous
+  prompt: |
+    Les fonctions $f$ et $g$ sont définies sur $[-3 ; 3]$. Résous graphiquement $f(x) <<op>> g(x)$.
   drawing: courbes
   right: $<<bon>>$
   wrong:

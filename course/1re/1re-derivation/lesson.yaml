@@ -182,7 +182,7 @@
   kind: example
   title: Retrouver des coefficients avec une tangente
   body: |
-    Soit $f(x) = ax^3 + bx$. Sa tangente à l'abscisse $1$ a pour équation $y = 7x - 4$. Cherchons les réels $a$ et $b$.
+    Soit $f(x) = ax^3 + bx$. La tangente à sa courbe au point d'abscisse $1$ a pour équation $y = 7x - 4$. Cherchons les réels $a$ et $b$.
   steps:
     - |
       Le point de contact est sur la tangente : $f(1) = 7 - 4 = 3$. Donc $a + b = 3$.

@@ -64,7 +64,7 @@ equation-carre:
         Tu as écarté la racine négative. L'exponentielle est positive, mais $x$ peut être négatif.
     - choice: $\{<<-q>> ; <<-p>>\}$
       mistake: |
-        Tu as inversé le signe du terme en $x$ : l'équation est $<<poly(1, -s, -c)>> = 0$, et les racines commencent par $-b$.
+        Tu as trouvé les opposés des racines de $<<poly(1, -s, -c)>>$. Dans les formules, le numérateur commence par $-b = <<s>>$.
     - choice: $\{<<2 * p>> ; <<2 * q>>\}$
       mistake: |
         Dans les formules des racines, tu as oublié de diviser par $2$.

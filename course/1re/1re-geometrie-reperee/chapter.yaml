@@ -5,7 +5,7 @@ order: 14
 tools: [quadratic]
 essentials:
   - |
-    Dans un repère **orthonormé**, la droite $ax + by + c = 0$ a pour **vecteur normal** $(a ; b)$ et pour **vecteur directeur** $(-b ; a)$.
+    Dans un repère **orthonormé**, la droite d'équation $ax + by + c = 0$ a pour **vecteur normal** $(a ; b)$ et pour **vecteur directeur** $(-b ; a)$.
   - |
     Hauteur, médiatrice ou tangente : **l'angle droit** donne un vecteur normal, puis un point donne $c$.
   - |

@@ -43,7 +43,7 @@
     - |
       Simplifie et conclus : « Une équation de $h$ est $3x - y + 2 = 0$. »
     - |
-      Pour trouver où les hauteurs se coupent, écris-en une deuxième. Celle issue de $C$ a pour vecteur normal $\vec{AB}(2 ; 4)$ et pour équation $x + 2y - 3 = 0$. En y remplaçant $y$ par $3x + 2$, tu obtiens $7x + 1 = 0$, puis le point $(-\frac{1}{7} ; \frac{11}{7})$.
+      Pour trouver où les hauteurs se coupent, écris-en une deuxième. Celle issue de $C$ a pour vecteur normal $\vec{BA}(2 ; 4)$ et pour équation $x + 2y - 3 = 0$. En y remplaçant $y$ par $3x + 2$, tu obtiens $7x + 1 = 0$, puis le point $(-\frac{1}{7} ; \frac{11}{7})$.
     - |
       La **médiatrice** de $[AB]$ a aussi pour vecteur normal $\vec{AB}$, mais elle passe par le milieu $(0 ; 3)$ : une équation en est $x + 2y - 6 = 0$.
   tutor: |
@@ -140,7 +140,7 @@
     - |
       Avec l'axe des abscisses, on remplace $y$ par $0$ : $(x - 1)^2 = 4$, donc $x = -1$ ou $x = 3$.
     - |
-      **Un seul point commun ?** Pour la droite $y = 2x + p$ et le cercle $x^2 + y^2 = 5$, on obtient $5x^2 + 4px + p^2 - 5 = 0$. Le discriminant $100 - 4p^2$ doit être nul : $p = -5$ ou $p = 5$.
+      **Un seul point commun ?** Pour la droite d'équation $y = 2x + p$ et le cercle d'équation $x^2 + y^2 = 5$, on obtient $5x^2 + 4px + p^2 - 5 = 0$. Le discriminant $100 - 4p^2$ doit être nul : $p = -5$ ou $p = 5$.
   tutor: |
     Le discriminant raconte le dessin. Strictement positif : la droite traverse le cercle. Nul : elle le frôle en un point. Strictement négatif : elle passe à côté.
 - id: tangente

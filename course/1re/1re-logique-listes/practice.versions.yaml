@@ -20,7 +20,7 @@ intersection:
       mistake: |
         Tu as gardé ce qui est dans $B$ sans être dans $A$.
   explanation: |
-    <<inter ? "L'intersection contient les éléments présents dans les deux ensembles" : "La réunion contient les éléments présents dans l'un au moins des ensembles">> : $<<list(inter ? [b, d] : [a, b, c, d, f])>>$.
+    <<inter ? "L'intersection contient les éléments présents dans les deux ensembles" : "La réunion contient les éléments présents dans l'un au moins des ensembles">> : c'est $\{<<list(inter ? [b, d] : [a, b, c, d, f])>>\}$.
   check:
     value: \{<<list([a, b, d])>>\} <<op>> \{<<list([b, c, d, f])>>\}
 indice-deux:
@@ -122,7 +122,7 @@ complementaire:
   wrong:
     - choice: $]-\infty ; <<a>><<u>> \cup <<v>><<b>> ; +\infty[$
       mistake: |
-        Tu as inversé les deux crochets. Une borne incluse devient exclue, et inversement.
+        Tu as traité les deux bornes comme dans l'intervalle de départ. Dans le complémentaire, une borne incluse devient exclue, et inversement.
     - choice: $]-\infty ; <<a>><<u>> \cup <<h>><<b>> ; +\infty[$
       mistake: |
         Tu as <<g == '[' ? 'inclus' : 'exclu'>> <<a>>, qui est déjà <<g == '[' ? 'inclus dans' : 'exclu de'>> l'intervalle de départ.

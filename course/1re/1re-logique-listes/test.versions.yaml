@@ -167,7 +167,7 @@ tiroirs:
         Tu as mis tout le reste sur la même étagère, alors qu'on peut le répartir.
     - choice: $<<n - m + 1>>$
       mistake: |
-        Tu as pris un rangement particulier. La phrase doit valoir pour tous.
+        Tu as rempli une étagère en ne laissant qu'un livre sur chacune des autres. La phrase doit valoir pour tous les rangements.
     - choice: $<<r>>$
       mistake: |
         C'est le reste de la division de <<n>> par <<m>>.

@@ -177,7 +177,7 @@
     b1:
       ask: Le taux de variation
       criteria:
-        - On multiplie les deux termes de $\frac{\sqrt{9 + h} - 3}{h}$ par $\sqrt{9 + h} + 3$.
+        - On multiplie le numérateur et le dénominateur de $\frac{\sqrt{9 + h} - 3}{h}$ par $\sqrt{9 + h} + 3$.
         - Le numérateur devient $h$, par lequel on simplifie.
       nudge: Fais apparaître au numérateur le produit de la question a.
     b2:

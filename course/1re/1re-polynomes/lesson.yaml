@@ -182,6 +182,6 @@
     - |
       **Sans formule dans l'énoncé**, on écrit celle que les données fournissent. Un magasin loue 30 vélos à 10 €, et un de moins à chaque hausse de 1 €. Pour $x$ hausses, sa recette est $(10 + x)(30 - x)$, de racines $-10$ et $30$. Elle est maximale à mi-chemin, pour $x = 10$, et vaut alors 400 €.
     - |
-      **Une arche** parabolique large de 6 m et haute de 18 m a pour sommet $(0 ; 18)$ si l'origine est au sol, en son milieu. Elle a pour équation $y = ax^2 + 18$ et passe par $(3 ; 0)$, donc $a = -2$. À 1 m du milieu, elle est haute de 16 m.
+      **Une arche** parabolique large de 6 m et haute de 4,5 m a pour sommet $(0 ; 4,5)$ si l'origine est au sol, en son milieu. Elle a pour équation $y = ax^2 + 4,5$ et passe par $(3 ; 0)$, donc $a = -0,5$. À 1 m du milieu, elle est haute de 4 m.
   tutor: |
     Trois formes, trois outils dans la même boîte. Si ton calcul s'allonge, ne force pas : tu tiens sans doute le mauvais outil. La bonne forme répond en une ou deux lignes.

@@ -34,10 +34,10 @@ lire-racines:
     - choice: $<<-q>>$ et $<<-p>>$
       mistake: |
         Tu as recopié les nombres des parenthèses. Or $<<poly(1, -p)>>$ s'annule pour $x = <<p>>$.
-    - choice: $<<p>>$, $<<q>>$ et $<<a>>$
+    - choice: $<<min(p, a)>>$, $<<median([p, q, a])>>$ et $<<max(q, a)>>$
       mistake: |
         Tu as compté le facteur $<<a>>$. Il ne s'annule jamais : il ne donne pas de racine.
-    - choice: $<<a * p>>$ et $<<a * q>>$
+    - choice: $<<min(a * p, a * q)>>$ et $<<max(a * p, a * q)>>$
       mistake: |
         Tu as multiplié les racines par $<<a>>$. Ce facteur multiplie les images, sans déplacer les racines.
   explanation: |

@@ -161,7 +161,7 @@
   keywords: [algorithme, Python, approximation de pi, aire sous la parabole]
   body: |
     On choisit un point au hasard dans le carré où $0 \le x \le 1$ et $0 \le y \le 1$. Ce carré a pour aire $1$ : on admet que la probabilité de tomber dans l'une de ses zones est l'aire de cette zone.
-    Estimons l'aire située sous la parabole $y = x^2$, puis le nombre $\pi$.
+    Estimons l'aire située sous la parabole d'équation $y = x^2$, puis le nombre $\pi$.
   steps:
     - |
       Le point est sous la parabole si $y \le x^2$. Il est dans le quart de disque centré à l'origine et de rayon $1$, d'aire $\frac{\pi}{4}$, si $x^2 + y^2 \le 1$.

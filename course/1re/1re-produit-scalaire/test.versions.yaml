@@ -100,7 +100,7 @@ rectangle:
         Tu as perdu un signe : $\vec{DE}$ descend, donc son ordonnée est négative.
     - choice: $<<p>>$
       mistake: |
-        Tu as projeté les deux vecteurs sur $(AB)$, ce qui oublie leurs parties verticales.
+        Tu as projeté les deux vecteurs sur $(AB)$, en oubliant leurs parties verticales.
     - choice: $<<a * a - b * b>>$
       mistake: |
         Tu as utilisé $\vec{DB}$. Le point $E$ n'est qu'à <<a / 2>> unités de $A$.

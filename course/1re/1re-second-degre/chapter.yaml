@@ -7,7 +7,7 @@ essentials:
   - |
     Pour $ax^2 + bx + c$, avec $a \ne 0$, le **discriminant** est $\Delta = b^2 - 4ac$.
   - |
-    Si $\Delta > 0$, il y a **deux racines**, $\frac{-b - \sqrt{\Delta}}{2a}$ et $\frac{-b + \sqrt{\Delta}}{2a}$. Le trinôme se factorise en $a(x - x_1)(x - x_2)$.
+    Si $\Delta > 0$, il y a **deux racines**, $x_1 = \frac{-b - \sqrt{\Delta}}{2a}$ et $x_2 = \frac{-b + \sqrt{\Delta}}{2a}$. Le trinôme se factorise en $a(x - x_1)(x - x_2)$.
   - |
     Si $\Delta = 0$, il y a une **racine double** $x_0 = -\frac{b}{2a}$, et le trinôme s'écrit $a(x - x_0)^2$. Si $\Delta < 0$, il n'y a **aucune racine réelle**.
   - |

@@ -48,6 +48,8 @@
     a:
       section: raccourcis
       expected: 3x(2x + 5)
+      also:
+        - x(6x + 15)
       form: factorised
       check: 6x^2 + 15x
       nudge: Que retrouves-tu dans les deux termes ?

@@ -104,7 +104,7 @@
       720
       ```
     - |
-      Dans la suite de **Fibonacci**, chaque terme est la somme des deux précédents. On les range dans une liste.
+      Dans la suite de **Fibonacci**, chaque terme est la somme des deux précédents. On les range dans une liste : `F[k]` est le terme de rang `k`, et `append` ajoute un terme à la fin.
       ```python
       F = [0, 1]
       for k in range(6):

@@ -82,12 +82,12 @@ etang:
     q: 1 - t / 100
     u: q * N + b
   prompt: |
-    Un étang contient <<N>> truites. Chaque année, on en pêche <<t>> %, puis on en relâche <<b>>. On néglige toute autre variation. Combien y a-t-il de truites après deux ans ?
+    Un étang contient <<N>> truites. Chaque année, on en pêche <<t>> %, puis on en introduit <<b>>. On néglige toute autre variation. Combien y a-t-il de truites après deux ans ?
   right: $<<q * u + b>>$
   wrong:
     - choice: $<<q * (q * (N + b) + b)>>$
       mistake: |
-        Tu as relâché les truites avant la pêche, et non après.
+        Tu as introduit les nouvelles truites avant la pêche, et non après.
     - choice: $<<(1 - q) * ((1 - q) * N + b) + b>>$
       mistake: |
         Tu as gardé <<t>> % des truites, alors qu'il en reste <<100 - t>> %.

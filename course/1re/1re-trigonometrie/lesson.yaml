@@ -147,7 +147,7 @@
     - |
       Le cercle se lit aussi à l'envers. Quels réels de $[0 ; 2\pi[$ ont pour cosinus $-\frac{1}{2}$ ? La verticale d'abscisse $-\frac{1}{2}$ coupe le cercle en deux points : on trouve $\frac{2\pi}{3}$ et $\frac{4\pi}{3}$.
     - |
-      Pour un sinus, on trace une horizontale. Sur $[0 ; 2\pi[$, $2\sin x - 1 = 0$ donne $\sin x = \frac{1}{2}$, donc $\frac{\pi}{6}$ ou $\frac{5\pi}{6}$. Si l'on sait de plus que $\cos x < 0$, il ne reste que $\frac{5\pi}{6}$.
+      Pour un sinus, on trace une horizontale. Sur $[0 ; 2\pi[$, $2\sin x - 1 = 0$ donne $\sin x = \frac{1}{2}$, donc $x = \frac{\pi}{6}$ ou $x = \frac{5\pi}{6}$. Si l'on sait de plus que $\cos x < 0$, il ne reste que $\frac{5\pi}{6}$.
     - |
       Au-delà d'un tour, on retire d'abord $2\pi$ : $\cos\frac{11\pi}{4} = \cos\frac{3\pi}{4} = -\frac{\sqrt{2}}{2}$.
   tutor: |

@@ -149,7 +149,7 @@ carreau:
   draw: { m: [ 8, 9, 11, 12, 15, 20, 30 ], s: [ 0.5, 2, 3 ] }
   where: m >= 5 * s
   prompt: |
-    Une machine découpe des carrés dont le côté $X$, en cm, a pour espérance $<<m>>$ et pour écart type $<<s>>$. Quelle est l'espérance de leur aire, en cm² ?
+    On prend au hasard un carré de tissu dans un lot. Son côté $X$, en cm, a pour espérance $<<m>>$ et pour écart type $<<s>>$. Quelle est l'espérance de son aire, en cm² ?
   right: $<<m * m + s * s>>$
   wrong:
     - choice: $<<m * m>>$

@@ -393,7 +393,7 @@
       nudge: Factorise $p'(x)$, en te limitant aux réels positifs.
     a2:
       section: inegalite
-      ask: Le signe de $p$
+      ask: La fonction $p$ est…
       right: Positive, et nulle en un seul réel
       nudge: Calcule le minimum de $p$.
       wrong:

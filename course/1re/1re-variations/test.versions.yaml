@@ -17,7 +17,7 @@ symetrie-centrale:
     - choice: "$\\frac{x <<signed(k)>>}{<<pow('x', s > 0 ? n + 1 : n)>>}$"
       mistake: |
         Tu n'as regardé que le dénominateur. Avec $x <<signed(k)>>$ au numérateur, la fonction n'est ni paire ni impaire.
-    - choice: "$\\frac{<<poly(1, 0, k, 0)>>}{<<pow('x', s > 0 ? n + 1 : n + 2)>>}$"
+    - choice: "$\\frac{<<poly(1, 0, -k, 0)>>}{<<pow('x', s > 0 ? n + 1 : n + 2)>>}$"
       mistake: |
         Tu as oublié que le numérateur change de signe avec $x$ : ce quotient est <<s > 0 ? 'impair' : 'pair'>>.
     - choice: "$\\frac{<<poly(1, 0, 0, k)>>}{<<pow('x', s > 0 ? n : n + 1)>>}$"
