@@ -178,6 +178,7 @@ tr:first-child {
   }
   section:has(.true-size) {
     column-span: all;
+    margin-top: 5mm;
   }
   .table {
     overflow: visible;

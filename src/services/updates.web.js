@@ -1,3 +1,5 @@
+const HANDOVER_MS = 2000;
+
 /** A build is known by the address of its listing of files: see scripts/buildWeb.js. */
 export const ownListing = () => document.querySelector('meta[name=listing]').content;
 
@@ -25,5 +27,7 @@ export async function applyUpdate() {
   const { waiting } = registration ?? {};
   if (!waiting) return location.reload();
   waiting.addEventListener('statechange', () => waiting.state === 'activated' && location.reload());
+  // Chromium puts off the handover while requests go through the old worker. The new page will register again.
+  setTimeout(() => registration.waiting && registration.unregister().then(() => location.reload()), HANDOVER_MS);
   return waiting.postMessage({ type: 'SKIP_WAITING' });
 }

@@ -41,14 +41,17 @@ function Keeper() {
     opened.current = [...new Set([gradeCode, ...opened.current, preferredGrade])].filter(Boolean);
     const keep = () => keeper.keep({ gradeCodes: opened.current, hasVoice, savesData: offlineStorage.savesData() });
     const soon = setTimeout(keep, SETTLE_MS);
-    const again = isInterrupted && isOnline ? setInterval(keep, RETRY_MS) : undefined;
     const watcher = AppState.addEventListener('change', (state) => state === 'active' && keep());
     return () => {
       clearTimeout(soon);
-      clearInterval(again);
       watcher.remove();
     };
-  }, [gradeCode, preferredGrade, hasVoice, isOnline, isInterrupted]);
+  }, [gradeCode, preferredGrade, hasVoice, isOnline]);
+
+  useEffect(() => {
+    const again = isInterrupted && isOnline ? setInterval(keeper.keep, RETRY_MS) : undefined;
+    return () => clearInterval(again);
+  }, [isInterrupted, isOnline]);
 
   const isWorthKeeping = useProgress(hasProgress);
   useEffect(() => void (isWorthKeeping && offlineStorage.persist()), [isWorthKeeping]);
