@@ -9,7 +9,7 @@ const LETTERS = 'ABCD';
 const {
   values: options,
   positionals: [id, ...letters],
-} = parseArgs({ allowPositionals: true, options: { read: { type: 'boolean' }, all: { type: 'boolean' } } });
+} = parseArgs({ allowPositionals: true, options: { read: { type: 'boolean' }, rest: { type: 'boolean' } } });
 
 /** The oddest draw, and the oddest of another template or case if there is one. */
 function twoOf([oddest, ...others]) {
@@ -17,9 +17,16 @@ function twoOf([oddest, ...others]) {
   return [oddest, differing('template') ?? differing('case') ?? others.at(-1)].filter(Boolean);
 }
 
+/** One version of each template and case that those two leave out. */
+function restOf(versions) {
+  const ordered = [...twoOf(versions), ...versions];
+  const kinds = ordered.map(({ draw }) => `${draw.template}.${draw.case}`);
+  return ordered.filter((_, index) => index >= 2 && kinds.indexOf(kinds[index]) === index);
+}
+
 const digest = (text) => createHash('sha1').update(text).digest('hex');
 const versions = questionsOf(readSoundChapter(id)).flatMap(({ quiz, question }) =>
-  (options.all ? oddestFirst(question) : twoOf(oddestFirst(question))).map((version) => {
+  (options.rest ? restOf : twoOf)(oddestFirst(question)).map((version) => {
     const shuffled = choicesOf(version).sort((a, b) =>
       digest(version.label + a).localeCompare(digest(version.label + b)),
     );
