@@ -34,7 +34,7 @@ questions:
           Tu as repris 50 à chaque tour. Chaque tour part du résultat du précédent.
       - choice: $32$
         mistake: |
-          La valeur de départ ne compte pas comme un tour : il en manque un.
+          Tu as fait un tour de moins. La valeur de départ ne compte pas comme un tour.
     explanation: |
       On retire 6 à quatre reprises : le stock vaut 44, puis 38, puis 32, puis 26.
     check: 50 + 4 \times (-6)
@@ -94,7 +94,7 @@ questions:
           Tu n'as compté les 10 pas qu'une fois. Toute la définition s'exécute à chaque appel.
       - choice: 100 pas
         mistake: |
-          Au second appel, le paramètre ne vaut plus 40, mais 25.
+          Tu as gardé 40 pour le second appel. Le paramètre y vaut 25.
     explanation: |
       Le premier appel fait avancer de $40 + 10 = 50$ pas, le second de $25 + 10 = 35$ pas. Cela fait 85 pas.
     check: (40 + 10) + (25 + 10)
@@ -191,7 +191,7 @@ questions:
           Il manque les parenthèses : c'est tout le contenu de $a$ qui est multiplié par $x$.
       - choice: $(x - 4)^2$
         mistake: |
-          Seule la variable $a$ a changé. Le bloc « réponse » vaut toujours $x$.
+          Tu as retiré 4 à « réponse » aussi. Seule la variable $a$ a changé : « réponse » vaut toujours $x$.
       - choice: $x^2$
         mistake: |
           Tu as multiplié l'ancienne valeur de $a$. Elle vaut $x - 4$ au moment du produit.

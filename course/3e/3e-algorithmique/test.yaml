@@ -94,7 +94,7 @@ questions:
           Tu as augmenté $k$ avant la petite boucle. Au premier passage, $k$ vaut encore 1.
       - choice: $160$
         mistake: |
-          À la fin, $k$ vaut bien 7, mais la grande boucle a déjà fait ses trois tours.
+          Tu as ajouté un tour avec $k = 7$. La grande boucle a déjà fait ses trois tours.
     explanation: |
       La petite boucle fait 1 tour, puis 3 tours, puis 5 tours. On ajoute donc 9 fois le nombre 10 : le lutin dit 90.
     check:
@@ -115,7 +115,7 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          Après trois tours, le prix est 512, et non 400 : il ne baisse pas de 200 € chaque année.
+          Tu as retiré 200 € chaque année. Les 20 % portent sur le nouveau prix : après trois tours, il vaut 512.
       - choice: $5$
         mistake: |
           Tu as compté un tour de trop. Le compteur part de 0 et s'arrête dès que le prix passe sous 500.
@@ -144,7 +144,7 @@ questions:
           Tu as compté la valeur de départ, 20, comme un tour.
       - choice: $2$
         mistake: |
-          La boucle ne s'arrête pas au premier nombre impair, mais quand $n$ vaut 1.
+          Tu as arrêté la boucle au premier nombre impair. Elle continue jusqu'à ce que $n$ vaille 1.
       - choice: $1$
         mistake: |
           Tu as donné la valeur finale de $n$, ou placé le compteur dans la branche « sinon ». Il augmente à chaque tour.
@@ -170,10 +170,10 @@ questions:
           Tu as gardé l'ancienne valeur de $a$, sans lui ajouter $-5$.
       - choice: $4x^2 - 18x + 20$
         mistake: |
-          Modifier $a$ ne modifie pas $b$, qui garde la valeur $2x + 1$ calculée plus tôt.
+          Tu as modifié $b$ en même temps que $a$. Or $b$ garde la valeur $2x + 1$ calculée plus tôt.
       - choice: $4x^2 - 5$
         mistake: |
-          Le produit est le bon, mais son développement compte quatre termes, pas deux.
+          Tu n'as fait que deux produits en développant. Il en faut quatre.
     explanation: |
       La variable $a$ vaut $2x$, puis $b$ vaut $2x + 1$, puis $a$ devient $2x - 5$.
       $$(2x - 5)(2x + 1) = 4x^2 + 2x - 10x - 5 = 4x^2 - 8x - 5$$
@@ -188,13 +188,13 @@ questions:
     wrong:
       - choice: $-7$ ; $7$ et $19$
         mistake: |
-          7 est positif : il passe par la branche « sinon » et donne 37.
+          Tu as gardé 7 sans vérifier la condition. 7 est positif : il passe par la branche « sinon » et donne 37.
       - choice: $-7$ et $7$
         mistake: |
           Tu n'as étudié que la première branche, qui ne concerne que les nombres strictement négatifs.
       - choice: $19$ seulement
         mistake: |
-          Un nombre négatif convient aussi, car son carré est positif.
+          Tu n'as suivi que la branche « sinon ». Un nombre négatif convient aussi, car son carré est positif.
     explanation: |
       Si $x < 0$, on résout $x^2 = 49$ et on ne garde que $-7$. Sinon, on résout $x + 30 = 49$ : on trouve 19, qui est bien positif.
     check:
@@ -259,7 +259,7 @@ questions:
           Tu as laissé $d$ à 20, ce qui trace un carré. Or $d$ double à chaque tour.
       - choice: $(-60 ; 120)$
         mistake: |
-          Les déplacements sont justes, mais le lutin ne part pas de l'origine.
+          Tu as fait partir le lutin de l'origine. Tes déplacements sont justes : applique-les à son vrai point de départ.
     explanation: |
       Il avance de 20 vers la droite, de 40 vers le bas, de 80 vers la gauche, puis de 160 vers le haut.
       Son abscisse est $10 + 20 - 80 = -50$ et son ordonnée $-20 - 40 + 160 = 100$.

@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $2 319$
         mistake: |
-          Se terminer par 9 ne suffit pas : la somme de ses chiffres est 15.
+          Tu as regardé le dernier chiffre. C'est la somme des chiffres qui compte, et elle vaut 15.
       - choice: $4 062$
         mistake: |
           La somme de ses chiffres, 12, est un multiple de 3, mais pas de 9.
@@ -64,10 +64,10 @@ questions:
     wrong:
       - choice: $2^2 \times 5 \times 9$
         mistake: |
-          Le produit vaut bien 180, mais 9 n'est pas premier.
+          Tu as laissé le facteur 9, qui n'est pas premier. Écris-le $3^2$.
       - choice: $2 \times 3^2 \times 10$
         mistake: |
-          Le facteur 10 se décompose encore en $2 \times 5$.
+          Ta décomposition n'est pas finie. Le facteur 10 se décompose encore en $2 \times 5$.
       - choice: $2^3 \times 3^2 \times 5$
         mistake: |
           Il y a un facteur 2 de trop : ce produit vaut 360.
@@ -87,7 +87,7 @@ questions:
           Il faudrait quatre facteurs 2, et $N$ n'en a que trois.
       - choice: $21$
         mistake: |
-          Il faudrait un facteur 3. Dans $2^3$, le 3 est un exposant.
+          Tu as pris l'exposant de $2^3$ pour un facteur. Il n'y a pas de facteur 3 dans $N$.
       - choice: $25$
         mistake: |
           Il faudrait deux facteurs 5, et $N$ n'en a qu'un.
@@ -123,7 +123,7 @@ questions:
     wrong:
       - choice: $6$
         mistake: |
-          Le facteur 2 figure deux fois dans chacun des nombres : il faut le prendre deux fois.
+          Tu n'as pris le facteur 2 qu'une fois. Il figure au moins deux fois dans chacun des nombres.
       - choice: $72$
         mistake: |
           Tu as pris les plus grands exposants. Or 72 ne divise ni 120 ni 252.
@@ -144,7 +144,7 @@ questions:
           C'est un diviseur commun. Au bout de 5 s, aucun phare n'a brillé de nouveau.
       - choice: 250 s
         mistake: |
-          Ils brilleront bien ensemble à ce moment-là, mais ce sera la cinquième fois.
+          Tu as multiplié 10 par 25. Ils brilleront bien ensemble à ce moment-là, mais ce sera la cinquième fois.
       - choice: 35 s
         mistake: |
           Tu as additionné les durées : 35 n'est un multiple ni de 10 ni de 25.

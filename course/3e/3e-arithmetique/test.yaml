@@ -51,7 +51,7 @@ questions:
           Tu as arrêté la décomposition trop tôt : $119 = 7 \times 17$.
       - choice: $833$
         mistake: |
-          Après 2 et 3, il faut continuer : 833 est divisible par 7.
+          Tu as arrêté les divisions après 2 et 3. Or 833 est divisible par 7.
       - choice: $49$
         mistake: |
           C'est bien un diviseur, mais $49 = 7^2$ n'est pas premier.
@@ -111,7 +111,7 @@ questions:
           Tu as pris le plus grand diviseur commun. À cette heure-là, aucun bateau ne part.
       - choice: 10 h 25
         mistake: |
-          La durée est bien 225 min, mais une heure compte 60 min, et non 100.
+          Tu as lu 225 min comme 2 h 25 min. Une heure compte 60 min, et non 100.
       - choice: 10 h 00
         mistake: |
           Tu as additionné les deux durées.
@@ -174,7 +174,7 @@ questions:
           Tu as construit un carré de 140 cm de côté. Il en existe un plus petit.
       - choice: $12$
         mistake: |
-          Il faut 7 rangées de 5 cartes : ces nombres se multiplient.
+          Tu as additionné 7 et 5. Il faut 7 rangées de 5 cartes : ces nombres se multiplient.
     explanation: |
       Le côté du carré est un multiple de 14 et de 10, donc au moins 70 cm. Il faut $5 \times 7 = 35$ cartes.
     check: \frac{\lcm(14 ; 10)^2}{14 \times 10}
@@ -190,7 +190,7 @@ questions:
           C'est le plus grand diviseur commun, mais il n'y aurait pas assez de guides.
       - choice: $15$
         mistake: |
-          Le nombre 15 divise l'effectif total, 180, mais ni 108 ni 72.
+          Tu as formé un groupe par guide. Le nombre 15 divise l'effectif total, 180, mais ni 108 ni 72.
       - choice: $9$
         mistake: |
           Ce nombre convient, mais il existe un diviseur commun plus grand qui ne dépasse pas 15.

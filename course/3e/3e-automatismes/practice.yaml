@@ -89,7 +89,7 @@ questions:
           Tu as lu 1 h 40 min, mais 0,4 h ne fait pas 40 min.
       - choice: 64 min
         mistake: |
-          Le chiffre 4 désigne des dixièmes d'heure, pas des minutes.
+          Tu as lu 1,4 h comme 1 h 4 min. Le chiffre 4 désigne des dixièmes d'heure.
     explanation: |
       Un dixième d'heure vaut 6 min. Donc $1,4 \times 60 = 84$ min.
     check: 1,4 \times 60

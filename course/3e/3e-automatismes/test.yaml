@@ -88,7 +88,7 @@ questions:
     wrong:
       - choice: 30 cm²
         mistake: |
-          Un périmètre est une longueur : son unité n'est pas le cm².
+          Tu as choisi une unité d'aire. Un périmètre est une longueur : il s'exprime ici en cm.
       - choice: 26 cm
         mistake: |
           Tu as calculé le troisième côté par $13 - 5$, sans les carrés.
@@ -155,7 +155,7 @@ questions:
           Tu n'as écarté que le numéro 3.
       - choice: $\frac{2}{3}$
         mistake: |
-          Un numéro sur trois n'est qu'une approximation, car 20 n'est pas un multiple de 3.
+          Tu as compté un multiple de 3 pour trois numéros. Cela ne tombe pas juste avec 20 jetons : il y en a 6.
     explanation: |
       Il y a 6 multiples de 3 : 3, 6, 9, 12, 15 et 18. Il reste 14 jetons, et $\frac{14}{20} = 0,7$.
     check: 1 - \lfloor 20/3 \rfloor/20

@@ -86,7 +86,7 @@ aire-parcelle:
         Tu as oublié les morceaux orange, et additionné <<a>> et <<b>> au lieu de les multiplier.
     - choice: $<<poly(4, 2 * (a + b))>>$
       mistake: |
-        Cette expression donne le périmètre, pas l'aire.
+        Tu as calculé le périmètre. Pour l'aire, multiplie la longueur par la largeur.
   explanation: |
     Les côtés mesurent $x + <<a>>$ et $x + <<b>>$. L'aire vaut $(x + <<a>>)(x + <<b>>) = x^2 + <<b>>x + <<a>>x + <<a * b>> = <<poly(1, a + b, a * b)>>$.
   check: (x + <<a>>)(x + <<b>>)

@@ -44,7 +44,7 @@ questions:
     wrong:
       - choice: $-2x^2 - 12x$
         mistake: |
-          Le produit de $-2x$ par $-6$ s'écrit avec un signe plus : moins par moins donne plus.
+          Tu as gardé le signe moins dans le produit de $-2x$ par $-6$. Moins par moins donne plus.
       - choice: $-2x^2 - 6$
         mistake: |
           Tu n'as multiplié que le premier terme par $-2x$.
@@ -66,10 +66,10 @@ questions:
           Il manque les deux morceaux orange, d'aires $6x$ et $x$.
       - choice: $4x + 14$
         mistake: |
-          Cette expression donne le périmètre, pas l'aire.
+          Tu as calculé le périmètre. Pour l'aire, multiplie la longueur par la largeur.
       - choice: $x^2 + 7x + 7$
         mistake: |
-          L'aire du morceau de côtés 6 et 1 est un produit, pas une somme.
+          Tu as additionné les côtés 6 et 1. L'aire de ce morceau est leur produit.
     explanation: |
       Les côtés mesurent $x + 6$ et $x + 1$. L'aire vaut $(x + 6)(x + 1) = x^2 + x + 6x + 6 = x^2 + 7x + 6$.
     check: (x + 6)(x + 1)
@@ -81,10 +81,10 @@ questions:
     wrong:
       - choice: $7x(2x + 21)$
         mistake: |
-          Le second terme aussi contient le facteur 7 : $21x = 7x \times 3$.
+          Tu n'as pas divisé 21 par 7. Le second terme aussi contient le facteur 7 : $21x = 7x \times 3$.
       - choice: $7x(2x + 3x)$
         mistake: |
-          Une fois $7x$ mis en facteur, il ne reste que 3 dans le terme $21x$.
+          Tu as laissé un $x$ de trop. Une fois $7x$ mis en facteur, il ne reste que 3 dans le terme $21x$.
       - choice: $7x(7x + 14)$
         mistake: |
           Tu as soustrait 7 à 14 et à 21, au lieu de les diviser par 7.
@@ -135,13 +135,13 @@ questions:
     wrong:
       - choice: $x^2 + 49$
         mistake: |
-          Le carré d'une somme n'est pas la somme des carrés : il manque deux produits égaux à $7x$.
+          Tu as seulement élevé chaque terme au carré. Il manque deux produits égaux à $7x$.
       - choice: $x^2 + 7x + 49$
         mistake: |
           Tu n'as compté qu'un produit $7x$. Il apparaît deux fois dans le développement.
       - choice: $x^2 + 14x + 14$
         mistake: |
-          Le dernier produit est $7 \times 7$, et non $7 + 7$.
+          Tu as calculé $7 + 7$ pour le dernier terme. C'est le produit $7 \times 7$.
     explanation: |
       L'aire vaut $(x + 7)(x + 7) = x^2 + 7x + 7x + 49 = x^2 + 14x + 49$.
     check: (x + 7)^2
@@ -153,13 +153,13 @@ questions:
     wrong:
       - choice: $(25x - 4)(25x + 4)$
         mistake: |
-          $25x^2$ est le carré de $5x$. Celui de $25x$ est $625x^2$.
+          Tu as gardé 25 sans en prendre la racine. $25x^2$ est le carré de $5x$.
       - choice: $(5x - 8)(5x + 8)$
         mistake: |
           Tu as pris la moitié de 16. Il faut le nombre dont le carré est 16.
       - choice: $(5x - 4)^2$
         mistake: |
-          Une différence de carrés n'est pas le carré d'une différence : l'un des deux facteurs est une somme.
+          Tu as confondu différence de carrés et carré d'une différence. L'un des deux facteurs est une somme.
     explanation: |
       $25x^2 - 16 = (5x)^2 - 4^2 = (5x - 4)(5x + 4)$.
     check: 25x^2 - 16
@@ -174,7 +174,7 @@ questions:
           Tu as ajouté $2n$, $2n + 1$ et $2n + 2$. Les nombres pairs vont de 2 en 2.
       - choice: $6(n + 6)$
         mistake: |
-          En factorisant $6n + 6$ par 6, le second terme laisse 1, et non 6.
+          Tu n'as divisé que le premier terme de $6n + 6$ par 6. Le second laisse 1.
       - choice: $12n$
         mistake: |
           Tu as regroupé $6n$ et 6, qui ne sont pas de même nature.

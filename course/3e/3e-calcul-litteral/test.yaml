@@ -15,7 +15,7 @@ questions:
           Tu n'as changé que le signe de $2x^2$. Le signe moins agit sur les trois termes.
       - choice: $7x^2 + 6x - 4$
         mistake: |
-          Le dernier terme, $-x$, est hors de la parenthèse : il garde son signe.
+          Tu as aussi changé le signe du dernier terme, $-x$. Il est hors de la parenthèse : il garde son signe.
     explanation: |
       $A = 9x^2 - 2x^2 + 5x - 4 - x = 7x^2 + 4x - 4$.
     check: (3x)^2 - (2x^2 - 5x + 4) - x
@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: $x^2 - x - 10$
         mistake: |
-          Le signe moins porte sur tout le produit développé, pas seulement sur $3x^2$.
+          Tu n'as changé que le signe de $3x^2$. Le signe moins porte sur tout le produit développé.
       - choice: $x^2 + 10$
         mistake: |
           Dans le produit, tu as oublié $x \times 5$ et $-2 \times 3x$.
@@ -86,13 +86,13 @@ questions:
     wrong:
       - choice: $(2x + 3)(5x - 8)$
         mistake: |
-          Soustraire $x - 7$, c'est ajouter $-x + 7$ : le 7 change aussi de signe.
+          Tu as gardé $-7$ en ôtant la parenthèse. Soustraire $x - 7$, c'est ajouter $-x + 7$.
       - choice: $(2x + 3)(7x - 8)$
         mistake: |
           Tu as additionné les deux facteurs restants au lieu de les soustraire.
       - choice: $(2x + 3)^2(5x + 6)$
         mistake: |
-          Le facteur commun ne s'écrit qu'une fois, comme $k$ dans $ka - kb = k(a - b)$.
+          Tu as sorti deux fois le facteur commun. Il ne s'écrit qu'une fois, comme $k$ dans $ka - kb = k(a - b)$.
     explanation: |
       Le facteur commun est $(2x + 3)$. L'autre facteur est $(6x - 1) - (x - 7) = 6x - 1 - x + 7 = 5x + 6$.
       Donc $C = (2x + 3)(5x + 6)$.
@@ -106,7 +106,7 @@ questions:
     wrong:
       - choice: $(3x - 34)(3x + 38)$
         mistake: |
-          Dans $a^2 - b^2$, c'est $b^2$ qui vaut 36. Il faut donc prendre $b = 6$.
+          Tu as pris $b = 36$ dans $a^2 - b^2$. C'est $b^2$ qui vaut 36 : prends $b = 6$.
       - choice: $(3x - 4)(3x + 4)$
         mistake: |
           Tu as seulement changé le signe dans $3x - 4$. Le second facteur s'obtient en ajoutant 6 à $3x + 2$.
@@ -127,7 +127,7 @@ questions:
     wrong:
       - choice: $4x + 12$
         mistake: |
-          Le cadre ajoute 2 cm de chaque côté : chaque dimension augmente de 4 cm, pas de 2 cm.
+          Tu n'as ajouté que 2 cm à chaque dimension. Le cadre est des deux côtés : il en ajoute 4.
       - choice: $x^2 + 12x + 32$
         mistake: |
           C'est l'aire totale. Il reste à retirer celle de la photo.
@@ -147,7 +147,7 @@ questions:
     wrong:
       - choice: Elle reste toujours la même
         mistake: |
-          Le périmètre ne change pas, mais dans un produit, « plus 8 » et « moins 8 » ne se compensent pas.
+          Tu as pensé que « plus 8 » et « moins 8 » se compensent. C'est vrai pour le périmètre, pas pour l'aire.
       - choice: Elle augmente de 64 m²
         mistake: |
           Tu as ajouté 64, mais le produit de 8 par $-8$ est négatif.

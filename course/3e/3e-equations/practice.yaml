@@ -33,7 +33,7 @@ questions:
           Tu as résolu $2x = 64$. Le carré n'est pas le double.
       - choice: $-32$ et $32$
         mistake: |
-          Il y a bien deux solutions opposées, mais on prend la racine carrée de 64, pas sa moitié.
+          Tu as pris la moitié de 64 au lieu de sa racine carrée. Il y a bien deux solutions opposées.
     explanation: |
       Comme $64 > 0$, il y a deux solutions : $-\sqrt{64} = -8$ et $\sqrt{64} = 8$.
     check:
@@ -121,7 +121,7 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          Le 5 multiplie aussi $-2$ : le membre de gauche est $5x - 10$, et non $5x - 2$.
+          Tu n'as multiplié que $x$ par 5. Le membre de gauche est $5x - 10$, et non $5x - 2$.
       - choice: $-1$
         mistake: |
           Pour annuler $-10$, il faut ajouter 10 aux deux membres. Tu l'as soustrait à droite.
@@ -165,7 +165,7 @@ questions:
           Tu as résolu $x^2 = 9$. Le membre de droite est $9x$.
       - choice: $0$ et $-9$
         mistake: |
-          Le facteur $x - 9$ s'annule pour 9, et non pour $-9$.
+          Tu as recopié le signe moins du facteur $x - 9$. Ce facteur s'annule pour 9.
     explanation: |
       On écrit $x^2 - 9x = 0$, puis $x(x - 9) = 0$. Donc $x = 0$ ou $x = 9$.
     check:
@@ -178,7 +178,7 @@ questions:
     wrong:
       - choice: 8 ans
         mistake: |
-          Dans 8 ans, Nora aura 22 ans, la moitié de 44. Mais son père aura vieilli lui aussi.
+          Tu n'as fait vieillir que Nora, jusqu'à la moitié de 44 ans. Son père vieillit lui aussi.
       - choice: 30 ans
         mistake: |
           C'est l'âge qu'aura Nora ce jour-là, pas le nombre d'années à attendre.

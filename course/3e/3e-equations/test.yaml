@@ -29,7 +29,7 @@ questions:
     wrong:
       - choice: $\sqrt{15}$ seulement
         mistake: |
-          L'équation $x^2 = 15$ a aussi une solution négative.
+          Tu n'as gardé que la solution positive. L'équation $x^2 = 15$ en a aussi une négative.
       - choice: $-\sqrt{42}$ et $\sqrt{42}$
         mistake: |
           Dans $3x^2 = 45$, tu as soustrait 3 au lieu de diviser par 3.
@@ -53,7 +53,7 @@ questions:
           Tu as gardé les signes des facteurs. Or $x + 5 = 0$ donne $x = -5$.
       - choice: $6$ et $-5$
         mistake: |
-          La variable $a$ vaut $4x - 6$, et non $4(x - 6)$ : on multiplie avant d'ajouter $-6$.
+          Tu as lu $4(x - 6)$ pour la variable $a$. Elle vaut $4x - 6$ : on multiplie avant d'ajouter $-6$.
       - choice: $-30$ seulement
         mistake: |
           C'est ce que dit le lutin quand on saisit 0. Ici, 0 est le résultat.
@@ -76,7 +76,7 @@ questions:
           Tu as annulé chaque facteur, alors que le produit doit valoir 16, et non 0.
       - choice: $-\sqrt{7}$ et $\sqrt{7}$
         mistake: |
-          Dans $x^2 - 9 = 16$, il faut ajouter 9 aux deux membres, et non le soustraire.
+          Tu as soustrait 9 de 16. Dans $x^2 - 9 = 16$, il faut ajouter 9 aux deux membres.
     explanation: |
       Le produit n'est pas nul, donc on développe : $x^2 - 9 = 16$. On obtient $x^2 = 25$ : les solutions sont $-5$ et 5.
     check:
@@ -94,7 +94,7 @@ questions:
           Tu as trouvé $4x - 6$ comme second facteur. Soustraire $x - 9$ revient à ajouter $-x + 9$.
       - choice: $-2$ et $3$
         mistake: |
-          Les facteurs sont justes, mais $x - 2$ s'annule pour 2, et $4x + 12$ pour $-3$.
+          Tu as inversé les signes des solutions. Le facteur $x - 2$ s'annule pour 2, et $4x + 12$ pour $-3$.
       - choice: $2$ ; $-0,6$ et $9$
         mistake: |
           Tu as annulé chaque parenthèse, alors que le membre de gauche est encore une différence.
@@ -112,7 +112,7 @@ questions:
     wrong:
       - choice: $3$ seulement
         mistake: |
-          Avant le carré, Basile pouvait avoir 9, mais aussi $-9$.
+          Tu as oublié un cas. Avant le carré, Basile pouvait avoir 9, mais aussi $-9$.
       - choice: $3$ et $-3$
         mistake: |
           Ce sont les deux valeurs de $2x + 3$ qui sont opposées, pas celles de $x$. Avec $-3$, on obtient 9.
@@ -154,7 +154,7 @@ questions:
     wrong:
       - choice: 30 €
         mistake: |
-          30 est la solution de l'équation, c'est-à-dire le nombre de participants.
+          Tu as donné le nombre de participants. Il reste à calculer le prix de la location.
       - choice: 310 €
         mistake: |
           Tu as retiré les 50 € de la somme récoltée. S'ils manquent, le car coûte 50 € de plus.

@@ -84,7 +84,7 @@ questions:
           Tu as divisé par 100, alors qu'un litre vaut 1 000 cm³.
       - choice: 72 000 L
         mistake: |
-          Un centimètre cube est un millilitre, pas un litre.
+          Tu as lu des centimètres cubes comme des litres. Il en faut 1 000 pour faire un litre.
       - choice: 24 L
         mistake: |
           Tu as divisé par 3, comme pour une pyramide.
@@ -163,7 +163,7 @@ questions:
           Tu as mesuré les 3 cm depuis la base.
       - choice: 1 cm²
         mistake: |
-          Le cube du rapport sert pour les volumes.
+          Tu as multiplié par le cube du rapport, comme pour un volume. Pour une aire, prends son carré.
     explanation: |
       Le rapport est $\frac{3}{12} = \frac{1}{4}$. La section est un carré de côté 2 cm, donc d'aire 4 cm².
     check: '(8 \times 3/12)^2'

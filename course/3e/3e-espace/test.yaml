@@ -15,7 +15,7 @@ questions:
           Tu as ajouté les $15°$. En allant vers l'est, le navire se rapproche de Greenwich : sa longitude ouest diminue.
       - choice: $45°$ S et $5°$ O
         mistake: |
-          Les 10 premiers degrés servent à rejoindre l'équateur : il faut les soustraire.
+          Tu as additionné 10 et 35. Les 10 premiers degrés servent à rejoindre l'équateur : il faut les soustraire.
     explanation: |
       Il descend de $10°$ jusqu'à l'équateur, puis encore de $25°$. Sa longitude ouest devient $20° - 15° = 5°$.
     unchecked: choices carry compass directions

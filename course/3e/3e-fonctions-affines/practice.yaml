@@ -27,7 +27,7 @@ questions:
     wrong:
       - choice: $6$
         mistake: |
-          6 est écrit en premier, mais il ne multiplie pas $x$ : c'est l'ordonnée à l'origine.
+          Tu as pris le nombre écrit en premier : c'est l'ordonnée à l'origine. Cherche celui qui multiplie $x$.
       - choice: $5$
         mistake: |
           Tu as oublié le signe moins, qui fait partie du coefficient.
@@ -52,10 +52,10 @@ questions:
           Tu as lu l'endroit où la droite coupe l'axe des abscisses.
       - choice: $2$
         mistake: |
-          2 est le coefficient directeur : la droite monte de 2 quand on avance de 1.
+          Tu as lu le coefficient directeur. Regarde plutôt où la droite coupe l'axe des ordonnées.
       - choice: $0$
         mistake: |
-          0 est l'ordonnée de l'origine du repère, mais la droite ne passe pas par ce point.
+          Tu as donné l'ordonnée de l'origine du repère, mais la droite ne passe pas par ce point.
     explanation: |
       La droite coupe l'axe des ordonnées au point $(0 ; 4)$. Son ordonnée à l'origine est donc 4.
     unchecked: read on the figure
@@ -67,7 +67,7 @@ questions:
     wrong:
       - choice: $x + 15$
         mistake: |
-          L'image de 5 est bien 20, mais cette fonction n'est pas linéaire.
+          Tu as ajouté 15 pour passer de 5 à 20. Une fonction linéaire multiplie.
       - choice: $0,25x$
         mistake: |
           Tu as divisé 5 par 20. Il faut diviser l'image par le nombre de départ.
@@ -107,7 +107,7 @@ questions:
           Tu as échangé les coordonnées : l'image se met en second.
       - choice: $(3 ; -5)$
         mistake: |
-          Les deux coefficients ne sont pas les coordonnées d'un point : $f(3) = 4$.
+          Tu as pris les deux coefficients pour les coordonnées d'un point. Or $f(3) = 4$.
       - choice: $(1 ; 3)$
         mistake: |
           Ce point est sur la droite de $x \mapsto 3x$. Tu as oublié de soustraire 5.
@@ -149,7 +149,7 @@ questions:
           Tu as lu l'ordonnée à l'origine.
       - choice: $\frac{3}{4}$
         mistake: |
-          Diviser l'ordonnée de $B$ par son abscisse ne marche que si la droite passe par l'origine.
+          Tu as divisé l'ordonnée de $B$ par son abscisse. Cela ne marche que si la droite passe par l'origine.
     explanation: |
       De $A(0 ; 2)$ à $B(4 ; 3)$, on avance de 4 et on monte de 1. Le coefficient directeur est $\frac{1}{4}$.
     check: \frac{3 - 2}{4 - 0}
@@ -184,7 +184,7 @@ questions:
           Tu as additionné $8x$ et $2x$. Il faut soustraire $2x$ aux deux membres.
       - choice: 40 places
         mistake: |
-          40 est la dépense commune, en euros, pas le nombre de places.
+          Tu as donné la dépense commune, en euros. On demande le nombre de places.
       - choice: 4 places
         mistake: |
           Tu as résolu $8x = 32$. Avec la carte, les 2 € se paient à chaque place.

@@ -34,7 +34,7 @@ questions:
           Tu as calculé l'image de 60. Ici, 60 € est le prix déjà soldé.
       - choice: $72$
         mistake: |
-          Une hausse de 20 % n'annule pas une baisse de 20 % : il faut diviser par 0,8.
+          Tu as augmenté 60 de 20 %. Cela n'annule pas une baisse de 20 % : il faut diviser par 0,8.
       - choice: $300$
         mistake: |
           Tu as pris $s(x) = 0,2x$. C'est le montant de la remise, pas le prix soldé.
@@ -55,7 +55,7 @@ questions:
           Elle représente $x \mapsto -2x + 0,5$ : tu as échangé les deux coefficients.
       - choice: La droite $(d_2)$
         mistake: |
-          Elle monte de 2 quand on avance de 1. Il faut monter de 1 quand on avance de 2.
+          Tu as lu $\frac{x}{2}$ comme $2x$. Il faut monter de 1 quand on avance de 2.
       - choice: La droite $(d_4)$
         mistake: |
           Son coefficient directeur convient, mais son ordonnée à l'origine est 2, et non $-2$.
@@ -83,7 +83,7 @@ questions:
           Tu as interverti le coefficient directeur et l'ordonnée à l'origine.
       - choice: $-\frac{3}{2}x + 4$
         mistake: |
-          4 est l'ordonnée de $A$, qui n'est pas sur l'axe des ordonnées.
+          Tu as pris l'ordonnée de $A$ pour l'ordonnée à l'origine. Or $A$ n'est pas sur l'axe des ordonnées.
     explanation: |
       De $A(-2 ; 4)$ à $B(2 ; -2)$, on avance de 4 et on descend de 6 : $a = \frac{-6}{4} = -\frac{3}{2}$. La droite coupe l'axe des ordonnées en 1, donc $h(x) = -\frac{3}{2}x + 1$.
     check:
@@ -103,7 +103,7 @@ questions:
           Tu as perdu un signe : le quotient de $-10$ par $-4$ est positif.
       - choice: $(0 ; 2,5)$
         mistake: |
-          2,5 est un antécédent, donc une abscisse : il s'écrit en premier.
+          Tu as échangé les coordonnées. 2,5 est un antécédent, donc une abscisse : il s'écrit en premier.
     explanation: |
       Sur l'axe des abscisses, l'ordonnée est nulle. On résout $-4x + 10 = 0$ : $-4x = -10$, donc $x = 2,5$. Le point est $(2,5 ; 0)$.
     check:
@@ -121,7 +121,7 @@ questions:
           Tu as compté 40 € par heure, comme si le prix était proportionnel à la durée. La droite ne passe pas par l'origine.
       - choice: 4 h
         mistake: |
-          Le prix augmente de 60 € en 2 h, et non en 1 h.
+          Tu as compté 60 € par heure. Le prix augmente de 60 € en 2 h.
       - choice: 9 h 20 min
         mistake: |
           Tu as divisé 280 par 30 sans retirer les 40 € fixes.
@@ -163,7 +163,7 @@ questions:
           Tu as changé $-2x$ de membre sans changer son signe : on obtient $6x$, et non $2x$.
       - choice: $(5 ; 3)$
         mistake: |
-          La solution de l'équation est l'abscisse du point, et son image est l'ordonnée.
+          Tu as échangé les coordonnées. La solution de l'équation est l'abscisse du point, et son image est l'ordonnée.
       - choice: $(3 ; 0)$
         mistake: |
           L'abscisse est juste, mais il reste à calculer son image pour obtenir l'ordonnée.
@@ -180,7 +180,7 @@ questions:
     wrong:
       - choice: 60 tirages
         mistake: |
-          Pour 60 tirages, les deux sites demandent 20 € : B n'est pas encore moins cher.
+          Tu as donné le cas d'égalité. Pour 60 tirages, les deux sites demandent 20 € : B n'est pas encore moins cher.
       - choice: 81 tirages
         mistake: |
           Tu as oublié les 2 € de port du site A.

@@ -14,7 +14,7 @@ questions:
           Tu as pris le résultat pour l'antécédent, qui est le nombre entre parenthèses.
       - choice: Le produit de $f$ par 7 vaut 2
         mistake: |
-          L'écriture $f(7)$ n'est pas un produit : $f$ est le nom de la fonction.
+          Tu as lu $f(7)$ comme un produit. Or $f$ est le nom de la fonction.
     explanation: |
       L'égalité se lit « $f$ de 7 égale 2 ». À 7, la fonction associe 2 : l'image de 7 est 2, et 7 est un antécédent de 2.
   - id: calculer-f-de-cinq
@@ -28,7 +28,7 @@ questions:
           Tu as multiplié l'expression par 5. Pour obtenir $f(5)$, on remplace $x$ par 5.
       - choice: $2$
         mistake: |
-          2 est l'antécédent de 5, car $f(2) = 5$. On demande son image.
+          Tu as cherché l'antécédent de 5. Pour son image, remplace $x$ par 5.
       - choice: $42$
         mistake: |
           Tu as collé les chiffres : $4x$ devient $4 \times 5$, et non 45.
@@ -49,10 +49,10 @@ questions:
           Tu as cherché 3 dans la ligne des images : $-1$ est un antécédent de 3.
       - choice: $6$
         mistake: |
-          6 est la valeur de $x$ suivante. L'image se lit juste en dessous de 3.
+          Tu as lu la valeur de $x$ suivante. L'image se lit juste en dessous de 3.
       - choice: $-1$ et $8$
         mistake: |
-          Un nombre n'a qu'une image. Seul le 3 de la ligne des $x$ compte ici.
+          Tu as utilisé les deux 3 du tableau. Un nombre n'a qu'une image : seul compte le 3 de la ligne des $x$.
     explanation: |
       On repère 3 dans la ligne des $x$ et on lit en dessous : $g(3) = 8$.
     check:
@@ -69,7 +69,7 @@ questions:
           Tu as repéré 2 sur l'axe vertical : tu as lu un antécédent de 2.
       - choice: $5$
         mistake: |
-          5 est l'ordonnée du point le plus haut, pas celle du point d'abscisse 2.
+          Tu as lu l'ordonnée du point le plus haut. Il faut celle du point d'abscisse 2.
       - choice: $(2 ; 4)$
         mistake: |
           Ce sont les coordonnées du bon point, mais une image est un nombre : son ordonnée.
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $x^2 + 3$
         mistake: |
-          Cette expression élève au carré d'abord, et ajoute 3 ensuite.
+          Tu as inversé les deux étapes. Cette expression élève au carré d'abord, et ajoute 3 ensuite.
       - choice: $x + 3^2$
         mistake: |
           Sans parenthèses, seul le 3 est élevé au carré.
       - choice: $2(x + 3)$
         mistake: |
-          Élever au carré, ce n'est pas doubler.
+          Tu as doublé au lieu d'élever au carré. Il faut multiplier $x + 3$ par lui-même.
     explanation: |
       La première étape donne $x + 3$. On élève toute cette somme au carré : $h(x) = (x + 3)^2$.
     check:
@@ -128,7 +128,7 @@ questions:
           Il en manque un : en redescendant, la courbe repasse à la hauteur 2.
       - choice: $1$ et $3$
         mistake: |
-          À gauche de l'axe vertical, les abscisses sont négatives.
+          Tu as oublié un signe moins. À gauche de l'axe vertical, les abscisses sont négatives.
     explanation: |
       La droite horizontale d'ordonnée 2 coupe la courbe en deux points, d'abscisses $-1$ et 3. Ce sont les antécédents de 2.
     unchecked: read on the figure

@@ -101,7 +101,7 @@ questions:
           Tu as compté les carreaux, qui valent 2 h chacun, ou arrêté ta lecture au sommet.
       - choice: 10 h
         mistake: |
-          10 est le premier antécédent de 20 : c'est l'heure de la mise en marche.
+          Tu as donné l'heure de la mise en marche. Retire-la de l'heure d'arrêt pour avoir la durée.
       - choice: 16 h
         mistake: |
           C'est la durée pendant laquelle la température est inférieure à 20 °C.
@@ -146,7 +146,7 @@ questions:
           Dans $5x + 4 = -6$, tu as ajouté 4 à droite au lieu de le soustraire.
       - choice: $-15$
         mistake: |
-          À partir de $5x = -10$, il faut diviser par 5, et non soustraire 5.
+          Tu as soustrait 5 dans $5x = -10$. Il faut diviser par 5.
     explanation: |
       $p(x) = (x + 5) \times x - x^2 + 4 = 5x + 4$.
       On résout $5x + 4 = -6$ : $5x = -10$, donc $x = -2$.
@@ -161,10 +161,10 @@ questions:
     wrong:
       - choice: $-6$
         mistake: |
-          Deux nombres opposés ont le même carré, mais le terme $-4x$ change : $g(-6) = 60$.
+          Tu as pris l'opposé de 6. Deux nombres opposés ont le même carré, mais le terme $-4x$ change : $g(-6) = 60$.
       - choice: $96$
         mistake: |
-          96 est l'image de 12, pas l'un de ses antécédents.
+          Tu as calculé l'image de 12. On cherche un nombre dont l'image est 12.
       - choice: $2$
         mistake: |
           Tu as calculé $4 + 8$. Or $g(2) = 4 - 8 = -4$.
@@ -204,7 +204,7 @@ questions:
           Tu as baissé le prix sans augmenter le nombre de billets vendus.
       - choice: $2250$
         mistake: |
-          Une baisse de 3 € fait vendre 3 fois 50 billets de plus, pas seulement 50.
+          Tu n'as ajouté que 50 billets. Une baisse de 3 € en fait vendre 3 fois 50 de plus.
       - choice: $4200$
         mistake: |
           Tu as gardé le prix de 12 € : les 350 billets sont vendus 9 € chacun.

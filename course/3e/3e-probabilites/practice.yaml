@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $\frac{3}{32}$
         mistake: |
-          Il y a trois sortes de figures, mais quatre cartes de chaque sorte.
+          Tu as compté les trois sortes de figures. Il y a quatre cartes de chaque sorte.
       - choice: $\frac{3}{5}$
         mistake: |
           Tu as divisé par les 20 autres cartes.
@@ -32,7 +32,7 @@ questions:
           Tu as complété à 0,1. Le total doit faire 1.
       - choice: $-0,08$
         mistake: |
-          Contraire ne veut pas dire opposé : une probabilité est positive.
+          Tu as pris l'opposé, mais une probabilité n'est jamais négative. Pour l'évènement contraire, retire-la de 1.
     explanation: |
       $1 - 0,08 = 0,92$.
     check:
@@ -164,7 +164,7 @@ questions:
           C'est la probabilité pour le premier bonbon seulement.
       - choice: $\frac{1}{12}$
         mistake: |
-          Les deux caramels peuvent sortir dans deux ordres.
+          Tu n'as compté qu'un ordre de tirage. Les deux caramels peuvent sortir dans deux ordres.
     explanation: |
       Il y a $4 \times 3 = 12$ issues, dont 2 favorables : $\frac{2}{12} = \frac{1}{6}$.
     check: \frac{1}{\binom{4}{2}}
@@ -182,7 +182,7 @@ questions:
           C'est la probabilité de n'en avoir aucune.
       - choice: $\frac{15}{16}$
         mistake: |
-          Le contraire de « au moins une bonne » est « aucune bonne », et non « deux bonnes ».
+          Tu as pris « deux bonnes » pour le contraire de « au moins une bonne ». Ce contraire est « aucune bonne ».
     explanation: |
       Sur 16 issues, $3 \times 3 = 9$ n'ont aucune bonne réponse. Il reste $\frac{7}{16}$.
     check:

@@ -176,7 +176,7 @@ questions:
           Tu as échangé 40 et 60 dans le calcul.
       - choice: $7 500$
         mistake: |
-          La fréquence est 0,08, et non 0,008.
+          Tu as un zéro de trop. La fréquence est 0,08, et non 0,008.
     explanation: |
       La fréquence $\frac{40}{500} = 0,08$ estime la proportion de poissons marqués. Il y a environ $60 \div 0,08 = 750$ poissons.
     check:

@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $1,7$
         mistake: |
-          Ce coefficient correspond à une hausse de 70 %.
+          Tu as écrit 0,7 pour 7 %, au lieu de 0,07. Multiplier par 1,7 correspond à une hausse de 70 %.
       - choice: $0,07$
         mistake: |
           Tu obtiendrais seulement le montant de la hausse.
       - choice: $0,93$
         mistake: |
-          Ce coefficient correspond à une baisse de 7 %.
+          Tu as retiré 0,07 de 1, comme pour une baisse. Pour une hausse, on l'ajoute.
     explanation: |
       Le nouveau prix vaut 107 % de l'ancien : on multiplie par 1,07.
     check: 1 + \frac{7}{100}
@@ -29,7 +29,7 @@ questions:
           C'est la part qui reste, pas celle qui a fondu.
       - choice: 0,38 %
         mistake: |
-          Le nombre 0,38 représente 38 centièmes, donc 38 %.
+          Tu as écrit le signe % sans convertir. Le nombre 0,38 représente 38 centièmes, donc 38 %.
       - choice: 48 %
         mistake: |
           Tu as oublié la retenue : 62 et 48 font 110.
@@ -85,10 +85,10 @@ questions:
           Tu as divisé l'écart par la valeur d'arrivée.
       - choice: 10 %
         mistake: |
-          Il y a 10 adhérents de plus, mais sur 40, et non sur 100.
+          Tu as pris l'écart pour un pourcentage. Il y a 10 adhérents de plus, mais sur 40, et non sur 100.
       - choice: 125 %
         mistake: |
-          Le coefficient est 1,25, mais les 100 premiers pour cent étaient déjà là.
+          Tu as traduit tout le coefficient 1,25 en pourcentage. Les 100 premiers pour cent étaient déjà là.
     explanation: |
       $50 \div 40 = 1,25$ : c'est une hausse de 25 %.
     check:
@@ -104,7 +104,7 @@ questions:
           Tu as bien trouvé 7,5 min, mais une demi-minute fait 30 s.
       - choice: 7 min 6 s
         mistake: |
-          Le reste de la division, 6, est un nombre de litres.
+          Tu as pris le reste de la division pour des secondes. Ce sont 6 litres, qui coulent en une demi-minute.
       - choice: 18 h
         mistake: |
           Tu as multiplié le volume par le débit, au lieu de le diviser.

@@ -106,7 +106,7 @@ questions:
     wrong:
       - choice: 2 L
         mistake: |
-          Il faut ajouter 2 parts, mais une part ne vaut pas un litre.
+          Tu as compté un litre par part. Il faut bien ajouter 2 parts, mais chacune vaut 0,3 L.
       - choice: 2,7 L
         mistake: |
           C'est toute l'eau de la nouvelle boisson, celle du départ comprise.

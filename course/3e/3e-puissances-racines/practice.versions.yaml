@@ -109,7 +109,7 @@ encadrer-racine:
         Tu as divisé <<n>> par 10, au lieu de le comparer à des carrés.
     - choice: $<<r * r>> < \sqrt{<<n>>} < <<(r + 1) ** 2>>$
       mistake: |
-        Ces carrés encadrent <<n>>. Il reste à prendre leurs racines.
+        Tu as encadré le nombre sous le radical par deux carrés. Il reste à prendre leurs racines.
   explanation: |
     $<<r * r>> < <<n>> < <<(r + 1) ** 2>>$, avec $<<r * r>> = <<r>>^2$ et $<<(r + 1) ** 2>> = <<r + 1>>^2$.
   check:

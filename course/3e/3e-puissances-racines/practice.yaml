@@ -66,7 +66,7 @@ questions:
           La valeur est juste, mais 39 n'est pas entre 1 et 10.
       - choice: $3,9 \times 10^{3}$
         mistake: |
-          Un nombre entre 0 et 1 a un exposant négatif.
+          Tu as oublié le signe de l'exposant. Un nombre entre 0 et 1 a un exposant négatif.
       - choice: $3,9 \times 10^{-2}$
         mistake: |
           Tu as compté les zéros après la virgule. Le 3 est au rang des millièmes.
@@ -89,7 +89,7 @@ questions:
           Tu as divisé par 10. Le carré de 6 ne vaut que 36.
       - choice: $49 < \sqrt{55} < 64$
         mistake: |
-          Ces carrés encadrent 55. Il reste à prendre leurs racines.
+          Tu as encadré le nombre sous le radical par deux carrés. Il reste à prendre leurs racines.
     explanation: |
       $49 < 55 < 64$, avec $49 = 7^2$ et $64 = 8^2$.
     check:
@@ -144,7 +144,7 @@ questions:
           Tu as pris la moitié de 64.
       - choice: $64$
         mistake: |
-          Il reste à prendre la racine carrée.
+          Tu n'as fait que la soustraction. Il reste à prendre la racine carrée.
     explanation: |
       $\sqrt{100 - 36} = \sqrt{64} = 8$.
     check: \sqrt{100 - 36}
@@ -156,7 +156,7 @@ questions:
     wrong:
       - choice: $\frac{1}{5}$
         mistake: |
-          Un demi est plus petit que deux tiers : la parenthèse est négative.
+          Tu as perdu le signe de la différence. Un demi est plus petit que deux tiers : la parenthèse est négative.
       - choice: $-\frac{5}{36}$
         mistake: |
           Tu as multiplié par $\frac{5}{6}$, et non par son inverse.
@@ -174,7 +174,7 @@ questions:
     wrong:
       - choice: $2,4 \times 10^2$
         mistake: |
-          En passant de 24 à 2,4, il faut augmenter l'exposant, pas le diminuer.
+          Tu as diminué l'exposant en passant de 24 à 2,4. Il faut l'augmenter pour compenser.
       - choice: $24 \times 10^3$
         mistake: |
           La valeur est juste, mais 24 dépasse 10.

@@ -50,7 +50,7 @@ questions:
           Tu as oublié le 5 isolé, ou compté cinq facteurs dans $(5^2)^3$.
       - choice: $5^2$
         mistake: |
-          Il y a plus de facteurs en bas qu'en haut : l'exposant est négatif.
+          Tu as soustrait les exposants dans le mauvais ordre. Il y a plus de facteurs en bas qu'en haut : l'exposant est négatif.
       - choice: $5^{16}$
         mistake: |
           Tu as ajouté les facteurs du dénominateur, au lieu de simplifier.
@@ -91,7 +91,7 @@ questions:
           Tu as ajouté les exposants, comme dans un produit.
       - choice: $3,25 \times 10^6$ km
         mistake: |
-          Cinq cent mille font 0,5 million, et non 0,05 million.
+          Tu as ajouté 0,05 million. Cinq cent mille font 0,5 million.
     explanation: |
       $5 \times 10^5 = 0,5 \times 10^6$. La somme vaut donc $3,7 \times 10^6$.
     check: 3200000 + 500000
@@ -128,10 +128,10 @@ questions:
           Tu as pris le seul nombre déjà en notation scientifique. Une fois converti, un autre a l'exposant $-8$.
       - choice: $0,04 \times 10^{-5}$
         mistake: |
-          Son premier facteur est le plus petit, mais il vaut $4 \times 10^{-7}$.
+          Tu n'as comparé que les premiers facteurs. Ce nombre vaut $4 \times 10^{-7}$.
       - choice: $3 000 \times 10^{-10}$
         mistake: |
-          Son exposant est le plus petit, mais il vaut $3 \times 10^{-7}$.
+          Tu n'as regardé que les exposants. Ce nombre vaut $3 \times 10^{-7}$.
     explanation: |
       $90 \times 10^{-9} = 9 \times 10^{-8}$. Les trois autres ont l'exposant $-7$ en notation scientifique.
     check:
@@ -151,7 +151,7 @@ questions:
           Tu as pris la moitié de l'aire, au lieu de sa racine carrée.
       - choice: $\sqrt{8}$ cm
         mistake: |
-          Sous le radical, il faut la somme des aires, et non celle des côtés.
+          Tu as additionné les côtés sous le radical. Il y faut la somme des aires.
     explanation: |
       Son aire est $9 + 25 = 34$ cm², donc son côté mesure $\sqrt{34}$ cm.
     check:

@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: 6 %
         mistake: |
-          Ils sont 6, mais sur 20, et non sur 100.
+          Tu as donné l'effectif comme un pourcentage. Ces élèves sont 6 sur 20, et non sur 100.
       - choice: 40 %
         mistake: |
           Tu as divisé l'effectif par l'âge.
@@ -166,7 +166,7 @@ questions:
           Ce serait l'étendue.
       - choice: Le prix moyen des vélos est de 400 €.
         mistake: |
-          Quelques vélos très chers suffisent à faire monter la moyenne, sans changer la médiane.
+          Tu as confondu médiane et moyenne. Quelques vélos très chers suffisent à faire monter la moyenne, sans changer la médiane.
     explanation: |
       La médiane partage la liste des prix rangés en deux moitiés.
   - id: deux-caisses

@@ -53,7 +53,7 @@ questions:
     wrong:
       - choice: $30,5$
         mistake: |
-          La médiane est entre les rangs 30 et 31, mais il faut lire les pointures de ces rangs.
+          Tu as fait la moyenne des rangs 30 et 31. Il faut lire les pointures de ces rangs.
       - choice: $38$
         mistake: |
           C'est la trentième valeur. La suivante est 39.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: '`=SOMME(B3:E3)/SOMME(B1:E1)`'
         mistake: |
-          On divise par l'effectif total, pas par la somme des valeurs.
+          Tu as divisé par la somme des valeurs. On divise par l'effectif total.
       - choice: '`=MOYENNE(B1:E1)`'
         mistake: |
           Cette formule oublie les effectifs.
@@ -164,7 +164,7 @@ questions:
           Tu as ajouté l'étendue elle-même. Ce nombre est entre les extrêmes : elle resterait 13.
       - choice: $5$
         mistake: |
-          L'étendue doit gagner 5, mais avec ce nombre elle ne vaudrait que 16.
+          Tu as donné ce que l'étendue doit gagner. Avec 5 dans la série, elle ne vaudrait que 16.
     explanation: |
       Pour faire baisser la médiane, on ajoute un nouveau minimum : $21 - 18 = 3$. La médiane passe de 13,5 à 12.
     check:

@@ -85,13 +85,13 @@ questions:
     wrong:
       - choice: 6 ; 8 et 10
         mistake: |
-          Ajouter 2 cm à chaque côté déforme le triangle.
+          Tu as ajouté 2 cm à chaque côté, ce qui déforme le triangle. Il faut les multiplier par un même nombre.
       - choice: 8 ; 12 et 14
         mistake: |
           Deux côtés ont doublé, mais pas le troisième.
       - choice: 16 ; 36 et 64
         mistake: |
-          Élever au carré ne multiplie pas les trois côtés par le même nombre.
+          Tu as élevé les longueurs au carré. Cela ne les multiplie pas toutes par le même nombre.
     explanation: |
       Les trois quotients doivent être égaux : $\frac{6}{4} = \frac{9}{6} = \frac{12}{8} = 1,5$.
     check:
@@ -178,13 +178,13 @@ questions:
     wrong:
       - choice: Oui, car $\frac{2}{3} \approx 0,67$
         mistake: |
-          Des arrondis égaux ne prouvent pas que les quotients sont égaux.
+          Tu as comparé des arrondis. Qu'ils soient égaux ne prouve pas que les quotients le sont.
       - choice: Oui, car les points sont dans le même ordre
         mistake: |
           L'ordre ne suffit pas : il faut aussi des quotients égaux.
       - choice: Non, car $3 - 2 \ne 10 - 6,7$
         mistake: |
-          La raison est mauvaise : on compare des quotients, pas des différences.
+          Tu as comparé des différences. Ce sont les quotients qui décident.
     explanation: |
       Les produits en croix valent 20 et 20,1. Donc $\frac{OC}{OA} \ne \frac{OD}{OB}$ et les droites ne sont pas parallèles.
     unchecked: the choices are arguments

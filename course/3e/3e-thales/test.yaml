@@ -74,7 +74,7 @@ questions:
           Les quotients ont le même arrondi, 0,78, mais $21 \times 50 \ne 27 \times 39$.
       - choice: 30 cm et 36 cm
         mistake: |
-          L'écart est le même, 6 cm, mais pas le quotient.
+          Tu as conservé l'écart de 6 cm. C'est le quotient qui doit rester le même.
       - choice: 45 cm et 35 cm
         mistake: |
           Tu as inversé un quotient : $OB$ doit être plus petite que $OD$.
@@ -130,7 +130,7 @@ questions:
     wrong:
       - choice: Oui, d'après la réciproque de Thalès
         mistake: |
-          Les quotients sont égaux, mais les points ne sont pas alignés dans le même ordre.
+          Tu n'as vérifié que les quotients. Ils sont égaux, mais les points ne sont pas alignés dans le même ordre.
       - choice: Non, car les quotients sont différents
         mistake: |
           Tu as mal associé les longueurs : $\frac{SE}{SF}$ et $\frac{SG}{SH}$ valent tous deux 0,4.

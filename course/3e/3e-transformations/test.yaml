@@ -69,7 +69,7 @@ questions:
     wrong:
       - choice: $-0,16$
         mistake: |
-          Le quotient des aires donne $k^2$ : il reste à prendre une racine carrée.
+          Tu as gardé le quotient des aires, qui donne $k^2$. Il reste à prendre une racine carrée.
       - choice: $0,4$
         mistake: |
           Tu as oublié le signe. Le centre est entre un point et son image : le rapport est négatif.
@@ -109,7 +109,7 @@ questions:
     wrong:
       - choice: $50°$
         mistake: |
-          L'angle de la rotation a pour sommet $O$, et non $A$.
+          Tu as recopié l'angle de la rotation. Il a pour sommet $O$, et non $A$.
       - choice: $130°$
         mistake: |
           C'est la somme des angles en $A$ et en $B$.

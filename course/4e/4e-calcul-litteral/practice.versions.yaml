@@ -238,7 +238,7 @@ contre-exemple:
       - choice: |
           Il a raison : essaie <<v>> et <<u>>.
         mistake: |
-          Deux exemples ne suffisent pas : il faudrait que cela marche pour tous les nombres.
+          Tu as pris deux exemples pour une preuve. Il faudrait que cela marche pour tous les nombres.
       - choice: Il a tort, comme le montre $x = <<v>>$.
         mistake: |
           Tu as choisi un nombre pour lequel les deux expressions valent <<also>> : ce n'est pas un contre-exemple.

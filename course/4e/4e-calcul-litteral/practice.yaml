@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $a^3$
         mistake: |
-          $a^3$ est le produit $a \times a \times a$. Ici, on additionne.
+          Tu as confondu somme et produit : $a^3$ vaut $a \times a \times a$. Ici, on additionne.
       - choice: $a + 3$
         mistake: |
-          On n'ajoute pas le nombre 3 : on prend trois fois le nombre $a$.
+          Tu as ajouté le nombre de termes à $a$. Prendre trois fois $a$, c'est le multiplier par 3.
       - choice: $3a^3$
         mistake: |
-          Le facteur 3 compte déjà les trois termes. Une addition ne crée pas d'exposant.
+          Tu as compté les trois termes deux fois, en facteur et en exposant. Une addition ne crée pas d'exposant.
     explanation: |
       On additionne trois termes égaux à $a$. Cela fait trois fois $a$, que l'on écrit $3a$.
     check: a + a + a
@@ -69,7 +69,7 @@ questions:
           C'est le périmètre du rectangle, pas son aire.
       - choice: $20x$
         mistake: |
-          La longueur est $x + 5$, et non $5x$.
+          Tu as réduit $x + 5$ en $5x$. Garde la somme et multiplie chacun de ses termes par 4.
     explanation: |
       On multiplie chaque morceau de la longueur par 4. Les deux aires sont $4x$ et 20. L'aire totale est $4x + 20$.
     check: 4(x + 5)
@@ -140,7 +140,7 @@ questions:
           Tu n'as pas changé le signe de $-4$. Soustraire $-4$, c'est ajouter 4.
       - choice: $14 + x$
         mistake: |
-          Le signe de $x$ change aussi : on le soustrait.
+          Tu n'as changé que le signe de $-4$. Celui de $x$ change aussi : on le soustrait.
       - choice: $40 - 10x$
         mistake: |
           Tu as distribué $-10$. Ici, 10 n'est pas un facteur : c'est un terme.
@@ -155,10 +155,10 @@ questions:
     wrong:
       - choice: Il a raison, comme le montre $x = 1$.
         mistake: |
-          Les deux expressions valent bien 3, mais un exemple ne prouve pas une égalité pour tous les nombres.
+          Tu as conclu sur un seul exemple. Cela ne prouve pas une égalité pour tous les nombres.
       - choice: Il a raison, car cela marche pour 1 et pour 2.
         mistake: |
-          Deux exemples ne suffisent pas : il faudrait que cela marche pour tous les nombres.
+          Tu as pris deux exemples pour une preuve. Il faudrait que cela marche pour tous les nombres.
       - choice: Il a tort, comme le montre $x = 2$.
         mistake: |
           Tu as choisi un nombre pour lequel les deux expressions valent 6 : ce n'est pas un contre-exemple.
@@ -178,7 +178,7 @@ questions:
           Tu n'as doublé que 7. Il y a $2x$ avant la dernière étape, donc il reste un $x$.
       - choice: $16$
         mistake: |
-          $2x - x$ ne vaut pas 2, mais $x$ : on retire une fois $x$ à deux fois $x$.
+          Tu as réduit $2x - x$ en 2. Deux fois $x$ moins une fois $x$, cela fait $x$.
     explanation: |
       Le double de la somme $x + 7$ vaut $2x + 14$. En retirant $x$, il reste $x + 14$.
     check: 2(x + 7) - x

@@ -12,10 +12,10 @@ questions:
           Cette expression est un produit. La phrase commence par « la somme » : l'addition se fait en dernier.
       - choice: $x^2 + 3x - 1$
         mistake: |
-          Sans parenthèses, 3 ne multiplie que $x$, et non toute la différence.
+          Tu as oublié les parenthèses. Sans elles, 3 ne multiplie que $x$, et non toute la différence.
       - choice: $2x + 3(x - 1)$
         mistake: |
-          $2x$ est le double de $x$. Son carré est $x^2$.
+          Tu as écrit le double de $x$. Son carré est $x^2$.
     explanation: |
       La somme a deux termes. Le premier est $x^2$. Le second est le produit $3(x - 1)$, où les parenthèses sont indispensables.
     check: x \times x + 3 \times (x - 1)
@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: $-8a^2 - 12a$
         mistake: |
-          $-4a$ et $-2a$ portent tous deux un signe moins : leur produit est $8a^2$.
+          Tu as gardé un signe moins dans le second produit. $-4a$ et $-2a$ portent tous deux un signe moins : leur produit est $8a^2$.
       - choice: $-4a$
         mistake: |
           Tu as trouvé $8a$ pour le second produit. Or $a \times a = a^2$.
@@ -132,7 +132,7 @@ questions:
     wrong:
       - choice: $2x^2 + 2x - 6$
         mistake: |
-          On soustrait $3x - 6$ en entier : le terme $-6$ devient $+6$.
+          Tu n'as changé que le signe de $3x$. On soustrait $3x - 6$ en entier : le terme $-6$ devient $+6$.
       - choice: $2x^2 + 8x - 6$
         mistake: |
           Tu as ajouté l'aire du petit rectangle au lieu de l'enlever.
@@ -153,7 +153,7 @@ questions:
     wrong:
       - choice: Multiplier par 5, puis soustraire 2
         mistake: |
-          Ce programme donne $5x - 2$. Pour obtenir $5(x - 2)$, il faut soustraire d'abord.
+          Tu as inversé les deux étapes, ce qui donne $5x - 2$. Pour obtenir $5(x - 2)$, il faut soustraire d'abord.
       - choice: Multiplier par 5, puis ajouter 2
         mistake: |
           Tu as développé $4(x - 4)$ en $4x - 4$. Le second terme aussi est multiplié par 4.
@@ -177,13 +177,13 @@ questions:
     wrong:
       - choice: $x(x + 3) - x = 3x^2$
         mistake: |
-          $x^2$ et $2x$ ne se regroupent pas. Pour $x = 2$, on trouve 8 à gauche et 12 à droite.
+          Tu as regroupé $x^2$ et $2x$, qui doivent rester séparés. Pour $x = 2$, on trouve 8 à gauche et 12 à droite.
       - choice: $x(x + 3) - x = x^2 - x + 3$
         mistake: |
           Le 3 n'a pas été multiplié par $x$. Pour $x = 0$, on trouve 0 à gauche et 3 à droite.
       - choice: $x(x + 3) - x = x^2 + 2$
         mistake: |
-          $3x - x$ vaut $2x$, et non 2. La valeur 0 est un contre-exemple.
+          Tu as réduit $3x - x$ en 2, au lieu de $2x$. La valeur 0 est un contre-exemple.
     explanation: |
       Un test ne suffit pas : on développe et on réduit.
       $$x(x + 3) - x = x^2 + 3x - x = x^2 + 2x$$
@@ -205,7 +205,7 @@ questions:
           Cela marche pour $n = 1$, mais un exemple ne prouve rien : pour $n = 2$, on obtient 28.
       - choice: $9$
         mistake: |
-          Seul le premier terme est toujours un multiple de 9. Pour $n = 1$, le résultat final est 21.
+          Tu n'as regardé que le produit par 9, avant la soustraction. Pour $n = 1$, le résultat final est 21.
     explanation: |
       L'entier qui suit $n$ est $n + 1$.
       $$9(n + 1) - (2n - 5) = 7n + 14 = 7(n + 2)$$

@@ -33,7 +33,7 @@ questions:
           Tu as soustrait 11. Or $11x$ est un produit : il faut diviser.
       - choice: $44$
         mistake: |
-          Multiplier 4 par 11 ne défait pas la multiplication : il faut diviser par 11.
+          Tu as multiplié 4 par 11. Pour défaire la multiplication, il faut diviser par 11.
     explanation: |
       L'inconnue est multipliée par 11. On divise donc les deux membres par 11, ce qui donne $x = \frac{4}{11}$.
     check:
@@ -71,7 +71,7 @@ questions:
           Tu as retiré 9 à gauche, mais ajouté 9 à droite.
       - choice: $13x = 29$
         mistake: |
-          On ne peut pas réduire $4x + 9$ en $13x$ : le terme 9 ne contient pas $x$.
+          Tu as réduit $4x + 9$ en $13x$. Le terme 9 ne contient pas $x$ : il reste à part.
     explanation: |
       On soustrait 9 aux deux membres. Il reste $4x$ à gauche, et $29 - 9 = 20$ à droite.
     check:
@@ -128,7 +128,7 @@ questions:
           Tu as échangé le nombre de cahiers et le prix de la trousse.
       - choice: $3x = 17 + 5$
         mistake: |
-          La trousse est déjà comprise dans les 17 € : son prix s'ajoute à celui des cahiers.
+          Tu as ajouté la trousse au total payé. Elle est déjà comprise dans les 17 €.
     explanation: |
       Les trois cahiers coûtent $3x$ euros. Avec la trousse, cela fait $3x + 5$ euros, et ce total vaut 17 euros.
     check:

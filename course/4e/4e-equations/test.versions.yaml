@@ -292,7 +292,7 @@ cadeau-commun:
   wrong:
     - choice: <<n>> €
       mistake: |
-        <<n>> est le nombre d'amis. Il reste à calculer le prix du cadeau.
+        Tu as donné le nombre d'amis. Il reste à calculer le prix du cadeau.
     - choice: <<a * n>> €
       mistake: |
         C'est la somme réunie quand chacun donne <<a>> € : il manque encore <<m>> €.

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $4 - 2x = x + 1$
         mistake: |
-          Attention au signe : $4 - 2 \times (-3) = 4 + 6 = 10$, et non $-2$.
+          Tu as calculé $4 - 6$ à gauche. Or $4 - 2 \times (-3) = 4 + 6 = 10$.
       - choice: $5x - 1 = 2x + 8$
         mistake: |
           Tu as testé 3. Avec $-3$, on trouve $-16$ à gauche et 2 à droite.
@@ -31,7 +31,7 @@ questions:
     wrong:
       - choice: $\frac{7}{9}$
         mistake: |
-          Le signe moins appartient au terme $-9x$ : on divise par $-9$.
+          Tu as divisé par 9. Le signe moins appartient au terme $-9x$ : on divise par $-9$.
       - choice: $-\frac{9}{7}$
         mistake: |
           Tu as divisé $-9$ par 7, alors qu'il faut diviser 7 par $-9$.
@@ -183,7 +183,7 @@ questions:
           Tu as écrit $4x = 52$ : il faut soustraire 12 aux deux membres.
       - choice: 42 m²
         mistake: |
-          La largeur est bien 7 m, mais la longueur est $7 + 6$ mètres, et non 6 m.
+          Tu as pris 6 m pour la longueur. Elle dépasse la largeur de 6 m : c'est $7 + 6$ mètres.
     explanation: |
       Avec une largeur de $x$ mètres, le périmètre est $2x + 2(x + 6) = 4x + 12$.
       On résout $4x + 12 = 40$ : $4x = 28$, donc $x = 7$. La longueur est 13 m et l'aire vaut $7 \times 13 = 91$ m².
@@ -198,7 +198,7 @@ questions:
     wrong:
       - choice: 12 €
         mistake: |
-          12 est le nombre d'amis. Il reste à calculer le prix du cadeau.
+          Tu as donné le nombre d'amis. Il reste à calculer le prix du cadeau.
       - choice: 84 €
         mistake: |
           C'est la somme réunie quand chacun donne 7 € : il manque encore 9 €.

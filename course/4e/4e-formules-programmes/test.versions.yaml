@@ -57,10 +57,10 @@ duree-maree:
   wrong:
     - choice: <<from>> h
       mistake: |
-        <<from>> h est l'heure à partir de laquelle il peut sortir, pas une durée.
+        Tu as lu l'heure à partir de laquelle il peut sortir. La durée va de cette heure à l'heure de fin.
     - choice: <<to>> h
       mistake: |
-        <<to>> h est l'heure de fin. Il faut en retirer l'heure de début.
+        Tu as donné l'heure de fin. Il faut en retirer l'heure de début.
     - choice: <<half>> h
       mistake: |
         Tu as compté jusqu'à la marée haute seulement<<half == 4 ? ", ou compté les heures où l'eau manque" : ''>>. Il faut toute la durée pendant laquelle il y a au moins <<level>> m d'eau.

@@ -29,10 +29,10 @@ questions:
     wrong:
       - choice: 2 h
         mistake: |
-          2 h est l'heure à partir de laquelle il peut sortir, pas une durée.
+          Tu as lu l'heure à partir de laquelle il peut sortir. La durée va de cette heure à l'heure de fin.
       - choice: 8 h
         mistake: |
-          8 h est l'heure de fin. Il faut en retirer l'heure de début.
+          Tu as donné l'heure de fin. Il faut en retirer l'heure de début.
       - choice: 3 h
         mistake: |
           Tu as compté jusqu'à la marée haute seulement. En redescendant, l'eau reste un moment au-dessus de 4 m.
@@ -191,7 +191,7 @@ questions:
     wrong:
       - choice: A vaut 60 et B vaut 60
         mistake: |
-          60° est l'angle intérieur du triangle. Le lutin doit tourner de 120°.
+          Tu as pris l'angle intérieur du triangle. Le lutin doit tourner de 120°.
       - choice: A vaut 120 et B vaut 20
         mistake: |
           Tu n'as compté que l'écart. Après un triangle, le lutin est revenu à son sommet de départ : il doit aussi parcourir la base.
@@ -212,7 +212,7 @@ questions:
     wrong:
       - choice: 360 pas
         mistake: |
-          La variable finit bien à 90, mais ce dernier ajout a lieu après le dernier tracé.
+          Tu as utilisé la valeur finale de la variable, 90. Ce dernier ajout a lieu après le dernier tracé.
       - choice: 75 pas
         mistake: |
           C'est le côté du dernier carré. Son périmètre est quatre fois plus grand.

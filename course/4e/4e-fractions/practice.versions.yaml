@@ -12,7 +12,7 @@ lire-abscisse:
         Tu as compté les graduations depuis $-2$. Une abscisse se compte depuis zéro.
     - choice: $\frac{-<<n>>}{-<<d>>}$
       mistake: |
-        Avec deux signes moins, le quotient est positif. Or M est à gauche de zéro.
+        Tu as mis le signe moins en haut et en bas : le quotient devient positif. Or M est à gauche de zéro.
     - choice: $-\frac{<<d>>}{<<n>>}$
       mistake: |
         Ta fraction est à l'envers. L'unité est partagée en <<d>> : ce nombre doit être au dénominateur.

@@ -9,10 +9,10 @@ questions:
     wrong:
       - choice: $\frac{-4}{-3}$
         mistake: |
-          Avec deux signes moins, le quotient est positif. Or M est à gauche de zéro.
+          Tu as mis le signe moins en haut et en bas : le quotient devient positif. Or M est à gauche de zéro.
       - choice: $-\frac{3}{4}$
         mistake: |
-          L'unité est partagée en 3 : ce nombre doit être au dénominateur.
+          Tu as échangé numérateur et dénominateur. L'unité est partagée en 3 : ce nombre doit être au dénominateur.
       - choice: $-\frac{2}{3}$
         mistake: |
           Tu as compté deux tiers depuis $-2$. Une abscisse se compte depuis zéro.
@@ -46,7 +46,7 @@ questions:
     wrong:
       - choice: $\frac{6}{35}$
         mistake: |
-          Un seul facteur est négatif : le produit doit être négatif.
+          Tu as perdu le signe moins. Un seul facteur est négatif : le produit doit être négatif.
       - choice: $-\frac{15}{14}$
         mistake: |
           Tu as retourné la deuxième fraction. On ne le fait que pour diviser.
@@ -159,7 +159,7 @@ questions:
           Tu as pris les deux tiers de 12. Chaque gourde contient moins d'un litre : on en remplit plus de 12.
       - choice: $36$
         mistake: |
-          12 litres font bien 36 tiers de litre, mais il en faut deux par gourde.
+          Tu as compté les tiers de litre. Il en faut deux par gourde.
       - choice: $6$
         mistake: |
           Tu as divisé par 2, comme si chaque gourde contenait 2 litres.

@@ -49,7 +49,7 @@ questions:
     wrong:
       - choice: $\frac{10}{3}$
         mistake: |
-          Les trois facteurs sont négatifs, donc le produit est négatif.
+          Un signe moins t'a échappé. Les trois facteurs sont négatifs, donc le produit est négatif.
       - choice: $-\frac{10}{27}$
         mistake: |
           Tu as multiplié le dénominateur par 3. L'entier multiplie le numérateur.
@@ -199,7 +199,7 @@ questions:
           C'est ce qu'il restait à lire samedi soir, soit les deux tiers du roman.
       - choice: 360 pages
         mistake: |
-          Les 120 pages qui restaient samedi soir sont les deux tiers du roman, et non son tiers.
+          Tu as pris les 120 pages qui restaient samedi soir pour le tiers du roman. Elles en sont les deux tiers.
     explanation: |
       Dimanche soir, il reste les $\frac{2}{5}$ des $\frac{2}{3}$ du roman, soit $\frac{2}{5} \times \frac{2}{3} = \frac{4}{15}$ du roman.
       Un quinzième représente $48 \div 4 = 12$ pages. Le roman en compte $15 \times 12 = 180$.

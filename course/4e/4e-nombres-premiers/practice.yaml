@@ -27,10 +27,10 @@ questions:
     wrong:
       - choice: $143$
         mistake: |
-          Se terminer par 3 ne suffit pas. La somme des chiffres est 8, qui n'est pas un multiple de 3.
+          Tu as regardé le dernier chiffre, qui ne décide pas. La somme des chiffres est 8, qui n'est pas un multiple de 3.
       - choice: $139$
         mistake: |
-          Le dernier chiffre ne décide pas. Ici, la somme des chiffres est 13.
+          Tu as regardé le dernier chiffre, qui ne décide pas. Ici, la somme des chiffres est 13.
       - choice: $310$
         mistake: |
           Contenir le chiffre 3 ne suffit pas : la somme des chiffres est 4.
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $3 \times 4 \times 5$
         mistake: |
-          Le produit vaut 60, mais 4 n'est pas premier : il se décompose encore.
+          Tu as arrêté la décomposition trop tôt : 4 n'est pas premier.
       - choice: $2 \times 3 \times 5$
         mistake: |
-          Ce produit vaut 30. Le facteur 2 doit apparaître deux fois.
+          Tu n'as écrit le facteur 2 qu'une fois : ce produit vaut 30. Il le faut deux fois.
       - choice: $1 \times 2 \times 2 \times 3 \times 5$
         mistake: |
-          1 n'est pas premier : il ne figure jamais dans une décomposition.
+          Tu as compté 1 parmi les nombres premiers. Il n'en est pas un, et ne figure jamais dans une décomposition.
     explanation: |
       60, c'est 6 fois 10. Or $6 = 2 \times 3$ et $10 = 2 \times 5$. On réunit ces quatre facteurs premiers.
     check:
@@ -129,7 +129,7 @@ questions:
           Tu as additionné 5 et 11. Pour obtenir un diviseur, on multiplie des facteurs.
       - choice: $660$
         mistake: |
-          660 est un multiple de 330, pas un diviseur.
+          Tu as confondu multiple et diviseur. 660 est le double de 330.
     explanation: |
       Les facteurs 5 et 11 sont dans la décomposition. Leur produit, 55, est donc un diviseur de 330.
     check:
@@ -162,7 +162,7 @@ questions:
     wrong:
       - choice: $\frac{25}{58}$
         mistake: |
-          Ajouter 3 en haut et en bas change la valeur de la fraction.
+          Tu as ajouté 3 en haut et en bas, ce qui change la valeur. Il faut multiplier ou diviser par un même nombre.
       - choice: $\frac{11}{55}$
         mistake: |
           Seul le numérateur a été divisé par 2 : cette fraction est deux fois plus petite.
@@ -180,13 +180,13 @@ questions:
     wrong:
       - choice: $7$
         mistake: |
-          7 divise les deux nombres, mais ils ont aussi le facteur 2 en commun.
+          Tu n'as gardé que le facteur commun 7. Les deux nombres ont aussi le facteur 2 en commun.
       - choice: $28$
         mistake: |
           Tu as mis un caramel par sachet. Mais 28 ne divise pas 42 : il resterait des nougats.
       - choice: $84$
         mistake: |
-          84 est un multiple des deux nombres. Pour partager, on cherche un diviseur.
+          Tu as cherché un multiple des deux nombres. Pour partager, on cherche un diviseur.
     explanation: |
       Le nombre de sachets divise 28 et 42. Leurs facteurs premiers communs sont 2 et 7. Nina peut faire $2 \times 7 = 14$ sachets.
     check: \gcd(28 ; 42)

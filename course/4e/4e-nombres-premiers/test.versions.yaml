@@ -190,7 +190,7 @@ numerateur-manquant:
         Tu as <<D > B ? 'ajouté' : 'retiré'>> <<abs(D - B)>> au numérateur et au dénominateur, ce qui change la valeur de la fraction.
     - choice: $<<v>>$
       mistake: |
-        <<v>> est le nombre par lequel on multiplie <<b>> pour obtenir <<D>>. Il reste à multiplier <<a>> par <<v>>.
+        Tu as donné le nombre par lequel on multiplie le dénominateur simplifié. Il reste à multiplier <<a>> par <<v>>.
     - choice: $<<A>>$
       mistake: |
         Tu as gardé le numérateur. Si le dénominateur change, il doit changer aussi.
@@ -328,7 +328,7 @@ terrasse:
   wrong:
     - choice: $<<k>>$
       mistake: |
-        <<k>> cm est le côté d'une dalle, pas le nombre de dalles.
+        Tu as donné le côté d'une dalle, en centimètres. Il reste à compter les dalles.
     - choice: $<<a + b>>$
       mistake: |
         Tu as additionné <<a>> et <<b>>. Il y a <<b>> rangées de <<a>> dalles : il faut multiplier.

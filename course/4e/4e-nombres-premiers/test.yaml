@@ -50,7 +50,7 @@ questions:
           Tu t'arrêtes trop tôt : ni 4 ni 9 ne sont premiers.
       - choice: $2^2 \times 3 \times 39$
         mistake: |
-          39 est impair, mais il n'est pas premier : $39 = 3 \times 13$.
+          Tu as pris 39 pour un nombre premier. Or $39 = 3 \times 13$.
       - choice: $2 \times 3^2 \times 13$
         mistake: |
           Ce produit vaut 234 : l'une des deux divisions par 2 a été oubliée.
@@ -72,7 +72,7 @@ questions:
           Il manque un facteur 3 : il y en a deux dans 45 et un autre dans 42.
       - choice: $2 \times 3 \times 5 \times 7 \times 9$
         mistake: |
-          Le facteur 9 n'est pas premier : remplace-le par $3 \times 3$.
+          Tu as laissé le facteur 9, qui n'est pas premier. Remplace-le par $3 \times 3$.
       - choice: $2 \times 5 \times 7$
         mistake: |
           Tu as supprimé les facteurs 3, comme dans une fraction. Dans un produit, on garde tous les facteurs.
@@ -116,7 +116,7 @@ questions:
           Tu as ajouté 6 au numérateur et au dénominateur, ce qui change la valeur de la fraction.
       - choice: $19$
         mistake: |
-          19 est le nombre par lequel on multiplie 3 pour obtenir 57. Il reste à multiplier 2 par 19.
+          Tu as donné le nombre par lequel on multiplie le dénominateur simplifié. Il reste à multiplier 2 par 19.
       - choice: $34$
         mistake: |
           Tu as gardé le numérateur. Si le dénominateur change, il doit changer aussi.
@@ -155,13 +155,13 @@ questions:
     wrong:
       - choice: 6 min
         mistake: |
-          6 est un diviseur commun. Les départs se répètent : il faut un multiple commun.
+          Tu as cherché un diviseur commun. Les départs se répètent : il faut un multiple commun.
       - choice: 48 min
         mistake: |
           Tu as additionné les durées. 48 n'est un multiple ni de 18 ni de 30.
       - choice: 540 min
         mistake: |
-          Le produit $18 \times 30$ est un multiple commun, mais ce n'est pas le plus petit.
+          Tu as multiplié 18 par 30. C'est un multiple commun, mais pas le plus petit.
     explanation: |
       $18 = 2 \times 3 \times 3$ et $30 = 2 \times 3 \times 5$. Le plus petit multiple commun non nul contient un 2, deux 3 et un 5.
       $$2 \times 3 \times 3 \times 5 = 90$$
@@ -198,7 +198,7 @@ questions:
     wrong:
       - choice: $30$
         mistake: |
-          30 cm est le côté d'une dalle, pas le nombre de dalles.
+          Tu as donné le côté d'une dalle, en centimètres. Il reste à compter les dalles.
       - choice: $19$
         mistake: |
           Tu as additionné 11 et 8. Il y a 8 rangées de 11 dalles : il faut multiplier.

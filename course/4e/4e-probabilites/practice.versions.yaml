@@ -102,7 +102,7 @@ bus-a-l-heure:
           Tu as soustrait <<10 * a>> au lieu de <<a>>.
       - choice: $<<-a>>$
         mistake: |
-          Le contraire n'est pas l'opposé : une probabilité n'est jamais négative.
+          Tu as pris l'opposé, mais une probabilité n'est jamais négative. Pour l'évènement contraire, retire-la de 1.
       - choice: $<<1 + a>>$
         mistake: |
           Tu as ajouté <<a>> à 1. Il faut le soustraire.

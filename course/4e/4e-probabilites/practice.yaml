@@ -47,7 +47,7 @@ questions:
           Tu as divisé par le nombre de bonbons au citron, au lieu du total.
       - choice: $\frac{1}{2}$
         mistake: |
-          Il y a deux parfums, mais pas autant de bonbons de chacun.
+          Tu as donné la même chance aux deux parfums. Il n'y a pas autant de bonbons de chacun.
       - choice: $\frac{11}{4}$
         mistake: |
           Ta fraction est à l'envers : une probabilité ne dépasse jamais 1.
@@ -65,7 +65,7 @@ questions:
           Tu as soustrait 0,8 au lieu de 0,08.
       - choice: $-0,08$
         mistake: |
-          Le contraire n'est pas l'opposé : une probabilité n'est jamais négative.
+          Tu as pris l'opposé, mais une probabilité n'est jamais négative. Pour l'évènement contraire, retire-la de 1.
       - choice: $1,08$
         mistake: |
           Tu as ajouté 0,08 à 1. Il faut le soustraire.
@@ -81,10 +81,10 @@ questions:
     wrong:
       - choice: 2 %
         mistake: |
-          Il y a 2 secteurs favorables sur 5, et non sur 100.
+          Tu as pris le nombre de secteurs pour un pourcentage. Il y a 2 secteurs favorables sur 5, et non sur 100.
       - choice: 25 %
         mistake: |
-          Il y a quatre lettres différentes, mais A occupe deux secteurs.
+          Tu as compté une chance par lettre différente. Or A occupe deux secteurs sur cinq.
       - choice: 20 %
         mistake: |
           C'est la probabilité d'un seul secteur. Deux secteurs portent un A.
@@ -175,7 +175,7 @@ questions:
           C'est le nombre de billes rouges. On demande les autres.
       - choice: $37$
         mistake: |
-          Il n'y a pas 3 billes rouges en tout, mais 3 pour chaque groupe de 8.
+          Tu as retiré 3 billes rouges en tout. Il y en a 3 pour chaque groupe de 8.
       - choice: $5$
         mistake: |
           Ce serait vrai avec 8 billes. La boîte en contient cinq fois plus.

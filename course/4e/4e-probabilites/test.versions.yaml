@@ -75,7 +75,7 @@ roue-angles:
         C'est la probabilité de ne rien gagner.
     - choice: <<t>> %
       mistake: |
-        <<t>> est un angle, à diviser par 360. Une probabilité ne dépasse pas 100 %.
+        Tu as donné l'angle sans le diviser par 360. Une probabilité ne dépasse pas 100 %.
     - choice: <<a / 3.6>> %
       mistake: |
         Tu n'as compté que le stylo. Le livre est aussi un lot.
@@ -206,7 +206,7 @@ chocolats-restants:
   wrong:
     - choice: <<100 * a / T>> %
       mistake: |
-        C'était la probabilité avant le passage de Gabin et de ses amis.
+        Tu as oublié les chocolats mangés. Recompte les noirs et le total après le passage de Gabin.
     - choice: <<100 * (a - i) / T>> %
       mistake: |
         Tu as divisé par <<T>>. Il reste bien <<a - i>> chocolats noirs, mais le total a lui aussi diminué.

@@ -15,7 +15,7 @@ questions:
           Il te manque un diviseur : n'oublie ni 1 ni 18.
       - choice: $0,08$
         mistake: |
-          Il y a 8 issues favorables sur 25, et non sur 100.
+          Tu as divisé les 8 issues favorables par 100. Il n'y a que 25 jetons.
     explanation: |
       Les issues favorables sont 1, 2, 3, 4, 6, 9, 12 et 18. La probabilité est $\frac{8}{25} = 0,32$.
     check:
@@ -52,7 +52,7 @@ questions:
           C'est la probabilité de ne rien gagner.
       - choice: 135 %
         mistake: |
-          135 est un angle, à diviser par 360. Une probabilité ne dépasse pas 100 %.
+          Tu as donné l'angle sans le diviser par 360. Une probabilité ne dépasse pas 100 %.
       - choice: 60 %
         mistake: |
           Tu as divisé par l'angle du secteur perdant, au lieu du tour complet.
@@ -139,13 +139,13 @@ questions:
     wrong:
       - choice: 30 %
         mistake: |
-          Il reste bien 9 chocolats noirs, mais le total a lui aussi diminué.
+          Tu as divisé par l'ancien total, 30. Il reste bien 9 chocolats noirs, mais le total a lui aussi diminué.
       - choice: 40 %
         mistake: |
-          C'était la probabilité avant le passage de Gabin.
+          Tu as oublié les chocolats mangés. Recompte les noirs et le total après le passage de Gabin.
       - choice: 48 %
         mistake: |
-          Le total est bien 25, mais il ne reste plus 12 chocolats noirs.
+          Tu as gardé les 12 chocolats noirs du départ. Il n'en reste que 9 sur 25.
     explanation: |
       Il reste $12 - 3 = 9$ chocolats noirs sur $30 - 5 = 25$ chocolats. La probabilité est $\frac{9}{25} = 0,36$, soit 36 %.
     check: \frac{12 - 3}{12 + 10 + 8 - 3 - 2}
@@ -198,7 +198,7 @@ questions:
     wrong:
       - choice: $\frac{1}{2}$
         mistake: |
-          Trois faces sur six sont paires, mais il n'y a pas équiprobabilité.
+          Tu as raisonné comme avec un dé équilibré. Trois faces sur six sont paires, mais il n'y a pas équiprobabilité.
       - choice: $\frac{5}{6}$
         mistake: |
           Tu as gardé $\frac{1}{6}$ pour les faces 1 à 5 : la somme des probabilités dépasserait 1.

@@ -190,7 +190,7 @@ energie-radiateur:
   wrong:
     - choice: $<<P * h>>$
       mistake: |
-        Ce résultat est en wattheures. Un kilowattheure en vaut 1 000.
+        Tu as laissé le résultat en wattheures. Un kilowattheure en vaut 1 000.
     - choice: $<<k / h>>$
       mistake: |
         Tu as divisé la puissance par la durée. L'énergie est leur produit.

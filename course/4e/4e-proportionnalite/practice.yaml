@@ -14,7 +14,7 @@ questions:
           Tu as multiplié 12 par 2, puis divisé par 3 : ce n'est pas la bonne diagonale.
       - choice: 36 €
         mistake: |
-          12 € est le prix de 2 kg, pas d'un seul : il reste à diviser par 2.
+          Tu as pris 12 € pour le prix d'un kilogramme. C'est celui de 2 kg : il reste à diviser par 2.
     explanation: |
       Le prix est proportionnel à la masse. On calcule $\frac{12 \times 3}{2} = 18$. Les 3 kg coûtent 18 €.
     check: \frac{12}{2} \times 3
@@ -51,7 +51,7 @@ questions:
           Tu as divisé la durée par le volume : cela donne des minutes par litre.
       - choice: $32$
         mistake: |
-          On ne soustrait pas des minutes à des litres : on divise.
+          Tu as soustrait les minutes des litres. Un débit s'obtient en divisant.
     explanation: |
       On divise le volume par la durée : $40 \div 8 = 5$. Il coule 5 litres chaque minute.
     check: \frac{40}{8}
@@ -63,7 +63,7 @@ questions:
     wrong:
       - choice: 7 %
         mistake: |
-          7 % signifie 7 sur 100. Ici, c'est 7 sur 20.
+          Tu as pris l'effectif pour un pourcentage. Ici, c'est 7 sur 20, et non 7 sur 100.
       - choice: 65 %
         mistake: |
           C'est le pourcentage des élèves qui ne jouent pas d'un instrument.
@@ -81,13 +81,13 @@ questions:
     wrong:
       - choice: 2,12 h
         mistake: |
-          Les minutes ne sont pas des centièmes d'heure : il faut diviser 12 par 60.
+          Tu as recopié les minutes après la virgule. Ce ne sont pas des centièmes d'heure : divise 12 par 60.
       - choice: 1,32 h
         mistake: |
           Tu as divisé 132 minutes par 100. Une heure compte 60 minutes.
       - choice: 2,5 h
         mistake: |
-          12 minutes font un cinquième d'heure, mais un cinquième s'écrit 0,2, et non 0,5.
+          Tu as écrit 0,5 pour un cinquième d'heure. Un cinquième s'écrit 0,2.
     explanation: |
       Une heure compte 60 minutes, et $12 \div 60 = 0,2$. La durée est donc de 2,2 heures.
     check: 2 + \frac{12}{60}
@@ -99,10 +99,10 @@ questions:
     wrong:
       - choice: 300 km
         mistake: |
-          Le produit 300 000 est en centimètres, pas en mètres.
+          Tu as lu le produit 300 000 en mètres. Il est en centimètres.
       - choice: 30 km
         mistake: |
-          Un kilomètre vaut 100 000 cm, et non 10 000 cm.
+          Tu as divisé par 10 000 pour convertir. Un kilomètre vaut 100 000 cm.
       - choice: 0,5 km
         mistake: |
           C'est ce que représente 1 cm. Il reste à multiplier par 6.
@@ -137,7 +137,7 @@ questions:
     wrong:
       - choice: $6 000$
         mistake: |
-          Ce résultat est en wattheures. Un kilowattheure en vaut 1 000.
+          Tu as laissé le résultat en wattheures. Un kilowattheure en vaut 1 000.
       - choice: $0,375$
         mistake: |
           Tu as divisé la puissance par la durée. L'énergie est leur produit.

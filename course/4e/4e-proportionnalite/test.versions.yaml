@@ -92,7 +92,7 @@ deux-clubs:
     - choice: <<A + B>> %
       when: A + B < 100
       mistake: |
-        <<A + B>> est le nombre de filles. Il faut le rapporter aux <<a + b>> membres.
+        Tu as donné le nombre de filles. Il faut le rapporter aux <<a + b>> membres.
     - choice: <<100 * A / (a + b)>> %
       when: whole(100 * A / (a + b), 1)
       mistake: |

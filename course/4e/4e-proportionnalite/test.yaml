@@ -29,10 +29,10 @@ questions:
     wrong:
       - choice: 825 L
         mistake: |
-          1 h 10 min font 70 min, et non 110 min.
+          Tu as converti 1 h 10 min en 110 min. Cela fait 70 min.
       - choice: 2 100 L
         mistake: |
-          La pompe fournit 30 L en 4 min, et non en 1 min.
+          Tu as compté 30 L par minute. La pompe les fournit en 4 min.
       - choice: 495 L
         mistake: |
           Tu as multiplié 450 L/h par 1,10 h. Or 10 min ne font pas 0,10 h.
@@ -72,10 +72,10 @@ questions:
           Tu as fait la moyenne des pourcentages, alors que les clubs n'ont pas le même effectif.
       - choice: 85 %
         mistake: |
-          Ces deux pourcentages portent sur des groupes différents : on ne peut pas les additionner.
+          Tu as additionné des pourcentages qui portent sur des groupes différents. Compte d'abord les filles de chaque club.
       - choice: 78 %
         mistake: |
-          78 est le nombre de filles. Il faut le rapporter aux 200 membres.
+          Tu as donné le nombre de filles. Il faut le rapporter aux 200 membres.
     explanation: |
       Il y a $120 \times 0,25 = 30$ filles au judo et $80 \times 0,6 = 48$ filles au karaté.
       Cela fait 78 filles sur 200 membres, et $\frac{78}{200} = 0,39$, soit 39 %.
@@ -95,7 +95,7 @@ questions:
           Tu as calculé le périmètre réel, qui vaut 42 m.
       - choice: 10 800 m²
         mistake: |
-          1 cm représente 200 cm, c'est-à-dire 2 m, et non 20 m.
+          Tu as converti 200 cm en 20 m. Sur ce plan, 1 cm représente 2 m.
     explanation: |
       1 cm sur le plan représente 200 cm, soit 2 m. La salle mesure donc 12 m sur 9 m.
       Son aire est $12 \times 9 = 108$ m².
@@ -129,13 +129,13 @@ questions:
     wrong:
       - choice: 10 h 20
         mistake: |
-          2,35 h ne font pas 2 h 35 min : il faut multiplier 0,35 par 60.
+          Tu as lu 2,35 h comme 2 h 35 min. Il faut multiplier 0,35 par 60.
       - choice: 9 h 06
         mistake: |
           45 min et 21 min font 1 h 06 min : tu as oublié cette heure de retenue.
       - choice: 10 h 13
         mistake: |
-          Dans la division de 188 par 80, le reste 28 est en kilomètres, pas en minutes.
+          Tu as pris le reste de 188 divisé par 80 pour des minutes. Ce sont 28 km qui restent à parcourir.
     explanation: |
       Le trajet dure $\frac{188}{80} = 2,35$ h. Comme $0,35 \times 60 = 21$, cela fait 2 h 21 min.
       Parti à 7 h 45, le car arrive à 10 h 06.
@@ -191,7 +191,7 @@ questions:
     wrong:
       - choice: 1 h 08 min
         mistake: |
-          108 min ne font pas 1 h 08 min : une heure compte 60 minutes.
+          Tu as lu 108 min, ou 1,8 h, comme 1 h 08 min. Une heure compte 60 minutes.
       - choice: 7 h 30 min
         mistake: |
           Tu as additionné les durées que mettrait chaque pompe seule. Ce sont les débits qui s'ajoutent.

@@ -139,7 +139,7 @@ questions:
           C'est bien 29 millièmes, mais le premier facteur doit être inférieur à 10.
       - choice: $2,9 \times 10^2$
         mistake: |
-          Ce nombre vaut 290. Pour un nombre entre 0 et 1, l'exposant est négatif.
+          Tu as oublié le signe de l'exposant : ce nombre vaut 290. Pour un nombre entre 0 et 1, l'exposant est négatif.
       - choice: $2,9 \times 10^{-3}$
         mistake: |
           Tu as compté tous les chiffres après la virgule. Seul le rang du 2 donne l'exposant.
@@ -159,7 +159,7 @@ questions:
           Tu as choisi le plus grand premier facteur. Il faut d'abord comparer les exposants.
       - choice: $5 \times 10^{-7}$
         mistake: |
-          L'exposant est $-7$, et non 7 : ce nombre est minuscule.
+          Tu as comparé les exposants sans leur signe. Avec $-7$, ce nombre est minuscule.
       - choice: $2,05 \times 10^4$
         mistake: |
           Tu as comparé 5 et 1 après la virgule. Or 2,05 est plus petit que 2,10.
@@ -178,7 +178,7 @@ questions:
           Tu as gardé l'exposant de $9,85 \times 10^4$. Or 9,85 est presque égal à 10.
       - choice: $10^6$
         mistake: |
-          100 000 a six chiffres, mais seulement cinq zéros. $10^6$ est un million.
+          Tu as compté les six chiffres de 100 000. L'exposant compte ses zéros : il y en a cinq.
       - choice: $10^2$
         mistake: |
           Tu as compté les deux zéros de 98 500. Or $10^2$ ne vaut que 100.

@@ -69,10 +69,10 @@ questions:
     wrong:
       - choice: $4,06 \times 10^{-7}$
         mistake: |
-          Le premier facteur est devenu 100 fois plus petit. Pour compenser, l'exposant doit augmenter de 2, et non diminuer.
+          Tu as diminué l'exposant de 2. Le premier facteur devient 100 fois plus petit : pour compenser, l'exposant doit augmenter.
       - choice: $40,6 \times 10^{-4}$
         mistake: |
-          La valeur est bonne, mais 40,6 a deux chiffres avant la virgule.
+          Tu n'as décalé la virgule que d'un rang. La valeur est bonne, mais 40,6 a deux chiffres avant la virgule.
       - choice: $4,06 \times 10^{-5}$
         mistake: |
           Tu as divisé 406 par 100 sans changer l'exposant : ce n'est plus le même nombre.
@@ -94,7 +94,7 @@ questions:
           Tu as comparé les exposants avant de passer en notation scientifique. Ce nombre vaut $2,5 \times 10^{-5}$.
       - choice: $0,03 \times 10^{-3}$ m
         mistake: |
-          Le plus petit premier facteur ne suffit pas : ce nombre vaut $3 \times 10^{-5}$.
+          Tu n'as comparé que les premiers facteurs. Ce nombre vaut $3 \times 10^{-5}$.
       - choice: $1,2 \times 10^{-4}$ m
         mistake: |
           Attention aux exposants négatifs : $-4$ est plus grand que $-5$ et que $-6$. C'est le film le plus épais.
@@ -137,7 +137,7 @@ questions:
           Tu as divisé 32 par 4 sans convertir dans la même unité.
       - choice: $8000000$
         mistake: |
-          Un gigaoctet vaut mille mégaoctets, et non un million.
+          Tu as compté un million de mégaoctets par gigaoctet. Il n'y en a que mille.
       - choice: $128000$
         mistake: |
           La conversion est juste, mais tu as multiplié par 4 au lieu de diviser.
@@ -155,7 +155,7 @@ questions:
     wrong:
       - choice: $6 \times 10^3$
         mistake: |
-          Six doublements multiplient par $2^6$, et non par $2 \times 6$.
+          Tu as multiplié par $2 \times 6$. Six doublements multiplient par $2^6$.
       - choice: $2 \times 10^3$
         mistake: |
           Tu as doublé une fois par heure. Il y a trois doublements en une heure.

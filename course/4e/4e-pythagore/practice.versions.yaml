@@ -69,7 +69,7 @@ bonne-egalite:
           Tu as additionné les longueurs. Le théorème porte sur leurs carrés.
       - choice: $<<a>>^2 = <<h>>^2 + <<b>>^2$
         mistake: |
-          Cette égalité est celle d'un triangle rectangle en $<<other>>$.
+          Tu as pris un côté de l'angle droit pour l'hypoténuse. Cette égalité est celle d'un triangle rectangle en $<<other>>$.
       - choice: $<<a>> = <<h>> + <<b>>$
         mistake: |
           Tu as pris $[<<a>>]$ pour l'hypoténuse, et tu as oublié les carrés.

@@ -48,7 +48,7 @@ questions:
           Tu as additionné les longueurs. Le théorème porte sur leurs carrés.
       - choice: $MN^2 = MP^2 + NP^2$
         mistake: |
-          Cette égalité est celle d'un triangle rectangle en $P$.
+          Tu as pris un côté de l'angle droit pour l'hypoténuse. Cette égalité est celle d'un triangle rectangle en $P$.
       - choice: $MP^2 = MN^2 - NP^2$
         mistake: |
           Tu as soustrait, alors que le carré de l'hypoténuse est la somme des deux autres carrés.

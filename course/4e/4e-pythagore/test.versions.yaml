@@ -12,7 +12,7 @@ aire-du-troisieme-carre:
   wrong:
     - choice: <<n>> cm
       mistake: |
-        <<n>> est l'aire du troisième carré, en cm². Son côté en est la racine carrée.
+        Tu as donné l'aire du troisième carré, en cm². Son côté en est la racine carrée.
     - choice: <<n / 2>> cm
       mistake: |
         Tu as pris la moitié de <<n>> au lieu de sa racine carrée.

@@ -10,7 +10,7 @@ questions:
     wrong:
       - choice: 121 cm
         mistake: |
-          121 est l'aire du troisième carré, en cm². Son côté en est la racine carrée.
+          Tu as donné l'aire du troisième carré, en cm². Son côté en est la racine carrée.
       - choice: 60,5 cm
         mistake: |
           Tu as pris la moitié de 121 au lieu de sa racine carrée.

@@ -83,7 +83,7 @@ questions:
           Tu as compté tous les termes comme négatifs. Or 4 et 1 sont positifs.
       - choice: $10$
         mistake: |
-          Les termes négatifs l'emportent ici : $5 - 15$ est négatif.
+          Tu as perdu le signe du résultat. Les termes négatifs l'emportent ici : $5 - 15$ est négatif.
       - choice: $-12$
         mistake: |
           Tu as soustrait $6 + 1$. Seul le 6 est précédé d'un signe moins.
@@ -117,7 +117,7 @@ questions:
     wrong:
       - choice: $30$
         mistake: |
-          « Même signe, produit positif » vaut pour deux facteurs. Le troisième facteur négatif change encore le signe.
+          Tu as appliqué « même signe, produit positif », qui vaut pour deux facteurs. Le troisième facteur négatif change encore le signe.
       - choice: $-10$
         mistake: |
           Tu as additionné les trois nombres.
@@ -138,7 +138,7 @@ questions:
           Tu as commencé par $5 + 3$. La multiplication passe avant l'addition.
       - choice: $17$
         mistake: |
-          Le produit de 3 par $-4$ vaut $-12$, et non 12.
+          Tu as ajouté 12. Le produit de 3 par $-4$ vaut $-12$.
       - choice: $-17$
         mistake: |
           Tu as additionné les distances à zéro de 5 et de $-12$. Leurs signes sont contraires : elles se soustraient.
@@ -156,7 +156,7 @@ questions:
           Tu as calculé $(-7)^2$. Sans parenthèses, le carré ne porte pas sur le signe moins.
       - choice: $-14$
         mistake: |
-          Le carré de 7 est $7 \times 7$, et non $7 \times 2$.
+          Tu as multiplié 7 par 2. Son carré est $7 \times 7$.
       - choice: $14$
         mistake: |
           Tu as doublé 7 au lieu de le multiplier par lui-même, et le signe moins a disparu.

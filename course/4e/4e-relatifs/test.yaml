@@ -29,7 +29,7 @@ questions:
     wrong:
       - choice: $-180$
         mistake: |
-          Il y a cinq facteurs, mais seuls les quatre facteurs négatifs comptent pour le signe.
+          Tu as compté un nombre impair de signes moins. Il y a cinq facteurs, mais quatre seulement sont négatifs.
       - choice: $1800$
         mistake: |
           Tu as multiplié par 5 au lieu de 0,5 : $0,5 \times 4 = 2$.
@@ -70,7 +70,7 @@ questions:
     wrong:
       - choice: $a + b$
         mistake: |
-          La règle des signes ne s'applique pas à une somme : celle de deux nombres négatifs est négative.
+          Tu as appliqué la règle des signes à une somme. La somme de deux nombres négatifs est négative.
       - choice: $c \div b$
         mistake: |
           $c$ et $b$ sont de signes contraires : leur quotient est négatif, même si $c$ est le plus éloigné de zéro.
@@ -196,13 +196,13 @@ questions:
     wrong:
       - choice: Négatif, car 45 est un nombre impair
         mistake: |
-          Le nombre total de facteurs ne donne pas le signe : on ne compte que les facteurs négatifs.
+          Tu as compté tous les facteurs. Pour le signe, on ne compte que les négatifs.
       - choice: Négatif, car 15 facteurs sont négatifs
         mistake: |
           Tu as échangé les deux groupes : 15 est le nombre de facteurs positifs.
       - choice: Négatif, car les négatifs sont plus nombreux
         mistake: |
-          Être plus nombreux ne décide de rien. Ce qui compte, c'est que le nombre de facteurs négatifs soit pair ou impair.
+          Tu as donné au produit le signe le plus fréquent. Ce qui compte, c'est que le nombre de facteurs négatifs soit pair ou impair.
     explanation: |
       Les 45 facteurs forment trois parts égales : une de positifs, deux de négatifs. Il y a donc $45 \div 3 \times 2 = 30$ facteurs négatifs. Comme 30 est pair, le produit est positif.
     check:

@@ -30,7 +30,7 @@ frequence-gauchers:
   wrong:
     - choice: $<<k>>$
       mistake: |
-        <<k>> est l'effectif des gauchers. Une fréquence est comprise entre 0 et 1.
+        Tu as donné l'effectif des gauchers. Divise-le par l'effectif total pour avoir la fréquence.
     - choice: $\frac{<<k>>}{<<n - k>>}$
       mistake: |
         Tu as divisé par les <<n - k>> droitiers, et non par l'effectif total.
@@ -58,7 +58,7 @@ mediane-cinq-nombres:
         Tu as pris le nombre du milieu sans ranger la série.
     - choice: $<<mean(all)>>$
       mistake: |
-        <<mean(all)>> est la moyenne de cette série, pas sa médiane.
+        Tu as calculé la moyenne. La médiane est la valeur du milieu, une fois la série rangée.
     - choice: $3$
       mistake: |
         Tu as donné le rang de la médiane. Il faut la valeur qui occupe ce rang.
@@ -81,7 +81,7 @@ lire-desserts:
   wrong:
     - choice: $<<angle>>$
       mistake: |
-        <<angle>> est la mesure de l'angle, pas un nombre d'élèves.
+        Tu as recopié la mesure de l'angle. Cherche quelle part du disque il représente.
     - choice: $<<n * angle / 100>>$
       mistake: |
         Tu as pris <<angle>> % des élèves. Le disque entier fait 360°, et non 100°.

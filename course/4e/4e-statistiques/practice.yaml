@@ -27,7 +27,7 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          5 est l'effectif des gauchers. Une fréquence est comprise entre 0 et 1.
+          Tu as donné l'effectif des gauchers. Divise-le par l'effectif total pour avoir la fréquence.
       - choice: $0,25$
         mistake: |
           Tu as divisé par les 20 droitiers, et non par l'effectif total.
@@ -48,10 +48,10 @@ questions:
           Tu as pris le nombre du milieu sans ranger la série.
       - choice: $10$
         mistake: |
-          10 est la moyenne de cette série, pas sa médiane.
+          Tu as calculé la moyenne. La médiane est la valeur du milieu, une fois la série rangée.
       - choice: $3$
         mistake: |
-          La médiane est au rang 3, mais il faut donner la valeur qui occupe ce rang.
+          Tu as donné le rang de la médiane. Il faut la valeur qui occupe ce rang dans la série rangée.
     explanation: |
       On range la série : 3 ; 7 ; 8 ; 12 ; 20. La valeur du milieu est 8.
     check: \median(12 ; 3 ; 20 ; 7 ; 8)
@@ -64,13 +64,13 @@ questions:
     wrong:
       - choice: $90$
         mistake: |
-          90 est la mesure de l'angle, pas un nombre d'élèves.
+          Tu as recopié la mesure de l'angle. Cherche quelle part du disque il représente.
       - choice: $180$
         mistake: |
           Tu as pris 90 % des élèves. Le disque entier fait 360°, et non 100°.
       - choice: $25$
         mistake: |
-          25 est le pourcentage. Il reste à l'appliquer aux 200 élèves.
+          Tu as donné le pourcentage. Il reste à l'appliquer aux 200 élèves.
     explanation: |
       Un angle de 90° occupe un quart du disque. Un quart de 200 élèves, cela fait 50 élèves.
     check: \frac{90}{360} \times 200
@@ -141,7 +141,7 @@ questions:
           Tu as pris l'effectif pour l'angle. Il lui est seulement proportionnel.
       - choice: $36°$
         mistake: |
-          36° représentent 10 arbres sur 100. Ici, c'est 10 sur 60.
+          Tu as pris 10 % du disque. Ici, c'est 10 arbres sur 60, et non sur 100.
       - choice: $30°$
         mistake: |
           Tu as pris 180° pour le total. Un disque entier fait 360°.

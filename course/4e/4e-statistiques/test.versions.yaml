@@ -26,7 +26,7 @@ frequence-buts:
         Tu as compté les matchs avec <<other>> <<counted(goals, 'but')>>.
     - choice: <<k>> %
       mistake: |
-        <<k>> est un nombre de matchs : il faut le diviser par l'effectif total.
+        Tu as donné le nombre de matchs. Il faut le diviser par l'effectif total.
     - choice: <<100 * exact / n>> %
       mistake: |
         Tu n'as compté que les matchs à exactement <<counted(goals, 'but')>>.
@@ -150,7 +150,7 @@ secteur-inconnu:
   wrong:
     - choice: $<<rest>>$
       mistake: |
-        <<rest>>° est l'angle du secteur. Il reste à le convertir en effectif.
+        Ton calcul s'arrête à l'angle du secteur. Il reste à le convertir en effectif.
     - choice: $<<rest * k>>$
       mistake: |
         Tu as multiplié l'angle par <<k>>. Un jeune correspond à <<k>>° : il faut diviser.
@@ -179,7 +179,7 @@ angle-dechets:
   wrong:
     - choice: $<<100 * a / n>>°$
       mistake: |
-        <<100 * a / n>> est le pourcentage de <<what>>. Il faut prendre <<100 * a / n>> % de 360°.
+        Tu as donné le pourcentage au lieu de l'angle. Il faut prendre <<100 * a / n>> % de 360°.
     - choice: $<<3.6 * a>>°$
       mistake: |
         Tu as pris <<a>> % du disque, alors que le total est de <<n>> kg, et non de 100 kg.

@@ -18,7 +18,7 @@ questions:
           Tu as compté les matchs avec au plus 2 buts.
       - choice: 14 %
         mistake: |
-          14 est un nombre de matchs : il faut le diviser par l'effectif total.
+          Tu as donné le nombre de matchs. Il faut le diviser par l'effectif total.
     explanation: |
       L'équipe a joué $4 + 7 + 8 + 6 = 25$ matchs, dont $8 + 6 = 14$ avec au moins 2 buts. Or $\frac{14}{25} = 0,56$, soit 56 %.
     check: \frac{8 + 6}{4 + 7 + 8 + 6}
@@ -38,7 +38,7 @@ questions:
           Tu as divisé par le nombre de barres, au lieu du nombre d'élèves.
       - choice: $10$
         mistake: |
-          10 est la médiane, et la note la plus fréquente, mais pas la moyenne.
+          Tu as donné la médiane, ou la note la plus fréquente. Pour la moyenne, divise le total des points par l'effectif.
     explanation: |
       La somme des notes est $8 \times 4 + 10 \times 7 + 12 \times 5 + 15 \times 2 + 18 \times 2 = 228$.
       Il y a 20 élèves, donc la moyenne est $\frac{228}{20} = 11,4$.
@@ -80,7 +80,7 @@ questions:
           C'est la pointure la plus fréquente, pas celle du milieu.
       - choice: $39$
         mistake: |
-          39 est à mi-chemin entre 36 et 42. La médiane, elle, partage les joueuses en deux groupes.
+          Tu as pris le milieu entre 36 et 42. La médiane, elle, partage les joueuses en deux groupes.
     explanation: |
       Il y a 11 joueuses, donc la médiane est la 6e pointure dans l'ordre croissant.
       Les quatre premières valent 36 et les trois suivantes valent 37. La médiane est 37.
@@ -95,7 +95,7 @@ questions:
     wrong:
       - choice: $138$
         mistake: |
-          138° est l'angle du secteur. Il reste à le convertir en effectif.
+          Ton calcul s'arrête à l'angle du secteur. Il reste à le convertir en effectif.
       - choice: $276$
         mistake: |
           Tu as multiplié l'angle par 2. Un jeune correspond à 2° : il faut diviser.
@@ -115,7 +115,7 @@ questions:
     wrong:
       - choice: $35°$
         mistake: |
-          35 est le pourcentage de plastique. Il faut prendre 35 % de 360°.
+          Tu as donné le pourcentage au lieu de l'angle. Il faut prendre 35 % de 360°.
       - choice: $151,2°$
         mistake: |
           Tu as pris 42 % du disque, alors que le total est de 120 kg, et non de 100 kg.
@@ -158,7 +158,7 @@ questions:
     wrong:
       - choice: 12 ; 4 ; 8 ; 15 ; 11
         mistake: |
-          8 est au milieu de la liste non rangée. La médiane de cette série est 11.
+          Tu as lu 8 au milieu de la liste sans la ranger. La médiane de cette série est 11.
       - choice: 2 ; 10 ; 13 ; 4 ; 11
         mistake: |
           Tu as échangé les deux nombres : ici, la moyenne est 8 et la médiane est 10.

@@ -45,13 +45,13 @@ questions:
     wrong:
       - choice: $\frac{RE}{ES}$
         mistake: |
-          $[ES]$ n'est qu'un morceau de côté. Il faut le côté entier $[RS]$.
+          Tu as pris $[ES]$, qui n'est qu'un morceau de côté. Il faut le côté entier $[RS]$.
       - choice: $\frac{RS}{RE}$
         mistake: |
           Tu as mis le grand triangle en haut, alors que $EF$ appartient au petit.
       - choice: $\frac{RE}{RT}$
         mistake: |
-          Ces côtés ne se correspondent pas : $E$ est sur $[RS]$, pas sur $[RT]$.
+          Tu as associé deux côtés qui ne se correspondent pas : $E$ est sur $[RS]$, pas sur $[RT]$.
     explanation: |
       Le petit triangle $REF$ fournit les numérateurs, et le grand triangle $RST$ les dénominateurs. Le côté $[RE]$ correspond au côté $[RS]$.
     unchecked: read on the figure

@@ -31,7 +31,7 @@ questions:
           Tu as glissé dans le mauvais sens, de $B$ vers $A$.
       - choice: Le point R
         mistake: |
-          Le déplacement vers la droite est juste, mais il faut descendre et non monter.
+          Tu as fait monter le point au lieu de le faire descendre. Le déplacement vers la droite est juste.
       - choice: Le point T
         mistake: |
           Tu as échangé les deux nombres : c'est 3 carreaux vers la droite et 1 vers le bas.

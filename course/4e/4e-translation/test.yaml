@@ -169,7 +169,7 @@ questions:
           C'est la longueur du détour par $O$, soit $AO + OB$.
       - choice: 42 m
         mistake: |
-          $[OD]$ est homologue à $[OB]$. Le côté homologue à $[AB]$ est $[CD]$.
+          Tu as recopié $OD$, mais $[OD]$ est homologue à $[OB]$. Le côté homologue à $[AB]$ est $[CD]$.
       - choice: 96 m
         mistake: |
           Tu as doublé $CD$. Les triangles sont égaux, donc $AB = CD$.
@@ -187,7 +187,7 @@ questions:
     wrong:
       - choice: $22°$
         mistake: |
-          L'homologue de $\widehat{ACM}$ est $\widehat{BAN}$, et non $\widehat{ANB}$.
+          Tu as recopié l'angle donné. L'homologue de $\widehat{ACM}$ est $\widehat{BAN}$, et non $\widehat{ANB}$.
       - choice: $82°$
         mistake: |
           Tu as additionné $60°$ et $22°$ sans retirer le résultat de $180°$.

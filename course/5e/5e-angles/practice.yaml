@@ -165,7 +165,7 @@ questions:
           Tu as négligé l'écart. Le moindre écart suffit pour que les droites se coupent.
       - choice: Perpendiculaires entre elles
         mistake: |
-          Ces angles sont formés avec la sécante, pas entre les deux droites.
+          Tu as vu des mesures proches de $90°$. Ces angles sont formés avec la sécante, pas entre les deux droites.
     explanation: |
       Avec des parallèles, les angles correspondants seraient égaux. Ils ne le sont pas, donc les droites sont sécantes.
   - id: regler

@@ -98,7 +98,7 @@ questions:
           Tu as pris $73°$ pour le supplémentaire de $108°$, qui est $72°$.
       - choice: Les trois droites
         mistake: |
-          Elles en ont l'air, mais les angles correspondants ne sont pas tous égaux.
+          Tu as jugé à l'œil. Les angles correspondants ne sont pas tous égaux.
     explanation: |
       Sur $(d_3)$, l'angle en haut à droite mesure $180° - 108° = 72°$. Il est égal à son correspondant sur $(d_1)$, mais pas à celui de $(d_2)$.
     unchecked: the choices are names of lines

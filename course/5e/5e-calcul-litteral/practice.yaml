@@ -28,7 +28,7 @@ questions:
     wrong:
       - choice: $7h$
         mistake: |
-          Avec cette formule, on paierait les patins à chaque heure.
+          Tu as additionné 4 et 3 avant de multiplier par $h$. Les patins ne se paient qu'une fois.
       - choice: $4h + 3$
         mistake: |
           Tu as échangé les prix : ce sont les 3 € qui se répètent.
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $11x$
         mistake: |
-          Le nombre 6 n'est pas un terme en $x$ : il reste à part.
+          Tu as tout regroupé. Le nombre 6 n'est pas un terme en $x$ : il reste à part.
       - choice: $4x + 7$
         mistake: |
-          Le $x$ isolé vaut $1x$, et non 1.
+          Tu as compté le $x$ isolé comme le nombre 1. Il vaut $1x$.
       - choice: $4x^2 + 6$
         mistake: |
-          Le carré apparaît quand on multiplie $x$ par $x$. Ici, on additionne.
+          Tu as multiplié $4x$ par $x$. Ici, on additionne.
     explanation: |
       Quatre $x$ et encore un $x$ font $5x$. On garde le 6.
     check: 4x + 6 + x
@@ -126,7 +126,7 @@ questions:
           Tu as retiré 3 de 15. Il faut le diviser par 3.
       - choice: $18x$
         mistake: |
-          On ne peut pas regrouper un terme en $x$ et un nombre seul.
+          Tu as additionné 3 et 15. On ne peut pas regrouper un terme en $x$ et un nombre seul.
     explanation: |
       $3x + 15 = 3 \times x + 3 \times 5 = 3(x + 5)$.
     check: 3x + 15
@@ -163,7 +163,7 @@ questions:
           Tu as collé les chiffres, au lieu de multiplier.
       - choice: Pour $x = 0$, on trouve 5 et 0.
         mistake: |
-          Zéro est bien un contre-exemple, mais le calcul est faux : $2 \times 0 + 3 = 3$.
+          Tu as compté $2 \times 0$ comme 2. Zéro est bien un contre-exemple, mais $2 \times 0 + 3 = 3$.
     explanation: |
       $2 \times 2 + 3 = 7$ et $5 \times 2 = 10$. Ces résultats sont différents : c'est un contre-exemple.
     check:
@@ -184,10 +184,10 @@ questions:
           Deux triangles voisins partagent une allumette : tu l'as comptée deux fois.
       - choice: $n + 2$
         mistake: |
-          On ajoute 2 allumettes à chaque triangle, et non une seule fois.
+          Tu as ajouté 2 une seule fois. On ajoute 2 allumettes à chaque nouveau triangle.
       - choice: $2n + 3$
         mistake: |
-          Pour un seul triangle, cette formule donne 5 allumettes.
+          Tu as compté 2 allumettes de plus dès le premier triangle. Ta formule lui en donne 5 au lieu de 3.
     explanation: |
       On pose une allumette, puis chaque triangle en demande 2 de plus. On retrouve bien 3, 5, puis 7.
     check: 3 + 2(n - 1)

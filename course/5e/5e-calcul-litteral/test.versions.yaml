@@ -131,7 +131,7 @@ factoriser-douze:
         Tu n'as divisé que le premier terme par <<k>>.
     - choice: $<<k>> \times <<poly(m, v)>>$
       mistake: |
-        L'expression est égale, mais on <<b > 0 ? 'additionne' : 'soustrait'>> en dernier : ce n'est pas un produit.
+        Tu as fait apparaître le facteur commun sans le mettre devant des parenthèses. L'expression est égale, mais ce n'est pas un produit.
     - choice: $<<k>>(<<poly(u, b)>>)$
       mistake: |
         Tu n'as divisé que le second terme par <<k>>.

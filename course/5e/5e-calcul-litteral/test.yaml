@@ -73,7 +73,7 @@ questions:
           Tu n'as multiplié que le premier terme de chaque parenthèse.
       - choice: $10x + 19$
         mistake: |
-          Le second produit donne $4x - 4$ : le 4 se retire.
+          Tu as ajouté 4 au lieu de le retirer. Le second produit donne $4x - 4$.
       - choice: $21x$
         mistake: |
           Tu as regroupé $10x$ et 11, qui doivent rester séparés.
@@ -109,10 +109,10 @@ questions:
     wrong:
       - choice: $4 \times 3x - 4$
         mistake: |
-          L'expression est égale, mais on soustrait en dernier : ce n'est pas un produit.
+          Tu as fait apparaître le facteur commun sans le mettre devant des parenthèses. L'expression est égale, mais ce n'est pas un produit.
       - choice: $4(3x - 4)$
         mistake: |
-          Le second terme doit lui aussi être divisé par 4.
+          Tu n'as divisé que le premier terme par 4. Le second doit l'être aussi.
       - choice: $4(8x - 0)$
         mistake: |
           Tu as retiré 4 à chaque nombre, au lieu de le diviser par 4.
@@ -130,7 +130,7 @@ questions:
     wrong:
       - choice: $x + 3$
         mistake: |
-          Le 3 doit lui aussi être multiplié par 4.
+          Tu n'as multiplié que $x$ par 4. Le 3 doit l'être aussi.
       - choice: $4x + 9$
         mistake: |
           Tu as retiré 3, et non $3x$.
@@ -189,13 +189,13 @@ questions:
     wrong:
       - choice: $5x - x = 4$
         mistake: |
-          Pour $x = 2$, on trouve 8 à gauche. Retirer un $x$ ne fait pas disparaître les autres.
+          Tu as effacé les $x$ en soustrayant. Pour $x = 2$, on trouve 8 à gauche, et non 4.
       - choice: $3 + 4x = 7x$
         mistake: |
-          Pour $x = 2$, on trouve 11 et 14.
+          Tu as regroupé un nombre seul et un terme en $x$. Pour $x = 2$, on trouve 11 et 14.
       - choice: $x + x = 2x^2$
         mistake: |
-          Pour $x = 3$, on trouve 6 et 18.
+          Tu as fait apparaître un carré dans une addition. Pour $x = 3$, on trouve 6 et 18.
     explanation: |
       On factorise : $5x - 1x = (5 - 1)x = 4x$. Ce calcul ne dépend pas de la valeur de $x$.
     check:

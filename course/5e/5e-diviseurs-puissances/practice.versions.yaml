@@ -67,14 +67,14 @@ par-trois:
   wrong:
     - choice: $<<u>>$
       mistake: |
-        Il se termine par <<m>>, mais la somme de ses chiffres est <<floor(a / 10) + a % 10 + m>>.
+        Tu as regardé le dernier chiffre. C'est la somme des chiffres qui compte.
     - choice: $<<v>>$
       mistake: |
         Il commence par <<m>>, mais la somme de ses chiffres est <<floor(b / 10) + b % 10 + m>>.
     - choice: $<<z>>$
       when: m == 3
       mistake: |
-        Son dernier chiffre est dans la table de 3, mais c'est la somme des chiffres qui compte.
+        Tu as regardé le dernier chiffre. C'est la somme des chiffres qui compte.
     - choice: $<<z>>$
       when: m == 9
       mistake: |
@@ -234,7 +234,7 @@ produit-et-carre:
         Tu as multiplié avant d'élever au carré. L'exposant ne porte que sur <<b>>.
     - choice: $<<a + b * b>>$
       mistake: |
-        Le carré est juste, mais il faut le multiplier par <<a>>, et non lui ajouter <<a>>.
+        Ton carré est juste, mais tu lui as ajouté <<a>>. Il faut le multiplier par <<a>>.
     - choice: $<<a * b>>$
       mistake: |
         Tu as oublié l'exposant.

@@ -11,7 +11,7 @@ questions:
           C'est un diviseur de 12. Un multiple de 12 est dans la table de 12.
       - choice: $112$
         mistake: |
-          Se terminer par 12 ne suffit pas : $112 = 12 \times 9 + 4$.
+          Tu as regardé la fin du nombre. Divise plutôt : $112 = 12 \times 9 + 4$.
       - choice: $30$
         mistake: |
           Il est dans la table de 6, mais tombe entre 24 et 36 dans celle de 12.
@@ -33,7 +33,7 @@ questions:
           Tu as ajouté l'exposant, qui sert seulement à compter les facteurs.
       - choice: $77$
         mistake: |
-          On écrit bien deux fois 7, mais il faut les multiplier.
+          Tu as écrit deux 7 côte à côte. Il faut les multiplier.
     explanation: |
       $7^2 = 7 \times 7 = 49$.
     check: 7 \times 7
@@ -45,10 +45,10 @@ questions:
     wrong:
       - choice: $523$
         mistake: |
-          Il se termine par 3, mais la somme de ses chiffres est 10.
+          Tu as regardé le dernier chiffre. C'est la somme des chiffres qui compte.
       - choice: $316$
         mistake: |
-          Son dernier chiffre est dans la table de 3, mais c'est la somme des chiffres qui compte.
+          Tu as regardé le dernier chiffre. C'est la somme des chiffres qui compte.
       - choice: $301$
         mistake: |
           C'est 300 qui est divisible par 3. Pour 301, il reste 1.
@@ -85,7 +85,7 @@ questions:
           C'est le quotient : le nombre de cartes de chaque joueur.
       - choice: $10$
         mistake: |
-          Avec 10 cartes, on peut encore faire un tour de distribution.
+          Tu as arrêté de distribuer trop tôt. Avec 10 cartes, on peut encore faire un tour.
       - choice: $2$
         mistake: |
           C'est le nombre de cartes qui manquent pour faire un tour de plus.
@@ -103,7 +103,7 @@ questions:
           Tu as sans doute oublié 1 et 20.
       - choice: $3$
         mistake: |
-          Il y a trois produits, mais chacun donne deux diviseurs.
+          Tu as compté les trois produits égaux à 20. Chacun donne deux diviseurs.
       - choice: $5$
         mistake: |
           Il t'en manque un. Le nombre 20 est un diviseur de lui-même.
@@ -144,7 +144,7 @@ questions:
           Tu as divisé par 4, comme si 144 était le périmètre.
       - choice: 14 cm
         mistake: |
-          Le début de 144 est trompeur : $14 \times 14 = 196$.
+          Tu as pris les deux premiers chiffres de 144. Or $14 \times 14 = 196$.
     explanation: |
       $12^2 = 144$, donc le côté mesure 12 cm.
     check:
@@ -163,7 +163,7 @@ questions:
           Tu as remplacé le carré de 5 par son double.
       - choice: $27$
         mistake: |
-          Le carré est juste, mais il faut le multiplier par 2, et non lui ajouter 2.
+          Tu as ajouté 2 au carré de 5. Il faut multiplier ce carré par 2.
     explanation: |
       Le carré passe d'abord : $2 \times 25 = 50$.
     check: 2 \times 5 \times 5

@@ -38,13 +38,13 @@ chiffre-manquant:
   wrong:
     - choice: $<<v>>$
       mistake: |
-        La somme vaudrait <<s + v>> : le nombre serait divisible par 3, mais pas par 9.
+        Tu as utilisé le critère de 3. La somme vaudrait <<s + v>> : le nombre serait divisible par 3, mais pas par 9.
     - choice: $9$
       mistake: |
-        Ce n'est pas le dernier chiffre qui compte, mais la somme, qui vaudrait <<s + 9>>.
+        Tu as voulu finir par un 9. Ce n'est pas le dernier chiffre qui compte, mais la somme, qui vaudrait <<s + 9>>.
     - choice: $0$
       mistake: |
-        Un zéro final rend divisible par 10. La somme resterait <<s>>.
+        Tu as utilisé le critère de 10. La somme resterait <<s>>.
     - choice: $<<s % 9>>$
       when: s > 9
       mistake: |
@@ -135,7 +135,7 @@ collier:
         C'est un multiple de <<m>> : cette perle termine un motif.
     - choice: $<<u>>$
       mistake: |
-        Ce nombre finit par <<r>>, mais $<<u>> = <<m>> \times <<floor(u / m)>> + <<u % m>>$.
+        Tu as regardé le dernier chiffre au lieu du reste. Ce nombre finit par <<r>>, mais $<<u>> = <<m>> \times <<floor(u / m)>> + <<u % m>>$.
     - choice: $<<c * r>>$
       mistake: |
         C'est un multiple de <<r>>, mais les perles dorées reviennent toutes les <<m>> perles.

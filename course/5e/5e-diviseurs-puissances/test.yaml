@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $180$
         mistake: |
-          Avec un reste de 12, il pourrait faire un quinzième bouquet.
+          Tu as pris un reste de 12. Avec 12 roses, il pourrait faire un quinzième bouquet.
       - choice: $168$
         mistake: |
           Tu as oublié les roses qui restent.
       - choice: $181$
         mistake: |
-          Le reste doit être plus petit que 12, la taille d'un bouquet, et non que 14.
+          Tu as pris un reste de 13, juste sous 14. Il doit être plus petit que 12, la taille d'un bouquet.
     explanation: |
       Le plus grand reste possible est 11. Il avait $12 \times 14 + 11 = 179$ roses.
     check:
@@ -29,13 +29,13 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          Ce n'est pas le dernier chiffre qui compte, mais la somme, qui vaudrait 25.
+          Tu as voulu finir par un 9. Ce n'est pas le dernier chiffre qui compte, mais la somme, qui vaudrait 25.
       - choice: $5$
         mistake: |
-          La somme vaudrait 21 : le nombre serait divisible par 3, mais pas par 9.
+          Tu as utilisé le critère de 3. La somme vaudrait 21 : le nombre serait divisible par 3, mais pas par 9.
       - choice: $0$
         mistake: |
-          Un zéro final rend divisible par 10. La somme resterait 16.
+          Tu as utilisé le critère de 10. La somme resterait 16.
     explanation: |
       $4 + 5 + 7 = 16$. Il manque 2 pour atteindre 18, le multiple de 9 suivant.
     check:
@@ -92,7 +92,7 @@ questions:
           C'est un multiple de 6 : cette perle termine un motif.
       - choice: $104$
         mistake: |
-          Ce nombre finit par 4, mais $104 = 6 \times 17 + 2$.
+          Tu as regardé le dernier chiffre au lieu du reste. Ce nombre finit par 4, mais $104 = 6 \times 17 + 2$.
       - choice: $80$
         mistake: |
           C'est un multiple de 4, mais les perles dorées reviennent toutes les 6 perles.
@@ -171,7 +171,7 @@ questions:
           Tu as bordé les quatre côtés, en oubliant les quatre coins.
       - choice: $19$
         mistake: |
-          Le côté gagne un carreau à chaque bout : il passe à 11, et non à 10.
+          Tu n'as allongé le côté que d'un carreau. Il en gagne un à chaque bout et passe à 11.
       - choice: $121$
         mistake: |
           C'est le nombre total de carreaux du grand carré.

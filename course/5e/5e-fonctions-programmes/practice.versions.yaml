@@ -212,7 +212,7 @@ que-dit-il:
         Tu as multiplié d'abord. Mais l'addition est dans le bloc intérieur : elle passe avant.
     - choice: $<<t + a>>$
       mistake: |
-        Il reste à multiplier par <<k>>.
+        Tu n'as fait que l'addition. Il reste à multiplier par <<k>>.
     - choice: $<<t + a + k>>$
       mistake: |
         Tu as tout additionné. L'étoile est une multiplication.

@@ -14,7 +14,7 @@ questions:
           C'est la masse d'un livre qui se répète, pas celle du carton.
       - choice: $m = 200 + 350 + n$
         mistake: |
-          Pour $n$ livres, on multiplie 350 par $n$.
+          Tu as ajouté le nombre de livres. Pour $n$ livres, on multiplie 350 par $n$.
     explanation: |
       Le carton compte une fois, et les livres pèsent $350 \times n$ grammes.
     check: n \times 350 + 200
@@ -48,7 +48,7 @@ questions:
     wrong:
       - choice: $(2 ; 3)$
         mistake: |
-          L'âge vient après « en fonction de » : il va en abscisse.
+          Tu as échangé les coordonnées. L'âge vient après « en fonction de » : il va en abscisse.
       - choice: $(3 ; 0)$
         mistake: |
           Tu as repéré l'âge, mais il faut ensuite monter jusqu'à la masse.
@@ -125,7 +125,7 @@ questions:
           Tu as multiplié d'abord. Mais l'addition est dans le bloc intérieur : elle passe avant.
       - choice: $9$
         mistake: |
-          Il reste à multiplier par 3.
+          Tu n'as fait que l'addition. Il reste à multiplier par 3.
       - choice: $12$
         mistake: |
           Tu as tout additionné. L'étoile est une multiplication.
@@ -141,13 +141,13 @@ questions:
     wrong:
       - choice: $(20 - 2)x$
         mistake: |
-          Le bloc intérieur est la multiplication, pas la soustraction.
+          Tu as commencé par la soustraction. Le bloc intérieur est la multiplication.
       - choice: $2x - 20$
         mistake: |
-          La multiplication se fait d'abord, mais son résultat est retiré de 20.
+          Tu as écrit la soustraction à l'envers. La multiplication se fait d'abord, mais son résultat est retiré de 20.
       - choice: $20 - x^2$
         mistake: |
-          La réponse est multipliée par 2, et non par elle-même.
+          Tu as confondu double et carré. La réponse est multipliée par 2, et non par elle-même.
     explanation: |
       Le bloc intérieur calcule $2 \times x$. Le bloc extérieur retire ce résultat de 20.
     check: 20 - (x + x)

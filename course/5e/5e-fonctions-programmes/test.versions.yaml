@@ -246,7 +246,7 @@ deux-tarifs:
   wrong:
     - choice: $<<n>>$
       mistake: |
-        Pour <<n>> parties, les deux tarifs coûtent <<a * n>> € : B n'est pas encore moins cher.
+        Tu as trouvé le moment de l'égalité. Pour <<n>> parties, les deux tarifs coûtent <<a * n>> € : B n'est pas encore moins cher.
     - choice: $1$
       mistake: |
         Tu as comparé <<b>> € et <<a>> €, en oubliant la carte.

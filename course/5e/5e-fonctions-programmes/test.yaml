@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $s = 55n$
         mistake: |
-          Les 60 € ne sont versés qu'une fois : ils ne se multiplient pas par $n$.
+          Tu as calculé $60 - 5$ avant de multiplier par $n$. Les 60 € ne sont versés qu'une fois.
       - choice: $s = 59 - 4n$
         mistake: |
           Tu n'as retiré le goûter qu'une seule fois.
@@ -30,13 +30,13 @@ questions:
     wrong:
       - choice: $y = 4x$
         mistake: |
-          Elle convient pour la première colonne, mais donne 8 pour la deuxième.
+          Tu n'as testé que la première colonne. Cette formule donne 8 pour la deuxième.
       - choice: $y = x + 3$
         mistake: |
           Tu n'as testé que la première colonne : elle donne 5 pour la deuxième.
       - choice: $y = x^2 + 3$
         mistake: |
-          Elle convient pour deux colonnes, mais donne 28 pour la troisième.
+          Tu n'as pas testé la troisième colonne : cette formule y donne 28.
     explanation: |
       $3 \times 1 + 1 = 4$, $3 \times 2 + 1 = 7$ et $3 \times 5 + 1 = 16$.
     check:
@@ -137,7 +137,7 @@ questions:
           Tu as défait la multiplication, mais pas l'addition.
       - choice: $17$
         mistake: |
-          Après la division, il faut retirer 5, et non l'ajouter.
+          Tu as ajouté 5 après la division. Pour remonter le programme, il faut le retirer.
     explanation: |
       On remonte le calcul : $36 \div 3 = 12$, puis $12 - 5 = 7$.
     check:
@@ -176,7 +176,7 @@ questions:
           Tu as oublié les 50 pas faits après la boucle.
       - choice: $10$
         mistake: |
-          Un passage dans la boucle fait avancer de 25 pas, et non de 15.
+          Tu as compté 15 pas par passage dans la boucle. Il y en a 25.
       - choice: $150$
         mistake: |
           C'est le nombre de pas à faire dans la boucle, pas le nombre de passages.
@@ -193,7 +193,7 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          Pour 5 parties, les deux tarifs coûtent 30 € : B n'est pas encore moins cher.
+          Tu as trouvé le moment de l'égalité. Pour 5 parties, les deux tarifs coûtent 30 € : B n'est pas encore moins cher.
       - choice: $1$
         mistake: |
           Tu as comparé 4 € et 6 €, en oubliant la carte.

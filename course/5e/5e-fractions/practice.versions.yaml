@@ -54,10 +54,10 @@ simplifier-au-maximum:
   wrong:
     - choice: $\frac{<<3 * a>>}{<<3 * b>>}$
       mistake: |
-        Cette fraction est égale, mais on peut encore la simplifier par 3.
+        Tu as arrêté de simplifier trop tôt. Cette fraction est égale, mais on peut encore la simplifier par 3.
     - choice: $\frac{<<2 * a>>}{<<2 * b>>}$
       mistake: |
-        Cette fraction est égale, mais ses deux nombres sont encore pairs.
+        Ta simplification n'est pas finie : les deux nombres sont encore pairs.
     - choice: $\frac{<<1>>}{<<b>>}$
       mistake: |
         Tu as divisé le haut par <<u>> et le bas par <<k>>. Il faut le même diviseur.

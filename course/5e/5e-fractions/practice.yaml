@@ -44,10 +44,10 @@ questions:
     wrong:
       - choice: $\frac{6}{9}$
         mistake: |
-          Cette fraction est égale, mais on peut encore la simplifier par 3.
+          Tu as arrêté de simplifier trop tôt. Cette fraction est égale, mais on peut encore la simplifier par 3.
       - choice: $\frac{12}{18}$
         mistake: |
-          Cette fraction est égale, mais ses deux nombres sont encore pairs.
+          Ta simplification n'est pas finie : les deux nombres sont encore pairs.
       - choice: $\frac{1}{3}$
         mistake: |
           Tu as divisé le haut par 24 et le bas par 12. Il faut le même diviseur.
@@ -70,7 +70,7 @@ questions:
           Tu as multiplié 3 par 20, alors qu'on passe de 20 à 100 en multipliant par 5.
       - choice: 3,2 %
         mistake: |
-          Un trait de fraction n'est pas une virgule.
+          Tu as lu le trait de fraction comme une virgule. Écris plutôt la fraction sur 100.
     explanation: |
       $\frac{3}{20} = \frac{3 \times 5}{20 \times 5} = \frac{15}{100}$.
     check: 3 \div 20
@@ -158,7 +158,7 @@ questions:
           Tu as soustrait en haut et en bas. Ce résultat dépasse la fraction de départ !
       - choice: $\frac{3}{15}$
         mistake: |
-          Le dénominateur est bon, mais les numérateurs doivent changer aussi.
+          Tu as soustrait les numérateurs sans les transformer. Ils doivent changer avec les dénominateurs.
       - choice: $\frac{17}{15}$
         mistake: |
           Tu as additionné 12 et 5, au lieu de les soustraire.

@@ -12,7 +12,7 @@ minutes:
         Tu as compté 100 minutes dans une heure.
     - choice: $\frac{<<k * n / g>>}{<<k * 60 / g>>}$
       mistake: |
-        La valeur est juste, mais on peut encore simplifier par <<k>>.
+        Tu as arrêté de simplifier trop tôt. La valeur est juste, mais on peut encore simplifier par <<k>>.
     - choice: $<<frac(60, n)>>$
       mistake: |
         Tu as divisé à l'envers : <<n>> minutes font moins d'une heure.

@@ -12,7 +12,7 @@ questions:
           Tu as compté 100 minutes dans une heure.
       - choice: $\frac{12}{15}$
         mistake: |
-          La valeur est juste, mais on peut encore simplifier par 3.
+          Tu as arrêté de simplifier trop tôt. La valeur est juste, mais on peut encore simplifier par 3.
       - choice: $\frac{5}{4}$
         mistake: |
           La fraction est à l'envers : 48 minutes font moins d'une heure.

@@ -84,7 +84,7 @@ questions:
           C'est l'angle opposé, en $G$, qui mesure $64°$.
       - choice: $26°$
         mistake: |
-          Deux angles consécutifs font $180°$ ensemble, et non $90°$.
+          Tu as retiré l'angle donné de $90°$. Deux angles consécutifs font $180°$ ensemble.
       - choice: $296°$
         mistake: |
           Tu as complété à $360°$ au lieu de $180°$.
@@ -104,7 +104,7 @@ questions:
           Tu as multiplié les deux côtés. Il faut la hauteur.
       - choice: 27 cm²
         mistake: |
-          La division par 2 concerne les triangles.
+          Tu as divisé par 2, comme pour un triangle. Ici, la base fois la hauteur suffit.
       - choice: 32 cm²
         mistake: |
           Tu as calculé le périmètre.
@@ -164,7 +164,7 @@ questions:
           Tu as échangé l'abscisse et l'ordonnée.
       - choice: $(1 ; 4)$
         mistake: |
-          Ce point est à la verticale de $A$, alors que $[BC]$ est penché.
+          Tu as placé $D$ à la verticale de $A$, alors que $[BC]$ est penché.
     explanation: |
       De $B$ à $C$, on va de 1 vers la droite et de 3 vers le haut. Depuis $A(1 ; 1)$, ce trajet mène à $D(2 ; 4)$.
     check:

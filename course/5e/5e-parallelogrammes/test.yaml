@@ -151,7 +151,7 @@ questions:
           Tu as divisé l'aire d'un carreau par 2.
       - choice: 15 carreaux
         mistake: |
-          6 m² font 60 000 cm², et non 6000 cm².
+          Tu as converti 6 m² en 6 000 cm². Cela fait 60 000 cm².
     explanation: |
       Un carreau couvre $25 \times 16 = 400$ cm². Comme 6 m² font 60 000 cm², il en faut $60000 \div 400 = 150$.
     check:
@@ -169,7 +169,7 @@ questions:
           Tu n'as pas retiré le trou.
       - choice: 500 dm²
         mistake: |
-          Un décimètre carré vaut 100 cm², et non 10 cm².
+          Tu as divisé par 10 pour convertir. Un décimètre carré vaut 100 cm².
       - choice: 23 dm²
         mistake: |
           Tu as divisé l'aire de la plaque par 2, comme pour un triangle.
@@ -190,7 +190,7 @@ questions:
           Tu n'as pas divisé par 2 pour le triangle.
       - choice: 25 ha
         mistake: |
-          Un hectare vaut 10 000 m², et non 1000 m².
+          Tu as compté 1 000 m² par hectare. Un hectare vaut 10 000 m².
       - choice: 2 ha
         mistake: |
           Tu as oublié le triangle.

@@ -47,7 +47,7 @@ questions:
           Tu as commencé par $5 \times 2$. La multiplication n'est pas prioritaire sur la division.
       - choice: $12$
         mistake: |
-          Il reste à multiplier par 2.
+          Tu n'as fait que la division. Il reste à multiplier par 2.
       - choice: $150$
         mistake: |
           Tu as multiplié par 5 et divisé par 2 : les signes sont échangés.
@@ -62,7 +62,7 @@ questions:
     wrong:
       - choice: $370$
         mistake: |
-          Après les parenthèses, c'est la multiplication qui passe, pas $40 - 3$.
+          Tu as calculé $40 - 3$ trop tôt. Après les parenthèses, c'est la multiplication qui passe.
       - choice: $42$
         mistake: |
           Tu as calculé comme s'il n'y avait pas de parenthèses.
@@ -98,7 +98,7 @@ questions:
     wrong:
       - choice: $20 - 4 \times 3 + 2$
         mistake: |
-          Sans parenthèses, le prix du stylo lui serait rendu au lieu d'être payé.
+          Tu as oublié les parenthèses. Le prix du stylo lui serait rendu au lieu d'être payé.
       - choice: $20 - 4 \times (3 + 2)$
         mistake: |
           Avec ces parenthèses, elle achèterait quatre stylos.
@@ -116,13 +116,13 @@ questions:
     wrong:
       - choice: $7 \times 20 + 3$
         mistake: |
-          Le 3 doit lui aussi être multiplié par 7.
+          Tu n'as multiplié que 20 par 7. Le 3 doit l'être aussi.
       - choice: $7 \times 2 + 7 \times 3$
         mistake: |
-          Dans 23, le chiffre 2 vaut deux dizaines.
+          Tu as découpé 23 en 2 et 3. Le chiffre 2 vaut deux dizaines.
       - choice: $7 \times 20 \times 7 \times 3$
         mistake: |
-          Les deux produits s'additionnent, car 23 est la somme de 20 et de 3.
+          Tu as multiplié les deux produits. Ils s'additionnent, car 23 est la somme de 20 et de 3.
     explanation: |
       $7 \times (20 + 3) = 140 + 21 = 161$.
     check: 7 \times 23

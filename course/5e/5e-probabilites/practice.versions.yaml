@@ -108,7 +108,7 @@ feutres:
         Tu as divisé par le nombre des autres feutres, au lieu du nombre total.
     - choice: $\frac{1}{2}$
       mistake: |
-        Il y a deux possibilités, mais elles n'ont pas la même chance.
+        Tu as donné la même chance aux deux sortes de feutres. Or il n'y en a pas autant de chaque sorte.
     - choice: $\frac{<<1>>}{<<n>>}$
       mistake: |
         C'est la probabilité de prendre un feutre précis. Ici, <<f>> feutres conviennent.
@@ -172,7 +172,7 @@ ananas:
         Tu n'as compté qu'un <<letter>>. Cette lettre est écrite sur <<f>> papiers.
     - choice: $\frac{1}{26}$
       mistake: |
-        On ne tire pas dans tout l'alphabet, mais parmi <<n>> papiers.
+        Tu as compté les 26 lettres de l'alphabet. On ne tire que parmi les lettres du mot.
     - choice: $<<frac(n - f, n)>>$
       when: n != 2 * f
       mistake: |
@@ -193,11 +193,11 @@ secteur-b:
   wrong:
     - choice: 25 %
       mistake: |
-        Il y a quatre secteurs, mais ils n'ont pas tous la même taille.
+        Tu as donné la même chance à chaque secteur. Or ils n'ont pas tous le même angle.
     - choice: <<b>> %
       when: b < 100
       mistake: |
-        Le secteur mesure <<b>>°, mais sur 360°, et non sur 100.
+        Tu as pris l'angle pour un pourcentage. Le secteur mesure <<b>>°, mais sur 360°, et non sur 100.
     - choice: <<a / 3.6>> %
       mistake: |
         C'est la probabilité de A.

@@ -25,7 +25,7 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          « Au moins 3 » comprend le 3 lui-même.
+          Tu as laissé le 3 de côté. « Au moins 3 » comprend le 3 lui-même.
       - choice: $1$
         mistake: |
           Tu n'as compté que le 3. Les nombres plus grands conviennent aussi.
@@ -66,7 +66,7 @@ questions:
           Tu as divisé par le nombre de feutres secs, au lieu du nombre total.
       - choice: $\frac{1}{2}$
         mistake: |
-          Il y a deux possibilités, mais elles n'ont pas la même chance.
+          Tu as donné la même chance aux deux sortes de feutres. Or il n'y en a pas autant de chaque sorte.
       - choice: $\frac{1}{3}$
         mistake: |
           Tu as choisi un feutre parmi ceux qui marchent. Le tirage se fait parmi les dix.
@@ -106,7 +106,7 @@ questions:
           Tu as divisé les deux N par les quatre autres lettres, ou compté les A.
       - choice: $\frac{1}{26}$
         mistake: |
-          On ne tire pas dans tout l'alphabet, mais parmi six papiers.
+          Tu as compté les 26 lettres de l'alphabet. On ne tire que parmi les lettres du mot.
     explanation: |
       Deux papiers sur six portent un N : $\frac{2}{6} = \frac{1}{3}$.
     check:
@@ -120,10 +120,10 @@ questions:
     wrong:
       - choice: 33 %
         mistake: |
-          Il y a trois secteurs, mais ils n'ont pas la même taille.
+          Tu as donné la même chance à chaque secteur. Or ils n'ont pas tous le même angle.
       - choice: 90 %
         mistake: |
-          Le secteur mesure 90°, mais sur 360°, et non sur 100.
+          Tu as pris l'angle pour un pourcentage. Le secteur mesure 90°, mais sur 360°, et non sur 100.
       - choice: 50 %
         mistake: |
           C'est la probabilité de A, qui occupe la moitié de la roue.
@@ -156,10 +156,10 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          Une chance sur six ne garantit pas un 6 tous les six lancers.
+          Tu as cru que le 6 devait enfin sortir. Une chance sur six ne garantit pas un 6 tous les six lancers.
       - choice: $\frac{5}{6}$
         mistake: |
-          Les échecs ne s'accumulent pas pour aider le lancer suivant.
+          Tu as compté les cinq échecs comme cinq chances. Ils n'aident pas le lancer suivant.
       - choice: $0$
         mistake: |
           C'est la fréquence du 6 jusqu'ici. Le 6 figure pourtant toujours sur une face du dé.

@@ -63,7 +63,7 @@ diviseur-douze:
           Tu as compté tous les nombres jusqu'à <<n>>.
       - choice: <<t>> %
         mistake: |
-          Il y a <<t>> issues favorables, mais sur 20, et non sur 100.
+          Tu as pris le nombre d'issues pour un pourcentage. Il y a <<t>> issues favorables, mais sur 20, et non sur 100.
       - choice: <<100 - 5 * t>> %
         mistake: |
           Tu as compté les nombres qui ne divisent pas <<n>>.
@@ -86,7 +86,7 @@ diviseur-douze:
           Tu as oublié un multiple, peut-être <<n>> lui-même.
       - choice: <<t>> %
         mistake: |
-          Il y a <<t>> issues favorables, mais sur 20, et non sur 100.
+          Tu as pris le nombre d'issues pour un pourcentage. Il y a <<t>> issues favorables, mais sur 20, et non sur 100.
       - choice: <<100 - 5 * t>> %
         mistake: |
           Tu as compté les nombres qui ne sont pas des multiples de <<n>>.
@@ -256,7 +256,7 @@ lire-frequence:
         Ce serait la probabilité avec un dé équilibré. On demande ce qui a été observé.
     - choice: <<f>> %
       mistake: |
-        Il y a <<f>> résultats <<kind>>, mais sur <<n>> lancers, et non sur 100.
+        Tu as donné l'effectif comme un pourcentage. Il y a <<f>> résultats <<kind>>, mais sur <<n>> lancers, et non sur 100.
     - choice: <<100 - 100 * f / n>> %
       mistake: |
         C'est la fréquence des résultats <<other>>.

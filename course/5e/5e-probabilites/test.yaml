@@ -70,7 +70,7 @@ questions:
     wrong:
       - choice: $\frac{1}{4}$
         mistake: |
-          Les quatre secteurs n'ont pas le même angle.
+          Tu as donné la même chance à chaque secteur. Or ils n'ont pas tous le même angle.
       - choice: $\frac{3}{5}$
         mistake: |
           Tu as lu 60° comme 60 %.
@@ -95,7 +95,7 @@ questions:
           Tu as additionné les dénominateurs, et trouvé deux septièmes pour les deux autres couleurs.
       - choice: $\frac{1}{3}$
         mistake: |
-          Trois couleurs ne donnent pas un tiers à chacune.
+          Tu as donné un tiers à chaque couleur. Retire plutôt de 1 les deux probabilités connues.
     explanation: |
       La somme des trois probabilités vaut 1 : $\frac{10}{10} - \frac{5}{10} - \frac{2}{10} = \frac{3}{10}$.
     check:
@@ -112,7 +112,7 @@ questions:
           C'est le nombre de perles dorées.
       - choice: $37$
         mistake: |
-          Il y a 3 perles dorées sur 8, et non 3 en tout.
+          Tu n'as retiré que 3 perles. Il y a 3 perles dorées sur 8, et non 3 en tout.
       - choice: $5$
         mistake: |
           Tu as calculé un seul huitième du bocal, ou compté les perles non dorées d'un seul groupe de 8.
@@ -128,7 +128,7 @@ questions:
     wrong:
       - choice: $\frac{1}{8}$
         mistake: |
-          Ici, l'expérience a changé : trois parts ne sont plus sur le plat.
+          Tu as compté les 8 parts du départ. Trois parts ne sont plus sur le plat.
       - choice: $\frac{1}{4}$
         mistake: |
           Tu as divisé par les quatre parts sans fève, en oubliant celle qui la contient.
@@ -151,7 +151,7 @@ questions:
           Ce serait la probabilité avec un dé équilibré. On demande ce qui a été observé.
       - choice: 28 %
         mistake: |
-          Il y a 28 résultats pairs, mais sur 50 lancers, et non sur 100.
+          Tu as donné l'effectif comme un pourcentage. Il y a 28 résultats pairs, mais sur 50 lancers, et non sur 100.
       - choice: 44 %
         mistake: |
           C'est la fréquence des résultats impairs.

@@ -44,13 +44,13 @@ trouver-coefficient:
         Tu as soustrait. Un coefficient se trouve par une division.
     - choice: $<<decimalOrFrac(a, u)>>$
       mistake: |
-        Ce nombre fait passer de la seconde ligne à la première.
+        Tu as divisé dans le mauvais sens. Ce nombre fait passer de la seconde ligne à la première.
     - choice: $<<a * u>>$
       mistake: |
         Tu as multiplié les deux nombres d'une colonne.
     - choice: $<<b / a>>$
       mistake: |
-        Ce nombre fait passer d'une colonne à l'autre, pas d'une ligne à l'autre.
+        Tu as comparé les deux colonnes. On cherche à passer d'une ligne à l'autre.
   explanation: |
     $<<u>> \div <<a>> = <<k>>$. Une brique pèse <<k>> kg.
   check:

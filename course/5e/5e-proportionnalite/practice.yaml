@@ -30,7 +30,7 @@ questions:
           Tu as soustrait. Un coefficient se trouve par une division.
       - choice: $0,4$
         mistake: |
-          Ce nombre fait passer de la seconde ligne à la première.
+          Tu as divisé dans le mauvais sens. Ce nombre fait passer de la seconde ligne à la première.
       - choice: $40$
         mistake: |
           Tu as multiplié les deux nombres d'une colonne.
@@ -105,7 +105,7 @@ questions:
     wrong:
       - choice: $30$
         mistake: |
-          Il y en aurait 30 dans un verger de 100 arbres.
+          Tu as recopié le pourcentage. Il y aurait 30 poiriers sur 100 arbres, mais le verger en a 60.
       - choice: $2$
         mistake: |
           Tu as divisé 60 par 30. Cela ne marche que pour 10 %.
@@ -141,7 +141,7 @@ questions:
     wrong:
       - choice: 156 km
         mistake: |
-          Une heure et demie s'écrit 1,5 h, et non 1,3 h.
+          Tu as écrit 1,3 h pour 1 h 30 min. Une heure et demie s'écrit 1,5 h.
       - choice: 150 km
         mistake: |
           Tu as ajouté 30 km pour 30 min. En une demi-heure, il en fait 60.
@@ -180,7 +180,7 @@ questions:
           Tu as pris les 600 000 cm pour des mètres.
       - choice: 600 m
         mistake: |
-          Il y a 100 cm dans un mètre, et non 1 000.
+          Tu as perdu un zéro en convertissant. Il y a 100 cm dans un mètre, et non 1 000.
       - choice: 60 km
         mistake: |
           Il manque une division par 10 : un kilomètre contient 100 000 cm.

@@ -128,7 +128,7 @@ trouver-echelle:
         Tu as converti <<m>> m en <<1000 * m>> cm, au lieu de <<100 * m>> cm.
     - choice: $<<k>>$
       mistake: |
-        Cette échelle agrandirait le voilier. La longueur de la maquette va au numérateur.
+        Tu as écrit le quotient à l'envers. La longueur de la maquette va au numérateur.
     - choice: $<<frac(10, k)>>$
       mistake: |
         Tu as converti <<m>> m en <<10 * m>> cm. Un mètre contient 100 cm.
@@ -251,7 +251,7 @@ retrouver-total:
         C'est la durée totale, mais <<m>> min sont déjà passées.
     - choice: <<r>> min
       mistake: |
-        Il reste <<r>> %, mais 1 % ne prend pas une minute.
+        Tu as donné le pourcentage restant, mais 1 % ne prend pas une minute.
     - choice: <<m * r / 100>> min
       mistake: |
         Tu as pris <<r>> % de <<m>> min, comme si <<m>> min étaient la durée totale.

@@ -95,7 +95,7 @@ questions:
           Tu as converti 12 m en 12 000 cm, au lieu de 1 200 cm.
       - choice: $40$
         mistake: |
-          Cette échelle agrandirait le voilier. La longueur de la maquette va au numérateur.
+          Tu as écrit le quotient à l'envers. La longueur de la maquette va au numérateur.
     explanation: |
       Le voilier mesure 1 200 cm. L'échelle est $\frac{30}{1 200} = \frac{1}{40}$.
     check: \frac{0,3}{12}
@@ -188,7 +188,7 @@ questions:
           C'est la durée totale, mais 6 min sont déjà passées.
       - choice: 85 min
         mistake: |
-          Il reste 85 %, mais 1 % ne prend pas une minute.
+          Tu as donné le pourcentage restant, mais 1 % ne prend pas une minute.
       - choice: 5,1 min
         mistake: |
           Tu as pris 85 % de 6 min, comme si 6 min étaient la durée totale.

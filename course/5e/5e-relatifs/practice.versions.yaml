@@ -149,7 +149,7 @@ lire-k:
         Tu as compté depuis <<-n - 1>> vers la droite. Mais en allant à droite, on se rapproche de zéro.
     - choice: $<<v>>$
       mistake: |
-        La distance est bonne, mais K est à gauche de zéro.
+        Tu as oublié le signe moins. La distance est bonne, mais K est à gauche de zéro.
   explanation: |
     K est à <<counted(k, 'graduation')>> de <<1 / sub>> à gauche de <<-n>>. Sa distance à zéro est <<v>>, et son abscisse est négative.
   check: -(<<n>> + <<k>> \times \frac{1}{<<sub>>})
@@ -203,7 +203,7 @@ sur-un-axe:
     wrong:
       - choice: $(<<a>> ; 0)$
         mistake: |
-          Ce point ne monte ni ne descend : il est sur l'axe des abscisses.
+          Tu as confondu les deux axes. Ce point ne monte ni ne descend : il est sur l'axe des abscisses.
       - choice: $(<<a>> ; <<a>>)$
         mistake: |
           Avoir deux coordonnées égales ne met pas sur un axe.

@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $45$ m et $10$ m
         mistake: |
-          Sans signe moins, l'épave volerait plus haut que la mouette !
+          Tu as oublié le signe moins : l'épave volerait plus haut que la mouette !
       - choice: $45$ m et $-10$ m
         mistake: |
           Tu as échangé les signes : c'est sous la surface que l'altitude est négative.
@@ -26,13 +26,13 @@ questions:
     wrong:
       - choice: $-3,8$ et $-3,8$
         mistake: |
-          Une valeur absolue est une distance : elle ne peut pas être strictement négative.
+          Tu as mis un signe moins à la valeur absolue aussi. C'est une distance : elle ne peut pas être strictement négative.
       - choice: $3,8$ et $-3,8$
         mistake: |
           Tu as échangé les deux mots. C'est l'opposé qui change le signe.
       - choice: $8,3$ et $3,8$
         mistake: |
-          L'opposé ne retourne pas les chiffres, seulement le signe.
+          Tu as retourné les chiffres. Pour l'opposé, seul le signe change.
     explanation: |
       L'opposé est de l'autre côté de zéro : c'est $-3,8$. La valeur absolue est la distance à zéro : c'est 3,8.
     check: (0 - 3,8 ; |3,8|)
@@ -45,7 +45,7 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          Zéro est négatif, mais le mot « strictement » l'exclut.
+          Tu as compté zéro. Il est négatif, mais le mot « strictement » l'exclut.
       - choice: $2$
         mistake: |
           Tu as sans doute oublié $-0,1$ : il est tout près de zéro, mais en dessous.
@@ -64,10 +64,10 @@ questions:
     wrong:
       - choice: $-4$ °C
         mistake: |
-          Chez les négatifs, le plus petit est le plus éloigné de zéro.
+          Tu as comparé les négatifs sans leur signe. Le plus petit est le plus éloigné de zéro.
       - choice: $0$ °C
         mistake: |
-          Le thermomètre descend encore sous zéro.
+          Tu as pris zéro pour le plus petit des nombres. Le thermomètre descend encore sous zéro.
       - choice: $-9,5$ °C
         mistake: |
           Compare les parties entières des valeurs absolues : 13 est plus loin de zéro que 9,5.
@@ -90,7 +90,7 @@ questions:
           Tu as compté 0,1 par graduation. L'unité est partagée en 5 : chacune vaut 0,2.
       - choice: $1,6$
         mistake: |
-          La distance est bonne, mais K est à gauche de zéro.
+          Tu as oublié le signe moins. La distance est bonne, mais K est à gauche de zéro.
     explanation: |
       K est à trois graduations de 0,2 à gauche de $-1$. Sa distance à zéro est 1,6, et son abscisse est négative.
     check: -(1 + 3 \times \frac{1}{5})
@@ -102,7 +102,7 @@ questions:
     wrong:
       - choice: $-5 < -5,3 < -4$
         mistake: |
-          Le nombre $-5,3$ est plus loin de zéro que $-5$ : il est à sa gauche.
+          Tu as placé $-5,3$ à droite de $-5$. Il est plus loin de zéro, donc à sa gauche.
       - choice: $-5 < -5,3 < -6$
         mistake: |
           Ce sont les bons entiers, mais dans le mauvais ordre : $-6$ est le plus petit.
@@ -125,10 +125,10 @@ questions:
           Tu as commencé par l'axe vertical. L'abscisse s'écrit en premier.
       - choice: $(2 ; 3)$
         mistake: |
-          M est à gauche de l'axe vertical : son abscisse est négative.
+          Tu as perdu le signe de l'abscisse. M est à gauche de l'axe vertical : elle est négative.
       - choice: $(-2 ; -3)$
         mistake: |
-          M est au-dessus de l'axe horizontal : son ordonnée est positive.
+          Tu as mis un signe moins de trop. M est au-dessus de l'axe horizontal : son ordonnée est positive.
     explanation: |
       Depuis l'origine, on va 2 unités à gauche, puis 3 unités vers le haut.
     unchecked: read on the figure
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: $(-5 ; 0)$
         mistake: |
-          Ce point ne monte ni ne descend : il est sur l'axe des abscisses.
+          Tu as confondu les deux axes. Ce point ne monte ni ne descend : il est sur l'axe des abscisses.
       - choice: $(-5 ; -5)$
         mistake: |
           Avoir deux coordonnées égales ne met pas sur un axe : ce point est en bas à gauche.

@@ -140,7 +140,7 @@ liquides:
     - choice: $5$
       when: r < 5
       mistake: |
-        Une température négative ne gèle pas tout : il faut descendre sous le seuil de chaque produit.
+        Tu as compté tous les produits. Chacun ne gèle que sous son propre seuil.
     - choice: $2$
       when: r > 3
       mistake: |
@@ -235,7 +235,7 @@ tresor:
           Tu as comparé les valeurs absolues. Le nombre $-<<b>>$ est plus petit que <<a>>.
       - choice: $(0 ; -<<b>>)$
         mistake: |
-          Zéro n'est pas strictement négatif.
+          Tu as oublié le mot « strictement » : il exclut zéro.
       - choice: $(<<b>> ; -<<a>>)$
         mistake: |
           Tu as confondu les coordonnées : ici, c'est l'ordonnée qui est négative.
@@ -257,7 +257,7 @@ tresor:
           Tu as comparé les valeurs absolues. Le nombre $-<<b>>$ est plus petit que <<a>>.
       - choice: $(-<<b>> ; 0)$
         mistake: |
-          Zéro n'est pas strictement négatif.
+          Tu as oublié le mot « strictement » : il exclut zéro.
       - choice: $(-<<a>> ; <<b>>)$
         mistake: |
           Tu as confondu les coordonnées : ici, c'est l'abscisse qui est négative.

@@ -76,7 +76,7 @@ questions:
           Tu as compté 300 ans par graduation, mais il y en a deux entre 0 et 300.
       - choice: $450$
         mistake: |
-          F est à gauche de zéro : c'est une année avant notre ère.
+          Tu as oublié le signe moins. F est à gauche de zéro : c'est une année avant notre ère.
     explanation: |
       Une graduation vaut $300 \div 2 = 150$ ans. F est à trois graduations à gauche de zéro, et $3 \times 150 = 450$.
     check: -3 \times \frac{300}{2}
@@ -98,10 +98,10 @@ questions:
           Tu as oublié la saumure, ou compté ceux qui restent liquides. On a bien $-11,5 < -11,45$.
       - choice: $4$
         mistake: |
-          L'antigel tient encore : $-11,5$ est plus grand que $-11,6$.
+          Tu as compté un produit de trop. L'antigel tient encore : $-11,5$ est plus grand que $-11,6$.
       - choice: $5$
         mistake: |
-          Une température négative ne gèle pas tout : il faut descendre sous le seuil de chaque produit.
+          Tu as compté tous les produits. Chacun ne gèle que sous son propre seuil.
     explanation: |
       $-20 < -11,6 < -11,5 < -11,45 < -1,9 < 0$. La température est sous le seuil de la saumure, de l'eau de mer et de l'eau douce.
     check:
@@ -174,13 +174,13 @@ questions:
     wrong:
       - choice: $(-6 ; -2)$
         mistake: |
-          Son abscisse est la plus petite des deux coordonnées : $-6 < -2$.
+          Tu as comparé 6 et 2 sans leur signe, ou échangé les coordonnées. Ici, l'abscisse est la plus petite : $-6 < -2$.
       - choice: $(-6 ; 2)$
         mistake: |
           Tu as comparé les valeurs absolues. Le nombre $-6$ est plus petit que 2.
       - choice: $(0 ; -6)$
         mistake: |
-          Zéro n'est pas strictement négatif.
+          Tu as oublié le mot « strictement » : il exclut zéro.
     explanation: |
       L'abscisse $-2$ est strictement négative, et $-2 > -6$.
     check:
@@ -194,7 +194,7 @@ questions:
     wrong:
       - choice: $-9$
         mistake: |
-          Les 9 unités séparent A de B, et non A de l'origine.
+          Tu as compté les 9 unités à partir de l'origine. Elles séparent A de B : prends-en la moitié.
       - choice: $4,5$
         mistake: |
           C'est l'abscisse de B, le point de droite.

@@ -11,7 +11,7 @@ questions:
           Tu n'as compté que les faces latérales.
       - choice: 7 faces
         mistake: |
-          Un prisme a deux bases, pas une seule.
+          Tu n'as compté qu'une base. Un prisme en a deux.
       - choice: 12 faces
         mistake: |
           C'est le nombre de ses sommets.
@@ -28,7 +28,7 @@ questions:
     wrong:
       - choice: $ABED$
         mistake: |
-          Le prisme est posé sur cette face, mais c'est une face latérale.
+          Tu as choisi la face sur laquelle le prisme est posé. C'est une face latérale.
       - choice: $BCFE$
         mistake: |
           Ce rectangle relie les deux triangles : c'est une face latérale.
@@ -49,7 +49,7 @@ questions:
           Tu as calculé $5 \times 3$ au lieu de $5 \times 5 \times 5$.
       - choice: 25 cm³
         mistake: |
-          $5 \times 5$ donne seulement l'aire d'une face.
+          Tu as calculé $5 \times 5$, l'aire d'une face. Multiplie encore par 5.
       - choice: 150 cm³
         mistake: |
           Tu as additionné les aires des six faces.
@@ -89,7 +89,7 @@ questions:
           Tu as multiplié par 100, comme pour des aires.
       - choice: 2,6 L
         mistake: |
-          Un litre vaut un décimètre cube, pas un mètre cube.
+          Tu as gardé le même nombre. Un litre vaut un décimètre cube, pas un mètre cube.
     explanation: |
       1 m³ vaut 1000 dm³, soit 1000 L. La cuve contient $2,6 \times 1000 = 2600$ L.
     check:
@@ -102,7 +102,7 @@ questions:
     wrong:
       - choice: 44 cm²
         mistake: |
-          $2 \times \pi \times 7$ donne le périmètre, pas l'aire.
+          Tu as calculé le périmètre, $2 \times \pi \times 7$. L'aire est $\pi \times 7^2$.
       - choice: 22 cm²
         mistake: |
           Tu as oublié de mettre le rayon au carré.
@@ -143,10 +143,10 @@ questions:
     wrong:
       - choice: 15,7 cm
         mistake: |
-          $\pi \times 5$ ne fait que la moitié du tour.
+          Tu as calculé $\pi \times 5$, la moitié du tour. Prends le diamètre.
       - choice: 78,5 cm
         mistake: |
-          $\pi \times 5^2$ est l'aire du disque.
+          Tu as calculé l'aire du disque. Le rectangle en fait le tour : il faut le périmètre.
       - choice: 10 cm
         mistake: |
           C'est le diamètre. Le rectangle doit faire tout le tour du disque.

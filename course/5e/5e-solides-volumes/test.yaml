@@ -97,7 +97,7 @@ questions:
           Tu n'as compté que la couche de 1 m de profondeur.
       - choice: 125 m³
         mistake: |
-          Le triangle sous le rectangle a une hauteur de 2 m, et non de 3 m.
+          Tu as pris 3 m pour la hauteur du triangle sous le rectangle. Elle n'est que de 2 m.
     explanation: |
       La base est la face avant : un rectangle de $10 \times 1 = 10$ m² et un triangle de $10 \times 2 \div 2 = 10$ m². Le volume est $20 \times 5 = 100$ m³.
     check:
@@ -153,7 +153,7 @@ questions:
     wrong:
       - choice: 90 cm³
         mistake: |
-          9 cm est la somme de deux arêtes, et non une arête.
+          Tu as pris 9 cm pour une arête. C'est la somme de deux arêtes.
       - choice: 118 cm³
         mistake: |
           Tu as calculé l'aire du patron.

@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $14$
         mistake: |
-          Deux pertes ne font pas un gain : le signe moins reste.
+          Tu as fait un plus avec deux moins. Deux pertes ne font pas un gain : le signe moins reste.
       - choice: $-2$
         mistake: |
           Tu as soustrait les valeurs absolues, alors que les deux nombres ont le même signe.
@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $-13$
         mistake: |
-          Le signe moins ne porte que sur 10. Ajouter 3 rapproche de zéro.
+          Tu as additionné 10 et 3 en gardant le signe moins. Ce signe ne porte que sur 10 : ajouter 3 rapproche de zéro.
       - choice: $7$
         mistake: |
           C'est le nombre négatif qui a la plus grande valeur absolue : il donne son signe.
@@ -45,10 +45,10 @@ questions:
     wrong:
       - choice: $-1 + 4$
         mistake: |
-          La flèche va vers la gauche : on ajoute un nombre négatif.
+          Tu as oublié le sens du saut. La flèche va vers la gauche : on ajoute un nombre négatif.
       - choice: $-1 + (-5)$
         mistake: |
-          Le nombre $-5$ est le point d'arrivée, pas la longueur du saut.
+          Tu as ajouté le point d'arrivée, $-5$. Compte plutôt les unités du saut.
       - choice: $-5 + 4$
         mistake: |
           Ce serait le saut du retour, de $-5$ vers $-1$.
@@ -118,13 +118,13 @@ questions:
     wrong:
       - choice: $-2 - 7 - 3$
         mistake: |
-          Soustraire $-7$, c'est ajouter 7.
+          Tu as gardé un moins devant 7. Soustraire $-7$, c'est ajouter 7.
       - choice: $-2 + 7 + 3$
         mistake: |
-          Ajouter $-3$, c'est retirer 3.
+          Tu as perdu le signe de $-3$. L'ajouter, c'est retirer 3.
       - choice: $2 + 7 - 3$
         mistake: |
-          Le premier nombre perd ses parenthèses, mais garde son signe.
+          Tu as enlevé le signe de $-2$ avec ses parenthèses. Le premier nombre garde son signe.
     explanation: |
       L'expression devient $(-2) + (+7) + (-3)$, c'est-à-dire $-2 + 7 - 3$.
     check: (-2) - (-7) + (-3)
@@ -142,7 +142,7 @@ questions:
           Tu as remplacé $5 - 9$ par 4, au lieu de $-4$.
       - choice: $8$
         mistake: |
-          Les pertes, 15, dépassent les gains, 7 : le résultat est négatif.
+          Tu as perdu le signe à la fin. Les pertes, 15, dépassent les gains, 7 : le résultat est négatif.
     explanation: |
       On regroupe par signe : $5 + 2 - 9 - 6 = 7 - 15 = -8$.
     check: 5 - 9 + 2 - 6
@@ -157,7 +157,7 @@ questions:
           Tu as retiré 8, comme si le plongeur était au-dessus de l'eau.
       - choice: $-33$ m
         mistake: |
-          Une distance est positive : on calcule le plus grand moins le plus petit.
+          Tu as soustrait dans le mauvais ordre. Une distance est positive : on calcule le plus grand moins le plus petit.
       - choice: $25$ m
         mistake: |
           Tu n'as compté que jusqu'à la surface de l'eau.
@@ -178,7 +178,7 @@ questions:
           Tu as additionné les deux températures.
       - choice: $+17$ °C
         mistake: |
-          La température ne traverse pas zéro : les distances à zéro ne s'ajoutent pas.
+          Tu as additionné 12 et 5. La température ne traverse pas zéro : les distances à zéro ne s'ajoutent pas.
     explanation: |
       On calcule la valeur finale moins la valeur initiale : $-5 - (-12) = -5 + 12 = 7$.
     check:

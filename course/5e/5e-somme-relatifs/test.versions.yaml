@@ -29,7 +29,7 @@ nombre-cache:
         Tu as visé <<-b>>, sans traverser zéro. Il faut aller jusqu'à <<b>>.
     - choice: $<<a - b>>$
       mistake: |
-        La distance est bonne, mais pas le sens : il faut <<b > a ? 'avancer' : 'reculer'>>.
+        Ton signe est inversé. La distance est bonne, mais pas le sens : il faut <<b > a ? 'avancer' : 'reculer'>>.
     - choice: $<<a + b>>$
       mistake: |
         Tu as additionné les deux nombres de l'énoncé.

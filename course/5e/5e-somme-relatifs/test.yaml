@@ -12,7 +12,7 @@ questions:
           Tu as ajouté $-8,5$, au lieu de son opposé.
       - choice: $-5,25$
         mistake: |
-          Après la transformation, c'est le nombre positif qui l'emporte.
+          Tu as gardé le signe du premier nombre. Après la transformation, c'est le nombre positif qui l'emporte.
       - choice: $11,75$
         mistake: |
           Tu as aussi changé le signe du premier nombre.
@@ -28,10 +28,10 @@ questions:
     wrong:
       - choice: $-2,5$
         mistake: |
-          Avec ce nombre, on s'arrête à 2, avant d'avoir traversé zéro.
+          Tu as calculé l'écart entre 4,5 et 2. Il faut traverser zéro et aller jusqu'à $-2$.
       - choice: $6,5$
         mistake: |
-          La distance est bonne, mais il faut reculer.
+          Ton signe est inversé. La distance est bonne, mais il faut reculer.
       - choice: $2,5$
         mistake: |
           Tu as additionné les deux nombres de l'énoncé.
@@ -109,7 +109,7 @@ questions:
           Tu as compté les silences comme des gains, ou chaque sorte de réponse une seule fois.
       - choice: $5$
         mistake: |
-          Il perd 15 points et n'en gagne que 10 : son score est négatif.
+          Tu as retiré les gains des pertes. Il perd 15 points et n'en gagne que 10 : son score est négatif.
       - choice: $-2$
         mistake: |
           Tu as oublié les trois silences.
@@ -129,7 +129,7 @@ questions:
           C'est la température la plus basse, pas une variation.
       - choice: $-11$ °C
         mistake: |
-          Cette baisse s'étale sur deux jours.
+          Tu as cumulé la baisse de deux jours. Compare chaque jour au suivant.
       - choice: $-4$ °C
         mistake: |
           C'est la baisse du jour 3 au jour 4, mais celle de la veille est plus forte.
@@ -168,7 +168,7 @@ questions:
           Tu as trouvé 2 h d'écart. Entre $-5$ et $+3$, il y en a 8.
       - choice: 23 h
         mistake: |
-          L'écart est bon, mais il est plus tôt en Martinique, pas plus tard.
+          Tu as ajouté les 8 h d'écart. Il est plus tôt en Martinique : retire-les.
       - choice: 10 h
         mistake: |
           Tu as retiré 5 h, comme s'il était 15 h à Paris.

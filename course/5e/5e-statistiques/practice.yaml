@@ -51,7 +51,7 @@ questions:
           Tu n'as compté que ceux qui en ont réussi exactement 3.
       - choice: $4$
         mistake: |
-          « Au moins 3 » comprend ceux qui en ont réussi 3.
+          Tu as oublié les élèves à 3 paniers exactement. « Au moins 3 » les comprend.
       - choice: $5$
         mistake: |
           Tu as compté une unité par graduation. Chacune vaut 2 élèves.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: 20°
         mistake: |
-          Le disque entier mesure 360°, et non 100°.
+          Tu as recopié le pourcentage en degrés. Le disque entier mesure 360°, et non 100°.
       - choice: 18°
         mistake: |
           Tu as divisé 360 par 20, ce qui donne 5 % du disque.

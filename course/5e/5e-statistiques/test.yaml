@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: 3 %
         mistake: |
-          Il y a 3 nageurs concernés, mais sur 12, et non sur 100.
+          Tu as pris l'effectif pour un pourcentage. Il y a 3 nageurs concernés, mais sur 12, et non sur 100.
       - choice: 42 %
         mistake: |
           Tu as compté les deux temps de 40 s, que le mot « strictement » exclut.
@@ -155,7 +155,7 @@ questions:
     wrong:
       - choice: Le lot A
         mistake: |
-          Il a le plus grand effectif de pommes abîmées, mais cela ne fait que 6 % du lot.
+          Tu as comparé les effectifs, pas les fréquences. Ces 12 pommes ne font que 6 % du lot.
       - choice: Le lot B
         mistake: |
           Tu as choisi le plus petit lot, mais sa fréquence n'est que de 7,5 %.
@@ -182,7 +182,7 @@ questions:
           Tu as recopié la moyenne visée. Cela ne rattrape pas les 4 km de retard.
       - choice: 19 km
         mistake: |
-          Ils ont 1 km de retard par jour, mais pendant quatre jours.
+          Tu n'as rattrapé qu'un kilomètre. Ils ont pris 1 km de retard par jour, pendant quatre jours.
       - choice: 17 km
         mistake: |
           C'est la moyenne des quatre premiers jours.

@@ -14,7 +14,7 @@ questions:
           C'est un tour complet : la figure reviendrait à sa place.
       - choice: $50°$
         mistake: |
-          Un tour complet mesure $360°$, et non $100°$.
+          Tu as pris la moitié de 100. Un tour complet mesure $360°$.
     explanation: |
       Une symétrie centrale est un demi-tour : $360° \div 2 = 180°$.
     check:
@@ -27,7 +27,7 @@ questions:
     wrong:
       - choice: $T$ est le milieu de $[RS]$
         mistake: |
-          $T$ est l'image : il est à une extrémité du segment.
+          Tu as échangé l'image et le centre. $T$ est l'image : il est à une extrémité du segment.
       - choice: $R$ est le milieu de $[ST]$
         mistake: |
           Tu as pris $R$ pour centre. Le centre est nommé après « par rapport à ».
@@ -99,7 +99,7 @@ questions:
     wrong:
       - choice: 28 cm²
         mistake: |
-          $4 \times 7$ donne le périmètre, en centimètres.
+          Tu as calculé le périmètre, $4 \times 7$. L'aire est $7 \times 7$.
       - choice: 98 cm²
         mistake: |
           Tu as compté le carré et son image.

@@ -131,7 +131,7 @@ questions:
           C'est la distance de $O$ à chaque droite, et $O$ est entre les deux.
       - choice: Parallèles, écartées de 1,7 cm
         mistake: |
-          Il faut reporter la distance de l'autre côté de $O$, et non la partager.
+          Tu as divisé la distance par 2. Il faut la reporter de l'autre côté de $O$.
       - choice: Perpendiculaires entre elles
         mistake: |
           C'est ce que donnerait un quart de tour.
@@ -190,7 +190,7 @@ questions:
     wrong:
       - choice: 5 cases
         mistake: |
-          Deux des cases coloriées sont déjà symétriques l'une de l'autre.
+          Tu as ajouté une case pour chaque case coloriée. Deux d'entre elles sont déjà symétriques l'une de l'autre.
       - choice: 8 cases
         mistake: |
           C'est le nombre de cases coloriées à la fin.

@@ -100,7 +100,7 @@ questions:
     wrong:
       - choice: 17 cm
         mistake: |
-          L'hypoténuse est un diamètre, et non un rayon.
+          Tu as donné l'hypoténuse, qui est un diamètre. Le rayon en est la moitié.
       - choice: 7,5 cm
         mistake: |
           Tu as pris la moitié d'un côté de l'angle droit.
@@ -119,13 +119,13 @@ questions:
     wrong:
       - choice: 9 cm²
         mistake: |
-          $EFI$ est déjà la moitié de $EFG$ : il faut doubler.
+          Tu as divisé par 2. Or $EFI$ est déjà la moitié de $EFG$ : il faut doubler.
       - choice: 18 cm²
         mistake: |
           C'est l'aire de l'autre morceau, $EIG$.
       - choice: 72 cm²
         mistake: |
-          Seule la base double. La hauteur reste la même.
+          Tu as multiplié l'aire par 4. Seule la base double : la hauteur reste la même.
     explanation: |
       La médiane $(EI)$ partage $EFG$ en deux triangles de même aire : $2 \times 18 = 36$ cm².
     check:
@@ -138,7 +138,7 @@ questions:
     wrong:
       - choice: $90°$
         mistake: |
-          L'angle droit est en $W$, pas en $V$.
+          Tu as placé l'angle droit en $V$. Il est en $W$.
       - choice: $156°$
         mistake: |
           Tu as oublié de retirer l'angle droit.
@@ -158,7 +158,7 @@ questions:
     wrong:
       - choice: 30 cm²
         mistake: |
-          Il reste à diviser par 2.
+          Tu as multiplié la base par la hauteur sans diviser par 2.
       - choice: 24 cm²
         mistake: |
           Tu as pris $HT$ pour base. Le côté du triangle est $[ST]$.

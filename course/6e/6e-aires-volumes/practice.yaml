@@ -63,13 +63,13 @@ questions:
     wrong:
       - choice: 36 m²
         mistake: |
-          4 fois 9 donne la longueur du tour. Le gazon recouvre l'intérieur.
+          Tu as calculé 4 fois 9, la longueur du tour. Le gazon recouvre l'intérieur.
       - choice: 18 m²
         mistake: |
           Tu as calculé 9 plus 9, au lieu de 9 fois 9.
       - choice: 9 m²
         mistake: |
-          Un carré de 9 m de côté contient 9 rangées de 9 m², pas une seule.
+          Tu as gardé le nombre du côté. Le carré contient 9 rangées de 9 m², pas une seule.
     explanation: |
       Le gazon recouvre la surface, donc on cherche l'aire du carré : $9 \times 9 = 81$. Il faut 81 m² de gazon.
     check: 9 \times 9
@@ -81,7 +81,7 @@ questions:
     wrong:
       - choice: 70 dm²
         mistake: |
-          On multiplie par 10 pour les longueurs. Un mètre carré contient 10 rangées de 10 dm².
+          Tu as multiplié par 10, comme pour des longueurs. Un mètre carré contient 10 rangées de 10 dm².
       - choice: 0,07 dm²
         mistake: |
           Tu as divisé par 100. Le décimètre carré est plus petit : il en faut davantage.
@@ -122,10 +122,10 @@ questions:
           C'est l'aire d'un seul morceau. Le grand triangle contient les deux.
       - choice: 72 cm²
         mistake: |
-          Il y a deux morceaux, mais chacun ne mesure que la moitié de 36 cm².
+          Tu as doublé l'aire. Chacun des deux morceaux ne mesure que la moitié de 36 cm².
       - choice: 27 cm²
         mistake: |
-          Passer de 4 côtés à 3 côtés n'enlève pas un quart de l'aire. Aucun morceau n'a disparu.
+          Tu as enlevé un quart de l'aire en passant de 4 côtés à 3. Pourtant, aucun morceau n'a disparu.
     explanation: |
       On a gardé tous les morceaux, sans les superposer. La forme a changé, mais pas l'aire : elle vaut toujours 36 cm².
     check: 2 \times \frac{36}{2}

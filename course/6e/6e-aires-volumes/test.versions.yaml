@@ -125,7 +125,7 @@ perimetre-vers-aire:
         C'est l'aire du rectangle. Deux figures de même périmètre n'ont pas forcément la même aire.
     - choice: <<4 * c>> cm²
       mistake: |
-        <<4 * c>> cm est le périmètre. Il sert à trouver le côté du carré.
+        Tu as donné le périmètre. Il sert à trouver le côté du carré, puis son aire.
     - choice: <<(c * c) / 4>> cm²
       when: whole(c / 2)
       mistake: |

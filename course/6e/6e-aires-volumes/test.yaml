@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: Aire plus petite, périmètre plus petit
         mistake: |
-          Enlever un morceau ne raccourcit pas toujours le tour : le contour doit descendre dans le creux, puis remonter.
+          Tu as pensé qu'enlever un morceau raccourcit le tour. Or le contour doit descendre dans le creux, puis remonter.
       - choice: Aire plus petite, même périmètre
         mistake: |
           Les deux figures ont la même largeur et la même hauteur, mais les bords du creux ajoutent 4 côtés de carreau.
@@ -90,7 +90,7 @@ questions:
           C'est l'aire du rectangle. Deux figures de même périmètre n'ont pas forcément la même aire.
       - choice: 32 cm²
         mistake: |
-          32 cm est le périmètre. Il sert à trouver le côté du carré.
+          Tu as donné le périmètre. Il sert à trouver le côté du carré, puis son aire.
       - choice: 16 cm²
         mistake: |
           Tu as pris $11 + 5 = 16$ pour le périmètre, d'où un côté de 4 cm. Ce n'est que la moitié du tour.
@@ -112,7 +112,7 @@ questions:
           Tu as multiplié 1,2 par 50, sans convertir. On cherche combien de fois le petit carreau tient dans le plateau.
       - choice: 120 carreaux
         mistake: |
-          Il en faudrait 120 si chacun mesurait 1 dm². Mais 50 cm², c'est la moitié de 1 dm².
+          Tu as compté un carreau par décimètre carré. Mais 50 cm², c'est la moitié de 1 dm².
     explanation: |
       1,2 m² = 120 dm². Comme 1 dm² = 100 cm², il faut 2 carreaux pour couvrir 1 dm². Il faut donc $120 \times 2 = 240$ carreaux.
     check: \frac{1,2 \times 10000}{50}

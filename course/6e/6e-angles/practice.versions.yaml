@@ -253,7 +253,7 @@ trois-dans-plat:
     - choice: $90°$
       when: abs(x - 90) <= 10
       mistake: |
-        L'angle ressemble à un angle droit, mais aucun codage ne le dit.
+        Tu as jugé à l'œil. L'angle ressemble à un angle droit, mais aucun codage ne le dit.
     - choice: $<<180 - a>>°$
       mistake: |
         Tu n'as enlevé que l'angle de $<<a>>°$.

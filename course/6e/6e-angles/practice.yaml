@@ -86,7 +86,7 @@ questions:
           Tu as doublé l'angle, alors que la bissectrice le partage.
       - choice: $45°$
         mistake: |
-          Une bissectrice ne donne $45°$ que si l'angle de départ est droit.
+          Tu as pris la moitié d'un angle droit. Ici, l'angle à partager mesure $84°$.
       - choice: $96°$
         mistake: |
           Tu as calculé l'angle supplémentaire, et non la moitié.
@@ -180,7 +180,7 @@ questions:
           C'est la somme des deux angles connus. Il faut encore l'enlever à $180°$.
       - choice: $90°$
         mistake: |
-          L'angle ressemble à un angle droit, mais aucun codage ne le dit.
+          Tu as jugé à l'œil. L'angle ressemble à un angle droit, mais aucun codage ne le dit.
       - choice: $140°$
         mistake: |
           Tu n'as enlevé que l'angle de $40°$.

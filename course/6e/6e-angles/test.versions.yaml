@@ -259,7 +259,7 @@ oppose-et-droit:
         Tu as enlevé $<<a>>°$ à l'angle droit : c'est la mesure de $\widehat{COE}$.
     - choice: $<<180 - a>>°$
       mistake: |
-        $180° - <<a>>°$ donne la mesure de $\widehat{AOD}$, pas celle de $\widehat{DOE}$.
+        Tu as calculé $180° - <<a>>°$ : c'est la mesure de $\widehat{AOD}$, pas celle de $\widehat{DOE}$.
     - choice: $<<a>>°$
       mistake: |
         C'est la mesure de $\widehat{DOB}$. Il reste à ajouter l'angle droit.

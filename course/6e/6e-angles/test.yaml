@@ -74,7 +74,7 @@ questions:
           Tu as oublié la retenue : $117 + 73 = 190$.
       - choice: $73°$
         mistake: |
-          Le repère est à $73°$ de l'autre zéro, pas du côté déjà tracé.
+          Tu as gardé le nombre lu par Robin. Le repère est à $73°$ de l'autre zéro, pas du côté déjà tracé.
     explanation: |
       Le repère est à $73°$ du zéro opposé au côté tracé. Robin obtient donc l'angle supplémentaire : $180° - 73° = 107°$.
     check: 180° - 73°
@@ -172,7 +172,7 @@ questions:
           Tu as enlevé $34°$ à l'angle droit : c'est la mesure de $\widehat{COE}$.
       - choice: $146°$
         mistake: |
-          $180° - 34°$ donne la mesure de $\widehat{AOD}$, pas celle de $\widehat{DOE}$.
+          Tu as calculé $180° - 34°$ : c'est la mesure de $\widehat{AOD}$, pas celle de $\widehat{DOE}$.
       - choice: $34°$
         mistake: |
           C'est la mesure de $\widehat{DOB}$. Il reste à ajouter l'angle droit.

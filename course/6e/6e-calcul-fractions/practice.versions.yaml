@@ -50,7 +50,7 @@ sept-pour-cent:
           Tu as divisé par 10 : ce sont <<n>> dixièmes, et non <<n>> centièmes.
       - choice: $\frac{1}{<<n>>}$
         mistake: |
-          <<n>> %, c'est <<n>> parts sur 100, et non une part sur <<n>>.
+          Tu as compris « une part sur <<n>> ». Or <<n>> %, c'est <<n>> parts sur 100.
       - choice: $<<n * 100>>$
         mistake: |
           Tu as multiplié par 100. « Pour cent » veut dire « divisé par 100 ».

@@ -29,7 +29,7 @@ questions:
           Tu as divisé par 10 : ce sont 7 dixièmes, c'est-à-dire 70 %.
       - choice: $\frac{1}{7}$
         mistake: |
-          7 %, c'est 7 parts sur 100, et non une part sur 7.
+          Tu as compris « une part sur 7 ». Or 7 %, c'est 7 parts sur 100.
       - choice: $700$
         mistake: |
           Tu as multiplié par 100. « Pour cent » veut dire « divisé par 100 ».

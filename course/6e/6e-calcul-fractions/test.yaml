@@ -77,7 +77,7 @@ questions:
           Tu as ajouté 3 à la fraction, au lieu de chercher ce qui lui manque pour atteindre 3.
       - choice: $\frac{5}{8}$
         mistake: |
-          Avec cette fraction, on arrive à 16 huitièmes, soit seulement 2 unités.
+          Tu as complété jusqu'à 2 unités seulement, soit 16 huitièmes. Il en faut 24 pour faire 3.
     explanation: |
       On écrit 3 en huitièmes, puis on calcule l'écart.
       $$3 - \frac{11}{8} = \frac{24}{8} - \frac{11}{8} = \frac{13}{8}$$
@@ -113,7 +113,7 @@ questions:
     wrong:
       - choice: 14 %
         mistake: |
-          Il y a 14 carreaux coloriés sur 40, et non sur 100.
+          Tu as pris le nombre de carreaux pour un pourcentage. Il y a 14 carreaux coloriés sur 40, et non sur 100.
       - choice: 65 %
         mistake: |
           C'est le pourcentage des carreaux qui ne sont pas coloriés.

@@ -12,7 +12,7 @@ bouquets:
         Tu as compté le bouquet incomplet. Pour le finir, il faudrait <<d * q + d>> roses en tout.
     - choice: <<r>> bouquets
       mistake: |
-        <<r>> est le reste : c'est le nombre de roses en trop.
+        Tu as donné le reste, le nombre de roses en trop. Le nombre de bouquets est le quotient.
     - choice: <<n - d>> bouquets
       mistake: |
         Tu as enlevé <<d>> une seule fois. Cherche combien de fois <<d>> est contenu dans <<n>>.
@@ -81,7 +81,7 @@ par-cent:
     - choice: $<<n / d / 10>>$
       when: d == 1000
       mistake: |
-        <<d>> a quatre chiffres, mais il ne fait glisser que <<shift>>.
+        Tu as fait glisser les chiffres d'un rang de trop. Compte les zéros du diviseur, pas tous ses chiffres.
     - choice: $<<n / 10>>$
       when: d == 1000
       mistake: |
@@ -104,10 +104,10 @@ quotient-et-reste:
   wrong:
     - choice: Quotient <<q - 1>>, reste <<r + d>>
       mistake: |
-        Le reste dépasse le diviseur : dans <<r + d>>, il y a encore une fois <<d>>.
+        Tu as arrêté la division trop tôt. Le reste dépasse le diviseur : dans <<r + d>>, il y a encore une fois <<d>>.
     - choice: Quotient <<q + 1>>, reste <<d - r>>
       mistake: |
-        $<<d>> \times <<q + 1>> = <<d * q + d>>$ dépasse <<n>>. Le nombre <<d - r>> est ce qui manque, pas ce qui reste.
+        Tu as dépassé <<n>> avec $<<d>> \times <<q + 1>> = <<d * q + d>>$. Le nombre <<d - r>> est ce qui manque, pas ce qui reste.
     - choice: Quotient <<r>>, reste <<q>>
       mistake: |
         Les deux mots sont échangés. Le quotient dit combien de fois <<d>> est contenu dans <<n>>.
@@ -176,7 +176,7 @@ partage-euros:
     - choice: <<price(q + r / d / 10)>> €
       when: d == 5
       mistake: |
-        <<10 * r>> dixièmes partagés en 5 donnent <<2 * r>> dixièmes, et non <<2 * r>> centièmes.
+        Tu as mis un zéro de trop après la virgule : <<10 * r>> dixièmes partagés en 5 donnent <<2 * r>> dixièmes, et non <<2 * r>> centièmes.
     - choice: <<price(q + r)>> €
       mistake: |
         Tu as donné le reste, <<r>> €, à chaque ami. Il faut le partager en <<d>>.
@@ -223,7 +223,7 @@ tentes:
         Tu as oublié le reste : avec <<d * q>> places, <<r>> enfants dormiraient dehors.
     - choice: <<n / d>> tentes
       mistake: |
-        On ne monte pas un morceau de tente : la réponse est un nombre entier.
+        Tu as continué la division après la virgule. On ne monte pas un morceau de tente : la réponse est un nombre entier.
     - choice: <<q + r>> tentes
       mistake: |
         Tu as ajouté le reste au quotient. Les <<r>> derniers enfants tiennent dans une seule tente.
@@ -247,7 +247,7 @@ reste-par-quatorze:
   wrong:
     - choice: $<<q>>$
       mistake: |
-        <<q>> est le quotient. Le reste se lit tout en bas, sous le dividende.
+        Tu as donné le quotient. Le reste se lit tout en bas, sous le dividende.
     - choice: $<<r + d>>$
       mistake: |
         Dans <<r + d>>, il y a encore une fois <<d>> : ton quotient est trop petit.

@@ -11,7 +11,7 @@ questions:
           Tu as compté le bouquet incomplet. Pour le finir, il faudrait 42 roses en tout.
       - choice: 3 bouquets
         mistake: |
-          3 est le reste : c'est le nombre de roses en trop.
+          Tu as donné le reste, le nombre de roses en trop. Le nombre de bouquets est le quotient.
       - choice: 31 bouquets
         mistake: |
           Tu as enlevé 7 une seule fois. Cherche combien de fois 7 est contenu dans 38.
@@ -26,10 +26,10 @@ questions:
     wrong:
       - choice: $552$
         mistake: |
-          Il contient des 5, mais seul le chiffre des unités compte.
+          Tu as repéré des 5, mais seul le chiffre des unités compte.
       - choice: $401$
         mistake: |
-          La somme de ses chiffres est 5, mais ce n'est pas le critère.
+          Tu as additionné les chiffres. Pour 5, regarde seulement celui des unités.
       - choice: $508$
         mistake: |
           Son 5 et son 0 ne sont pas au rang des unités : il se termine par 8.
@@ -51,7 +51,7 @@ questions:
           Tu as divisé par 10. Pour 100, il faut glisser de deux rangs.
       - choice: $0,0372$
         mistake: |
-          100 a trois chiffres, mais il ne fait glisser que de deux rangs.
+          Tu as fait glisser les chiffres d'un rang de trop. Compte les zéros du diviseur, pas tous ses chiffres.
     explanation: |
       Chaque chiffre glisse de deux rangs vers la droite. Les 7 unités deviennent 7 centièmes : on obtient 0,372.
     check: 37,2 \div 100
@@ -63,10 +63,10 @@ questions:
     wrong:
       - choice: Quotient 6, reste 13
         mistake: |
-          Le reste dépasse le diviseur : dans 13, il y a encore une fois 8.
+          Tu as arrêté la division trop tôt. Le reste dépasse le diviseur : dans 13, il y a encore une fois 8.
       - choice: Quotient 8, reste 3
         mistake: |
-          $8 \times 8 = 64$ dépasse 61. Le nombre 3 est ce qui manque, pas ce qui reste.
+          Tu as dépassé 61 avec $8 \times 8 = 64$. Le nombre 3 est ce qui manque, pas ce qui reste.
       - choice: Quotient 5, reste 7
         mistake: |
           Les deux mots sont échangés. Le quotient dit combien de fois 8 est contenu dans 61.
@@ -103,10 +103,10 @@ questions:
           Tu as écrit le reste, 2, après la virgule. Ces 2 € doivent être partagés en 5.
       - choice: 6 €
         mistake: |
-          Il resterait 2 €, que l'on peut encore partager.
+          Tu as arrêté le partage aux euros entiers. Il resterait 2 €, que l'on peut encore partager.
       - choice: 6,04 €
         mistake: |
-          20 dixièmes partagés en 5 donnent 4 dixièmes, et non 4 centièmes.
+          Tu as mis un zéro de trop après la virgule : 20 dixièmes partagés en 5 donnent 4 dixièmes, et non 4 centièmes.
     explanation: |
       Chacun reçoit 6 €, et il reste 2 €. Ces 200 centimes, partagés en cinq, donnent 40 centimes de plus : chacun a 6,40 €.
     check: 32 \div 5
@@ -139,7 +139,7 @@ questions:
           Tu as oublié le reste. Six tentes n'offrent que 48 places : deux enfants dormiraient dehors.
       - choice: 6,25 tentes
         mistake: |
-          On ne monte pas un morceau de tente : la réponse est un nombre entier.
+          Tu as continué la division après la virgule. On ne monte pas un morceau de tente : la réponse est un nombre entier.
       - choice: 8 tentes
         mistake: |
           Tu as ajouté le reste au quotient. Les deux derniers enfants tiennent dans une seule tente.
@@ -154,7 +154,7 @@ questions:
     wrong:
       - choice: $26$
         mistake: |
-          26 est le quotient. Le reste se lit tout en bas, sous le dividende.
+          Tu as donné le quotient. Le reste se lit tout en bas, sous le dividende.
       - choice: $25$
         mistake: |
           Dans 25, il y a encore une fois 14 : ton quotient est trop petit.

@@ -13,7 +13,7 @@ dossard:
         C'est un multiple de 5 et de <<d>>, mais il se termine par 0 : il est divisible par 10.
     - choice: $<<fake>>$
       mistake: |
-        Contenir le chiffre <<d>> ne suffit pas : $<<fake>> = (<<d>> \times <<floor(fake / d)>>) + <<fake % d>>$.
+        Tu as repéré un chiffre au lieu de diviser. Contenir le chiffre <<d>> ne suffit pas : $<<fake>> = (<<d>> \times <<floor(fake / d)>>) + <<fake % d>>$.
     - choice: $<<d * m>>$
       mistake: |
         C'est un multiple de <<d>>, mais il ne se termine ni par 0 ni par 5.
@@ -268,7 +268,7 @@ banquet:
   wrong:
     - choice: <<counted(r, 'place')>>
       mistake: |
-        Le reste, <<r>>, est le nombre de personnes assises à la dernière table, pas celui des places libres.
+        Tu as donné le reste : ce sont les personnes assises à la dernière table. Cherche combien de places y sont libres.
     - choice: <<counted(2 * d - r, 'place')>>
       when: a % d + b % d < d
       mistake: |

@@ -12,7 +12,7 @@ questions:
           C'est un multiple de 5 et de 7, mais il se termine par 0 : il est divisible par 10.
       - choice: $275$
         mistake: |
-          Contenir le chiffre 7 ne suffit pas : $275 = (7 \times 39) + 2$.
+          Tu as repéré un chiffre au lieu de diviser. Contenir le chiffre 7 ne suffit pas : $275 = (7 \times 39) + 2$.
       - choice: $147$
         mistake: |
           C'est un multiple de 7, mais il ne se termine ni par 0 ni par 5.
@@ -49,7 +49,7 @@ questions:
     wrong:
       - choice: Quotient 23, reste 19
         mistake: |
-          Le reste doit être plus petit que le diviseur, 17.
+          Tu as recopié les nombres de l'égalité sans vérifier le reste. Il doit être plus petit que le diviseur, 17.
       - choice: Quotient 23, reste 2
         mistake: |
           Tu as enlevé 17 au reste sans ajouter 1 au quotient.
@@ -69,7 +69,7 @@ questions:
     wrong:
       - choice: $273$
         mistake: |
-          Le reste ne peut pas être égal au diviseur : avec 273, le quotient serait 21.
+          Tu as pris 13 pour reste. Le reste doit être plus petit que le diviseur : 12 au maximum.
       - choice: $269$
         mistake: |
           Tu as pris 9 pour reste. Un reste peut avoir deux chiffres, tant qu'il est inférieur à 13.
@@ -93,7 +93,7 @@ questions:
           Dans 19, il y a 0 fois 24 : tu as oublié d'écrire ce zéro au quotient.
       - choice: 309 caisses
         mistake: |
-          Les 3 dernières bouteilles ne remplissent pas une caisse.
+          Tu as compté la caisse incomplète. Les 3 dernières bouteilles ne remplissent pas une caisse.
       - choice: 307 caisses
         mistake: |
           Ton dernier chiffre est trop petit : il resterait 27 bouteilles, assez pour une caisse de plus.
@@ -178,7 +178,7 @@ questions:
     wrong:
       - choice: 11 places
         mistake: |
-          Le reste, 11, est le nombre de personnes assises à la dernière table, pas celui des places libres.
+          Tu as donné le reste : ce sont les personnes assises à la dernière table. Cherche combien de places y sont libres.
       - choice: 13 places
         mistake: |
           Tu as séparé les adultes et les enfants, ce qui demande une table de trop.

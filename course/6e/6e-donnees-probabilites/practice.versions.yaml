@@ -29,7 +29,7 @@ certain:
     wrong:
       - choice: $1$
         mistake: |
-          1 est la probabilité d'un évènement certain, pas d'un évènement impossible.
+          Tu as confondu impossible et certain. Un évènement impossible a pour probabilité 0.
       - choice: $\frac{1}{<<n>>}$
         mistake: |
           C'est la probabilité de prendre un bonbon précis. Ici, aucun ne convient.
@@ -52,7 +52,7 @@ certain:
           C'est la probabilité d'une face précise. Ici, les six conviennent.
       - choice: $0$
         mistake: |
-          Obtenir <<n>> est impossible, mais on demande d'obtenir moins de <<n>>.
+          Tu as sauté les mots « moins de ». Toutes les faces portent un nombre plus petit que <<n>>.
     explanation: |
       Les six faces portent un nombre plus petit que <<n>>. L'évènement est certain : sa probabilité est 1.
     check:
@@ -73,7 +73,7 @@ lire-barre:
         Tu as compté 1 par graduation au-dessus de <<5 * step>>. Chacune vaut <<step>>.
     - choice: <<n>> crêpes
       mistake: |
-        La barre est haute de <<n>> graduations, mais une graduation ne vaut pas 1.
+        Tu as compté les graduations. Regarde sur l'axe combien de crêpes vaut chacune.
     - choice: <<heights[1] * step>> crêpes
       mistake: |
         Tu as lu la barre du samedi.
@@ -162,7 +162,7 @@ lire-secteur:
   wrong:
     - choice: <<t>> élèves
       mistake: |
-        <<t>> % signifie <<t>> élèves sur 100. Ici, il y a <<total>> élèves.
+        Tu as donné le pourcentage au lieu du nombre d'élèves. Applique-le au total des élèves interrogés.
     - choice: <<total / 3>> élèves
       mistake: |
         Tu as divisé par 3 parce qu'il y a trois sports. Mais les secteurs ne sont pas égaux.
@@ -190,10 +190,10 @@ trousse:
   wrong:
     - choice: $\frac{<<n>>}{<<m>>}$
       mistake: |
-        Au dénominateur, il faut tous les feutres, pas seulement les <<other>>s.
+        Tu as mis seulement les <<other>>s au dénominateur. Il y faut tous les feutres.
     - choice: $\frac{1}{2}$
       mistake: |
-        Il y a deux couleurs, mais elles n'ont pas la même chance : les feutres <<a > b ? 'verts' : 'noirs'>> sont plus nombreux.
+        Tu as donné la même chance aux deux couleurs. Compte les feutres, pas les couleurs.
     - choice: $\frac{<<m>>}{<<a + b>>}$
       mistake: |
         C'est la probabilité de prendre un feutre <<other>>.
@@ -218,7 +218,7 @@ roue-lots:
   wrong:
     - choice: <<n>> %
       mistake: |
-        Il y a <<n>> secteurs favorables sur <<d>>, et non <<n>> sur 100.
+        Tu as pris le nombre de secteurs pour un pourcentage. Il y a <<n>> secteurs favorables sur <<d>>, et non <<n>> sur 100.
     - choice: 25 %
       mistake: |
         Tu as compté quatre lettres différentes. Mais le <<letter>> occupe <<n>> secteurs sur <<d>>.
@@ -266,7 +266,7 @@ sans-memoire:
           Tu as pensé que c'était le tour du 3. Le dé ne compense pas les lancers passés.
       - choice: $\frac{1}{2}$
         mistake: |
-          On obtient 3 ou autre chose, mais « autre chose » occupe <<d - 1>> faces sur <<d>>.
+          Tu as compté deux cas : 3 ou autre chose. Mais « autre chose » occupe <<d - 1>> faces sur <<d>>.
     explanation: |
       Le dé ne se souvient pas des lancers précédents. Une face sur <<d>> porte le 3 : la probabilité reste $\frac{1}{<<d>>}$.
     check:

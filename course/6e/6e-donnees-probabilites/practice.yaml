@@ -33,7 +33,7 @@ questions:
           C'est la probabilité de prendre un bonbon précis. Ici, les cinq conviennent.
       - choice: $0$
         mistake: |
-          0 est la probabilité d'un évènement impossible, pas d'un évènement certain.
+          Tu as confondu certain et impossible. Un évènement certain a pour probabilité 1.
     explanation: |
       Il y a 5 chances sur 5 de prendre un bonbon à la menthe. L'évènement est certain : sa probabilité est 1.
     check: \frac{5}{5}
@@ -49,7 +49,7 @@ questions:
           Tu as compté 1 par graduation au-dessus de 50. Chacune vaut 10.
       - choice: 7 crêpes
         mistake: |
-          La barre est haute de 7 graduations, mais une graduation ne vaut pas 1.
+          Tu as compté les graduations. Regarde sur l'axe combien de crêpes vaut chacune.
       - choice: 90 crêpes
         mistake: |
           Tu as lu la barre du dimanche.
@@ -103,7 +103,7 @@ questions:
     wrong:
       - choice: 25 élèves
         mistake: |
-          25 % signifie 25 élèves sur 100. Ici, il n'y a que 60 élèves.
+          Tu as donné le pourcentage au lieu du nombre d'élèves. Applique-le au total des élèves interrogés.
       - choice: 20 élèves
         mistake: |
           Tu as divisé par 3 parce qu'il y a trois sports. Mais les secteurs ne sont pas égaux.
@@ -121,10 +121,10 @@ questions:
     wrong:
       - choice: $\frac{1}{2}$
         mistake: |
-          Il y a deux couleurs, mais elles n'ont pas la même chance : les feutres noirs sont plus nombreux.
+          Tu as donné la même chance aux deux couleurs. Compte les feutres, pas les couleurs.
       - choice: $\frac{2}{7}$
         mistake: |
-          Au dénominateur, il faut tous les feutres, pas seulement les noirs.
+          Tu as mis seulement les noirs au dénominateur. Il y faut tous les feutres.
       - choice: $\frac{7}{9}$
         mistake: |
           C'est la probabilité de prendre un feutre noir.
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: 2 %
         mistake: |
-          Il y a 2 secteurs favorables sur 5, et non 2 sur 100.
+          Tu as pris le nombre de secteurs pour un pourcentage. Il y a 2 secteurs favorables sur 5, et non 2 sur 100.
       - choice: 25 %
         mistake: |
           Tu as compté quatre lettres différentes. Mais le A occupe deux secteurs.
@@ -164,7 +164,7 @@ questions:
           Tu as pensé que la série allait continuer. Trois réussites de suite ne rendent pas la suivante certaine.
       - choice: $\frac{1}{2}$
         mistake: |
-          On obtient 6 ou autre chose, mais « autre chose » occupe cinq faces sur six.
+          Tu as compté deux cas : 6 ou autre chose. Mais « autre chose » occupe cinq faces sur six.
     explanation: |
       Le dé ne se souvient pas des lancers précédents. Une face sur six porte le 6 : la probabilité reste $\frac{1}{6}$.
     check:

@@ -105,7 +105,7 @@ ecart-barres:
   wrong:
     - choice: <<n>> kg
       mistake: |
-        L'écart est de <<n>> graduations, mais chacune vaut <<step>> kg.
+        Tu as donné l'écart en graduations. Chacune vaut <<step>> kg.
     - choice: <<(paper - glass) * step>> kg
       mistake: |
         Tu as retiré le verre, mais pas le métal.
@@ -131,7 +131,7 @@ total-circulaire:
   wrong:
     - choice: <<t>> pommiers
       mistake: |
-        Les pommiers représentent <<t>> % des arbres, mais le verger ne compte pas 100 arbres.
+        Tu as donné le pourcentage de pommiers, mais le verger ne compte pas 100 arbres.
     - choice: <<20 * u>> pommiers
       mistake: |
         C'est le nombre total d'arbres du verger.
@@ -256,7 +256,7 @@ de-vingt:
         Tu n'as compté que le nombre <<k>>. Il y a <<n>> issues favorables.
     - choice: $<<0.5>>$
       mistake: |
-        Le nombre est un multiple de <<k>> ou ne l'est pas, mais ces deux cas n'ont pas la même chance.
+        Tu as compté deux cas, multiple ou non, comme s'ils avaient la même chance. Compte plutôt les multiples.
     - choice: $<<1 - n / d>>$
       mistake: |
         C'est la probabilité de ne pas obtenir un multiple de <<k>>.
@@ -274,10 +274,10 @@ chocolats:
     wrong:
       - choice: $\frac{<<a>>}{<<all>>}$
         mistake: |
-          C'était la probabilité avant que Nour se serve. Le contenu de la boîte a changé.
+          Tu as oublié le chocolat mangé par Nour. Le contenu de la boîte a changé.
       - choice: $\frac{<<a - 1>>}{<<all>>}$
         mistake: |
-          Il reste bien <<a - 1>> chocolats noirs, mais le total a aussi diminué de 1.
+          Tu as gardé l'ancien total. Il reste bien <<a - 1>> chocolats noirs, mais le total a aussi diminué de 1.
       - choice: $\frac{<<a - 1>>}{<<b + c>>}$
         mistake: |
           Au dénominateur, tu as oublié de compter les chocolats noirs avec les autres.
@@ -296,7 +296,7 @@ chocolats:
     wrong:
       - choice: $\frac{<<a>>}{<<all>>}$
         mistake: |
-          C'était la probabilité avant que Nour se serve. Le contenu de la boîte a changé.
+          Tu as oublié le chocolat mangé par Nour. Le contenu de la boîte a changé.
       - choice: $\frac{<<a - 1>>}{<<all - 1>>}$
         mistake: |
           Tu as enlevé un chocolat noir, alors que Nour en a mangé un blanc.
@@ -320,13 +320,13 @@ sac-mystere:
   wrong:
     - choice: <<all / 2>> billes
       mistake: |
-        Deux couleurs ne veulent pas dire moitié-moitié : on aurait alors obtenu environ 500 fois rouge.
+        Tu as partagé moitié-moitié entre les deux couleurs. On aurait alors obtenu environ 500 fois rouge.
     - choice: <<all - v>> billes
       mistake: |
         C'est le nombre le plus vraisemblable de billes jaunes.
     - choice: <<t>> billes
       mistake: |
-        La proportion est proche de <<t>> sur 10, mais le sac contient <<all>> billes et non 10.
+        Tu as raisonné sur 10 billes. La proportion est proche de <<t>> sur 10, mais le sac contient <<all>> billes et non 10.
   explanation: |
     La proportion observée est $\frac{<<n>>}{1000} = <<n / 1000>>$, proche de <<t / 10>>. Sur tant de tirages, elle est sans doute proche de la probabilité. Or $<<t / 10>> = \frac{<<t>>}{10} = \frac{<<v>>}{<<all>>}$ : il y a vraisemblablement <<v>> billes rouges.
   check:
@@ -363,7 +363,7 @@ serie-de-faces:
     - choice: 50 %
       when: d > 2
       mistake: |
-        On obtient <<side>> ou autre chose, mais ces deux cas n'ont pas la même chance.
+        Tu as compté une chance sur deux. On obtient <<side>> ou autre chose, mais ces deux cas n'ont pas la même chance.
     - choice: <<n>> %
       mistake: |
         Tu as pris le nombre de réussites pour un pourcentage. Les lancers passés ne comptent pas.

@@ -60,7 +60,7 @@ questions:
     wrong:
       - choice: 3 kg
         mistake: |
-          L'écart est de 3 graduations, mais chacune vaut 25 kg.
+          Tu as donné l'écart en graduations. Chacune vaut 25 kg.
       - choice: 100 kg
         mistake: |
           Tu as retiré le verre, mais pas le métal.
@@ -80,7 +80,7 @@ questions:
     wrong:
       - choice: 45 pommiers
         mistake: |
-          Les pommiers représentent 45 % des arbres, mais le verger ne compte pas 100 arbres.
+          Tu as donné le pourcentage de pommiers, mais le verger ne compte pas 100 arbres.
       - choice: 120 pommiers
         mistake: |
           C'est le nombre total d'arbres du verger.
@@ -146,7 +146,7 @@ questions:
           Tu n'as compté que la face 5. Les faces 10, 15 et 20 conviennent aussi.
       - choice: $0,5$
         mistake: |
-          Le nombre est un multiple de 5 ou ne l'est pas, mais ces deux cas n'ont pas la même chance.
+          Tu as compté deux cas, multiple ou non, comme s'ils avaient la même chance. Compte plutôt les multiples.
     explanation: |
       Les issues favorables sont 5, 10, 15 et 20. La probabilité est $\frac{4}{20} = \frac{2}{10} = 0,2$.
     check:
@@ -160,10 +160,10 @@ questions:
     wrong:
       - choice: $\frac{5}{12}$
         mistake: |
-          C'était la probabilité avant que Nour se serve. Le contenu de la boîte a changé.
+          Tu as oublié le chocolat mangé par Nour. Le contenu de la boîte a changé.
       - choice: $\frac{4}{12}$
         mistake: |
-          Il reste bien 4 chocolats noirs, mais le total a aussi diminué de 1.
+          Tu as gardé l'ancien total. Il reste bien 4 chocolats noirs, mais le total a aussi diminué de 1.
       - choice: $\frac{4}{7}$
         mistake: |
           Au dénominateur, tu as oublié de compter les chocolats noirs avec les autres.
@@ -179,13 +179,13 @@ questions:
     wrong:
       - choice: 10 billes
         mistake: |
-          Deux couleurs ne veulent pas dire moitié-moitié : on aurait alors obtenu environ 500 fois rouge.
+          Tu as partagé moitié-moitié entre les deux couleurs. On aurait alors obtenu environ 500 fois rouge.
       - choice: 14 billes
         mistake: |
           C'est le nombre le plus vraisemblable de billes jaunes.
       - choice: 3 billes
         mistake: |
-          La proportion est proche de 3 sur 10, mais le sac contient 20 billes et non 10.
+          Tu as raisonné sur 10 billes. La proportion est proche de 3 sur 10, mais le sac contient 20 billes et non 10.
     explanation: |
       La proportion observée est $\frac{296}{1000} = 0,296$, proche de 0,3. Sur tant de tirages, elle est sans doute proche de la probabilité. Or $0,3 = \frac{3}{10} = \frac{6}{20}$ : il y a vraisemblablement 6 billes rouges.
     check:

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $[MN)$
         mistake: |
-          Cette demi-droite partirait de $M$. L'origine s'écrit en premier, contre le crochet.
+          Tu as pris $M$ pour origine. L'origine s'écrit en premier, contre le crochet.
       - choice: $[MN]$
         mistake: |
           Un segment s'arrêterait aux deux points. Ici, le trait continue après $M$.
@@ -70,7 +70,7 @@ questions:
           C'est la longueur $IF$. Le segment entier contient les deux moitiés.
       - choice: 21 cm
         mistake: |
-          Il y a trois points, mais seulement deux morceaux de 7 cm.
+          Tu as compté 7 cm pour chacun des trois points. Il n'y a que deux morceaux de 7 cm.
     explanation: |
       Le milieu partage le segment en deux morceaux de 7 cm. Le segment entier mesure donc 14 cm.
     check: 2 \times 7
@@ -157,10 +157,10 @@ questions:
     wrong:
       - choice: Un cercle de rayon 6 m
         mistake: |
-          Le cercle n'est que le bord. La chèvre peut aussi brouter plus près du piquet.
+          Tu as confondu le disque et le cercle, qui n'en est que le bord. La chèvre peut aussi brouter plus près du piquet.
       - choice: Un disque de diamètre 6 m
         mistake: |
-          Les 6 m se mesurent à partir du centre : c'est le rayon.
+          Tu as confondu rayon et diamètre. Les 6 m se mesurent à partir du centre : c'est le rayon.
       - choice: Un carré de côté 6 m
         mistake: |
           Elle va aussi loin dans toutes les directions : la zone est ronde.

@@ -271,10 +271,10 @@ chevauchement:
         Tu as soustrait les deux rayons, mais ils ne partent pas du même centre.
     - choice: <<d - a>> cm
       mistake: |
-        $<<d>> - <<a>>$ donne la longueur $NB$, et non $MN$.
+        Tu as calculé la longueur $NB$. Retire-la de $MB$ pour trouver $MN$.
     - choice: <<d - b>> cm
       mistake: |
-        $<<d>> - <<b>>$ donne la longueur $AM$. Il reste une étape.
+        Ton calcul s'arrête à la longueur $AM$. Il reste à la retirer de $AN$.
     - choice: <<a + b>> cm
       mistake: |
         Tu as ajouté les deux rayons. Il reste à enlever $AB$.

@@ -190,10 +190,10 @@ questions:
           Tu as soustrait les deux rayons, mais ils ne partent pas du même centre.
       - choice: 3 cm
         mistake: |
-          $12 - 9$ donne la longueur $NB$, et non $MN$.
+          Tu as calculé la longueur $NB$. Retire-la de $MB$ pour trouver $MN$.
       - choice: 7 cm
         mistake: |
-          $12 - 5$ donne la longueur $AM$. Il reste une étape.
+          Ton calcul s'arrête à la longueur $AM$. Il reste à la retirer de $AN$.
     explanation: |
       $BM = 5$ cm, donc $AM = 7$ cm, car $12 - 5 = 7$.
       $AN = 9$ cm, donc $MN = 2$ cm, car $9 - 7 = 2$.

@@ -6,10 +6,10 @@ horloge-matin:
   wrong:
     - choice: <<clock(60 * h + 60 + m)>>
       mistake: |
-        La petite aiguille n'a pas encore atteint le <<h + 1>> : on lit le nombre qu'elle a dépassé.
+        Tu as lu une heure de trop. La petite aiguille n'a pas encore atteint le <<h + 1>> : on lit le nombre qu'elle a dépassé.
     - choice: <<clock(60 * h + m / 5)>>
       mistake: |
-        La grande aiguille sur le <<m / 5>> n'indique pas <<m / 5>> minutes, mais <<m / 5>> fois 5 minutes.
+        Tu as lu le <<m / 5>> comme <<m / 5>> minutes. La grande aiguille y indique <<m / 5>> fois 5 minutes.
     - choice: <<clock(12 * m + round(5 * h + m / 12, 0))>>
       mistake: |
         Tu as échangé les aiguilles : c'est la petite qui donne les heures.
@@ -115,7 +115,7 @@ film-minutes:
     - choice: 2 h <<n - 100>> min
       when: h == 2
       mistake: |
-        Il y a bien 2 heures, mais elles prennent 120 minutes, et non 100.
+        Tu as enlevé 100 minutes pour les 2 heures. Elles en prennent 120.
     - choice: 2 h <<120 - n>> min
       when: h == 1
       mistake: |
@@ -143,7 +143,7 @@ trajet-decimal:
   wrong:
     - choice: <<duration(60 * h + digits)>>
       mistake: |
-        Après la virgule, <<digits>> compte des <<rank>> d'heure, pas des minutes.
+        Tu as lu la partie décimale comme des minutes. Or une heure entière en compte 60 : multiplie cette partie par 60.
     - choice: <<duration(60 * h + 20)>>
       when: digits == 2
       mistake: |
@@ -202,7 +202,7 @@ duree-visite:
         Tu as compté les heures depuis <<h>> h. Après le premier bond, il est déjà <<h + 1>> h.
     - choice: <<duration(60 * (k - 1) + m + e)>>
       mistake: |
-        De <<h>> h <<m>> à <<h + 1>> h, il y a <<60 - m>> minutes, et non <<m>>.
+        Tu as ajouté les minutes de l'heure d'entrée. De <<h>> h <<m>> à <<h + 1>> h, il y a <<60 - m>> minutes, et non <<m>>.
     - choice: <<duration(v - e)>>
       mistake: |
         Tu as compté jusqu'à <<h + k>> h, en oubliant les <<e>> dernières minutes.
@@ -251,7 +251,7 @@ nuit-sommeil:
         Tu as calculé la durée de <<k>> h <<e>> à <<h>> h <<m>> : c'est la journée, pas la nuit.
     - choice: <<duration(v + 60)>>
       mistake: |
-        De <<h>> h <<m>> à minuit, il y a <<duration(a)>>, et non <<duration(a + 60)>>.
+        Tu as compté une heure de trop. De <<h>> h <<m>> à minuit, il y a <<duration(a)>>, et non <<duration(a + 60)>>.
     - choice: <<duration(v - 60)>>
       mistake: |
         Dans <<23 - h + k>> h <<60 - m + e>> min, tu as enlevé 60 minutes sans ajouter l'heure de retenue.

@@ -9,10 +9,10 @@ questions:
     wrong:
       - choice: 10 h 35
         mistake: |
-          La petite aiguille n'a pas encore atteint le 10 : on lit le nombre qu'elle a dépassé.
+          Tu as lu une heure de trop. La petite aiguille n'a pas encore atteint le 10 : on lit le nombre qu'elle a dépassé.
       - choice: 9 h 07
         mistake: |
-          La grande aiguille sur le 7 n'indique pas 7 minutes, mais 7 fois 5 minutes.
+          Tu as lu le 7 comme 7 minutes. La grande aiguille y indique 7 fois 5 minutes.
       - choice: 7 h 48
         mistake: |
           Tu as échangé les aiguilles : c'est la petite qui donne les heures.
@@ -30,7 +30,7 @@ questions:
           Tu as compté 4 décennies. Un siècle dure 100 ans, et non 10.
       - choice: 4 000 ans
         mistake: |
-          Ce seraient 4 millénaires. Un siècle dure 100 ans.
+          Tu as confondu siècle et millénaire. Un siècle dure 100 ans.
       - choice: 240 ans
         mistake: |
           Tu as multiplié par 60, comme pour des heures. Les siècles se comptent par 100 ans.
@@ -51,7 +51,7 @@ questions:
           Tu as compté 100 min par heure au lieu de 60.
       - choice: 124 min
         mistake: |
-          Un quart d'heure ne dure pas 4 min : il faut partager 60 min en 4.
+          Tu as compté 4 min pour le quart d'heure. Il faut partager 60 min en 4.
     explanation: |
       Deux heures font 120 minutes et un quart d'heure fait 15 minutes. En tout, $120 + 15 = 135$.
     check: (2 + \frac{1}{4}) \times 60
@@ -84,7 +84,7 @@ questions:
           Tu as fait un paquet de 100 minutes. Une heure n'en contient que 60.
       - choice: 2 h 52 min
         mistake: |
-          Il y a bien 2 heures, mais elles prennent 120 minutes, et non 100.
+          Tu as enlevé 100 minutes pour les 2 heures. Elles en prennent 120.
       - choice: 15 h 2 min
         mistake: |
           Tu as fait des paquets de 10 minutes au lieu de 60.
@@ -104,7 +104,7 @@ questions:
           Tu as pris la moitié de 100. La moitié d'une heure, c'est 30 minutes.
       - choice: 3 h 5 min
         mistake: |
-          Le chiffre 5 compte des dixièmes d'heure, pas des minutes.
+          Tu as lu la partie décimale comme des minutes. Or une heure entière en compte 60 : multiplie cette partie par 60.
       - choice: 5 h 50 min
         mistake: |
           Tu as changé 3,5 h en 350 min, comme si une heure durait 100 minutes.
@@ -144,10 +144,10 @@ questions:
           Tu as calculé $12 - 9$ puis $45 - 10$ : la soustraction des minutes est à l'envers.
       - choice: 3 h 25 min
         mistake: |
-          Après le premier bond, il est déjà 10 h : il ne reste que 2 heures entières.
+          Tu as compté 3 heures entières, de 9 h à 12 h. Après le premier bond, il est déjà 10 h : il n'en reste que 2.
       - choice: 2 h 55 min
         mistake: |
-          De 9 h 45 à 10 h, il y a 15 minutes, et non 45.
+          Tu as ajouté les minutes de l'heure d'entrée. De 9 h 45 à 10 h, il y a 15 minutes, et non 45.
     explanation: |
       Il y a 15 minutes jusqu'à 10 h, puis 2 heures jusqu'à midi, puis 10 minutes. En tout, cela fait 2 h 25 min.
     check:
@@ -184,7 +184,7 @@ questions:
           Tu as calculé la durée de 6 h 50 à 21 h 20 : c'est la journée, pas la nuit.
       - choice: 10 h 30 min
         mistake: |
-          De 21 h 20 à minuit, il y a 2 h 40 min, et non 3 h 40 min.
+          Tu as compté une heure de trop. De 21 h 20 à minuit, il y a 2 h 40 min, et non 3 h 40 min.
       - choice: 8 h 30 min
         mistake: |
           Dans 8 h 90 min, tu as enlevé 60 minutes sans ajouter l'heure de retenue.

@@ -111,7 +111,7 @@ lave-linge:
   wrong:
     - choice: <<clock(base + t)>>
       mistake: |
-        Le <<t>> compte des dixièmes d'heure, et non des minutes.
+        Tu as pris le <<t>> après la virgule pour des minutes. Il compte des dixièmes d'heure.
     - choice: <<clock(base + 10 * t)>>
       mistake: |
         Tu as compté <<10 * t>> min pour <<t>> dixièmes d'heure. Un dixième d'heure dure 6 min, pas 10.
@@ -150,7 +150,7 @@ piano:
     - choice: <<duration(60 * floor(v / 100) + v % 100)>>
       when: v % 100 < 60
       mistake: |
-        Il joue bien <<v>> min, mais une heure contient 60 min, pas 100.
+        Tu as fait des heures de 100 min. Une heure n'en contient que 60.
     - choice: <<duration(15 * j)>>
       when: q > 1
       mistake: |
@@ -158,7 +158,7 @@ piano:
     - choice: <<duration(v - v % 60 + v % 60 / 0.6)>>
       when: v % 60 < 45
       mistake: |
-        Il joue bien <<v / 60>> h, mais les chiffres après la virgule ne sont pas des minutes.
+        Tu as lu les chiffres après la virgule de <<v / 60>> h comme des minutes. Multiplie la partie décimale par 60.
     - choice: <<duration(30 * j)>>
       when: q == 1
       mistake: |

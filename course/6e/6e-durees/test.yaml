@@ -94,7 +94,7 @@ questions:
           Tu as lu 1,4 h comme 1 h 40 min. Un dixième d'heure dure 6 min, pas 10.
       - choice: 11 h 19
         mistake: |
-          Le 4 compte des dixièmes d'heure, et non des minutes.
+          Tu as lu 1,4 h comme 1 h 4 min. Le 4 compte des dixièmes d'heure.
       - choice: 11 h 30
         mistake: |
           Tu as confondu 4 dixièmes d'heure avec un quart d'heure.
@@ -116,7 +116,7 @@ questions:
           Tu as compté 25 min par quart d'heure, donc 75 min par jour.
       - choice: 2 h 25 min
         mistake: |
-          Il joue bien 225 min, mais une heure contient 60 min, pas 100.
+          Tu as fait des heures de 100 min. Une heure n'en contient que 60.
       - choice: 1 h 15 min
         mistake: |
           Tu n'as compté qu'un quart d'heure par jour au lieu de trois.

@@ -9,13 +9,13 @@ chiffre-dixiemes:
     wrong:
       - choice: $<<a>>$
         mistake: |
-          <<a>> est le chiffre des centaines. Les centièmes sont après la virgule.
+          Tu as confondu centaines et centièmes. Les centièmes sont après la virgule.
       - choice: $<<m>>$
         mistake: |
           Tu as compté trois rangs, comme pour les centaines : <<m>> est le chiffre des millièmes.
       - choice: $<<t>>$
         mistake: |
-          <<t>> est le chiffre des dixièmes. Les centièmes sont un rang plus loin.
+          Tu as pris le chiffre des dixièmes. Les centièmes sont un rang plus loin.
     explanation: |
       Le chiffre des centièmes est le deuxième chiffre après la virgule. Ici, c'est <<c>>.
     check: \lfloor <<n>> \times 100 \rfloor \bmod 10
@@ -29,7 +29,7 @@ chiffre-dixiemes:
     wrong:
       - choice: $<<t>>$
         mistake: |
-          <<t>> est le chiffre des dixièmes. Les dizaines sont avant la virgule.
+          Tu as confondu dizaines et dixièmes. Les dizaines sont avant la virgule.
       - choice: $<<u>>$
         mistake: |
           Tu as pris le premier chiffre avant la virgule : <<u>> est le chiffre des unités.
@@ -57,7 +57,7 @@ en-chiffres:
         Il manque un zéro devant <<k>> : sans lui, le <<m>> n'est plus dans la classe des millions.
     - choice: <<n + 9 * u>>
       mistake: |
-        Ce nombre finit par <<10 * u>>. La dernière classe doit contenir <<String(u).padStart(3, '0')>>.
+        Tu as écrit <<10 * u>> à la fin. La dernière classe doit contenir <<String(u).padStart(3, '0')>>.
     - choice: <<n + 999000000 * m>>
       mistake: |
         Tu as écrit une classe de trop : le <<m>> se retrouve dans les milliards.
@@ -107,10 +107,10 @@ abscisse-k:
         Tu as compté aussi le trait du <<q>>. Compte les intervalles, pas les traits.
     - choice: $<<q + 2 - t / 10>>$
       mistake: |
-        K est <<10 - t>> dixièmes avant <<q + 1>>, et non après : son abscisse est inférieure à <<q + 1>>.
+        Tu as ajouté les dixièmes au lieu de les retirer. K est <<10 - t>> dixièmes avant <<q + 1>>, et non après : son abscisse est inférieure à <<q + 1>>.
     - choice: $<<q + t / 100>>$
       mistake: |
-        L'unité est partagée en 10 : les intervalles sont des dixièmes, pas des centièmes.
+        Tu as compté en centièmes. L'unité est partagée en 10 : les intervalles sont des dixièmes.
     - choice: $<<q + t>>$
       mistake: |
         Tu as compté une unité par intervalle. Chacun ne vaut qu'un dixième.
@@ -148,7 +148,7 @@ le-plus-grand:
     wrong:
       - choice: $<<q + (t - 2) / 10 + 0.076>>$
         mistake: |
-          Il a le plus de chiffres, mais son chiffre des dixièmes n'est que <<t - 2>>.
+          Tu as choisi le nombre le plus long. Compare plutôt les chiffres des dixièmes.
       - choice: $<<q + t / 10 - 0.02>>$
         mistake: |
           Tu as comparé <<10 * t - 2>> et <<t>>. Or <<t>> dixièmes font <<10 * t>> centièmes.

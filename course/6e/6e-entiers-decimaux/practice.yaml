@@ -8,10 +8,10 @@ questions:
     wrong:
       - choice: $7$
         mistake: |
-          7 est le chiffre des dizaines. Les dixièmes sont après la virgule.
+          Tu as confondu dizaines et dixièmes. Les dixièmes sont après la virgule.
       - choice: $2$
         mistake: |
-          2 est le chiffre des centièmes. Les dixièmes viennent tout de suite après la virgule.
+          Tu as pris le chiffre des centièmes. Les dixièmes viennent tout de suite après la virgule.
       - choice: $4$
         mistake: |
           Tu as regardé du mauvais côté de la virgule : 4 est le chiffre des unités.
@@ -32,7 +32,7 @@ questions:
           Il manque un zéro devant 20 : sans lui, le 3 n'est plus dans la classe des millions.
       - choice: 3 020 500
         mistake: |
-          Ce nombre finit par cinq cents. Pour cinq, la dernière classe contient 005.
+          Tu as écrit cinq cents à la fin. Pour cinq, la dernière classe contient 005.
     explanation: |
       Après les 3 millions, chaque classe a trois chiffres : zéro, deux, zéro pour les milliers, puis zéro, zéro, cinq pour les unités.
     check: 3 \times 1000000 + 20 \times 1000 + 5
@@ -66,10 +66,10 @@ questions:
           Tu as compté aussi le trait du 4. Compte les intervalles, pas les traits.
       - choice: $5,3$
         mistake: |
-          K est 3 dixièmes avant 5, et non après : son abscisse est inférieure à 5.
+          Tu as ajouté les dixièmes au lieu de les retirer. K est 3 dixièmes avant 5, et non après : son abscisse est inférieure à 5.
       - choice: $4,07$
         mistake: |
-          L'unité est partagée en 10 : les intervalles sont des dixièmes, pas des centièmes.
+          Tu as compté en centièmes. L'unité est partagée en 10 : les intervalles sont des dixièmes.
     explanation: |
       De 4 à 5, il y a dix intervalles : chacun vaut un dixième. K est 7 dixièmes après 4, donc son abscisse est 4,7.
     unchecked: read on the figure
@@ -81,7 +81,7 @@ questions:
     wrong:
       - choice: $\frac{245}{10}$
         mistake: |
-          245 dixièmes font 24,5. Dans 2,45, le dernier chiffre est au rang des centièmes.
+          Tu as compté en dixièmes. Dans 2,45, le dernier chiffre est au rang des centièmes.
       - choice: $\frac{245}{1000}$
         mistake: |
           Tu as compté les trois chiffres du nombre. Il n'y en a que deux après la virgule.
@@ -99,7 +99,7 @@ questions:
     wrong:
       - choice: $5,487$
         mistake: |
-          Il a le plus de chiffres, mais son chiffre des dixièmes n'est que 4.
+          Tu as choisi le nombre le plus long. Compare plutôt les chiffres des dixièmes.
       - choice: $5,59$
         mistake: |
           Tu as comparé 59 et 6. Or 6 dixièmes font 60 centièmes, et 60 dépasse 59.
@@ -178,7 +178,7 @@ questions:
           Tu as rangé 5, 45 et 409 comme des entiers. Ils ne comptent pas des parts de même taille.
       - choice: $0,45 < 0,409 < 0,5$
         mistake: |
-          Après les dixièmes, compare les centièmes : 0,409 en a 0, et 0,45 en a 5.
+          Tu as comparé 45 et 409 comme des entiers. Après les dixièmes, compare les centièmes : 0,409 en a 0, et 0,45 en a 5.
       - choice: $0,409 < 0,5 < 0,45$
         mistake: |
           Tu as comparé 5 et 45. Mais 5 dixièmes font 50 centièmes.

@@ -133,7 +133,7 @@ zoom:
         Le zéro des dixièmes a disparu. Il est indispensable.
     - choice: $<<to + (10 - t) / 1000>>$
       mistake: |
-        N est <<10 - t>> millièmes avant <<to>>, et non après.
+        Tu as ajouté les millièmes en reculant. N est <<10 - t>> millièmes avant <<to>>, et non après.
     - choice: $<<from + (10 - t) / 1000>>$
       mistake: |
         Tu as compté les intervalles à partir de <<to>>. Il faut partir de <<from>>.
@@ -268,7 +268,7 @@ bille:
     - choice: <<q - 1>>,100 mm
       when: k == 1
       mistake: |
-        Après 99 centièmes, on obtient une unité de plus. Le nombre <<q - 1>>,100 est égal à <<q - 0.9>>.
+        Tu as compté 99, puis 100, après la virgule. Or 100 centièmes font une unité de plus.
     - choice: <<q - 1 + (100 - k) / 1000>> mm
       mistake: |
         Tu as confondu ce nombre avec <<a>>. Il a 0 dixième : cette bille est trop petite.
@@ -302,7 +302,7 @@ prix-carburant:
     - choice: <<fixed(t / 10, 2)>> €
       when: m > 4
       mistake: |
-        Le 9 devient bien 0, mais les 10 centièmes obtenus donnent un dixième de plus.
+        Tu as oublié la retenue. Le 9 devient bien 0, mais les 10 centièmes obtenus donnent un dixième de plus.
     - choice: <<fixed(round(n / 1000, 1), 2)>> €
       when: m < 5
       mistake: |

@@ -34,7 +34,7 @@ questions:
           C'est le nombre de milliers : il conviendrait pour des boîtes de 1 000.
       - choice: 20 464 boîtes
         mistake: |
-          Les 85 derniers trombones ne remplissent pas une boîte.
+          Tu as compté une boîte qui n'est pas pleine. Les 85 derniers trombones restent à part.
     explanation: |
       On cherche le nombre de centaines. On lit tous les chiffres jusqu'à celui des centaines.
       $$2 046 385 = (20 463 \times 100) + 85$$
@@ -52,7 +52,7 @@ questions:
           Il manque le zéro des unités : 6 dizaines font 60.
       - choice: $60,25$
         mistake: |
-          Sans zéro au rang des centièmes, le 5 n'est plus aux millièmes.
+          Tu as oublié le zéro des centièmes. Sans lui, le 5 n'est plus aux millièmes.
       - choice: $20,605$
         mistake: |
           Tu as échangé les dizaines et les dixièmes.
@@ -76,7 +76,7 @@ questions:
           Le zéro des dixièmes a disparu. Il est indispensable.
       - choice: $2,104$
         mistake: |
-          N est 4 millièmes avant 2,1, et non après.
+          Tu as ajouté les millièmes en reculant. N est 4 millièmes avant 2,1, et non après.
     explanation: |
       De 2,09 à 2,10, il y a un centième, partagé en 10 : chaque intervalle vaut un millième.
       N est 6 millièmes après 2,090. Son abscisse est 2,096.
@@ -159,7 +159,7 @@ questions:
           Tu as confondu 8,1 et 8,01 : un dixième vaut dix centièmes. Cette bille est trop grosse.
       - choice: 7,100 mm
         mistake: |
-          Après 99 centièmes, on obtient une unité de plus. Le nombre 7,100 est égal à 7,1.
+          Tu as compté 99, puis 100, après la virgule. Or 100 centièmes font une unité de plus.
     explanation: |
       On écrit les deux limites avec trois chiffres après la virgule : 7,990 et 8,010.
       Comme $7,990 < 8,004 < 8,010$, la bille de 8,004 mm est acceptée.
@@ -177,7 +177,7 @@ questions:
           Tu as coupé le nombre sans regarder son chiffre des millièmes, qui est 6.
       - choice: 1,70 €
         mistake: |
-          Le 9 devient bien 0, mais les 10 centièmes obtenus donnent un dixième de plus.
+          Tu as oublié la retenue. Le 9 devient bien 0, mais les 10 centièmes obtenus donnent un dixième de plus.
       - choice: 17,96 €
         mistake: |
           Tu as transformé les millièmes en centièmes. Commence par écrire $\frac{1796}{1000} = 1,796$.

@@ -49,7 +49,7 @@ ecriture-decimale:
   wrong:
     - choice: $<<n + d / 10>>$
       mistake: |
-        Le trait de fraction n'est pas une virgule : il indique une division.
+        Tu as remplacé le trait de fraction par une virgule. Ce trait indique une division.
     - choice: $<<q + r / 10>>$
       mistake: |
         Tu as écrit le reste après la virgule. Ce reste, <<r>>, doit encore être partagé en <<d>>.
@@ -73,10 +73,10 @@ nombre-manquant:
   wrong:
     - choice: $\frac{<<d>>}{<<n>>}$
       mistake: |
-        Ce nombre permet de passer de <<n>> à <<d>>. Le résultat à atteindre doit être au numérateur.
+        Tu as écrit la fraction à l'envers. Le résultat à atteindre doit être au numérateur.
     - choice: $<<n - d>>$
       mistake: |
-        <<n - d>> est ce qu'il faut ajouter à <<d>>. Mais $<<d>> \times <<n - d>> = <<d * (n - d)>>$.
+        Tu as cherché ce qu'il faut ajouter à <<d>>. Ici, on multiplie : $<<d>> \times <<n - d>> = <<d * (n - d)>>$.
     - choice: $<<t>>$
       mistake: |
         Tu as arrêté la division en route : $<<d>> \times <<t>> = <<d * t>>$. Seule la fraction est exacte.
@@ -100,7 +100,7 @@ abscisse-m:
         Tu as compté les parts à partir de <<q>>. Il faut partir de 0.
     - choice: $\frac{<<n>>}{<<d + 1>>}$
       mistake: |
-        De 0 à 1, il y a <<d + 1>> traits, mais seulement <<d>> parts. Ce sont les parts qui comptent.
+        Tu as compté les <<d + 1>> traits de 0 à 1. Compte plutôt les parts : il y en a <<d>>.
     - choice: $\frac{<<n>>}{<<3 * d>>}$
       mistake: |
         Tu as compté les parts de tout le dessin. Le dénominateur est le nombre de parts dans une seule unité.
@@ -116,7 +116,7 @@ la-plus-grande:
     wrong:
       - choice: $\frac{<<n>>}{<<2 * d>>}$
         mistake: |
-          <<2 * d>> est le double de <<d>>, mais partager en <<2 * d>> donne des parts deux fois plus petites.
+          Tu as cru qu'un plus grand dénominateur agrandit la fraction. Il donne au contraire des parts plus petites.
       - choice: $\frac{<<n>>}{<<e>>}$
         mistake: |
           Tu as préféré <<e>> à <<d>>. Or, partager en <<e>> donne de plus petites parts.
@@ -179,7 +179,7 @@ nouveau-numerateur:
           Tu as ajouté <<d * k - d>> en haut et en bas. Cherche plutôt par combien <<d>> a été multiplié.
       - choice: $<<k>>$
         mistake: |
-          <<k>> est le nombre par lequel on multiplie. Il reste à multiplier <<n>> par <<k>>.
+          Tu as donné le nombre par lequel on multiplie. Il reste à multiplier <<n>> par <<k>>.
       - choice: $<<n + k>>$
         mistake: |
           Tu as bien trouvé le nombre <<k>>, mais tu l'as ajouté à <<n>> au lieu de multiplier.
@@ -198,7 +198,7 @@ nouveau-numerateur:
           Tu as ajouté <<n * k - n>> en haut et en bas. Cherche plutôt par combien <<n>> a été multiplié.
       - choice: $<<k>>$
         mistake: |
-          <<k>> est le nombre par lequel on multiplie. Il reste à multiplier <<d>> par <<k>>.
+          Tu as donné le nombre par lequel on multiplie. Il reste à multiplier <<d>> par <<k>>.
       - choice: $<<d + k>>$
         mistake: |
           Tu as bien trouvé le nombre <<k>>, mais tu l'as ajouté à <<d>> au lieu de multiplier.
@@ -240,7 +240,7 @@ entre-deux-et-trois:
   wrong:
     - choice: $\frac{<<q>>}{<<q + 1>>}$
       mistake: |
-        Elle s'écrit avec <<q>> et <<q + 1>>, mais elle ne vaut pas <<q + (q + 1) / 10>> : elle est inférieure à 1.
+        Tu as retrouvé les deux entiers dans l'écriture de la fraction. Pourtant, elle est inférieure à 1.
     - choice: $\frac{<<10 * q + 7>>}{<<d>>}$
       mistake: |
         Tu as lu <<q + 0.7>>, comme pour des dixièmes. Il suffit de <<(q + 1) * d>> parts pour faire <<q + 1>> unités.

@@ -45,7 +45,7 @@ questions:
     wrong:
       - choice: $7,2$
         mistake: |
-          Le trait de fraction n'est pas une virgule : il indique une division.
+          Tu as remplacé le trait de fraction par une virgule. Ce trait indique une division.
       - choice: $3,1$
         mistake: |
           Tu as écrit le reste après la virgule. Ce reste, 1, doit encore être partagé en 2.
@@ -63,10 +63,10 @@ questions:
     wrong:
       - choice: $\frac{9}{13}$
         mistake: |
-          Ce nombre permet de passer de 13 à 9. Le résultat à atteindre doit être au numérateur.
+          Tu as écrit la fraction à l'envers. Le résultat à atteindre doit être au numérateur.
       - choice: $4$
         mistake: |
-          4 est ce qu'il faut ajouter à 9. Mais $9 \times 4 = 36$.
+          Tu as cherché ce qu'il faut ajouter à 9. Ici, on multiplie : $9 \times 4 = 36$.
       - choice: $1,4$
         mistake: |
           Tu as arrêté la division en route : $9 \times 1,4 = 12,6$. Seule la fraction est exacte.
@@ -86,7 +86,7 @@ questions:
           Tu as compté les parts à partir de 1. Il faut partir de 0.
       - choice: $\frac{5}{4}$
         mistake: |
-          De 0 à 1, il y a 4 traits, mais seulement 3 parts. Ce sont les parts qui comptent.
+          Tu as compté les 4 traits de 0 à 1. Compte plutôt les parts : il y en a 3.
       - choice: $\frac{5}{9}$
         mistake: |
           Tu as compté les parts de tout le dessin. Le dénominateur est le nombre de parts dans une seule unité.
@@ -104,7 +104,7 @@ questions:
           Tu as choisi le plus grand dénominateur. Or, partager en 10 donne ici les plus petites parts.
       - choice: $\frac{3}{8}$
         mistake: |
-          8 est le double de 4, mais un huitième n'est que la moitié d'un quart.
+          Tu as cru qu'un plus grand dénominateur agrandit la fraction. Il donne au contraire des parts plus petites.
       - choice: $\frac{1}{4}$
         mistake: |
           Les quarts sont bien les plus grosses parts, mais regarde aussi le numérateur : on n'en prend qu'un.
@@ -141,7 +141,7 @@ questions:
           Tu as ajouté 24 en haut et en bas. Cherche plutôt par combien 8 a été multiplié.
       - choice: $4$
         mistake: |
-          4 est le nombre par lequel on multiplie. Il reste à multiplier 5 par 4.
+          Tu as donné le nombre par lequel on multiplie. Il reste à multiplier 5 par 4.
       - choice: $9$
         mistake: |
           Tu as bien trouvé le nombre 4, mais tu l'as ajouté à 5 au lieu de multiplier.
@@ -163,7 +163,7 @@ questions:
           Le quotient et le reste sont échangés : c'est le quotient qui donne les unités.
       - choice: $5 + \frac{3}{23}$
         mistake: |
-          Les 3 parts qui restent sont toujours des quarts : le dénominateur ne change pas.
+          Tu as mis 23 au dénominateur. Les 3 parts qui restent sont toujours des quarts.
     explanation: |
       Avec 20 quarts, on forme 5 unités, et il reste 3 quarts. On obtient $5 + \frac{3}{4}$.
     check: \frac{23}{4}
@@ -175,10 +175,10 @@ questions:
     wrong:
       - choice: $\frac{2}{3}$
         mistake: |
-          Elle s'écrit avec 2 et 3, mais elle ne vaut pas 2,3 : elle est inférieure à 1.
+          Tu as retrouvé les deux entiers dans l'écriture de la fraction. Pourtant, elle est inférieure à 1.
       - choice: $\frac{25}{7}$
         mistake: |
-          25 septièmes ne font pas 2,5. Il suffit de 21 septièmes pour faire 3 unités.
+          Tu as lu 25 septièmes comme 2,5. Il suffit de 21 septièmes pour faire 3 unités.
       - choice: $\frac{7}{16}$
         mistake: |
           Tu as divisé 16 par 7. Cette fraction est le quotient de 7 par 16, inférieur à 1.

@@ -17,7 +17,7 @@ potager:
         C'est la fraction du potager où il n'y a pas de fraisiers.
     - choice: $\frac{1}{<<filled>>}$
       mistake: |
-        Il y a bien <<filled>> carrés coloriés, mais cette fraction serait une seule part sur <<filled>>.
+        Tu as mis le nombre de carrés coloriés au dénominateur. Il va au numérateur, au-dessus du total.
     - choice: $\frac{<<d>>}{<<n>>}$
       mistake: |
         Tu as mis le nombre total de carrés au numérateur. Il va au dénominateur.

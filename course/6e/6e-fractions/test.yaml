@@ -16,7 +16,7 @@ questions:
           C'est la fraction du potager où il n'y a pas de fraisiers.
       - choice: $\frac{1}{6}$
         mistake: |
-          Il y a bien 6 carrés coloriés, mais un sixième serait une seule part sur 6.
+          Tu as mis le nombre de carrés coloriés au dénominateur. Il va au numérateur, au-dessus du total.
     explanation: |
       Les fraisiers occupent 6 carrés sur 15. On divise le numérateur et le dénominateur par 3.
       $$\frac{6}{15} = \frac{6 \div 3}{15 \div 3} = \frac{2}{5}$$
@@ -33,10 +33,10 @@ questions:
           Tu as divisé 12 par 8. Ce sont les 8 m que l'on partage en 12.
       - choice: $0,66$ m
         mistake: |
-          Ce n'est qu'une valeur approchée : $12 \times 0,66 = 7,92$.
+          Tu as coupé le quotient aux centièmes. Ce n'est qu'une valeur approchée : $12 \times 0,66 = 7,92$.
       - choice: $\frac{1}{12}$ m
         mistake: |
-          Une dalle représente un douzième de l'allée, mais l'allée mesure 8 m, pas 1 m.
+          Tu as partagé 1 m en 12. Or l'allée mesure 8 m.
     explanation: |
       On cherche le nombre qui, multiplié par 12, donne 8. C'est le quotient de 8 par 12.
       $$\frac{8}{12} = \frac{8 \div 4}{12 \div 4} = \frac{2}{3}$$
@@ -139,7 +139,7 @@ questions:
           Tu as lu 5,9, comme s'il s'agissait de dixièmes. Ce sont des septièmes.
       - choice: $7 < \frac{59}{7} < 8$
         mistake: |
-          Le quotient 8 est le plus petit des deux entiers : avec le reste, la fraction dépasse 8.
+          Tu as pris le quotient 8 pour le plus grand des deux entiers. Avec le reste, la fraction dépasse 8.
       - choice: $56 < \frac{59}{7} < 63$
         mistake: |
           Tu as encadré le numérateur. Il reste à diviser 56 et 63 par 7.
@@ -159,7 +159,7 @@ questions:
           Elle s'écrit avec les plus grands nombres, mais ses parts sont les plus petites. Écris tout en vingt-quatrièmes.
       - choice: $\frac{2}{3}$
         mistake: |
-          Le plus petit dénominateur ne l'emporte à coup sûr que si les numérateurs sont égaux.
+          Tu as choisi le plus petit dénominateur. Cela ne suffit que si les numérateurs sont égaux.
       - choice: $\frac{5}{8}$
         mistake: |
           Tu l'as crue supérieure à $\frac{5}{6}$ parce que $8 > 6$. Les huitièmes sont plus petits que les sixièmes.
@@ -180,7 +180,7 @@ questions:
           Tu as rangé les numérateurs, alors que les parts n'ont pas la même taille.
       - choice: $\frac{13}{10} < \frac{9}{5} < 1 + \frac{1}{2}$
         mistake: |
-          Le nombre mixte n'est pas le seul à dépasser 1 : $\frac{9}{5} = 1 + \frac{4}{5}$.
+          Tu as cru que seul le nombre mixte dépasse 1. Or $\frac{9}{5} = 1 + \frac{4}{5}$.
       - choice: $\frac{9}{5} < 1 + \frac{1}{2} < \frac{13}{10}$
         mistake: |
           Ces nombres vont du plus grand au plus petit. Or le signe utilisé se lit « est inférieur à ».

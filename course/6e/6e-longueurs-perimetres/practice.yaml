@@ -11,7 +11,7 @@ questions:
           Tu as multiplié par 100. Le préfixe « kilo » veut dire mille.
       - choice: 3 006 m
         mistake: |
-          Le 6 représente 6 dixièmes de kilomètre, soit 600 m, et non 6 m.
+          Tu as compté le 6 comme 6 m. Il représente 6 dixièmes de kilomètre, soit 600 m.
       - choice: 0,0036 m
         mistake: |
           Tu as divisé par 1 000. Le mètre est plus petit que le kilomètre : il en faut davantage.
@@ -31,7 +31,7 @@ questions:
           Tu as confondu « centi », le centième, et « déci », le dixième.
       - choice: 0,075 L
         mistake: |
-          Diviser par 1 000 convient pour des millilitres. Ici, ce sont des centilitres.
+          Tu as divisé par 1 000, comme pour des millilitres. Ici, ce sont des centilitres.
       - choice: 7 500 L
         mistake: |
           Tu as multiplié par 100. Le litre est plus grand que le centilitre : il en faut moins.
@@ -49,7 +49,7 @@ questions:
           Tu as multiplié le côté par lui-même. Le tour est formé de 4 côtés, pas de 7.
       - choice: 14 cm
         mistake: |
-          Deux côtés ne font que la moitié du tour.
+          Tu n'as compté que deux côtés. Le tour du carré en a quatre.
       - choice: 11 cm
         mistake: |
           Tu as ajouté 4 au lieu de multiplier par 4.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: Environ 9,42 m
         mistake: |
-          3 m est le rayon. Il faut le doubler avant de multiplier par $\pi$.
+          Tu as pris le rayon pour le diamètre. Double le rayon avant de multiplier par $\pi$.
       - choice: Environ 6 m
         mistake: |
           Tu as trouvé le diamètre. Il reste à le multiplier par $\pi$.
@@ -138,7 +138,7 @@ questions:
     wrong:
       - choice: 43 cm
         mistake: |
-          « 3 fois plus grand » demande de multiplier par 3, pas d'ajouter 3.
+          Tu as ajouté 3. Or « 3 fois plus grand » demande de multiplier par 3.
       - choice: 240 cm
         mistake: |
           Tu as triplé, puis doublé. Il n'y a pas de rayon à doubler ici.

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: 0,39 km
         mistake: |
-          La plus grande unité ne donne pas toujours la plus grande longueur : 0,39 km = 390 m.
+          Tu as choisi la plus grande unité. Convertis avant de comparer : 0,39 km = 390 m.
       - choice: 41 000 cm
         mistake: |
           Tu as choisi le plus grand nombre sans convertir : 41 000 cm = 410 m.
@@ -54,7 +54,7 @@ questions:
           Tu as additionné 1,8 et 95 sans les mettre dans la même unité.
       - choice: 2,75 m
         mistake: |
-          Avec une longueur et une largeur, seule la moitié de la nappe est bordée.
+          Tu n'as bordé qu'une longueur et une largeur. Le galon suit les quatre côtés.
       - choice: 1,71 m
         mistake: |
           Tu as multiplié les deux dimensions au lieu d'additionner les quatre côtés.
@@ -113,10 +113,10 @@ questions:
           Tu as multiplié $\pi$ par le rayon au lieu du diamètre.
       - choice: Environ 2 198 m
         mistake: |
-          Pour passer des centimètres aux mètres, on divise par 100 et non par 10.
+          Tu as divisé par 10 pour passer des centimètres aux mètres. Il faut diviser par 100.
       - choice: Environ 70 m
         mistake: |
-          À chaque tour, le vélo avance du périmètre de la roue, pas de son diamètre.
+          Tu as oublié de multiplier par $\pi$. À chaque tour, le vélo avance du périmètre de la roue, pas de son diamètre.
     explanation: |
       Le diamètre mesure 70 cm. En un tour, le vélo avance d'environ $3,14 \times 70 = 219,8$ cm. En 100 tours, il avance d'environ 21 980 cm, soit 219,8 m.
     check:
@@ -134,7 +134,7 @@ questions:
           Tu as comparé le rayon du cerceau au diamètre de l'anneau. Il faut comparer les deux diamètres.
       - choice: Environ 114 cm
         mistake: |
-          Le diamètre augmente de 70 cm, mais le tour augmente bien plus. Cherche par combien le diamètre est multiplié.
+          Tu as ajouté au tour les 70 cm que gagne le diamètre. Cherche par combien le diamètre est multiplié.
       - choice: Environ 84 cm
         mistake: |
           C'est le diamètre du cerceau, pas son tour.
@@ -179,7 +179,7 @@ questions:
           Tu as compté les deux traits intérieurs en plus du contour.
       - choice: 25,6 m
         mistake: |
-          3,2 m est le périmètre d'une table, pas la longueur de son côté.
+          Tu as pris 3,2 m pour le côté d'une table. C'est son périmètre : divise-le d'abord par 4.
     explanation: |
       Le côté d'une table mesure $3,2 \div 4 = 0,8$ m. Le contour de la grande table suit 8 de ces côtés. Il mesure $8 \times 0,8 = 6,4$ m.
     check: 2 \times (3 + 1) \times \frac{3,2}{4}

@@ -129,7 +129,7 @@ questions:
           C'est le nombre de filles, qui sont les plus nombreuses.
       - choice: 24 garçons
         mistake: |
-          Après avoir enlevé l'écart, il reste à partager en deux.
+          Tu as seulement enlevé l'écart. Il reste à partager en deux.
     explanation: |
       On enlève d'abord l'écart : $28 - 4 = 24$. Puis on partage en deux parts égales. Il y a 12 garçons et 16 filles.
     check:

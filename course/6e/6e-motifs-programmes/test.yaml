@@ -136,10 +136,10 @@ questions:
           Tu as divisé par 2 sans enlever les 6 dalles grises des deux bouts.
       - choice: 19 dalles bleues
         mistake: |
-          Il y a bien 19 ajouts après l'étape 1, mais celle-ci contient déjà une dalle bleue.
+          Tu as compté les 19 ajouts, en oubliant la dalle bleue de l'étape 1.
       - choice: 40 dalles bleues
         mistake: |
-          Après avoir enlevé les bouts, il reste à diviser : chaque dalle bleue a une grise au-dessus et une au-dessous.
+          Tu as enlevé les bouts, sans diviser ensuite par 2. Chaque dalle bleue a une grise au-dessus et une au-dessous.
     explanation: |
       Il y a toujours 3 dalles grises à chaque bout, soit 6. Les $46 - 6 = 40$ autres vont par deux, au-dessus et au-dessous de chaque dalle bleue. On entoure $40 \div 2 = 20$ dalles bleues.
     check:
@@ -160,7 +160,7 @@ questions:
           Tu as inversé les trois virages. Tourne l'écran pour regarder dans le même sens que le robot.
       - choice: Gauche, gauche, droite
         mistake: |
-          Au deuxième virage, le robot regarde vers la droite de l'écran. Le bas est alors à sa droite.
+          Tu as inversé le deuxième virage. Le robot y regarde vers la droite de l'écran : le bas est à sa droite.
     explanation: |
       Le robot descend, puis part vers la droite de l'écran : il tourne à sa gauche. Il repart vers le bas : il tourne à sa droite. Enfin, il part vers la gauche de l'écran : il tourne encore à sa droite.
   - id: quel-trace

@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $7,500$
         mistake: |
-          Écrire deux zéros à la fin ne change pas ce nombre : il vaut toujours 7,5.
+          Tu as écrit deux zéros à la fin, mais le nombre vaut toujours 7,5. Fais glisser ses chiffres de deux rangs.
       - choice: $700,5$
         mistake: |
           Seule la partie entière a été multipliée. Le 5 doit glisser lui aussi.
@@ -83,7 +83,7 @@ questions:
           Tu as multiplié par 100. Multiplier par un centième rend le nombre 100 fois plus petit.
       - choice: $6,8$
         mistake: |
-          Un seul rang vers la droite, c'est une multiplication par 0,1.
+          Tu as fait glisser les chiffres d'un seul rang, comme pour 0,1. Pour 0,01, il en faut deux.
       - choice: $0,068$
         mistake: |
           Les chiffres ont glissé d'un rang de trop : le 8 doit arriver aux centièmes.
@@ -118,7 +118,7 @@ questions:
     wrong:
       - choice: $0,6$
         mistake: |
-          Chaque facteur a un chiffre après la virgule : il en faut deux dans le produit.
+          Tu n'as gardé qu'un chiffre après la virgule. Chaque facteur en a un : il en faut deux dans le produit.
       - choice: $0,5$
         mistake: |
           Tu as additionné les deux nombres.
@@ -179,7 +179,7 @@ questions:
           Avec ces parenthèses, les amis ont quatre jus et une seule crêpe.
       - choice: $4 + (2,5 + 1,2)$
         mistake: |
-          La dépense d'un ami se répète quatre fois : il faut la multiplier par 4, et non lui ajouter 4.
+          Tu as ajouté 4 au lieu de multiplier par 4. La dépense d'un ami se répète quatre fois.
     explanation: |
       On additionne d'abord, entre parenthèses, le prix d'une crêpe et celui d'un jus. Puis on multiplie cette dépense par 4.
     check: 4 \times 2,5 + 4 \times 1,2

@@ -95,7 +95,7 @@ ramettes:
         Tu as compté <<p + f>> feuilles. Or <<p>> paquets de <<f>> en contiennent <<p * f>>.
     - choice: <<e>> mm
       mistake: |
-        Écrire des zéros à la fin de <<e>> ne le change pas. Ses chiffres doivent glisser de <<shift>> rangs.
+        Tu as gardé l'épaisseur d'une feuille : écrire des zéros à la fin ne la change pas. Ses chiffres doivent glisser de <<shift>> rangs.
     - choice: <<10 * e * p * f>> mm
       mistake: |
         Les chiffres ont glissé d'un rang de trop. Pour <<p * f>>, il en faut <<shift>>.
@@ -212,7 +212,7 @@ saumon:
         Tu as mal placé la virgule : pour moins d'un kilogramme, on paie moins de <<price(p)>> €.
     - choice: <<price(p - m)>> €
       mistake: |
-        Le prix doit bien diminuer, mais on ne soustrait pas une masse à un prix. On multiplie par <<m>>.
+        Tu as soustrait la masse du prix. Il faut multiplier le prix d'un kilogramme par la masse.
     - choice: <<price(n * (t + u) / 1000)>> €
       when: t % 2 == 0
       mistake: |

@@ -57,7 +57,7 @@ questions:
           Tu as compté 110 feuilles. Dix paquets de 100 en contiennent 1 000.
       - choice: 0,105 mm
         mistake: |
-          Écrire des zéros à la fin de 0,105 ne le change pas. Ses chiffres doivent glisser de trois rangs.
+          Tu as gardé l'épaisseur d'une feuille : écrire des zéros à la fin ne la change pas. Ses chiffres doivent glisser de trois rangs.
     explanation: |
       Il y a $10 \times 100 = 1000$ feuilles. Les chiffres glissent de trois rangs vers la gauche : $0,105 \times 1000 = 105$.
       La pile mesure 105 mm.
@@ -71,13 +71,13 @@ questions:
     wrong:
       - choice: $100$
         mistake: |
-          Multiplier par 100 agrandit le nombre. Ici, il est devenu 100 fois plus petit.
+          Tu as pensé à la division par 100. Pour rendre un nombre 100 fois plus petit, on le multiplie par 0,01.
       - choice: $0,001$
         mistake: |
           Tu as compté les trois chiffres après la virgule du résultat. Mais 40,7 en avait déjà un.
       - choice: $0,1$
         mistake: |
-          Les chiffres n'auraient glissé que d'un rang : $40,7 \times 0,1 = 4,07$.
+          Tu n'as compté qu'un rang au lieu de deux : $40,7 \times 0,1 = 4,07$.
     explanation: |
       Le 4 passe des dizaines aux dixièmes : il glisse de deux rangs vers la droite. Timéo a donc multiplié par un centième : $40,7 \times 0,01 = 0,407$.
     check:
@@ -132,10 +132,10 @@ questions:
     wrong:
       - choice: 156,80 €
         mistake: |
-          Un produit n'est pas toujours plus grand : pour moins d'un kilogramme, on paie moins de 24,50 €.
+          Tu as placé la virgule un rang trop à droite. Pour moins d'un kilogramme, on paie moins de 24,50 €.
       - choice: 23,86 €
         mistake: |
-          Le prix doit bien diminuer, mais on ne soustrait pas une masse à un prix. On multiplie par 0,64.
+          Tu as soustrait la masse du prix. Il faut multiplier le prix d'un kilogramme par la masse.
       - choice: 2,45 €
         mistake: |
           Tu as ajouté 980 et 1 470 sans décaler la deuxième ligne. Le 6 de 64 vaut 60 : cette ligne est 14 700.

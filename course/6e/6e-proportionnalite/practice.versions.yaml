@@ -11,7 +11,7 @@ cartes-fois-plus:
           Tu as calculé « <<k>> de moins ». Avec « <<k>> fois moins », on divise.
       - choice: <<n * k>> cartes
         mistake: |
-          Multiplier par <<k>> donne « <<k>> fois plus ». Or Hugo a moins de cartes que Jade.
+          Tu as multiplié, comme pour « fois plus ». Or Hugo a moins de cartes que Jade.
       - choice: <<n + k>> cartes
         mistake: |
           Tu as ajouté <<k>> : cela fait « <<k>> de plus », pas « <<k>> fois moins ».
@@ -30,7 +30,7 @@ cartes-fois-plus:
           Tu as calculé « <<k>> de plus ». Avec « <<k>> fois plus », on multiplie.
       - choice: <<q>> cartes
         mistake: |
-          Diviser par <<k>> donne « <<k>> fois moins ». Or Hugo a plus de cartes que Jade.
+          Tu as divisé, comme pour « fois moins ». Or Hugo a plus de cartes que Jade.
       - choice: <<n - k>> cartes
         mistake: |
           Tu as enlevé <<k>> : cela fait « <<k>> de moins », pas « <<k>> fois plus ».
@@ -213,7 +213,7 @@ manege:
   wrong:
     - choice: <<p + a * k - a>> €
       mistake: |
-        Ajouter <<a * k - a>> tours et <<a * k - a>> € fait augmenter les deux grandeurs, mais pas de façon proportionnelle.
+        Tu as ajouté autant d'euros que de tours. Cherche plutôt par combien le nombre de tours est multiplié.
     - choice: <<p * a * k>> €
       mistake: |
         Tu as fait payer <<p>> € chaque tour, alors que c'est le prix de <<a>> tours.
@@ -275,7 +275,7 @@ escargot:
         Tu as ajouté <<asked - minutes>> aux deux grandeurs. En une minute, l'escargot avance de bien plus d'un centimètre.
     - choice: <<length * asked>> cm
       mistake: |
-        <<length>> cm, c'est la distance parcourue en <<minutes>> minutes, pas en une seule.
+        Tu as compté <<length>> cm par minute. C'est la distance parcourue en <<minutes>> minutes.
     - choice: <<floor(u) * asked>> cm
       mistake: |
         Tu as arrêté la division de <<length>> par <<minutes>> à <<floor(u)>>. Il faut la poursuivre après la virgule.

@@ -11,7 +11,7 @@ questions:
           Tu as calculé « 3 de plus ». Avec « 3 fois plus », on multiplie.
       - choice: 5 cartes
         mistake: |
-          Diviser par 3 donne « 3 fois moins ». Or Hugo a plus de cartes que Jade.
+          Tu as divisé, comme pour « fois moins ». Or Hugo a plus de cartes que Jade.
       - choice: 12 cartes
         mistake: |
           Tu as enlevé 3 : cela fait « 3 de moins », pas « 3 fois plus ».
@@ -97,7 +97,7 @@ questions:
     wrong:
       - choice: 23 €
         mistake: |
-          Deux ballons de plus ne coûtent pas 2 € de plus : cherche le prix d'un ballon.
+          Tu as ajouté 2 € pour deux ballons de plus. Cherche d'abord le prix d'un ballon.
       - choice: 105 €
         mistake: |
           Tu as pris 21 € pour le prix d'un seul ballon.
@@ -134,7 +134,7 @@ questions:
     wrong:
       - choice: 9 €
         mistake: |
-          Ajouter 4 tours et 4 € fait augmenter les deux grandeurs, mais pas de façon proportionnelle.
+          Tu as ajouté autant d'euros que de tours. Cherche plutôt par combien le nombre de tours est multiplié.
       - choice: 30 €
         mistake: |
           Tu as fait payer 5 € chaque tour, alors que c'est le prix de 2 tours.
@@ -174,7 +174,7 @@ questions:
           Tu as ajouté 5 aux deux grandeurs. En une minute, l'escargot avance de bien plus d'un centimètre.
       - choice: 234 cm
         mistake: |
-          26 cm, c'est la distance parcourue en 4 minutes, pas en une seule.
+          Tu as compté 26 cm par minute. C'est la distance parcourue en 4 minutes.
       - choice: 54 cm
         mistake: |
           Tu as arrêté la division de 26 par 4 à 6. Il faut la poursuivre après la virgule.

@@ -10,10 +10,10 @@ masses-chiens:
           Tu as lu « <<k>> fois plus » comme « <<k>> de plus ».
       - choice: <<a * k * b>> kg
         mistake: |
-          « <<b>> kg de plus » demande d'ajouter <<b>>, pas de multiplier par <<b>>.
+          Tu as multiplié par <<b>> à la fin. Or « <<b>> kg de plus » demande d'ajouter <<b>>.
       - choice: <<a + b>> kg
         mistake: |
-          Le père pèse <<b>> kg de plus que la mère, et non que le chiot.
+          Tu as sauté la masse de la mère. Le père pèse <<b>> kg de plus que la mère, et non que le chiot.
       - choice: <<a * k>> kg
         mistake: |
           C'est la masse de la mère. Il reste à ajouter <<b>> kg.
@@ -41,7 +41,7 @@ masses-chiens:
       - choice: <<n / k>> kg
         when: whole(n / k, 1)
         mistake: |
-          Le chiot est <<k>> fois moins lourd que la chienne, et non que le chien.
+          Tu as divisé la masse du chien. Calcule d'abord celle de la chienne.
     explanation: |
       La chienne pèse $<<n>> - <<b>> = <<m>>$ kg. Le chiot pèse donc $<<m>> \div <<k>> = <<a>>$ kg.
     check: (<<n>> - <<b>>) \div <<k>>
@@ -76,7 +76,7 @@ quatre-magasins:
         On y ajoute toujours <<j>> au nombre de bougies. Ce n'est pas multiplier : <<2 * n>> bougies devraient coûter <<2 * q>> €.
     - choice: <<names[(s + 2) % 4]>>
       mistake: |
-        Le début convient, mais il faut tout vérifier : <<k * n>> bougies devraient coûter $<<q>> \times <<k>> = <<q * k>>$ €.
+        Tu n'as vérifié que les deux premiers prix. Or <<k * n>> bougies devraient coûter $<<q>> \times <<k>> = <<q * k>>$ €.
     - choice: <<names[(s + 3) % 4]>>
       mistake: |
         Le prix double à chaque colonne, mais <<k * n>> n'est pas le double de <<2 * n>>. Il faudrait <<k * (p + 1)>> € pour <<k * n>> bougies.
@@ -106,7 +106,7 @@ ages:
         Tu as ajouté <<c>> ans, alors qu'il ne s'écoule que <<c - a>> ans.
     - choice: <<c + a - b>> ans
       mistake: |
-        L'écart est bien de <<gap>> ans, mais c'est le frère qui est le plus <<b > a ? 'âgé' : 'jeune'>>.
+        Tu as reporté les <<gap>> ans d'écart dans le mauvais sens. C'est le frère qui est le plus <<b > a ? 'âgé' : 'jeune'>>.
     - choice: <<c - a>> ans
       mistake: |
         C'est le nombre d'années écoulées. Il reste à l'ajouter à l'âge du frère.
@@ -170,7 +170,7 @@ cable:
   wrong:
     - choice: <<(a + b) * u>> g
       mistake: |
-        Additionner les deux masses donne la masse de <<a + b>> m seulement.
+        Tu as additionné les deux masses : cela ne fait que <<a + b>> m de câble.
     - choice: <<hi * u + c - hi>> g
       mistake: |
         Tu as ajouté <<c - hi>> à la masse parce que la longueur augmente de <<c - hi>>. Mais <<c - hi>> m pèsent <<(c - hi) * u>> g.
@@ -227,7 +227,7 @@ imprimante:
     - choice: $<<b / a>>$
       when: b % a == 0
       mistake: |
-        Il y a bien <<b / a>> fois plus de pages. Il reste à multiplier la durée par ce nombre.
+        Tu as trouvé qu'il y a <<b / a>> fois plus de pages, sans aller plus loin. Il reste à multiplier la durée par ce nombre.
   explanation: |
     En une minute, l'imprimante sort $<<a * u>> \div <<a>> = <<u>>$ pages. Pour <<b * u>> pages, il faut $<<b * u>> \div <<u>> = <<b>>$ minutes.
   check: <<a>> \times \frac{<<b * u>>}{<<a * u>>}
@@ -244,7 +244,7 @@ tour-du-parc:
         Tu as compté <<metres>> m par côté de carreau. Le segment de l'échelle en couvre <<squares>>.
     - choice: <<n * side / 2>> m
       mistake: |
-        Une longueur et une largeur ne font que la moitié du tour.
+        Tu n'as compté qu'une longueur et une largeur. Cela fait la moitié du tour.
     - choice: <<long * wide * side>> m
       mistake: |
         Tu as compté les <<long * wide>> carreaux de l'intérieur, au lieu des côtés de carreau du contour.
@@ -279,7 +279,7 @@ meilleur-lot:
     - choice: Le lot de huit
       when: d > best
       mistake: |
-        Le plus gros lot n'est pas toujours le plus avantageux : une balle y revient à <<price(d)>> €.
+        Tu as misé sur le plus gros lot, mais ce n'est pas toujours le plus avantageux. Une balle y revient à <<price(d)>> €.
   explanation: |
     On calcule le prix d'une balle dans chaque lot.
     $$<<price(3 * a)>> \div 3 = <<price(a)>>$$

@@ -12,10 +12,10 @@ questions:
           Tu as lu « 4 fois plus » comme « 4 de plus ».
       - choice: 72 kg
         mistake: |
-          « 3 kg de plus » demande d'ajouter 3, pas de multiplier par 3.
+          Tu as multiplié par 3. Or « 3 kg de plus » demande d'ajouter 3.
       - choice: 9 kg
         mistake: |
-          Le père pèse 3 kg de plus que la mère, et non que le chiot.
+          Tu as sauté la masse de la mère. Le père pèse 3 kg de plus que la mère, et non que le chiot.
     explanation: |
       La mère pèse $6 \times 4 = 24$ kg. Le père pèse donc $24 + 3 = 27$ kg.
     check: 6 \times 4 + 3
@@ -36,7 +36,7 @@ questions:
           On y ajoute toujours 1 au nombre de bougies. Ce n'est pas multiplier : 4 bougies devraient coûter 6 €.
       - choice: Cirius
         mistake: |
-          Le début convient, mais il faut tout vérifier : 10 bougies devraient coûter $3 \times 5 = 15$ €.
+          Tu n'as vérifié que les deux premiers prix. Or 10 bougies devraient coûter $3 \times 5 = 15$ €.
       - choice: Mèche
         mistake: |
           Le prix double à chaque colonne, mais 10 n'est pas le double de 4. Il faudrait 20 € pour 10 bougies.
@@ -63,7 +63,7 @@ questions:
           Tu as ajouté 18 ans, alors qu'il ne s'écoule que 12 ans.
       - choice: 14 ans
         mistake: |
-          L'écart est bien de 4 ans, mais c'est le frère qui est le plus âgé.
+          Tu as retiré les 4 ans d'écart. Or c'est le frère qui est le plus âgé.
     explanation: |
       Ce n'est pas une situation de proportionnalité : le frère aura toujours 4 ans de plus qu'Adèle. Il aura $18 + 4 = 22$ ans.
     check: 10 + (18 - 6)
@@ -82,7 +82,7 @@ questions:
           Tu as multiplié 750 g par 15, comme si la recette était prévue pour une personne.
       - choice: 1,5 kg
         mistake: |
-          Doubler la recette nourrit 12 personnes. Il en reste 3 à servir.
+          Tu as seulement doublé la recette, ce qui nourrit 12 personnes. Il en reste 3 à servir.
     explanation: |
       Pour 3 personnes, il faut $750 \div 2 = 375$ g. Pour 15 personnes, il en faut 5 fois plus : $375 \times 5 = 1875$. Il faut 1 875 g, soit 1,875 kg.
     check:
@@ -99,7 +99,7 @@ questions:
     wrong:
       - choice: 810 g
         mistake: |
-          Additionner les deux masses donne la masse de 18 m seulement.
+          Tu as additionné les deux masses : cela ne fait que 18 m de câble.
       - choice: 509 g
         mistake: |
           Tu as ajouté 14 à la masse parce que la longueur augmente de 14. Mais 14 m pèsent 630 g.
@@ -162,7 +162,7 @@ questions:
           Tu as compté 60 m par côté de carreau. Le segment de l'échelle en couvre deux.
       - choice: 300 m
         mistake: |
-          Une longueur et une largeur ne font que la moitié du tour.
+          Tu n'as compté qu'une longueur et une largeur. Cela fait la moitié du tour.
       - choice: 720 m
         mistake: |
           Tu as compté les 24 carreaux de l'intérieur, au lieu des côtés de carreau du contour.
@@ -186,7 +186,7 @@ questions:
           Il est plus avantageux que le lot de trois, mais il faut comparer les quatre lots : ici, une balle revient à 1,40 €.
       - choice: Le lot de huit
         mistake: |
-          Le plus gros lot n'est pas toujours le plus avantageux : une balle y revient à 1,30 €.
+          Tu as misé sur le plus gros lot, mais ce n'est pas toujours le plus avantageux. Une balle y revient à 1,30 €.
     explanation: |
       On calcule le prix d'une balle dans chaque lot.
       $$4,50 \div 3 = 1,50$$

@@ -44,7 +44,7 @@ questions:
     wrong:
       - choice: 6 cm
         mistake: |
-          Ces 6 cm mènent seulement jusqu'à l'axe. Il faut continuer de l'autre côté.
+          Tu as donné la distance jusqu'à l'axe. Il faut continuer de l'autre côté.
       - choice: 3 cm
         mistake: |
           Tu as pris la moitié, alors que 6 cm est déjà la moitié du trajet.
@@ -99,7 +99,7 @@ questions:
     wrong:
       - choice: 5 cm
         mistake: |
-          Avec la moitié exacte, les arcs se touchent en un seul point : le milieu.
+          Tu as pris la moitié exacte : les arcs ne se touchent qu'au milieu. Ouvre davantage le compas.
       - choice: 4 cm
         mistake: |
           C'est moins que la moitié du segment : les arcs ne se rencontrent pas.
@@ -143,7 +143,7 @@ questions:
           Tu as doublé deux fois. La symétrie n'agrandit pas le cercle.
       - choice: 2,25 cm
         mistake: |
-          Le diamètre est le double du rayon, pas sa moitié.
+          Tu as divisé le rayon par 2. Le diamètre en est le double.
     explanation: |
       La symétrie conserve les longueurs, donc le rayon reste 4,5 cm. Le diamètre est le double : 9 cm.
     check: 2 \times 4,5

@@ -47,13 +47,13 @@ questions:
     wrong:
       - choice: 45 m et 45 cm
         mistake: |
-          Les nombres sont les mêmes, mais pas les unités : ces distances sont différentes.
+          Tu as comparé les nombres sans regarder les unités. Ces distances sont différentes.
       - choice: 4,5 m et 900 cm
         mistake: |
           L'une est le double de l'autre, alors qu'elles doivent être égales.
       - choice: 4,5 m et 405 cm
         mistake: |
-          Dans 4,5 m, le 5 représente 50 cm, et non 5 cm.
+          Tu as lu 4,5 m comme 4 m et 5 cm. Le 5 représente 50 cm.
     explanation: |
       Un point de la médiatrice est équidistant des extrémités, donc $FA = FB$. Or 4,5 m = 450 cm.
     check:
@@ -71,7 +71,7 @@ questions:
           Tu as compté toutes les cases coloriées. Quatre d'entre elles ont déjà leur symétrique.
       - choice: 1 case
         mistake: |
-          Avoir autant de cases de chaque côté ne suffit pas : elles doivent se faire face.
+          Tu as seulement mis autant de cases de chaque côté. Elles doivent aussi se faire face.
       - choice: 2 cases
         mistake: |
           Tu n'as complété que le côté droit. Une case de droite attend aussi son symétrique.
@@ -131,7 +131,7 @@ questions:
     wrong:
       - choice: 6,5 cm
         mistake: |
-          $[VW]$ est le symétrique de $[BC]$, pas de $[AC]$.
+          Tu as recopié la longueur $VW$. Or $[VW]$ est le symétrique de $[BC]$, pas de $[AC]$.
       - choice: 10,5 cm
         mistake: |
           C'est la somme des deux côtés connus. Il reste à l'enlever du périmètre.

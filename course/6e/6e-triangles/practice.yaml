@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $70°$
         mistake: |
-          70 cm est la longueur d'un côté. Les angles n'en dépendent pas.
+          Tu as pris la longueur d'un côté pour un angle. Les angles ne dépendent pas de la taille du panneau.
       - choice: $120°$
         mistake: |
           Tu as partagé $360°$ en trois. La somme des angles vaut $180°$.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: $40°$
         mistake: |
-          L'angle de $40°$ est au sommet principal. Ce sont les deux autres qui sont égaux.
+          Tu as recopié l'angle du sommet principal. Ce sont les deux autres qui sont égaux.
       - choice: $140°$
         mistake: |
           C'est le total des deux angles à la base. Il faut le partager en deux.
@@ -141,7 +141,7 @@ questions:
           Tu as calculé comme si l'angle de $26°$ était au sommet principal.
       - choice: $154°$
         mistake: |
-          Il y a deux angles à la base : il faut enlever deux fois $26°$.
+          Tu n'as enlevé qu'un angle à la base. Il faut enlever deux fois $26°$.
       - choice: $52°$
         mistake: |
           C'est le total des deux angles à la base.
@@ -156,7 +156,7 @@ questions:
     wrong:
       - choice: 7 cm
         mistake: |
-          La distance du centre à un sommet est le rayon.
+          Tu as donné le rayon, la distance du centre à un sommet. Double-le.
       - choice: 3,5 cm
         mistake: |
           Tu as pris la moitié du rayon au lieu de son double.
@@ -175,7 +175,7 @@ questions:
     wrong:
       - choice: Le point $M$
         mistake: |
-          Le centre n'est pas toujours à l'intérieur. Ce point est bien plus près de $C$ que de $B$.
+          Tu as cherché le centre à l'intérieur, mais il n'y est pas toujours. Ce point est bien plus près de $C$ que de $B$.
       - choice: Le point $N$
         mistake: |
           Le milieu de $[AB]$ ne conviendrait que si le triangle était rectangle en $C$.

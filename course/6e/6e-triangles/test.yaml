@@ -49,7 +49,7 @@ questions:
     wrong:
       - choice: Isocèle en $J$
         mistake: |
-          L'angle en $J$ est l'un des deux angles égaux : il est à la base.
+          Tu as pris un sommet de la base pour le sommet principal. L'angle en $J$ est l'un des deux angles égaux.
       - choice: Isocèle en $L$
         mistake: |
           Tu as pris le sommet dont l'angle n'est pas donné. Il faudrait que les angles en $J$ et en $K$ soient égaux.
@@ -73,7 +73,7 @@ questions:
     wrong:
       - choice: $75°$
         mistake: |
-          Le sommet de $\widehat{MPN}$ est $P$, et non $N$.
+          Tu as recopié la mesure de $\widehat{MPN}$. Son sommet est $P$, et non $N$.
       - choice: $123°$
         mistake: |
           C'est la somme des deux angles donnés.
@@ -93,7 +93,7 @@ questions:
     wrong:
       - choice: À l'intérieur du triangle
         mistake: |
-          Les deux angles donnés sont aigus, mais le troisième ne l'est pas.
+          Tu n'as regardé que les deux angles donnés. Ils sont aigus, mais le troisième est obtus.
       - choice: Au milieu du plus long côté
         mistake: |
           Tu as utilisé la règle du triangle rectangle, mais aucun angle n'est droit.
@@ -175,7 +175,7 @@ questions:
     wrong:
       - choice: $120°$
         mistake: |
-          Seul $ABC$ est équilatéral. L'angle $\widehat{CBD}$ ne mesure pas $60°$.
+          Tu as compté $60°$ pour $\widehat{CBD}$ aussi. Seul $ABC$ est équilatéral.
       - choice: $150°$
         mistake: |
           Tu as ajouté l'angle droit, mais il est en $C$, pas en $B$.
