@@ -44,6 +44,7 @@ questions:
       Il y a 20 élèves, donc la moyenne est $\frac{228}{20} = 11,4$.
     check: \frac{8 \times 4 + 10 \times 7 + 12 \times 5 + 15 \times 2 + 18 \times 2}{4 + 7 + 5 + 2 + 2}
   - id: mediane-temperatures
+    retired: [1]
     section: trouver-mediane
     points: 2
     prompt: |
