@@ -162,7 +162,7 @@ localiser:
   wrong:
     - choice: $[<<A>> ; <<B>>]$
       mistake: |
-        Ces bornes sont des images. La solution est une valeur de $x$.
+        Tu as pris les images pour bornes. La solution est une valeur de $x$.
     - choice: $[<<t>> ; <<t + 1>>]$
       mistake: |
         Tu as calculé $3x$ à la place de $x^3$.

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: En 1 et en 3
         mistake: |
-          En 1, la pointe empêche la dérivabilité, mais pas la continuité.
+          Tu as pris la pointe pour une rupture de la courbe. En 1, la pointe empêche la dérivabilité, mais pas la continuité.
       - choice: En 3 et en 5
         mistake: |
           Tu as compté 5, où la fonction s'annule sans faire aucun saut.
       - choice: En aucun réel
         mistake: |
-          Avoir une image en 3 ne suffit pas : il faut que la limite soit égale à cette image.
+          Tu as laissé passer le saut en 3. Avoir une image en 3 ne suffit pas : il faut que la limite soit égale à cette image.
     explanation: |
       En 3, la limite à gauche vaut 1 alors que l'image vaut 3. Partout ailleurs, la courbe se trace sans lever le crayon.
     unchecked: read on the figure
@@ -50,7 +50,7 @@ questions:
           Tu as raccordé les deux formules en 0, alors que le raccord est en 3.
       - choice: $16$
         mistake: |
-          Dans $6 + k = 10$, il faut soustraire 6, et non l'ajouter.
+          Dans $6 + k = 10$, tu as ajouté 6 au lieu de le soustraire.
     explanation: |
       À gauche de 3, la limite est $6 + k$. L'image et la limite à droite valent 10. Il faut $6 + k = 10$, soit $k = 4$.
     check:
@@ -69,7 +69,7 @@ questions:
           Tu as comparé 6 aux bornes 0 et 5. Il faut le comparer aux images.
       - choice: Elle a au plus une solution
         mistake: |
-          $f(0) > f(5)$ ne prouve pas que $f$ décroît sur tout l'intervalle.
+          Tu as supposé $f$ strictement décroissante. Or $f(0) > f(5)$ ne dit pas comment elle varie entre 0 et 5.
     explanation: |
       $f$ est continue et 6 est compris entre $-1$ et 8. Le théorème des valeurs intermédiaires garantit une solution, sans dire si elle est unique.
   - id: localiser
@@ -80,7 +80,7 @@ questions:
     wrong:
       - choice: $[10 ; 30]$
         mistake: |
-          Ces bornes sont des images. La solution est une valeur de $x$.
+          Tu as pris les images pour bornes. La solution est une valeur de $x$.
       - choice: $[4 ; 6]$
         mistake: |
           Tu as calculé $3x$ à la place de $x^3$.
@@ -106,7 +106,7 @@ questions:
           Tu n'as compté que la première flèche. Après avoir dépassé 4 en montant, la fonction repasse par 4 en descendant.
       - choice: $0$
         mistake: |
-          Le nombre 4 n'est pas écrit, mais une flèche passe par toutes les valeurs intermédiaires.
+          Tu as cherché 4 parmi les nombres écrits. Une flèche passe aussi par toutes les valeurs intermédiaires.
     explanation: |
       4 est compris entre $-3$ et 6, puis entre 6 et 1, mais pas entre 1 et 3. Chacune des deux premières flèches donne une solution.
     check:
@@ -123,7 +123,7 @@ questions:
     wrong:
       - choice: $[2,3 ; 2,4]$
         mistake: |
-          Le changement de signe localise la solution de $f(x) = 0$, pas celle de $f(x) = 1$.
+          Tu as repéré le changement de signe. Il localise la solution de $f(x) = 0$, pas celle de $f(x) = 1$.
       - choice: $[0,6 ; 1,2]$
         mistake: |
           Tu as donné les images. La solution se lit sur la ligne des $x$.
@@ -150,7 +150,7 @@ questions:
           C'est l'intervalle après une seule étape.
       - choice: $[0 ; 1]$
         mistake: |
-          Les images de 0 et de 1 sont toutes deux négatives : garde l'autre moitié.
+          À la seconde étape, tu as gardé la mauvaise moitié : les images de 0 et de 1 sont toutes deux négatives.
       - choice: $[1 ; 1,5]$
         mistake: |
           Tu as fait trois étapes. Après deux, l'amplitude est divisée par 4.

@@ -15,7 +15,7 @@ questions:
           C'est la limite à droite. Elle doit être égale à $a + 1$, pas à $a$.
       - choice: $-3$
         mistake: |
-          Le numérateur se factorise en $(x - 2)(x + 4)$, et non en $(x - 2)(x - 4)$.
+          Tu as factorisé le numérateur en $(x - 2)(x - 4)$. Développe pour vérifier : il faut $(x - 2)(x + 4)$.
     explanation: |
       Seul le raccord est en question. Pour $x > 2$, $f(x) = x + 4$, qui tend vers 6 en 2. La limite à gauche et $f(2)$ valent $a + 1$. Il faut donc $a = 5$.
     check: (\lim_{x \to 2^+} \frac{x^2 + 2x - 8}{x - 2}) - 1
@@ -28,10 +28,10 @@ questions:
     wrong:
       - choice: Continue et dérivable
         mistake: |
-          La continuité n'entraîne pas la dérivabilité : compare les pentes des deux côtés.
+          Tu as conclu dès que les morceaux se raccordaient. Pour la dérivabilité, compare aussi les pentes des deux côtés.
       - choice: Ni continue ni dérivable
         mistake: |
-          Changer de formule ne crée pas toujours un saut : les deux donnent 1.
+          Tu as pris le changement de formule pour un saut. En 1, les deux donnent pourtant 1.
       - choice: Dérivable, mais pas continue
         mistake: |
           C'est impossible : une fonction dérivable en un réel y est continue.
@@ -46,7 +46,7 @@ questions:
     wrong:
       - choice: $[1,15 ; 1,16]$
         mistake: |
-          $P(1,15)$ est déjà inférieur à 1. Comme $P$ décroît, la solution est avant.
+          Ton balayage va un pas trop loin : $P(1,15)$ est déjà inférieur à 1. Comme $P$ décroît, la solution est avant.
       - choice: $[1,10 ; 1,11]$
         mistake: |
           Tu as encadré $P(1)$, l'image de 1, au lieu de son antécédent.
@@ -68,7 +68,7 @@ questions:
     wrong:
       - choice: $[-19 ; 8]$
         mistake: |
-          Quand $k$ est égal à un extremum local, deux flèches partagent la même solution : il n'y en a que deux.
+          Tu as inclus les bornes. Quand $k$ est un extremum local, deux flèches partagent une solution : il n'en reste que deux.
       - choice: $]-1 ; 2[$
         mistake: |
           Ce sont les abscisses des extremums. Le réel $k$ se compare aux images.
@@ -91,10 +91,10 @@ questions:
           Tu n'as compté que la solution positive. La fonction n'est pas monotone sur $\R$, et son maximum local dépasse 0,5.
       - choice: $2$
         mistake: |
-          Le maximum local est proche de 0,5, mais strictement supérieur : il y a une solution de chaque côté.
+          Une solution t'a échappé. Le maximum local dépasse un peu 0,5 : il y en a deux négatives, en plus de la positive.
       - choice: $0$
         mistake: |
-          Ne pas savoir isoler $x$ ne signifie pas qu'il n'y a pas de solution.
+          Tu as peut-être conclu faute de pouvoir isoler $x$. Le tableau de variations permet de compter les solutions sans les calculer.
     explanation: |
       La fonction continue $x \mapsto x^2\e^x$ a pour dérivée $x(x + 2)\e^x$. Elle croît de sa limite 0 à $4\e^{-2} \approx 0,54$, décroît jusqu'à 0, puis croît vers $+\infty$. Sur chacun des trois intervalles, elle prend une fois la valeur 0,5.
     check:
@@ -146,7 +146,7 @@ questions:
           C'est la dernière valeur de `b`. La fonction renvoie la borne de gauche.
       - choice: $2$
         mistake: |
-          Après deux tours, l'amplitude 0,25 dépasse encore 0,2 : la boucle continue.
+          Tu as arrêté la boucle trop tôt : après deux tours, l'amplitude 0,25 dépasse encore 0,2.
       - choice: $2,1875$
         mistake: |
           Un tour de trop : la boucle s'arrête dès que l'amplitude vaut 0,125.
@@ -166,7 +166,7 @@ questions:
           Erreur de signe : $f'(a) = 0$ donne $\e^a = 6 - 2a$, et non $2a - 6$.
       - choice: $a^2 - 7a + 6$
         mistake: |
-          La dérivée de $x^2$ est $2x$, et non $x$.
+          Tu as dérivé $x^2$ en $x$, au lieu de $2x$.
       - choice: $a^2 - 6a$
         mistake: |
           C'est $f'(a)$ qui est nul, pas $\e^a$.
@@ -186,7 +186,7 @@ questions:
           C'est le point fixe le plus proche de $u_0$, mais la suite s'en éloigne en croissant.
       - choice: $10$
         mistake: |
-          Ce majorant n'est pas un point fixe : son image est $\sqrt{73}$.
+          Tu as pris le majorant pour la limite. Ce n'est pas un point fixe : son image est $\sqrt{73}$.
       - choice: $\frac{7}{8}$
         mistake: |
           Tu as résolu $\sqrt{8x - 7} = 0$ au lieu de $\sqrt{8x - 7} = x$.
@@ -206,12 +206,12 @@ questions:
     wrong:
       - choice: Elle converge vers 0
         mistake: |
-          0 est le seul point fixe, mais cela ne prouve pas la convergence : la suite s'en éloigne.
+          Tu as choisi le seul point fixe sans prouver la convergence. Or la suite s'en éloigne.
       - choice: Elle converge vers 1
         mistake: |
-          L'équation $\e^x = 1$ a pour solution 0. Le réel 1 n'est pas un point fixe.
+          Tu as tiré $x = 1$ de $\e^x = 1$, dont la solution est 0. Le réel 1 n'est pas un point fixe.
       - choice: Elle n'a aucune limite
         mistake: |
-          Elle ne converge pas, mais une suite croissante a toujours une limite, finie ou infinie.
+          Tu as confondu « ne pas converger » et « ne pas avoir de limite ». Une suite croissante en a toujours une, finie ou infinie.
     explanation: |
       Comme $u_n > 0$, on a $\e^{u_n} > 1$ : la suite est croissante. Si elle était majorée, elle convergerait vers un réel $\ell \ge 0,1$ vérifiant, par continuité, $\ell\e^{\ell} = \ell$. Or cette équation n'a que 0 pour solution. Croissante et non majorée, la suite tend vers $+\infty$.

@@ -131,10 +131,10 @@ playlist:
         Tu as additionné les entiers de 1 à <<m>> au lieu de les multiplier.
     - choice: $<<m ** m>>$
       mistake: |
-        Avec $<<m>>^<<m>>$, un même morceau pourrait revenir.
+        Tu as calculé $<<m>>^<<m>>$, comme si un même morceau pouvait revenir.
     - choice: $<<2 ** m>>$
       mistake: |
-        $2^<<m>>$ compte des sélections de morceaux, pas leurs ordres de passage.
+        Avec $2^<<m>>$, tu as compté des sélections de morceaux, pas leurs ordres de passage.
     - choice: $<<m * (m - 1)>>$
       when: m > 3
       mistake: |
@@ -160,7 +160,7 @@ bureau:
         Tu as seulement choisi les personnes. Échanger leurs postes donne une autre répartition.
     - choice: $<<n ** k>>$
       mistake: |
-        Avec $<<n>>^<<k>>$, une personne pourrait cumuler plusieurs postes.
+        En calculant $<<n>>^<<k>>$, tu laisses une même personne cumuler plusieurs postes.
     - choice: $<<sum(facteurs)>>$
       mistake: |
         Tu as calculé $<<list(facteurs, ' + ')>>$. Des choix successifs se multiplient.
@@ -188,7 +188,7 @@ livres-de-vacances:
         Tu as divisé par <<k>>, alors que les romans emportés s'ordonnent de $<<k>>! = <<factorial(k)>>$ façons.
     - choice: $<<n ** k>>$
       mistake: |
-        $<<n>>^<<k>>$ tient compte de l'ordre et permet de reprendre le même roman.
+        Ton calcul, $<<n>>^<<k>>$, tient compte de l'ordre et permet de reprendre le même roman.
     - choice: $<<n * k>>$
       mistake: |
         Tu as multiplié <<n>> par <<k>>, au lieu de compter des groupes de romans.
@@ -214,7 +214,7 @@ garnitures:
         Tu as pris $<<n>>^2$ au lieu de $2^<<n>>$ : il y a <<n>> décisions, à 2 issues chacune.
     - choice: $<<factorial(n)>>$
       mistake: |
-        $<<n>>!$ compte les façons d'ordonner toutes les garnitures, pas de les sélectionner.
+        Avec $<<n>>!$, tu as ordonné toutes les garnitures au lieu de les sélectionner.
     - choice: $<<2 * n - e>>$
       mistake: |
         Tu as additionné les 2 issues de chaque garniture, au lieu de les multiplier.

@@ -32,7 +32,7 @@ questions:
           Tu as compté ceux qui font une seule activité. « Au moins une » inclut ceux qui font les deux.
       - choice: $29$
         mistake: |
-          Les 4 élèves figurent déjà dans chaque groupe : il faut les retirer une fois, pas les ajouter.
+          Tu as ajouté les 4 élèves qui font les deux. Ils figurent déjà dans chaque groupe : retire-les une fois.
     explanation: |
       On additionne, puis on retire les élèves comptés deux fois : $14 + 11 - 4 = 21$.
     check: (14 - 4) + (11 - 4) + 4
@@ -65,13 +65,13 @@ questions:
     wrong:
       - choice: $3125$
         mistake: |
-          Avec $5^5$, un même morceau pourrait revenir.
+          Tu as gardé 5 choix à chaque rang, comme si un même morceau pouvait revenir.
       - choice: $15$
         mistake: |
           Tu as additionné 5, 4, 3, 2 et 1 au lieu de les multiplier.
       - choice: $32$
         mistake: |
-          $2^5$ compte les sélections de morceaux, pas leurs ordres de passage.
+          Avec $2^5$, tu as compté les sélections de morceaux, pas leurs ordres de passage.
     explanation: |
       Un ordre d'écoute est une permutation des 5 morceaux. Il y en a $5! = 120$.
     check: 5!
@@ -86,10 +86,10 @@ questions:
           Tu as seulement choisi les trois personnes. Échanger leurs postes donne une autre répartition.
       - choice: $1000$
         mistake: |
-          Avec $10^3$, une personne pourrait cumuler plusieurs postes.
+          En calculant $10^3$, tu laisses une même personne cumuler plusieurs postes.
       - choice: $27$
         mistake: |
-          Les nombres 10, 9 et 8 se multiplient, car les choix se suivent.
+          Tu as additionné 10, 9 et 8. Ces nombres se multiplient, car les choix se suivent.
     explanation: |
       Les postes sont distincts, donc l'ordre compte, sans répétition : $10 \times 9 \times 8 = 720$.
     check: \frac{10!}{(10 - 3)!}
@@ -104,10 +104,10 @@ questions:
           Tu as compté l'ordre, qui ne joue aucun rôle dans une valise.
       - choice: $330$
         mistake: |
-          Trois romans s'ordonnent de $3! = 6$ façons : il faut diviser par 6, et non par 3.
+          Tu as divisé par 3. Trois romans s'ordonnent de $3! = 6$ façons : il faut diviser par 6.
       - choice: $1331$
         mistake: |
-          $11^3$ tient compte de l'ordre et permet de prendre trois fois le même roman.
+          Ton calcul, $11^3$, tient compte de l'ordre et permet de prendre trois fois le même roman.
     explanation: |
       Un choix est une combinaison de 3 romans parmi 11 : $\binom{11}{3} = \frac{11 \times 10 \times 9}{6} = 165$.
     check: \binom{11}{3}
@@ -125,7 +125,7 @@ questions:
           Tu as pris $6^2$ au lieu de $2^6$ : il y a 6 décisions, à 2 issues chacune.
       - choice: $720$
         mistake: |
-          $6!$ compte les façons d'ordonner toutes les garnitures, pas de les sélectionner.
+          Avec $6!$, tu as ordonné toutes les garnitures au lieu de les sélectionner.
     explanation: |
       Une commande est une partie non vide d'un ensemble à 6 éléments. Il y en a $2^6 - 1 = 63$.
     check: \sum_{k=1}^{6} \binom{6}{k}
@@ -143,7 +143,7 @@ questions:
           Tu as calculé $\frac{30 \times 28}{2}$. Les facteurs du numérateur sont consécutifs.
       - choice: $\frac{15}{14}$
         mistake: |
-          Un coefficient binomial n'est pas une fraction : c'est un nombre de parties, donc un entier.
+          Tu as lu la fraction $\frac{30}{28}$. Un coefficient binomial est un nombre de parties, donc un entier.
     explanation: |
       Par symétrie, $\binom{30}{28} = \binom{30}{2} = \frac{30 \times 29}{2} = 435$.
     check: \frac{30!}{28! \times 2!}
@@ -155,13 +155,13 @@ questions:
     wrong:
       - choice: $\binom{13}{4}$
         mistake: |
-          Dans le triangle, la somme s'écrit sous le nombre de droite, donc dans la colonne 5.
+          Tu as gardé le plus petit des deux nombres du bas. Dans le triangle, la somme s'écrit sous le nombre de droite, donc dans la colonne 5.
       - choice: $\binom{24}{9}$
         mistake: |
-          On n'additionne pas les nombres du haut entre eux et ceux du bas entre eux.
+          Tu as additionné les nombres du haut, puis ceux du bas. La relation de Pascal mène seulement à la ligne suivante.
       - choice: $\binom{12}{9}$
         mistake: |
-          Ce ne sont pas des fractions à additionner : la somme se trouve à la ligne suivante.
+          Tu as gardé 12 et ajouté 4 et 5. Dans le triangle de Pascal, la somme se trouve à la ligne suivante.
     explanation: |
       D'après la relation de Pascal, deux coefficients voisins de la ligne 12, en colonnes 4 et 5, ont pour somme celui de la ligne 13, en colonne 5.
     check: \binom{12}{4} + \binom{12}{5}
@@ -173,7 +173,7 @@ questions:
     wrong:
       - choice: $25$
         mistake: |
-          Chaque paire de professeurs va avec chaque paire d'élèves : multiplie au lieu d'additionner.
+          Tu as additionné 10 et 15. Chaque paire de professeurs va avec chaque paire d'élèves : multiplie.
       - choice: $330$
         mistake: |
           Tu as choisi 4 personnes parmi 11, sans imposer la composition du jury.

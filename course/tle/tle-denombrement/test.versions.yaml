@@ -125,7 +125,7 @@ controle-qualite:
         Tu as compté ceux qui en contiennent exactement une.
     - choice: $<<d * binom(n - 1, k - 1)>>$
       mistake: |
-        Choisir une défectueuse, puis <<k - 1>> ampoules parmi <<n - 1>>, compte plusieurs fois certains prélèvements.
+        Tu as choisi une défectueuse, puis <<k - 1>> ampoules parmi <<n - 1>> : certains prélèvements sont ainsi comptés plusieurs fois.
     - choice: $<<b>>$
       mistake: |
         Ce sont les prélèvements sans défaut. Il reste à les retirer du total.
@@ -322,7 +322,7 @@ deux-equipes:
         Tu as choisi <<k>> joueurs dans un ordre, qui ne joue ici aucun rôle.
     - choice: $<<2 ** n>>$
       mistake: |
-        $2^<<n>>$ compte toutes les parties, sans imposer <<k>> joueurs par équipe.
+        Avec $2^<<n>>$, tu as compté toutes les parties du groupe, sans imposer <<k>> joueurs par équipe.
   explanation: |
     Il y a $\binom{<<n>>}{<<k>>} = <<c>>$ façons de choisir <<d == 1 ? 'les bleus, et les autres sont les rouges' : 'une équipe, mais chaque partage est alors obtenu deux fois'>>. Cela fait <<c / d>> partages.
   check:

@@ -56,7 +56,7 @@ questions:
           Tu as fixé les places du duo. Il peut occuper 7 paires de places voisines.
       - choice: $11520$
         mistake: |
-          Sur une ligne de 8 places, il y a 7 paires de places voisines, et non 8.
+          Tu as compté 8 paires de places voisines. Sur une ligne de 8 places, il n'y en a que 7.
     explanation: |
       On choisit l'une des 7 paires de places voisines, puis l'ordre du duo, puis on range les 6 autres amis : $7 \times 2 \times 6! = 10080$.
     check:
@@ -72,7 +72,7 @@ questions:
     wrong:
       - choice: $2907$
         mistake: |
-          Choisir une défectueuse, puis 3 ampoules parmi 19, compte plusieurs fois certains prélèvements.
+          Tu as choisi une défectueuse, puis 3 ampoules parmi 19 : certains prélèvements sont ainsi comptés plusieurs fois.
       - choice: $2040$
         mistake: |
           Tu as compté ceux qui en contiennent exactement une.
@@ -142,7 +142,7 @@ questions:
           Tu as gardé la configuration qui réunit les 9 options.
       - choice: $509$
         mistake: |
-          Il y a 9 configurations à une seule option, et non une seule.
+          Tu n'as retiré qu'une configuration à une seule option, alors qu'il y en a 9.
       - choice: $465$
         mistake: |
           Tu as aussi retiré les 36 configurations à 2 options, alors qu'elles conviennent.
@@ -161,7 +161,7 @@ questions:
           Tu as oublié de choisir les places des deux 7.
       - choice: $10000$
         mistake: |
-          Les trois autres chiffres ne peuvent pas être des 7 : il reste 9 choix pour chacun.
+          Tu as laissé 10 choix aux trois autres chiffres. Ils ne peuvent pas être des 7 : il en reste 9 pour chacun.
       - choice: $14580$
         mistake: |
           Tu as ordonné les deux places. Échanger les deux 7 ne change pas le code.
@@ -184,7 +184,7 @@ questions:
           En complétant 3 bons numéros par un des 12 autres, tu comptes 4 fois le tirage parfait.
       - choice: $\frac{1}{273}$
         mistake: |
-          Avec exactement 3 bons numéros, il faut encore choisir le quatrième parmi les 11 non cochés.
+          Tu as oublié le mauvais numéro : avec exactement 3 bons, il reste à choisir le quatrième parmi les 11 non cochés.
     explanation: |
       Il y a $\binom{15}{4} = 1365$ tirages équiprobables. Parmi eux, $\binom{4}{3} \times 11 = 44$ donnent exactement 3 bons numéros, et un seul en donne 4. La probabilité vaut $\frac{45}{1365} = \frac{3}{91}$.
     check: \frac{\binom{4}{3} \times \binom{11}{1} + \binom{4}{4}}{\binom{15}{4}}
@@ -203,7 +203,7 @@ questions:
           Tu as choisi cinq joueurs dans un ordre, qui ne joue ici aucun rôle.
       - choice: $1024$
         mistake: |
-          $2^{10}$ compte toutes les parties, sans imposer cinq joueurs par équipe.
+          Avec $2^{10}$, tu as compté toutes les parties du groupe, sans imposer cinq joueurs par équipe.
     explanation: |
       Fixons l'un des amis. Un partage est déterminé par ses 4 équipiers, choisis parmi les 9 autres : il y en a $\binom{9}{4} = 126$. C'est aussi la moitié de $\binom{10}{5}$.
     check:

@@ -14,7 +14,7 @@ questions:
           Le rond n'est pas une multiplication : tu as calculé $v(x) \times u(x)$.
       - choice: $4x^2 + 25$
         mistake: |
-          L'ordre est bon, mais le carré d'une somme contient aussi un double produit.
+          L'ordre est bon, mais tu as développé le carré sans son double produit.
     explanation: |
       On applique d'abord $u$, puis on élève le résultat au carré : $v(u(x)) = (2x + 5)^2$.
     check:
@@ -33,7 +33,7 @@ questions:
           Il manque la dérivée de l'exposant : $(\e^u)' = u'\e^u$.
       - choice: $\e^{2x + 4}$
         mistake: |
-          L'exposant ne change pas. Sa dérivée vient en facteur devant l'exponentielle.
+          Tu as remplacé l'exposant par sa dérivée. Il ne change pas : sa dérivée vient en facteur.
       - choice: $(x^2 + 4x)\e^{x^2 + 4x}$
         mistake: |
           Tu as multiplié par $u(x)$ au lieu de $u'(x)$.
@@ -54,7 +54,7 @@ questions:
           Un signe s'est perdu : la dérivée de $7 - 3x$ est $-3$.
       - choice: $-12(7 - 3x)^4$
         mistake: |
-          En dérivant une puissance, l'exposant diminue de 1.
+          Tu as gardé l'exposant 4. En dérivant une puissance, l'exposant diminue de 1.
     explanation: |
       Avec $u(x) = 7 - 3x$, on a $(u^4)' = 4u'u^3$, soit $4 \times (-3)(7 - 3x)^3 = -12(7 - 3x)^3$.
     check: \frac{d}{dx}((7 - 3x)^4)
@@ -67,7 +67,7 @@ questions:
     wrong:
       - choice: La courbe 1
         mistake: |
-          Cette fonction décroît, mais sa courbe est au-dessus de ses cordes : elle est concave.
+          Tu as confondu convexe et concave. Cette fonction décroît, mais sa courbe est au-dessus de ses cordes : elle est concave.
       - choice: La courbe 2
         mistake: |
           Cette fonction est bien convexe, mais elle est croissante.
@@ -88,10 +88,10 @@ questions:
           C'est $f'(x)$ : il reste à dériver une seconde fois.
       - choice: $6x - 3\e^{-3x}$
         mistake: |
-          Le facteur $-3$ apparaît à chacune des deux dérivations, pas une seule fois.
+          Tu n'as fait sortir le facteur $-3$ qu'une fois. Il apparaît à chacune des deux dérivations.
       - choice: $6x - 9\e^{-3x}$
         mistake: |
-          Revois le signe : $(-3) \times (-3) = 9$.
+          Tu as gardé un signe moins à la seconde dérivation. Or $(-3) \times (-3) = 9$.
     explanation: |
       On obtient $f'(x) = 3x^2 - 3\e^{-3x}$, puis $f''(x) = 6x + 9\e^{-3x}$.
     check: \frac{d}{dx}(\frac{d}{dx}(x^3 + \e^{-3x}))
@@ -130,7 +130,7 @@ questions:
           C'est un intervalle où $f$ croît. La convexité dépend du signe de $f''$, et elle commence avant 0.
       - choice: $[3 ; +\infty[$
         mistake: |
-          L'inéquation $6x + 18 \ge 0$ donne $x \ge -3$, et non $x \ge 3$.
+          Tu as changé 18 de membre sans changer son signe : $6x + 18 \ge 0$ donne $x \ge -3$.
     explanation: |
       $f'(x) = 3x^2 + 18x$ et $f''(x) = 6x + 18$. La dérivée seconde est positive si et seulement si $x \ge -3$.
     check:
@@ -144,13 +144,13 @@ questions:
     wrong:
       - choice: $[-1 ; 3]$
         mistake: |
-          Là, $f'$ est positive, donc $f$ est croissante. Mais croissante ne signifie pas convexe.
+          Tu as regardé où $f'$ est positive, donc où $f$ croît. Pour la convexité, cherche où $f'$ monte.
       - choice: $[1 ; 4]$
         mistake: |
-          $f'$ y est décroissante : c'est l'intervalle où $f$ est concave.
+          Tu as retenu l'intervalle où $f'$ décroît : $f$ y est concave.
       - choice: $[3 ; 4]$
         mistake: |
-          Être sous l'axe indique que $f$ décroît. Comme $f'$ y descend, $f$ y est concave.
+          Tu as regardé où $f'$ est négative, donc où $f$ décroît. Comme $f'$ y descend, $f$ y est concave.
     explanation: |
       $f$ est convexe là où $f'$ est croissante. La courbe de $f'$ monte sur $[-2 ; 1]$, puis descend.
     unchecked: read on the figure
@@ -162,13 +162,13 @@ questions:
     wrong:
       - choice: $-1$ et $4$
         mistake: |
-          $f''$ s'annule en 4, mais sans changer de signe : un carré reste positif.
+          Tu as gardé tous les zéros de $f''$. En 4, elle ne change pas de signe : un carré reste positif.
       - choice: $4$
         mistake: |
           C'est le contraire : le facteur au carré ne change pas de signe, alors que $x + 1$ en change.
       - choice: $1$
         mistake: |
-          Le facteur $x + 1$ s'annule en $-1$, et non en 1.
+          Tu as perdu un signe en résolvant $x + 1 = 0$ : la solution est $-1$.
     explanation: |
       Comme $(x - 4)^2 \ge 0$, $f''(x)$ est négatif avant $-1$ et positif après. Le seul changement de signe a lieu en $-1$.
     check:
@@ -183,7 +183,7 @@ questions:
     wrong:
       - choice: $\sqrt{x} \ge \frac{x}{4} + 1$
         mistake: |
-          La courbe d'une fonction concave est en dessous de ses tangentes, pas au-dessus.
+          Tu as placé la courbe au-dessus de sa tangente. Pour une fonction concave, elle est en dessous.
       - choice: $\sqrt{x} \le \frac{x}{2}$
         mistake: |
           Tu as pris $\frac{1}{\sqrt{4}}$ pour pente. La dérivée de la racine carrée est $\frac{1}{2\sqrt{x}}$.

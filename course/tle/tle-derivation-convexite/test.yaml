@@ -54,13 +54,13 @@ questions:
     wrong:
       - choice: $y = -2x + 4$
         mistake: |
-          Sans la dérivée intérieure $2x$, on trouve une pente de $-2$ au lieu de $-4$.
+          Tu as oublié la dérivée intérieure $2x$, d'où une pente de $-2$ au lieu de $-4$.
       - choice: $y = 4x - 2$
         mistake: |
           La dérivée de $\frac{1}{u^2}$ est $-\frac{2u'}{u^3}$ : tu as perdu le signe moins.
       - choice: $y = -4x + 2$
         mistake: |
-          La pente est juste, mais elle multiplie $x - 1$, et non $x$.
+          Ta pente est juste, mais tu l'as multipliée par $x$ au lieu de $x - 1$.
     explanation: |
       $f'(x) = -\frac{8 \times 2 \times 2x}{(x^2 + 1)^3}$, donc $f'(1) = -\frac{32}{8} = -4$. Avec $f(1) = 2$, la tangente a pour équation $y = -4(x - 1) + 2$, soit $y = -4x + 6$.
     check:
@@ -77,13 +77,13 @@ questions:
     wrong:
       - choice: $f$ est concave sur $[-1 ; 1]$
         mistake: |
-          $f''$ y décroît, mais c'est son signe qui compte : elle reste positive, donc $f$ est convexe.
+          Tu as lu les variations de $f''$ au lieu de son signe. Elle y reste positive, donc $f$ est convexe.
       - choice: $f$ change de convexité en $1$
         mistake: |
-          En 1, $f''$ s'annule sans changer de signe : $f$ reste convexe.
+          Tu as pris un zéro de $f''$ pour une inflexion. En 1, $f''$ s'annule sans changer de signe : $f$ reste convexe.
       - choice: $f'$ a un maximum en $-2$
         mistake: |
-          $f''$ passe du négatif au positif en $-2$ : $f'$ y atteint un minimum.
+          Tu as inversé les variations de $f'$. $f''$ passe du négatif au positif en $-2$ : $f'$ y atteint un minimum.
     explanation: |
       La courbe de $f''$ est sous l'axe avant $-2$, puis au-dessus ou sur l'axe. Donc $f'$ décroît sur $[-3 ; -2]$ et croît sur $[-2 ; 3]$. La convexité ne change qu'en $-2$.
     unchecked: read on the figure
@@ -121,7 +121,7 @@ questions:
           Tu as résolu $f'(x) \le 0$. Il faut dériver une seconde fois.
       - choice: $]-\infty ; -1] \cup [1 ; +\infty[$
         mistake: |
-          À l'extérieur de ses racines, $x^2 - 1$ est positif : $f$ y est convexe.
+          Tu as inversé le signe du trinôme. À l'extérieur de ses racines, $x^2 - 1$ est positif : $f$ y est convexe.
       - choice: $]-\infty ; 1]$
         mistake: |
           Tu as dérivé $f'(x) = (x - 1)^2\e^x$ facteur par facteur, ce qui donne à tort $2(x - 1)\e^x$.
@@ -139,13 +139,13 @@ questions:
     wrong:
       - choice: $(0 ; 0)$
         mistake: |
-          On a bien $f''(0) = 0$, mais le facteur $x^2$ ne change pas de signe en 0.
+          Tu as conclu dès que $f''(0) = 0$. Or le facteur $x^2$ ne change pas de signe en 0.
       - choice: $(2 ; 0)$
         mistake: |
-          L'ordonnée du point est $f(2)$, pas $f''(2)$.
+          Tu as pris $f''(2)$ pour ordonnée, au lieu de $f(2)$.
       - choice: $(2 ; -40)$
         mistake: |
-          $-40$ est $f'(2)$, la pente de la tangente. L'ordonnée est $f(2)$.
+          Tu as calculé $f'(2)$, la pente de la tangente. L'ordonnée est $f(2)$.
     explanation: |
       $f''(x) = 60x^3 - 120x^2 = 60x^2(x - 2)$ ne change de signe qu'en 2. L'ordonnée est $f(2) = 96 - 160 + 80 = 16$.
     check:
@@ -187,10 +187,10 @@ questions:
           Tu as supposé $f$ croissante. Elle est convexe, et commence même par décroître puisque $f'(1) < 0$.
       - choice: $5 \le f(2) \le 11$
         mistake: |
-          La corde donne un majorant : la courbe d'une fonction convexe passe en dessous.
+          Tu as tiré un minorant de la corde. Elle donne un majorant : la courbe d'une fonction convexe passe en dessous.
       - choice: $-1 \le f(2) \le 1$
         mistake: |
-          La tangente donne un minorant : la courbe d'une fonction convexe passe au-dessus.
+          Tu as placé la courbe sous sa tangente. Pour une fonction convexe, la tangente donne un minorant.
     explanation: |
       La tangente en 1 a pour équation $y = -2(x - 1) + 3$, donc $f(2) \ge 1$. La corde a pour pente $\frac{11 - 3}{5 - 1} = 2$ et pour équation $y = 2(x - 1) + 3$ sur $[1 ; 5]$, donc $f(2) \le 5$.
     unchecked: bounds deduced for every convex function, from a tangent and a chord
@@ -203,13 +203,13 @@ questions:
     wrong:
       - choice: $m \in ]-2 ; 2[$
         mistake: |
-          Pour $m = 2$ ou $m = -2$, $f''$ s'annule une fois sans changer de signe : $f$ reste convexe.
+          Tu as exclu les bornes. Pour $m = 2$ ou $m = -2$, $f''$ s'annule une fois sans changer de signe : $f$ reste convexe.
       - choice: $m \in ]-\infty ; 2]$
         mistake: |
-          L'inéquation $m^2 \le 4$ impose aussi $m \ge -2$.
+          De $m^2 \le 4$, tu n'as tiré que $m \le 2$. Il faut aussi $m \ge -2$.
       - choice: $m \in [-4 ; 4]$
         mistake: |
-          La condition porte sur $m^2$ : de $m^2 \le 4$, on tire $-2 \le m \le 2$.
+          Tu as oublié la racine carrée : de $m^2 \le 4$, on tire $-2 \le m \le 2$.
     explanation: |
       $f''(x) = 12x^2 + 12mx + 12 = 12(x^2 + mx + 1)$. Ce trinôme est positif sur $\R$ si et seulement si son discriminant $m^2 - 4$ est négatif ou nul, soit $-2 \le m \le 2$.
     check:

@@ -11,10 +11,10 @@ questions:
           Ce sont les coordonnées d'un point, obtenu pour $t = 0$.
       - choice: $(-1 ; 2 ; 4)$
         mistake: |
-          La cote ne dépend pas de $t$ : son coefficient est $0$.
+          Tu as pris la constante 4 pour un coefficient de $t$. La cote ne dépend pas de $t$ : son coefficient est $0$.
       - choice: $(-1 ; 5 ; 0)$
         mistake: |
-          Dans $2t + 5$, le coefficient de $t$ est écrit en premier.
+          Dans $2t + 5$, tu as relevé la constante. Le coefficient de $t$ est ici écrit en premier.
     explanation: |
       On lit les coefficients de $t$ : $-1$, $2$ et $0$.
     check:
@@ -27,13 +27,13 @@ questions:
     wrong:
       - choice: $(4 ; -1 ; 7)$
         mistake: |
-          La constante ne fait pas partie du vecteur, et $y$ a pour coefficient $0$.
+          Tu as recopié les trois nombres dans l'ordre. La constante ne fait pas partie du vecteur, et $y$ a pour coefficient $0$.
       - choice: $(4 ; 0 ; 1)$
         mistake: |
-          Le signe moins appartient au coefficient de $z$.
+          Tu as perdu le signe moins, qui appartient au coefficient de $z$.
       - choice: $(4 ; 1 ; -1)$
         mistake: |
-          Une lettre absente a pour coefficient $0$, pas $1$.
+          Tu as donné à $y$ le coefficient $1$. Une lettre absente a pour coefficient $0$.
     explanation: |
       L'équation s'écrit $4x + 0y - 1z + 7 = 0$ : on lit les trois premiers coefficients.
     check:
@@ -52,7 +52,7 @@ questions:
           Tu as oublié la constante $-5$.
       - choice: $(1 ; 2 ; -3)$
         mistake: |
-          Pour $z = -3$, le terme $-z$ vaut $3$.
+          Tu as compté $-3$ pour le terme $-z$. Avec $z = -3$, il vaut $3$.
     explanation: |
       On remplace les lettres par les coordonnées : $2 + 6 - 3 - 5 = 0$.
     check:
@@ -68,10 +68,10 @@ questions:
           Ce sont les coordonnées d'un vecteur directeur.
       - choice: $(3 ; 2 ; 4)$
         mistake: |
-          Il faudrait $t = 1$ pour $x$ et $y$, mais $t = 2$ pour $z$.
+          Tu n'as pas vérifié la cote avec le même paramètre : il faudrait $t = 1$ pour $x$ et $y$, mais $t = 2$ pour $z$.
       - choice: $(3 ; 4 ; 1)$
         mistake: |
-          Pour $t = 1$, l'ordonnée vaut $3 - 1$, et non $3 + 1$.
+          Pour $t = 1$, tu as calculé l'ordonnée $3 + 1$ au lieu de $3 - 1$.
     explanation: |
       La même valeur $t = 2$ donne $x = 5$, $y = 1$ et $z = 4$.
     check:
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $x + 4y + 2z + 3 = 0$
         mistake: |
-          De $3 + d = 0$, on tire $d = -3$.
+          Tu as oublié de changer le signe : de $3 + d = 0$, on tire $d = -3$.
       - choice: $3x + y - 2z - 3 = 0$
         mistake: |
           Tu as échangé les rôles du point et du vecteur.
       - choice: $x + 4y + 2z - 11 = 0$
         mistake: |
-          La cote de $A$ est $-2$, et non $2$.
+          Tu as remplacé $z$ par $2$, alors que la cote de $A$ est $-2$.
     explanation: |
       L'équation s'écrit $x + 4y + 2z + d = 0$. Avec $A$, $3 + 4 - 4 + d = 0$, donc $d = -3$.
     check:
@@ -110,7 +110,7 @@ questions:
           Tu as pris les coordonnées du point $H$ pour vecteur directeur.
       - choice: $(1 + t ; t ; t)$
         mistake: |
-          De $B$ à $H$, l'abscisse diminue de $1$.
+          Tu as fait croître l'abscisse. De $B$ à $H$, elle diminue de $1$.
     explanation: |
       On part de $B(1 ; 0 ; 0)$. Comme $H(0 ; 1 ; 1)$, le vecteur $\vec{BH}$ a pour coordonnées $(-1 ; 1 ; 1)$.
     check:
@@ -123,13 +123,13 @@ questions:
     wrong:
       - choice: Orthogonale au plan
         mistake: |
-          Il faudrait $\vec{u}$ colinéaire au vecteur normal. Ici, il lui est orthogonal.
+          Tu as conclu trop vite du produit scalaire nul. Le vecteur $\vec{u}$ est orthogonal au vecteur normal ; il faudrait qu'il lui soit colinéaire.
       - choice: Incluse dans le plan
         mistake: |
           Tu as conclu avec le seul produit scalaire. Le point $A$ ne vérifie pas l'équation.
       - choice: Sécante, non orthogonale
         mistake: |
-          Une sécante donnerait un produit scalaire non nul. Vérifie les signes.
+          Tu as sans doute trouvé un produit scalaire non nul. Vérifie les signes : $3 - 2 - 1 = 0$.
     explanation: |
       Avec $\vec{n}(3 ; -1 ; 1)$, $\vec{u} \cdot \vec{n} = 3 - 2 - 1 = 0$ : la droite est parallèle au plan. Pour $A$, $3 - 1 + 1 \ne 0$ : elle n'y est pas incluse.
   - id: percer
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: $(0 ; 3 ; -6)$
         mistake: |
-          L'équation $3t - 6 = 0$ donne $t = 2$, et non $-2$.
+          Tu as pris $t = -2$, alors que $3t - 6 = 0$ donne $t = 2$.
       - choice: $(5 ; -2 ; 9)$
         mistake: |
           Tu as résolu $3t = 9$, sans les constantes de la droite.
@@ -165,7 +165,7 @@ questions:
           Tu as reporté le paramètre de la seconde droite dans la première.
       - choice: $(2 ; 2 ; 1)$
         mistake: |
-          La valeur $1$ est le paramètre de la première droite, pas de la seconde.
+          Tu as reporté $t = 1$ dans la seconde droite. Ce paramètre est celui de la première.
     explanation: |
       On résout $t = 3 - s$, $2t = 2$ et $1 + t = s$. Les valeurs $t = 1$ et $s = 2$ conviennent et donnent $(1 ; 2 ; 2)$.
     check:

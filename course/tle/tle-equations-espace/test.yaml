@@ -12,10 +12,10 @@ questions:
           Le point $A$ et le vecteur $\vec{AB}$ sont échangés.
       - choice: $(1 + 3t ; 2 - 2t ; -1 + 5t)$
         mistake: |
-          Les coordonnées de $B$ ne sont pas celles d'un vecteur directeur.
+          Tu as pris les coordonnées de $B$ pour celles d'un vecteur directeur. Calcule $\vec{AB}$.
       - choice: $(t ; -2t ; 3t)$
         mistake: |
-          La direction est bonne, mais cette droite ne passe pas par $A$.
+          Tu n'as vérifié que la direction : cette droite ne passe pas par $A$.
     explanation: |
       Dans $(2 - t ; 2t ; 2 - 3t)$, $t = 1$ donne $A$ et $t = -1$ donne $B$. Deux points distincts suffisent à identifier la droite.
     check:
@@ -29,13 +29,13 @@ questions:
     wrong:
       - choice: $x + 2y - 2z + 5 = 0$
         mistake: |
-          Ce plan passe par $A$, pas par le milieu.
+          Tu as calculé la constante avec $A$, au lieu du milieu.
       - choice: $2x + 2y + z - 9 = 0$
         mistake: |
           Tu as pris les coordonnées du milieu pour vecteur normal.
       - choice: $x + 2y - 2z + 4 = 0$
         mistake: |
-          De $4 + d = 0$, on tire $d = -4$.
+          Tu as gardé le signe en isolant $d$ : de $4 + d = 0$, on tire $d = -4$.
     explanation: |
       Le vecteur $\frac{1}{2}\vec{AB}$, de coordonnées $(1 ; 2 ; -2)$, est normal. Le milieu $(2 ; 2 ; 1)$ donne $2 + 4 - 2 + d = 0$, donc $d = -4$.
     check:
@@ -56,7 +56,7 @@ questions:
           Tu as vérifié le point $C$, mais pas le parallélisme. Ce plan contient $C$, $F$ et $H$ : il coupe $(AFH)$.
       - choice: $x - z - 1 = 0$
         mistake: |
-          Son vecteur normal est orthogonal à $\vec{AF}$, mais pas à $\vec{AH}$.
+          Tu n'as testé qu'une direction : ce vecteur normal est orthogonal à $\vec{AF}$, mais pas à $\vec{AH}$.
     explanation: |
       Le vecteur $(1 ; 1 ; -1)$ est orthogonal à $\vec{AF}(1 ; 0 ; 1)$ et à $\vec{AH}(0 ; 1 ; 1)$. Avec $C(1 ; 1 ; 0)$, on obtient $d = -2$.
     check:
@@ -70,10 +70,10 @@ questions:
     wrong:
       - choice: $-4$
         mistake: |
-          Pour cette valeur, la droite est dirigée par un vecteur normal : elle est orthogonale au plan.
+          Tu as rendu le vecteur directeur colinéaire au vecteur normal. La droite est alors orthogonale au plan.
       - choice: $-5$
         mistake: |
-          Le produit des ordonnées vaut $-2m$.
+          Tu as compté $2m$ pour le produit des ordonnées, qui vaut $-2m$.
       - choice: $1$
         mistake: |
           Tu as oublié le produit des cotes.
@@ -96,7 +96,7 @@ questions:
           C'est le projeté orthogonal. Les rayons suivent $\vec{u}$, pas le vecteur normal.
       - choice: $(-4 ; -3 ; 19)$
         mistake: |
-          Dans $-2(9 - 2t)$, le terme en $t$ est $4t$, et non $-4t$.
+          En développant $-2(9 - 2t)$, tu as écrit $-4t$ au lieu de $4t$.
     explanation: |
       On reporte $(1 + t ; 2 + t ; 9 - 2t)$ dans l'équation : $5t - 15 = 0$. Donc $t = 3$ et l'ombre est en $(4 ; 5 ; 3)$.
     check:
@@ -110,13 +110,13 @@ questions:
     wrong:
       - choice: Aucune valeur
         mistake: |
-          Avec un même paramètre, les abscisses ne sont jamais égales. Il en faut deux.
+          Tu as gardé le même paramètre pour les deux droites. Il en faut un pour chacune.
       - choice: $-2$
         mistake: |
           Tu as échangé les valeurs des deux paramètres dans la dernière équation.
       - choice: $3$
         mistake: |
-          De $1 = m + 2$, on tire $m = 1 - 2$.
+          Dans $1 = m + 2$, tu as ajouté 2 au lieu de le soustraire.
     explanation: |
       Les équations $1 + t = 2 + s$ et $2t = 5 - s$ donnent $t = 2$ et $s = 1$. Les cotes sont égales si $3 - 2 = m + 2$, soit $m = -1$.
     check:
@@ -154,7 +154,7 @@ questions:
           Tu as échangé les coefficients de $\vec{u}$ et de $\vec{v}$.
       - choice: $3$
         mistake: |
-          La cote de $\vec{v}$ est $-1$, pas $1$.
+          Tu as perdu le signe de la cote de $\vec{v}$, qui vaut $-1$.
       - choice: $0$
         mistake: |
           Tu as ajouté les cotes sans leurs coefficients.
@@ -192,10 +192,10 @@ questions:
     wrong:
       - choice: $(-3 ; -2 ; -2)$
         mistake: |
-          L'équation $9t - 18 = 0$ donne $t = 2$, et non $-2$.
+          Ton paramètre a le mauvais signe : $9t - 18 = 0$ donne $t = 2$.
       - choice: $(8 ; 3,5 ; 9)$
         mistake: |
-          Avoir la même abscisse que la balise ne rend pas la distance minimale.
+          Tu as cherché le point de même abscisse que la balise. Le plus proche est son projeté orthogonal.
       - choice: $(4 ; 2 ; 4)$
         mistake: |
           Tu as oublié d'ajouter le point de départ.

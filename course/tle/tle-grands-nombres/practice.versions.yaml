@@ -180,7 +180,7 @@ majorant:
         Tu as mis l'écart type au numérateur, à la place de la variance.
     - choice: $<<1 - r>>$
       mistake: |
-        Ce nombre minore la probabilité de l'évènement contraire.
+        Tu as retranché le majorant de 1. Ce nombre minore la probabilité de l'évènement contraire.
     - choice: $<<s / d>>$
       mistake: |
         Tu as divisé l'écart type par l'écart, sans élever au carré.

@@ -14,7 +14,7 @@ questions:
           Tu as ajouté $E(Y)$ au lieu de la retirer.
       - choice: $47$
         mistake: |
-          Le coefficient n'est mis au carré que dans une variance.
+          Tu as élevé le coefficient 3 au carré, ce qui ne se fait que dans une variance.
     explanation: |
       Par linéarité, on obtient $3 \times 5 - 2 + 4 = 17$.
     check:
@@ -27,7 +27,7 @@ questions:
     wrong:
       - choice: $12$
         mistake: |
-          Le coefficient $4$ doit être élevé au carré.
+          Tu as multiplié la variance par $4$, au lieu de $4^2$.
       - choice: $49$
         mistake: |
           Tu as ajouté $1$ à la variance. Ajouter une constante ne change pas la dispersion.
@@ -103,7 +103,7 @@ questions:
     wrong:
       - choice: $0,4$
         mistake: |
-          L'écart type est divisé par $\sqrt{n}$, pas par $n$.
+          Tu as divisé l'écart type par $n$, au lieu de $\sqrt{n}$.
       - choice: $50$
         mistake: |
           C'est l'écart type de la somme.
@@ -125,10 +125,10 @@ questions:
           Tu as divisé par $5$. Il faut diviser par le carré de l'écart.
       - choice: $0,08$
         mistake: |
-          Au numérateur, c'est la variance, pas l'écart type.
+          Tu as mis l'écart type au numérateur, à la place de la variance.
       - choice: $0,84$
         mistake: |
-          Ce nombre minore la probabilité de l'évènement contraire.
+          Tu as retranché le majorant de 1. Ce nombre minore la probabilité de l'évènement contraire.
     explanation: |
       Le majorant est $\frac{V}{\delta^2}$, soit $\frac{4}{25} = 0,16$.
     check:
@@ -141,13 +141,13 @@ questions:
     wrong:
       - choice: Elle vaut exactement $0,9$
         mistake: |
-          L'inégalité fournit une borne, pas la valeur exacte.
+          Tu as pris la borne fournie par l'inégalité pour une valeur exacte.
       - choice: Elle vaut au plus $0,1$
         mistake: |
-          Cette majoration concerne l'évènement contraire.
+          Tu as majoré la probabilité de sortir de l'intervalle. Il reste à passer à l'évènement contraire.
       - choice: Elle vaut au plus $0,9$
         mistake: |
-          Le passage au contraire change le sens de l'inégalité.
+          Tu as gardé le sens de l'inégalité. Il change quand on passe à l'évènement contraire.
     explanation: |
       On majore $P(|X - 12| \ge 4)$ par $\frac{1,6}{16} = 0,1$. Le contraire a une probabilité d'au moins $0,9$.
   - id: sens-loi
@@ -158,13 +158,13 @@ questions:
     wrong:
       - choice: La moyenne finit par valoir exactement $3,5$
         mistake: |
-          Elle continue de fluctuer : seuls les grands écarts deviennent improbables.
+          Tu as pris une tendance pour une égalité. La moyenne continue de fluctuer : seuls les grands écarts deviennent improbables.
       - choice: Une face en retard a plus de chances de sortir ensuite
         mistake: |
-          Les lancers sont indépendants : le dé n'a pas de mémoire.
+          Tu attends du hasard qu'il rattrape son retard. Les lancers sont indépendants : le dé n'a pas de mémoire.
       - choice: La somme des résultats est de moins en moins dispersée
         mistake: |
-          La variance de la somme augmente avec le nombre de lancers.
+          Tu as confondu la somme et la moyenne. La variance de la somme augmente avec le nombre de lancers.
     explanation: |
       Pour tout écart fixé, la probabilité que la moyenne s'éloigne de $3,5$ d'au moins cet écart tend vers $0$.
   - id: taille
@@ -178,10 +178,10 @@ questions:
           Tu as oublié d'élever $0,5$ au carré.
       - choice: $1000$
         mistake: |
-          La variance vaut $5$ : il ne faut pas l'élever au carré.
+          Tu as élevé $5$ au carré, alors que c'est déjà la variance.
       - choice: $20$
         mistake: |
-          Il reste à diviser par le risque $0,1$.
+          Tu as oublié de diviser par le risque $0,1$.
     explanation: |
       Il suffit que $\frac{5}{0,25n} \le 0,1$, soit $n \ge 200$.
     check:

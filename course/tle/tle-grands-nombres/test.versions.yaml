@@ -142,7 +142,7 @@ colis:
   wrong:
     - choice: $<<r>>$
       mistake: |
-        Ce nombre majore la probabilité de l'évènement contraire.
+        Tu as majoré la probabilité de l'évènement contraire. Il reste à retrancher ce nombre de 1.
     - choice: $<<1 - r / 4>>$
       mistake: |
         Tu as pris pour $\delta$ la longueur de l'intervalle, au lieu de sa moitié.
@@ -231,7 +231,7 @@ monte-charge:
         Tu as pris l'écart type d'un sac pour sa variance.
     - choice: $<<1 - r>>$
       mistake: |
-        Ce nombre minore la probabilité de l'évènement contraire.
+        Tu as donné le complément à 1 du majorant. Il minore la probabilité de l'évènement contraire.
     - choice: $<<r * d>>$
       mistake: |
         Tu as divisé la variance par l'écart, et non par son carré.

@@ -15,7 +15,7 @@ questions:
           Tu as aussi multiplié l'entrée par $0,35$. Seule la location est aléatoire : tous les visiteurs paient l'entrée.
       - choice: $508$ €
         mistake: |
-          Le nombre moyen de locations doit être multiplié par leur prix.
+          Tu as ajouté les 28 locations attendues sans les multiplier par leur prix.
     explanation: |
       Le nombre $X$ de locations a pour espérance $80 \times 0,35 = 28$. La recette $480 + 4X$ a pour espérance $480 + 4 \times 28 = 592$ €.
     check:
@@ -29,10 +29,10 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          Le carré de $-3$ est positif : les deux termes s'ajoutent.
+          Tu as soustrait les variances. Le carré de $-3$ est positif : les deux termes s'ajoutent.
       - choice: $25$
         mistake: |
-          Les coefficients doivent être élevés au carré.
+          Tu as multiplié les variances par 2 et par 3, sans élever ces coefficients au carré.
       - choice: $94$
         mistake: |
           Tu as pris les espérances à la place des variances.
@@ -49,13 +49,13 @@ questions:
     wrong:
       - choice: $(16 ; 0,75)$
         mistake: |
-          Le quotient de la variance par l'espérance donne $1 - p$, pas $p$.
+          Tu as pris pour $p$ le quotient de la variance par l'espérance. Il donne $1 - p$.
       - choice: $(24 ; 0,5)$
         mistake: |
           Tu as doublé l'écart type au lieu de l'élever au carré.
       - choice: $(36 ; 0,25)$
         mistake: |
-          Pour trouver $n$, il faut diviser l'espérance par $p$, et non la variance.
+          Pour trouver $n$, tu as divisé la variance par $p$. Il faut diviser l'espérance.
     explanation: |
       On a $np = 12$ et $np(1 - p) = 9$, donc $1 - p = 0,75$. Ainsi $p = 0,25$ et $n = 48$.
     check:
@@ -72,7 +72,7 @@ questions:
           Tu as additionné les dix-sept écarts types.
       - choice: $31$ g
         mistake: |
-          L'écart type des bocaux est bien 24 g, mais il ne s'ajoute pas à celui du carton.
+          Tu as ajouté les écarts types, 24 g et 7 g. Ce sont les variances qui s'ajoutent.
       - choice: $96$ g
         mistake: |
           Tu as multiplié la masse d'un bocal par $16$, au lieu d'additionner seize masses indépendantes.
@@ -112,10 +112,10 @@ questions:
     wrong:
       - choice: $0,09$
         mistake: |
-          Ce nombre majore la probabilité de l'évènement contraire.
+          Tu as majoré la probabilité de l'évènement contraire. Il reste à retrancher ce nombre de 1.
       - choice: $0,9775$
         mistake: |
-          L'écart $\delta$ est la moitié de la longueur de l'intervalle.
+          Tu as pris pour $\delta$ toute la longueur de l'intervalle, au lieu de sa moitié.
       - choice: $0,99$
         mistake: |
           Tu as utilisé l'écart type $9$ à la place de la variance.
@@ -135,7 +135,7 @@ questions:
           C'est $\delta^2$ : il manque la racine carrée.
       - choice: $0,4$
         mistake: |
-          L'inégalité utilise la variance $16$, pas l'écart type.
+          Tu as utilisé l'écart type, alors que l'inégalité demande la variance $16$.
       - choice: $0,032$
         mistake: |
           C'est la variance de la moyenne : le risque n'a pas été pris en compte.
@@ -155,10 +155,10 @@ questions:
           Tu n'as pas élevé la précision au carré.
       - choice: $695$
         mistake: |
-          Le risque accepté est $0,1$, et non $0,9$.
+          Tu as pris $0,9$ pour le risque. Le risque accepté est $1 - 0,9 = 0,1$.
       - choice: $12500$
         mistake: |
-          Le maximum de $p(1 - p)$ est $0,25$, pas $0,5$.
+          Tu as majoré $p(1 - p)$ par $0,5$, alors que son maximum est $0,25$.
     explanation: |
       La variance est au plus $0,25$. Il suffit que $\frac{0,25}{n \times 0,02^2} \le 0,1$, soit $n \ge 6250$.
     check:
@@ -172,7 +172,7 @@ questions:
     wrong:
       - choice: $0,02$
         mistake: |
-          On ne peut pas diviser la borne par deux : rien ne dit que la loi est symétrique.
+          Tu as divisé la borne par deux, mais rien ne dit que la loi est symétrique.
       - choice: $1$
         mistake: |
           Tu as additionné les écarts types, ce qui donne 50 kg au lieu de 10 kg.

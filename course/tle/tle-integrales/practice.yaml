@@ -64,7 +64,7 @@ questions:
     wrong:
       - choice: $2\e^3$
         mistake: |
-          La primitive ne s'annule pas en 0, car $\e^0 = 1$.
+          Tu as oublié la borne du bas. La primitive ne s'annule pas en 0, car $\e^0 = 1$.
       - choice: $18\e^3 - 18$
         mistake: |
           Tu as utilisé la dérivée à la place d'une primitive.
@@ -82,10 +82,10 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          La constante 5 s'intègre aussi : sur un intervalle de longueur 3, elle donne 15.
+          Tu as retiré 5 sans l'intégrer. Sur un intervalle de longueur 3, cette constante donne 15.
       - choice: $-6$
         mistake: |
-          La longueur de $[1 ; 4]$ est 3, et non 4.
+          Tu as multiplié 5 par 4, alors que la longueur de $[1 ; 4]$ est 3.
       - choice: $1$
         mistake: |
           Tu as calculé $15 - 14$ au lieu de $14 - 15$. Une intégrale peut être négative.
@@ -103,7 +103,7 @@ questions:
           La soustraction est à l'envers : on retire le morceau de 0 à 3 du total de 0 à 8.
       - choice: $14$
         mistake: |
-          On n'additionne que des intégrales qui se suivent. Ces deux-là partent toutes deux de 0.
+          Tu as additionné deux intégrales qui partent de 0. La relation de Chasles demande des intervalles qui se suivent.
       - choice: $2,5$
         mistake: |
           Tu as pris $\frac{5}{8}$ du total, comme si $f$ était constante.
@@ -140,10 +140,10 @@ questions:
           Tu as dérivé la fonction intégrée : cela donne $F''(x)$.
       - choice: $\sqrt{x^2 + 3} - 2$
         mistake: |
-          La borne fixe n'apporte à $F$ qu'une constante, dont la dérivée est nulle.
+          Tu as retranché la valeur en 1. La borne fixe n'apporte à $F$ qu'une constante, dont la dérivée est nulle.
       - choice: $0$
         mistake: |
-          Cette intégrale n'est pas une constante : sa borne du haut dépend de $x$.
+          Tu as traité l'intégrale comme une constante, mais sa borne du haut dépend de $x$.
     explanation: |
       La fonction $t \mapsto \sqrt{t^2 + 3}$ est continue, et $F$ est sa primitive qui s'annule en 1. Donc $F'(x) = \sqrt{x^2 + 3}$.
     unchecked: direct statement of the theorem, with nothing to compute
@@ -156,7 +156,7 @@ questions:
     wrong:
       - choice: $-\frac{4}{3}$
         mistake: |
-          Une aire est positive. Sur $[0 ; 2]$, c'est la droite qui est au-dessus.
+          Tu as soustrait dans le mauvais ordre, d'où une aire négative. Sur $[0 ; 2]$, c'est la droite qui est au-dessus.
       - choice: $\frac{20}{3}$
         mistake: |
           Tu as additionné les aires sous les deux courbes, au lieu de les soustraire.
@@ -177,7 +177,7 @@ questions:
           Tu as ajouté la seconde intégrale, alors que la formule la retranche.
       - choice: $\e^2 - 1$
         mistake: |
-          Le signe moins porte sur toute la différence : $-(\e^2 - 1) = -\e^2 + 1$.
+          Tu n'as appliqué le signe moins qu'au premier terme : $-(\e^2 - 1) = -\e^2 + 1$.
       - choice: $2\e^2$
         mistake: |
           C'est le crochet seul. Il reste à retrancher l'intégrale de $u'v$.

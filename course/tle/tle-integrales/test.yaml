@@ -12,7 +12,7 @@ questions:
           Le numérateur n'est que la moitié de $u'(x) = 2x$ : le facteur $\frac{1}{2}$ manque.
       - choice: $\frac{1}{2}\ln 8$
         mistake: |
-          $\ln 12 - \ln 4$ est le logarithme du quotient, pas de la différence.
+          Tu as transformé $\ln 12 - \ln 4$ en $\ln(12 - 4)$. Il faut le logarithme du quotient.
       - choice: $-\frac{1}{2}\ln 3$
         mistake: |
           Tu as calculé $F(1) - F(3)$. La fonction est positive sur $[1 ; 3]$, donc son intégrale aussi.
@@ -57,7 +57,7 @@ questions:
     wrong:
       - choice: $6\e^2 - 2$
         mistake: |
-          Dans l'intégration par parties, la seconde intégrale est précédée d'un signe moins.
+          Tu as ajouté la seconde intégrale. Dans une intégration par parties, elle se retranche.
       - choice: $2\e^2$
         mistake: |
           Dans la seconde intégrale, tu as oublié la borne 1, où $2x^2$ ne s'annule pas.
@@ -82,7 +82,7 @@ questions:
           À chacune des deux primitives, il faut diviser par $\frac{1}{2}$. Tu as oublié ces deux facteurs 2.
       - choice: $0$
         mistake: |
-          Le crochet est nul, mais il reste la seconde intégrale.
+          Tu n'as calculé que le crochet, qui est nul. Il reste la seconde intégrale.
     explanation: |
       Avec $u(x) = x$ et $v(x) = -2\cos\left(\frac{x}{2}\right)$, le crochet s'annule aux deux bornes. Il reste $\int_0^{\pi} 2\cos\left(\frac{x}{2}\right) \dd x$, soit $4\sin\left(\frac{\pi}{2}\right) - 4\sin 0 = 4$.
     check: \int_0^{\pi} x\sin(\frac{x}{2}) dx
@@ -97,13 +97,13 @@ questions:
     wrong:
       - choice: 0 cm²
         mistake: |
-          Les courbes se croisent en 0 : en intégrant d'un seul coup de $-2$ à 2, les deux parties se compensent.
+          Tu as intégré d'un seul coup de $-2$ à 2. Les courbes se croisent en 0, et les deux parties se compensent.
       - choice: 24 cm²
         mistake: |
           Tu n'as compté que l'un des deux domaines.
       - choice: 8 cm²
         mistake: |
-          L'aire vaut 8 unités d'aire, et chacune mesure 6 cm².
+          Tu as oublié de convertir : chacune des 8 unités d'aire mesure 6 cm².
     explanation: |
       Les courbes se coupent en $-2$, 0 et 2. Sur $[0 ; 2]$, la droite est au-dessus et $\int_0^2 (4x - x^3) \dd x = 8 - 4 = 4$. Par symétrie, l'aire totale vaut 8 u.a., soit $8 \times 6 = 48$ cm².
     check: 3 \times 2 \times (\int_{-2}^0 (x^3 - 3x - x) dx + \int_0^2 (x - (x^3 - 3x)) dx)
@@ -143,7 +143,7 @@ questions:
           C'est le maximum de $f$. La fonction $F$ continue de croître tant que $f$ est positive.
       - choice: $5,5$
         mistake: |
-          Entre 0 et 1, la courbe est sous l'axe : l'aire du petit triangle se retranche, elle ne s'ajoute pas.
+          Tu as ajouté l'aire du petit triangle entre 0 et 1. Il est sous l'axe : elle se retranche.
       - choice: $1,5$
         mistake: |
           Tu as calculé $F(7)$. Or $F$ décroît après 5, puisque $f$ devient négative.
@@ -163,10 +163,10 @@ questions:
           Le signe moins de la formule d'intégration par parties a disparu.
       - choice: $\e^2 - nI_n$
         mistake: |
-          La dérivée de $x^{n+1}$ est $(n + 1)x^n$.
+          Tu as dérivé $x^{n+1}$ en $nx^n$, au lieu de $(n + 1)x^n$.
       - choice: $\e^2 - 1 - (n + 1)I_n$
         mistake: |
-          En 0, le crochet s'annule à cause du facteur $x^{n+1}$, même si $\e^0 = 1$.
+          Dans le crochet, tu as retranché $\e^0 = 1$. Or le facteur $x^{n+1}$ annule ce terme en 0.
     explanation: |
       On pose $u(x) = x^{n+1}$ et $v(x) = \frac{1}{2}\e^{2x}$. Le crochet vaut $\frac{\e^2}{2}$ et l'intégrale de $u'v$ vaut $\frac{n + 1}{2}I_n$. On soustrait, puis on multiplie par 2.
     check:
@@ -183,13 +183,13 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          La fonction intégrée tend vers 0, mais l'aire déjà accumulée ne disparaît pas.
+          Tu as donné la limite de la fonction intégrée. L'aire déjà accumulée, elle, ne disparaît pas.
       - choice: $+\infty$
         mistake: |
-          L'intervalle grandit sans fin et la suite croît, mais elle reste majorée.
+          Tu as supposé qu'un intervalle sans fin donne une aire infinie. La suite croît, mais elle reste majorée.
       - choice: $6$
         mistake: |
-          La dérivée de $-x^2$ est $-2x$ : dans la primitive, il faut diviser 6 par $-2$.
+          Tu as oublié le 2 de la dérivée $-2x$ : dans la primitive, il faut diviser 6 par $-2$.
     explanation: |
       Une primitive est $x \mapsto -3\e^{-x^2}$, donc $u_n = 3 - 3\e^{-n^2}$. Comme $\e^{-n^2}$ tend vers 0, la limite est 3.
     check:

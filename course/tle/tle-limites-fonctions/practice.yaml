@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $-\infty$
         mistake: |
-          Une exponentielle est toujours positive : elle ne suit pas son exposant vers $-\infty$.
+          Tu as donné la limite de l'exposant. L'exponentielle, toujours positive, tend vers 0.
       - choice: $5$
         mistake: |
           Tu as remplacé $\e^x$ par 1, qui est sa valeur en 0.
@@ -49,10 +49,10 @@ questions:
           Tu as échangé les deux types : 2 est une valeur de $x$, et 5 une limite de $f(x)$.
       - choice: $x = 2$ et $y = -4$
         mistake: |
-          $-4$ est un minimum local, atteint en 7, et non une limite en l'infini.
+          Tu as pris le minimum local $-4$, atteint en 7, pour une limite en l'infini.
       - choice: $x = 7$ et $y = 5$
         mistake: |
-          En 7, la fonction est définie et sa limite est finie. Cherche la double barre.
+          Tu as placé l'asymptote au minimum, en 7, où la limite est finie. Cherche la double barre.
     explanation: |
       En 2, les limites sont infinies : la droite d'équation $x = 2$ est asymptote verticale. En $-\infty$, la limite est 5 : la droite d'équation $y = 5$ est asymptote horizontale.
     unchecked: read on the table
@@ -64,10 +64,10 @@ questions:
     wrong:
       - choice: $-\infty$
         mistake: |
-          En $-\infty$, $x^3$ est négatif. Multiplié par $-2$, il devient positif.
+          Tu as perdu un signe dans $-2x^3$. En $-\infty$, $x^3$ est négatif : multiplié par $-2$, il devient positif.
       - choice: $1$
         mistake: |
-          Les deux premiers termes ont des limites infinies opposées, mais ne s'annulent pas.
+          Tu as fait se compenser deux infinis opposés. Cette forme est indéterminée : factorise par $x^3$.
       - choice: $-2$
         mistake: |
           C'est le coefficient dominant. Il faut encore le multiplier par $x^3$.
@@ -103,10 +103,10 @@ questions:
           Tu as oublié le signe du dénominateur : pour $x > 5$, $5 - x$ est négatif.
       - choice: $0$
         mistake: |
-          Diviser par un nombre proche de 0 donne un résultat très éloigné de 0.
+          Tu as donné la limite du dénominateur. Diviser par un nombre proche de 0 donne un résultat très éloigné de 0.
       - choice: $-1$
         mistake: |
-          Le quotient des termes dominants donne la limite en l'infini, pas en 5.
+          Tu as fait le quotient des termes dominants. Il donne la limite en l'infini, pas en 5.
     explanation: |
       Le numérateur tend vers 7. Le dénominateur tend vers 0 en restant négatif. Par quotient, la limite est $-\infty$.
     check: \lim_{x \to 5^+} \frac{x + 2}{5 - x}
@@ -121,10 +121,10 @@ questions:
           C'est l'exposant qui tend vers 0. Or $\e^0 = 1$.
       - choice: $+\infty$
         mistake: |
-          L'exposant ne tend pas vers $+\infty$ : $x$ est au dénominateur.
+          Tu as fait tendre l'exposant vers $+\infty$. Comme $x$ est au dénominateur, il tend vers 0.
       - choice: $1$
         mistake: |
-          L'exponentielle tend vers 1, mais il reste le facteur 3.
+          L'exponentielle tend bien vers 1, mais tu as oublié le facteur 3.
     explanation: |
       $\frac{2}{x}$ tend vers 0, et $\e^X$ tend vers 1 quand $X$ tend vers 0. Par composition et produit, la limite est 3.
     check: \lim_{x \to +\infty} (3\e^{\frac{2}{x}})
@@ -136,7 +136,7 @@ questions:
     wrong:
       - choice: $+\infty$
         mistake: |
-          $x^5$ dépasse $\e^x$ pendant un moment, mais l'exponentielle finit par l'emporter.
+          Tu as fait gagner $x^5$. Cette puissance dépasse $\e^x$ un moment, mais l'exponentielle finit par l'emporter.
       - choice: $3$
         mistake: |
           Tu as remplacé un quotient de deux infinis par 1.
@@ -154,13 +154,13 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          On ne barre pas $x$ dans une somme : $\frac{5x - 2}{x}$ vaut $5 - \frac{2}{x}$.
+          Tu as barré $x$ dans une somme. En réalité, $\frac{5x - 2}{x}$ vaut $5 - \frac{2}{x}$.
       - choice: $+\infty$
         mistake: |
-          En $+\infty$, $\e^{-x}$ tend vers 0 : la borne de droite a une limite finie.
+          Tu as confondu $\e^{-x}$ et $\e^x$. En $+\infty$, $\e^{-x}$ tend vers 0 : la borne de droite a une limite finie.
       - choice: On ne peut pas savoir
         mistake: |
-          Les deux bornes ont des expressions différentes, mais la même limite : cela suffit.
+          Tu n'as pas pensé au théorème des gendarmes. Les deux bornes ont la même limite : cela suffit.
     explanation: |
       La borne de gauche vaut $5 - \frac{2}{x}$ et tend vers 5. Celle de droite tend aussi vers 5. D'après le théorème des gendarmes, $f(x)$ tend vers 5.
     check: \lim_{x \to +\infty} \frac{5x - 2}{x}
@@ -172,7 +172,7 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          Le numérateur tend vers 0, mais le dénominateur aussi : la forme est indéterminée.
+          Tu n'as regardé que le numérateur. Le dénominateur tend aussi vers 0 : la forme est indéterminée.
       - choice: $1$
         mistake: |
           Tu as simplifié « 0 sur 0 » en 1, mais cette forme est indéterminée. Factorise.

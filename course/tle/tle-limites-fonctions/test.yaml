@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $x = -3$
         mistake: |
-          Une limite finie en l'infini donne une asymptote horizontale, dont l'équation commence par $y$.
+          Tu as échangé $x$ et $y$. Une limite finie en l'infini donne une asymptote horizontale, dont l'équation commence par $y$.
       - choice: $y = 1$
         mistake: |
           Tu as pris les coefficients écrits en premier : $\frac{1 \times 2}{2}$. Dans $1 - 3x$, le coefficient de $x$ est $-3$.
@@ -29,7 +29,7 @@ questions:
     wrong:
       - choice: $-\infty$
         mistake: |
-          Il y a deux signes à prendre en compte : le numérateur et le dénominateur sont tous deux négatifs.
+          Tu n'as compté qu'un signe moins : le numérateur et le dénominateur sont tous deux négatifs.
       - choice: $0$
         mistake: |
           Tu as comparé les degrés, ce qui ne vaut qu'en l'infini.
@@ -52,10 +52,10 @@ questions:
           Les asymptotes sont échangées : cette expression donne $x = -2$ et $y = 3$.
       - choice: $\frac{8 - 2x}{x + 3}$
         mistake: |
-          Ce dénominateur s'annule en $-3$, et non en 3.
+          Tu as associé $x + 3$ à l'asymptote $x = 3$. Ce dénominateur s'annule en $-3$.
       - choice: $\frac{8 - 2x}{3 - x}$
         mistake: |
-          En l'infini, ce quotient tend vers 2 : les deux signes moins se compensent.
+          Tu n'as vérifié que l'asymptote verticale. En l'infini, ce quotient tend vers 2 : les deux signes moins se compensent.
     explanation: |
       L'asymptote $x = 3$ demande un dénominateur nul en 3. L'asymptote $y = -2$ demande une limite égale à $-2$ en l'infini. Seule $\frac{8 - 2x}{x - 3}$ remplit les deux conditions.
     check:
@@ -72,7 +72,7 @@ questions:
           Tu as pris $x^3$ pour terme dominant. En $+\infty$, c'est l'exponentielle qui domine.
       - choice: $-1$
         mistake: |
-          Le quotient de $-\infty$ par $+\infty$ est indéterminé : il ne vaut pas $-1$.
+          Tu as simplifié deux infinis comme des nombres. La forme est indéterminée : factorise par $\e^x$.
       - choice: $-\infty$
         mistake: |
           C'est la limite du numérateur. Le dénominateur contient lui aussi une exponentielle.
@@ -88,10 +88,10 @@ questions:
     wrong:
       - choice: $1$ et $+\infty$
         mistake: |
-          En $+\infty$, l'exponentielle n'efface pas le signe de $4 - x$, qui est négatif.
+          En $+\infty$, tu as suivi l'exponentielle sans regarder le signe de $4 - x$, qui est négatif.
       - choice: $0$ et $-\infty$
         mistake: |
-          En $-\infty$, le produit tend vers 0, mais il reste à ajouter 1.
+          En $-\infty$, le produit tend bien vers 0, mais tu as oublié d'ajouter 1.
       - choice: $+\infty$ et $-\infty$
         mistake: |
           En $-\infty$, tu as suivi le facteur $4 - x$. C'est $\e^x$, qui tend vers 0, qui l'emporte.
@@ -108,10 +108,10 @@ questions:
     wrong:
       - choice: 7,5 g/L
         mistake: |
-          Chaque minute apporte 4 litres, donc 120 g de sel, et non 30 g.
+          Tu as compté 30 g de sel par minute. Il arrive 4 litres, donc 120 g.
       - choice: 35 g/L
         mistake: |
-          Des concentrations ne s'additionnent pas. Divise la masse totale par le volume total.
+          Tu as additionné les deux concentrations. Divise plutôt la masse totale par le volume total.
       - choice: 17,5 g/L
         mistake: |
           C'est la moyenne des deux concentrations. Or l'eau versée finit par occuper presque tout le volume.
@@ -130,7 +130,7 @@ questions:
     wrong:
       - choice: $+\infty$
         mistake: |
-          $f(x)$ descend vers 2 en restant au-dessus de 2 : le dénominateur est négatif.
+          Tu as pris le dénominateur positif. Or $f(x)$ descend vers 2 en restant au-dessus : $2 - f(x)$ est négatif.
       - choice: $-1$
         mistake: |
           Ce serait vrai si $f(x)$ tendait vers l'infini. Ici, $f(x)$ tend vers 2.
@@ -149,13 +149,13 @@ questions:
     wrong:
       - choice: 12 cm
         mistake: |
-          $\e^{-t}$ tend vers 0, et non vers 1.
+          Tu as remplacé $\e^{-t}$ par 1, sa valeur en 0. En $+\infty$, sa limite est 0.
       - choice: 15 cm
         mistake: |
           C'est $L(0)$, la longueur au départ.
       - choice: Elle n'existe pas
         mistake: |
-          Le cosinus oscille, mais il est divisé par une quantité qui tend vers $+\infty$.
+          Tu as conclu en voyant le cosinus osciller. Il est pourtant divisé par une quantité qui tend vers $+\infty$.
     explanation: |
       Pour $t \ge 0$, la fraction est comprise entre $-\frac{6}{t + 2}$ et $\frac{6}{t + 2}$. D'après le théorème des gendarmes, elle tend vers 0. Comme $\e^{-t}$ tend aussi vers 0, la limite est 14 cm.
     check: \lim_{x \to +\infty} (14 - 2\e^{-x} + \frac{6}{x + 2})
@@ -174,7 +174,7 @@ questions:
           En factorisant le numérateur avec ses racines, tu as oublié le coefficient 2.
       - choice: $0$
         mistake: |
-          Le dénominateur s'annule aussi en 3 : il faut lever l'indétermination.
+          Tu as conclu dès que le numérateur s'annulait. Le dénominateur s'annule aussi en 3 : il faut lever l'indétermination.
     explanation: |
       Pour $x$ proche de 3 et différent de 3 :
       $$\frac{(x - 3)(2x + 1)}{(x - 3)(x + 3)} = \frac{2x + 1}{x + 3}$$
@@ -189,10 +189,10 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          Pour $x$ négatif, $\sqrt{x^2}$ vaut $-x$. D'ailleurs, $f(x)$ est négatif.
+          Tu as remplacé $\sqrt{x^2}$ par $x$. Pour $x$ négatif, cette racine vaut $-x$.
       - choice: $-9$
         mistake: |
-          La racine carrée porte aussi sur le coefficient 9.
+          Tu as sorti 9 du radical sans prendre sa racine carrée.
       - choice: $-\infty$
         mistake: |
           Tu as comparé $x^2$ et $x$ en oubliant la racine carrée.

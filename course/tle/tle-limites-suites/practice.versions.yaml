@@ -147,7 +147,7 @@ difference-infinie:
         Tu as suivi le plus gros coefficient. Mais $<<a>><<N>>$ finit par l'emporter sur $<<b>><<M>>$.
     - choice: $<<s * a>>$
       mistake: |
-        Après la factorisation, c'est la limite de la parenthèse. Il reste le facteur $<<N>>$.
+        Après avoir factorisé, tu n'as gardé que la limite de la parenthèse. Il reste le facteur $<<N>>$.
   explanation: |
     Pour $n \ge 1$, $u_n = <<N>>\left(<<s * a>> <<s > 0 ? '-' : '+'>> \frac{<<b>>}{n}\right)$. Les facteurs tendent vers $+\infty$ et <<s * a>>, donc le produit tend vers $<<s > 0 ? '+' : '-'>>\infty$.
   check: \lim_{x \to +\infty} (<<s>> \times (<<a>>x^{<<m>> + 1} - <<b>>x^<<m>>))

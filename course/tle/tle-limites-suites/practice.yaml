@@ -12,10 +12,10 @@ questions:
           Ce sont les écarts entre les termes qui tendent vers 0. Lis la hauteur où les points se regroupent.
       - choice: Elle n'a pas de limite
         mistake: |
-          Une suite peut osciller et converger, si ses oscillations s'éteignent.
+          Tu as pris les oscillations pour une absence de limite. Une suite peut osciller et converger, si ses oscillations s'éteignent.
       - choice: Elle converge vers 5
         mistake: |
-          5 est le premier terme, et un majorant. La limite se lit pour les grands rangs.
+          Tu as lu le premier terme, 5. La limite se lit pour les grands rangs.
     explanation: |
       Les points passent d'un côté à l'autre de la hauteur 2, en s'en approchant de plus en plus. La suite semble converger vers 2.
   - id: somme-simple
@@ -29,7 +29,7 @@ questions:
           C'est le premier terme. Quand $n$ grandit, $\frac{3}{n^2}$ ne reste pas égal à 3.
       - choice: $-\infty$
         mistake: |
-          $n^2$ est au dénominateur : plus il grandit, plus la fraction est petite.
+          Tu as fait tendre la fraction vers l'infini. Or $n^2$ est au dénominateur : plus il grandit, plus elle est petite.
       - choice: $0$
         mistake: |
           C'est la limite de la fraction seule. Le terme 7 reste.
@@ -47,7 +47,7 @@ questions:
           C'est la limite de $1,2^n$. Le facteur $-5$ change le signe.
       - choice: $0$
         mistake: |
-          $q^n$ ne tend vers 0 que si $-1 < q < 1$. Ici, la raison dépasse 1.
+          Tu as appliqué la règle du cas $-1 < q < 1$. Ici, la raison dépasse 1.
       - choice: Elle n'existe pas
         mistake: |
           C'est le premier terme qui est négatif, pas la raison : les signes n'alternent pas.
@@ -65,7 +65,7 @@ questions:
           C'est $\sqrt{n}$ qui doit atteindre 50. Il reste à élever au carré.
       - choice: $5000$
         mistake: |
-          En élevant $2\sqrt{n}$ au carré, on obtient $4n$, et non $2n$.
+          Tu n'as pas élevé le 2 au carré : le carré de $2\sqrt{n}$ est $4n$, et non $2n$.
       - choice: $8$
         mistake: |
           Tu as pris la racine carrée de 50 au lieu de son carré.
@@ -84,10 +84,10 @@ questions:
           Tu as compensé les deux infinis. C'est une forme indéterminée, qu'il faut lever.
       - choice: $+\infty$
         mistake: |
-          Les premiers termes augmentent, mais $2n^2$ finit par l'emporter sur $50n$.
+          Tu as jugé sur les premiers termes, qui augmentent. Mais $2n^2$ finit par l'emporter sur $50n$.
       - choice: $-2$
         mistake: |
-          Après la factorisation, c'est la limite de la parenthèse. Il reste le facteur $n^2$.
+          Après avoir factorisé, tu n'as gardé que la limite de la parenthèse. Il reste le facteur $n^2$.
     explanation: |
       Pour $n \ge 1$, $u_n = n^2\left(\frac{50}{n} - 2\right)$. Les facteurs tendent vers $+\infty$ et $-2$, donc le produit tend vers $-\infty$.
     check: \lim_{x \to +\infty} (50x - 2x^2)
@@ -99,13 +99,13 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          Un quotient de deux quantités qui tendent vers l'infini est indéterminé : il ne tend pas forcément vers 1.
+          Tu as simplifié l'infini par l'infini. Cette forme est indéterminée : factorise par $n$.
       - choice: $5$
         mistake: |
           Tu as gardé les constantes. Pour $n$ grand, ce sont les termes en $n$ qui dominent.
       - choice: $+\infty$
         mistake: |
-          Le numérateur tend vers $+\infty$, mais le dénominateur aussi.
+          Tu as donné la limite du seul numérateur. Le dénominateur tend aussi vers $+\infty$.
     explanation: |
       En simplifiant par $n$, on obtient $\frac{6 + \frac{5}{n}}{2 + \frac{1}{n}}$, qui tend vers $\frac{6}{2} = 3$.
     check: \lim_{x \to +\infty} \frac{6x + 5}{2x + 1}
@@ -117,13 +117,13 @@ questions:
     wrong:
       - choice: Elle converge vers 10
         mistake: |
-          Un majorant n'est pas forcément la limite : $1 - 0,5^n$ est majoré par 10 et tend vers 1.
+          Tu as pris le majorant pour la limite. Pourtant, $1 - 0,5^n$ est majoré par 10 et tend vers 1.
       - choice: Elle tend vers $+\infty$
         mistake: |
-          Croître ne suffit pas : ses termes ne dépassent jamais 10.
+          Tu n'as retenu que la croissance. Or les termes ne dépassent jamais 10.
       - choice: Elle peut n'avoir aucune limite
         mistake: |
-          Cela arrive à une suite majorée qui oscille, mais pas à une suite croissante.
+          Tu n'as pas utilisé la croissance. Une suite majorée peut osciller, mais pas si elle est croissante.
     explanation: |
       D'après le théorème de convergence monotone, la suite converge. Tous ses termes sont inférieurs ou égaux à 10, donc sa limite aussi.
   - id: gendarmes
@@ -140,7 +140,7 @@ questions:
           C'est la borne de droite au rang 1. Il faut chercher la limite des bornes.
       - choice: On ne peut pas savoir
         mistake: |
-          Nul besoin de connaître $u_n$ : ses deux bornes ont la même limite.
+          Tu as cru qu'il fallait connaître $u_n$. Ses deux bornes ont la même limite, et cela suffit.
     explanation: |
       $\frac{2}{n}$ et $0,5^n$ tendent vers 0, donc les deux bornes tendent vers 4. D'après le théorème des gendarmes, la suite converge vers 4.
     check: \lim_{x \to +\infty} (4 - \frac{2}{x})
@@ -164,10 +164,10 @@ questions:
           C'est le but. Cette condition est fausse au départ, donc la fonction renverrait 0.
       - choice: '`u >= 5`'
         mistake: |
-          Ici, $u_4 = 5$ convient déjà. Avec cette condition, la boucle ferait un tour de trop.
+          Tu as gardé l'égalité en niant $u_n \le 5$. Comme $u_4 = 5$ convient déjà, la boucle ferait un tour de trop.
       - choice: '`n > 5`'
         mistake: |
-          Le seuil porte sur le terme `u`, pas sur le rang.
+          Tu as testé le rang, alors que le seuil porte sur le terme `u`.
     explanation: |
       La boucle continue tant que le but n'est pas atteint. Le contraire de $u_n \le 5$ est $u_n > 5$. Les termes sont 80, 40, 20, 10 et 5 : la fonction renvoie 4.
     unchecked: the choices are Python conditions
@@ -179,7 +179,7 @@ questions:
     wrong:
       - choice: $+\infty$
         mistake: |
-          La suite est croissante, mais cela ne l'oblige pas à tendre vers $+\infty$.
+          Tu as supposé qu'une somme qui croît toujours tend vers $+\infty$. Calcule cette somme géométrique : elle reste majorée.
       - choice: $0$
         mistake: |
           C'est la limite du dernier terme, pas celle de la somme.

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $-\frac{1}{4}$
         mistake: |
-          Le carré porte aussi sur le 2 : le terme dominant du numérateur est $4n^2$.
+          Tu as oublié d'élever le 2 au carré : le terme dominant du numérateur est $4n^2$.
       - choice: $\frac{4}{3}$
         mistake: |
-          Le terme dominant du dénominateur est $-8n^2$, même s'il est écrit en second.
+          Tu as divisé par 3, le premier terme écrit. Le terme dominant du dénominateur est $-8n^2$, même s'il est écrit en second.
       - choice: $-1$
         mistake: |
-          Deux infinis ne se simplifient pas : il faut comparer les termes dominants.
+          Tu as simplifié deux infinis entre eux. Compare plutôt les termes dominants.
     explanation: |
       On développe, puis on simplifie par $n^2$ :
       $$u_n = \frac{4 + \frac{4}{n} + \frac{1}{n^2}}{\frac{3}{n^2} - 8}$$
@@ -36,7 +36,7 @@ questions:
           Tu as gardé $2^n$ et $3^n$. Les termes dominants sont les puissances de 5.
       - choice: $-\infty$
         mistake: |
-          L'exposant $n + 1$ n'apporte qu'un facteur constant : le numérateur ne l'emporte pas.
+          Tu as fait gagner le numérateur à cause de l'exposant $n + 1$. Celui-ci n'apporte qu'un facteur 5.
     explanation: |
       On divise le numérateur et le dénominateur par $5^n$ :
       $$u_n = \frac{0,4^n - 5}{0,6^n + 2}$$
@@ -52,13 +52,13 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          Les deux termes tendent vers $+\infty$, mais leur différence ne tend pas pour autant vers 0.
+          Tu as soustrait deux infinis comme des nombres égaux. Réduis au même dénominateur pour lever l'indétermination.
       - choice: $7$
         mistake: |
           Tu as négligé le 3 du dénominateur. Dans une différence indéterminée, il compte.
       - choice: $10$
         mistake: |
-          Le signe moins porte sur tout le produit : $-n(n + 3) = -n^2 - 3n$.
+          Tu as ajouté $3n$ au lieu de le retrancher : $-n(n + 3) = -n^2 - 3n$.
     explanation: |
       On réduit au même dénominateur :
       $$u_n = \frac{n^2 + 7n - n(n + 3)}{n + 3} = \frac{4n}{n + 3}$$
@@ -73,7 +73,7 @@ questions:
     wrong:
       - choice: Elle n'existe pas
         mistake: |
-          $\cos n$ n'a pas de limite, mais il est borné, et son effet disparaît face à $n^2$.
+          Tu as conclu parce que $\cos n$ n'a pas de limite. Mais il est borné, et son effet disparaît face à $n^2$.
       - choice: $\frac{7}{2}$
         mistake: |
           Tu as ajouté 4 et 3, alors que $3n\cos n$ n'est pas un terme en $n^2$.
@@ -94,13 +94,13 @@ questions:
     wrong:
       - choice: $u_{n+1} > u_n$
         mistake: |
-          Une suite strictement croissante peut converger, comme $-0,5^n$.
+          Tu as cru que croître suffisait. Une suite strictement croissante peut converger, comme $-0,5^n$.
       - choice: $u_n \le n^2 + 100$
         mistake: |
           L'inégalité est dans le mauvais sens : la suite nulle la vérifie.
       - choice: $u_n \ge 100 - 0,99^n$
         mistake: |
-          Ce minorant tend vers 100 seulement. La suite constante égale à 100 convient.
+          Tu n'as pas vérifié la limite du minorant, qui vaut seulement 100. La suite constante égale à 100 respecte cette inégalité.
     explanation: |
       Comme $1,01 > 1$, $1,01^n - 100$ tend vers $+\infty$. Par comparaison, toute suite qui lui est supérieure tend aussi vers $+\infty$.
     unchecked: the choices are hypotheses on an unknown sequence
@@ -113,13 +113,13 @@ questions:
     wrong:
       - choice: $1000$
         mistake: |
-          Ce majorant prouve la convergence, mais ne donne pas la limite.
+          Tu as donné le majorant. Il prouve la convergence, mais ne fournit pas la limite.
       - choice: $660$
         mistake: |
           Tu as appliqué la baisse après l'ajout, en résolvant $\ell = 0,88(\ell + 90)$.
       - choice: $+\infty$
         mistake: |
-          Une suite majorée ne peut pas tendre vers $+\infty$, même si elle croît.
+          Tu as oublié le majorant : une suite majorée ne peut pas tendre vers $+\infty$, même si elle croît.
     explanation: |
       La suite est croissante et majorée, donc converge vers un réel $\ell$. De $u_{n+1} = 0,88u_n + 90$, on tire $\ell = 0,88\ell + 90$, puis $\ell = \frac{90}{0,12} = 750$.
     check:
@@ -142,7 +142,7 @@ questions:
     wrong:
       - choice: $6$
         mistake: |
-          Après six tours, `t` vaut environ 61,9 : la condition est encore vraie.
+          Tu as quitté la boucle un tour trop tôt. Après six tours, `t` vaut environ 61,9 : la condition est encore vraie.
       - choice: $5$
         mistake: |
           Tu as oublié d'ajouter 4 à chaque tour.
@@ -183,10 +183,10 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          5 est bien solution de l'équation, mais la suite décroît à partir de 4.
+          Tu as gardé la mauvaise solution de l'équation : la suite décroît à partir de 4.
       - choice: $0$
         mistake: |
-          0 est un minorant, pas la limite : tous les termes dépassent $\frac{10}{7}$.
+          Tu as pris le minorant 0 pour la limite. Or tous les termes dépassent $\frac{10}{7}$.
       - choice: $-\infty$
         mistake: |
           Tu n'as retenu que la décroissance. La suite est aussi minorée, donc elle converge.
@@ -206,13 +206,13 @@ questions:
     wrong:
       - choice: $]1 ; 2[$
         mistake: |
-          Pour $a = 2$, la suite est constante, égale à 1 : elle converge aussi.
+          Tu as écarté la raison 1. Pour $a = 2$, la suite est constante, égale à 1 : elle converge aussi.
       - choice: $[1 ; 2]$
         mistake: |
-          Pour $a = 1$, on obtient $(-1)^n$, qui n'a pas de limite.
+          Tu as accepté la raison $-1$. Pour $a = 1$, on obtient $(-1)^n$, qui n'a pas de limite.
       - choice: $]-\infty ; 2]$
         mistake: |
-          Une raison inférieure à 1 ne suffit pas : elle doit aussi être strictement supérieure à $-1$.
+          Tu as seulement imposé $2a - 3 \le 1$. La raison doit aussi être strictement supérieure à $-1$.
     explanation: |
       La suite de terme $q^n$ converge si et seulement si $-1 < q \le 1$. Or $-1 < 2a - 3 \le 1$ équivaut à $2 < 2a \le 4$, soit $1 < a \le 2$.
     check:

@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $\ln 7$
         mistake: |
-          Le $-1$ est dans l'exposant : on ne peut l'ajouter qu'après avoir appliqué $\ln$.
+          Tu as ajouté 1 avant d'appliquer $\ln$. Le $-1$ est dans l'exposant : commence par le logarithme.
       - choice: $\ln 6 - 1$
         mistake: |
-          De $x - 1 = \ln 6$, on tire $x$ en ajoutant 1, pas en le retranchant.
+          Dans $x - 1 = \ln 6$, tu as retranché 1 au lieu de l'ajouter.
       - choice: $1 + \e^6$
         mistake: |
-          Pour défaire une exponentielle, on applique $\ln$, et non une autre exponentielle.
+          Tu as pris l'exponentielle de 6. Pour défaire une exponentielle, on applique $\ln$.
     explanation: |
       Par définition du logarithme, $x - 1 = \ln 6$. Donc $x = 1 + \ln 6$.
     check:
@@ -33,7 +33,7 @@ questions:
           Ce sont les nombres 4 et 7 que l'on multiplie, pas leurs logarithmes.
       - choice: $4\ln 7$
         mistake: |
-          Cette écriture vaut $\ln(7^4)$ : un facteur ne sort pas ainsi d'un logarithme.
+          Tu as sorti le facteur 4 de $\ln(4 \times 7)$. Or $4\ln 7$ vaut $\ln(7^4)$.
     explanation: |
       Pour $a$ et $b$ strictement positifs, $\ln a + \ln b = \ln(ab)$. Ici, $\ln(4 \times 7) = \ln 28$.
     check: \ln(4) + \ln(7)
@@ -45,13 +45,13 @@ questions:
     wrong:
       - choice: $]0 ; +\infty[$
         mistake: |
-          Ce n'est pas $x$ qui doit être strictement positif, mais $12 - 3x$.
+          Tu as imposé $x > 0$. C'est $12 - 3x$ qui doit être strictement positif.
       - choice: $]-\infty ; 4]$
         mistake: |
           Tu as gardé la borne 4. Il faudrait alors calculer $\ln 0$, qui n'existe pas.
       - choice: $]4 ; +\infty[$
         mistake: |
-          En divisant $-3x > -12$ par $-3$, il faut changer le sens de l'inégalité.
+          Tu as divisé $-3x > -12$ par $-3$ sans changer le sens de l'inégalité.
     explanation: |
       Le logarithme existe si et seulement si $12 - 3x > 0$, c'est-à-dire $x < 4$.
     check:
@@ -64,13 +64,13 @@ questions:
     wrong:
       - choice: $3x - 2$
         mistake: |
-          On ne peut pas effacer $\exp$ et $\ln$ terme à terme : regroupe d'abord l'exposant en un seul logarithme.
+          Tu as effacé $\exp$ et $\ln$ terme à terme. Regroupe d'abord l'exposant en un seul logarithme.
       - choice: $x^3 - 2$
         mistake: |
-          Une différence de logarithmes est le logarithme d'un quotient.
+          Tu as conservé la soustraction. Une différence de logarithmes est le logarithme d'un quotient.
       - choice: $\frac{3x}{2}$
         mistake: |
-          Le facteur 3 devient un exposant : $3\ln x = \ln(x^3)$.
+          Tu as transformé $3\ln x$ en $\ln(3x)$. Le facteur 3 devient un exposant : $\ln(x^3)$.
     explanation: |
       L'exposant vaut $\ln(x^3) - \ln 2 = \ln\left(\frac{x^3}{2}\right)$. Son exponentielle est donc $\frac{x^3}{2}$.
     check: \e^{3\ln(x) - \ln(2)}
@@ -88,7 +88,7 @@ questions:
           Le quotient est à l'envers : $(\ln u)' = \frac{u'}{u}$.
       - choice: $6x\ln(3x^2 + 2)$
         mistake: |
-          Contrairement à l'exponentielle, le logarithme n'est pas sa propre dérivée.
+          Tu as gardé le logarithme, comme on garde une exponentielle. La formule est $(\ln u)' = \frac{u'}{u}$.
     explanation: |
       $f = \ln u$ avec $u(x) = 3x^2 + 2 > 0$ et $u'(x) = 6x$. On applique $(\ln u)' = \frac{u'}{u}$.
     check: \frac{d}{dx}(\ln(3x^2 + 2))
@@ -122,7 +122,7 @@ questions:
           Tu as oublié la condition d'existence $x - 5 > 0$.
       - choice: $\varnothing$
         mistake: |
-          Un logarithme peut être négatif : c'est le cas pour les nombres strictement compris entre 0 et 1.
+          Tu as cru qu'un logarithme était toujours positif. Il est négatif pour les nombres strictement compris entre 0 et 1.
       - choice: $]-\infty ; 5[$
         mistake: |
           Tu as résolu $x - 5 < 0$. Or $0 = \ln 1$ : il faut comparer $x - 5$ à 1.
@@ -138,13 +138,13 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          $\frac{\ln x}{x}$ ne tend pas vers 1 : ses deux termes ne grandissent pas à la même vitesse.
+          Tu as fait tendre $\frac{\ln x}{x}$ vers 1. Par croissances comparées, ce quotient tend vers 0.
       - choice: $+\infty$
         mistake: |
           Tu as fait gagner $\ln x$. C'est $x$ qui l'emporte.
       - choice: $0$
         mistake: |
-          Seul $\frac{2\ln x}{x}$ tend vers 0. Il reste le terme $\frac{3x}{x}$.
+          Tu as oublié le terme $\frac{3x}{x}$. Seul $\frac{2\ln x}{x}$ tend vers 0.
     explanation: |
       L'expression vaut $3 + 2 \times \frac{\ln x}{x}$. Par croissance comparée, $\frac{\ln x}{x}$ tend vers 0 : la limite est 3.
     check: \lim_{x \to +\infty} \frac{3x + 2\ln(x)}{x}
@@ -156,7 +156,7 @@ questions:
     wrong:
       - choice: $n \le 12$
         mistake: |
-          $\ln 0,6$ est négatif : la division change le sens de l'inégalité.
+          Tu as divisé par $\ln 0,6$, qui est négatif, sans changer le sens de l'inégalité.
       - choice: $n \ge 12$
         mistake: |
           Tu as arrondi 12,17 au plus proche. Or $0,6^{12} \approx 0,0022$ est encore trop grand.
@@ -176,7 +176,7 @@ questions:
     wrong:
       - choice: $\{-6 ; 2\}$
         mistake: |
-          $-6$ est racine du trinôme, mais $\ln(-6)$ n'existe pas.
+          Tu as gardé les deux racines du trinôme sans vérifier le domaine : $\ln(-6)$ n'existe pas.
       - choice: $\{4\}$
         mistake: |
           Tu as résolu $x + (x + 4) = 12$. La somme des logarithmes donne le produit $x(x + 4)$.

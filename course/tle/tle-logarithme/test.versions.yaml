@@ -202,7 +202,7 @@ benefice:
         Tu as dérivé $\ln(<<k>>x + 1)$ sans le facteur <<k>>, ce qui place le maximum en <<w>>.
     - choice: <<round(1000 * r, 0)>> €
       mistake: |
-        Le nombre <<r>> est la valeur de $x$ où le maximum est atteint. Le bénéfice est $B(<<r>>)$.
+        Tu as converti en euros la valeur de $x$ où le maximum est atteint. Le bénéfice est $B(<<r>>)$.
     - choice: <<B[2]>> €
       mistake: |
         Tu as calculé $B(6)$. Le bénéfice diminue après $x = <<r>>$.

@@ -12,10 +12,10 @@ questions:
           Tu as coupé le logarithme d'une somme en deux logarithmes, ce qui est impossible.
       - choice: $\ln(\e^2 + 1)$
         mistake: |
-          En factorisant, $\e^{2x} = \e^x \times \e^x$, et non $\e^x \times \e^2$.
+          Tu as décomposé $\e^{2x}$ en $\e^x \times \e^2$, au lieu de $\e^x \times \e^x$.
       - choice: $x\ln(\e^x + 1) - x$
         mistake: |
-          Après la factorisation, le logarithme du produit est une somme, pas un produit.
+          Après la factorisation, tu as multiplié les logarithmes. Le logarithme d'un produit est une somme.
     explanation: |
       On factorise : $\e^{2x} + \e^x = \e^x(\e^x + 1)$. Son logarithme vaut $x + \ln(\e^x + 1)$, auquel on retranche $x$.
     check: \ln(\e^{2x} + \e^x) - x
@@ -48,13 +48,13 @@ questions:
     wrong:
       - choice: $[-1 ; 4]$
         mistake: |
-          Le trinôme est bien étudié, mais $\ln(x - 1)$ n'existe que pour $x > 1$.
+          Le trinôme est bien étudié, mais tu as oublié le domaine : $\ln(x - 1)$ n'existe que pour $x > 1$.
       - choice: $]1 ; 7]$
         mistake: |
-          $2\ln(x - 1)$ est le logarithme de $(x - 1)^2$, pas celui de $2(x - 1)$.
+          Tu as fait de $2\ln(x - 1)$ le logarithme de $2(x - 1)$. C'est celui de $(x - 1)^2$.
       - choice: $[4 ; +\infty[$
         mistake: |
-          Le trinôme $x^2 - 3x - 4$ est négatif entre ses racines, et non à l'extérieur.
+          Tu as pris l'extérieur des racines. Le trinôme $x^2 - 3x - 4$ est négatif entre elles.
     explanation: |
       Il faut $x > 1$. L'inéquation équivaut alors à $(x - 1)^2 \le x + 5$, soit $x^2 - 3x - 4 \le 0$, vraie entre $-1$ et 4. Il reste $]1 ; 4]$.
     check:
@@ -108,10 +108,10 @@ questions:
     wrong:
       - choice: $+\infty$
         mistake: |
-          Le logarithme tend bien vers $-\infty$, mais le facteur $x$ l'emporte et ramène le produit vers 0.
+          Tu n'as suivi que le logarithme. Le facteur $x$ l'emporte et ramène le produit vers 0.
       - choice: $4 - \ln 3$
         mistake: |
-          En développant, le facteur $x$ multiplie aussi $\ln 3$ : ce terme tend vers 0.
+          En développant, tu n'as pas multiplié $\ln 3$ par $x$. Ce terme tend lui aussi vers 0.
       - choice: $0$
         mistake: |
           C'est la limite de $x\ln(3x)$ seul. N'oublie pas le terme constant.
@@ -131,7 +131,7 @@ questions:
           Tu as dérivé $\ln(2x + 1)$ sans le facteur 2, ce qui place le maximum en 0,75.
       - choice: 2 000 €
         mistake: |
-          Le nombre 2 est la valeur de $x$ où le maximum est atteint. Le bénéfice est $B(2)$.
+          Tu as converti en euros la valeur de $x$ où le maximum est atteint. Le bénéfice est $B(2)$.
       - choice: 1 649 €
         mistake: |
           Tu as calculé $B(6)$. Le bénéfice diminue après $x = 2$ : il n'est pas maximal au bout de l'intervalle.
@@ -172,10 +172,10 @@ questions:
     wrong:
       - choice: $\e^{1,5}$
         mistake: |
-          Cette valeur annule $f'$ : c'est l'abscisse du minimum.
+          Tu as annulé $f'$ au lieu de $f''$ : tu obtiens l'abscisse du minimum.
       - choice: $\e^2$
         mistake: |
-          Cette valeur annule $f$ : la courbe y coupe l'axe des abscisses.
+          Tu as résolu $f(x) = 0$. Pour une inflexion, cherche où $f''$ change de signe.
       - choice: $0,5$
         mistake: |
           Tu as trouvé $\ln x = 0,5$. Il reste à appliquer l'exponentielle.

@@ -15,7 +15,7 @@ questions:
           Il manque le chemin qui passe par $\overline{A}$.
       - choice: $0,35$
         mistake: |
-          La moyenne simple supposerait $A$ et $\overline{A}$ équiprobables.
+          Tu as fait une moyenne simple, comme si $A$ et $\overline{A}$ étaient équiprobables.
     explanation: |
       Deux chemins mènent à $B$ : $0,6 \times 0,5 + 0,4 \times 0,2 = 0,38$.
     check:
@@ -28,13 +28,13 @@ questions:
     wrong:
       - choice: Le nombre de vertes en 4 tirages sans remise
         mistake: |
-          Sans remise, chaque tirage modifie les probabilités du suivant.
+          Tu n'as pas vérifié l'indépendance. Sans remise, chaque tirage modifie les probabilités du suivant.
       - choice: Le rang de la première verte, avec remise
         mistake: |
-          Le nombre d'épreuves n'est pas fixé à l'avance.
+          Tu as choisi un rang, et non un nombre de succès. Le nombre d'épreuves n'est alors pas fixé à l'avance.
       - choice: Le nombre de vertes parmi 4 boules prises ensemble
         mistake: |
-          Un tirage simultané revient à un tirage sans remise.
+          Tu as traité les quatre boules comme indépendantes. Un tirage simultané revient à un tirage sans remise.
     explanation: |
       Avec remise, les quatre épreuves sont identiques et indépendantes. Le nombre de vertes compte leurs succès.
   - id: parametres
@@ -45,13 +45,13 @@ questions:
     wrong:
       - choice: $(15 ; 0,2)$
         mistake: |
-          Ici, on compte les réponses fausses : ce sont elles les succès.
+          Tu as pris la probabilité d'une réponse juste. Ici, les succès sont les réponses fausses.
       - choice: $(5 ; 0,8)$
         mistake: |
-          Le nombre d'épreuves est celui des questions.
+          Tu as pris pour $n$ le nombre de réponses proposées. Il y a une épreuve par question.
       - choice: $(15 ; 0,5)$
         mistake: |
-          Deux issues ne sont pas forcément équiprobables.
+          Tu as supposé « juste » et « faux » équiprobables. Or 4 réponses sur 5 sont fausses.
     explanation: |
       Il y a $15$ épreuves, et $4$ réponses sur $5$ sont fausses : $p = 0,8$.
     check:
@@ -64,7 +64,7 @@ questions:
     wrong:
       - choice: $0,243$
         mistake: |
-          L'ordre est imposé : un seul chemin convient, pas trois.
+          Tu as compté trois chemins. L'ordre étant imposé, un seul convient.
       - choice: $0,81$
         mistake: |
           Il manque la probabilité de l'échec final.
@@ -106,10 +106,10 @@ questions:
           Tu retires aussi la valeur $8$, qu'il faut garder.
       - choice: $1 - P(X = 7)$
         mistake: |
-          Il faut retirer toutes les valeurs de $0$ à $7$.
+          Tu n'as retiré que la valeur $7$. Il faut retirer toutes celles de $0$ à $7$.
       - choice: $P(X \le 8)$
         mistake: |
-          Cela traduit « au plus $8$ », et non « au moins $8$ ».
+          Tu as traduit « au plus $8$ », et non « au moins $8$ ».
     explanation: |
       Comme $X$ est entier, le contraire de $X \ge 8$ est $X \le 7$.
     unchecked: the choices are ways of writing a probability
@@ -121,7 +121,7 @@ questions:
     wrong:
       - choice: $0,600$
         mistake: |
-          On ne peut pas ajouter les six probabilités : plusieurs tickets peuvent gagner ensemble.
+          Tu as ajouté les six probabilités, alors que plusieurs tickets peuvent gagner ensemble. Passe par l'évènement contraire.
       - choice: $0,531$
         mistake: |
           C'est la probabilité qu'aucun ne gagne.
@@ -165,10 +165,10 @@ questions:
           En retirant $P(X \le 4)$, tu perds la valeur $4$.
       - choice: $0,806$
         mistake: |
-          Il reste à enlever les valeurs de $0$ à $3$.
+          Tu as calculé $P(X \le 7)$. Il reste à enlever les valeurs de $0$ à $3$.
       - choice: $0,419$
         mistake: |
-          Les inégalités sont larges : $4$ et $7$ comptent.
+          Tu as exclu les deux bornes. Les inégalités sont larges : $4$ et $7$ comptent.
     explanation: |
       On calcule $P(X \le 7) - P(X \le 3)$, soit environ $0,733$.
     check:
@@ -188,7 +188,7 @@ questions:
           Tu as ajouté $\frac{1}{6}$ à chaque lancer, comme si les succès étaient incompatibles.
       - choice: $2$
         mistake: |
-          La probabilité de n'avoir aucun six doit passer sous $0,2$, pas sous $0,8$.
+          Tu as fait passer la probabilité de n'avoir aucun six sous $0,8$. Elle doit passer sous $0,2$.
     explanation: |
       On veut $\left(\frac{5}{6}\right)^n < 0,2$. Cette puissance vaut environ $0,233$ pour $n = 8$ et $0,194$ pour $n = 9$.
     check:

@@ -13,7 +13,7 @@ questions:
           C'est $P(\overline{A} \cap B)$ : il reste à diviser par $0,6$.
       - choice: $0,3$
         mistake: |
-          Les branches de somme $1$ partent d'un même nœud ; ce n'est pas le cas de celles qui mènent à $B$.
+          Tu as complété à $1$ les deux branches qui mènent à $B$. Cela ne vaut que pour des branches issues d'un même nœud.
       - choice: $0,375$
         mistake: |
           Tu as divisé par $P(A)$ au lieu de $P(\overline{A})$.
@@ -36,7 +36,7 @@ questions:
           Tu as arrêté le calcul à l'intersection des deux évènements.
       - choice: $0,303$
         mistake: |
-          Au dénominateur, il faut tous les paiements bloqués, frauduleux compris.
+          Tu as divisé par les seuls paiements bloqués à tort. Il faut tous les paiements bloqués, frauduleux compris.
     explanation: |
       Un paiement est bloqué avec la probabilité $0,009 + 0,0297 = 0,0387$. On obtient $\frac{0,009}{0,0387} \approx 0,233$.
     check:
@@ -77,7 +77,7 @@ questions:
           Avec $1 - P(X \le 17)$, tu exclus le cas de $17$ bonnes réponses.
       - choice: $0,205$
         mistake: |
-          Il est aussi reçu avec moins de trois erreurs.
+          Tu as compté exactement trois erreurs. Yanis est aussi reçu s'il en commet moins.
       - choice: $0,589$
         mistake: |
           C'est la probabilité qu'il échoue.
@@ -98,10 +98,10 @@ questions:
           Tu as utilisé la loi binomiale, alors que les tirages sont dépendants.
       - choice: $0,175$
         mistake: |
-          L'ampoule grillée peut sortir à trois rangs différents.
+          Tu n'as suivi qu'un chemin de l'arbre. L'ampoule grillée peut sortir à trois rangs différents.
       - choice: $0,378$
         mistake: |
-          Les dénominateurs diminuent aussi : $10$, puis $9$, puis $8$.
+          Tu as gardé $10$ à chaque dénominateur. Sans remise, ils diminuent aussi : $10$, puis $9$, puis $8$.
     explanation: |
       Trois chemins conviennent, de même probabilité : $3 \times \frac{3}{10} \times \frac{7}{9} \times \frac{6}{8} = 0,525$.
     check:
@@ -118,10 +118,10 @@ questions:
           Tu as pris le dernier entier avant le seuil. Avec sept détecteurs, le risque de tout manquer dépasse encore $0,001$.
       - choice: $14$
         mistake: |
-          La probabilité d'échec d'un détecteur est $0,4$, et non $0,6$.
+          Tu as pris $0,6$ pour la probabilité d'échec d'un détecteur, qui vaut $0,4$.
       - choice: $2$
         mistake: |
-          Les probabilités de détection ne s'additionnent pas.
+          Tu as additionné les probabilités de détection. Cherche plutôt la probabilité que tous les détecteurs échouent.
     explanation: |
       On veut $0,4^n \le 0,001$. Cette suite décroît, avec $0,4^7 \approx 0,0016$ et $0,4^8 \approx 0,0007$.
     check:
@@ -142,7 +142,7 @@ questions:
           Tu as pris la probabilité cumulée la plus proche de $0,95$. Avec $14$ bornes, le risque est encore d'environ $0,061$.
       - choice: $16$
         mistake: |
-          Avec $k$ bornes, il en manque si la demande $X$ vérifie $X > k$, et non si $X \ge k$.
+          Tu as compté un manque dès que la demande $X$ égale le nombre $k$ de bornes. Il n'en manque que si $X > k$.
     explanation: |
       La demande $X$ suit la loi $\mathcal{B}(50 ; 0,2)$. On a $P(X \le 14) \approx 0,939$ et $P(X \le 15) \approx 0,969$ : le seuil $0,95$ est franchi à $15$.
     check:
@@ -165,13 +165,13 @@ questions:
     wrong:
       - choice: $0,0625$
         mistake: |
-          La boucle s'arrête à $k = 2$ : la valeur $3$ est exclue.
+          Tu as mené la boucle jusqu'à $k = 3$. Avec `range(3)`, elle s'arrête à $k = 2$.
       - choice: $0,6875$
         mistake: |
           C'est la valeur de `s`, or on affiche `1 - s`.
       - choice: $0,375$
         mistake: |
-          La boucle commence à $k = 0$, pas à $k = 1$.
+          Tu as fait commencer la boucle à $k = 1$, au lieu de $k = 0$.
     explanation: |
       Pour $X$ de loi $\mathcal{B}(4 ; 0,5)$, la boucle calcule $P(X \le 2)$. Le programme affiche $1 - \frac{1 + 4 + 6}{16} = 0,3125$.
     check:
@@ -209,10 +209,10 @@ questions:
           Tu as compté le chemin qui commence par trois victoires, où le match s'arrête plus tôt.
       - choice: $0,0864$
         mistake: |
-          La manche perdue peut occuper trois places.
+          Tu n'as compté qu'un déroulement du match. La manche perdue peut occuper trois places.
       - choice: $0,432$
         mistake: |
-          Il lui reste à gagner la quatrième manche.
+          Tu as calculé la probabilité de deux victoires en trois manches. Il reste à Inès à gagner la quatrième.
     explanation: |
       Elle gagne deux des trois premières manches, puis la quatrième : $\binom{3}{2} \times 0,6^2 \times 0,4 \times 0,6 = 0,2592$.
     check:

@@ -33,7 +33,7 @@ questions:
           Tu as ajouté les trois écarts, comme si l'on suivait les axes.
       - choice: $\sqrt{17}$
         mistake: |
-          L'écart entre les cotes compte aussi.
+          Tu as calculé comme dans le plan, sans l'écart entre les cotes.
     explanation: |
       Le vecteur $\vec{AB}$ a pour coordonnées $(1 ; 4 ; -8)$, donc $AB = \sqrt{1 + 16 + 64} = 9$.
     check:
@@ -49,10 +49,10 @@ questions:
     wrong:
       - choice: $2$
         mistake: |
-          De $3m + 6 = 0$, on tire $3m = -6$.
+          Tu as changé 6 de membre en gardant son signe : $3m + 6 = 0$ donne $3m = -6$.
       - choice: $-\frac{14}{3}$
         mistake: |
-          Le produit des cotes vaut $-4$, pas $4$.
+          Tu as compté $4$ pour le produit des cotes, qui vaut $-4$.
       - choice: $-\frac{5}{3}$
         mistake: |
           Tu as cherché un produit scalaire égal à $1$. Il doit être nul.
@@ -69,13 +69,13 @@ questions:
     wrong:
       - choice: Orthogonales et sécantes
         mistake: |
-          Un produit scalaire nul ne donne pas de point commun. $(BF)$ ne touche la face du haut qu'en $F$.
+          Tu as supposé que deux droites orthogonales se coupent. Or $(BF)$ ne touche la face du haut qu'en $F$.
       - choice: Ni orthogonales ni sécantes
         mistake: |
-          Deux droites peuvent être orthogonales sans se rencontrer.
+          Tu as confondu orthogonales et perpendiculaires. Deux droites peuvent être orthogonales sans se rencontrer.
       - choice: Strictement parallèles
         mistake: |
-          Elles ne se coupent pas, mais l'une est verticale et l'autre horizontale.
+          Tu as déduit le parallélisme de l'absence de point commun. Or l'une est verticale et l'autre horizontale.
     explanation: |
       La droite $(BF)$ est orthogonale au plan $(EFG)$, donc à $(EG)$. Elle coupe ce plan en $F$, qui n'est pas sur $(EG)$.
   - id: produit-cube
@@ -106,10 +106,10 @@ questions:
     wrong:
       - choice: $(2 ; 0 ; -1)$
         mistake: |
-          Il est orthogonal à $\vec{u}$ seulement : une direction ne suffit pas.
+          Tu n'as vérifié l'orthogonalité qu'avec $\vec{u}$ : une direction ne suffit pas.
       - choice: $(0 ; 3 ; -1)$
         mistake: |
-          Avec $\vec{v}$, le produit est nul, mais avec $\vec{u}$ il vaut $-2$.
+          Tu n'as testé que $\vec{v}$. Avec $\vec{u}$, le produit scalaire vaut $-2$.
       - choice: $(1 ; 1 ; 5)$
         mistake: |
           C'est $\vec{u} + \vec{v}$, un vecteur du plan.
@@ -125,7 +125,7 @@ questions:
     wrong:
       - choice: $60°$
         mistake: |
-          Le produit scalaire est négatif : l'angle est obtus.
+          Tu as perdu le signe du produit scalaire. Il est négatif : l'angle est obtus.
       - choice: $180°$
         mistake: |
           Tu as pris le produit scalaire pour le cosinus, sans diviser par les normes.
@@ -147,10 +147,10 @@ questions:
           Tu as calculé $3 + 5$. Les normes ne s'ajoutent que pour des vecteurs colinéaires de même sens.
       - choice: $\sqrt{34}$
         mistake: |
-          Pythagore demanderait un produit scalaire nul.
+          Tu as appliqué le théorème de Pythagore, qui demanderait un produit scalaire nul.
       - choice: $\sqrt{35}$
         mistake: |
-          Le produit scalaire apparaît deux fois dans le développement.
+          Tu n'as compté le produit scalaire qu'une fois. Il apparaît deux fois dans le développement.
     explanation: |
       Le carré de la norme vaut $9 + 2 \times 1 + 25 = 36$, donc la norme vaut $6$.
     check:
@@ -164,13 +164,13 @@ questions:
     wrong:
       - choice: $20$ cm³
         mistake: |
-          L'arête $[SA]$ est oblique : ce n'est pas la hauteur.
+          Tu as pris l'arête oblique $[SA]$ pour hauteur. Calcule d'abord $SH$.
       - choice: $48$ cm³
         mistake: |
           Il manque le facteur $\frac{1}{3}$.
       - choice: $12$ cm³
         mistake: |
-          Le segment $[AH]$ est dans la base : la hauteur est $[SH]$.
+          Tu as calculé avec $[AH]$, qui est dans la base. La hauteur est $[SH]$.
     explanation: |
       Le triangle $SHA$ est rectangle en $H$, donc $SH = \sqrt{25 - 9} = 4$ cm. Le volume vaut $\frac{12 \times 4}{3} = 16$ cm³.
     check:
@@ -183,7 +183,7 @@ questions:
     wrong:
       - choice: $12$
         mistake: |
-          Il reste à diviser par la norme de $\vec{n}$.
+          Tu as donné le produit scalaire sans le diviser par la norme de $\vec{n}$.
       - choice: $3\sqrt{2}$
         mistake: |
           C'est $AM$, mais $A$ n'est pas le projeté de $M$.

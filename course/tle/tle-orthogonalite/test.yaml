@@ -10,10 +10,10 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          Le repère $(A ; \vec{AB}, \vec{AD}, \vec{AE})$ n'est pas orthonormé : la formule ne s'y applique pas.
+          Tu as calculé dans le repère $(A ; \vec{AB}, \vec{AD}, \vec{AE})$. Il n'est pas orthonormé : la formule ne s'y applique pas.
       - choice: $24$
         mistake: |
-          Pour aller de $B$ à $H$, on suit $-\vec{AB}$, et non $\vec{AB}$.
+          Pour aller de $B$ à $H$, tu as suivi $\vec{AB}$ au lieu de $-\vec{AB}$.
       - choice: $0$
         mistake: |
           Tu as raisonné comme dans un carré. Les diagonales se coupent, mais pas à angle droit.
@@ -59,7 +59,7 @@ questions:
           Tu as décomposé $\vec{DC}$ au lieu de $\vec{CD}$.
       - choice: $34$
         mistake: |
-          On a $\vec{CD} = \vec{AD} - \vec{AC}$ : les produits se soustraient.
+          Tu as ajouté les deux produits scalaires. Comme $\vec{CD} = \vec{AD} - \vec{AC}$, ils se soustraient.
       - choice: $4$
         mistake: |
           Il manque la division par $2$ dans la formule de polarisation.
@@ -76,10 +76,10 @@ questions:
     wrong:
       - choice: $(2 ; -1 ; 0)$
         mistake: |
-          Ce vecteur est orthogonal à $\vec{AB}$, mais pas à $\vec{AC}$.
+          Tu as conclu après un seul produit scalaire. Ce vecteur est orthogonal à $\vec{AB}$, mais pas à $\vec{AC}$.
       - choice: $(1 ; 2 ; 0)$
         mistake: |
-          Il n'est orthogonal qu'à $\vec{AC}$ ; il faut deux directions.
+          Tu n'as testé que $\vec{AC}$ ; il faut l'orthogonalité à deux directions.
       - choice: $(1 ; -2 ; 3)$
         mistake: |
           Tu as testé les coordonnées du point $A$ à la place de celles de $\vec{AC}$.
@@ -103,7 +103,7 @@ questions:
           Tu as oublié la direction verticale du plan. Elle est orthogonale à $(BD)$, mais pas à $(DH)$.
       - choice: $(AE)$
         mistake: |
-          Elle est orthogonale à $(BD)$, mais parallèle à $(DH)$, donc au plan.
+          Tu as conclu de la seule orthogonalité à $(BD)$. Cette droite est parallèle à $(DH)$, donc au plan.
     explanation: |
       Dans le repère $(A ; \vec{AB}, \vec{AD}, \vec{AE})$, l'arête servant d'unité, $\vec{EG}(1 ; 1 ; 0)$ est orthogonal à $\vec{BD}(-1 ; 1 ; 0)$ et à $\vec{DH}(0 ; 0 ; 1)$, deux vecteurs non colinéaires du plan.
     unchecked: the choices are lines of the figure
@@ -119,10 +119,10 @@ questions:
           Tu n'as annulé que le produit des cotes.
       - choice: $-3 - \sqrt{6}$ et $-3 + \sqrt{6}$
         mistake: |
-          La formule des racines commence par $-b$, qui vaut ici $6$.
+          Dans la formule des racines, tu as écrit $b$ au lieu de $-b$, qui vaut ici $6$.
       - choice: $-\frac{3}{4}$
         mistake: |
-          Pour cette valeur, l'angle droit est en $A$.
+          Tu as placé l'angle droit en $A$. Il faut annuler $\vec{MA} \cdot \vec{MB}$.
     explanation: |
       $\vec{MA} \cdot \vec{MB} = 2 - 4 + (1 - t)(5 - t)$, soit $t^2 - 6t + 3$. Le discriminant vaut $24$ et les racines sont $3 - \sqrt{6}$ et $3 + \sqrt{6}$.
     check:
@@ -157,13 +157,13 @@ questions:
     wrong:
       - choice: $\sqrt{5}$
         mistake: |
-          Il faut diviser par $2$ le produit des côtés de l'angle droit.
+          Tu as multiplié les côtés de l'angle droit sans diviser par $2$.
       - choice: $1$
         mistake: |
           Tu as pris $BF$ pour hauteur, alors que la hauteur issue de $I$ est $IB$.
       - choice: $\frac{\sqrt{6}}{2}$
         mistake: |
-          Le côté $[IJ]$ est l'hypoténuse, pas une hauteur.
+          Tu as pris l'hypoténuse $[IJ]$ pour une hauteur. L'angle droit est en $B$.
     explanation: |
       La droite $(BC)$ est orthogonale au plan $(ABF)$, donc à $(BI)$. Le triangle est rectangle en $B$, avec $BJ = 1$ et $BI = \sqrt{5}$. Son aire vaut $\frac{\sqrt{5}}{2}$.
     check:
@@ -184,7 +184,7 @@ questions:
           Tu as pris l'arête $SA = 13$ pour hauteur ; $\vec{AS}$ n'est pas colinéaire à $\vec{n}$.
       - choice: $50$
         mistake: |
-          Pour la hauteur, il faut diviser $\vec{AS} \cdot \vec{n}$ par la norme de $\vec{n}$.
+          Tu as pris $\vec{AS} \cdot \vec{n}$ pour hauteur, sans diviser par la norme de $\vec{n}$.
       - choice: $30$
         mistake: |
           C'est le volume d'un prisme : il manque le tiers.
@@ -204,10 +204,10 @@ questions:
           Tu as divisé le volume par l'aire, sans multiplier par $3$.
       - choice: $\frac{12}{7}$
         mistake: |
-          L'aire de $OAB$ vaut $3$, et non $6$.
+          Tu as oublié de diviser par 2 dans l'aire de $OAB$ : elle vaut $3$, et non $6$.
       - choice: $1$
         mistake: |
-          L'arête $[OC]$ est la hauteur relative à $OAB$, pas à $ABC$.
+          Tu as donné $OC$, la hauteur relative à $OAB$. On cherche celle qui est relative à $ABC$.
     explanation: |
       Avec la base $OAB$, le volume de $OABC$ vaut $\frac{1}{3} \times 3 \times 1 = 1$. Avec la base $ABC$, $\frac{1}{3} \times 3,5 \times h = 1$, d'où $h = \frac{6}{7}$.
     check:

@@ -11,7 +11,7 @@ questions:
           Tu as dérivé $f$. On cherche au contraire une fonction dont $f$ est la dérivée.
       - choice: $12x^4 - 6x^2$
         mistake: |
-          Les exposants sont bons, mais il faut diviser chaque terme par son nouvel exposant.
+          Tu as augmenté les exposants sans diviser chaque terme par son nouvel exposant.
       - choice: $4x^4 - 6x^2$
         mistake: |
           Tu as divisé par les anciens exposants, 3 et 1, au lieu des nouveaux, 4 et 2.
@@ -27,10 +27,10 @@ questions:
     wrong:
       - choice: $\frac{5}{x}$
         mistake: |
-          La dérivée de cette fonction est $-\frac{5}{x^2}$ : il faut compenser le signe moins.
+          Tu as oublié le signe moins : la dérivée de ta fonction est $-\frac{5}{x^2}$.
       - choice: $-\frac{10}{x^3}$
         mistake: |
-          Cette expression est la dérivée de $f$, pas une primitive.
+          Tu as dérivé $f$ au lieu d'en chercher une primitive.
       - choice: $5\ln(x^2)$
         mistake: |
           Un inverse ne donne pas toujours un logarithme. La dérivée de cette fonction est $\frac{10}{x}$.
@@ -46,13 +46,13 @@ questions:
     wrong:
       - choice: $2\e^{7x}$
         mistake: |
-          Isole d'abord $y'$ : l'équation devient $y' = -7y$, donc $a = -7$.
+          Tu as lu $a = 7$ sans isoler $y'$. L'équation devient $y' = -7y$, donc $a = -7$.
       - choice: $\e^{-7x} + 2$
         mistake: |
-          La constante multiplie l'exponentielle, elle ne s'y ajoute pas.
+          Tu as ajouté la constante, comme pour une primitive. Ici, elle multiplie l'exponentielle.
       - choice: $-7\e^{x}$
         mistake: |
-          Le coefficient $a$ se place dans l'exposant, et non devant l'exponentielle.
+          Tu as placé le coefficient $a$ devant l'exponentielle. Il va dans l'exposant.
     explanation: |
       L'équation s'écrit $y' = -7y$. Ses solutions sont les fonctions $x \mapsto C\e^{-7x}$, ici avec $C = 2$.
     check:
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $F(x) = 2\e^{4x} + 7$
         mistake: |
-          Comme $\e^0 = 1$, le premier terme vaut déjà 2 en 0 : cette fonction y vaut 9.
+          Tu as pris 7 pour constante. Comme $\e^0 = 1$, le premier terme vaut déjà 2 en 0 : ta fonction y vaut 9.
       - choice: $F(x) = 32\e^{4x} - 25$
         mistake: |
           Tu as multiplié par 4, comme pour dériver. Pour une primitive, on divise par 4.
       - choice: $F(x) = 8\e^{4x} - 1$
         mistake: |
-          En dérivant, un facteur 4 apparaît : il fallait le compenser.
+          Tu as gardé le coefficient 8. Divise-le par 4, pour compenser le facteur qui apparaît en dérivant.
     explanation: |
       Les primitives s'écrivent $2\e^{4x} + C$. La condition $F(0) = 2 + C = 7$ donne $C = 5$.
     check:
@@ -110,7 +110,7 @@ questions:
           Tu as inversé la règle : ici, $f$ est positive, donc $F$ est croissante.
       - choice: $[-2 ; -1]$
         mistake: |
-          La courbe descend, mais elle reste au-dessus de l'axe : $F$ y est croissante.
+          Tu as lu les variations de $f$ au lieu de son signe. La courbe reste ici au-dessus de l'axe : $F$ croît.
     explanation: |
       Comme $F' = f$, la fonction $F$ décroît là où $f$ est négative, c'est-à-dire sur $[-1 ; 3]$.
     unchecked: read on the figure
@@ -122,10 +122,10 @@ questions:
     wrong:
       - choice: $\ln(x^2 + 9)$
         mistake: |
-          Sa dérivée a pour numérateur $2x$ : elle est deux fois trop grande.
+          Tu as oublié le facteur $\frac{1}{2}$ : la dérivée de ta fonction a pour numérateur $2x$.
       - choice: $2\ln(x^2 + 9)$
         mistake: |
-          Pour compenser le 2 de $u'(x) = 2x$, il faut diviser par 2, et non multiplier.
+          Pour compenser le 2 de $u'(x) = 2x$, tu as multiplié par 2 au lieu de diviser.
       - choice: $\frac{x^2}{2}\ln(x^2 + 9)$
         mistake: |
           Tu as traité séparément $x$ et l'inverse. Le $x$ du numérateur fait partie de $u'$.
@@ -147,7 +147,7 @@ questions:
           C'est $f'(x)$. Il fallait dériver les propositions, pas la fonction $f$.
       - choice: $4x\e^x$
         mistake: |
-          $4x$ n'est pas une constante : cette fonction n'est pas sa propre dérivée.
+          Tu as traité $4x$ comme une constante. Dérive ce produit : tu ne retrouves pas $f$.
     explanation: |
       On dérive les propositions. La dérivée de $(4x - 4)\e^x$ est $4\e^x + (4x - 4)\e^x = 4x\e^x$, soit $f(x)$.
     check:
@@ -160,13 +160,13 @@ questions:
     wrong:
       - choice: $f(x) = 5\e^{-2x} - 4$
         mistake: |
-          La solution constante est $-\frac{b}{a} = 4$, et non $\frac{b}{a} = -4$.
+          Tu as pris $\frac{b}{a} = -4$ pour solution constante, au lieu de $-\frac{b}{a} = 4$.
       - choice: $f(x) = \e^{-2x} + 4$
         mistake: |
           Tu as pris $C = f(0)$. Il faut résoudre $C + 4 = 1$.
       - choice: $f(x) = 8 - 7\e^{-2x}$
         mistake: |
-          La constante ajoutée n'est pas $b$ : elle vérifie $0 = -2k + 8$.
+          Tu as ajouté $b = 8$ tel quel. La solution constante $k$ vérifie $0 = -2k + 8$.
     explanation: |
       La solution constante vaut 4, donc $f(x) = C\e^{-2x} + 4$. Puis $f(0) = C + 4 = 1$ donne $C = -3$.
     check:
@@ -182,7 +182,7 @@ questions:
           Tu as oublié $p(0) = -1$ en calculant la constante : cette fonction vaut 2 en 0.
       - choice: $x + 3$
         mistake: |
-          Ajouter une constante à $p$ ne donne pas une solution : on ajoute une solution de $y' = -y$.
+          Tu as ajouté une constante à $p$. Il faut lui ajouter une solution de $y' = -y$.
       - choice: $3\e^{-x} + x$
         mistake: |
           Tu as utilisé $-\frac{b}{a}$ avec $b = x$. Cette formule exige que $b$ soit constant.

@@ -12,10 +12,10 @@ questions:
           Le numérateur de $f$ n'est que la moitié de $u'(x) = 2x + 2$ : il manque un facteur $\frac{1}{2}$.
       - choice: $\frac{1}{2(x^2 + 2x + 3)}$
         mistake: |
-          Une primitive de $\frac{u'}{u^2}$ est $-\frac{1}{u}$, avec un signe moins.
+          Tu as perdu le signe moins : une primitive de $\frac{u'}{u^2}$ est $-\frac{1}{u}$.
       - choice: $\frac{1}{2}\ln(x^2 + 2x + 3)$
         mistake: |
-          Le logarithme correspond à $\frac{u'}{u}$. Ici, le dénominateur est au carré.
+          Tu as cru reconnaître $\frac{u'}{u}$. Ici, le dénominateur est au carré.
     explanation: |
       Avec $u(x) = x^2 + 2x + 3$, qui ne s'annule pas, $f = \frac{1}{2} \times \frac{u'}{u^2}$. Une primitive est $-\frac{1}{2u}$.
     check:
@@ -76,7 +76,7 @@ questions:
           Tu as recopié la pente et la hauteur de l'asymptote. Il faut reporter ces lectures dans l'équation.
       - choice: $(-2,5 ; 7,5)$
         mistake: |
-          La pente de la tangente est $5 - 1 = 4$, et non l'ordonnée de $B$.
+          Tu as pris l'ordonnée de $B$ pour la pente de la tangente, qui vaut $5 - 1 = 4$.
     explanation: |
       L'asymptote $y = 3$ donne la solution constante : $3a + b = 0$. En 0, l'équation s'écrit $f'(0) = af(0) + b$, soit $4 = a + b$. Par différence, $2a = -4$ : $a = -2$ et $b = 6$.
     check:
@@ -138,7 +138,7 @@ questions:
           Tu as remplacé $y'$ par 0. La dérivée de $mx + p$ est $m$.
       - choice: $2x - \frac{1}{3}$
         mistake: |
-          Cette fonction est solution de $y' + 3y = 6x + 1$ : le signe devant $3y$ a changé.
+          Tu as changé le signe devant $3y$ : ta fonction est solution de $y' + 3y = 6x + 1$.
       - choice: $-2x + 1$
         mistake: |
           Tu as perdu un signe en calculant $p$. De $-2 - 3p = 1$, on tire $-3p = 3$, donc $p = -1$.
@@ -162,7 +162,7 @@ questions:
           Tu as dérivé $\e^{-2x}$ sans le facteur $-2$, ce qui donne à tort $6 + C = 0$.
       - choice: $6x\e^{-2x} - 3\e^{2x}$
         mistake: |
-          L'équation sans second membre est $y' = -2y$ : ses solutions sont en $\e^{-2x}$.
+          Tu as ajouté un terme en $\e^{2x}$. L'équation sans second membre est $y' = -2y$ : ses solutions sont en $\e^{-2x}$.
     explanation: |
       Les solutions s'écrivent $f(x) = (6x + C)\e^{-2x}$. En 0, l'équation donne $f'(0) + 2f(0) = 6$. Avec $f'(0) = 0$, on obtient $f(0) = 3$, donc $C = 3$.
     check:
@@ -183,7 +183,7 @@ questions:
           Tu as multiplié 20 par $\frac{15}{6}$, comme si la masse était proportionnelle au temps.
       - choice: 640 g
         mistake: |
-          Le facteur $\e^{15a} = 32$ s'applique à la masse de départ, 5 g, et non à 20 g.
+          Tu as appliqué le facteur $\e^{15a} = 32$ à 20 g. Il porte sur la masse de départ, 5 g.
     explanation: |
       La masse est $5\e^{at}$, avec $\e^{6a} = 4$. Donc $a = \frac{\ln 4}{6} = \frac{\ln 2}{3}$. Au bout de 15 heures, elle vaut $5\e^{5\ln 2} = 5 \times 32 = 160$ g.
     check: 5\e^{15 \times \frac{\ln(20/5)}{6}}

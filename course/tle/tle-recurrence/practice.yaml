@@ -33,10 +33,10 @@ questions:
           C'est la conclusion de toute la démonstration. Si tu la supposes, tu ne prouves rien.
       - choice: $P(n + 1)$ vraie pour un entier $n$ fixé
         mistake: |
-          $P(n + 1)$ est le but de l'hérédité, pas son point de départ.
+          Tu as supposé ce qu'il faut démontrer : $P(n + 1)$ est le but de l'hérédité.
       - choice: Seulement que $P(0)$ est vraie
         mistake: |
-          $P(0)$ ne se suppose pas : elle se vérifie, dans l'initialisation.
+          Tu as confondu l'hérédité et l'initialisation. D'ailleurs, $P(0)$ ne se suppose pas : elle se vérifie.
     explanation: |
       On fixe un entier $n$ quelconque, on suppose $P(n)$ vraie pour cet entier, et on en déduit $P(n + 1)$.
   - id: rang-suivant
@@ -71,10 +71,10 @@ questions:
           Il manque l'initialisation. Une propriété héréditaire peut n'être vraie à aucun rang.
       - choice: Si $P(8)$ est vraie, $P(3)$ aussi
         mistake: |
-          L'hérédité transmet la propriété aux rangs suivants, pas aux précédents.
+          Tu as utilisé l'hérédité à rebours. Elle transmet la propriété aux rangs suivants, pas aux précédents.
       - choice: Si $P(3)$ est fausse, $P(8)$ aussi
         mistake: |
-          Une propriété héréditaire peut devenir vraie en route. Pense à « $n \ge 5$ ».
+          Tu as supposé que le faux se transmet aussi. Une propriété héréditaire peut devenir vraie en route, comme « $n \ge 5$ ».
     explanation: |
       Sans initialisation, on ne sait pas si la propriété est vraie quelque part. Mais si elle l'est au rang 3, elle se transmet aux rangs 4, 5, 6, 7 et 8.
   - id: adherents
@@ -85,13 +85,13 @@ questions:
     wrong:
       - choice: $0,15u_n + 40$
         mistake: |
-          $0,15u_n$ compte ceux qui partent. Il faut garder ceux qui restent.
+          Avec $0,15u_n$, tu as compté ceux qui partent. Il faut garder ceux qui restent.
       - choice: $0,85(u_n + 40)$
         mistake: |
-          Les 40 nouveaux arrivent après les départs : la baisse ne les concerne pas.
+          Tu as appliqué la baisse aux 40 nouveaux. Ils arrivent après les départs.
       - choice: $1,15u_n + 40$
         mistake: |
-          Multiplier par 1,15 traduit une hausse de 15 %.
+          Tu as traduit une hausse de 15 %. Pour une baisse, on multiplie par $1 - 0,15$.
     explanation: |
       Il reste 85 % des adhérents, soit $0,85u_n$. On ajoute ensuite les 40 nouveaux.
     check:
@@ -188,10 +188,10 @@ questions:
     wrong:
       - choice: $10 \times 0,5^n + 6$
         mistake: |
-          Le premier terme de $(v_n)$ est $u_0 - 6$, et non $u_0$.
+          Tu as pris $u_0$ pour premier terme de $(v_n)$, au lieu de $u_0 - 6$.
       - choice: $4 \times 0,5^n - 6$
         mistake: |
-          De $v_n = u_n - 6$, on tire $u_n = v_n + 6$ : le signe change.
+          Tu as retranché 6 une seconde fois. De $v_n = u_n - 6$, on tire $u_n = v_n + 6$.
       - choice: $4 \times 0,5^n$
         mistake: |
           C'est l'expression de $v_n$. Il faut revenir à $u_n$.

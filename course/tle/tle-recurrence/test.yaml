@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $12^{n+1} + 2n + 2$
         mistake: |
-          L'exposant ne porte que sur 4 : $3 \times 4^n$ n'est pas $12^n$.
+          Tu as transformé $3 \times 4^n$ en $12^n$. L'exposant ne porte que sur 4.
       - choice: $3 \times 4^{n+1} - 4n + 2$
         mistake: |
-          Le facteur 4 multiplie aussi $2n$ : mets $u_n$ entre parenthèses.
+          Tu n'as pas multiplié $2n$ par 4. Mets l'expression de $u_n$ entre parenthèses.
       - choice: $3 \times 16^n + 2n + 2$
         mistake: |
-          $4 \times 4^n$ vaut $4^{n+1}$, et non $16^n$.
+          Tu as remplacé $4 \times 4^n$ par $16^n$, au lieu de $4^{n+1}$.
     explanation: |
       $$u_{n+1} = 4(3 \times 4^n + 2n) - 6n + 2$$
       $$u_{n+1} = 3 \times 4^{n+1} + 2n + 2$$
@@ -33,10 +33,10 @@ questions:
           Comme Inès, tu as sauté l'initialisation : $u_0 = 5$ dépasse déjà 4.
       - choice: Hérédité fausse, conclusion fausse
         mistake: |
-          L'hérédité est correcte : elle dit seulement que si $u_n \le 4$, alors $u_{n+1} \le 4$.
+          Tu as rejeté l'hérédité avec la conclusion. Elle est correcte : elle dit seulement que si $u_n \le 4$, alors $u_{n+1} \le 4$.
       - choice: Hérédité fausse, conclusion vraie
         mistake: |
-          Supposer $u_n \le 4$ pour un entier fixé est permis. En revanche, compare $u_0$ à 4.
+          Tu as cherché la faute dans l'hérédité, où supposer $u_n \le 4$ est permis. Compare plutôt $u_0$ à 4.
     explanation: |
       Le calcul est juste, car $0,8 + 3,2 = 4$. Mais la propriété n'est pas initialisée : $u_0 = 5$, donc 4 ne majore pas la suite.
   - id: rang-de-depart
@@ -48,10 +48,10 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          $P(0)$ est vraie, mais l'hérédité n'est démontrée qu'à partir du rang 3. D'ailleurs, $P(1)$ est fausse.
+          Tu as initialisé au rang 0, mais l'hérédité ne commence qu'au rang 3. D'ailleurs, $P(1)$ est fausse.
       - choice: $3$
         mistake: |
-          Être héréditaire à partir du rang 3 ne rend pas $P(3)$ vraie : $8 < 19$.
+          Tu as pris le premier rang de l'hérédité sans tester $P(3)$, qui est fausse : $8 < 19$.
       - choice: $4$
         mistake: |
           C'est le dernier rang où la propriété est fausse : $16 < 25$.
@@ -72,7 +72,7 @@ questions:
           Tu as donné à la suite le sens de variation de $f$. Or $f(5) < 5$ : le premier pas descend.
       - choice: Décroissante et minorée par 4
         mistake: |
-          Les premiers termes dépassent 4, mais l'escalier continue de descendre : $u_3$ est déjà inférieur à 4.
+          Tu n'as regardé que les premiers termes. L'escalier continue de descendre : $u_3$ est déjà inférieur à 4.
       - choice: Ni croissante ni décroissante
         mistake: |
           Une fonction croissante conserve l'ordre de deux termes consécutifs : la suite ne change jamais de sens.
@@ -90,7 +90,7 @@ questions:
           C'est le dernier terme de la somme, pas la somme entière.
       - choice: $\frac{n}{n + 2}$
         mistake: |
-          Cette formule convient au rang 1, mais elle n'est pas héréditaire : elle donne $\frac{1}{2}$ au rang 2.
+          Tu n'as testé que le rang 1. Au rang 2, cette formule donne $\frac{1}{2}$ au lieu de $\frac{2}{5}$.
       - choice: $\frac{n + 1}{2n + 3}$
         mistake: |
           Le rang est décalé : cette expression est celle de $S_{n+1}$.
@@ -142,7 +142,7 @@ questions:
           Erreur de signe : on retire $a$, qui est lui-même le volume d'équilibre.
       - choice: $12$
         mistake: |
-          Retirer l'apport ne suffit pas : on aurait $v_{n+1} = 0,92v_n + 11,04$.
+          Tu as pris l'apport hebdomadaire pour $a$. On aurait alors $v_{n+1} = 0,92v_n + 11,04$.
       - choice: $138$
         mistake: |
           Tu as ajouté les 12 m³ avant la perte, en résolvant $a = 0,92(a + 12)$.
@@ -185,10 +185,10 @@ questions:
     wrong:
       - choice: $[0,75 ; 12]$
         mistake: |
-          Encadrer séparément le numérateur et le dénominateur donne un intervalle trop large. Utilise les variations de $f$.
+          Tu as encadré séparément le numérateur et le dénominateur, d'où un intervalle trop large. Utilise les variations de $f$.
       - choice: $[1 ; 6]$
         mistake: |
-          Cet intervalle contient bien $u_{n+1}$, mais ce n'est pas le plus petit : calcule $f(1)$ et $f(6)$.
+          Tu as repris l'intervalle de départ. Il contient bien $u_{n+1}$, mais $f(1)$ et $f(6)$ en donnent un plus petit.
       - choice: $[2 ; 4]$
         mistake: |
           Tu as pris pour borne la solution 4 de $f(x) = x$. Or $f(6)$ dépasse 4.

@@ -43,7 +43,7 @@ valeur:
         C'est le <<O>> de $<<A>>$. Lis l'autre coordonnée du point du cercle.
     - choice: $<<V[1 - i][1]>>$
       mistake: |
-        Au signe près, c'est le <<O>> de $<<A>>$. Place cet angle sur le cercle, puis lis son <<i ? 'ordonnée' : 'abscisse'>>.
+        Tu as lu, au signe près, le <<O>> de $<<A>>$. Place cet angle sur le cercle, puis lis son <<i ? 'ordonnée' : 'abscisse'>>.
   explanation: |
     On multiplie d'abord l'angle par <<k>>, ce qui donne $<<A>>$. Sur le cercle, on lit $\<<T>>\left(<<A>>\right) = <<V[i][0]>>$.
   check: \<<T>>(<<k>> \times (<<piFrac(p, d)>>))

@@ -14,7 +14,7 @@ questions:
           Le signe moins est sur la mauvaise dérivée : tu as obtenu une primitive de $f$.
       - choice: $-5\sin x - 3\cos x$
         mistake: |
-          La dérivée du sinus est $\cos$, sans signe moins.
+          Tu as aussi mis un signe moins en dérivant le sinus. Sa dérivée est $\cos$.
     explanation: |
       Comme $\cos' = -\sin$ et $\sin' = \cos$, on obtient $f'(x) = -5\sin x + 3\cos x$.
     check: \frac{d}{dx}(5\cos(x) + 3\sin(x))
@@ -29,7 +29,7 @@ questions:
           Tu as calculé $2\cos x$. Il faut doubler l'angle avant de prendre son cosinus.
       - choice: $-\frac{1}{2}$
         mistake: |
-          Le cosinus est pair : changer le signe de l'angle ne change pas le résultat.
+          Tu as sorti le signe moins, comme pour un sinus. Le cosinus est pair : changer le signe de l'angle ne change pas le résultat.
       - choice: $\frac{\sqrt{3}}{2}$
         mistake: |
           C'est le cosinus de $-\frac{\pi}{6}$ : l'angle n'a pas été doublé.
@@ -44,10 +44,10 @@ questions:
     wrong:
       - choice: $8\pi$
         mistake: |
-          Le facteur 4 accélère les oscillations : la période est divisée par 4, pas multipliée.
+          Tu as multiplié $2\pi$ par 4. Ce facteur accélère les oscillations : il divise la période.
       - choice: $\frac{2\pi}{3}$
         mistake: |
-          Le facteur 3 règle la hauteur des oscillations. Il n'agit pas sur la période.
+          Tu as divisé $2\pi$ par 3. Ce facteur règle la hauteur des oscillations, pas leur période.
       - choice: $\frac{\pi}{4}$
         mistake: |
           Tu as divisé $\pi$ par 4. Un tour complet mesure $2\pi$.
@@ -65,13 +65,13 @@ questions:
     wrong:
       - choice: $2\sin x$
         mistake: |
-          Cette fonction monterait jusqu'à 2 et aurait pour période $2\pi$.
+          Tu as mis le facteur 2 devant le sinus. Cette fonction monterait jusqu'à 2 et aurait pour période $2\pi$.
       - choice: $\cos(2x)$
         mistake: |
-          La période est la bonne, mais cette fonction vaut 1 en 0.
+          Tu n'as vérifié que la période : cette fonction vaut 1 en 0.
       - choice: $\sin\left(\frac{x}{2}\right)$
         mistake: |
-          Diviser $x$ par 2 ralentit les oscillations : la période serait $4\pi$.
+          Tu as divisé $x$ par 2 pour raccourcir la période. Cela l'allonge au contraire : elle vaudrait $4\pi$.
     explanation: |
       La courbe passe par l'origine, oscille entre $-1$ et 1 et se répète tous les $\pi$. C'est celle de $x \mapsto \sin(2x)$.
     check:
@@ -84,13 +84,13 @@ questions:
     wrong:
       - choice: $-\sin(5x - 2)$
         mistake: |
-          Il faut multiplier par la dérivée de $5x - 2$.
+          Tu as oublié de multiplier par la dérivée de $5x - 2$.
       - choice: $5\sin(5x - 2)$
         mistake: |
-          Le facteur 5 est là, mais dériver un cosinus fait aussi apparaître un signe moins.
+          Le facteur 5 est là, mais tu as dérivé le cosinus sans son signe moins.
       - choice: $-\frac{1}{5}\sin(5x - 2)$
         mistake: |
-          On divise par 5 pour chercher une primitive. Pour dériver, on multiplie.
+          Tu as divisé par 5, comme pour une primitive. Pour dériver, on multiplie.
     explanation: |
       On applique $(\cos u)' = -u'\sin u$, avec $u(x) = 5x - 2$ et $u'(x) = 5$.
     check: \frac{d}{dx}(\cos(5x - 2))
@@ -102,7 +102,7 @@ questions:
     wrong:
       - choice: $x\sin x$
         mistake: |
-          Les deux facteurs changent de signe avec $x$, donc leur produit ne change pas : la fonction est paire.
+          Tu as cru impair un produit de deux fonctions impaires. Les deux changements de signe se compensent : il est pair.
       - choice: $x + \cos x$
         mistake: |
           Seul le premier terme change de signe. Cette fonction n'est ni paire ni impaire.
@@ -121,10 +121,10 @@ questions:
     wrong:
       - choice: $\{\frac{\pi}{4}\}$
         mistake: |
-          La droite horizontale coupe le cercle en un second point, associé à $\pi - \frac{\pi}{4}$.
+          Tu as oublié une solution. La droite horizontale coupe le cercle en un second point, associé à $\pi - \frac{\pi}{4}$.
       - choice: $\{-\frac{\pi}{4} ; \frac{\pi}{4}\}$
         mistake: |
-          Deux angles opposés ont le même cosinus, mais des sinus opposés.
+          Tu as pris deux angles opposés, comme pour un cosinus. Leurs sinus, eux, sont opposés.
       - choice: $\{-\frac{3\pi}{4} ; \frac{\pi}{4}\}$
         mistake: |
           Tu as pris le point diamétralement opposé, dont le sinus est négatif.
@@ -141,7 +141,7 @@ questions:
     wrong:
       - choice: $2\cos(3x)$
         mistake: |
-          Sa dérivée est $-6\sin(3x)$ : il faut un signe moins pour compenser.
+          Tu as oublié le signe moins : la dérivée de ta fonction est $-6\sin(3x)$.
       - choice: $18\cos(3x)$
         mistake: |
           Tu as calculé la dérivée de $f$.
@@ -163,7 +163,7 @@ questions:
           Tu as écrit $x \ge \frac{2\pi}{3}$, comme si le cosinus était croissant.
       - choice: $[-\frac{5\pi}{6} ; \frac{5\pi}{6}]$
         mistake: |
-          Le cosinus de $\frac{5\pi}{6}$ vaut $-\frac{\sqrt{3}}{2}$. C'est son sinus qui vaut $\frac{1}{2}$.
+          Tu as échangé deux valeurs remarquables : le cosinus de $\frac{5\pi}{6}$ vaut $-\frac{\sqrt{3}}{2}$, et non $-\frac{1}{2}$.
       - choice: $[-\frac{\pi}{3} ; \frac{\pi}{3}]$
         mistake: |
           Tu as résolu $\cos x \ge \frac{1}{2}$ : la droite verticale doit être à gauche de l'origine.
@@ -180,13 +180,13 @@ questions:
     wrong:
       - choice: $\frac{\pi}{2}$
         mistake: |
-          Avec $\cos' = \sin$, on croit $f$ croissante. Sa vraie dérivée, $1 - 2\sin x$, change de signe.
+          Tu as cru $f$ croissante, peut-être en dérivant $\cos$ en $\sin$. Sa dérivée, $1 - 2\sin x$, change de signe.
       - choice: $\frac{\pi}{3}$
         mistake: |
-          En $\frac{\pi}{3}$, c'est le cosinus qui vaut $\frac{1}{2}$. Ici, on résout $\sin x = \frac{1}{2}$.
+          Tu as résolu $\cos x = \frac{1}{2}$ au lieu de $\sin x = \frac{1}{2}$.
       - choice: $0$
         mistake: |
-          Le cosinus est maximal en 0, mais il faut aussi tenir compte du terme $x$.
+          Tu as cherché le maximum du seul cosinus, sans tenir compte du terme $x$.
     explanation: |
       $f'(x) = 1 - 2\sin x$ est positif tant que $\sin x \le \frac{1}{2}$, donc jusqu'à $\frac{\pi}{6}$, puis négatif. Le maximum est atteint en $\frac{\pi}{6}$.
     check:

@@ -12,7 +12,7 @@ questions:
           Tu as dérivé le cosinus en sinus, sans le signe moins.
       - choice: $-\cos(2x) - \sin(2x)$
         mistake: |
-          La dérivée de $\cos(2x)$ comporte un facteur 2.
+          Tu as dérivé $\cos(2x)$ sans faire sortir le facteur 2.
       - choice: $2\sin(2x)$
         mistake: |
           Tu as multiplié les deux dérivées, au lieu d'appliquer $u'v + uv'$.
@@ -28,10 +28,10 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          Le quotient $\frac{\sin t}{t}$ tend vers 1 avec le même $t$ en haut et en bas. Ici, il y a $6x$ et $2x$.
+          Tu as appliqué telle quelle la limite de $\frac{\sin t}{t}$. Elle demande le même $t$ en haut et en bas, pas $6x$ et $2x$.
       - choice: $0$
         mistake: |
-          Le numérateur tend vers 0, mais le dénominateur aussi : la forme est indéterminée.
+          Tu as conclu sur le seul numérateur. Le dénominateur tend aussi vers 0 : la forme est indéterminée.
       - choice: $\frac{1}{2}$
         mistake: |
           Tu as fait tendre $\frac{\sin(6x)}{x}$ vers 1, alors que ce quotient tend vers 6.
@@ -48,13 +48,13 @@ questions:
     wrong:
       - choice: $(3 ; 3 ; 0)$
         mistake: |
-          Le maximum est 3, mais le minimum est $-1$ : la courbe n'oscille pas autour de l'axe des abscisses.
+          Tu as pris le maximum 3 pour $a$. Le minimum est $-1$ : la courbe n'oscille pas autour de l'axe des abscisses.
       - choice: $(2 ; 6 ; 1)$
         mistake: |
-          D'un maximum au minimum suivant, il ne s'écoule qu'une demi-période.
+          Tu as mesuré la période d'un maximum au minimum suivant. Ce n'est qu'une demi-période.
       - choice: $(4 ; 3 ; -1)$
         mistake: |
-          L'écart entre le minimum et le maximum vaut $2a$, et $c$ est la hauteur située à mi-chemin.
+          Tu as pris pour $a$ tout l'écart entre les extremums, et pour $c$ le minimum. Cet écart vaut $2a$, et $c$ se lit à mi-hauteur.
     explanation: |
       On lit $c + a = 3$ et $c - a = -1$, donc $a = 2$ et $c = 1$. Deux maximums consécutifs sont distants de $\frac{2\pi}{3}$, qui est la période $\frac{2\pi}{b}$ : $b = 3$.
     check:
@@ -68,7 +68,7 @@ questions:
     wrong:
       - choice: $\{\frac{\pi}{3}\}$
         mistake: |
-          L'angle $2x$ parcourt un tour entier : il peut aussi valoir $\frac{4\pi}{3}$.
+          Tu n'as retenu que $2x = \frac{2\pi}{3}$. L'angle $2x$ parcourt un tour entier : il peut aussi valoir $\frac{4\pi}{3}$.
       - choice: $\{\frac{2\pi}{3}\}$
         mistake: |
           Tu as résolu $2\cos x = -1$, sans tenir compte du 2 dans la parenthèse.
@@ -89,13 +89,13 @@ questions:
     wrong:
       - choice: $2$
         mistake: |
-          Il y a deux valeurs de $\cos x$, mais l'une d'elles correspond à deux points du cercle.
+          Tu as compté les valeurs de $\cos x$. L'une d'elles correspond à deux points du cercle.
       - choice: $4$
         mistake: |
-          $\cos x = 1$ ne donne qu'un point : la droite verticale est tangente au cercle.
+          Tu as compté deux solutions par valeur du cosinus. Or $\cos x = 1$ ne donne qu'un point du cercle.
       - choice: $1$
         mistake: |
-          La solution évidente 0 n'est pas la seule : le trinôme en $\cos x$ a une seconde racine.
+          Tu n'as gardé que la solution évidente 0. Le trinôme en $\cos x$ a une seconde racine.
     explanation: |
       Avec $\sin^2 x = 1 - \cos^2 x$, l'équation devient $2\cos^2 x - 3\cos x + 1 = 0$. Donc $\cos x = 1$ ou $\cos x = \frac{1}{2}$. Les solutions sont 0, $-\frac{\pi}{3}$ et $\frac{\pi}{3}$.
     check:
@@ -119,7 +119,7 @@ questions:
           Tu n'as compté que la montée, jusqu'au sommet. La nacelle reste aussi longtemps au-dessus de 32 m en descendant.
       - choice: 4,5 min
         mistake: |
-          Les 10 m du haut sont un quart du diamètre, mais le temps n'est pas proportionnel à la hauteur.
+          Tu as pris un quart du tour, car 10 m font un quart du diamètre. Le temps n'est pas proportionnel à la hauteur.
     explanation: |
       Avec $x = \frac{\pi t}{9}$ dans $[0 ; 2\pi]$, $h(t) \ge 32$ équivaut à $\cos x \le -\frac{1}{2}$, soit $\frac{2\pi}{3} \le x \le \frac{4\pi}{3}$. Cela donne $6 \le t \le 12$, donc 6 minutes.
     check:
@@ -138,7 +138,7 @@ questions:
           Tu as trouvé $f''(x) = 2 + 4\sin x$ : la dérivée du cosinus porte un signe moins.
       - choice: $[\frac{\pi}{3} ; \frac{2\pi}{3}]$
         mistake: |
-          Le sinus vaut $\frac{1}{2}$ en $\frac{\pi}{6}$, pas en $\frac{\pi}{3}$. L'intervalle est plus grand.
+          Tu as confondu $\frac{\pi}{3}$ et $\frac{\pi}{6}$ : c'est en $\frac{\pi}{6}$ que le sinus vaut $\frac{1}{2}$.
       - choice: $[\frac{\pi}{6} ; 2\pi]$
         mistake: |
           Tu as oublié la seconde solution de $\sin x = \frac{1}{2}$ : le sinus repasse ensuite sous cette valeur.
@@ -176,7 +176,7 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          Chaque terme peut valoir 4, mais pas pour la même valeur de $x$.
+          Tu as ajouté les maximums des deux termes. Ils ne sont pas atteints pour la même valeur de $x$.
       - choice: $4$
         mistake: |
           C'est $f(0)$. La dérivée s'annule en 0, mais $f$ croît juste après : étudie aussi le second facteur.
@@ -206,7 +206,7 @@ questions:
           Tu as remplacé le sinus et le cosinus par 1. Ils ne peuvent pas valoir 1 en même temps.
       - choice: $3$
         mistake: |
-          Le rayon multiplie les deux dimensions, donc l'aire contient le facteur $3^2$.
+          Tu n'as compté le rayon qu'une fois. Il multiplie les deux dimensions, d'où le facteur $3^2$.
     explanation: |
       L'aire est $A(x) = 6\cos x \times 3\sin x$. Sa dérivée $18(\cos^2 x - \sin^2 x) = 18(2\cos^2 x - 1)$ est positive avant $\frac{\pi}{4}$, négative après. Le maximum est $18 \times \frac{\sqrt{2}}{2} \times \frac{\sqrt{2}}{2} = 9$.
     check:

@@ -14,7 +14,7 @@ questions:
           Ce sont les coordonnées du milieu de $[AB]$.
       - choice: $(-2 ; 4 ; -6)$
         mistake: |
-          Soustraire $-1$ revient à ajouter $1$ : l'ordonnée vaut $6$.
+          Pour l'ordonnée, tu as calculé $5 - 1$ au lieu de $5 - (-1)$.
     explanation: |
       On retire les coordonnées de $A$ à celles de $B$ : $1 - 3 = -2$, $5 - (-1) = 6$ et $-4 - 2 = -6$.
     check:
@@ -59,7 +59,7 @@ questions:
     wrong:
       - choice: $(4 ; -7 ; 7)$
         mistake: |
-          Pour la cote, $-2 \times (-1) = 2$ : on ajoute $2$.
+          Pour la cote, tu as retranché $2$. Or $-2 \times (-1) = 2$ : il faut l'ajouter.
       - choice: $(8 ; 1 ; 7)$
         mistake: |
           C'est $3\vec{u} + 2\vec{v}$ : le signe moins a disparu.
@@ -82,10 +82,10 @@ questions:
     wrong:
       - choice: $(0 ; 1 ; 0,5)$
         mistake: |
-          Respecte l'ordre du repère : $\vec{AD}$ vient avant $\vec{AE}$.
+          Tu as échangé l'ordonnée et la cote : dans le repère, $\vec{AD}$ vient avant $\vec{AE}$.
       - choice: $(0,5 ; 0 ; 1)$
         mistake: |
-          Ce point est le milieu de $[EF]$. L'arête $[EH]$ suit $\vec{AD}$.
+          Tu as repéré le milieu de $[EF]$. L'arête $[EH]$ suit $\vec{AD}$.
       - choice: $(0 ; 0,5 ; 0)$
         mistake: |
           Ce sont les coordonnées de $\vec{EK}$. Il faut partir de l'origine $A$.
@@ -110,10 +110,10 @@ questions:
     wrong:
       - choice: $(-2 ; 1 ; 3)$
         mistake: |
-          Le coefficient $-0,5$ convient aux deux premières coordonnées, mais pas à la troisième.
+          Tu n'as vérifié que deux coordonnées : le coefficient $-0,5$ ne convient pas à la troisième.
       - choice: $(5 ; -1 ; 7)$
         mistake: |
-          Ajouter $1$ à chaque coordonnée change la direction. Il faut multiplier.
+          Tu as ajouté $1$ à chaque coordonnée, ce qui change la direction. Il faut multiplier.
       - choice: $(0 ; 0 ; 0)$
         mistake: |
           Le vecteur nul est colinéaire à $\vec{u}$, mais il ne dirige aucune droite.
@@ -130,10 +130,10 @@ questions:
     wrong:
       - choice: Sécantes
         mistake: |
-          Leurs tracés se croisent, mais $(EF)$ est sur la face avant et $(DH)$ sur la face arrière.
+          Tu as pris un croisement du dessin pour un point commun. Or $(EF)$ est sur la face avant et $(DH)$ sur la face arrière.
       - choice: Strictement parallèles
         mistake: |
-          Elles ne se rencontrent pas, mais $\vec{EF}$ et $\vec{DH}$ ne sont pas colinéaires.
+          Tu as raisonné comme dans le plan. Ces droites ne se rencontrent pas, mais $\vec{EF}$ et $\vec{DH}$ ne sont pas colinéaires.
       - choice: Confondues
         mistake: |
           Des droites confondues ont tous leurs points en commun. Or $D$ n'est pas sur $(EF)$.
@@ -150,7 +150,7 @@ questions:
           C'est la cote de $\vec{AC}$, qui vaut $m + 1$, et non celle de $C$.
       - choice: $10$
         mistake: |
-          La cote de $\vec{AC}$ est $m - (-1)$, et non $m - 1$.
+          Tu as écrit $m - 1$ pour la cote de $\vec{AC}$, au lieu de $m - (-1)$.
       - choice: $6$
         mistake: |
           Tu as triplé la cote du point $B$ au lieu de celle du vecteur $\vec{AB}$.
@@ -167,10 +167,10 @@ questions:
     wrong:
       - choice: $(\vec{AB}, \vec{AE}, \vec{AF})$
         mistake: |
-          Ils sont deux à deux non colinéaires, mais tous dans la face avant.
+          Tu as seulement comparé les vecteurs deux à deux. Ils sont tous trois dans la face avant, donc coplanaires.
       - choice: $(\vec{AB}, \vec{HG}, \vec{AE})$
         mistake: |
-          Les deux premiers vecteurs sont égaux : il ne reste que deux directions.
+          Tu n'as pas vu que $\vec{HG} = \vec{AB}$ : il ne reste que deux directions.
       - choice: $(\vec{AC}, \vec{AE}, \vec{AG})$
         mistake: |
           On a $\vec{AG} = \vec{AC} + \vec{AE}$ : ces vecteurs sont coplanaires.
@@ -185,7 +185,7 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          L'équation $2b = -4$ donne $b = -2$, et non $2$.
+          Tu as pris $2$ pour coefficient de $\vec{v}$. Or $2b = -4$ donne $b = -2$.
       - choice: $2$
         mistake: |
           Tu as pris $b = -4$, sans diviser par l'ordonnée $2$ de $\vec{v}$.
@@ -205,12 +205,12 @@ questions:
     wrong:
       - choice: Le seul point $G$
         mistake: |
-          Deux plans qui ont un point commun partagent au moins une droite.
+          Tu n'as trouvé qu'un des points communs. Deux plans qui ont un point commun partagent au moins une droite.
       - choice: Le segment $[EG]$
         mistake: |
-          Un plan ne s'arrête pas aux faces du cube : l'intersection est illimitée.
+          Tu as arrêté les plans aux faces du cube. Ils se prolongent, et leur intersection aussi.
       - choice: L'ensemble vide
         mistake: |
-          Les deux noms n'ont pas de lettre commune, mais $G$ est bien dans le plan $(EFH)$.
+          Tu as cherché une lettre commune aux deux noms. Pourtant, $G$ est bien dans le plan $(EFH)$.
     explanation: |
       Comme $\vec{AE} = \vec{CG}$, le point $E$ est dans $(ACG)$. Les deux plans sont distincts et contiennent $E$ et $G$ : ils se coupent suivant $(EG)$.

@@ -63,7 +63,7 @@ drone:
         Tu as oublié d'ajouter l'abscisse et l'ordonnée du point de départ.
     - choice: $(<<b1>> ; <<b2>> ; 0)$
       mistake: |
-        Ce point est à la verticale de $B$. Le drone, lui, continue d'avancer en descendant.
+        Tu as fait tomber le drone à la verticale de $B$. Il continue d'avancer en descendant.
     - choice: $(<<a1 + (t - 1) * u1>> ; <<a2 + (t - 1) * u2>> ; 0)$
       mistake: |
         Tu as pris le coefficient $<<t - 1>>$, qui vaut à partir de $B$. À partir de $A$, il faut $<<t>>\vec{AB}$.

@@ -56,10 +56,10 @@ questions:
           Tu as oublié d'ajouter l'abscisse et l'ordonnée du point de départ.
       - choice: $(3 ; 1 ; 0)$
         mistake: |
-          Ce point est à la verticale de $B$. Le drone, lui, continue d'avancer en descendant.
+          Tu as fait tomber le drone à la verticale de $B$. Il continue d'avancer en descendant.
       - choice: $(7 ; 7 ; 0)$
         mistake: |
-          Le coefficient $3$ vaut à partir de $B$. À partir de $A$, il faut $4$ fois $\vec{AB}$.
+          Tu as ajouté $3\vec{AB}$ à partir de $A$. Ce coefficient vaut à partir de $B$ ; depuis $A$, il faut $4\vec{AB}$.
     explanation: |
       On a $\vec{AB}\coord{2}{3}{-3}$. Avec $\vec{AM} = t\vec{AB}$, la cote $12 - 3t$ s'annule pour $t = 4$. Alors $M(9 ; 10 ; 0)$.
     check:
@@ -97,7 +97,7 @@ questions:
     wrong:
       - choice: $(1 ; 3 ; -1)$
         mistake: |
-          Ce vecteur n'est colinéaire ni à $\vec{u}$ ni à $\vec{v}$, mais il vaut $\vec{u} + \vec{v}$.
+          Tu as seulement vérifié que ce vecteur n'est colinéaire ni à $\vec{u}$ ni à $\vec{v}$. Or il vaut $\vec{u} + \vec{v}$.
       - choice: $(2 ; 1 ; 3)$
         mistake: |
           Tu as manqué une combinaison. Il vaut $2\vec{u} - 3\vec{v}$ : les trois vecteurs sont coplanaires.
@@ -120,7 +120,7 @@ questions:
           Tu as calculé $2\vec{u} + \vec{w}$. Les coefficients sont les inconnues, pas les coordonnées données.
       - choice: $(2 ; 0 ; 1)$
         mistake: |
-          Les coordonnées d'un vecteur changent avec la base.
+          Tu as recopié les coordonnées de départ. Elles changent avec la base.
       - choice: $(1 ; 1 ; -2)$
         mistake: |
           Tu as arrêté la résolution trop tôt. Ce triplet vérifie les deux premières équations, mais pas la troisième.
@@ -137,13 +137,13 @@ questions:
     wrong:
       - choice: Sécantes en $(1 ; 1 ; 2)$
         mistake: |
-          Vus de dessus, les câbles se croisent, mais $(CD)$ passe à cet endroit à la cote $3$.
+          Tu n'as pas comparé les cotes. Vus de dessus, les câbles se croisent, mais $(CD)$ passe à cet endroit à la cote $3$.
       - choice: Strictement parallèles
         mistake: |
-          Les vecteurs $\vec{AB}$ et $\vec{CD}$ ont des ordonnées égales et des abscisses opposées : ils ne sont pas colinéaires.
+          Tu as pris l'absence de point commun pour du parallélisme. Or $\vec{AB}$ et $\vec{CD}$ ne sont pas colinéaires.
       - choice: Sécantes en $(1 ; 1 ; 3)$
         mistake: |
-          Ce point est le milieu de $[CD]$, mais il n'est pas sur $(AB)$.
+          Tu n'as calculé la cote que sur $(CD)$. Ce point est le milieu de $[CD]$, mais il n'est pas sur $(AB)$.
     explanation: |
       Les vecteurs $\vec{AB}$ et $\vec{AC}$ ne sont pas colinéaires. L'égalité $\vec{AD} = a\vec{AB} + b\vec{AC}$ donne $2a + 2b = 0$, $2a = 2$ et $2a + b = 3$. Avec $a = 1$ et $b = -1$, la dernière équation est fausse : les quatre points ne sont pas coplanaires.
   - id: parallele-parametre
@@ -158,7 +158,7 @@ questions:
           C'est la cote de $\vec{EF}$, égale à $m - 3$.
       - choice: $3$
         mistake: |
-          La droite serait horizontale, mais le plan $(ABC)$ ne l'est pas.
+          Tu as donné à $F$ la cote de $E$. La droite serait horizontale, mais le plan $(ABC)$ ne l'est pas.
       - choice: $5$
         mistake: |
           Tu as résolu $m + 3 = 8$. La cote de $\vec{EF}$ est $m - 3$.
@@ -177,13 +177,13 @@ questions:
     wrong:
       - choice: La parallèle à $(BC)$ passant par $S$
         mistake: |
-          Cette droite est l'intersection des plans $(SBC)$ et $(SAD)$.
+          Tu as pris la mauvaise paire de côtés parallèles : cette droite est l'intersection de $(SBC)$ et $(SAD)$.
       - choice: Le seul point $S$
         mistake: |
-          Les deux faces n'ont que $S$ en commun, mais leurs plans se prolongent.
+          Tu as cherché l'intersection des deux faces. Leurs plans, eux, se prolongent.
       - choice: La droite joignant $S$ au centre de $ABCD$
         mistake: |
-          Cette droite est l'intersection des plans $(SAC)$ et $(SBD)$.
+          Tu as raisonné sur les diagonales de la base : cette droite est l'intersection de $(SAC)$ et $(SBD)$.
     explanation: |
       Les deux plans sont distincts et contiennent $S$ : ils sont sécants. Ils contiennent les droites parallèles $(AB)$ et $(CD)$. D'après le théorème du toit, leur intersection est parallèle à $(AB)$.
   - id: section-cube
@@ -196,7 +196,7 @@ questions:
     wrong:
       - choice: $\frac{1}{2}$
         mistake: |
-          Le plan passe par deux milieux d'arêtes, mais rien ne l'oblige à passer par un troisième.
+          Tu as supposé que $M$ était lui aussi un milieu. Le plan passe par deux milieux d'arêtes, mais rien ne l'oblige à passer par un troisième.
       - choice: $\frac{1}{3}$
         mistake: |
           C'est le rapport de $CM$ à $CB$ : tu as mesuré à partir de $C$.
