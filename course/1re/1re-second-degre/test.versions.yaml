@@ -286,7 +286,7 @@ course-nature:
     D: v * (v + k) / k
     r: 2 * v + k
   prompt: |
-    Maëlle parcourt <<D>> km <<v > 10 ? 'à vélo' : 'à pied'>>, à vitesse constante. En allant <<k>> km/h plus vite, elle aurait mis une heure de moins. Quelle était sa vitesse ? On donne $<<r>>^2 = <<r * r>>$.
+    Maëlle parcourt <<D>> km <<v > 10 ? 'à vélo' : 'en courant'>>, à vitesse constante. En allant <<k>> km/h plus vite, elle aurait mis une heure de moins. Quelle était sa vitesse ? On donne $<<r>>^2 = <<r * r>>$.
   right: <<v>> km/h
   wrong:
     - choice: <<v + k>> km/h
