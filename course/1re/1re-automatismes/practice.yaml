@@ -31,7 +31,7 @@ questions:
           Tu as soustrait les numérateurs, puis les dénominateurs.
       - choice: $\frac{1}{20}$
         mistake: |
-          En changeant de dénominateur, il faut aussi multiplier les numérateurs.
+          Tu as gardé $3 - 2$ au numérateur. En changeant de dénominateur, il faut aussi multiplier les numérateurs.
       - choice: $\frac{3}{10}$
         mistake: |
           C'est le produit des deux fractions.
@@ -54,7 +54,7 @@ questions:
       - choice: |
           0,2 km/h
         mistake: |
-          Ce quotient est en kilomètres par minute.
+          Tu as divisé 3 par 15 sans convertir. Ce quotient est en kilomètres par minute.
       - choice: |
           5 km/h
         mistake: |
@@ -139,10 +139,10 @@ questions:
           Tu as divisé par $-3$ sans changer le sens de l'inégalité.
       - choice: $[-2 ; +\infty[$
         mistake: |
-          Le quotient de $-6$ par $-3$ est positif.
+          Tu as gardé un signe moins sur la borne. Le quotient de $-6$ par $-3$ est positif.
       - choice: $]2 ; +\infty[$
         mistake: |
-          L'inégalité est large : $2$ est solution.
+          Tu as exclu la borne. L'inégalité est large : $2$ est solution.
     explanation: |
       On obtient $-3x \le -6$, puis $x \ge 2$.
     check:
@@ -160,7 +160,7 @@ questions:
           Tu as divisé l'écart des abscisses par celui des ordonnées.
       - choice: $y = \frac{1}{2}x + 3$
         mistake: |
-          La droite descend : son coefficient directeur est négatif.
+          Tu as oublié le signe de la pente. La droite descend : son coefficient directeur est négatif.
       - choice: $y = -\frac{1}{2}x + 6$
         mistake: |
           Tu as lu $6$ sur l'axe horizontal. L'ordonnée à l'origine se lit sur l'axe vertical.

@@ -15,7 +15,7 @@ questions:
           Tu as multiplié par $ab$ au lieu de diviser.
       - choice: $-\frac{11}{2}$
         mistake: |
-          Le numérateur est $\frac{2}{3} - \frac{1}{4}$, car $b$ est négatif.
+          Tu as ajouté $\frac{1}{4}$. Le numérateur est $\frac{2}{3} - \frac{1}{4}$, car $b$ est négatif.
     explanation: |
       On a $a + b = \frac{5}{12}$ et $ab = -\frac{1}{6}$. Donc $F = \frac{5}{12} \times (-6) = -\frac{5}{2}$.
     check:
@@ -39,11 +39,11 @@ questions:
       - choice: |
           20 cm
         mistake: |
-          Le produit $8 \times 2,5$ vaut $20$, et non $2$.
+          Tu as perdu un facteur 10. Le produit $8 \times 2,5$ vaut $20$, et non $2$.
       - choice: |
           2 km
         mistake: |
-          Le produit $2000$ est en millimètres, pas en mètres.
+          Tu as lu le produit $2000$ en mètres. Il est en millimètres.
     explanation: |
       On calcule $8 \times 2,5 \times 10^{-2+4} = 2000$. La pile mesure 2 000 mm, soit 2 m.
     check:
@@ -109,13 +109,13 @@ questions:
     wrong:
       - choice: $\frac{2S - a}{h}$
         mistake: |
-          Le facteur $h$ multiplie aussi $a$ : divise par $h$ avant de soustraire.
+          Tu as retiré $a$ trop tôt. Le facteur $h$ multiplie aussi $a$ : divise par $h$ avant de soustraire.
       - choice: $\frac{S}{2h} - a$
         mistake: |
-          Pour annuler une division par $2$, on multiplie par $2$.
+          Tu as divisé $S$ par $2$. Pour annuler une division par $2$, on multiplie par $2$.
       - choice: $\frac{2S}{h} + a$
         mistake: |
-          Pour isoler $b$ dans $a + b$, on soustrait $a$.
+          Tu as déplacé $a$ sans changer son signe. Pour isoler $b$ dans $a + b$, on soustrait $a$.
     explanation: |
       On obtient $2S = (a + b)h$, puis $a + b = \frac{2S}{h}$, et on soustrait $a$.
     check:
@@ -132,10 +132,10 @@ questions:
     wrong:
       - choice: $]-\infty ; 5[$
         mistake: |
-          Il ne suffit pas que $x - 1 < 4$ : il faut aussi $x - 1 > -4$.
+          Tu n'as résolu que $x - 1 < 4$. Il faut aussi $x - 1 > -4$.
       - choice: $]-5 ; 3[$
         mistake: |
-          Les facteurs $x - 5$ et $x + 3$ s'annulent en $5$ et en $-3$.
+          Tu as pris les opposés des racines. Les facteurs $x - 5$ et $x + 3$ s'annulent en $5$ et en $-3$.
       - choice: $]-\infty ; -3[ \cup ]5 ; +\infty[$
         mistake: |
           C'est là que le produit est strictement positif.
@@ -219,7 +219,7 @@ questions:
     wrong:
       - choice: $2^{11}$
         mistake: |
-          Diviser par $2^{-2}$ ajoute $2$ à l'exposant.
+          Tu as calculé $13 - 2$. Diviser par $2^{-2}$ ajoute $2$ à l'exposant.
       - choice: $2^{32}$
         mistake: |
           Au numérateur, tu as multiplié les exposants $10$ et $3$.

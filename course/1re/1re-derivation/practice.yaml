@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $7x^7$
         mistake: |
-          L'exposant est bien passé devant, mais il doit aussi diminuer de 1.
+          Tu as fait passer l'exposant devant sans le changer. Il doit aussi diminuer de 1.
       - choice: $x^6$
         mistake: |
           Il manque le facteur 7 : l'ancien exposant devient un coefficient.
       - choice: $6x^6$
         mistake: |
-          Le coefficient est l'exposant de départ, 7, et non le nouvel exposant.
+          Tu as mis le nouvel exposant en coefficient. C'est celui de départ, 7, qui passe devant.
     explanation: |
       La dérivée de $x \mapsto x^n$ est $x \mapsto nx^{n - 1}$. Avec $n = 7$, on obtient $f'(x) = 7x^6$.
     check: \frac{d}{dx}(x^7)
@@ -29,7 +29,7 @@ questions:
           Tu as gardé la constante $-9$, alors que sa dérivée est nulle.
       - choice: $12x^2 - 10x$
         mistake: |
-          Le terme $x$ n'est pas une constante : sa dérivée vaut 1.
+          Tu as traité le terme $x$ comme une constante. Sa dérivée vaut 1.
       - choice: $4x^2 - 5x + 1$
         mistake: |
           Tu as diminué les exposants sans multiplier les coefficients par 3 et par 2.
@@ -44,7 +44,7 @@ questions:
     wrong:
       - choice: $\frac{1}{16}$
         mistake: |
-          La dérivée est $-\frac{1}{x^2}$. Comme $(-4)^2$ est positif, le signe moins reste.
+          Tu as perdu le signe moins de $-\frac{1}{x^2}$. Comme $(-4)^2$ est positif, il reste.
       - choice: $-\frac{1}{4}$
         mistake: |
           Tu as calculé l'image $f(-4)$, sans dériver.
@@ -71,7 +71,7 @@ questions:
           La dérivée de la racine carrée est $\frac{1}{2\sqrt{x}}$ : tu as oublié le 2 du dénominateur.
       - choice: $\frac{1}{10}$
         mistake: |
-          Le coefficient 10 multiplie la fonction : il multiplie aussi sa dérivée.
+          Tu n'as dérivé que $\sqrt{x}$. Le coefficient 10 multiplie la fonction : il multiplie aussi sa dérivée.
     explanation: |
       Pour $x > 0$, $f'(x) = 10 \times \frac{1}{2\sqrt{x}} = \frac{5}{\sqrt{x}}$. Donc $f'(25) = \frac{5}{5} = 1$.
     check:
@@ -90,7 +90,7 @@ questions:
           Elle y est bien définie : $|0| = 0$. C'est la fonction inverse qui ne l'est pas.
       - choice: Sa courbe a une tangente verticale à l'origine
         mistake: |
-          Cela concerne la racine carrée. Ici, la courbe est formée de deux demi-droites obliques.
+          Tu as confondu avec la racine carrée. Ici, la courbe est formée de deux demi-droites obliques.
       - choice: Elle s'annule en zéro
         mistake: |
           La fonction carré s'annule aussi en $0$, et elle y est pourtant dérivable.
@@ -104,7 +104,7 @@ questions:
     wrong:
       - choice: $-\frac{5}{x^4}$
         mistake: |
-          L'exposant $-5$ diminue de 1 : il devient $-6$, et non $-4$.
+          Tu as ajouté 1 à l'exposant $-5$. Il diminue de 1 et devient $-6$.
       - choice: $\frac{1}{5x^4}$
         mistake: |
           Tu as dérivé le dénominateur sur place. La dérivée d'un inverse n'est pas l'inverse de la dérivée.
@@ -164,7 +164,7 @@ questions:
           Tu as calculé $uv' - u'v$. Le numérateur commence par $u'v$.
       - choice: $\frac{5}{(x + 2)^2}$
         mistake: |
-          Le signe moins porte sur toute la parenthèse : $-(3x - 1) = -3x + 1$.
+          Tu as calculé $6 - 1$ au numérateur. Le signe moins porte sur toute la parenthèse : $-(3x - 1) = -3x + 1$.
       - choice: $3$
         mistake: |
           Tu as divisé $u'$ par $v'$. La dérivée d'un quotient n'est pas le quotient des dérivées.
@@ -179,7 +179,7 @@ questions:
     wrong:
       - choice: $y = -x + 4$
         mistake: |
-          Avec $a = -1$, la parenthèse $x - a$ devient $x + 1$, et non $x - 1$.
+          Tu as écrit $x - 1$ pour $x - a$. Avec $a = -1$, c'est $x + 1$.
       - choice: $y = 3x + 2$
         mistake: |
           Tu as pris l'image $f(-1) = 3$ pour pente, en l'échangeant avec $f'(-1)$.

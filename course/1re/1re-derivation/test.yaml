@@ -12,10 +12,10 @@ questions:
           Tu as gardé le signe du second terme. La dérivée de $\frac{1}{x}$ est $-\frac{1}{x^2}$. Multipliée par $-3$, elle devient positive.
       - choice: $4x^3 + \frac{3}{x^2}$
         mistake: |
-          Le dénominateur 2 est un coefficient $\frac{1}{2}$ : il ne disparaît pas en dérivant.
+          Tu as oublié de diviser par 2. Le dénominateur 2 est un coefficient $\frac{1}{2}$ : il ne disparaît pas en dérivant.
       - choice: $2x^3 + \frac{1}{x^2}$
         mistake: |
-          Le nombre 3 multiplie $\frac{1}{x}$ : il doit rester dans la dérivée.
+          Tu as perdu le coefficient 3. Il multiplie $\frac{1}{x}$ et reste dans la dérivée.
     explanation: |
       On écrit $f(x) = \frac{1}{2}x^4 - 3 \times \frac{1}{x}$. Donc $f'(x) = \frac{1}{2} \times 4x^3 - 3 \times \left(-\frac{1}{x^2}\right) = 2x^3 + \frac{3}{x^2}$.
     check: \frac{d}{dx}(\frac{x^4}{2} - \frac{3}{x})
@@ -53,7 +53,7 @@ questions:
           Tu as multiplié $u'(4) = 8$ par $v'(4) = \frac{1}{4}$. La dérivée d'un produit est une somme de deux termes.
       - choice: $\frac{47}{4}$
         mistake: |
-          Les deux termes sont justes, mais pour un produit, on les additionne.
+          Tu as soustrait $uv'$ à $u'v$. Pour un produit, on les additionne.
       - choice: $\frac{49}{2}$
         mistake: |
           Tu as dérivé $\sqrt{x}$ en $\frac{1}{\sqrt{x}}$, sans le facteur 2 au dénominateur.
@@ -98,7 +98,7 @@ questions:
           Tu as échangé $f(3)$ et $f'(3)$. La valeur lue sur cette courbe est la pente.
       - choice: $y = 2x - 1$
         mistake: |
-          La pente est juste, mais il faut la multiplier par $x - 3$, et non par $x$.
+          Tu as pris $f(3)$ pour l'ordonnée à l'origine. La pente est juste, mais il faut la multiplier par $x - 3$, et non par $x$.
     explanation: |
       La courbe de $f'$ passe par le point $(3 ; 2)$, donc $f'(3) = 2$. La tangente a pour équation $y = 2(x - 3) - 1$, soit $y = 2x - 7$.
     check:
@@ -120,7 +120,7 @@ questions:
           Tu as dérivé en $-\frac{10}{(x^2 + 1)^2}$, sans le facteur $v'(x) = 2x$.
       - choice: $y = -8x + 18$
         mistake: |
-          Le dénominateur de $f'(2)$ est $5^2$, et non $5$.
+          Tu as oublié un carré. Le dénominateur de $f'(2)$ est $5^2$, et non $5$.
     explanation: |
       On a $f'(x) = -\frac{20x}{(x^2 + 1)^2}$, donc $f'(2) = -\frac{40}{25} = -1,6$. Comme $f(2) = 2$, l'équation est $y = -1,6(x - 2) + 2$, soit $y = -1,6x + 5,2$.
     check:
@@ -142,7 +142,7 @@ questions:
           Tu as divisé $u'(4) = 20$ par $v'(4) = 8$, au lieu d'appliquer la formule du quotient.
       - choice: $-12$
         mistake: |
-          Le numérateur $-240$ est juste, mais il faut le diviser par $20^2$, et non par $20$.
+          Tu as divisé $-240$ par $20$. Le dénominateur doit être au carré : $20^2$.
     explanation: |
       Le numérateur de $c'(t)$ est $20(t^2 + 4) - 20t \times 2t = 80 - 20t^2$. Donc $c'(4) = \frac{80 - 320}{20^2} = -0,6$. À cet instant, la concentration baisse de 0,6 mg/L par heure.
     check:
@@ -158,7 +158,7 @@ questions:
     wrong:
       - choice: Elle n'y est pas dérivable
         mistake: |
-          La formule du produit ne s'applique pas en $0$, mais cela ne prouve rien. Il faut étudier le taux de variation.
+          Tu as conclu parce que la formule du produit ne s'applique pas en $0$. Cela ne prouve rien : étudie le taux de variation.
       - choice: $f'(0) = 0$
         mistake: |
           C'est $f(0)$ qui vaut $0$. Le nombre dérivé est la limite de $\frac{f(h)}{h}$.
@@ -204,7 +204,7 @@ questions:
           Tu as dérivé $\frac{b}{x}$ en $\frac{b}{x^2}$, sans le signe moins.
       - choice: $(3 ; 2)$
         mistake: |
-          Ce couple vérifie $a - b = 1$. Or $ax^2$ a pour dérivée $2ax$, donc $f'(1) = 2a - b$.
+          Tu as résolu avec $a - b = 1$, ou échangé $a$ et $b$. Comme $ax^2$ a pour dérivée $2ax$, on a $f'(1) = 2a - b$.
       - choice: $(2 ; -1)$
         mistake: |
           Tu as écrit $f(1) = 1$ et $f'(1) = 5$. La pente est 1 et l'ordonnée du point de contact est 5.

@@ -11,7 +11,7 @@ questions:
           Tu as multiplié les exposants. Dans un produit, ils s'ajoutent.
       - choice: $\e^3 + \e^5$
         mistake: |
-          La somme se fait dans l'exposant, pas entre les exponentielles.
+          Tu as changé le produit en somme. La somme se fait dans l'exposant, pas entre les exponentielles.
       - choice: $2\e^8$
         mistake: |
           Tu as compté les deux facteurs $\e$ comme dans une somme. Aucun coefficient $2$ n'apparaît.
@@ -31,7 +31,7 @@ questions:
           Tu as appliqué la formule de dérivation de $x^n$, qui ne convient pas ici.
       - choice: $2$
         mistake: |
-          La pente est égale à l'ordonnée du point, pas à son abscisse.
+          Tu as donné l'abscisse du point. La pente est égale à son ordonnée.
       - choice: $1$
         mistake: |
           C'est la pente au point d'abscisse $0$ seulement.
@@ -72,10 +72,10 @@ questions:
           Tu as oublié le facteur $-2$ venu de l'exposant.
       - choice: $10\e^{-2t}$
         mistake: |
-          Le facteur est $-2$, avec son signe.
+          Tu as multiplié par $2$. Le facteur est $-2$, avec son signe.
       - choice: $-10t\e^{-2t-1}$
         mistake: |
-          Ce n'est pas une fonction puissance : l'exposant ne diminue pas de $1$.
+          Tu as dérivé comme pour une fonction puissance. Ici, l'exposant ne change pas.
     explanation: |
       La dérivée de $\e^{-2t}$ est $-2\e^{-2t}$. On multiplie ensuite par $5$.
     check:
@@ -89,7 +89,7 @@ questions:
     wrong:
       - choice: $\e^{3x-3}$
         mistake: |
-          Il faut soustraire tout l'exposant $2x - 3$, entre parenthèses.
+          Tu n'as pas changé le signe de $-3$. Il faut soustraire tout l'exposant $2x - 3$, entre parenthèses.
       - choice: $\e^{7x-3}$
         mistake: |
           Tu as ajouté les exposants comme dans un produit.
@@ -109,7 +109,7 @@ questions:
     wrong:
       - choice: $\left\{-\frac{11}{3}\right\}$
         mistake: |
-          L'exposant doit valoir $0$, et non $1$.
+          Tu as résolu $3x + 12 = 1$. Comme $1 = \e^0$, l'exposant doit valoir $0$.
       - choice: $\{4\}$
         mistake: |
           Tu as déplacé $12$ sans changer son signe. De $3x + 12 = 0$, on tire $3x = -12$.
@@ -156,7 +156,7 @@ questions:
           Tu as perdu un signe : le quotient de $6$ par $-2$ est négatif.
       - choice: $\varnothing$
         mistake: |
-          Le nombre $\e^{-2x}$ n'est pas négatif : il peut être très grand.
+          Tu as cru que le signe moins rendait $\e^{-2x}$ négatif ou petit. Ce nombre peut être très grand.
     explanation: |
       L'exponentielle est strictement croissante, donc l'inéquation équivaut à $-2x > 6$, soit $x < -3$.
     check:
@@ -170,7 +170,7 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          Ajouter $3$ à l'exposant multiplie le terme par $\e^3$, pas par $3$.
+          Tu as donné le coefficient de $n$. Ajouter $3$ à l'exposant multiplie le terme par $\e^3$, pas par $3$.
       - choice: $4$
         mistake: |
           C'est le premier terme.
@@ -190,13 +190,13 @@ questions:
     wrong:
       - choice: $2\e^x$
         mistake: |
-          La dérivée d'un produit n'est pas le produit des dérivées.
+          Tu as multiplié les deux dérivées. Utilise $u'v + uv'$.
       - choice: $(2x + 5)\e^x$
         mistake: |
           Il manque le terme $u'v$, ici $2\e^x$.
       - choice: $(-2x - 3)\e^x$
         mistake: |
-          Dans la dérivée d'un produit, on additionne $u'v$ et $uv'$.
+          Tu as soustrait, comme pour un quotient. Dans la dérivée d'un produit, on additionne $u'v$ et $uv'$.
     explanation: |
       On a $f'(x) = 2\e^x + (2x + 5)\e^x = (2x + 7)\e^x$.
     check:

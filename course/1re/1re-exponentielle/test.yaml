@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $1$
         mistake: |
-          Le carré double tout l'exposant : il donne $2x + 2$, pas $2x + 1$.
+          Tu as écrit $2x + 1$ pour l'exposant du carré. Tout l'exposant double : $2x + 2$.
       - choice: $\e^{1-2x}$
         mistake: |
           Tu n'as changé que le signe de $1$. Soustraire $1 - x$ revient à ajouter $x - 1$.
@@ -30,13 +30,13 @@ questions:
     wrong:
       - choice: $\e^{2x} + \e^{-2x}$
         mistake: |
-          Le double produit n'est pas nul, car $\e^0 = 1$.
+          Tu as oublié le double produit, ou tu l'as cru nul. Il vaut $2$, car $\e^0 = 1$.
       - choice: $1$
         mistake: |
           Tu as regroupé les exposants d'une somme, comme pour un produit.
       - choice: $\e^{x^2} + \e^{-x^2} + 2$
         mistake: |
-          Élever une exponentielle au carré double son exposant.
+          Tu as élevé $x$ au carré. Le carré d'une exponentielle s'obtient en doublant son exposant.
     explanation: |
       Les carrés sont $\e^{2x}$ et $\e^{-2x}$. Le double produit est $2\e^x\e^{-x} = 2$.
     check:
@@ -54,7 +54,7 @@ questions:
           Tu as multiplié les exposants du second membre.
       - choice: $\{3\}$
         mistake: |
-          L'exponentielle est positive, mais $x$ a le droit d'être négatif.
+          Tu as écarté la solution négative. L'exponentielle est positive, mais $x$ a le droit d'être négatif.
       - choice: $\{6\}$
         mistake: |
           Tu as confondu $\e^{x^2}$ et $(\e^x)^2$.
@@ -74,10 +74,10 @@ questions:
     wrong:
       - choice: $]-\infty ; 4]$
         mistake: |
-          Le facteur $\e^x - \e$ est une différence : il n'est pas toujours positif.
+          Tu n'as étudié que le signe de $4 - x$. Le facteur $\e^x - \e$ est une différence : il n'est pas toujours positif.
       - choice: $[0 ; 4]$
         mistake: |
-          L'égalité $\e^x = \e$ a lieu pour $x = 1$.
+          Tu as annulé le second facteur en $0$. L'égalité $\e^x = \e$ a lieu pour $x = 1$.
       - choice: $]-\infty ; 1] \cup [4 ; +\infty[$
         mistake: |
           Tu as inversé le signe de $4 - x$, qui est positif avant $4$.
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: $\frac{-3\e^x}{(\e^x + 3)^2}$
         mistake: |
-          Le numérateur est $u'v - uv'$, dans cet ordre.
+          Tu as calculé $uv' - u'v$. Le numérateur est $u'v - uv'$, dans cet ordre.
       - choice: $1$
         mistake: |
           Tu as divisé les dérivées l'une par l'autre.
@@ -164,7 +164,7 @@ questions:
           C'est l'instant du maximum, et non la concentration.
       - choice: $40\e$
         mistake: |
-          L'exposant vaut $-1$ : il faut diviser par $\e$.
+          Tu as perdu le signe dans l'exponentielle. L'exposant vaut $-1$ : il faut diviser par $\e$.
       - choice: $10\e^{-0,25}$
         mistake: |
           Tu as dérivé avec le facteur $-1$ au lieu de $-0,25$, ce qui place le maximum en $1$.
@@ -203,13 +203,13 @@ questions:
     wrong:
       - choice: $\frac{\e^8 - 1}{\e^2 - 1}$
         mistake: |
-          La somme compte cinq termes, pas quatre.
+          Tu as compté quatre termes. De $u_0$ à $u_4$, il y en a cinq.
       - choice: $\e^{20}$
         mistake: |
-          Ajouter les exposants donne le produit des termes, pas leur somme.
+          Tu as ajouté les exposants. Cela donne le produit des termes, pas leur somme.
       - choice: $\frac{5(1 + \e^8)}{2}$
         mistake: |
-          Cette formule vaut pour une suite arithmétique.
+          Tu as pris la formule des suites arithmétiques. Cette suite est géométrique.
     explanation: |
       La suite est géométrique, de raison $\e^2$ et de premier terme $1$. La somme des cinq termes est $\frac{1 - (\e^2)^5}{1 - \e^2} = \frac{\e^{10} - 1}{\e^2 - 1}$.
     check:

@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $(2 ; 5)$
         mistake: |
-          Ce vecteur dirige la droite, au lieu de lui être perpendiculaire.
+          Tu as donné un vecteur directeur. Un vecteur normal se lit sur les coefficients de $x$ et de $y$.
       - choice: $(5 ; 2)$
         mistake: |
-          Le signe moins fait partie du coefficient de $y$.
+          Tu as lu $2$ au lieu de $-2$. Le signe moins fait partie du coefficient de $y$.
       - choice: $(-2 ; 3)$
         mistake: |
-          La constante ne compte pas : on lit les coefficients de $x$ et de $y$.
+          Tu as utilisé la constante. On ne lit que les coefficients de $x$ et de $y$.
     explanation: |
       Dans $ax + by + c = 0$, le vecteur $(a ; b)$ est normal. Ici, $a = 5$ et $b = -2$.
     check:
@@ -30,7 +30,7 @@ questions:
           Tu as recopié les signes. Le centre annule les parenthèses.
       - choice: $(5 ; 2)$
         mistake: |
-          $x + 5$ s'écrit $x - (-5)$ : l'abscisse est négative.
+          Tu as recopié le $5$ tel quel. $x + 5$ s'écrit $x - (-5)$ : l'abscisse est négative.
       - choice: $(2 ; -5)$
         mistake: |
           L'abscisse et l'ordonnée sont échangées.
@@ -46,7 +46,7 @@ questions:
     wrong:
       - choice: $36$
         mistake: |
-          Le second membre est le carré du rayon.
+          Tu as oublié la racine carrée. Le second membre est le carré du rayon.
       - choice: $18$
         mistake: |
           Tu as pris la moitié de 36, au lieu de sa racine carrée.
@@ -65,10 +65,10 @@ questions:
     wrong:
       - choice: $(x - 2)^2 + (y + 1)^2 = 9$
         mistake: |
-          On soustrait les coordonnées du centre. Ce cercle-là est centré en $(2 ; -1)$.
+          Tu as ajouté les coordonnées du centre au lieu de les soustraire. Ce cercle-là est centré en $(2 ; -1)$.
       - choice: $(x + 2)^2 + (y - 1)^2 = 3$
         mistake: |
-          Il faut élever le rayon au carré.
+          Tu as écrit le rayon au second membre. Il faut son carré.
       - choice: $(x + 2)^2 + (y - 1)^2 = 36$
         mistake: |
           Tu as utilisé le diamètre à la place du rayon.
@@ -87,7 +87,7 @@ questions:
           Tu as utilisé $\vec{n}$ comme vecteur directeur.
       - choice: $3x - 4y + 2 = 0$
         mistake: |
-          De $2 + c = 0$, on tire $c = -2$.
+          Tu as isolé $c$ sans changer de signe. De $2 + c = 0$, on tire $c = -2$.
       - choice: $2x + y - 2 = 0$
         mistake: |
           Tu as échangé les rôles du point et du vecteur.
@@ -123,13 +123,13 @@ questions:
     wrong:
       - choice: $(x - 1)^2 + (y - 1)^2 = 20$
         mistake: |
-          $20$ est le carré du diamètre, pas celui du rayon.
+          Tu as pris le carré du diamètre, $20$. Il faut celui du rayon.
       - choice: $(x - 1)^2 + (y - 1)^2 = 10$
         mistake: |
-          Le rayon est la moitié de $AB$, donc son carré est le quart de $AB^2$.
+          Tu as divisé $AB^2$ par $2$. Le rayon est la moitié de $AB$, donc son carré est le quart de $AB^2$.
       - choice: $(x - 1)^2 + (y - 2)^2 = 5$
         mistake: |
-          Le milieu se calcule avec des demi-sommes, pas des demi-différences.
+          Tu as calculé le centre avec des demi-différences. Un milieu demande des demi-sommes.
     explanation: |
       Le centre est le milieu $\Omega(1 ; 1)$, et $\Omega A^2 = 1 + 4 = 5$.
     check:
@@ -142,10 +142,10 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          Il reste à prendre la racine carrée du second membre.
+          Tu as donné le carré du rayon. Il reste à prendre la racine carrée du second membre.
       - choice: $5$
         mistake: |
-          En passant à droite, la constante $8$ devient $-8$.
+          Tu as calculé $16 + 1 + 8$. En passant à droite, la constante $8$ devient $-8$.
       - choice: $\sqrt{17}$
         mistake: |
           Tu as complété les carrés, mais oublié la constante $8$.
@@ -161,13 +161,13 @@ questions:
     wrong:
       - choice: $-4$ et $6$
         mistake: |
-          Pour $y = 0$, le terme $(y - 3)^2$ ne disparaît pas : il vaut $9$.
+          Tu as supprimé le terme $(y - 3)^2$. Pour $y = 0$, il vaut $9$.
       - choice: $-5$ et $3$
         mistake: |
-          Pour isoler $x$ dans $x - 1$, on ajoute $1$.
+          Tu as retiré $1$ à $4$ et à $-4$. Pour isoler $x$ dans $x - 1$, on ajoute $1$.
       - choice: $-15$ et $17$
         mistake: |
-          Si $(x - 1)^2 = 16$, alors $x - 1$ vaut $4$ ou $-4$.
+          Tu n'as pas pris la racine carrée. Si $(x - 1)^2 = 16$, alors $x - 1$ vaut $4$ ou $-4$.
     explanation: |
       Avec $y = 0$, on obtient $(x - 1)^2 = 16$, donc $x = -3$ ou $x = 5$.
     check:

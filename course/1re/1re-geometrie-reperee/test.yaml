@@ -32,7 +32,7 @@ questions:
           C'est la droite $(EF)$ : $\vec{EF}$ doit être normal, et non directeur.
       - choice: $2x + y + 5 = 0$
         mistake: |
-          Cette perpendiculaire passe par $E$, pas par le milieu.
+          Tu as fait passer la perpendiculaire par $E$. La médiatrice passe par le milieu.
       - choice: $2x + y - 10 = 0$
         mistake: |
           Tu as pris $(4 ; 2)$ pour milieu, avec des demi-différences.
@@ -89,13 +89,13 @@ questions:
     wrong:
       - choice: $k > -13$
         mistake: |
-          En passant à droite, $k$ change de signe.
+          Tu as écrit $13 + k$ au second membre. En passant à droite, $k$ change de signe.
       - choice: $k < 0$
         mistake: |
           Tu as oublié les constantes $4$ et $9$ qui viennent des carrés.
       - choice: $k < 52$
         mistake: |
-          Pour compléter un carré, on prend la moitié du coefficient : $2$ et $3$, pas $4$ et $6$.
+          Tu as élevé $4$ et $6$ au carré. Pour compléter les carrés, on prend leurs moitiés, $2$ et $3$.
     explanation: |
       L'équation s'écrit $(x + 2)^2 + (y - 3)^2 = 13 - k$. Le second membre doit être strictement positif.
     check:
@@ -190,7 +190,7 @@ questions:
     wrong:
       - choice: $-2\sqrt{2}$ et $2\sqrt{2}$
         mistake: |
-          Ces droites passent par le bas ou le haut du cercle, mais elles le recoupent.
+          Tu as pris le rayon pour $p$. Ces droites passent par le bas ou le haut du cercle, mais elles le recoupent.
       - choice: $-2$ et $2$
         mistake: |
           Ce sont les abscisses des points de contact, pas les valeurs de $p$.

@@ -11,7 +11,7 @@ questions:
           C'est la réunion des deux ensembles.
       - choice: $\{1 ; 3\}$
         mistake: |
-          Ces éléments sont dans $A$ sans être dans $B$.
+          Tu as gardé les éléments de $A$ qui ne sont pas dans $B$. L'intersection contient les éléments communs.
       - choice: $\{1 ; 3 ; 9\}$
         mistake: |
           Tu as retiré les éléments communs au lieu de les garder.
@@ -32,13 +32,13 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          Les indices commencent à 0 : le deuxième élément est `L[1]`.
+          Tu as compté à partir de 1. Les indices commencent à 0 : le deuxième élément est `L[1]`.
       - choice: $3$
         mistake: |
           Tu as donné l'indice de la valeur 2.
       - choice: $2$
         mistake: |
-          Le nombre entre crochets est une position, pas la valeur cherchée.
+          Tu as recopié le nombre entre crochets. C'est une position, pas la valeur cherchée.
     explanation: |
       Les indices 0, 1 et 2 correspondent aux valeurs 6, 9 et 4.
     check:
@@ -54,10 +54,10 @@ questions:
           Tu as compté les éléments de la réunion.
       - choice: $12$
         mistake: |
-          L'ensemble $A$ a cinq éléments, car $0$ en est un.
+          Tu n'as pas compté $0$. L'ensemble $A$ a cinq éléments.
       - choice: $30$
         mistake: |
-          Les couples écrits dans l'autre ordre appartiennent à $B \times A$.
+          Tu as compté chaque couple dans les deux sens. Les couples écrits dans l'autre ordre appartiennent à $B \times A$.
     explanation: |
       Chacun des cinq éléments de $A$ forme un couple avec chacun des trois de $B$ : $5 \times 3 = 15$.
     check:
@@ -77,7 +77,7 @@ questions:
       - choice: |
           Au moins une boule est rouge.
         mistake: |
-          Cette phrase peut être vraie en même temps que celle de départ.
+          Tu as changé « toutes » en « au moins une » sans nier la couleur. Les deux phrases peuvent alors être vraies ensemble.
       - choice: |
           Exactement une boule n'est pas rouge.
         mistake: |
@@ -122,7 +122,7 @@ questions:
       - choice: |
           Il gèle et le stade n'est pas fermé.
         mistake: |
-          Cette situation contredit l'implication, alors que la contraposée lui est équivalente.
+          Tu as donné la négation de l'implication. La contraposée, elle, lui est équivalente.
     explanation: |
       La contraposée de « si $P$, alors $Q$ » est « si non $Q$, alors non $P$ ».
   - id: comprehension
@@ -137,7 +137,7 @@ questions:
     wrong:
       - choice: $19$
         mistake: |
-          La valeur 6 est exclue de `range(2, 6)`.
+          Tu as fait aller `k` jusqu'à 6. La valeur 6 est exclue de `range(2, 6)`.
       - choice: $7$
         mistake: |
           C'est le premier élément. L'indice `-1` désigne le dernier.
@@ -156,10 +156,10 @@ questions:
     wrong:
       - choice: $x > 2$
         mistake: |
-          Elle est nécessaire, mais ne suffit pas : essaie $x = 3$.
+          Tu as choisi une condition nécessaire. Elle ne suffit pas : essaie $x = 3$.
       - choice: $x \ge 5$
         mistake: |
-          Le réel $5$ la vérifie sans être strictement supérieur à $5$.
+          Tu as négligé le cas d'égalité. Le réel $5$ vérifie cette condition sans dépasser $5$.
       - choice: $x^2 > 25$
         mistake: |
           Tu as oublié les négatifs : $-6$ la vérifie aussi.
@@ -174,13 +174,13 @@ questions:
     wrong:
       - choice: $13$
         mistake: |
-          Ce nombre est impair et premier : il ne contredit rien.
+          Tu as choisi un exemple qui confirme la phrase. Ce nombre est impair et premier : il ne contredit rien.
       - choice: $2$
         mistake: |
-          Il est premier sans être impair : il réfute la réciproque.
+          Tu as réfuté la réciproque : $2$ est premier sans être impair.
       - choice: $10$
         mistake: |
-          Il n'est pas premier, mais il ne vérifie pas l'hypothèse.
+          Tu n'as regardé que la conclusion. Un contre-exemple doit aussi vérifier l'hypothèse, donc être impair.
     explanation: |
       Un contre-exemple vérifie l'hypothèse et pas la conclusion. Le nombre $21 = 3 \times 7$ est impair et n'est pas premier.
     check:
@@ -201,10 +201,10 @@ questions:
     wrong:
       - choice: $22$
         mistake: |
-          L'inégalité est stricte : 5 n'est pas retenu.
+          Tu as aussi ajouté 5. L'inégalité est stricte : 5 n'est pas retenu.
       - choice: $2$
         mistake: |
-          Le programme ajoute les valeurs, il ne les compte pas.
+          Tu as compté les valeurs retenues. Le programme les additionne.
       - choice: $27$
         mistake: |
           Tu as tout additionné sans tenir compte du test.

@@ -33,7 +33,7 @@ questions:
           Le couple $(4 ; 1)$ a été compté deux fois.
       - choice: $6$
         mistake: |
-          Le « ou » est inclusif : le couple qui vérifie les deux conditions compte aussi.
+          Tu as écarté $(4 ; 1)$. Le « ou » est inclusif : le couple qui vérifie les deux conditions compte aussi.
       - choice: $1$
         mistake: |
           Tu as lu « et » à la place de « ou ».
@@ -57,11 +57,11 @@ questions:
       - choice: |
           Il existe $n$ tel que $u_n < 0$ et $u_n > 3$.
         mistake: |
-          La négation d'un « et » est un « ou ». Aucun réel ne vérifie ces deux inégalités.
+          Tu as gardé le « et » de l'encadrement. Sa négation est un « ou ».
       - choice: |
           Il existe $n$ tel que $u_n \le 0$ ou $u_n \ge 3$.
         mistake: |
-          La négation d'une inégalité large est stricte.
+          Tu as conservé les cas d'égalité. La négation d'une inégalité large est stricte.
     explanation: |
       L'encadrement signifie « $u_n \ge 0$ et $u_n \le 3$ ». On change le quantificateur, on nie chaque inégalité et on remplace « et » par « ou ».
   - id: necessaire-suffisante
@@ -73,13 +73,13 @@ questions:
     wrong:
       - choice: $m < 9$
         mistake: |
-          Elle suffit, mais n'est pas nécessaire : pour $m = 9$, il y a une solution.
+          Tu as oublié le cas du discriminant nul. Pour $m = 9$, il y a une solution.
       - choice: $m \le 36$
         mistake: |
           Elle est nécessaire, mais ne suffit pas. Le facteur $4$ manque dans ton discriminant.
       - choice: $m \ge 9$
         mistake: |
-          Diviser par $-4$ change le sens de l'inégalité.
+          Tu as gardé le sens en divisant par $-4$. Un diviseur négatif le change.
     explanation: |
       Il existe une solution si et seulement si $\Delta \ge 0$, soit $36 - 4m \ge 0$, c'est-à-dire $m \le 9$.
     check:
@@ -94,7 +94,7 @@ questions:
     wrong:
       - choice: $a \le 5$ ou $b \le 5$
         mistake: |
-          La négation d'un « ou » est un « et ».
+          Tu as nié les inégalités sans toucher au mot qui les relie. La négation d'un « ou » est un « et ».
       - choice: $a > 5$ ou $b > 5$
         mistake: |
           C'est le point de départ de la réciproque.
@@ -142,10 +142,10 @@ questions:
           C'est le troisième élément, dont l'indice est 2.
       - choice: $5$
         mistake: |
-          La liste contient les carrés, pas les valeurs de `k`.
+          Tu as donné la valeur de `k`. La liste contient son carré.
       - choice: $9$
         mistake: |
-          L'indice 3 est une position, pas la valeur de `k`. D'ailleurs, `k = 3` est écarté.
+          Tu as pris l'indice 3 pour la valeur de `k`. C'est une position, et `k = 3` est d'ailleurs écarté.
     explanation: |
       On garde les entiers de 1 à 8 non multiples de 3. La liste est `[1, 4, 16, 25, 49, 64]`, et l'indice 3 donne 25.
     check:
@@ -193,13 +193,13 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          La fonction renvoie un indice, pas le score.
+          Tu as donné le meilleur score. La fonction renvoie son indice.
       - choice: $3$
         mistake: |
-          Le test est strict : le second 9 ne remplace pas le premier.
+          Tu as retenu le dernier maximum. Le test est strict : le second 9 ne remplace pas le premier.
       - choice: $2$
         mistake: |
-          Le deuxième élément a pour indice 1.
+          Tu as numéroté à partir de 1. Le deuxième élément a pour indice 1.
     explanation: |
       La variable `p` retient l'indice du record. Elle passe à 1, puis aucun score ne dépasse strictement 9.
     check:
@@ -221,7 +221,7 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          La valeur qui dépasse 30 est ajoutée avant l'arrêt de la boucle.
+          Tu n'as pas compté le dernier élément. La valeur qui dépasse 30 est ajoutée avant l'arrêt de la boucle.
       - choice: $4$
         mistake: |
           C'est le nombre d'ajouts. La liste avait déjà deux éléments.

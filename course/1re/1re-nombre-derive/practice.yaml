@@ -51,7 +51,7 @@ questions:
           Tu as lu $f(1)$, l'ordonnée de $A$. Le nombre dérivé est la pente de la tangente.
       - choice: $2$
         mistake: |
-          La tangente descend de gauche à droite : sa pente est négative.
+          Tu as lu la pente sans son signe. La tangente descend de gauche à droite : sa pente est négative.
       - choice: $-\frac{1}{2}$
         mistake: |
           Tu as divisé l'écart des abscisses par celui des ordonnées. C'est l'inverse.
@@ -91,7 +91,7 @@ questions:
           Tu as échangé $f(2)$ et $f'(2)$. La pente est le nombre dérivé.
       - choice: $y = 3x + 11$
         mistake: |
-          La formule contient $x - a$, donc $x - 2$, et non $x + 2$.
+          Tu as écrit $x + 2$ dans la formule. Elle contient $x - a$, donc $x - 2$.
     explanation: |
       L'équation est $y = f'(2)(x - 2) + f(2)$, soit $y = 3(x - 2) + 5$. En développant, $y = 3x - 1$.
     check:
@@ -104,7 +104,7 @@ questions:
     wrong:
       - choice: $-4$
         mistake: |
-          Le coefficient directeur de la tangente est $f'(3)$, et non $f(3)$.
+          Tu as donné le coefficient directeur, qui est $f'(3)$. Pour $f(3)$, remplace $x$ par $3$.
       - choice: $7$
         mistake: |
           C'est l'ordonnée du point de la tangente d'abscisse $0$. Le contact a lieu à l'abscisse $3$.
@@ -140,7 +140,7 @@ questions:
     wrong:
       - choice: $12,4$
         mistake: |
-          Le nombre dérivé est négatif : la correction $-4 \times 0,1$ fait baisser l'estimation.
+          Tu as ajouté $0,4$. Le nombre dérivé est négatif : la correction $-4 \times 0,1$ fait baisser l'estimation.
       - choice: $8$
         mistake: |
           Tu as ajouté $f'(5)$ sans le multiplier par l'écart $h = 0,1$.
@@ -165,7 +165,7 @@ questions:
           Tu as bien lu 100 L de plus entre $A$ et $B$, mais les deux carreaux horizontaux valent 4 min.
       - choice: 150 L/min
         mistake: |
-          Le nombre 150 est le volume $V(4)$. Le débit est la pente de la tangente.
+          Tu as lu le volume $V(4)$. Le débit est la pente de la tangente.
     explanation: |
       On lit $A(4 ; 150)$ et $B(8 ; 250)$. Donc $V'(4) = \frac{250 - 150}{8 - 4} = 25$ : à cet instant, le débit est de 25 L/min.
     check: \frac{250 - 150}{8 - 4}

@@ -35,7 +35,7 @@ questions:
           C'est l'image $f(-1)$, qui n'est que la première étape du calcul.
       - choice: $-3$
         mistake: |
-          Attention au signe : $(-1 + h)^2 = 1 - 2h + h^2$. Multiplié par $-2$, le double produit devient $4h$.
+          Tu as perdu le signe du double produit : $(-1 + h)^2 = 1 - 2h + h^2$. Multiplié par $-2$, il devient $4h$.
       - choice: $1$
         mistake: |
           Tu as remplacé $(-1 + h)^2$ par $1 + h^2$, sans le double produit.
@@ -57,7 +57,7 @@ questions:
           Tu as calculé $f(3)$, l'ordonnée du point, et non la pente de la tangente.
       - choice: $\frac{2}{3}$
         mistake: |
-          Le numérateur est $6 - 2(3 + h) = -2h$ : le signe moins porte sur toute la parenthèse.
+          Tu as perdu un signe. Le numérateur est $6 - 2(3 + h) = -2h$ : le signe moins porte sur toute la parenthèse.
       - choice: $-2$
         mistake: |
           Le dénominateur $3 + h$ a disparu en route. Il tend vers $3$.
@@ -80,7 +80,7 @@ questions:
           La pente est juste, mais tu as écrit $x$ au lieu de $x - 2$ dans la formule.
       - choice: $y = -10x + 50$
         mistake: |
-          Deux carreaux horizontaux ne font qu'une unité : il faut diviser $-20$ par 1, et non par 2.
+          Tu as compté les carreaux sans lire la graduation. Deux carreaux horizontaux ne font qu'une unité : il faut diviser $-20$ par 1, et non par 2.
     explanation: |
       On lit $A(2 ; 30)$ et $B(3 ; 10)$. La pente vaut $\frac{10 - 30}{3 - 2} = -20$. L'équation est $y = -20(x - 2) + 30$, soit $y = -20x + 70$.
     check:
@@ -100,7 +100,7 @@ questions:
           Les rôles de $f(1) = -2$ et de $f'(1) = -3$ ont été échangés.
       - choice: $y = -3x - 5$
         mistake: |
-          En développant $-3(x - 1)$, on obtient $-3x + 3$, et non $-3x - 3$.
+          Tu as développé $-3(x - 1)$ en $-3x - 3$. On obtient $-3x + 3$.
     explanation: |
       On a $f(1) = -2$ et $f(1 + h) = -2 - 3h + h^2$. Le taux $-3 + h$ tend vers $-3$, donc $f'(1) = -3$.
       L'équation est $y = -3(x - 1) - 2$, soit $y = -3x + 1$.
@@ -171,7 +171,7 @@ questions:
           C'est la limite de $f(2 + h)$. Le script affiche des taux de variation, pas des images.
       - choice: $0$
         mistake: |
-          Le numérateur tend vers $0$, mais le dénominateur aussi. Il faut simplifier par $h$ avant de conclure.
+          Tu n'as regardé que le numérateur, mais le dénominateur tend aussi vers $0$. Simplifie par $h$ avant de conclure.
       - choice: $19$
         mistake: |
           C'est seulement le premier nombre affiché, pour $h = 1$. Ensuite, $h$ diminue.
@@ -213,7 +213,7 @@ questions:
           Tu as recopié les coefficients de la droite. Cela ne conviendrait que pour une tangente à l'abscisse $0$.
       - choice: $x^2 - 3x - 1$
         mistake: |
-          La valeur de $b$ est juste, mais $-1$ est $f(2)$, alors que $c$ est $f(0)$.
+          Tu as pris $f(2) = -1$ pour $c$. Or $c$ est $f(0)$.
       - choice: $x^2 - 3x + 3$
         mistake: |
           Tu as écrit $f(2) = 1$. Le nombre 1 est la pente $f'(2)$ ; l'ordonnée du point de contact est $2 - 3$.

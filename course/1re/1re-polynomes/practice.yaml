@@ -29,7 +29,7 @@ questions:
           Tu as recopié les nombres des parenthèses. Or $x + 6$ s'annule pour $x = -6$.
       - choice: $-6$, $2$ et $5$
         mistake: |
-          Le facteur 5 ne s'annule jamais : il ne donne pas de racine.
+          Tu as compté le coefficient parmi les racines. Le facteur 5 ne s'annule jamais : il ne donne pas de racine.
       - choice: $-30$ et $10$
         mistake: |
           Tu as multiplié les racines par 5. Ce facteur multiplie les images, mais ne déplace pas les racines.
@@ -48,10 +48,10 @@ questions:
           Tu as recopié le nombre de la parenthèse. Le carré s'annule pour $x = -4$, et non pour $x = 4$.
       - choice: $(-4 ; -7)$
         mistake: |
-          Le signe moins ne porte que sur le carré : l'ordonnée $7$ se lit telle quelle.
+          Tu as changé aussi le signe de $7$. Le signe moins ne porte que sur le carré : l'ordonnée $7$ se lit telle quelle.
       - choice: $(0 ; -9)$
         mistake: |
-          Ce point est celui où la parabole coupe l'axe des ordonnées, pas son sommet.
+          Tu as pris le point d'abscisse $0$. Le sommet est là où le carré s'annule.
     explanation: |
       On écrit $y = -(x - (-4))^2 + 7$. Donc $\alpha = -4$ et $\beta = 7$ : le sommet a pour coordonnées $(-4 ; 7)$.
     check:
@@ -69,10 +69,10 @@ questions:
           Tu as inversé le rôle du signe de $a$. Avec $a = 4$, positif, la parabole est tournée vers le haut : son sommet est son point le plus bas.
       - choice: Un minimum égal à $2$
         mistake: |
-          Le nombre $2$ indique où le minimum est atteint. Sa valeur est $f(2)$.
+          Tu as donné l'endroit où le minimum est atteint. Sa valeur est $f(2)$.
       - choice: Un minimum égal à $-36$
         mistake: |
-          Le facteur 4 multiplie seulement le carré, pas le terme $-9$.
+          Tu as multiplié $-9$ par 4. Ce facteur ne porte que sur le carré.
     explanation: |
       Pour tout réel $x$, $4(x - 2)^2 \ge 0$, donc $f(x) \ge -9$. Comme $f(2) = -9$, le minimum de $f$ est $-9$.
     check:
@@ -92,10 +92,10 @@ questions:
           Tu as calculé $\frac{b}{a}$. La somme est son opposé, $-\frac{b}{a}$.
       - choice: $10$
         mistake: |
-          Il reste à diviser $-b$ par $a$, qui vaut 2.
+          Tu as donné $-b$. Il reste à le diviser par $a$, qui vaut 2.
       - choice: $\frac{3}{2}$
         mistake: |
-          Le quotient $\frac{c}{a}$ donne le produit des racines, pas leur somme.
+          Tu as calculé $\frac{c}{a}$, le produit des racines. Leur somme est $-\frac{b}{a}$.
     explanation: |
       Avec $a = 2$ et $b = -10$, la somme des racines vaut $-\frac{b}{a} = -\frac{-10}{2} = 5$.
     check: \frac{10 - \sqrt{10^2 - 24}}{4} + \frac{10 + \sqrt{10^2 - 24}}{4}
@@ -110,10 +110,10 @@ questions:
           C'est là que $(x - 1)(x - 7)$ est strictement positif. Le facteur $-3$ inverse tous les signes.
       - choice: $]-7 ; -1[$
         mistake: |
-          Les racines sont $1$ et $7$ : ce sont les valeurs qui annulent $x - 1$ et $x - 7$.
+          Tu as pris les opposés des racines. Les facteurs $x - 1$ et $x - 7$ s'annulent en $1$ et en $7$.
       - choice: $[1 ; 7]$
         mistake: |
-          En $1$ et en $7$, le produit est nul. L'inégalité est stricte, donc ces valeurs sont exclues.
+          Tu as inclus $1$ et $7$, où le produit est nul. L'inégalité stricte les exclut.
     explanation: |
       Les racines sont $1$ et $7$, et $a = -3$ est négatif. Le produit est négatif à l'extérieur des racines et strictement positif entre elles, sur $]1 ; 7[$.
     check:
@@ -148,7 +148,7 @@ questions:
           Le carré $(x - 6)^2$ apporte 36 en trop : tu as oublié de le retirer.
       - choice: $(x + 6)^2 - 5$
         mistake: |
-          En développant $(x + 6)^2$, on obtient le terme $12x$, alors qu'il faut $-12x$.
+          Tu as mis le mauvais signe dans le carré. En développant $(x + 6)^2$, on obtient le terme $12x$, alors qu'il faut $-12x$.
       - choice: $(x - 6)^2 + 67$
         mistake: |
           Tu as ajouté 36 au lieu de le retirer : $x^2 - 12x = (x - 6)^2 - 36$.
@@ -166,7 +166,7 @@ questions:
           Les racines conviennent, mais l'image de 0 vaut $-10$ : il manque le facteur $a$.
       - choice: $-2(x - 2)(x + 5)$
         mistake: |
-          Ce produit s'annule en $2$ et en $-5$. La racine $-2$ donne le facteur $x + 2$.
+          Tu as ajouté les racines à $x$ au lieu de les soustraire. La racine $-2$ donne le facteur $x + 2$.
       - choice: $20(x + 2)(x - 5)$
         mistake: |
           Tu as pris $f(0)$ pour $a$. L'image de 0 est le coefficient $c$ ; pour trouver $a$, on résout $-10a = 20$.
@@ -183,10 +183,10 @@ questions:
     wrong:
       - choice: $f(x) = 2(x - 1)^2 - 4$
         mistake: |
-          Le sommet a pour abscisse $-1$ : le carré doit s'annuler en $-1$, c'est donc $(x + 1)^2$.
+          Tu as recopié le signe de l'abscisse du sommet. Le carré doit s'annuler en $-1$ : c'est $(x + 1)^2$.
       - choice: $f(x) = (x + 1)^2 - 4$
         mistake: |
-          Le sommet convient, mais l'image de 0 serait $-3$. Le point $A$ sert à calculer $a$.
+          Tu as supposé $a = 1$, et l'image de 0 serait $-3$. Le point $A$ sert à calculer $a$.
       - choice: $f(x) = -2(x + 1)^2 - 4$
         mistake: |
           Tu as pris l'ordonnée de $A$ pour $a$, ou perdu un signe. La parabole est tournée vers le haut, donc $a$ est positif.

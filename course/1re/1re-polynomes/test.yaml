@@ -15,7 +15,7 @@ questions:
           L'équation $3x = 2$ a pour solution $\frac{2}{3}$ : tu as inversé la fraction.
       - choice: $]-\infty ; -5] \cup \left[\frac{2}{3} ; +\infty\right[$
         mistake: |
-          Le facteur $5 - x$ s'annule en $5$, et non en $-5$.
+          Tu as pris $-5$ pour racine. Le facteur $5 - x$ s'annule en $5$.
     explanation: |
       On a $f(x) = -3\left(x - \frac{2}{3}\right)(x - 5)$. Comme $a = -3$ est négatif, $f(x)$ est négatif à l'extérieur des racines $\frac{2}{3}$ et $5$. L'inégalité est large, donc les racines sont incluses.
     check:
@@ -49,10 +49,10 @@ questions:
     wrong:
       - choice: $-2(x - 3)^2 - 20$
         mistake: |
-          Le terme $-9$ est dans la parenthèse multipliée par $-2$ : il devient $18$ en sortant.
+          Tu as sorti $-9$ de la parenthèse sans le multiplier par $-2$. Il devient $18$.
       - choice: $-2(x + 3)^2 + 7$
         mistake: |
-          En mettant $-2$ en facteur, $12x$ devient $-6x$ : le carré est $(x - 3)^2$.
+          Tu as divisé $12x$ par $2$ au lieu de $-2$. En mettant $-2$ en facteur, $12x$ devient $-6x$ : le carré est $(x - 3)^2$.
       - choice: $-2(x - 3)^2 - 29$
         mistake: |
           Erreur de signe en distribuant : $-2 \times (-9) = 18$, et non $-18$.
@@ -72,7 +72,7 @@ questions:
           Tu as utilisé $(x + 3)(x - 1)$ sans le facteur $a$. La courbe montre pourtant que $f(5)$ est négatif.
       - choice: $-32$
         mistake: |
-          La parabole est tournée vers le bas, mais cela ne prouve pas que $a = -1$. Le sommet permet de calculer $a$.
+          Tu as supposé $a = -1$ parce que la parabole est tournée vers le bas. Le sommet permet de calculer $a$.
       - choice: $-6$
         mistake: |
           Tu as écrit $-\frac{1}{2}(x - 3)(x + 1)$, qui s'annule en $3$ et en $-1$. Les racines sont $-3$ et $1$.
@@ -111,7 +111,7 @@ questions:
     wrong:
       - choice: $-10$
         mistake: |
-          Les racines ne sont opposées que si l'axe de symétrie est l'axe des ordonnées, ce qui n'est pas le cas ici.
+          Tu as pris l'opposé de $10$. L'axe de symétrie n'est pas l'axe des ordonnées : il passe à mi-chemin de $-1$ et $7$.
       - choice: $3$
         mistake: |
           Tu as trouvé l'abscisse du sommet. Il reste à prendre le symétrique de $10$ par rapport à $3$.
@@ -179,7 +179,7 @@ questions:
           Tu as baissé le prix de 11 €, comme si les racines étaient $6$ et $16$. Or $120 + 20x$ s'annule en $-6$.
       - choice: 1 320 €
         mistake: |
-          Le prix de 11 € est le bon, mais il attire 220 spectateurs, et non 120.
+          Tu as gardé 120 spectateurs. Le prix de 11 € est le bon, mais il en attire 220.
     explanation: |
       Pour une baisse de $x$ euros, la recette est $R(x) = (16 - x)(120 + 20x)$. Ce trinôme a pour racines $16$ et $-6$, et $a = -20$ est négatif.
       Le maximum est atteint en $\frac{16 - 6}{2} = 5$. Il vaut $11 \times 220 = 2420$ euros.

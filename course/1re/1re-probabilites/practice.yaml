@@ -12,7 +12,7 @@ questions:
           C'est $P_{\overline{A}}(B)$, le poids d'une seule branche.
       - choice: $0,9$
         mistake: |
-          Le long d'un chemin, on multiplie au lieu d'additionner.
+          Tu as additionné les deux probabilités. Le long d'un chemin, on les multiplie.
       - choice: $0,18$
         mistake: |
           Tu as suivi le chemin qui passe par $A$, et non par son contraire.
@@ -36,7 +36,7 @@ questions:
           Tu as divisé par les 18 musiciens, ce qui inverse la condition.
       - choice: $\frac{3}{7}$
         mistake: |
-          Il faut diviser par tous les internes, pas par les 14 non-musiciens.
+          Tu as divisé par les 14 internes non musiciens. Il faut diviser par tous les internes.
     explanation: |
       Il y a 20 internes, dont 6 musiciens : $\frac{6}{20} = \frac{3}{10}$.
     check: \frac{6}{6 + 14}
@@ -52,10 +52,10 @@ questions:
           Tu as additionné les probabilités conditionnelles sans les pondérer.
       - choice: $0,18$
         mistake: |
-          Un second chemin mène à $B$, celui qui passe par $\overline{A}$.
+          Tu n'as suivi que la branche de $A$. Un second chemin mène à $B$, celui qui passe par $\overline{A}$.
       - choice: $0,4$
         mistake: |
-          La moyenne simple de $0,6$ et $0,2$ supposerait $A$ et $\overline{A}$ aussi probables l'un que l'autre.
+          Tu as fait la moyenne de $0,6$ et $0,2$. Il faut les pondérer par les probabilités de $A$ et de $\overline{A}$.
     explanation: |
       On additionne les probabilités des deux chemins : $0,3 \times 0,6 + 0,7 \times 0,2 = 0,32$.
     check: 0,3 \times 0,6 + 0,7 \times 0,2
@@ -70,7 +70,7 @@ questions:
           Ce serait vrai pour des évènements incompatibles.
       - choice: $0,8$
         mistake: |
-          L'indépendance se traduit par un produit, pas par une somme.
+          Tu as additionné $0,5$ et $0,3$. L'indépendance se traduit par un produit.
       - choice: $0,65$
         mistake: |
           C'est la probabilité de la réunion.
@@ -85,13 +85,13 @@ questions:
     wrong:
       - choice: $\{1 ; 2 ; 3\}$ et $\{3 ; 4 ; 5 ; 6\}$
         mistake: |
-          L'issue 3 apparaît deux fois : ces évènements ne sont pas incompatibles.
+          Tu as laissé passer un doublon. L'issue 3 apparaît deux fois : ces évènements ne sont pas incompatibles.
       - choice: $\{1 ; 2\}$, $\{3 ; 4\}$ et $\{5\}$
         mistake: |
-          L'issue 6 n'est dans aucun de ces évènements.
+          Tu n'as pas vérifié que tout l'univers est couvert. L'issue 6 n'est dans aucun de ces évènements.
       - choice: $\{2 ; 4 ; 6\}$, $\{1 ; 3\}$ et $\{5 ; 6\}$
         mistake: |
-          Toutes les issues y sont, mais le 6 est compté deux fois.
+          Tu as seulement vérifié que toutes les issues y sont. Le 6 est compté deux fois.
     explanation: |
       Dans une partition, chacune des six issues apparaît une fois et une seule.
     unchecked: each choice is a list of sets
@@ -109,7 +109,7 @@ questions:
           Les probabilités de deux évènements contraires ont pour somme 1.
       - choice: Ils forment une partition
         mistake: |
-          Les trois nombres ont pour somme 1, mais $A$ et $B$ ont des issues communes.
+          Tu as conclu parce que les trois nombres ont pour somme 1. Or $A$ et $B$ ont des issues communes.
     explanation: |
       $0,6 \times 0,25 = 0,15$ : le produit des probabilités est égal à la probabilité de l'intersection.
     check:
@@ -129,7 +129,7 @@ questions:
           C'est le résultat sans remise. Ici, le sac ne change pas.
       - choice: $\frac{4}{5}$
         mistake: |
-          Les deux tirages doivent réussir : on multiplie leurs probabilités.
+          Tu as calculé $\frac{2}{5} + \frac{2}{5}$. Les deux tirages doivent réussir : on multiplie leurs probabilités.
       - choice: $\frac{1}{4}$
         mistake: |
           Tu as compté un chemin sur quatre, mais les deux couleurs ne sont pas équiprobables.
@@ -168,7 +168,7 @@ questions:
           Tu as compté les chemins avec exactement un pile.
       - choice: $\frac{4}{5}$
         mistake: |
-          Les cinq cas, de 0 à 4 fois pile, ne sont pas équiprobables.
+          Tu as donné la même chance aux cinq cas, de 0 à 4 fois pile. Ce sont les 16 chemins qui sont équiprobables.
     explanation: |
       Un seul des 16 chemins ne contient aucun pile : $1 - \frac{1}{16} = \frac{15}{16}$.
     check: 1 - (\frac{1}{2})^4

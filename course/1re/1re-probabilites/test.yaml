@@ -12,7 +12,7 @@ questions:
           Tu as additionné les trois taux sans les pondérer.
       - choice: $0,15$
         mistake: |
-          La moyenne simple ne convient pas : les transporteurs n'ont pas la même part des colis.
+          Tu as fait la moyenne simple des trois taux. Or les transporteurs n'ont pas la même part des colis.
       - choice: $0,06$
         mistake: |
           Il manque le troisième transporteur, qui livre 10 % des colis.
@@ -47,7 +47,7 @@ questions:
     wrong:
       - choice: $\frac{5}{9}$
         mistake: |
-          Sans remise, les tirages ne sont pas indépendants : il ne reste que 5 chaussettes.
+          Tu as calculé comme avec remise. Au second tirage, il ne reste que 5 chaussettes.
       - choice: $\frac{2}{5}$
         mistake: |
           Tu n'as compté que la paire noire.
@@ -70,7 +70,7 @@ questions:
           C'est $P(\overline{A} \cap B)$. Il reste à diviser par $P(\overline{A})$.
       - choice: $0,2$
         mistake: |
-          Les branches $0,8$ et $x$ ne partent pas du même nœud : rien n'impose une somme de 1.
+          Tu as calculé $1 - 0,8$. Les branches $0,8$ et $x$ ne partent pas du même nœud : rien n'impose une somme de 1.
       - choice: $0,45$
         mistake: |
           Tu as divisé par $P(A)$, au lieu de $P(\overline{A}) = 0,6$.
@@ -135,7 +135,7 @@ questions:
           Tu n'as compté qu'un chemin à trois succès. L'erreur peut occuper quatre places.
       - choice: $\frac{5}{16}$
         mistake: |
-          Cinq chemins sur 16 conviennent, mais les chemins ne sont pas équiprobables.
+          Tu as compté 5 chemins sur 16. Ils ne sont pas équiprobables : calcule la probabilité de chacun.
     explanation: |
       Quatre chemins ont trois succès, chacun de probabilité $\frac{2}{81}$. Un chemin en a quatre, de probabilité $\frac{1}{81}$. Le total est $\frac{9}{81} = \frac{1}{9}$.
     check: \binom{4}{3} \times (\frac{1}{3})^3 \times \frac{2}{3} + (\frac{1}{3})^4
@@ -170,7 +170,7 @@ questions:
           Tu as résolu $2p = 0,64$, comme si les deux succès étaient incompatibles.
       - choice: $0,8$
         mistake: |
-          $p^2$ est la probabilité de deux succès, pas d'au moins un.
+          Tu as résolu $p^2 = 0,64$. Or $p^2$ est la probabilité de deux succès, pas d'au moins un.
       - choice: $0,6$
         mistake: |
           C'est $1 - p$, la probabilité d'un échec.

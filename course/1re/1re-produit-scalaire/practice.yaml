@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $(8 ; -3)$
         mistake: |
-          Un produit scalaire est un nombre : il faut additionner ces deux produits.
+          Tu as gardé deux coordonnées. Un produit scalaire est un nombre : il faut additionner ces deux produits.
       - choice: $14$
         mistake: |
           Tu as croisé les coordonnées : c'est le déterminant.
@@ -32,7 +32,7 @@ questions:
           Tu as pris le sinus de $60°$ à la place de son cosinus.
       - choice: $4,5$
         mistake: |
-          Les longueurs se multiplient, elles ne s'additionnent pas.
+          Tu as additionné les longueurs. Elles se multiplient.
     explanation: |
       $\vec{AB} \cdot \vec{AC} = 6 \times 3 \times \frac{1}{2} = 9$.
     check: 6 \times 3 \times \cos(60°)
@@ -45,7 +45,7 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          L'angle est obtus, donc le produit scalaire est négatif.
+          Tu as oublié le signe. L'angle est obtus, donc le produit scalaire est négatif.
       - choice: $12$
         mistake: |
           Tu as utilisé la hauteur de $C$, au lieu de sa projection sur $(AB)$.
@@ -63,13 +63,13 @@ questions:
     wrong:
       - choice: $(-6 ; 10)$
         mistake: |
-          Ce vecteur annule le déterminant : il est colinéaire à $\vec{u}$.
+          Tu as annulé le déterminant au lieu du produit scalaire. Ce vecteur est colinéaire à $\vec{u}$.
       - choice: $(-5 ; 3)$
         mistake: |
-          Échanger les coordonnées ne suffit pas : le produit scalaire vaut $-30$.
+          Tu as échangé les coordonnées sans changer un signe. Le produit scalaire vaut alors $-30$.
       - choice: $(3 ; 5)$
         mistake: |
-          Changer un signe ne suffit pas : le produit scalaire vaut $-16$.
+          Tu as changé un signe sans échanger les coordonnées. Le produit scalaire vaut alors $-16$.
     explanation: |
       $3 \times 10 + (-5) \times 6 = 0$ : ce vecteur est orthogonal à $\vec{u}$.
     check:
@@ -82,13 +82,13 @@ questions:
     wrong:
       - choice: $2$
         mistake: |
-          $\vec{u} \cdot \vec{u}$ est le carré de la norme : $9$, et non $3$.
+          Tu as compté $3$ pour $\vec{u} \cdot \vec{u}$. C'est le carré de la norme, $9$.
       - choice: $32$
         mistake: |
-          Le facteur 2 n'apparaît qu'une fois : il ne s'élève pas au carré.
+          Tu as élevé le facteur 2 au carré. Il n'apparaît qu'une fois.
       - choice: $10$
         mistake: |
-          Le facteur 2 ne multiplie pas $\vec{v}$.
+          Tu as doublé les deux termes. Le facteur 2 ne multiplie pas $\vec{v}$.
     explanation: |
       On développe : $2\lVert \vec{u} \rVert^2 - \vec{u} \cdot \vec{v} = 18 - 4 = 14$.
     check: 2 \times 3^2 - 4
@@ -104,7 +104,7 @@ questions:
           Tu as multiplié $AB$ par $AC$, sans projeter.
       - choice: $36$
         mistake: |
-          $C$ ne se projette pas en $B$, mais au milieu de $[AB]$.
+          Tu as projeté $C$ en $B$. Il se projette au milieu de $[AB]$.
       - choice: $24$
         mistake: |
           Tu as multiplié $AB$ par la hauteur du triangle.
@@ -119,10 +119,10 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          Le triangle n'est pas rectangle en $R$ : le théorème de Pythagore ne s'applique pas.
+          Tu as appliqué le théorème de Pythagore. Or le triangle n'est pas rectangle en $R$.
       - choice: $\sqrt{37}$
         mistake: |
-          Le terme qui contient le cosinus se soustrait.
+          Tu as ajouté le terme qui contient le cosinus. Il se soustrait.
       - choice: $\sqrt{19}$
         mistake: |
           Il manque le facteur 2 devant le produit des longueurs.
@@ -137,13 +137,13 @@ questions:
     wrong:
       - choice: La droite $(EF)$
         mistake: |
-          Sur cette droite, c'est le déterminant des deux vecteurs qui est nul.
+          Tu as confondu orthogonaux et colinéaires. Sur cette droite, c'est le déterminant des deux vecteurs qui est nul.
       - choice: La médiatrice de $[EF]$
         mistake: |
-          La médiatrice traduit $ME = MF$, pas un angle droit en $M$.
+          Tu as traduit $ME = MF$. Un produit scalaire nul indique un angle droit en $M$.
       - choice: Les points $E$ et $F$ seulement
         mistake: |
-          Un produit scalaire peut être nul sans qu'aucun vecteur le soit.
+          Tu as appliqué la règle du produit nul. Un produit scalaire peut être nul sans qu'aucun vecteur le soit.
     explanation: |
       Avec $I$ milieu de $[EF]$, le produit vaut $MI^2 - IE^2$. Il est nul lorsque $MI = IE$ : c'est le cercle de diamètre $[EF]$.
   - id: angle
@@ -154,7 +154,7 @@ questions:
     wrong:
       - choice: $60°$
         mistake: |
-          Le produit scalaire est strictement négatif : l'angle ne peut pas être aigu.
+          Tu as perdu le signe du cosinus. Le produit scalaire est strictement négatif : l'angle ne peut pas être aigu.
       - choice: $150°$
         mistake: |
           Tu as confondu deux valeurs remarquables : le cosinus de cet angle est $-\frac{\sqrt{3}}{2}$, et non $-\frac{1}{2}$.

@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: $8$
         mistake: |
-          Les vecteurs n'ont pas la même origine : leur angle mesure $120°$, pas $60°$.
+          Tu as pris l'angle du triangle, $60°$. Ramenés à la même origine, ces vecteurs font un angle de $120°$.
       - choice: $-8\sqrt{3}$
         mistake: |
           Tu as pris le sinus de $60°$. Son cosinus vaut $\frac{1}{2}$, et non $\frac{\sqrt{3}}{2}$.
@@ -72,7 +72,7 @@ questions:
     wrong:
       - choice: $41$
         mistake: |
-          $\vec{DE}$ descend alors que $\vec{AC}$ monte : le produit de leurs ordonnées est négatif.
+          Tu as calculé $32 + 9$. $\vec{DE}$ descend alors que $\vec{AC}$ monte : le produit de leurs ordonnées est négatif.
       - choice: $32$
         mistake: |
           Tu as projeté les deux vecteurs sur $(AB)$, ce qui oublie leurs parties verticales.
@@ -93,7 +93,7 @@ questions:
     wrong:
       - choice: $\sqrt{33}$
         mistake: |
-          Retrancher $4 \times (-2)$ revient à ajouter 8.
+          Tu as retiré 8. Retrancher $4 \times (-2)$ revient à ajouter 8.
       - choice: $\sqrt{41}$
         mistake: |
           Il manque le double produit dans le développement.
@@ -152,13 +152,13 @@ questions:
     wrong:
       - choice: $\sqrt{7}$
         mistake: |
-          De $MI^2 - 9 = 16$, on tire $MI^2$ en ajoutant 9, pas en le retranchant.
+          Tu as calculé $16 - 9$. De $MI^2 - 9 = 16$, on tire $MI^2$ en ajoutant 9.
       - choice: $2\sqrt{13}$
         mistake: |
           Tu as utilisé $AB^2$ sans le diviser par 4.
       - choice: $3$
         mistake: |
-          Le cercle de diamètre $[AB]$ correspond à un produit scalaire nul.
+          Tu as pris la moitié de $AB$. Le cercle de diamètre $[AB]$ correspond à un produit scalaire nul.
     explanation: |
       Avec $I$ milieu de $[AB]$, l'égalité s'écrit $MI^2 - 9 = 16$, soit $MI = 5$.
     check:

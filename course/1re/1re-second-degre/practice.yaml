@@ -29,7 +29,7 @@ questions:
           En divisant par $x$, tu as perdu la solution $0$.
       - choice: $\{-3 ; 0\}$
         mistake: |
-          Pour annuler le membre de droite, on soustrait $15x$ : on obtient $5x^2 - 15x = 0$.
+          Tu as déplacé $15x$ sans changer son signe. Pour annuler le membre de droite, on soustrait $15x$ : on obtient $5x^2 - 15x = 0$.
       - choice: $\{-\sqrt{3} ; \sqrt{3}\}$
         mistake: |
           Tu as résolu $5x^2 = 15$, en oubliant le $x$ du membre de droite.
@@ -48,7 +48,7 @@ questions:
           Tu as divisé par 2, alors que le dénominateur est $2a = 4$.
       - choice: $-3$ et $-\frac{1}{2}$
         mistake: |
-          Le numérateur commence par $-b$. Comme $b = -7$, il commence par $7$.
+          Tu as mis $b$ au lieu de $-b$ au numérateur. Comme $b = -7$, il commence par $7$.
       - choice: $-\frac{9}{2}$ et $8$
         mistake: |
           Tu as mis $\Delta = 25$ dans les formules à la place de $\sqrt{\Delta} = 5$.
@@ -67,7 +67,7 @@ questions:
           As-tu trouvé $\Delta = -72$ ? Le carré de $-6$ est $36$, donc $\Delta = 0$, ce qui donne une solution.
       - choice: $\{3\}$
         mistake: |
-          Il faut diviser $-b$ par $2a = 18$, et pas seulement par 2.
+          Tu as divisé $-b$ par 2 seulement. Le dénominateur est $2a = 18$.
       - choice: $\left\{-\frac{1}{3}\right\}$
         mistake: |
           Tu as calculé $\frac{b}{2a}$ : la racine double est son opposé.
@@ -90,7 +90,7 @@ questions:
           Tu as peut-être compté le point sur l'axe des ordonnées. Les racines se lisent sur l'axe des abscisses, que la courbe ne touche pas.
       - choice: $a < 0$ et $\Delta = 0$
         mistake: |
-          « Aucune racine » ne veut pas dire $\Delta = 0$ : dans ce cas, le sommet serait sur l'axe des abscisses.
+          Tu as traduit « aucune racine » par $\Delta = 0$. Dans ce cas, le sommet serait sur l'axe des abscisses.
     explanation: |
       La parabole est tournée vers le bas, donc $a < 0$. Elle n'a aucun point commun avec l'axe des abscisses : le trinôme n'a pas de racine, donc $\Delta < 0$.
     unchecked: read on the figure
@@ -105,7 +105,7 @@ questions:
           Les racines sont justes, mais ce produit commence par $x^2$ : il manque le facteur $a = 3$.
       - choice: $3(x - 3)(x + 2)$
         mistake: |
-          Chaque facteur s'écrit « $x$ moins la racine ». La racine $-3$ donne donc $x + 3$.
+          Tu as écrit « $x$ plus la racine » au lieu de « $x$ moins la racine ». La racine $-3$ donne $x + 3$.
       - choice: $3(x + 9)(x - 6)$
         mistake: |
           Tu as trouvé $-9$ et $6$ en divisant par 2 au lieu de $2a = 6$.
@@ -120,7 +120,7 @@ questions:
     wrong:
       - choice: $\varnothing$
         mistake: |
-          Le discriminant est négatif, mais pas le trinôme : il n'a pas de racine et garde le signe de $a$.
+          Tu as conclu comme pour l'équation. Sans racine, le trinôme garde le signe de $a$, ici positif.
       - choice: $]-\infty ; 1[ \cup ]1 ; +\infty[$
         mistake: |
           Tu as exclu $-\frac{b}{2a} = 1$, qui n'est une racine que si $\Delta = 0$. En $1$, le trinôme vaut $5$.
@@ -139,7 +139,7 @@ questions:
     wrong:
       - choice: $]-\infty ; -3] \cup [5 ; +\infty[$
         mistake: |
-          À l'extérieur des racines, le trinôme a le signe de $a$, qui est ici négatif.
+          Tu as raisonné comme si $a$ était positif. À l'extérieur des racines, le trinôme a le signe de $a$, qui est ici négatif.
       - choice: $[-5 ; 3]$
         mistake: |
           Tu as divisé par $2$ au lieu de $2a = -2$, ou pris $b$ pour $-b$, ce qui change le signe des racines.
@@ -161,7 +161,7 @@ questions:
           Tu as pris $c = 3$. Une fois tout regroupé à gauche, on a $c = -3$.
       - choice: $2 + \sqrt{7}$
         mistake: |
-          Le numérateur commence par $-b$, donc par $-4$.
+          Tu as gardé le signe de $b$. Le numérateur commence par $-b$, donc par $-4$.
       - choice: $-2 + 2\sqrt{7}$
         mistake: |
           Tu n'as divisé que $-4$ par 2. Le terme $2\sqrt{7}$ doit être divisé lui aussi.

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $-3$ et $\frac{1}{2}$
         mistake: |
-          Ces valeurs rendent le produit nul, alors qu'il doit valoir 4.
+          Tu as annulé chaque facteur. Or le produit doit valoir 4 : développe et ramène à zéro.
       - choice: $1$ et $\frac{5}{2}$
         mistake: |
           Tu as égalé chaque facteur à 4. Ce raisonnement ne vaut que pour un produit nul.
@@ -29,13 +29,13 @@ questions:
     wrong:
       - choice: $-x^2 + 2x - 3$
         mistake: |
-          Son discriminant vaut $-8$ : il garde un signe constant, mais c'est celui de $a = -1$.
+          Tu n'as regardé que le discriminant, $-8$. Ce trinôme garde un signe constant, mais c'est celui de $a = -1$.
       - choice: $x^2 - 5x + 4$
         mistake: |
-          Son discriminant est positif : cela lui donne deux racines, entre lesquelles il est négatif.
+          Tu as pris le signe du discriminant pour celui du trinôme. Ce trinôme a deux racines, entre lesquelles il est négatif.
       - choice: $4x^2 - 4x + 1$
         mistake: |
-          Son discriminant est nul : il s'annule en $\frac{1}{2}$, donc il n'est pas toujours strictement positif.
+          Tu as négligé le mot « strictement ». Ce trinôme s'annule en $\frac{1}{2}$.
     explanation: |
       Il faut à la fois $\Delta < 0$ et $a > 0$. Pour $2x^2 - 5x + 4$, on a bien $\Delta = 25 - 32 = -7$ et $a = 2$.
     check:
@@ -69,7 +69,7 @@ questions:
     wrong:
       - choice: $\left]-\frac{1}{2} ; 4\right[$
         mistake: |
-          Avec $a = 2$, le trinôme est négatif entre ses racines, et positif à l'extérieur.
+          Tu as gardé la zone entre les racines. Avec $a = 2$, le trinôme est négatif entre ses racines, et positif à l'extérieur.
       - choice: $]-\infty ; -1[ \cup ]8 ; +\infty[$
         mistake: |
           Ces bornes viennent d'une division par 2. Le dénominateur est $2a = 4$.
@@ -92,10 +92,10 @@ questions:
           Ce sont les valeurs trouvées pour $X = x^2$. Il faut ensuite revenir à $x$.
       - choice: $\{3\}$
         mistake: |
-          L'équation $x^2 = 9$ a aussi une solution négative.
+          Tu as oublié $-3$. L'équation $x^2 = 9$ a aussi une solution négative.
       - choice: $\{-3 ; -\sqrt{2} ; \sqrt{2} ; 3\}$
         mistake: |
-          Le carré de $\sqrt{2}$ et celui de $-\sqrt{2}$ valent $2$. L'équation $x^2 = -2$ n'a aucune solution réelle.
+          Tu as résolu $x^2 = 2$ au lieu de $x^2 = -2$. Cette dernière équation n'a aucune solution réelle.
     explanation: |
       Avec $X = x^2$, on résout $X^2 - 7X - 18 = 0$. On a $\Delta = 121$, donc $X = -2$ ou $X = 9$. Seule l'équation $x^2 = 9$ a des solutions : $-3$ et $3$.
     check:
@@ -116,7 +116,7 @@ questions:
           Tu as additionné les deux expressions. Pour les comparer, on étudie leur différence.
       - choice: $]2 - 2\sqrt{2} ; 2 + 2\sqrt{2}[$
         mistake: |
-          Dans $\frac{4 + 2\sqrt{2}}{2}$, le dénominateur divise les deux termes du numérateur.
+          Tu n'as divisé que le 4. Dans $\frac{4 + 2\sqrt{2}}{2}$, le dénominateur divise les deux termes du numérateur.
     explanation: |
       On résout $x^2 - 2x - 1 < 2x - 3$, soit $x^2 - 4x + 2 < 0$. On a $\Delta = 8$ et $\sqrt{8} = 2\sqrt{2}$, d'où les racines $2 - \sqrt{2}$ et $2 + \sqrt{2}$. Comme $a > 0$, le trinôme est strictement négatif entre elles.
     check:
@@ -136,7 +136,7 @@ questions:
           Tu as pris le signe de $x - 2$. Or $2 - x$ est positif avant $2$ et négatif après.
       - choice: $]-\infty ; -1] \cup [2 ; 4]$
         mistake: |
-          Le nombre $2$ annule le dénominateur : il ne peut pas être solution.
+          Tu as gardé la valeur interdite. Le nombre $2$ annule le dénominateur : il ne peut pas être solution.
     explanation: |
       Le numérateur a pour racines $-1$ et $4$ : il est négatif entre elles, positif ailleurs. Le dénominateur est strictement positif pour $x < 2$ et strictement négatif pour $x > 2$.
       Le quotient est positif quand les deux ont le même signe : pour $x \le -1$, et pour $2 < x \le 4$.
@@ -158,7 +158,7 @@ questions:
           Tu as résolu $28x = 72$, en oubliant les quatre carrés des coins.
       - choice: $9$ m
         mistake: |
-          Les racines sont $-9$ et $2$. Une racine négative s'écarte : on ne change pas son signe.
+          Tu as changé le signe de la racine $-9$. Une largeur négative s'écarte : garde l'autre racine.
     explanation: |
       Avec une largeur $x$, l'aire de l'allée est $(8 + 2x)(6 + 2x) - 48 = 4x^2 + 28x$. Elle vaut $72$ lorsque $x^2 + 7x - 18 = 0$.
       On a $\Delta = 121$, d'où les racines $-9$ et $2$. L'allée mesure 2 m de large.
@@ -174,13 +174,13 @@ questions:
     wrong:
       - choice: $m \in [-2 ; 6]$
         mistake: |
-          Pour $m = -2$ ou $m = 6$, le discriminant est nul : l'équation a alors une solution.
+          Tu as résolu $\Delta \le 0$. Pour $m = -2$ ou $m = 6$, le discriminant est nul : l'équation a alors une solution.
       - choice: $m \in ]1 ; 3[$
         mistake: |
           Tu as écrit $\Delta = m^2 - 4m + 3$. Le facteur $-4$ multiplie tout le coefficient $c = m + 3$.
       - choice: $m \in ]-\infty ; -2[ \cup ]6 ; +\infty[$
         mistake: |
-          Pour ces valeurs, $\Delta$ est strictement positif : l'équation a deux solutions.
+          Tu as résolu $\Delta > 0$. Pour ces valeurs, l'équation a deux solutions.
     explanation: |
       Le discriminant est $\Delta = m^2 - 4(m + 3) = m^2 - 4m - 12$. Ce trinôme en $m$ a pour discriminant $64$ et pour racines $-2$ et $6$. Il est strictement négatif entre elles.
     check:
@@ -197,10 +197,10 @@ questions:
           C'est la vitesse qui lui aurait fait gagner une heure. Elle a couru 3 km/h moins vite.
       - choice: 18 km/h
         mistake: |
-          Le numérateur $-3 + 21$ doit encore être divisé par $2a = 2$.
+          Tu n'as calculé que le numérateur $-3 + 21$. Divise-le par $2a = 2$.
       - choice: 4 km/h
         mistake: |
-          Le nombre 4 est la durée de sa course, en heures, et non sa vitesse.
+          Tu as donné la durée de sa course, 4 heures. On demande sa vitesse.
     explanation: |
       À la vitesse $v$, la durée est $\frac{36}{v}$, donc $\frac{36}{v} - \frac{36}{v + 3} = 1$. En multipliant par $v(v + 3)$, on obtient $108 = v^2 + 3v$.
       Le trinôme $v^2 + 3v - 108$ a pour discriminant $441$ et pour racines $-12$ et $9$. Maëlle a couru à 9 km/h.

@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $41$
         mistake: |
-          De $u_0$ à $u_8$, on ajoute huit fois la raison, pas sept.
+          Tu as ajouté sept fois la raison. De $u_0$ à $u_8$, on l'ajoute huit fois.
       - choice: $53$
         mistake: |
           Tu as échangé le premier terme et la raison.
@@ -28,13 +28,13 @@ questions:
     wrong:
       - choice: $0,04$
         mistake: |
-          Ce nombre ne donne que l'augmentation, sans la population déjà présente.
+          Tu as pris le taux pour la raison. Ce nombre ne donne que l'augmentation, sans la population déjà présente.
       - choice: $1,4$
         mistake: |
-          Ce coefficient correspond à une hausse de 40 %.
+          Tu as écrit 0,4 pour 4 %. Ce coefficient correspond à une hausse de 40 %.
       - choice: $0,96$
         mistake: |
-          Ce coefficient correspond à une baisse de 4 %.
+          Tu as retiré le taux au lieu de l'ajouter. Ce coefficient correspond à une baisse de 4 %.
     explanation: |
       Augmenter de 4 %, c'est multiplier par $1 + \frac{4}{100} = 1,04$.
     check:
@@ -48,7 +48,7 @@ questions:
     wrong:
       - choice: $216$
         mistake: |
-          L'exposant porte sur la raison seule, pas sur le premier terme.
+          Tu as calculé $(2 \times 3)^3$. L'exposant porte sur la raison seule, pas sur le premier terme.
       - choice: $11$
         mistake: |
           Tu as ajouté la raison au lieu de multiplier par elle.
@@ -87,10 +87,10 @@ questions:
     wrong:
       - choice: $2n + 9$
         mistake: |
-          La suite commence au rang $1$ : on ajoute $n - 1$ raisons, et non $n$.
+          Tu as pris $9$ pour $u_0$. La suite commence au rang $1$ : on ajoute $n - 1$ raisons, et non $n$.
       - choice: $2n + 8$
         mistake: |
-          Dans $2(n - 1)$, le facteur $2$ multiplie aussi $-1$.
+          Tu as développé $2(n - 1)$ en $2n - 1$. Le facteur $2$ multiplie aussi $-1$.
       - choice: $9 \times 2^{n-1}$
         mistake: |
           C'est la formule d'une suite géométrique.
@@ -107,13 +107,13 @@ questions:
     wrong:
       - choice: $4n + 3$
         mistake: |
-          Ici, on ajoute $4$ à chaque rang : la suite est arithmétique.
+          Tu as confondu arithmétique et géométrique. Ici, on ajoute $4$ à chaque rang.
       - choice: $4^n + 3$
         mistake: |
           Tu as vu $n$ en exposant, mais les termes $4$, $7$ et $19$ n'ont pas un quotient constant.
       - choice: $3n^4$
         mistake: |
-          Le rang doit être en exposant. Ici, $u_0 = 0$ et $u_1 = 3$ : aucune raison ne convient.
+          Tu as pris $n^4$ pour $4^n$. Dans une suite géométrique, le rang est en exposant.
     explanation: |
       On peut écrire $\frac{3}{4^n} = 3 \times \left(\frac{1}{4}\right)^n$ : la suite est géométrique de raison $\frac{1}{4}$.
     unchecked: nature of four sequences
@@ -125,13 +125,13 @@ questions:
     wrong:
       - choice: $1640$
         mistake: |
-          Il reste à diviser par $2$.
+          Tu as calculé $40 \times 41$. Il reste à diviser par $2$.
       - choice: $780$
         mistake: |
           Tu as utilisé $n - 1$ à la place de $n + 1$.
       - choice: $800$
         mistake: |
-          Le premier et le dernier terme ont pour somme $41$, et non $40$.
+          Tu as calculé la moitié de $40 \times 40$. Le premier et le dernier terme ont pour somme $41$, et non $40$.
     explanation: |
       La somme vaut $\frac{40 \times 41}{2} = 820$.
     check:
@@ -145,10 +145,10 @@ questions:
     wrong:
       - choice: $511$
         mistake: |
-          Il y a dix termes, et non neuf : le premier est $2^0$.
+          Tu as compté neuf termes. Il y en a dix, car le premier est $2^0$.
       - choice: $-1023$
         mistake: |
-          Le dénominateur $1 - 2$ est négatif, lui aussi.
+          Tu n'as gardé que le numérateur $1 - 1024$. Le dénominateur $1 - 2$ est négatif, lui aussi.
       - choice: $1024$
         mistake: |
           Tu as oublié le $1$ du numérateur.
@@ -165,10 +165,10 @@ questions:
     wrong:
       - choice: $500$
         mistake: |
-          De $u_0$ à $u_{20}$, il y a $21$ termes, pas $20$.
+          Tu as compté $20$ termes. De $u_0$ à $u_{20}$, il y en a $21$.
       - choice: $1050$
         mistake: |
-          On multiplie par la moyenne des termes extrêmes, pas par leur somme.
+          Tu as oublié de diviser par $2$. On multiplie par la moyenne des termes extrêmes, pas par leur somme.
       - choice: $45$
         mistake: |
           C'est seulement le dernier terme.
@@ -193,13 +193,13 @@ questions:
     wrong:
       - choice: $3$
         mistake: |
-          Après trois tours, `u` vaut 108 : la boucle continue.
+          Tu as quitté la boucle trop tôt. Après trois tours, `u` vaut 108 : la boucle continue.
       - choice: $324$
         mistake: |
           C'est le terme atteint, alors que le programme affiche son rang.
       - choice: $5$
         mistake: |
-          La valeur initiale a le rang $0$ : elle ne compte pas comme un tour.
+          Tu as compté la valeur initiale comme un tour. Elle a le rang $0$.
     explanation: |
       Les termes calculés sont $12$, $36$, $108$ et $324$. La boucle s'arrête après quatre tours.
     check:

@@ -12,10 +12,10 @@ questions:
           Tu as pris $u_3$ pour $u_0$ : du rang $3$ au rang $20$, il y a $17$ raisons.
       - choice: $71$
         mistake: |
-          La suite décroît : sa raison est $-3$, et non $3$.
+          Tu as soustrait les termes à l'envers. La suite décroît : sa raison est $-3$, et non $3$.
       - choice: $-175$
         mistake: |
-          L'écart $-15$ correspond à cinq raisons, pas à une seule.
+          Tu as pris l'écart $-15$ pour la raison. Il correspond à cinq raisons.
     explanation: |
       On a $5r = 5 - 20$, donc $r = -3$. Puis $u_{20} = u_8 + 12r = 5 - 36 = -31$.
     check:
@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: $\frac{3}{2}$
         mistake: |
-          Quand $n$ augmente de $1$, l'exposant $2n + 1$ augmente de $2$.
+          Tu n'as multiplié le numérateur que par $3$. Quand $n$ augmente de $1$, l'exposant $2n + 1$ augmente de $2$.
       - choice: $3$
         mistake: |
           C'est le premier terme, $u_0$.
@@ -54,10 +54,10 @@ questions:
           Pour $n = 1$, ta formule a déjà appliqué une baisse.
       - choice: $5000 \times 0,08^{n-1}$
         mistake: |
-          La raison est la part conservée, pas la part perdue.
+          Tu as pris la part perdue pour raison. Il faut la part conservée.
       - choice: $5000 - 400(n - 1)$
         mistake: |
-          La baisse porte sur les ventes précédentes : elle ne vaut 400 que la première fois.
+          Tu as retiré le même nombre à chaque numéro. La baisse porte sur les ventes précédentes : elle ne vaut 400 que la première fois.
     explanation: |
       La suite est géométrique de raison $1 - 0,08 = 0,92$. Du numéro 1 au numéro $n$, il y a $n - 1$ baisses.
     check:
@@ -72,7 +72,7 @@ questions:
     wrong:
       - choice: $-5 \times 4^n$
         mistake: |
-          La raison dépasse $1$, mais le premier terme est négatif : la suite décroît.
+          Tu n'as regardé que la raison. Elle dépasse $1$, mais le premier terme est négatif : la suite décroît.
       - choice: $5 \times 0,4^n$
         mistake: |
           Tu as confondu « positive » et « croissante ». Avec un premier terme positif et une raison entre $0$ et $1$, la suite décroît.
@@ -97,7 +97,7 @@ questions:
           C'est $u_1$ : il faut diviser une seconde fois par la raison.
       - choice: $\frac{64}{9}$
         mistake: |
-          Le quotient $\frac{81}{36}$ est le carré de la raison, pas la raison.
+          Tu as pris $\frac{81}{36}$ pour la raison. C'est son carré.
     explanation: |
       On a $q^2 = \frac{81}{36} = \frac{9}{4}$. Comme $u_2 = u_0 \times q^2$, on trouve $u_0 = 36 \times \frac{4}{9} = 16$.
     check:
@@ -114,7 +114,7 @@ questions:
       - choice: |
           3 000 €
         mistake: |
-          Le vingtième mètre coûte 240 € : il n'y a que 19 augmentations.
+          Tu as compté une hausse de trop. Le vingtième mètre coûte 240 € : il n'y a que 19 augmentations.
       - choice: |
           240 €
         mistake: |
@@ -137,13 +137,13 @@ questions:
     wrong:
       - choice: $2(4^n - 1)$
         mistake: |
-          La somme compte $n + 1$ termes.
+          Tu as compté $n$ termes. De $u_0$ à $u_n$, il y en a $n + 1$.
       - choice: $6(4^{n+1} - 1)$
         mistake: |
           Il manque la division par $q - 1 = 3$.
       - choice: $2(1 - 4^{n+1})$
         mistake: |
-          Le dénominateur $1 - 4$ est négatif. Une somme de termes positifs est positive.
+          Tu as divisé par $3$ au lieu de $1 - 4$. Une somme de termes positifs est positive.
     explanation: |
       La somme vaut $6 \times \frac{1 - 4^{n+1}}{1 - 4} = 2(4^{n+1} - 1)$.
     check:
@@ -171,7 +171,7 @@ questions:
           Tu as comparé `u` au seuil. La condition porte sur le cumul `s`.
       - choice: $4$
         mistake: |
-          Il y a quatre tours, mais `n` part de 1.
+          Tu as donné le nombre de tours. Or `n` part de 1.
       - choice: $9300$
         mistake: |
           C'est le cumul final. Le programme affiche le numéro du jour.
@@ -188,13 +188,13 @@ questions:
     wrong:
       - choice: $14 \times 0,5^n + 6$
         mistake: |
-          Le premier terme de $(v_n)$ est $14 - 6$, et non $14$.
+          Tu as pris $u_0$ pour $v_0$. Le premier terme de $(v_n)$ est $14 - 6$.
       - choice: $8 \times 0,5^n - 6$
         mistake: |
-          De $v_n = u_n - 6$, on tire $u_n = v_n + 6$.
+          Tu as retiré $6$ une seconde fois. De $v_n = u_n - 6$, on tire $u_n = v_n + 6$.
       - choice: $14 \times 0,5^n$
         mistake: |
-          La suite $(u_n)$ n'est pas géométrique, à cause du terme $3$.
+          Tu as traité $(u_n)$ comme une suite géométrique. Le terme $3$ l'en empêche : passe par $(v_n)$.
     explanation: |
       On a $v_{n+1} = 0,5u_n - 3 = 0,5v_n$ et $v_0 = 8$. Donc $v_n = 8 \times 0,5^n$, puis on ajoute $6$.
     check:
@@ -215,7 +215,7 @@ questions:
           Tu as résolu $n(n + 1) = 210$, sans la division par $2$.
       - choice: $40$
         mistake: |
-          Dans la formule des racines, il reste à diviser $-1 + 41$ par $2$.
+          Tu as oublié le dénominateur. Dans la formule des racines, il reste à diviser $-1 + 41$ par $2$.
     explanation: |
       L'équation $\frac{n(n + 1)}{2} = 210$ s'écrit $n^2 + n - 420 = 0$. Son discriminant vaut $1681$ et sa racine positive est $\frac{-1 + 41}{2} = 20$.
     check:

@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $31$
         mistake: |
-          Le carré porte sur $n$ seulement, pas sur $2n$.
+          Tu as calculé $(2 \times 3)^2$. Le carré porte sur $n$ seulement.
       - choice: $7$
         mistake: |
           Tu as doublé $3$ au lieu de l'élever au carré.
@@ -32,7 +32,7 @@ questions:
           Tu as cherché le rang du terme égal à $2$. Le rang se lit en abscisse.
       - choice: $3$
         mistake: |
-          Le deuxième point représente $u_1$, car les rangs commencent à $0$.
+          Tu as lu le deuxième point. Il représente $u_1$, car les rangs commencent à $0$.
       - choice: $6$
         mistake: |
           Tu as lu un rang trop loin : c'est $u_3$.
@@ -93,7 +93,7 @@ questions:
     wrong:
       - choice: $13$
         mistake: |
-          La boucle fait trois tours, pas deux : `k` vaut 0, 1, puis 2.
+          Tu n'as fait que deux tours. Il y en a trois : `k` vaut 0, 1, puis 2.
       - choice: $61$
         mistake: |
           Tu as fait quatre tours. Dans `range(3)`, la valeur 3 est exclue.
@@ -119,7 +119,7 @@ questions:
           Il manque le carreau central.
       - choice: $45$
         mistake: |
-          Du motif 1 au motif 10, il y a neuf étapes et non dix.
+          Tu as compté dix étapes. Du motif 1 au motif 10, il y en a neuf.
     explanation: |
       Le motif $n$ a quatre branches de $n$ carreaux et un centre, soit $4n + 1$ carreaux. Pour $n = 10$, on trouve $41$.
     check:
@@ -139,7 +139,7 @@ questions:
           C'est le premier terme. La limite concerne les grands rangs.
       - choice: $+\infty$
         mistake: |
-          La suite est croissante, mais elle reste inférieure à $5$.
+          Tu as cru qu'une suite croissante tend toujours vers $+\infty$. Celle-ci reste inférieure à $5$.
     explanation: |
       On trouve $4,8$, puis $4,98$, puis $4,998$. Les termes semblent tendre vers $5$.
     check:
@@ -159,11 +159,11 @@ questions:
       - choice: |
           Elle n'est pas monotone.
         mistake: |
-          Les écarts sont inégaux, mais elle pourrait très bien continuer à monter.
+          Tu as confondu « monotone » et « à écarts égaux ». La suite pourrait très bien continuer à monter.
       - choice: |
           Tous ses termes sont positifs.
         mistake: |
-          Trois termes ne renseignent pas sur le signe des suivants.
+          Tu as généralisé trop vite. Trois termes ne renseignent pas sur le signe des suivants.
     explanation: |
       L'inégalité $u_1 > u_0$ suffit à exclure la décroissance. Pour prouver la croissance, il faudrait comparer $u_{n+1}$ et $u_n$ pour tout $n$.
   - id: calcul-difference
@@ -180,7 +180,7 @@ questions:
           Le double produit manque dans le développement de $(n + 1)^2$.
       - choice: $10n + 5$
         mistake: |
-          Le signe moins porte sur tout $u_n$, donc aussi sur $4n$.
+          Tu n'as soustrait que $n^2$. Le signe moins porte sur tout $u_n$, donc aussi sur $4n$.
     explanation: |
       On a $u_{n+1} = (n + 1)^2 + 4(n + 1) = n^2 + 6n + 5$. En retirant $n^2 + 4n$, il reste $2n + 5$.
     check:
@@ -197,7 +197,7 @@ questions:
           Tu as divisé $u_n$ par $u_{n+1}$.
       - choice: $2$
         mistake: |
-          L'exposant du dénominateur augmente lui aussi : il devient $n + 2$.
+          Tu n'as changé de rang qu'au numérateur. L'exposant du dénominateur augmente lui aussi : il devient $n + 2$.
       - choice: $\frac{2}{25}$
         mistake: |
           C'est $u_1$ : il reste à le diviser par $u_0$.

@@ -38,7 +38,7 @@ questions:
           Tu as oublié le double produit de $(n + 1)^2$.
       - choice: $2n^2 - n + 11$
         mistake: |
-          En développant $-5(n + 1)$, on obtient $-5n - 5$.
+          Tu as écrit $-5n + 5$. En développant $-5(n + 1)$, on obtient $-5n - 5$.
     explanation: |
       On développe $2(n + 1)^2 - 5(n + 1) + 4 = 2n^2 + 4n + 2 - 5n - 5 + 4$, soit $2n^2 - n + 1$.
     check:
@@ -82,7 +82,7 @@ questions:
           Tu as gardé 30 % des truites, alors qu'il en reste 70 %.
       - choice: $1600$
         mistake: |
-          La deuxième pêche porte sur 1 800 truites, et non sur 2 000.
+          Tu as retiré 600 truites chaque année. La deuxième pêche porte sur 1 800 truites, et non sur 2 000.
     explanation: |
       On modélise par $u_0 = 2000$ et $u_{n+1} = 0,7u_n + 400$. Alors $u_1 = 1800$ et $u_2 = 1260 + 400 = 1660$.
     check:
@@ -108,10 +108,10 @@ questions:
           C'est la dernière valeur de `u`. Le programme affiche le rang `n`.
       - choice: $3$
         mistake: |
-          Au rang $3$, `u` vaut 20 : la boucle continue.
+          Tu as fait un tour de moins. Au rang $3$, `u` vaut 20 : la boucle continue.
       - choice: $5$
         mistake: |
-          Le rang est le nombre de tours, pas le nombre de termes écrits depuis $u_0$.
+          Tu as compté les termes depuis $u_0$. Le programme compte les tours.
     explanation: |
       Ici $u_0 = 3$ et $u_{n+1} = 2u_n - n$. On obtient $6$, $11$, $20$, puis $u_4 = 37$, premier terme à atteindre $35$.
     check:
@@ -131,7 +131,7 @@ questions:
           Tu as pris l'entier juste avant $4,75$. Pour $n = 4$, la différence vaut $-3$ : la suite descend encore.
       - choice: $6$
         mistake: |
-          Le sommet de la parabole est en $5,25$, mais on a déjà $u_6 > u_5$.
+          Tu as arrondi à l'entier supérieur. Le sommet de la parabole est en $5,25$, mais on a déjà $u_6 > u_5$.
     explanation: |
       On trouve $u_{n+1} - u_n = 4n - 19$. Cette différence est positive pour $n \ge 4,75$, c'est-à-dire à partir de $n = 5$.
     check:
@@ -150,10 +150,10 @@ questions:
           Tu as calculé $u_n - u_{n+1}$.
       - choice: $\frac{1}{n + 1}$
         mistake: |
-          Le rang change aussi au dénominateur, qui devient $n + 2$.
+          Tu as gardé $n + 1$ sous la barre de $u_{n+1}$. Le rang change aussi au dénominateur, qui devient $n + 2$.
       - choice: $\frac{14n + 16}{(n + 1)(n + 2)}$
         mistake: |
-          Le signe moins porte sur les trois termes de $n^2 + 7n + 10$.
+          Tu n'as changé que le signe de $n^2$. Le signe moins porte sur les trois termes de $n^2 + 7n + 10$.
     explanation: |
       Sur le dénominateur $(n + 1)(n + 2)$, le numérateur est $(n + 6)(n + 1) - (n + 5)(n + 2) = -4$. La suite est strictement décroissante.
     check:
@@ -171,10 +171,10 @@ questions:
           Tu n'as compté que les matchs aller.
       - choice: $2n + 2$
         mistake: |
-          La nouvelle équipe ne joue pas contre elle-même.
+          Tu as compté $n + 1$ adversaires. La nouvelle équipe ne joue pas contre elle-même.
       - choice: $2n - 2$
         mistake: |
-          La nouvelle équipe a $n$ adversaires, et non $n - 1$.
+          Tu as compté $n - 1$ adversaires. La nouvelle équipe en a $n$.
     explanation: |
       Une équipe de plus ajoute deux matchs contre chacune des $n$ équipes déjà inscrites : $m_{n+1} = m_n + 2n$.
     check:
@@ -189,10 +189,10 @@ questions:
     wrong:
       - choice: $\frac{(-1)^n}{n}$
         mistake: |
-          Le signe alterne, mais les termes se resserrent autour de $0$.
+          Tu as conclu parce que le signe alterne. Les termes se resserrent pourtant autour de $0$.
       - choice: $n + (-1)^n$
         mistake: |
-          Chaque terme vaut au moins $n - 1$ : la suite tend vers $+\infty$.
+          Tu n'as regardé que les oscillations. Chaque terme vaut au moins $n - 1$ : la suite tend vers $+\infty$.
       - choice: $\frac{1 - 3n}{n}$
         mistake: |
           Ce terme s'écrit $\frac{1}{n} - 3$ et se rapproche de $-3$.
@@ -214,10 +214,10 @@ questions:
       - choice: |
           La suite est constante.
         mistake: |
-          Elle ne l'est qu'à partir du rang $1$, car $u_0 = 2$ et $u_1 = 1$.
+          Tu as oublié le premier terme : $u_0 = 2$ et $u_1 = 1$. La suite n'est constante qu'à partir du rang $1$.
       - choice: |
           La suite n'est pas monotone.
         mistake: |
-          Une suite décroissante peut avoir des termes égaux. Les variations du trinôme ne sont pas celles de la suite.
+          Tu as étudié les variations du trinôme, ou exigé une baisse stricte. Une suite décroissante peut avoir des termes égaux.
     explanation: |
       Pour tout $n$, $u_{n+1} - u_n = -u_n^2 + 2u_n - 1 = -(u_n - 1)^2$, qui est négatif ou nul. La suite est décroissante.

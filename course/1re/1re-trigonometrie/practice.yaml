@@ -26,7 +26,7 @@ questions:
     wrong:
       - choice: $144°$
         mistake: |
-          $\pi$ rad correspond à $180°$, et non à $360°$.
+          Tu as remplacé $\pi$ par $360°$. Or $\pi$ rad correspond à $180°$.
       - choice: $36°$
         mistake: |
           C'est la mesure de $\frac{\pi}{5}$ rad : il reste à doubler.
@@ -47,7 +47,7 @@ questions:
           C'est le cosinus de $\frac{\pi}{3}$. À $\frac{\pi}{6}$, le point est plus à droite.
       - choice: $\frac{\sqrt{2}}{2}$
         mistake: |
-          Cette valeur est celle de $\frac{\pi}{4}$, au milieu du quart de cercle.
+          Tu as donné le cosinus de $\frac{\pi}{4}$, au milieu du quart de cercle.
       - choice: $-\frac{1}{6}$
         mistake: |
           Tu as divisé $\cos\pi$ par 6. Le cosinus n'est pas proportionnel à l'angle.
@@ -63,7 +63,7 @@ questions:
     wrong:
       - choice: Le point $B$
         mistake: |
-          Le réel est négatif : il faut tourner dans le sens des aiguilles d'une montre.
+          Tu as tourné dans le sens direct. Le réel est négatif : il faut tourner dans le sens des aiguilles d'une montre.
       - choice: Le point $J$
         mistake: |
           Tu as reculé de trois quarts de tour. Or $\pi$ n'est qu'un demi-tour.
@@ -117,7 +117,7 @@ questions:
     wrong:
       - choice: $\frac{6\pi}{5}$
         mistake: |
-          Ajouter $\pi$ fait faire un demi-tour seulement.
+          Tu as ajouté $\pi$, soit un demi-tour. Il faut des tours entiers.
       - choice: $-\frac{\pi}{5}$
         mistake: |
           Tu as pris l'opposé : son point image a la même abscisse, mais il est sous l'axe.
@@ -142,7 +142,7 @@ questions:
           Tu as divisé par le sinus : la hauteur dépasserait la longueur de l'échelle.
       - choice: $2\pi$
         mistake: |
-          Multiplier par l'angle donne la longueur d'un arc, pas celle d'un côté.
+          Tu as multiplié la longueur par l'angle, comme pour un arc. Il faut le sinus de cet angle.
     explanation: |
       La hauteur est le côté opposé à l'angle : $6\sin\frac{\pi}{3} = 3\sqrt{3}$.
     check: 6\sin(\frac{\pi}{3})
@@ -157,7 +157,7 @@ questions:
           Tu as retiré $3\pi$, qui n'est pas un nombre entier de tours.
       - choice: $\frac{\sqrt{3}}{2}$
         mistake: |
-          Le signe est bon, mais cette valeur est le sinus de $\frac{\pi}{3}$.
+          Tu as pris le sinus de $\frac{\pi}{3}$ pour celui de $\frac{\pi}{6}$. Le signe, lui, est bon.
       - choice: $-\frac{\sqrt{3}}{2}$
         mistake: |
           Tu as lu l'abscisse du point. Le sinus est son ordonnée.
@@ -172,13 +172,13 @@ questions:
     wrong:
       - choice: $0,8$
         mistake: |
-          Le point image est à gauche de l'axe des ordonnées : le cosinus est négatif.
+          Tu as gardé la racine positive. Le point image est à gauche de l'axe des ordonnées : le cosinus est négatif.
       - choice: $0,4$
         mistake: |
           Ce sont les carrés du cosinus et du sinus qui ont pour somme 1.
       - choice: $-0,64$
         mistake: |
-          $0,64$ est le carré du cosinus : il faut en prendre la racine carrée.
+          Tu as sauté une étape après $1 - 0,36$. $0,64$ est le carré du cosinus : il faut en prendre la racine carrée.
     explanation: |
       $\cos^2 x = 1 - 0,36 = 0,64$. Sur cet intervalle, le cosinus est négatif : il vaut $-0,8$.
     check:

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $\frac{15\pi}{4}$
         mistake: |
-          En une heure, l'aiguille tourne de $2\pi$ rad, et non de $\pi$ rad.
+          Tu as compté $\pi$ rad pour un tour. En une heure, l'aiguille tourne de $2\pi$ rad.
       - choice: $\frac{5\pi}{6}$
         mistake: |
           C'est l'angle en radians. Il reste à multiplier par le rayon.
@@ -48,7 +48,7 @@ questions:
     wrong:
       - choice: $-\frac{\pi}{6}$
         mistake: |
-          Passer de $x$ à $-x$ ne change pas le cosinus : celui-ci reste positif.
+          Tu n'as vérifié que le sinus. Passer de $x$ à $-x$ ne change pas le cosinus : celui-ci reste positif.
       - choice: $-\frac{2\pi}{3}$
         mistake: |
           Le quart de cercle est le bon, mais les valeurs du cosinus et du sinus sont échangées.
@@ -71,10 +71,10 @@ questions:
           Tu as sorti le signe moins du premier cosinus, alors que $\cos(-x) = \cos x$.
       - choice: $0$
         mistake: |
-          $5\pi$ représente deux tours et demi : son cosinus vaut $-1$, et non $1$.
+          Tu as compté $1$ pour $\cos(5\pi)$. Après deux tours et demi, le cosinus vaut $-1$.
       - choice: $1$
         mistake: |
-          Le point image de $\frac{11\pi}{6}$ est sous l'axe des abscisses : son sinus est négatif.
+          Tu as pris un sinus positif. Le point image de $\frac{11\pi}{6}$ est sous l'axe des abscisses : son sinus est négatif.
     explanation: |
       $\frac{11\pi}{6}$ a la même image que $-\frac{\pi}{6}$, et $5\pi$ la même que $\pi$. La somme vaut $\frac{1}{2} - \frac{3}{2} - 1 = -2$.
     check: \cos(-\frac{\pi}{3}) + 3\sin(\frac{11\pi}{6}) + \cos(5\pi)
@@ -130,7 +130,7 @@ questions:
           Tu as retiré $3\pi$ sans changer le signe, alors que c'est un tour et demi.
       - choice: $\frac{-1 + \sqrt{5}}{4}$
         mistake: |
-          Pour prendre l'opposé, il faut changer le signe des deux termes du numérateur.
+          Tu n'as changé que le signe de $1$. Pour prendre l'opposé, il faut changer le signe des deux termes du numérateur.
       - choice: $\frac{7 + 7\sqrt{5}}{2}$
         mistake: |
           Tu as multiplié le cosinus par 14. Un cosinus ne dépasse jamais 1.
@@ -166,10 +166,10 @@ questions:
     wrong:
       - choice: $12 + 5\sqrt{2}$
         mistake: |
-          Après un tour et cinq huitièmes, la nacelle est plus bas que le centre.
+          Tu as ajouté l'écart au lieu de le retirer. Après un tour et cinq huitièmes, la nacelle est plus bas que le centre.
       - choice: $12 - \frac{\sqrt{2}}{2}$
         mistake: |
-          Le rayon n'est pas 1 : il faut multiplier le sinus par 10.
+          Tu as raisonné sur un cercle de rayon 1. Il faut multiplier le sinus par 10.
       - choice: $10 - 5\sqrt{2}$
         mistake: |
           Tu as mesuré depuis le bas de la roue, qui est à 2 m du sol.

@@ -13,7 +13,7 @@ questions:
           C'est la somme des deux autres probabilités : retire-la de 1.
       - choice: $0,2$
         mistake: |
-          Une probabilité n'est pas la moyenne de ses voisines dans le tableau.
+          Tu as fait la moyenne des deux probabilités voisines. C'est la somme des trois qui doit valoir 1.
       - choice: $\frac{1}{3}$
         mistake: |
           Tu as supposé les trois valeurs équiprobables.
@@ -33,10 +33,10 @@ questions:
           Tu n'as lu que $P(X = 3)$.
       - choice: $0,3$
         mistake: |
-          L'inégalité est large : la valeur 3 compte aussi.
+          Tu as calculé $P(X < 3)$. L'inégalité est large : la valeur 3 compte aussi.
       - choice: $0,75$
         mistake: |
-          Trois valeurs sur quatre conviennent, mais elles n'ont pas la même probabilité.
+          Tu as compté trois valeurs sur quatre. Or elles n'ont pas la même probabilité.
     explanation: |
       On additionne les bâtons de 1, 2 et 3 : $0,1 + 0,2 + 0,4 = 0,7$.
     check: 0,1 + 0,2 + 0,4
@@ -51,10 +51,10 @@ questions:
           Ce sont les sommes reçues, avant de retirer le prix du ticket.
       - choice: $\{-3 ; 5 ; 20\}$
         mistake: |
-          Le ticket se paie aussi quand il est gagnant.
+          Tu n'as retiré les 3 € qu'en cas de perte. Le ticket se paie aussi quand il est gagnant.
       - choice: $\{0 ; 2 ; 17\}$
         mistake: |
-          Un gain algébrique peut être négatif : sans lot, on perd 3 €.
+          Tu as remplacé la perte par 0. Un gain algébrique peut être négatif : sans lot, on perd 3 €.
     explanation: |
       On retire 3 à chaque somme reçue, ce qui donne $-3$, $2$ et $17$.
     check: \{0 - 3 ; 5 - 3 ; 20 - 3\}
@@ -74,7 +74,7 @@ questions:
           Tu as perdu le signe du premier produit, qui est négatif.
       - choice: $\frac{13}{30}$
         mistake: |
-          Il n'y a pas à diviser par 3 : les probabilités ont déjà pour somme 1.
+          Tu as divisé par 3 à la fin. C'est inutile : les probabilités ont déjà pour somme 1.
     explanation: |
       $E(X) = -2 \times 0,5 + 1 \times 0,3 + 10 \times 0,2 = 1,3$.
     check: -2 \times 0,5 + 0,3 + 10 \times 0,2
@@ -86,13 +86,13 @@ questions:
     wrong:
       - choice: $12$
         mistake: |
-          Retirer 5 à toutes les valeurs retire aussi 5 à l'espérance.
+          Tu as oublié la constante. Retirer 5 à toutes les valeurs retire aussi 5 à l'espérance.
       - choice: $-3$
         mistake: |
           Tu as retiré 5 avant de multiplier par 3.
       - choice: $31$
         mistake: |
-          Le coefficient 3 ne s'élève pas au carré dans une espérance.
+          Tu as élevé le coefficient 3 au carré. Dans une espérance, il reste tel quel.
     explanation: |
       Par linéarité, $E(3X - 5) = 3 \times 4 - 5 = 7$.
     check: 3 \times 4 - 5
@@ -104,13 +104,13 @@ questions:
     wrong:
       - choice: $\frac{1}{7}$
         mistake: |
-          Les sept sommes possibles ne sont pas équiprobables.
+          Tu as supposé les sept sommes équiprobables. Compte plutôt les couples.
       - choice: $\frac{1}{8}$
         mistake: |
-          Les couples $(1 ; 4)$ et $(4 ; 1)$ sont deux issues différentes.
+          Tu as compté les cas favorables sans leur ordre. Les couples $(1 ; 4)$ et $(4 ; 1)$ sont deux issues différentes.
       - choice: $\frac{1}{2}$
         mistake: |
-          Il y a $4 \times 4$ couples possibles, et non $4 + 4$.
+          Tu as divisé par $4 + 4$. Il y a $4 \times 4$ couples possibles.
     explanation: |
       Parmi les 16 couples équiprobables, quatre donnent 5 : $(1 ; 4)$, $(2 ; 3)$, $(3 ; 2)$ et $(4 ; 1)$.
     check:
@@ -126,10 +126,10 @@ questions:
           C'est la variance. L'écart type est sa racine carrée.
       - choice: $\sqrt{22}$
         mistake: |
-          Il faut retirer le carré de l'espérance, soit 9.
+          Tu as calculé $25 - 3$. Il faut retirer le carré de l'espérance, soit 9.
       - choice: $2$
         mistake: |
-          La racine carrée d'une différence n'est pas la différence des racines carrées.
+          Tu as calculé $\sqrt{25} - \sqrt{9}$. La racine carrée d'une différence n'est pas la différence des racines carrées.
     explanation: |
       $V(X) = 25 - 3^2 = 16$, donc $\sigma(X) = 4$.
     check: \sqrt{25 - 3^2}
@@ -185,7 +185,7 @@ questions:
     wrong:
       - choice: $6$
         mistake: |
-          Les résultats 10 et 2 ne sortent pas aussi souvent l'un que l'autre.
+          Tu as fait la moyenne simple de 10 et 2. Ils ne sortent pas aussi souvent l'un que l'autre.
       - choice: $8$
         mistake: |
           Tu as échangé les probabilités : c'est 10 qui sort une fois sur quatre.

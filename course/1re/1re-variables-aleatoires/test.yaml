@@ -69,13 +69,13 @@ questions:
     wrong:
       - choice: 16 €
         mistake: |
-          Deux issues sont gagnantes : trois fois pile, et trois fois face.
+          Tu as compté une seule chance sur huit. Deux issues sont gagnantes : trois fois pile, et trois fois face.
       - choice: 6 €
         mistake: |
           C'est le gain algébrique du gagnant. Le lot doit aussi couvrir sa mise.
       - choice: 4 €
         mistake: |
-          Doubler la mise ne suffit que si l'on gagne une fois sur deux.
+          Tu as doublé la mise. Cela ne suffit que si l'on gagne une fois sur deux.
     explanation: |
       On gagne avec la probabilité $\frac{2}{8} = \frac{1}{4}$. Pour un lot de $x$ euros, l'espérance du gain est $\frac{x}{4} - 2$. Elle s'annule pour $x = 8$.
     check:
@@ -97,7 +97,7 @@ questions:
           Tu as pris $-9$ pour le carré de $-3$.
       - choice: $4,8$
         mistake: |
-          Il s'agit de la variance, dont il faut prendre la racine carrée.
+          Tu as donné la variance. Il reste à en prendre la racine carrée.
     explanation: |
       $E(X) = -0,6 + 0,4 + 1,2 = 1$ et $E(X^2) = 1,8 + 0,4 + 3,6 = 5,8$. La variance vaut $4,8$.
     check: \sqrt{0,2 \times (-3 - 1)^2 + 0,4 \times (1 - 1)^2 + 0,4 \times (3 - 1)^2}
@@ -110,13 +110,13 @@ questions:
     wrong:
       - choice: $100$
         mistake: |
-          $E(X^2)$ n'est pas $E(X)^2$ : il manque la variance.
+          Tu as élevé l'espérance au carré. $E(X^2)$ n'est pas $E(X)^2$ : il manque la variance.
       - choice: $102$
         mistake: |
           Tu as ajouté l'écart type, au lieu de son carré.
       - choice: $96$
         mistake: |
-          Pour isoler $E(X^2)$, on ajoute la variance à $E(X)^2$.
+          Tu as calculé $100 - 4$. Pour isoler $E(X^2)$, on ajoute la variance à $E(X)^2$.
     explanation: |
       L'aire est $X^2$. D'après la formule de König-Huygens, $E(X^2) = V(X) + E(X)^2 = 4 + 100 = 104$.
     check:
@@ -133,7 +133,7 @@ questions:
           Tu as utilisé la variance à la place de l'écart type.
       - choice: $[38 ; 62]$
         mistake: |
-          Il faut diviser $2\sigma$ par $\sqrt{n}$.
+          Tu as pris $2\sigma$ pour marge. Il faut encore diviser par $\sqrt{n}$.
       - choice: $[49,5 ; 50,5]$
         mistake: |
           Le facteur 2 a disparu.
@@ -172,7 +172,7 @@ questions:
     wrong:
       - choice: $2$
         mistake: |
-          Les valeurs 1, 2 et 3 doivent être pondérées par leurs probabilités.
+          Tu as fait la moyenne simple de 1, 2 et 3. Pondère ces valeurs par leurs probabilités.
       - choice: $1,368$
         mistake: |
           Tu as oublié le cas de trois échecs, qui compte aussi trois essais.
@@ -193,7 +193,7 @@ questions:
     wrong:
       - choice: 16,50 €
         mistake: |
-          Même si trois gâteaux sont demandés, elle ne peut en vendre que deux.
+          Tu as compté toute la demande comme vendue. Même si trois gâteaux sont demandés, elle ne peut en vendre que deux.
       - choice: 24 €
         mistake: |
           C'est la recette moyenne, avant de retirer les coûts.

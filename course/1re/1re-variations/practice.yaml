@@ -8,7 +8,7 @@ questions:
     wrong:
       - choice: $(-2 ; -7)$
         mistake: |
-          Cette symétrie par rapport à l'axe des ordonnées est celle d'une fonction paire.
+          Tu as utilisé la symétrie d'une fonction paire. Pour une fonction impaire, les deux coordonnées changent de signe.
       - choice: $(2 ; 7)$
         mistake: |
           Tu n'as changé que le signe de l'ordonnée. Le réel $2$ ne peut pas avoir deux images.
@@ -27,13 +27,13 @@ questions:
     wrong:
       - choice: $2x + 4$
         mistake: |
-          Des coefficients pairs ne font pas une fonction paire : $1$ a pour image $6$, et $-1$ a pour image $2$.
+          Tu as regardé la parité des coefficients. Compare plutôt les images : $6$ pour $1$, mais $2$ pour $-1$.
       - choice: $(x - 1)^2$
         mistake: |
-          Cette parabole a un axe de symétrie, mais c'est la droite $x = 1$, et non l'axe des ordonnées.
+          Tu as conclu en voyant un carré. L'axe de cette parabole est la droite $x = 1$, et non l'axe des ordonnées.
       - choice: $x^3 - 2x$
         mistake: |
-          En remplaçant $x$ par $-x$, on obtient l'opposé : cette fonction est impaire.
+          Tu as confondu paire et impaire. En remplaçant $x$ par $-x$, on obtient l'opposé : cette fonction est impaire.
     explanation: |
       Pour tout réel $x$, $3(-x)^2 - 1 = 3x^2 - 1$. Deux réels opposés ont donc toujours la même image.
     check:
@@ -46,13 +46,13 @@ questions:
     wrong:
       - choice: Elle est impaire
         mistake: |
-          Ne pas être paire ne suffit pas pour être impaire. Ici, $f(-1) = 3$ n'est pas l'opposé de $f(1) = 5$.
+          Tu n'as regardé que le cube, ou pris « non paire » pour « impaire ». Ici, $f(-1) = 3$ n'est pas l'opposé de $f(1) = 5$.
       - choice: Elle est paire
         mistake: |
-          Le cube de $-x$ est $-x^3$, et non $x^3$ : $f(-1)$ et $f(1)$ sont différents.
+          Tu as pris $x^3$ pour le cube de $-x$. C'est $-x^3$ : $f(-1)$ et $f(1)$ sont différents.
       - choice: Elle est à la fois paire et impaire
         mistake: |
-          La somme d'un terme impair et d'un terme pair ne cumule pas leurs symétries. Seule la fonction nulle a les deux.
+          Tu as cumulé les symétries des deux termes. Seule la fonction nulle a les deux.
     explanation: |
       On a $f(1) = 5$ et $f(-1) = 3$. Ces images ne sont pas égales, donc $f$ n'est pas paire. Elles ne sont pas opposées, donc $f$ n'est pas impaire.
     check:
@@ -72,7 +72,7 @@ questions:
     wrong:
       - choice: $[0 ; 3]$
         mistake: |
-          Sur cet intervalle, c'est $f$ qui est négative. Le signe de $f'$ dépend du sens de variation.
+          Tu as lu le signe de $f$. Celui de $f'$ dépend du sens de variation.
       - choice: $[-3 ; -2] \cup [2 ; 4]$
         mistake: |
           Tu as inversé la règle. Là, la courbe monte : la dérivée y est positive.
@@ -90,7 +90,7 @@ questions:
     wrong:
       - choice: $[5 ; +\infty[$
         mistake: |
-          Pour $x > 5$, le facteur $5 - x$ est négatif : la dérivée aussi, donc $f$ décroît.
+          Tu as inversé le signe d'un facteur. Pour $x > 5$, le facteur $5 - x$ est négatif : la dérivée aussi, donc $f$ décroît.
       - choice: $\left]-\infty ; \frac{3}{2}\right]$
         mistake: |
           C'est l'intervalle où $f'$ est croissante. Il faut celui où $f'$ est positive.
@@ -112,10 +112,10 @@ questions:
           Tu as étudié le signe de $f(x)$. C'est celui de $f'(x)$ qui donne les variations.
       - choice: $[-9 ; 9]$
         mistake: |
-          L'équation $x^2 = 9$ a pour solutions $-3$ et $3$ : il restait à prendre la racine carrée.
+          Tu as oublié la racine carrée. L'équation $x^2 = 9$ a pour solutions $-3$ et $3$.
       - choice: $]-\infty ; -3]$
         mistake: |
-          À l'extérieur de ses racines, $3x^2 - 27$ est positif : $f$ y est croissante.
+          Tu as inversé les signes de la dérivée. À l'extérieur de ses racines, $3x^2 - 27$ est positif : $f$ y est croissante.
     explanation: |
       On a $f'(x) = 3x^2 - 27 = 3(x - 3)(x + 3)$. Ce trinôme est négatif entre ses racines, donc $f$ est décroissante sur $[-3 ; 3]$.
     check:
@@ -130,10 +130,10 @@ questions:
     wrong:
       - choice: En $-4$ et en $1$
         mistake: |
-          En $1$, la dérivée s'annule sans changer de signe : il n'y a pas d'extremum.
+          Tu as gardé toutes les racines de $f'$. En $1$, la dérivée s'annule sans changer de signe : il n'y a pas d'extremum.
       - choice: En $1$ seulement
         mistake: |
-          Le carré $(x - 1)^2$ a son minimum en $1$, mais pas $f$, qui croît avant et après.
+          Tu as pris le minimum de $(x - 1)^2$ pour celui de $f$. Or $f$ croît avant et après $1$.
       - choice: En $4$ seulement
         mistake: |
           Tu as repéré le bon facteur, mais $x + 4$ s'annule en $-4$.
@@ -148,10 +148,10 @@ questions:
     wrong:
       - choice: Pour $x < -1$, $f(x) < g(x)$
         mistake: |
-          Sur cet intervalle, $d$ est décroissante, mais elle reste supérieure à 2 : elle n'est pas négative.
+          Tu as confondu « décroissante » et « négative ». Sur cet intervalle, $d$ reste supérieure à 2.
       - choice: Les deux courbes se coupent en $x = -1$
         mistake: |
-          Il faudrait $d(-1) = 0$. Or $d(-1) = 2$ : l'écart y est minimal, mais pas nul.
+          Tu as pris le minimum de $d$ pour un zéro. Or $d(-1) = 2$ : l'écart n'est pas nul.
       - choice: Pour tout réel $x$, $f(x) < g(x)$
         mistake: |
           Tu as inversé la conclusion : $f(x) - g(x) > 0$ signifie que $f(x)$ est le plus grand.
@@ -165,7 +165,7 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          Le minimum est atteint en $5$. Sa valeur est $f(5)$.
+          Tu as donné l'abscisse du minimum. Sa valeur est $f(5)$.
       - choice: $26$
         mistake: |
           Tu as calculé $f(25)$ ou $f(1)$. La dérivée s'annule pour $x^2 = 25$, donc pour $x = 5$.
@@ -184,13 +184,13 @@ questions:
     wrong:
       - choice: $5$
         mistake: |
-          La valeur $f(0) = 5$ n'est qu'un maximum local. Il faut la comparer aux images des bornes.
+          Tu as retenu le maximum local $f(0) = 5$. Il faut le comparer aux images des bornes.
       - choice: $7$
         mistake: |
           C'est le réel en lequel le maximum est atteint, pas sa valeur.
       - choice: $-27$
         mistake: |
-          En $4$, la dérivée passe du négatif au positif : $f(4)$ est un minimum.
+          Tu as pris le mauvais extremum. En $4$, la dérivée passe du négatif au positif : $f(4)$ est un minimum.
     explanation: |
       On a $f'(x) = 3x(x - 4)$. Donc $f$ croît sur $[-1 ; 0]$, décroît sur $[0 ; 4]$ et croît sur $[4 ; 7]$.
       On compare $f(0) = 5$ et $f(7) = 49 \times (7 - 6) + 5 = 54$. Le maximum est $54$.

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $\frac{x^3 + x}{x^5}$
         mistake: |
-          Le numérateur et le dénominateur changent tous deux de signe avec $x$ : le quotient est pair.
+          Tu n'as suivi qu'un changement de signe. Le numérateur et le dénominateur changent tous deux de signe avec $x$ : le quotient est pair.
       - choice: $\frac{x + 5}{x}$
         mistake: |
-          Elle n'est pas paire, mais pas impaire non plus : $1$ a pour image $6$ et $-1$ a pour image $-4$.
+          Tu as pris « non paire » pour « impaire ». Ici, $1$ a pour image $6$ et $-1$ a pour image $-4$.
       - choice: $\frac{1}{x^2} - 1$
         mistake: |
-          Cette fonction est paire : sa courbe est symétrique par rapport à l'axe des ordonnées.
+          Tu as confondu les deux symétries. Cette fonction est paire : sa courbe est symétrique par rapport à l'axe des ordonnées.
     explanation: |
       On cherche une fonction impaire. Pour tout $x \ne 0$, $\frac{(-x)^2 + 5}{-x} = -\frac{x^2 + 5}{x}$ : deux réels opposés ont des images opposées.
     check:
@@ -30,13 +30,13 @@ questions:
     wrong:
       - choice: $f(-4) < f(-3)$
         mistake: |
-          Sur $[-4 ; -3]$, $f'$ est croissante mais négative : $f$ y est décroissante.
+          Tu as lu les variations de $f'$ au lieu de son signe. Sur $[-4 ; -3]$, $f'$ est croissante mais négative : $f$ y est décroissante.
       - choice: $f(-3) = f(1)$
         mistake: |
           Ce sont $f'(-3)$ et $f'(1)$ qui sont égaux. Entre ces deux réels, $f$ croît strictement.
       - choice: $f(-1) > f(1)$
         mistake: |
-          Le sommet de la courbe est le maximum de $f'$, pas celui de $f$, qui croît jusqu'en $1$.
+          Tu as pris le maximum de $f'$ pour celui de $f$. La fonction $f$ croît jusqu'en $1$.
     explanation: |
       La dérivée est strictement positive sur $]-3 ; 1[$, donc $f$ est strictement croissante sur $[-3 ; 1]$. Les réels $-1$ et $0$ appartiennent à cet intervalle : leurs images sont dans le même ordre.
     check:
@@ -55,7 +55,7 @@ questions:
           C'est l'intervalle où $f$ est positive. Ses variations dépendent du signe de $f'$.
       - choice: $[1 ; +\infty[$
         mistake: |
-          Le numérateur de $f'(x)$ commence par $-2x^2$ : il est négatif à l'extérieur de ses racines.
+          Tu as gardé une zone où la dérivée est négative. Le numérateur de $f'(x)$ commence par $-2x^2$ : il est négatif à l'extérieur de ses racines.
       - choice: $[-1 ; 4]$
         mistake: |
           Tu as trouvé les opposés des racines. Vérifie le terme $-6x$, qui vient de $-2x(2x + 3)$, puis les signes de $-b$ et de $2a$.
@@ -75,7 +75,7 @@ questions:
     wrong:
       - choice: $9$
         mistake: |
-          La dérivée s'annule en $9$, mais le maximum est l'image de ce nombre.
+          Tu as donné le réel qui annule la dérivée. Le maximum est son image.
       - choice: $0$
         mistake: |
           Tu as calculé $f'(9)$, ou bien $f(36)$ après avoir oublié le 2 dans la dérivée de $\sqrt{x}$.
@@ -95,7 +95,7 @@ questions:
     wrong:
       - choice: $0$
         mistake: |
-          La dérivée s'annule en $0$, mais sans changer de signe : l'image de $0$ n'est pas un maximum.
+          Tu as retenu la mauvaise racine. La dérivée s'annule en $0$, mais sans changer de signe : l'image de $0$ n'est pas un maximum.
       - choice: $3$
         mistake: |
           C'est la valeur de $x$ qui rend l'expression maximale. Le nombre $k$ est le maximum lui-même.
@@ -118,7 +118,7 @@ questions:
           Tu as simplifié par $x$, dont le signe change en $0$. Ce facteur doit figurer dans le tableau de signes.
       - choice: $]-\infty ; -1[ \cup ]0 ; 2[$
         mistake: |
-          Sur cet ensemble, $f(x) - g(x) < 0$ : la courbe de $f$ est en dessous.
+          Tu as comparé les courbes dans le mauvais sens. Sur cet ensemble, $f(x) - g(x) < 0$ : la courbe de $f$ est en dessous.
       - choice: $]-2 ; 0[ \cup ]1 ; +\infty[$
         mistake: |
           Les racines de $x^2 - x - 2$ sont $-1$ et $2$ : tu as pris leurs opposés.
@@ -135,7 +135,7 @@ questions:
     wrong:
       - choice: Un maximum local égal à $4$
         mistake: |
-          La valeur est juste, mais $f'$ passe en $2$ du négatif au positif : $f$ descend, puis remonte.
+          Tu as inversé les variations. La valeur est juste, mais $f'$ passe en $2$ du négatif au positif : $f$ descend, puis remonte.
       - choice: Un minimum local égal à $0$
         mistake: |
           Tu as écrit $f(2) = 0$. En un extremum local, c'est la dérivée qui s'annule.
@@ -160,7 +160,7 @@ questions:
     wrong:
       - choice: 90 €
         mistake: |
-          Le maximum de $B$ vaut bien 90, mais il s'exprime en dizaines d'euros.
+          Tu as oublié de convertir. Le maximum de $B$ vaut bien 90, mais il s'exprime en dizaines d'euros.
       - choice: 460 €
         mistake: |
           Tu as pris la production la plus grande, $x = 7$. Or le bénéfice baisse après 5 tonnes.
@@ -184,7 +184,7 @@ questions:
           Tu as demandé $\Delta \ge 0$. Avec deux racines, $f'$ serait strictement négative entre elles.
       - choice: $[0 ; +\infty[$
         mistake: |
-          Cela garantit seulement $f'(0) \ge 0$. Pour $m = 0$, par exemple, $f'(-1) = -3$.
+          Tu n'as exigé que $f'(0) \ge 0$. Pour $m = 0$, par exemple, $f'(-1) = -3$.
       - choice: $[9 ; +\infty[$
         mistake: |
           Tu as écrit $\Delta = 36 - 4m$, en oubliant le coefficient 3 de $x^2$ dans $f'(x)$.

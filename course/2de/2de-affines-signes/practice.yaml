@@ -11,10 +11,10 @@ questions:
           Tu as regardé le signe de $p$. Seul le coefficient de $x$ compte.
       - choice: $f(x) = 0,1x$
         mistake: |
-          Le coefficient 0,1 est petit, mais positif : la fonction croît lentement.
+          Tu as pris un petit coefficient pour le signe d'une baisse. Or 0,1 est positif : la fonction croît, lentement.
       - choice: $f(x) = -5 + x$
         mistake: |
-          Le premier nombre écrit n'est pas $m$. Ici, $m = 1$.
+          Tu as pris le premier nombre écrit pour $m$. Ici, $m = 1$.
     explanation: |
       Dans $9 - 2x$, le coefficient de $x$ est $-2$, qui est strictement négatif.
     check:
@@ -66,10 +66,10 @@ questions:
     wrong:
       - choice: $\frac{1}{3}$
         mistake: |
-          La variation des images doit être au numérateur.
+          Ton quotient est à l'envers. La variation des images doit être au numérateur.
       - choice: $12$
         mistake: |
-          Il reste à diviser par la variation de $x$, qui vaut 4.
+          Tu n'as calculé que la variation des images. Il reste à diviser par la variation de $x$, qui vaut 4.
       - choice: $2,5$
         mistake: |
           Tu as divisé 5 par 2, comme si la fonction était linéaire.
@@ -91,7 +91,7 @@ questions:
           Tu as oublié le signe moins de $-\frac{p}{m}$ : elle s'annule en $-2$.
       - choice: $f(x) = -5x + 2$
         mistake: |
-          Le 2 du tableau n'est pas $p$ : c'est la valeur qui annule $f$.
+          Tu as pris le 2 du tableau pour $p$. C'est la valeur qui annule $f$.
     explanation: |
       Il faut $f(2) = 0$ et $m < 0$. Or $-5 \times 2 + 10 = 0$ et $-5 < 0$.
     check:
@@ -110,7 +110,7 @@ questions:
           Tu as perdu un signe : $-3x = 18$ donne $-6$, et non 6.
       - choice: $]-\infty ; 0[$
         mistake: |
-          Le signe de $-3x$ ne suffit pas : il faut tenir compte de $-18$.
+          Tu n'as étudié que le signe de $-3x$. Il faut tenir compte de $-18$.
     explanation: |
       L'expression s'annule en $-6$. Comme $m < 0$, elle est strictement positive avant cette valeur.
     check:
@@ -127,7 +127,7 @@ questions:
           Tu as inclus 1. La double barre indique que $Q(1)$ n'existe pas.
       - choice: $]-4 ; 1[$
         mistake: |
-          L'inégalité est large et $Q(-4) = 0$ : $-4$ est solution.
+          Tu as exclu le zéro avec la valeur interdite. L'inégalité est large et $Q(-4) = 0$ : $-4$ est solution.
       - choice: $[0 ; +\infty[$
         mistake: |
           Tu as confondu le signe de $x$ et celui de $Q(x)$.
@@ -161,13 +161,13 @@ questions:
     wrong:
       - choice: $]-\infty ; 0] \cup [8 ; +\infty[$
         mistake: |
-          Le facteur $8 - x$ est décroissant : plus, puis moins.
+          Tu as inversé les signes d'un facteur. Le facteur $8 - x$ est décroissant : plus, puis moins.
       - choice: $]-\infty ; 8]$
         mistake: |
           Tu as oublié la ligne du facteur $x$.
       - choice: $]0 ; 8[$
         mistake: |
-          L'inégalité est large : les deux zéros sont solutions.
+          Tu as exclu les bornes. L'inégalité est large : les deux zéros sont solutions.
     explanation: |
       Le facteur $x$ est positif après 0, et $8 - x$ avant 8. Les signes du produit sont moins, plus, moins. On garde $[0 ; 8]$.
     check:
@@ -183,7 +183,7 @@ questions:
           Tu as inclus 6, qui annule le dénominateur.
       - choice: $]-3 ; 6]$
         mistake: |
-          La valeur interdite vient du dénominateur, pas du numérateur.
+          Tu as exclu $-3$ au lieu de 6. La valeur interdite vient du dénominateur, pas du numérateur.
       - choice: $]-\infty ; -3]$
         mistake: |
           Tu n'as regardé que le signe du numérateur.

@@ -9,13 +9,13 @@ questions:
     wrong:
       - choice: $f(x) = -2x + 9$
         mistake: |
-          Le nombre $p$ est l'image de 0, pas celle de $-2$.
+          Tu as pris $f(-2)$ pour $p$. Or $p$ est l'image de 0.
       - choice: $f(x) = -0,5x + 8$
         mistake: |
           Tu as inversé le quotient qui donne $m$.
       - choice: $f(x) = -6x - 3$
         mistake: |
-          La variation de $x$ vaut $4 - (-2) = 6$, et non 2.
+          Tu as divisé par $4 - 2$. La variation de $x$ vaut $4 - (-2) = 6$.
     explanation: |
       On calcule $m = \frac{-3 - 9}{4 - (-2)} = -2$. Puis $-8 + p = -3$ donne $p = 5$.
     check:
@@ -32,7 +32,7 @@ questions:
           Tu as pris 9 °C pour la température à l'altitude 0.
       - choice: 2 500 m
         mistake: |
-          Monter encore de 1 000 m fait perdre 6 °C, alors qu'il suffit d'en perdre 3.
+          Tu as ajouté encore 1 000 m. Cela fait perdre 6 °C, alors qu'il suffit d'en perdre 3.
       - choice: 2 250 m
         mistake: |
           Tu as divisé la baisse de 6 °C par 1 500, au lieu de l'écart de 1 000 m.
@@ -49,7 +49,7 @@ questions:
     wrong:
       - choice: $]3 ; +\infty[$
         mistake: |
-          L'expression $6 - 2k$ est positive avant 3, et non après.
+          Tu as gardé le sens en divisant par $-2$. L'expression $6 - 2k$ est positive avant 3, et non après.
       - choice: $]-\infty ; 3]$
         mistake: |
           Tu as inclus $k = 3$, qui rend la fonction constante.
@@ -69,7 +69,7 @@ questions:
     wrong:
       - choice: $]-0,5 ; 3[$
         mistake: |
-          Le facteur $9 - 3x$ a un coefficient négatif : plus, puis moins.
+          Tu as gardé la zone où le produit est positif. Revois la ligne de $9 - 3x$ : plus, puis moins.
       - choice: $]-\infty ; -3[ \cup ]0,5 ; +\infty[$
         mistake: |
           Tu as placé les zéros en $\frac{p}{m}$ au lieu de $-\frac{p}{m}$.
@@ -90,13 +90,13 @@ questions:
     wrong:
       - choice: $\frac{x - 5}{x + 2}$
         mistake: |
-          Les valeurs sont bien placées, mais ce quotient est négatif pour $x = 0$.
+          Tu as placé les deux valeurs sans contrôler les signes. Ce quotient est négatif pour $x = 0$.
       - choice: $\frac{x + 2}{5 - x}$
         mistake: |
           Tu as échangé le zéro et la valeur interdite.
       - choice: $(5 - x)(x + 2)$
         mistake: |
-          Ce produit existe en $-2$ : il n'aurait pas de double barre.
+          Tu as lu la double barre comme un zéro. Ce produit existe en $-2$ : il n'aurait pas de double barre.
     explanation: |
       Le dénominateur s'annule en $-2$ et le numérateur en 5. Enfin, $f(0)$ doit être positif, ce qui est le cas de $\frac{5}{2}$.
     unchecked: read on the figure
@@ -116,7 +116,7 @@ questions:
           Tu n'as tenu compte que du signe de $f$.
       - choice: $]-\infty ; -1] \cup [3 ; +\infty[$
         mistake: |
-          Sur ces intervalles, les droites sont de part et d'autre de l'axe : le produit y est négatif.
+          Tu as retenu les zones où les droites sont de part et d'autre de l'axe. Le produit y est négatif.
     explanation: |
       La fonction $f$ est positive à partir de $-1$, et $g$ jusqu'à 3. Elles ne sont jamais négatives ensemble. Le produit est donc positif ou nul sur $[-1 ; 3]$.
     check:
@@ -133,7 +133,7 @@ questions:
           Tu as divisé par $x - 2$ sans connaître son signe.
       - choice: $[-3 ; 2]$
         mistake: |
-          En regroupant, on soustrait $5(x - 2)$ : le second facteur est $x - 7$.
+          Tu as ajouté 5 au lieu de le retirer. En regroupant, on soustrait $5(x - 2)$ : le second facteur est $x - 7$.
       - choice: $]-\infty ; 2] \cup [7 ; +\infty[$
         mistake: |
           Tu as gardé les colonnes où le produit est positif.
@@ -173,7 +173,7 @@ questions:
           Tu as donné à $1 - x$ les signes de $x - 1$.
       - choice: $]-\infty ; -3] \cup [1 ; 3]$
         mistake: |
-          Le quotient n'existe pas en 1 : le crochet doit y être ouvert.
+          Tu as gardé la valeur interdite. Le quotient n'existe pas en 1 : le crochet doit y être ouvert.
       - choice: $]1 ; 3]$
         mistake: |
           Tu as oublié que $x^2 - 9$ change aussi de signe en $-3$.
@@ -190,13 +190,13 @@ questions:
     wrong:
       - choice: $]6 ; 30]$
         mistake: |
-          À 30 €, la salle est vide et le bénéfice est nul.
+          Tu as inclus la borne 30. À 30 €, la salle est vide et le bénéfice est nul.
       - choice: $]0 ; 30[$
         mistake: |
           Tu as étudié la recette, sans retirer le coût par spectateur.
       - choice: $[0 ; 6[$
         mistake: |
-          Le facteur $300 - 10x$ est positif avant 30, et non négatif.
+          Tu as inversé les signes d'un facteur. Entre 6 et 30, $x - 6$ et $300 - 10x$ sont tous deux positifs.
     explanation: |
       Le bénéfice est $(x - 6)(300 - 10x)$. Le premier facteur est strictement positif après 6, le second avant 30. Le produit est nul en ces deux valeurs.
     check:

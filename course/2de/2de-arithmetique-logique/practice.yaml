@@ -8,10 +8,10 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          Le nombre 4 est un diviseur de 12, pas un multiple.
+          Tu as confondu multiple et diviseur : 4 divise 12.
       - choice: $112$
         mistake: |
-          Se terminer par 12 ne suffit pas : $112 = 12 \times 9 + 4$.
+          Tu as regardé seulement les deux derniers chiffres. Or $112 = 12 \times 9 + 4$.
       - choice: $42$
         mistake: |
           Être multiple de 2 et de 6 ne suffit pas : $42 = 12 \times 3 + 6$.
@@ -27,10 +27,10 @@ questions:
     wrong:
       - choice: $3n$
         mistake: |
-          Le facteur 3 est impair, mais $n = 2$ donne 6.
+          Tu n'as regardé que le facteur 3. Il est impair, mais $n = 2$ donne 6.
       - choice: $n + 1$
         mistake: |
-          Ajouter 1 ne donne un impair que si l'on part d'un nombre pair.
+          Tu as supposé $n$ pair. Ajouter 1 ne donne un impair que si l'on part d'un nombre pair.
       - choice: $5n + 2$
         mistake: |
           Ce nombre est impair pour $n = 1$, mais pas pour $n = 2$ : un exemple ne suffit pas.
@@ -48,7 +48,7 @@ questions:
           Tu as simplifié par 2, mais il reste le diviseur commun 9.
       - choice: $\frac{15}{21}$
         mistake: |
-          Après la division par 6, on peut encore simplifier par 3.
+          Tu as arrêté de simplifier trop tôt. Après la division par 6, on peut encore simplifier par 3.
       - choice: $\frac{10}{14}$
         mistake: |
           Tu as divisé par 9, mais 10 et 14 sont tous les deux pairs.
@@ -65,13 +65,13 @@ questions:
     wrong:
       - choice: $16$
         mistake: |
-          Seule la première condition est vraie. Le mot « et » exige les deux.
+          Tu n'as vérifié que la première condition. Le mot « et » exige les deux.
       - choice: $34$
         mistake: |
-          Il dépasse 20, mais se terminer par 4 ne fait pas de lui un multiple de 4.
+          Tu as pris 34 pour un multiple de 4. Se terminer par 4 ne suffit pas.
       - choice: $20$
         mistake: |
-          L'inégalité est stricte : 20 ne la vérifie pas.
+          Tu as lu $n \ge 20$. L'inégalité est stricte : 20 ne la vérifie pas.
     explanation: |
       On a $28 = 4 \times 7$ et $28 > 20$ : les deux conditions sont vraies.
     check:
@@ -109,7 +109,7 @@ questions:
           Tu as bien changé « tous », mais il faut aussi nier « fermé ».
       - choice: Exactement un casier est ouvert.
         mistake: |
-          La phrase est fausse aussi lorsque plusieurs casiers sont ouverts.
+          Tu as dit « exactement un » pour « au moins un ». La phrase est fausse aussi lorsque plusieurs casiers sont ouverts.
     explanation: |
       La phrase est fausse dès qu'il existe un contre-exemple, c'est-à-dire au moins un casier ouvert.
   - id: contre-exemple
@@ -160,7 +160,7 @@ questions:
           Tu n'as compté qu'un seul des deux termes égaux à 1.
       - choice: $2(k + p + 2)$
         mistake: |
-          En mettant 2 en facteur, le terme 2 devient 1.
+          Tu as laissé le 2 tel quel dans la parenthèse. En mettant 2 en facteur, le terme 2 devient 1.
       - choice: $4kp + 2$
         mistake: |
           Tu as multiplié $2k$ par $2p$ au lieu de les additionner.
@@ -178,7 +178,7 @@ questions:
           C'est la conclusion visée : on ne peut pas la supposer.
       - choice: Qu'il est irrationnel.
         mistake: |
-          La négation de « non décimal » n'est pas « irrationnel ».
+          Tu as pris « irrationnel » pour la négation de « non décimal ». Suppose exactement le contraire de la conclusion.
       - choice: Qu'il est entier.
         mistake: |
           Tu prouverais seulement qu'il n'est pas entier, ce qui ne suffit pas.

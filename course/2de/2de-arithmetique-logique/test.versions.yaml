@@ -179,7 +179,7 @@ refuter:
         Tu as choisi un cas qui lui donne raison : <<a * u + b>> est premier.
     - choice: $<<w>>$
       mistake: |
-        Ici, <<a * w + b>> est premier et <<w>> ne l'est pas : c'est un contre-exemple à la réciproque.
+        Tu as échangé l'hypothèse et la conclusion. Ici, <<a * w + b>> est premier et <<w>> ne l'est pas : c'est un contre-exemple à la réciproque.
   explanation: |
     Le nombre <<n>> est premier, mais $<<a>> \times <<n>> <<signed(b)>> = <<N>>$ est divisible par <<d>>. L'hypothèse est vraie et la conclusion fausse.
   check:

@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $\frac{6}{9}$
         mistake: |
-          La valeur est juste, mais il reste un facteur commun 3.
+          Tu n'as pas fini de simplifier. La valeur est juste, mais il reste un facteur commun 3.
       - choice: $2$
         mistake: |
           Tu as remplacé $6^2$ par 12 au lieu de 36.
@@ -33,7 +33,7 @@ questions:
           Il manque les produits $2k \times 1$ et $1 \times 2p$ dans ton développement.
       - choice: $kp + k + p$
         mistake: |
-          Le produit $2k \times 2p$ vaut $4kp$, et non $2kp$.
+          Tu as écrit $2kp$ pour $2k \times 2p$. Ce produit vaut $4kp$.
       - choice: $4kp + 2k + 2p$
         mistake: |
           C'est $2m$ : il reste à mettre 2 en facteur.
@@ -69,13 +69,13 @@ questions:
     wrong:
       - choice: $]-\infty ; -2[ \cup [5 ; +\infty[$
         mistake: |
-          La négation d'une inégalité stricte est large, et celle d'une inégalité large est stricte.
+          Tu as seulement retourné les deux symboles. La négation d'une inégalité stricte est large, et celle d'une inégalité large est stricte.
       - choice: $\varnothing$
         mistake: |
           Tu as nié les deux inégalités en gardant le « et ». Il doit devenir « ou ».
       - choice: $]-2 ; 5]$
         mistake: |
-          Ces réels vérifient la proposition, et non sa négation.
+          Tu as oublié de nier. Ces réels vérifient la proposition, et non sa négation.
     explanation: |
       Il suffit que l'une des deux conditions échoue. La négation est « $x \le -2$ ou $x > 5$ », ce qui donne une réunion d'intervalles.
     check: |
@@ -92,10 +92,10 @@ questions:
           Tu utilises la réciproque. Le voyant peut être allumé pour une autre raison.
       - choice: Vitrine fermée, donc voyant éteint.
         mistake: |
-          La règle ne dit rien du cas où la vitrine est fermée.
+          Tu as nié les deux propositions sans les échanger. La règle ne dit rien du cas où la vitrine est fermée.
       - choice: Voyant éteint, donc vitrine ouverte.
         mistake: |
-          Pour former la contraposée, il faut nier les deux propositions.
+          Tu n'as nié que « le voyant est allumé ». Pour former la contraposée, il faut nier les deux propositions.
     explanation: |
       La contraposée d'une implication vraie est vraie : si le voyant n'est pas allumé, alors la vitrine n'est pas ouverte.
   - id: refuter
@@ -107,13 +107,13 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          On obtient 9, qui n'est pas premier, mais 4 ne vérifie pas l'hypothèse.
+          Tu n'as regardé que la conclusion. On obtient 9, qui n'est pas premier, mais 4 ne vérifie pas l'hypothèse.
       - choice: $11$
         mistake: |
-          On obtient 23, qui est premier : ce cas ne la contredit pas.
+          Tu as choisi un exemple au lieu d'un contre-exemple. On obtient 23, qui est premier : ce cas ne la contredit pas.
       - choice: $6$
         mistake: |
-          Ici, 13 est premier et 6 ne l'est pas : c'est un contre-exemple à la réciproque.
+          Tu as lu l'implication à l'envers. Ici, 13 est premier et 6 ne l'est pas : c'est un contre-exemple à la réciproque.
     explanation: |
       Le nombre 7 est premier, mais $2 \times 7 + 1 = 15$ ne l'est pas. L'hypothèse est vraie et la conclusion fausse.
     check:
@@ -127,7 +127,7 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          Il les divise toutes, mais on peut mettre un plus grand nombre en facteur.
+          Tu n'as mis que 4 en facteur. Il divise toutes ces sommes, mais ce n'est pas le plus grand.
       - choice: $16$
         mistake: |
           Tu as conclu sur l'exemple $1 + 3 + 5 + 7$. La somme suivante vaut 24.
@@ -169,13 +169,13 @@ questions:
     wrong:
       - choice: E et 4
         mistake: |
-          Retourner 4 teste la réciproque. La règle autorise n'importe quelle lettre derrière un nombre pair.
+          En retournant 4, tu testes la réciproque. La règle autorise n'importe quelle lettre derrière un nombre pair.
       - choice: E seulement
         mistake: |
-          Pense à la contraposée : derrière un nombre impair, il ne doit pas y avoir de voyelle.
+          Tu as oublié la contraposée : derrière un nombre impair, il ne doit pas y avoir de voyelle.
       - choice: Les quatre cartes
         mistake: |
-          La règle n'impose rien derrière une consonne, ni derrière un nombre pair.
+          Tu retournes deux cartes de trop. La règle n'impose rien derrière une consonne, ni derrière un nombre pair.
     explanation: |
       Un contre-exemple serait une carte portant une voyelle et un entier impair. Seules les cartes E et 7 peuvent en être un.
   - id: racine-six
@@ -187,7 +187,7 @@ questions:
     wrong:
       - choice: $k^2$
         mistake: |
-          Le carré de $2k$ est $4k^2$, et non $2k^2$.
+          Tu n'as pas élevé le facteur 2 au carré. Le carré de $2k$ est $4k^2$, et non $2k^2$.
       - choice: $4k^2$
         mistake: |
           C'est la valeur de $6q^2$ : il reste à diviser par 2.

@@ -26,13 +26,13 @@ questions:
     wrong:
       - choice: $a^4$
         mistake: |
-          Il faut soustraire $-2$, ce qui revient à ajouter 2.
+          Tu as calculé $6 - 2$. Il faut soustraire $-2$, ce qui revient à ajouter 2.
       - choice: $a^{-3}$
         mistake: |
           Tu as divisé les exposants au lieu de les soustraire.
       - choice: $a^{-12}$
         mistake: |
-          On multiplie les exposants pour une puissance de puissance, pas pour un quotient.
+          Tu as multiplié les exposants. Pour un quotient, on les soustrait.
     explanation: |
       L'exposant du quotient est $6 - (-2) = 8$.
     check: \frac{a^6}{a^{-2}}
@@ -50,7 +50,7 @@ questions:
           Tu as effacé la racine et les carrés pour calculer $-6 + 8$.
       - choice: $\sqrt{28}$
         mistake: |
-          Le carré de $-6$ est 36, et non $-36$.
+          Tu as compté $-36$ pour le carré de $-6$. Il vaut 36.
     explanation: |
       On calcule d'abord sous la racine : $\sqrt{36 + 64} = \sqrt{100} = 10$.
     check: \sqrt{(-6)^2 + 8^2}
@@ -83,7 +83,7 @@ questions:
           C'est le développement de $(x - 7)(x + 7)$. Le carré contient un double produit.
       - choice: $x^2 - 7x + 49$
         mistake: |
-          Le produit $7x$ doit être doublé.
+          Tu as oublié de doubler le produit $7x$.
       - choice: $x^2 - 14x - 49$
         mistake: |
           Tu as soustrait le dernier terme. C'est un carré : il est positif.
@@ -98,7 +98,7 @@ questions:
     wrong:
       - choice: $5x^2 + 30x + 9$
         mistake: |
-          Dans $(5x)^2$, le facteur 5 est lui aussi élevé au carré.
+          Tu n'as élevé que $x$ au carré. Dans $(5x)^2$, le facteur 5 est lui aussi élevé au carré.
       - choice: $25x^2 + 9$
         mistake: |
           Il manque le double produit.
@@ -119,10 +119,10 @@ questions:
           Tu as écrit le carré d'une différence, qui contiendrait le double produit $-72x$.
       - choice: $(16x - 9)(16x + 9)$
         mistake: |
-          Le terme $16x^2$ est le carré de $4x$, pas de $16x$.
+          Tu as gardé 16 au lieu de sa racine carrée. Le terme $16x^2$ est le carré de $4x$, pas de $16x$.
       - choice: $(9 - 4x)(9 + 4x)$
         mistake: |
-          L'ordre compte : ce produit vaut $81 - 16x^2$.
+          Tu as échangé les deux carrés. L'ordre compte : ce produit vaut $81 - 16x^2$.
     explanation: |
       On reconnaît $(4x)^2 - 9^2$, une différence de deux carrés.
     check: 16x^2 - 81
@@ -152,13 +152,13 @@ questions:
     wrong:
       - choice: $\frac{p - b}{2}$
         mistake: |
-          Le facteur 2 multiplie aussi $b$ : divise par 2 avant de soustraire.
+          Tu as retiré $b$ trop tôt. Le facteur 2 multiplie aussi $b$ : divise par 2 avant de soustraire.
       - choice: $2p - b$
         mistake: |
-          Pour défaire une multiplication par 2, il faut diviser.
+          Tu as multiplié $p$ par 2. Pour défaire une multiplication par 2, il faut diviser.
       - choice: $\frac{p}{2} + b$
         mistake: |
-          Pour défaire l'ajout de $b$, il faut le soustraire.
+          Tu as ajouté $b$. Pour l'ôter de $a + b$, il faut le soustraire.
     explanation: |
       On divise par 2 : $a + b = \frac{p}{2}$. Puis on soustrait $b$ aux deux membres.
     check:
@@ -177,7 +177,7 @@ questions:
           C'est la valeur de $x$ qui rend $A$ minimal, pas la valeur de $A$.
       - choice: $0$
         mistake: |
-          Le carré ne descend pas sous 0, mais on lui retire ensuite 9.
+          Tu as donné le minimum du carré seul. On lui retire ensuite 9.
     explanation: |
       Comme $(x + 2)^2 \ge 0$, on a $A \ge -9$. Cette valeur est atteinte pour $x = -2$.
     check:

@@ -50,7 +50,7 @@ questions:
           Tu as effacé la racine et le carré sans regarder le signe : ce nombre est strictement négatif.
       - choice: $2 + \sqrt{7}$
         mistake: |
-          Pour prendre l'opposé d'une différence, il faut changer les deux signes.
+          Tu n'as changé que le signe de $\sqrt{7}$. Pour prendre l'opposé d'une différence, il faut changer les deux signes.
       - choice: $\sqrt{11}$
         mistake: |
           Tu as développé le carré en oubliant le double produit.
@@ -66,13 +66,13 @@ questions:
     wrong:
       - choice: $3x^2 - 6x + 26$
         mistake: |
-          Le signe moins doit changer les trois termes du second carré.
+          Tu n'as soustrait que $x^2$. Le signe moins doit changer les trois termes du second carré.
       - choice: $3x^2 + 4x + 26$
         mistake: |
           Tu as remplacé $(x - 5)^2$ par $x^2 - 25$.
       - choice: $x^2 + 14x - 24$
         mistake: |
-          Le carré de $2x$ est $4x^2$, et non $2x^2$.
+          Tu as écrit $2x^2$ pour le carré de $2x$. Il vaut $4x^2$.
     explanation: |
       On obtient $4x^2 + 4x + 1 - (x^2 - 10x + 25)$, puis $3x^2 + 14x - 24$.
     check: (2x + 1)^2 - (x - 5)^2
@@ -85,10 +85,10 @@ questions:
     wrong:
       - choice: $(3x - 1)(2x + 3)$
         mistake: |
-          Soustraire $x + 4$, c'est soustraire $x$ et aussi 4.
+          Tu as ajouté 4 en ôtant la parenthèse. Soustraire $x + 4$, c'est soustraire $x$ et aussi 4.
       - choice: $(3x - 1)(-x - 3)$
         mistake: |
-          Quand on met $3x - 1$ en facteur dans son carré, il reste $3x - 1$, et non 1.
+          Tu as remplacé le carré par 1 dans le crochet. Quand on met $3x - 1$ en facteur dans son carré, il reste $3x - 1$.
       - choice: $(3x - 1)(4x + 3)$
         mistake: |
           Tu as additionné $x + 4$ au lieu de le soustraire.
@@ -105,7 +105,7 @@ questions:
     wrong:
       - choice: $4x + 4$
         mistake: |
-          L'allée ajoute 2 m de chaque côté : le grand carré a pour côté $x + 4$.
+          Tu n'as compté la largeur qu'une fois. L'allée ajoute 2 m de chaque côté : le grand carré a pour côté $x + 4$.
       - choice: $16$
         mistake: |
           Tu as oublié le double produit dans $(x + 4)^2$.
@@ -124,7 +124,7 @@ questions:
     wrong:
       - choice: $\frac{3x - 3}{x(x - 3)}$
         mistake: |
-          Dans $5(x - 3)$, le facteur 5 multiplie aussi 3.
+          Tu as développé $5(x - 3)$ en $5x - 3$. Le facteur 5 multiplie aussi 3.
       - choice: $\frac{3}{x(x - 3)}$
         mistake: |
           Tu as changé les dénominateurs sans multiplier les numérateurs.
@@ -146,10 +146,10 @@ questions:
           Tu as barré les $x^2$, qui sont des termes et non des facteurs.
       - choice: $\frac{x + 6}{x - 6}$
         mistake: |
-          Le double produit est précédé d'un plus : le dénominateur est $(x + 6)^2$.
+          Tu as reconnu $(x - 6)^2$ sous la barre. Le double produit est précédé d'un plus : le dénominateur est $(x + 6)^2$.
       - choice: $x - 6$
         mistake: |
-          Le dénominateur contient deux facteurs $x + 6$. Un seul se simplifie.
+          Tu as barré les deux facteurs $x + 6$ du dénominateur. Un seul se simplifie.
     explanation: |
       Le numérateur est $(x - 6)(x + 6)$ et le dénominateur $(x + 6)^2$. On simplifie par $x + 6$.
     check: \frac{x^2 - 36}{x^2 + 12x + 36}
@@ -181,10 +181,10 @@ questions:
     wrong:
       - choice: $-7$
         mistake: |
-          Le carré de $-\sqrt{3}$ est 3, et non $-3$.
+          Tu as gardé le signe moins en élevant au carré. Le carré de $-\sqrt{3}$ est 3, et non $-3$.
       - choice: $5$
         mistake: |
-          Le carré de $\sqrt{3}$ est 3, et non 9.
+          Tu as élevé 3 au carré, sans sa racine. Le carré de $\sqrt{3}$ est 3, et non 9.
       - choice: $-1 + 10\sqrt{3}$
         mistake: |
           Dans la forme développée, tu as oublié le double produit de $(5 - \sqrt{3})^2$.

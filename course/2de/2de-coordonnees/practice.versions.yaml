@@ -63,7 +63,7 @@ calculer-milieu:
         Tu as pris les demi-différences. Pour un milieu, il faut les demi-sommes.
     - choice: $(<<a + c>> ; <<b + d>>)$
       mistake: |
-        Les sommes sont justes, mais il reste à les diviser par 2.
+        Tu as additionné les coordonnées sans diviser par 2. Le milieu demande des demi-sommes.
     - choice: $(<<(a + b) / 2>> ; <<(c + d) / 2>>)$
       mistake: |
         Tu as fait la moyenne des deux coordonnées de chaque point. Regroupe les abscisses ensemble.

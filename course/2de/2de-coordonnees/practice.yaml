@@ -50,7 +50,7 @@ questions:
           Tu as pris les demi-différences. Pour un milieu, il faut les demi-sommes.
       - choice: $(4 ; 8)$
         mistake: |
-          Les sommes sont justes, mais il reste à les diviser par 2.
+          Tu as additionné les coordonnées sans diviser par 2. Le milieu demande des demi-sommes.
       - choice: $(-0,5 ; 6,5)$
         mistake: |
           Tu as fait la moyenne des deux coordonnées de chaque point. Regroupe les abscisses ensemble.
@@ -68,7 +68,7 @@ questions:
           Tu as ajouté 5 et 12. La racine d'une somme n'est pas la somme des racines.
       - choice: $\sqrt{119}$
         mistake: |
-          Le carré de $-5$ vaut 25, et non $-25$.
+          Tu as calculé $144 - 25$. Le carré de $-5$ vaut 25, et non $-25$.
       - choice: $169$
         mistake: |
           C'est le carré de la norme : il manque la racine carrée.
@@ -144,10 +144,10 @@ questions:
           C'est la somme des produits en croix qui est nulle. Leur différence vaut 72.
       - choice: $(6 ; -4)$
         mistake: |
-          Ajouter 2 à chaque coordonnée change la direction : il faut multiplier par un même réel.
+          Tu as ajouté 2 à chaque coordonnée, ce qui change la direction. Il faut multiplier par un même réel.
       - choice: $(-6 ; 4)$
         mistake: |
-          Échanger les coordonnées conserve la norme, mais pas la direction.
+          Tu as échangé les coordonnées. Cela conserve la norme, mais pas la direction.
     explanation: |
       Avec $(-6 ; 9)$, le déterminant vaut $4 \times 9 - (-6) \times (-6) = 0$. Ce vecteur est $-1,5\vec{u}$.
     check:
@@ -185,7 +185,7 @@ questions:
           Depuis $B$, tu as avancé de 3 et monté de 2, alors que $\vec{AB}$ avance de 2 et monte de 3.
       - choice: $(3 ; -1)$
         mistake: |
-          Avec ce point, la somme des produits en croix est nulle, mais pas leur différence.
+          Tu as additionné les produits en croix. C'est leur différence qui doit être nulle.
     explanation: |
       On a $\vec{AB}(2 ; 3)$. Avec $C(7 ; 11)$, on obtient $\vec{AC}(6 ; 9)$ et $2 \times 9 - 3 \times 6 = 0$. Les vecteurs sont colinéaires, donc les points sont alignés.
     check:

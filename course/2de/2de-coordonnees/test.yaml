@@ -37,7 +37,7 @@ questions:
           Tu as écrit que les coordonnées de $K$ sont des demi-différences. Ce sont des demi-sommes.
       - choice: $(-10 ; 7)$
         mistake: |
-          Avec ce point, c'est $A$ qui serait le milieu de $[KB]$.
+          Tu as placé $A$ au milieu de $[KB]$. C'est le centre $K$ qui est le milieu du diamètre.
     explanation: |
       $K$ est le milieu de $[AB]$, donc $\frac{-4 + x}{2} = 2$ et $\frac{3 + y}{2} = -1$. On obtient $x = 8$ et $y = -5$.
     check:
@@ -145,7 +145,7 @@ questions:
           Tu as additionné les produits en croix. La bille va pourtant vers la droite.
       - choice: $6$
         mistake: |
-          Une lecture sur le dessin ne donne qu'une valeur approchée.
+          Tu as lu l'abscisse sur le dessin. Seul un calcul donne sa valeur exacte.
     explanation: |
       On lit $A(-2 ; 5)$ et $B(3 ; 2)$. Avec $M(x ; 0)$, on a $\vec{AB}(5 ; -3)$ et $\vec{AM}(x + 2 ; -5)$. L'alignement donne $-25 + 3(x + 2) = 0$, soit $x = \frac{19}{3}$.
     check:
@@ -162,7 +162,7 @@ questions:
           Tu as placé le coefficient 3 devant $\vec{MA}$.
       - choice: $(6 ; 4)$
         mistake: |
-          En développant $3(5 - x)$, il faut aussi multiplier $x$ par 3. De même pour $y$.
+          Tu as développé $3(5 - x)$ en $15 - x$, et de même pour $y$. Le facteur 3 multiplie les deux termes.
       - choice: $(9 ; -1)$
         mistake: |
           Tu as calculé l'un des deux vecteurs à l'envers. Ici, tous deux partent de $M$.
@@ -179,13 +179,13 @@ questions:
     wrong:
       - choice: $\{5\}$
         mistake: |
-          L'équation $m^2 = 25$ a aussi une solution négative.
+          Tu n'as gardé que la racine positive. L'équation $m^2 = 25$ a aussi une solution négative.
       - choice: $\varnothing$
         mistake: |
-          Avec un signe plus dans le déterminant, on arrive à $m^2 = -17$.
+          Tu as additionné les produits en croix, d'où $m^2 = -17$. Dans le déterminant, ils se soustraient.
       - choice: $\{-\sqrt{17} ; \sqrt{17}\}$
         mistake: |
-          Le produit $(m - 2)(m + 2)$ vaut $m^2 - 4$, et non $m^2 + 4$.
+          Tu as développé $(m - 2)(m + 2)$ en $m^2 + 4$. Ce produit vaut $m^2 - 4$.
     explanation: |
       Le déterminant vaut $(m - 2)(m + 2) - 3 \times 7 = m^2 - 25$. Il est nul si et seulement si $m = -5$ ou $m = 5$.
     check:

@@ -15,7 +15,7 @@ questions:
           Tu as pris 3 pour une pente. Une droite verticale n'en a pas.
       - choice: $x + 3 = 0$
         mistake: |
-          Attention au signe : cette équation équivaut à $x = -3$.
+          Tu as fait passer 3 à gauche sans changer son signe. Cette équation équivaut à $x = -3$.
     explanation: |
       La droite passe par $(3 ; 0)$ et $(3 ; 2)$. Tous ses points ont pour abscisse 3, quelle que soit leur ordonnée : son équation est $x = 3$.
     check:
@@ -50,10 +50,10 @@ questions:
           Tu as divisé l'écart des abscisses par celui des ordonnées. C'est l'inverse.
       - choice: $6$
         mistake: |
-          L'écart des abscisses est $3 - (-1) = 4$, et non 2.
+          Tu as perdu le signe de $-1$. L'écart des abscisses est $3 - (-1) = 4$, et non 2.
       - choice: $-3$
         mistake: |
-          Les deux soustractions doivent se faire dans le même ordre.
+          Tu as inversé l'ordre d'une seule soustraction. Garde le même pour les deux.
     explanation: |
       On divise l'écart des ordonnées par celui des abscisses : $\frac{14 - 2}{3 - (-1)} = \frac{12}{4} = 3$.
     check: \frac{14 - 2}{3 - (-1)}
@@ -91,7 +91,7 @@ questions:
           Tu as échangé la pente et l'ordonnée à l'origine.
       - choice: $y = \frac{2}{3}x + 1,5$
         mistake: |
-          L'ordonnée à l'origine se lit sur l'axe vertical, pas sur l'axe horizontal.
+          Tu as relevé le point où $d$ coupe l'axe des abscisses. L'ordonnée à l'origine se lit sur l'axe vertical, pas sur l'axe horizontal.
     explanation: |
       La droite coupe l'axe des ordonnées en $(0 ; -1)$, donc $p = -1$. Pour rejoindre $(3 ; 1)$, on avance de 3 et on monte de 2, donc $m = \frac{2}{3}$.
     check:
@@ -104,10 +104,10 @@ questions:
     wrong:
       - choice: $y = -4x + 3$
         mistake: |
-          L'ordonnée de $A$ n'est pas l'ordonnée à l'origine, car $A$ n'a pas pour abscisse 0.
+          Tu as pris l'ordonnée de $A$ pour l'ordonnée à l'origine. Or $A$ n'a pas pour abscisse 0.
       - choice: $y = -4x - 5$
         mistake: |
-          Pour résoudre $3 = -8 + p$, il faut ajouter 8 aux deux membres.
+          Tu as calculé $3 - 8$. Pour résoudre $3 = -8 + p$, il faut ajouter 8 aux deux membres.
       - choice: $y = -4x + 14$
         mistake: |
           Tu as remplacé $x$ par 3 et $y$ par 2.
@@ -130,7 +130,7 @@ questions:
           Tu as pris $(1 ; 2)$ pour vecteur directeur, au lieu de $(-2 ; 1)$.
       - choice: La droite $d_4$
         mistake: |
-          Pour $x = 0$, on obtient $2y = 4$ : l'ordonnée à l'origine est 2, et non $-2$.
+          Tu as changé la constante de membre sans changer son signe. Pour $x = 0$, on obtient $2y = 4$ : l'ordonnée à l'origine est 2, et non $-2$.
     explanation: |
       Pour $x = 0$, on trouve $y = 2$. Pour $y = 0$, on trouve $x = 4$. La droite qui passe par $(0 ; 2)$ et $(4 ; 0)$ est $d_3$.
     unchecked: read on the figure
@@ -145,7 +145,7 @@ questions:
           Tu as pris les coordonnées de $\vec{u}$ pour $a$ et $b$.
       - choice: $5x + 3y - 13 = 0$
         mistake: |
-          Dans le déterminant, les produits en croix se soustraient.
+          Tu as additionné les produits en croix. Dans le déterminant, ils se soustraient.
       - choice: $5x - 3y + 7 = 0$
         mistake: |
           La direction est correcte, mais la constante a le mauvais signe : $A$ ne vérifie pas cette équation.
@@ -161,10 +161,10 @@ questions:
     wrong:
       - choice: $6$
         mistake: |
-          Le coefficient de $x$ n'est la pente qu'une fois $y$ isolé.
+          Tu as pris 6 pour la pente. Isole d'abord $y$.
       - choice: $2$
         mistake: |
-          En retirant $6x$ aux deux membres, on obtient $-6x$ à droite.
+          Tu as perdu un signe en isolant $y$. En retirant $6x$ aux deux membres, on obtient $-6x$ à droite.
       - choice: $-\frac{1}{2}$
         mistake: |
           Avec le vecteur directeur $(-3 ; 6)$, tu as divisé l'abscisse par l'ordonnée.

@@ -30,7 +30,7 @@ questions:
     wrong:
       - choice: Elles sont confondues.
         mistake: |
-          Les pentes sont égales, mais pas les ordonnées à l'origine : pour isoler $y$, on divise 10 par 4, et non par 2.
+          Tu as vu les pentes égales, mais pas l'écart des ordonnées à l'origine. Pour isoler $y$, on divise aussi 10 par 4.
       - choice: Elles sont sécantes en $(0 ; 5)$.
         mistake: |
           Tu n'as testé ce point que dans la seconde équation. Dans la première, $-4 \times 5 + 10 \ne 0$.
@@ -111,10 +111,10 @@ questions:
           Tu as calculé $ab' + a'b$ au lieu de $ab' - a'b$.
       - choice: $-0,5$
         mistake: |
-          Dans $3(k + 4)$, le facteur 3 multiplie aussi 4.
+          Tu as écrit $3k + 4$ pour $3(k + 4)$. Le facteur 3 multiplie aussi 4.
       - choice: $1,5$
         mistake: |
-          Le signe moins devant $3(k + 4)$ porte sur les deux termes : on obtient $-3k - 12$.
+          Tu as perdu un signe en route. Le signe moins devant $3(k + 4)$ porte sur les deux termes : on obtient $-3k - 12$.
     explanation: |
       La condition $ab' - a'b = 0$ s'écrit $-5k - 3(k + 4) = 0$, soit $-8k - 12 = 0$. Donc $k = -1,5$.
     check:
@@ -173,10 +173,10 @@ questions:
           Tu as multiplié la base par la hauteur sans diviser par 2.
       - choice: $3$
         mistake: |
-          La hauteur est l'ordonnée du point d'intersection, pas son abscisse.
+          Tu as pris l'abscisse du point d'intersection comme hauteur. Il faut son ordonnée.
       - choice: $8$
         mistake: |
-          De $-1$ à 5, la base mesure 6 unités, et non 4.
+          Tu as calculé $5 - 1$ pour la base. De $-1$ à 5, la base mesure 6 unités, et non 4.
     explanation: |
       Avec $y = 0$, on trouve les sommets $(-1 ; 0)$ et $(5 ; 0)$. En additionnant les équations, $3x - 3 = 0$ : le troisième sommet est $(1 ; 4)$. L'aire vaut $\frac{6 \times 4}{2} = 12$.
     check:

@@ -8,13 +8,13 @@ questions:
     wrong:
       - choice: $1,5$
         mistake: |
-          Pour éliminer $-5$, il faut ajouter 5, et non le soustraire.
+          Tu as calculé $11 - 5$. Pour éliminer $-5$, il faut ajouter 5.
       - choice: $2$
         mistake: |
           Tu as ajouté $2x$ à gauche au lieu de le soustraire.
       - choice: $12$
         mistake: |
-          Dans $4x = 16$, il faut diviser par 4, pas soustraire 4.
+          Dans $4x = 16$, tu as soustrait 4. Il faut diviser par 4.
     explanation: |
       On soustrait $2x$ et on ajoute 5 : $4x = 16$, donc $x = 4$.
     check:
@@ -33,7 +33,7 @@ questions:
           Tu as pris la moitié de 14. Or $7^2 = 49$.
       - choice: $\varnothing$
         mistake: |
-          Aucun entier ne convient, mais on cherche des réels.
+          Tu n'as cherché que des entiers. Deux réels ont bien 14 pour carré.
     explanation: |
       Comme $14 > 0$, il y a deux solutions opposées : $-\sqrt{14}$ et $\sqrt{14}$.
     check:
@@ -49,10 +49,10 @@ questions:
           Les signes sont inversés : $x - 6$ s'annule pour $x = 6$.
       - choice: $\{-12 ; 6\}$
         mistake: |
-          Après $3x = -12$, il reste à diviser par 3.
+          Tu as négligé le coefficient de $x$. Après $3x = -12$, il reste à diviser par 3.
       - choice: $\{6\}$
         mistake: |
-          Le second facteur peut lui aussi être nul.
+          Tu n'as annulé que le premier facteur. Le second peut lui aussi être nul.
     explanation: |
       Le produit est nul lorsque $x - 6 = 0$ ou $3x + 12 = 0$, soit $x = 6$ ou $x = -4$.
     check:
@@ -65,10 +65,10 @@ questions:
     wrong:
       - choice: $[-2 ; +\infty[$
         mistake: |
-          On divise par 5, qui est positif : le sens ne change pas, même si $-10$ est négatif.
+          Tu as retourné l'inégalité. On divise par 5, qui est positif : le sens ne change pas, même si $-10$ est négatif.
       - choice: $]-\infty ; -2[$
         mistake: |
-          L'inégalité est large : $-2$ est solution.
+          Tu as ouvert le crochet. L'inégalité est large : $-2$ est solution.
       - choice: $]-\infty ; -0,8]$
         mistake: |
           Tu as ajouté 3 à droite au lieu de le soustraire.
@@ -87,7 +87,7 @@ questions:
           Tu as divisé par $-4$ sans changer le sens.
       - choice: $]5 ; +\infty[$
         mistake: |
-          Le sens est bon, mais le quotient de 20 par $-4$ est négatif.
+          Tu as divisé par 4 au lieu de $-4$. Le sens est bon, mais le quotient de 20 par $-4$ est négatif.
       - choice: $]-\infty ; 24[$
         mistake: |
           Tu as ajouté 4, alors que $-4$ multiplie $x$.
@@ -109,7 +109,7 @@ questions:
           Tu as résolu $x^2 = 9$, en oubliant le $x$ de droite.
       - choice: $\{-9 ; 0\}$
         mistake: |
-          On soustrait $9x$ : le second facteur est $x - 9$, et non $x + 9$.
+          Tu as déplacé $9x$ sans changer son signe. On soustrait $9x$ : le second facteur est $x - 9$, et non $x + 9$.
     explanation: |
       L'équation équivaut à $x(x - 9) = 0$, donc à $x = 0$ ou $x = 9$.
     check:
@@ -122,13 +122,13 @@ questions:
     wrong:
       - choice: $\{-1 ; 4\}$
         mistake: |
-          Le nombre $-1$ annule le dénominateur : c'est une valeur interdite.
+          Tu as aussi annulé le dénominateur. Or $-1$ est une valeur interdite.
       - choice: $\{-4\}$
         mistake: |
-          L'équation $2x - 8 = 0$ donne $2x = 8$, et non $2x = -8$.
+          Tu as gardé le signe de $-8$ en le changeant de membre. L'équation $2x - 8 = 0$ donne $2x = 8$, et non $2x = -8$.
       - choice: $\{9\}$
         mistake: |
-          Le produit de $x + 1$ par 0 vaut 0, et non $x + 1$.
+          Tu as résolu $2x - 8 = x + 1$. Le produit de $x + 1$ par 0 vaut 0, et non $x + 1$.
     explanation: |
       Pour $x \ne -1$, le quotient est nul lorsque $2x - 8 = 0$, soit $x = 4$.
     check:

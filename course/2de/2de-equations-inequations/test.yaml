@@ -9,7 +9,7 @@ questions:
     wrong:
       - choice: $20$
         mistake: |
-          Le signe moins porte sur tout le numérateur : $-2(x - 4) = -2x + 8$.
+          Tu as écrit $-2x - 8$. Le signe moins porte sur tout le numérateur : $-2(x - 4) = -2x + 8$.
       - choice: $-6$
         mistake: |
           Tu as multiplié le membre de gauche par 6, mais pas celui de droite.
@@ -52,7 +52,7 @@ questions:
           Tu as simplifié par $x$, qui peut être nul.
       - choice: $\{0 ; 3\}$
         mistake: |
-          Soustraire $x - 7$ revient à ajouter $-x + 7$.
+          Tu n'as pas changé le signe de $-7$. Soustraire $x - 7$ revient à ajouter $-x + 7$.
       - choice: $\{-\frac{1}{3} ; 0 ; 7\}$
         mistake: |
           Tu as annulé chaque facteur, alors qu'aucun membre n'est égal à 0 au départ.
@@ -109,13 +109,13 @@ questions:
     wrong:
       - choice: $]3 ; +\infty[$
         mistake: |
-          En divisant par $-5$, il faut changer le sens.
+          Tu as gardé le sens en divisant par $-5$. Diviser par un négatif le change.
       - choice: $]-\infty ; 0,6[$
         mistake: |
-          Le produit de $-2$ par $-3$ vaut 6, et non $-6$.
+          Tu as développé $-2(x - 3)$ en $-2x - 6$. Le produit de $-2$ par $-3$ vaut 6.
       - choice: $]-\infty ; 3]$
         mistake: |
-          Pour $x = 3$, les deux membres sont égaux, or l'inégalité est stricte.
+          Tu as inclus la borne. Pour $x = 3$, les deux membres sont égaux, or l'inégalité est stricte.
     explanation: |
       On développe : $11 - 2x > 3x - 4$. Donc $-5x > -15$, puis $x < 3$ en divisant par $-5$.
     check:
@@ -149,10 +149,10 @@ questions:
     wrong:
       - choice: $1800$
         mistake: |
-          Pour 1 800 pages, les deux coûts sont égaux.
+          Tu as négligé le mot « strictement ». Pour 1 800 pages, les deux coûts sont égaux.
       - choice: $181$
         mistake: |
-          L'écart par page est de 0,05 €, et non de 0,5 €.
+          Tu as divisé 90 par 0,5. L'écart par page est de 0,05 €.
       - choice: $4201$
         mistake: |
           Tu as additionné les prix d'achat au lieu de les soustraire.
@@ -194,7 +194,7 @@ questions:
           Tu as calculé le quotient de $B$ par $A$.
       - choice: $A > B$, car le quotient de $A$ par $B$ vaut 40.
         mistake: |
-          Le facteur 5 qui reste est au dénominateur : il faut diviser par 5.
+          Tu as multiplié 8 par 5. Le facteur 5 qui reste est au dénominateur : il faut diviser par 5.
       - choice: $A > B$, car le quotient de $A$ par $B$ vaut 1,2.
         mistake: |
           Tu as remplacé $2^3$ par 6 au lieu de 8.

@@ -9,10 +9,10 @@ questions:
     wrong:
       - choice: La courbe 1
         mistake: |
-          Ces deux demi-droites représentent la fonction valeur absolue.
+          Tu as choisi la courbe de la valeur absolue, faite de deux demi-droites.
       - choice: La courbe 3
         mistake: |
-          Cette courbe a des points d'abscisse négative : c'est celle de la fonction cube.
+          Tu as choisi la courbe du cube. Celle de la racine carrée n'a aucun point d'abscisse négative.
       - choice: La courbe 4
         mistake: |
           Tu as confondu carré et racine carrée : cette courbe est la parabole.
@@ -65,10 +65,10 @@ questions:
     wrong:
       - choice: $\varnothing$
         mistake: |
-          Contrairement à un carré, un cube peut être négatif.
+          Tu as raisonné comme pour un carré. Un cube, lui, peut être négatif.
       - choice: $\{-3 ; 3\}$
         mistake: |
-          Le cube de 3 est 27 : deux nombres opposés non nuls n'ont pas le même cube.
+          Tu as gardé deux solutions, comme pour un carré. Le cube de 3 est 27 : deux nombres opposés non nuls n'ont pas le même cube.
       - choice: $\{-9\}$
         mistake: |
           Tu as divisé par 3. Or $x^3$ signifie $x \times x \times x$.
@@ -87,7 +87,7 @@ questions:
           Il est vrai que $-4,1 > -4,3$, mais le carré inverse l'ordre des négatifs.
       - choice: $4,2^2$
         mistake: |
-          Le carré d'un négatif est positif lui aussi. Compare les distances à zéro.
+          Tu as comparé les nombres sans tenir compte du carré. Compare leurs distances à zéro.
       - choice: $(-0,9)^2$
         mistake: |
           Parmi les négatifs, $-0,9$ est le plus grand : son carré est donc le plus petit.
@@ -123,13 +123,13 @@ questions:
     wrong:
       - choice: $]3 ; +\infty[$
         mistake: |
-          La demi-droite de gauche dépasse aussi l'ordonnée 3 : par exemple, $|-4| = 4$.
+          Tu as oublié les négatifs. La demi-droite de gauche dépasse aussi l'ordonnée 3 : par exemple, $|-4| = 4$.
       - choice: $]-3 ; 3[$
         mistake: |
           Tu as résolu $|x| < 3$.
       - choice: $]-\infty ; -3] \cup [3 ; +\infty[$
         mistake: |
-          En $-3$ et en 3, la valeur absolue est égale à 3. L'inégalité stricte les exclut.
+          Tu as inclus $-3$ et 3, dont la valeur absolue est égale à 3. L'inégalité stricte les exclut.
     explanation: |
       On cherche les réels dont la distance à zéro dépasse strictement 3 : ceux qui vérifient $x < -3$ ou $x > 3$.
     check:
@@ -164,7 +164,7 @@ questions:
           Cette fraction dépasse 1 : son carré est plus grand qu'elle.
       - choice: $-\frac{1}{2}$
         mistake: |
-          Ce nombre est inférieur à 1, mais négatif. Son carré, positif, est plus grand que lui.
+          Tu as retenu « inférieur à 1 » sans regarder le signe. Le carré de ce nombre est positif, donc plus grand que lui.
       - choice: $1$
         mistake: |
           Tu as accepté l'égalité : le nombre 1 est égal à son carré.
@@ -183,7 +183,7 @@ questions:
           Tu as élevé les bornes au carré, mais la fonction n'est pas monotone sur $[-2 ; 5]$.
       - choice: $[-4 ; 25]$
         mistake: |
-          Un carré n'est jamais strictement négatif.
+          Tu as pris $-4$ pour le carré de $-2$. Un carré n'est jamais strictement négatif.
       - choice: $[0 ; 4]$
         mistake: |
           Tu n'as traité que les valeurs de $x$ entre $-2$ et 0.

@@ -9,10 +9,10 @@ questions:
     wrong:
       - choice: $\varnothing$
         mistake: |
-          Le second membre est négatif, mais la valeur absolue n'est pas encore isolée.
+          Tu as conclu en voyant $-3$ au second membre. Isole d'abord la valeur absolue.
       - choice: $\{5\}$
         mistake: |
-          Deux réels sont à la distance 5 de zéro.
+          Tu as oublié la solution négative. Deux réels sont à la distance 5 de zéro.
       - choice: $\{-2 ; 2\}$
         mistake: |
           Tu as obtenu $2|x| = 4$, alors que $7 + 3 = 10$.
@@ -33,10 +33,10 @@ questions:
           C'est l'ordre des courbes, de haut en bas, pour $x > 1$. Entre 0 et 1, il est inversé.
       - choice: Racine carrée, cube, carré
         mistake: |
-          Multiplier $x^2$ par un nombre compris entre 0 et 1 le diminue : le cube est en dessous.
+          Tu as échangé le carré et le cube. Multiplier $x^2$ par un nombre compris entre 0 et 1 le diminue : le cube est en dessous.
       - choice: Carré, racine carrée, cube
         mistake: |
-          Entre 0 et 1, le carré diminue un nombre, alors que la racine carrée l'augmente.
+          Tu as placé le carré au-dessus de la racine. Entre 0 et 1, le carré diminue un nombre, alors que la racine carrée l'augmente.
     explanation: |
       Pour $0 < x < 1$, on a $x^3 < x^2 < \sqrt{x}$. Par exemple, pour $x = 0,25$, la racine carrée vaut 0,5, le carré 0,0625 et le cube 0,015625.
   - id: cube-inequation
@@ -48,13 +48,13 @@ questions:
     wrong:
       - choice: $]-\infty ; -4[$
         mistake: |
-          En divisant par $-2$, il faut changer le sens de l'inégalité. Le cube, lui, conserve l'ordre.
+          Tu n'as pas changé le sens en divisant par $-2$. Il le faut, puis le cube conserve l'ordre.
       - choice: $]-4 ; 4[$
         mistake: |
           Tu as raisonné comme avec un carré. La fonction cube est croissante sur tout $\R$.
       - choice: $]4 ; +\infty[$
         mistake: |
-          Le nombre dont le cube vaut $-64$ est négatif.
+          Tu as perdu le signe moins. Le nombre dont le cube vaut $-64$ est négatif.
     explanation: |
       L'inéquation équivaut à $-2x^3 < 128$, soit $x^3 > -64$. Or $-64 = (-4)^3$ et la fonction cube est strictement croissante, donc $x > -4$.
     check:
@@ -68,13 +68,13 @@ questions:
     wrong:
       - choice: $]-\infty ; 16[$
         mistake: |
-          La racine carrée n'existe que pour $x \ge 0$.
+          Tu as gardé les négatifs. La racine carrée n'existe que pour $x \ge 0$.
       - choice: $]16 ; +\infty[$
         mistake: |
           Tu as divisé par $-3$ sans retourner l'inégalité.
       - choice: $[0 ; 2[$
         mistake: |
-          De $\sqrt{x} < 4$, on passe à $x$ en élevant 4 au carré, pas en prenant sa racine.
+          Tu as pris la racine de 4. De $\sqrt{x} < 4$, on passe à $x$ en élevant au carré.
     explanation: |
       Pour $x \ge 0$, l'inéquation équivaut à $-3\sqrt{x} > -12$, soit $\sqrt{x} < 4$. Donc $0 \le x < 16$.
     check:
@@ -115,7 +115,7 @@ questions:
           La fonction inverse est décroissante sur $]-\infty ; 0[$, et multiplier par 2 conserve l'ordre obtenu.
       - choice: $-a^3 < -b^3$
         mistake: |
-          Le cube conserve l'ordre, mais le passage à l'opposé le renverse.
+          Tu as négligé les signes moins. Le cube conserve l'ordre, mais le passage à l'opposé le renverse.
     explanation: |
       La fonction carré est strictement décroissante sur les négatifs, donc $a^2 > b^2 > 0$. La fonction inverse est strictement décroissante sur $]0 ; +\infty[$, donc $\frac{1}{a^2} < \frac{1}{b^2}$.
     check:

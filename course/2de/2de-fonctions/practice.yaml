@@ -11,7 +11,7 @@ questions:
           Tu as compté $-4$ pour le carré de $-2$. Un carré est positif.
       - choice: $2$
         mistake: |
-          Le produit $-3 \times (-2)$ vaut 6, et non $-6$.
+          Tu as compté $-6$ pour $-3 \times (-2)$. Ce produit vaut 6.
       - choice: $22$
         mistake: |
           Tu as élevé $2x$ au carré. Dans $2x^2$, le carré ne porte que sur $x$.
@@ -28,7 +28,7 @@ questions:
     wrong:
       - choice: $-1$
         mistake: |
-          Un numérateur a le droit d'être nul : l'image de $-1$ est 0.
+          Tu as annulé le numérateur au lieu du dénominateur. L'image de $-1$ existe : c'est 0.
       - choice: $0$
         mistake: |
           C'est le dénominateur qui ne doit pas être nul. Pour $x = 0$, il vaut $-6$.
@@ -50,10 +50,10 @@ questions:
           Tu as inversé les coordonnées : l'image est l'ordonnée du point.
       - choice: $(-1 ; 4)$
         mistake: |
-          Le carré de $-1$ est 1, et non $-1$.
+          Tu as compté $-1$ pour $(-1)^2$. Ce carré vaut 1.
       - choice: $(-1 ; -2)$
         mistake: |
-          Pour $x = -1$, le terme $-4x$ vaut $+4$.
+          Tu as retiré 4 au lieu de l'ajouter. Pour $x = -1$, le terme $-4x$ vaut $+4$.
     explanation: |
       $f(-1) = 1 + 4 + 1 = 6$. Le point d'abscisse $-1$ de la courbe a donc pour ordonnée 6.
     check:
@@ -73,7 +73,7 @@ questions:
           Il manque le point d'intersection situé sur l'axe des ordonnées.
       - choice: $[0 ; 2]$
         mistake: |
-          Cet intervalle répond à l'inéquation $f(x) \ge 3$.
+          Tu as résolu $f(x) \ge 3$. Pour l'équation, ne garde que les points d'ordonnée 3.
     explanation: |
       La droite horizontale d'ordonnée 3 coupe la courbe en deux points, d'abscisses 0 et 2.
     check:
@@ -88,13 +88,13 @@ questions:
     wrong:
       - choice: $[-1 ; 3]$
         mistake: |
-          Sur cet intervalle, $f$ est positive. Mais elle y monte, puis redescend.
+          Tu as confondu « positive » et « croissante ». Sur cet intervalle, $f$ monte, puis redescend.
       - choice: $[-5 ; 4]$
         mistake: |
           Tu as lu les ordonnées du morceau qui monte. L'intervalle se lit sur l'axe des abscisses.
       - choice: $[1 ; 4]$
         mistake: |
-          Une courbe se lit de gauche à droite : ici, elle descend.
+          Tu as suivi la courbe de droite à gauche. Lue de gauche à droite, elle descend ici.
     explanation: |
       De gauche à droite, la courbe monte depuis le point d'abscisse $-2$ jusqu'au sommet, d'abscisse 1.
     unchecked: read on the figure
@@ -113,7 +113,7 @@ questions:
           C'est la plus grande valeur de $x$. Le maximum est une image.
       - choice: $3$
         mistake: |
-          La dernière flèche monte jusqu'à 3, mais la fonction a déjà pris une valeur plus grande.
+          Tu n'as regardé que la dernière flèche. La fonction a déjà pris une valeur plus grande que 3.
     explanation: |
       On compare les images situées en haut des flèches, 4 et 3. Le maximum est 4, atteint en $-1$.
     check: \max(1 ; 4 ; -3 ; 3)
@@ -168,7 +168,7 @@ questions:
           Tu as relevé les ordonnées des points d'intersection, au lieu de leurs abscisses.
       - choice: $[-1 ; 2]$
         mistake: |
-          En $-1$ et en 2, les images sont égales. L'inégalité stricte exclut ces bornes.
+          Tu as gardé $-1$ et 2, où les images sont égales. L'inégalité stricte exclut ces bornes.
       - choice: $[-2 ; -1[ \cup ]2 ; 3]$
         mistake: |
           Tu as résolu $f(x) > g(x)$ : là, la courbe de $f$ est au-dessus.
@@ -186,13 +186,13 @@ questions:
     wrong:
       - choice: $f(-4) > f(-2)$
         mistake: |
-          Sur $[-5 ; -1]$, $f$ est croissante et $-4 < -2$ : les images sont dans le même ordre.
+          Tu as renversé l'ordre. Sur $[-5 ; -1]$, $f$ est croissante et $-4 < -2$ : les images sont dans le même ordre.
       - choice: $f(3) > 0$
         mistake: |
-          La fonction est croissante sur $[2 ; 6]$, mais elle part de $-3$ : elle peut être encore négative en 3.
+          Tu as pris « croissante » pour « positive ». Partie de $-3$ en 2, la fonction peut être encore négative en 3.
       - choice: $f(1) < f(5)$
         mistake: |
-          Entre 1 et 5, le sens de variation change. Le tableau ne permet pas de comparer ces images.
+          Tu as rangé les images comme 1 et 5. Or le sens de variation change entre les deux : le tableau ne permet pas de conclure.
     explanation: |
       Les nombres 0 et 1 sont dans $[-1 ; 2]$, où $f$ est strictement décroissante. Comme $0 < 1$, on a $f(0) > f(1)$.
     unchecked: reasoning on a variation table, with no formula

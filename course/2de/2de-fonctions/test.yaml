@@ -12,7 +12,7 @@ questions:
           Tu as écrit $-4a$ pour $a \times (-2)^2$.
       - choice: $5$
         mistake: |
-          Pour $x = -2$, le terme $-3x$ vaut 6, et non $-6$.
+          Tu as perdu un signe en remplaçant $x$. Pour $x = -2$, le terme $-3x$ vaut 6, et non $-6$.
       - choice: $8$
         mistake: |
           Tu as trouvé $4a$. Il reste à diviser par 4.
@@ -29,10 +29,10 @@ questions:
     wrong:
       - choice: $]-\infty ; 5]$
         mistake: |
-          La racine existe pour $x = 5$, mais le dénominateur est alors nul.
+          Tu n'as examiné que la racine. La racine existe pour $x = 5$, mais le dénominateur est alors nul.
       - choice: $]5 ; +\infty[$
         mistake: |
-          En divisant $-2x \ge -10$ par $-2$, il faut changer le sens de l'inégalité.
+          Tu as divisé $-2x \ge -10$ par $-2$ sans changer le sens. Un diviseur négatif le renverse.
       - choice: $\R \setminus \{5\}$
         mistake: |
           Tu as pensé au dénominateur, mais pas au nombre sous la racine.
@@ -53,7 +53,7 @@ questions:
           Tu as donné les ordonnées des points qui conviennent, et non leurs abscisses.
       - choice: $[-2 ; 1] \cup [3 ; 4]$
         mistake: |
-          L'inégalité est stricte : les antécédents de 2 ne sont pas solutions.
+          Tu as résolu $f(x) \ge 2$. L'inégalité est stricte : les antécédents de 2 ne sont pas solutions.
       - choice: $[-3 ; -2[ \cup ]1 ; 3[$
         mistake: |
           Tu as gardé les morceaux de courbe situés sous la droite horizontale.
@@ -99,7 +99,7 @@ questions:
           Tu n'as regardé que la dernière flèche, qui correspond à $[3 ; 7]$.
       - choice: $[-3 ; 8]$
         mistake: |
-          La valeur 8 est atteinte en $-4$, qui n'est pas dans $[0 ; 7]$.
+          Tu as lu le tableau entier. La valeur 8 est atteinte en $-4$, qui n'est pas dans $[0 ; 7]$.
     explanation: |
       Sur $[0 ; 7]$, la fonction monte de $-3$ à 5, puis redescend à 1. Son minimum y est $-3$ et son maximum 5.
     check:
@@ -120,7 +120,7 @@ questions:
           Sur $[4 ; 9]$, $g$ est positive mais décroissante : elle inverse l'ordre.
       - choice: $g(-4) < g(0)$
         mistake: |
-          Le sens change en $-1$. On pourrait avoir $g(-4) = 0$ et $g(0) = -4$.
+          Tu as rangé les images comme $-4$ et 0, mais le sens change en $-1$. On pourrait avoir $g(-4) = 0$ et $g(0) = -4$.
     explanation: |
       On encadre chaque image. Sur $[-6 ; -1]$, $g$ ne dépasse pas 1, donc $g(-4) \le 1$. Sur $[4 ; 9]$, $g$ vaut au moins 2, donc $g(6) \ge 2$. Ainsi $g(-4) < g(6)$.
     unchecked: reasoning on a variation table, with no formula
@@ -146,7 +146,7 @@ questions:
           C'est la plus grande image calculée. La variable `a` retient le nombre où elle est atteinte.
       - choice: $7$
         mistake: |
-          La variable `a` ne change que si la nouvelle image est plus grande.
+          Tu as donné la dernière valeur de `k`. La variable `a` ne change que si la nouvelle image est plus grande.
       - choice: $6$
         mistake: |
           Tu as comparé chaque image à $f(0)$, alors que `a` évolue au fil de la boucle.
@@ -163,13 +163,13 @@ questions:
     wrong:
       - choice: Le minimum de $f$ est $7$.
         mistake: |
-          Le carré est multiplié par $-2$ : la différence est négative, donc $f(x) \le f(-3)$.
+          Tu as cru la différence positive. Le carré est multiplié par $-2$ : la différence est négative, donc $f(x) \le f(-3)$.
       - choice: Le maximum de $f$ est $-3$.
         mistake: |
-          Le maximum est atteint en $-3$, mais sa valeur est $f(-3)$.
+          Tu as donné l'abscisse au lieu de l'image. Le maximum est atteint en $-3$, mais sa valeur est $f(-3)$.
       - choice: Le maximum de $f$ est $43$.
         mistake: |
-          Dans le calcul de $f(-3)$, le terme $-2 \times (-3)^2$ vaut $-18$.
+          Tu as ajouté 18 au lieu de le retirer. Dans le calcul de $f(-3)$, le terme $-2 \times (-3)^2$ vaut $-18$.
     explanation: |
       On a $f(-3) = -18 + 36 - 11 = 7$. Alors $f(x) - 7 = -2(x^2 + 6x + 9) = -2(x + 3)^2$, qui est négatif ou nul. Donc $f(x) \le 7$ pour tout réel $x$ : le maximum est 7.
   - id: boite
@@ -187,7 +187,7 @@ questions:
           C'est la valeur de $x$ où le maximum est atteint. Il reste à calculer le volume.
       - choice: 675 cm³
         mistake: |
-          On retire $x$ aux deux bouts de chaque côté : le fond mesure $18 - 2x$, et non $18 - x$.
+          Tu n'as retiré $x$ qu'à un bout de chaque côté. Le fond mesure $18 - 2x$.
       - choice: 144 cm³
         mistake: |
           C'est l'aire du fond. Il faut la multiplier par la hauteur.
@@ -210,7 +210,7 @@ questions:
           C'est la recette maximale. On demande le prix qui permet de l'atteindre.
       - choice: 16 €
         mistake: |
-          Le nombre $x$ représente une baisse : il se retire du prix de départ.
+          Tu as ajouté 4 € au prix. Le nombre $x$ représente une baisse : il se retire du prix de départ.
     explanation: |
       On a $R(x) = (12 - x)(200 + 50x) = 2400 + 400x - 50x^2$. Donc $3200 - R(x) = 50(x - 4)^2$, qui est positif et ne s'annule que pour $x = 4$. Le meilleur prix est $12 - 4 = 8$ €.
     check:

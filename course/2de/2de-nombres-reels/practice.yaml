@@ -31,10 +31,10 @@ questions:
           Tu as inversé les rôles : un crochet tourné vers la partie colorée inclut la borne.
       - choice: $[-1 ; 4]$
         mistake: |
-          En $-1$, le crochet tourne le dos à la partie colorée : cette borne est exclue.
+          Tu as inclus les deux bornes. En $-1$, le crochet tourne le dos à la partie colorée : cette borne est exclue.
       - choice: $]-1 ; 4[$
         mistake: |
-          En 4, le crochet est tourné vers la partie colorée : cette borne est incluse.
+          Tu as exclu les deux bornes. En 4, le crochet est tourné vers la partie colorée : cette borne est incluse.
     explanation: |
       La borne $-1$ est exclue et la borne 4 est incluse. Ce sont les réels $x$ tels que $-1 < x \le 4$.
     unchecked: read on the figure
@@ -46,7 +46,7 @@ questions:
     wrong:
       - choice: $]-\infty ; 6[$
         mistake: |
-          Le symbole $\le$ accepte l'égalité : 6 doit être inclus.
+          Tu as traduit $x < 6$. Le symbole $\le$ accepte l'égalité : 6 doit être inclus.
       - choice: $[6 ; +\infty[$
         mistake: |
           Tu as pris les nombres supérieurs ou égaux à 6.
@@ -83,13 +83,13 @@ questions:
     wrong:
       - choice: $\frac{9}{6}$
         mistake: |
-          Simplifie avant de regarder le dénominateur : $\frac{9}{6} = \frac{3}{2} = 1,5$.
+          Tu as regardé le dénominateur avant de simplifier : $\frac{9}{6} = \frac{3}{2} = 1,5$.
       - choice: $\frac{3}{8}$
         mistake: |
           Cette division s'arrête : $\frac{3}{8} = 0,375$.
       - choice: $-12$
         mistake: |
-          Tout entier est décimal, même écrit sans virgule.
+          Tu as cru qu'un décimal devait avoir une virgule. Tout entier est décimal.
     explanation: |
       La fraction $\frac{5}{6}$ est irréductible et son dénominateur contient le facteur premier 3. Son écriture décimale ne s'arrête pas.
     check:
@@ -102,13 +102,13 @@ questions:
     wrong:
       - choice: $\Q \subset \D$
         mistake: |
-          L'inclusion est dans l'autre sens : $\frac{1}{3}$ est rationnel sans être décimal.
+          Tu as lu l'inclusion à l'envers : $\frac{1}{3}$ est rationnel sans être décimal.
       - choice: $\Z \subset \N$
         mistake: |
           Tu as lu l'inclusion à l'envers : $-1$ est dans $\Z$, mais pas dans $\N$.
       - choice: $\pi \in \D$
         mistake: |
-          Le décimal 3,14 n'est qu'une valeur approchée de $\pi$, qui est irrationnel.
+          Tu as confondu $\pi$ avec sa valeur approchée 3,14. Le nombre $\pi$ est irrationnel.
     explanation: |
       Tout entier relatif $a$ s'écrit $\frac{a}{1}$ : il est donc rationnel.
     unchecked: inclusions between number sets
@@ -123,7 +123,7 @@ questions:
           C'est la réunion. Le symbole $\cap$ demande la partie commune.
       - choice: $[1 ; 3]$
         mistake: |
-          Le nombre 3 n'est pas dans le premier intervalle : il faut l'exclure.
+          Tu as fermé le crochet de droite. Le nombre 3 n'est pas dans le premier intervalle : il faut l'exclure.
       - choice: $\{1 ; 2\}$
         mistake: |
           Tu n'as gardé que les entiers. Le réel 1,5 est lui aussi dans les deux intervalles.
@@ -178,7 +178,7 @@ questions:
     wrong:
       - choice: $[-7 ; -3]$
         mistake: |
-          Le centre est 5, et non $-5$ : le signe moins fait partie de la formule de la distance.
+          Tu as pris $-5$ pour centre. Le signe moins fait partie de la formule de la distance : le centre est 5.
       - choice: $[-3 ; 7]$
         mistake: |
           Tu as échangé le centre et le rayon.

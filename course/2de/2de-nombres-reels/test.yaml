@@ -15,7 +15,7 @@ questions:
           Le numérateur 9 n'est pas un multiple de 12 : la somme n'est pas entière.
       - choice: $\R$
         mistake: |
-          Cette somme est bien un réel, mais un ensemble plus petit la contient.
+          Tu as choisi l'ensemble le plus grand. Cette somme est bien un réel, mais un ensemble plus petit la contient.
     explanation: |
       On calcule $\frac{8}{12} + \frac{1}{12} = \frac{9}{12} = \frac{3}{4} = 0,75$. C'est un décimal non entier.
     unchecked: the checker does not know the decimals or the rationals
@@ -28,13 +28,13 @@ questions:
     wrong:
       - choice: $\sqrt{9 + 16}$
         mistake: |
-          Calcule sous la racine : $\sqrt{25} = 5$ est entier.
+          Tu as conclu en voyant la racine, sans calculer dessous : $\sqrt{25} = 5$ est entier.
       - choice: $\frac{6\pi}{4\pi}$
         mistake: |
-          Le facteur $\pi$ se simplifie : il reste 1,5.
+          Tu as conclu avant de simplifier. Le facteur $\pi$ se simplifie : il reste 1,5.
       - choice: $\frac{22}{7}$
         mistake: |
-          Ses décimales ne s'arrêtent pas, mais c'est un quotient d'entiers, donc un rationnel.
+          Tu as confondu « non décimal » et « irrationnel ». Un quotient d'entiers est rationnel.
     explanation: |
       On a $\sqrt{4 + 16} = \sqrt{20}$. Comme 20 est strictement compris entre $4^2$ et $5^2$, ce n'est pas le carré d'un entier : sa racine carrée est irrationnelle.
     unchecked: irrationality cannot be tested numerically
@@ -50,7 +50,7 @@ questions:
           Tu as retiré les barres sans voir que $3 - \pi$ est négatif.
       - choice: $8 + 2\pi$
         mistake: |
-          La valeur absolue ne transforme pas chaque signe moins en signe plus.
+          Tu as changé chaque signe moins en signe plus. Cherche plutôt le signe de chaque différence.
       - choice: $2\pi - 8$
         mistake: |
           Tu as pris l'opposé des deux différences, mais $5 - \pi$ est déjà positif.
@@ -67,13 +67,13 @@ questions:
     wrong:
       - choice: $|x - 3| \le 4$
         mistake: |
-          Cette condition a pour centre 3. La distance à $-3$ s'écrit $|x - (-3)|$.
+          Tu as recopié le signe du centre. La distance à $-3$ s'écrit $|x - (-3)|$.
       - choice: $|x + 3| \le 8$
         mistake: |
           Tu as pris la longueur de l'intervalle. Le rayon en est la moitié.
       - choice: $|x - 4| \le 3$
         mistake: |
-          Le nombre 4 est le rayon, pas le centre. Le centre est la moyenne des bornes.
+          Tu as mis le rayon 4 à la place du centre. Le centre est la moyenne des bornes.
     explanation: |
       On lit $[-7 ; 1]$. Le centre est $\frac{-7 + 1}{2} = -3$ et le rayon est $1 - (-3) = 4$. La condition est $|x + 3| \le 4$.
     unchecked: read on the figure
@@ -89,7 +89,7 @@ questions:
           Tu as échangé les symboles et calculé $(I \cap J) \cup K$.
       - choice: $[-3 ; -1] \cup [2 ; 5]$
         mistake: |
-          Le nombre 2 n'est ni dans $I$ ni dans $J$, et 5 n'est pas dans $K$ : ils sont exclus.
+          Tu as fermé tous les crochets. Le nombre 2 n'est ni dans $I$ ni dans $J$, et 5 n'est pas dans $K$ : ils sont exclus.
       - choice: $\varnothing$
         mistake: |
           Tu as cherché les réels communs aux trois intervalles. Être dans $I$ ou dans $J$ suffit, avec $K$.
@@ -106,13 +106,13 @@ questions:
     wrong:
       - choice: 12,4 mm
         mistake: |
-          L'écart permis est de 5 centièmes, et non de 5 dixièmes.
+          Tu as lu 0,5 au lieu de 0,05. L'écart permis est de 5 centièmes.
       - choice: 11,94 mm
         mistake: |
           Tu as oublié la valeur absolue : ce diamètre est trop petit, à 0,06 mm de la cible.
       - choice: 12,051 mm
         mistake: |
-          Il ne faut pas arrondir avant de comparer : l'écart de 0,051 mm dépasse 0,05 mm.
+          Tu as arrondi avant de comparer. L'écart de 0,051 mm dépasse 0,05 mm.
     explanation: |
       Les diamètres acceptés forment l'intervalle $[11,95 ; 12,05]$, qui contient 11,96.
     check:
@@ -126,10 +126,10 @@ questions:
     wrong:
       - choice: $-2,31 < x < -2,30$
         mistake: |
-          Le nombre $-2,3166$ est plus petit que $-2,31$ : il est plus loin de 0.
+          Tu as tronqué comme pour un nombre positif. Le nombre $-2,3166$ est plus petit que $-2,31$ : il est plus loin de 0.
       - choice: $-2,4 < x < -2,3$
         mistake: |
-          Cet encadrement est vrai, mais son amplitude est $10^{-1}$.
+          Tu as encadré au dixième. Cet encadrement est vrai, mais son amplitude est $10^{-1}$.
       - choice: $2,31 < x < 2,32$
         mistake: |
           Tu as encadré $\sqrt{11} - 1$, l'opposé de $x$.
@@ -169,7 +169,7 @@ questions:
           Ce serait vrai si la balance coupait les chiffres. Or 18,48 s'arrondit à 18,5.
       - choice: $[18,3 ; 18,5]$
         mistake: |
-          L'erreur d'arrondi ne dépasse pas un demi-dixième, soit 0,05 kg.
+          Tu as pris un dixième entier de chaque côté. L'erreur d'arrondi ne dépasse pas un demi-dixième, soit 0,05 kg.
       - choice: $]18,35 ; 18,45]$
         mistake: |
           Les crochets sont inversés : 18,35 s'arrondit à 18,4, et 18,45 à 18,5.
@@ -189,7 +189,7 @@ questions:
           C'est la réunion : ces températures conviennent à au moins une espèce.
       - choice: $[26 ; 27]$
         mistake: |
-          La seconde inégalité est stricte : 26 ne convient pas.
+          Tu as gardé les deux bornes. La seconde inégalité est stricte : 26 ne convient pas.
       - choice: $[24 ; 28]$
         mistake: |
           Tu as pris les températures entre les deux centres, sans utiliser les rayons.

@@ -40,7 +40,7 @@ coefficient-baisse:
         Tu as utilisé <<p / 10>>, c'est-à-dire <<10 * p>> %. Or <<p>> % s'écrit <<p / 100>>.
     - choice: $<<p / 100>>$
       mistake: |
-        Ce nombre donne ce que l'on <<s < 0 ? 'retire' : 'ajoute'>>, pas la nouvelle quantité.
+        Tu as donné seulement la part que l'on <<s < 0 ? 'retire' : 'ajoute'>>. Le coefficient doit donner la nouvelle quantité.
     - choice: $<<1 - s * p / 100>>$
       mistake: |
         C'est le coefficient d'une <<s < 0 ? 'hausse' : 'baisse'>> de <<p>> %.
@@ -108,10 +108,10 @@ billet:
         Tu as divisé l'écart par le prix d'arrivée. La référence est le prix de départ.
     - choice: $<<s>><<gap>>$ %
       mistake: |
-        Le prix varie de <<gap>> € : c'est la variation absolue, pas le taux.
+        Tu as pris l'écart de <<gap>> € pour un taux. Divise la variation par le prix de départ.
     - choice: $<<s>><<100 + t>>$ %
       mistake: |
-        Le quotient $\frac{<<b>>}{<<a>>} = <<b / a>>$ est le coefficient multiplicateur. Il faut encore lui retirer 1.
+        Tu as pris le coefficient $\frac{<<b>>}{<<a>>} = <<b / a>>$ pour le taux. Il faut encore lui retirer 1.
     - choice: |-
         $<<t > 0 ? '-' : '+'>><<abs(t)>>$ %
       mistake: |
@@ -239,7 +239,7 @@ part-de-marche:
   wrong:
     - choice: $<<s>><<abs(g)>>$ %
       mistake: |
-        La part <<g > 0 ? 'gagne' : 'perd'>> <<abs(g)>> points : c'est sa variation absolue. Il reste à la comparer aux <<a>> % du départ.
+        Tu as donné l'écart de <<abs(g)>> points. Il reste à le comparer aux <<a>> % du départ.
     - choice: $<<s>><<100 + t>>$ %
       mistake: |
         Tu as trouvé le coefficient <<b / a>>, sans lui retirer 1.
@@ -310,7 +310,7 @@ recolte:
           Tu as lu le coefficient réciproque comme un pourcentage.
       - choice: <<c>> %
         mistake: |
-          Il faut bien diviser par <<c>>, mais ce nombre n'est pas un taux.
+          Tu as pris le coefficient <<c>> pour un taux. Calcule son inverse, puis ce qui manque pour faire 1.
     explanation: |
       La récolte a été multipliée par <<c>>. Le coefficient réciproque est $\frac{1}{<<c>>} = <<r>>$, et $<<r>> - 1 = <<r - 1>>$ : il faut une baisse de <<100 - 100 * r>> %.
     check:

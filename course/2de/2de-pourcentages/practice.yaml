@@ -26,10 +26,10 @@ questions:
     wrong:
       - choice: $0,06$
         mistake: |
-          Ce nombre donne ce que l'on retire, pas ce qui reste.
+          Tu as donné la part que l'on retire. Le coefficient est la part qui reste.
       - choice: $1,06$
         mistake: |
-          Un coefficient supérieur à 1 fait augmenter la quantité.
+          Tu as ajouté les 6 %. Un coefficient supérieur à 1 fait augmenter la quantité.
       - choice: $0,4$
         mistake: |
           Tu as retiré 0,6, c'est-à-dire 60 %. Or 6 % s'écrit 0,06.
@@ -44,7 +44,7 @@ questions:
     wrong:
       - choice: 240 %
         mistake: |
-          Le nouveau nombre représente 240 % de l'ancien, mais les 100 premiers pour cent étaient déjà là.
+          Tu as converti 2,4 en pourcentage sans retirer 1. Les 100 premiers pour cent étaient déjà là.
       - choice: 40 %
         mistake: |
           Tu n'as lu que la partie décimale. Une hausse de 40 % correspond au coefficient 1,4.
@@ -65,10 +65,10 @@ questions:
           Tu as divisé l'écart par le prix d'arrivée. La référence est le prix de départ.
       - choice: $-10$ %
         mistake: |
-          Le prix baisse de 10 € : c'est la variation absolue, pas le taux.
+          Tu as pris la baisse de 10 € pour un taux. Divise-la par le prix de départ.
       - choice: $-80$ %
         mistake: |
-          Le quotient $\frac{40}{50} = 0,8$ est le coefficient multiplicateur. Il faut encore lui retirer 1.
+          Tu as pris le coefficient $\frac{40}{50} = 0,8$ pour le taux. Il faut encore lui retirer 1.
     explanation: |
       $t = \frac{40 - 50}{50} = -0,2$ : le prix a baissé de 20 %.
     check: \frac{40 - 50}{50}
@@ -154,7 +154,7 @@ questions:
     wrong:
       - choice: $+3$ %
         mistake: |
-          La part gagne 3 points : c'est sa variation absolue. Il reste à la comparer aux 20 % du départ.
+          Tu as donné la variation absolue, 3 points. Il reste à la comparer aux 20 % du départ.
       - choice: $+115$ %
         mistake: |
           Tu as trouvé le coefficient 1,15, sans lui retirer 1.
@@ -172,10 +172,10 @@ questions:
     wrong:
       - choice: 75 %
         mistake: |
-          Une hausse de 75 % porterait sur la petite récolte : $0,25 \times 1,75$ est loin de 1.
+          Tu as repris le même taux. Une hausse de 75 % porterait sur la petite récolte : $0,25 \times 1,75$ est loin de 1.
       - choice: 400 %
         mistake: |
-          Il faut bien multiplier par 4, mais le taux s'obtient en retirant 1 au coefficient.
+          Tu as converti le coefficient 4 en pourcentage. Pour obtenir le taux, retire-lui d'abord 1.
       - choice: 25 %
         mistake: |
           C'est la part de la récolte qui a résisté au gel.

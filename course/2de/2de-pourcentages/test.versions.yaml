@@ -62,7 +62,7 @@ parc-electrique:
         Tu as multiplié, mais les <<b>> % sont déjà rapportés à l'ensemble des véhicules.
     - choice: <<a - b>> %
       mistake: |
-        La différence donne la part des camionnettes non électriques parmi tous les véhicules.
+        Tu as soustrait les deux pourcentages. Il faut diviser la part des camionnettes électriques par celle des camionnettes.
     - choice: <<b>> %
       mistake: |
         C'est leur part parmi tous les véhicules, pas parmi les camionnettes.
@@ -175,7 +175,7 @@ seconde-demarque:
         Tu as soustrait les taux. La seconde démarque porte sur le prix déjà soldé.
     - choice: $<<b - 100>>$ %
       mistake: |
-        Le nombre <<1 - b / 100>> est le coefficient de cette démarque, pas son taux.
+        Tu as pris le coefficient <<1 - b / 100>> pour le taux. Il reste à lui retirer 1.
     - choice: $<<-round(100 * b / (100 - b))>>$ %
       when: b < 50
       mistake: |

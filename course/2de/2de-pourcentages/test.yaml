@@ -35,7 +35,7 @@ questions:
           Tu as pris pour départ le deuxième comptage au lieu du premier.
       - choice: $-72,9$ %
         mistake: |
-          Il reste 72,9 % des nids : c'est le coefficient, pas le taux.
+          Tu as calculé la part des nids qui reste. Pour passer de ce coefficient au taux, retire 1.
     explanation: |
       $t = \frac{175 - 240}{240} \approx -0,271$, soit une baisse d'environ 27,1 %.
     check:
@@ -53,7 +53,7 @@ questions:
           Tu as multiplié, mais les 18 % sont déjà rapportés à l'ensemble des véhicules.
       - choice: 27 %
         mistake: |
-          La différence donne la part des camionnettes non électriques parmi tous les véhicules.
+          Tu as soustrait les deux pourcentages. Il faut diviser la part des camionnettes électriques par celle des camionnettes.
       - choice: 2,5 %
         mistake: |
           Tu as divisé 45 par 18 : c'est le quotient inverse.
@@ -92,7 +92,7 @@ questions:
           Tu as repris le taux de la hausse. Cette baisse porterait sur un tarif plus élevé, et descendrait sous le niveau initial.
       - choice: 78,1 %
         mistake: |
-          Le nombre 0,781 est le coefficient réciproque. La baisse est ce qui lui manque pour faire 1.
+          Tu as donné le coefficient réciproque, 0,781. La baisse est ce qui lui manque pour faire 1.
       - choice: 38,9 %
         mistake: |
           Tu as inversé 0,72, comme si le tarif avait d'abord baissé de 28 %.
@@ -136,7 +136,7 @@ questions:
           Tu as divisé 0,7 par 0,56 : le quotient est dans le mauvais sens.
       - choice: $-80$ %
         mistake: |
-          Le nombre 0,8 est le coefficient de cette démarque, pas son taux.
+          Tu as pris le coefficient 0,8 pour le taux. Il reste à lui retirer 1.
     explanation: |
       Son coefficient $C$ vérifie $0,7 \times C = 0,56$, donc $C = 0,8$. C'est une baisse de 20 %.
     check:
@@ -156,7 +156,7 @@ questions:
           C'est la hausse de la part. Le nombre total de repas a lui aussi augmenté.
       - choice: 8 %
         mistake: |
-          Sur 100 repas au départ, on passe de 25 à 33 repas végétariens : 8 est la variation absolue.
+          Tu as donné la variation absolue, de 25 à 33 pour 100 repas au départ. Il reste à la diviser par 25.
     explanation: |
       Avec $n$ repas l'an dernier, on passe de $0,25n$ repas végétariens à $0,3 \times 1,1n = 0,33n$. Le coefficient est $\frac{0,33}{0,25} = 1,32$, soit une hausse de 32 %.
     check: \frac{(0,25 + 0,05) \times 1,1}{0,25} - 1
@@ -175,7 +175,7 @@ questions:
           C'est le taux global sur les deux années.
       - choice: 88 %
         mistake: |
-          Le club gagne en moyenne 88 adhérents par an, mais ce nombre n'est pas un pourcentage.
+          Tu as calculé le gain moyen, 88 adhérents par an. Ce nombre n'est pas un pourcentage.
     explanation: |
       Le coefficient annuel $C$ est positif et vérifie $C^2 = \frac{576}{400} = 1,44$. Donc $C = 1,2$ : la hausse est de 20 % par an.
     check:

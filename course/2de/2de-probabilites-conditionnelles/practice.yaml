@@ -8,10 +8,10 @@ questions:
     wrong:
       - choice: $P_C(J)$
         mistake: |
-          Cette probabilité porte sur les propriétaires de chien. C'est le groupe connu qui va en indice.
+          Tu as échangé les deux évènements. C'est le groupe connu qui va en indice.
       - choice: $P(J \cap C)$
         mistake: |
-          Il faudrait que les 40 % portent sur tous les habitants.
+          Tu as fait porter les 40 % sur tous les habitants. Ils ne portent que sur ceux qui ont un jardin.
       - choice: $P(C)$
         mistake: |
           Tu as oublié que la phrase ne parle que de ceux qui ont un jardin.
@@ -72,7 +72,7 @@ questions:
           Tu as multiplié. L'intersection est déjà le résultat du produit.
       - choice: $0,3$
         mistake: |
-          La différence donne $P(A \cap \overline{B})$.
+          Tu as soustrait au lieu de diviser. La différence donne $P(A \cap \overline{B})$.
       - choice: $4$
         mistake: |
           Le quotient est à l'envers : une probabilité ne dépasse pas 1.
@@ -148,7 +148,7 @@ questions:
           Tu as raisonné comme si la première pile était remise.
       - choice: $\frac{1}{5}$
         mistake: |
-          Au second tirage, il reste bien 4 piles, mais une seule est usée.
+          Tu as compté deux piles usées à chaque fois. Au second tirage, il reste bien 4 piles, mais une seule est usée.
       - choice: $\frac{13}{20}$
         mistake: |
           Tu as additionné $\frac{2}{5}$ et $\frac{1}{4}$ le long du chemin.

@@ -33,7 +33,7 @@ questions:
     wrong:
       - choice: Un entier
         mistake: |
-          La division tombe juste, mais c'est `//` qui aurait donné un entier.
+          Tu as conclu d'après le résultat, qui tombe juste. C'est `//` qui aurait donné un entier.
       - choice: Un booléen
         mistake: |
           Un booléen vient d'une comparaison, et il n'y en a pas ici.
@@ -69,13 +69,13 @@ questions:
     wrong:
       - choice: '`if n % 3 = 0:`'
         mistake: |
-          Un seul signe égal est une affectation : Python signale une erreur.
+          Tu as écrit `=` pour `==`. Un seul signe égal est une affectation : Python signale une erreur.
       - choice: '`if n // 3 == 0:`'
         mistake: |
-          Cette ligne teste le quotient, alors que c'est le reste qui doit être nul.
+          Tu as testé le quotient. C'est le reste qui doit être nul.
       - choice: '`if 3 % n == 0:`'
         mistake: |
-          Cette ligne teste si `n` est un diviseur de 3.
+          Tu as échangé les deux nombres. Cette ligne teste si `n` est un diviseur de 3.
     explanation: |
       `n` est un multiple de 3 quand le reste `n % 3` est nul, et une égalité se teste avec `==`.
   - id: premier-bloc
@@ -169,7 +169,7 @@ questions:
     wrong:
       - choice: $18$
         mistake: |
-          Avec 18, la condition est encore vraie : il reste un tour à faire.
+          Tu as arrêté la boucle trop tôt. Avec 18, la condition est encore vraie : il reste un tour à faire.
       - choice: $2$
         mistake: |
           Tu as pris la condition pour une condition d'arrêt. Quand elle est vraie, la boucle tourne.
@@ -191,10 +191,10 @@ questions:
           C'est la condition d'arrêt. Après `while`, on écrit son contraire.
       - choice: '`while v > 200:`'
         mistake: |
-          Cette boucle s'arrêterait à 200 L exactement, alors qu'il faut passer en dessous.
+          Tu as oublié le cas d'égalité. Cette boucle s'arrêterait à 200 L exactement, alors qu'il faut passer en dessous.
       - choice: '`while v != 200:`'
         mistake: |
-          Le volume peut passer sous 200 L sans jamais valoir 200 : la boucle ne s'arrêterait pas.
+          Tu attends que le volume vaille exactement 200 L. Il peut sauter cette valeur, et la boucle ne s'arrêterait pas.
     explanation: |
       On continue tant que l'objectif $v < 200$ n'est pas atteint, c'est-à-dire tant que $v \ge 200$.
   - id: piece-truquee

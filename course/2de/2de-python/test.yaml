@@ -36,10 +36,10 @@ questions:
     wrong:
       - choice: $12$
         mistake: |
-          Ce nombre est pair, mais `not` exige qu'il ne dépasse pas 10.
+          Tu as sauté la négation. Ce nombre est pair, mais `not` exige qu'il ne dépasse pas 10.
       - choice: $7$
         mistake: |
-          Une seule des deux conditions est vraie. Cela suffirait avec `or`, pas avec `and`.
+          Tu n'as vérifié que la seconde condition. Cela suffirait avec `or`, pas avec `and`.
       - choice: $11$
         mistake: |
           Tu as nié les deux conditions : ce nombre est impair et dépasse 10.
@@ -147,7 +147,7 @@ questions:
     wrong:
       - choice: $4$
         mistake: |
-          Après 4 tours, `a` vaut 250. L'inégalité est large : la boucle fait un tour de plus.
+          Tu as arrêté la boucle quand `a` vaut 250. L'inégalité est large : elle fait un tour de plus.
       - choice: $225$
         mistake: |
           C'est la valeur finale de `a`, mais le programme affiche `n`.
@@ -180,7 +180,7 @@ questions:
           Il manquerait le dernier facteur, `n`.
       - choice: '`1` et `range(n + 1)`'
         mistake: |
-          `k` commencerait à 0, ce qui annulerait le produit.
+          Tu as oublié que `range(n + 1)` commence à 0. Le produit serait nul.
     explanation: |
       Un produit s'initialise à 1. Pour que `k` aille de 1 à `n`, la borne de droite doit être `n + 1`.
   - id: chiffres
@@ -235,7 +235,7 @@ questions:
           Tu as poursuivi la boucle jusqu'à 91. Le premier `return` exécuté termine la fonction.
       - choice: $0$
         mistake: |
-          La dernière ligne ne serait atteinte que si aucun `d` ne divisait 91.
+          Tu as continué jusqu'à la dernière ligne. Le premier `return` exécuté arrête la fonction, et 91 a bien un diviseur.
     explanation: |
       Le premier diviseur rencontré est 7, car $91 = 7 \times 13$. La fonction renvoie aussitôt `91 // 7`, soit 13.
     check:
@@ -261,7 +261,7 @@ questions:
     wrong:
       - choice: $\frac{2}{7}$
         mistake: |
-          Les sept sommes possibles, de 2 à 8, ne sont pas équiprobables.
+          Tu as compté les sommes au lieu des couples. Les sept sommes possibles, de 2 à 8, ne sont pas équiprobables.
       - choice: $\frac{1}{8}$
         mistake: |
           Tu n'as compté que deux couples. Il y en a deux pour la somme 7 et un pour la somme 8.

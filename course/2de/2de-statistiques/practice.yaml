@@ -34,7 +34,7 @@ questions:
           C'est la moyenne de la série.
       - choice: $3,5$
         mistake: |
-          La médiane se situe entre les rangs 3 et 4, mais il faut lire les valeurs de ces rangs.
+          Tu as fait la moyenne des rangs 3 et 4. Il faut celle des valeurs de ces rangs.
     explanation: |
       La série rangée est 3 ; 6 ; 8 ; 9 ; 14 ; 20. La médiane est $\frac{8 + 9}{2} = 8,5$.
     check: \median(14 ; 3 ; 20 ; 6 ; 9 ; 8)
@@ -93,7 +93,7 @@ questions:
           C'est le contenu de la boîte entière, de 6 à 14.
       - choice: $25$
         mistake: |
-          Il s'agit de 25 % des notes, et il y en a 200.
+          Tu as donné le pourcentage au lieu de l'effectif. Il s'agit de 25 % des notes, et il y en a 200.
     explanation: |
       Entre le premier quartile et la médiane se trouve environ un quart des notes, soit 50.
     check: 200 \times (0,5 - 0,25)
@@ -141,7 +141,7 @@ questions:
     wrong:
       - choice: La moyenne et la médiane
         mistake: |
-          La moyenne utilise la somme de tous les prix, qui augmente de 432 €.
+          Tu as cru la moyenne insensible à une seule erreur. Elle utilise la somme des prix, qui augmente de 432 €.
       - choice: La médiane et l'écart type
         mistake: |
           L'écart type tient compte de chaque valeur, et surtout des plus éloignées.
@@ -185,7 +185,7 @@ questions:
           Tu as pris le début de la classe médiane. À 2 kg, le cumul n'est que de 30 %.
       - choice: 50 kg
         mistake: |
-          Le nombre 50 est le pourcentage dont on part. La médiane se lit sur l'autre axe.
+          Tu as donné le pourcentage dont on part, 50. La médiane se lit sur l'autre axe.
     explanation: |
       Le cumul passe de 30 % à 70 % entre 2 kg et 4 kg. Il atteint 50 % à mi-chemin, soit à 3 kg.
     check:

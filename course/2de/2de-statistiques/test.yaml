@@ -72,10 +72,10 @@ questions:
     wrong:
       - choice: 2 130 € et 362 €
         mistake: |
-          Les 50 € sont versés à tous : ils ne creusent aucun écart.
+          Tu as aussi ajouté 50 € à l'écart type. Les 50 € sont versés à tous : ils ne creusent aucun écart.
       - choice: 2 130 € et 300 €
         mistake: |
-          La hausse de 4 % profite davantage aux gros salaires : elle agrandit les écarts.
+          Tu as laissé l'écart type inchangé. La hausse de 4 % profite davantage aux gros salaires : elle agrandit les écarts.
       - choice: 2 132 € et 312 €
         mistake: |
           Tu as ajouté les 50 € avant d'appliquer les 4 %.
@@ -95,7 +95,7 @@ questions:
           Ce sont les médianes qui sont égales. Un diagramme en boîte ne donne pas la moyenne.
       - choice: On a fait davantage de relevés dans B que dans A.
         mistake: |
-          La longueur d'une boîte montre la dispersion, pas l'effectif.
+          Tu as lu la longueur d'une boîte comme un effectif. Elle montre la dispersion.
       - choice: Les températures sont plus homogènes dans B que dans A.
         mistake: |
           L'écart interquartile vaut 16 °C dans B, contre 8 °C dans A : c'est l'inverse.
@@ -209,7 +209,7 @@ questions:
           C'est l'estimation de la moyenne.
       - choice: 2,75 h
         mistake: |
-          Il faut bien avancer des trois quarts de la classe, mais elle mesure 2 h, et non 1 h.
+          Tu as ajouté 0,75 h. Il faut les trois quarts de la classe, qui mesure 2 h.
     explanation: |
       Le cumul vaut 20 % à 2 h et 60 % à 4 h. Pour atteindre 50 %, il faut gagner 30 points sur 40, donc parcourir les trois quarts de la classe.
       $$2 + \frac{3}{4} \times 2 = 3,5$$

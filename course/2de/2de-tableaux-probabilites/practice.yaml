@@ -74,13 +74,13 @@ questions:
     wrong:
       - choice: $C \cup \overline{R}$
         mistake: |
-          Avec une réunion, une seule condition suffit : le 7 de pique conviendrait.
+          Tu as mis « ou » à la place de « et ». Avec une réunion, une seule condition suffit : le 7 de pique conviendrait.
       - choice: $\overline{C} \cap R$
         mistake: |
           La barre est sur la mauvaise lettre : c'est un roi qui n'est pas un cœur.
       - choice: $\overline{C \cap R}$
         mistake: |
-          Cet évènement contient toutes les cartes sauf le roi de cœur.
+          Tu as nié toute l'intersection. Cet évènement contient toutes les cartes sauf le roi de cœur.
     explanation: |
       La carte doit être un cœur **et** ne **pas** être un roi : c'est l'intersection de $C$ et de $\overline{R}$.
     unchecked: a translation of words into set notation
@@ -141,7 +141,7 @@ questions:
           Tu as compté deux gains sur quatre, mais ils ne sont pas équiprobables.
       - choice: $0,05$
         mistake: |
-          « Au moins 5 € » comprend le gain de 5 €.
+          Tu n'as compté que le gain de 20 €. « Au moins 5 € » comprend le gain de 5 €.
       - choice: $0,95$
         mistake: |
           C'est la probabilité de gagner au plus 5 €.
@@ -156,7 +156,7 @@ questions:
     wrong:
       - choice: $0,9$
         mistake: |
-          Dans cette somme, l'intersection est comptée deux fois.
+          Tu as additionné sans retirer l'intersection. Elle est alors comptée deux fois.
       - choice: $1,2$
         mistake: |
           Tu as ajouté l'intersection au lieu de la retirer. Une probabilité ne dépasse pas 1.
@@ -174,7 +174,7 @@ questions:
     wrong:
       - choice: $\frac{1}{11}$
         mistake: |
-          Il y a bien onze sommes possibles, mais elles ne sont pas équiprobables.
+          Tu as donné la même chance aux onze sommes. Compte plutôt les couples, qui sont équiprobables.
       - choice: $\frac{1}{18}$
         mistake: |
           Tu as compté une seule fois 4 et 6, qui s'obtiennent dans deux ordres.
@@ -193,10 +193,10 @@ questions:
     wrong:
       - choice: $0,8$
         mistake: |
-          Sur dix lancers, la fréquence fluctue trop pour être fiable.
+          Tu n'as utilisé que les dix premiers lancers. Sur si peu, la fréquence fluctue trop.
       - choice: $0,5$
         mistake: |
-          Il y a deux positions, mais rien ne les rend équiprobables.
+          Tu as supposé les deux positions équiprobables. Appuie-toi sur la fréquence observée.
       - choice: $0,71$
         mistake: |
           Tu as donné autant de poids à 10 lancers qu'à 5 000.

@@ -133,7 +133,7 @@ questions:
           Tu as compté comme si l'on pouvait tirer deux fois la même chaussette.
       - choice: $\frac{1}{2}$
         mistake: |
-          Les quatre couples de couleurs ne sont pas équiprobables : il faut distinguer les cinq chaussettes.
+          Tu as donné la même chance aux quatre couples de couleurs. Il faut distinguer les cinq chaussettes.
       - choice: $\frac{3}{10}$
         mistake: |
           Tu as oublié la paire blanche.
@@ -176,7 +176,7 @@ questions:
           C'est l'estimation du nombre de billes qui ne sont pas vertes.
       - choice: $20$
         mistake: |
-          Rien ne dit qu'une bille sur deux est verte : il faut lire la fin de la courbe.
+          Tu as supposé qu'une bille sur deux est verte. Il faut lire la fin de la courbe.
       - choice: $600$
         mistake: |
           C'est à peu près le nombre de tirages verts, pas le nombre de billes du sac.

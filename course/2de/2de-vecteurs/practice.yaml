@@ -9,10 +9,10 @@ questions:
     wrong:
       - choice: $\vec{AB}$
         mistake: |
-          Ce vecteur a la même norme que $\vec{u}$, mais pas la même direction : il descend.
+          Tu n'as comparé que les longueurs. Ce vecteur a la même norme que $\vec{u}$, mais pas la même direction : il descend.
       - choice: $\vec{CD}$
         mistake: |
-          Regarde la pointe de la flèche : le sens est contraire. C'est l'opposé de $\vec{u}$.
+          Tu as négligé le sens de la flèche. Ce vecteur est l'opposé de $\vec{u}$.
       - choice: $\vec{EF}$
         mistake: |
           Tu as échangé les déplacements : celui-ci fait 1 carreau à droite et 3 en haut.
@@ -32,10 +32,10 @@ questions:
           C'est le bon côté, mais parcouru dans le mauvais sens.
       - choice: $\vec{PN}$
         mistake: |
-          Échanger l'origine et l'extrémité donne le vecteur opposé.
+          Tu as échangé l'origine et l'extrémité, ce qui donne le vecteur opposé.
       - choice: $\vec{MN}$
         mistake: |
-          Les côtés $[MN]$ et $[NP]$ sont consécutifs : ils n'ont pas la même direction.
+          Tu as pris un côté consécutif à $[NP]$. Seul le côté opposé a la même direction.
     explanation: |
       Le côté opposé à $[NP]$ est $[MQ]$. La translation qui transforme $N$ en $P$ transforme $M$ en $Q$, donc $\vec{NP} = \vec{MQ}$.
     check:
@@ -69,7 +69,7 @@ questions:
     wrong:
       - choice: $-15$
         mistake: |
-          Une norme est une longueur. Le signe moins change seulement le sens du vecteur.
+          Tu as gardé le signe moins, qui change seulement le sens du vecteur. Une norme est une longueur.
       - choice: $2$
         mistake: |
           Tu as calculé $5 - 3$, alors que le vecteur est multiplié par $-3$.
@@ -87,10 +87,10 @@ questions:
     wrong:
       - choice: $\vec{KF}$
         mistake: |
-          Les longueurs $KE$ et $KF$ sont égales, mais les vecteurs sont opposés.
+          Tu as oublié de comparer les sens. Les longueurs $KE$ et $KF$ sont égales, mais les vecteurs sont opposés.
       - choice: $\frac{1}{2}\vec{EF}$
         mistake: |
-          Ce vecteur est $\vec{EK}$. Pour aller de $K$ à $E$, il faut le sens contraire.
+          Tu as exprimé $\vec{EK}$. Pour aller de $K$ à $E$, il faut le sens contraire.
       - choice: $-2\vec{EF}$
         mistake: |
           Tu as inversé le rapport : $KE$ est la moitié de $EF$, pas son double.
@@ -108,7 +108,7 @@ questions:
     wrong:
       - choice: $\frac{2}{5}$
         mistake: |
-          Les deux vecteurs sont de sens contraires : le coefficient est négatif.
+          Tu n'as calculé que le rapport des longueurs. Les deux vecteurs sont de sens contraires : le coefficient est négatif.
       - choice: $-\frac{5}{2}$
         mistake: |
           Tu as exprimé $\vec{AB}$ en fonction de $\vec{AC}$.
@@ -154,7 +154,7 @@ questions:
           Tu as simplifié les deux premiers termes, puis oublié le troisième.
       - choice: $\vec{0}$
         mistake: |
-          Seuls $\vec{MP}$ et $\vec{PM}$ s'annulent. Il reste le terme du milieu.
+          Tu as oublié le terme du milieu. Seuls $\vec{MP}$ et $\vec{PM}$ s'annulent.
     explanation: |
       Comme $-\vec{MN} = \vec{NM}$, l'expression s'écrit $\vec{NM} + \vec{MP} + \vec{PM}$. Or $\vec{MP} + \vec{PM} = \vec{0}$ : il reste $\vec{NM}$.
     check:
@@ -187,7 +187,7 @@ questions:
     wrong:
       - choice: $3\vec{u} + \vec{v}$
         mistake: |
-          Le vecteur $\vec{w}$ descend alors que $\vec{v}$ monte : le coefficient de $\vec{v}$ est négatif.
+          Tu as parcouru $\vec{v}$ dans le mauvais sens. Le vecteur $\vec{w}$ descend alors que $\vec{v}$ monte : le coefficient de $\vec{v}$ est négatif.
       - choice: $5\vec{u} - 2\vec{v}$
         mistake: |
           Tu as compté des carreaux. Il faut compter combien de fois on reporte $\vec{u}$ et $\vec{v}$.

@@ -16,7 +16,7 @@ questions:
           Tu as retourné le résultat : le trajet part de $A$.
       - choice: $2\vec{AB}$
         mistake: |
-          Les vecteurs $\vec{AB}$ et $\vec{CD}$ ont la même norme, mais ils ne sont pas égaux.
+          Tu as remplacé $\vec{CD}$ par $\vec{AB}$. Ils ont la même norme, mais pas la même direction.
     explanation: |
       $BCDO$ est un losange, donc $\vec{CD} = \vec{BO}$. Ainsi $\vec{AB} + \vec{CD} = \vec{AB} + \vec{BO} = \vec{AO}$.
     check:
@@ -34,10 +34,10 @@ questions:
           Tu as écrit $\vec{MA} - \vec{MB} = \vec{AB}$. Cette différence vaut $\vec{BA}$.
       - choice: $-\vec{AB} - \vec{AC}$
         mistake: |
-          Le facteur 2 multiplie les deux termes de $\vec{MA} + \vec{AC}$.
+          Tu n'as pas doublé $\vec{AC}$. Le facteur 2 multiplie les deux termes de $\vec{MA} + \vec{AC}$.
       - choice: $\vec{0}$
         mistake: |
-          Les coefficients ont une somme nulle, mais ils portent sur trois vecteurs différents.
+          Tu as calculé $3 - 1 - 2$. Or ces coefficients portent sur trois vecteurs différents.
     explanation: |
       On passe par $A$ : le vecteur s'écrit $3\vec{MA} - (\vec{MA} + \vec{AB}) - 2(\vec{MA} + \vec{AC})$. Les termes en $\vec{MA}$ s'annulent et il reste $-\vec{AB} - 2\vec{AC}$.
     check:
@@ -52,7 +52,7 @@ questions:
     wrong:
       - choice: $-15$
         mistake: |
-          On passe de 2 à $-6$ en multipliant par $-3$, et non par 3.
+          Tu as multiplié $-5$ par 3. On passe de 2 à $-6$ en multipliant par $-3$.
       - choice: $-13$
         mistake: |
           Tu as retiré 8 à chaque coefficient. La colinéarité demande de les multiplier par un même réel.
@@ -72,13 +72,13 @@ questions:
     wrong:
       - choice: C'est un losange.
         mistake: |
-          Les normes égales sont celles des diagonales, pas celles de deux côtés consécutifs.
+          Tu as pris ces normes pour celles de deux côtés. Ce sont celles des diagonales.
       - choice: C'est un carré.
         mistake: |
           Tu as supposé en plus que $AB = AD$, mais rien ne l'impose : un rectangle de 5 sur 2 vérifie les deux conditions.
       - choice: C'est impossible.
         mistake: |
-          La somme et la différence sont deux vecteurs distincts, mais elles peuvent avoir la même norme.
+          Tu as confondu « même norme » et « même vecteur ». Deux vecteurs distincts peuvent avoir la même norme.
     explanation: |
       $\vec{AB} = \vec{DC}$, donc $ABCD$ est un parallélogramme. Alors $\vec{AB} + \vec{AD} = \vec{AC}$, et $\vec{AB} - \vec{AD} = \vec{DB}$. Ses diagonales ont la même longueur : c'est un rectangle.
   - id: point-equilibre
@@ -93,7 +93,7 @@ questions:
           C'est la distance $GB$. Le point $G$ est plus proche de $B$, qui a le plus grand coefficient.
       - choice: 20 cm
         mistake: |
-          Le milieu conviendrait si les deux coefficients étaient égaux.
+          Tu as placé $G$ au milieu. Il faudrait pour cela deux coefficients égaux.
       - choice: 60 cm
         mistake: |
           Tu as remplacé $\vec{GB}$ par $\vec{AB}$, en oubliant le terme $\vec{GA}$ de la relation de Chasles.
@@ -111,7 +111,7 @@ questions:
     wrong:
       - choice: $\frac{3}{7}$
         mistake: |
-          Le rapport des longueurs est correct, mais $\vec{MN}$ et $\vec{BC}$ sont de sens contraires.
+          Tu as oublié le signe. Le rapport des longueurs est correct, mais $\vec{MN}$ et $\vec{BC}$ sont de sens contraires.
       - choice: $-\frac{7}{3}$
         mistake: |
           Tu as inversé le rapport : $[MN]$ est plus court que $[BC]$.
@@ -154,10 +154,10 @@ questions:
     wrong:
       - choice: $-\frac{1}{3}\vec{AB} + \frac{1}{2}\vec{AD}$
         mistake: |
-          Le tiers est mesuré depuis $D$. Depuis $C$, il faut parcourir les deux tiers du côté.
+          Tu as mesuré le tiers depuis $C$, au lieu de $D$. Depuis $C$, il faut parcourir les deux tiers du côté.
       - choice: $\frac{2}{3}\vec{AB} + \frac{1}{2}\vec{AD}$
         mistake: |
-          De $C$ vers $N$, on va dans le sens contraire de $\vec{AB}$.
+          Tu as pris $\vec{NC}$ pour $\vec{CN}$. De $C$ vers $N$, on va dans le sens contraire de $\vec{AB}$.
       - choice: $\frac{2}{3}\vec{AB} - \frac{1}{2}\vec{AD}$
         mistake: |
           Tu as décomposé $\vec{NM}$, le vecteur opposé.
@@ -176,7 +176,7 @@ questions:
     wrong:
       - choice: 100 kN
         mistake: |
-          Les normes ne s'ajoutent pas, car les forces n'ont pas la même direction.
+          Tu as additionné les normes. Or les deux forces n'ont pas la même direction.
       - choice: 45 kN
         mistake: |
           Tu as calculé $OI$. La somme est égale à $2\vec{OI}$.
@@ -200,7 +200,7 @@ questions:
           Tu as trouvé le coefficient de $\vec{DF}$. Pour $\vec{AF}$, il faut encore ajouter $\vec{AD}$.
       - choice: $4$
         mistake: |
-          Avec cette valeur, $(EF)$ est parallèle à $(BD)$, mais ne passe pas par $C$.
+          Tu as repris le coefficient de $\vec{AB}$. Avec cette valeur, $(EF)$ est parallèle à $(BD)$, mais ne passe pas par $C$.
       - choice: $\frac{3}{4}$
         mistake: |
           Tu as inversé le rapport. Le point $F$ doit se trouver au-delà de $D$, donc $k > 1$.
