@@ -69,7 +69,7 @@ digicode:
     letters: "[...'ABCDE'].slice(0, n)"
   where: n != k && n * k != 15
   prompt: |
-    Un code est formé d'une lettre parmi <<list(letters.slice(0, -1), ', ')>> et <<letters.at(-1)>>, suivie d'un chiffre de 0 à 9. Maud se rappelle seulement que le chiffre <<clue>>. Elle tape au hasard l'un des codes possibles. Quelle est la probabilité qu'il soit bon ?
+    Un code est formé d'une lettre parmi <<list(letters.slice(0, -1), ', ')>> et <<letters.at(-1)>>, suivie d'un chiffre de 0 à 9. Maud se rappelle seulement que le chiffre <<clue>>. Elle tape au hasard l'un des codes qui correspondent à ce souvenir. Quelle est la probabilité qu'il soit bon ?
   right: $\frac{1}{<<n * k>>}$
   wrong:
     - choice: $\frac{1}{<<n + k>>}$

@@ -46,7 +46,7 @@ questions:
     section: tableau
     points: 2
     prompt: |
-      Un code est formé d'une lettre parmi A, B et C, suivie d'un chiffre de 0 à 9. Maud se rappelle seulement que le chiffre est impair. Elle tape au hasard l'un des codes possibles. Quelle est la probabilité qu'il soit bon ?
+      Un code est formé d'une lettre parmi A, B et C, suivie d'un chiffre de 0 à 9. Maud se rappelle seulement que le chiffre est impair. Elle tape au hasard l'un des codes qui correspondent à ce souvenir. Quelle est la probabilité qu'il soit bon ?
     right: $\frac{1}{15}$
     wrong:
       - choice: $\frac{1}{30}$

@@ -124,7 +124,7 @@ somme-scientifique:
   check: <<a>> \times 10^<<n>> + <<b>> \times 10^<<n - 1>>
 atomes:
   cases:
-    - { element: carbone, a: 2, item: un diamant, grams: [ 0.4, 0.6, 8 ] }
+    - { element: carbone, a: 2, item: un diamant, grams: [ 0.4, 0.6, 0.8 ] }
     - { element: titane, a: 8, item: une vis, grams: [ 2, 4, 16 ] }
     - { element: magnésium, a: 4, item: un ruban, grams: [ 1, 2, 12 ] }
   draw: { i: 0..2 }

@@ -322,7 +322,7 @@ arrondis:
       - { a: 5, b: 6, c: 8.3, d: 10 }
       - { a: 3, b: 7, c: 4.3, d: 10 }
     prompt: |
-      Dans un triangle $OAB$, $C$ est sur $[OA]$ et $D$ est sur $[OB]$. On donne $OC = <<a>>$ cm, $OA = <<b>>$ cm, $OD = <<c>>$ cm et $OB = <<d>>$ cm. Les droites $(CD)$ et $(AB)$ sont-elles parallèles ?
+      Dans un triangle $OAB$, $C$ est sur $[OA]$ et $D$ est sur $[OB]$. On donne $OC = <<a>>$ cm, $OA = <<b>>$ cm, $OD = <<c>>$ cm et $OB = <<d>>$ cm. Les droites $(CD)$ et $(AB)$ sont-elles parallèles ? Choisis la réponse correctement justifiée.
     right: Non, car $<<a>> \times <<d>> \ne <<b>> \times <<c>>$
     wrong:
       - choice: Oui, car $\frac{<<a>>}{<<b>>} \approx <<c / d>>$
@@ -341,7 +341,7 @@ arrondis:
       - { a: 2, b: 7, c: 3, d: 10.5 }
       - { a: 3, b: 9, c: 2.5, d: 7.5 }
     prompt: |
-      Dans un triangle $OAB$, $C$ est sur $[OA]$ et $D$ est sur $[OB]$. On donne $OC = <<a>>$ cm, $OA = <<b>>$ cm, $OD = <<c>>$ cm et $OB = <<d>>$ cm. Les droites $(CD)$ et $(AB)$ sont-elles parallèles ?
+      Dans un triangle $OAB$, $C$ est sur $[OA]$ et $D$ est sur $[OB]$. On donne $OC = <<a>>$ cm, $OA = <<b>>$ cm, $OD = <<c>>$ cm et $OB = <<d>>$ cm. Les droites $(CD)$ et $(AB)$ sont-elles parallèles ? Choisis la réponse correctement justifiée.
     right: Oui, car $<<a>> \times <<d>> = <<b>> \times <<c>>$
     wrong:
       - choice: Oui, car les quotients sont proches de <<round(a / b, 1)>>

@@ -173,7 +173,7 @@ questions:
   - id: arrondis
     section: non-paralleles
     prompt: |
-      Dans un triangle $OAB$, $C$ est sur $[OA]$ et $D$ est sur $[OB]$. On donne $OC = 2$ cm, $OA = 3$ cm, $OD = 6,7$ cm et $OB = 10$ cm. Les droites $(CD)$ et $(AB)$ sont-elles parallèles ?
+      Dans un triangle $OAB$, $C$ est sur $[OA]$ et $D$ est sur $[OB]$. On donne $OC = 2$ cm, $OA = 3$ cm, $OD = 6,7$ cm et $OB = 10$ cm. Les droites $(CD)$ et $(AB)$ sont-elles parallèles ? Choisis la réponse correctement justifiée.
     right: Non, car $2 \times 10 \ne 3 \times 6,7$
     wrong:
       - choice: Oui, car $\frac{2}{3} \approx 0,67$

@@ -293,7 +293,7 @@ equipes:
     V: primeFactors(B).join(' \\times ')
   where: gcd(a, b) == 1 && max(A, B) < 150
   prompt: |
-    Un tournoi réunit <<A>> filles et <<B>> garçons. On forme le plus grand nombre possible d'équipes, ayant toutes le même nombre de filles et le même nombre de garçons. Tout le monde joue.
+    Un tournoi réunit <<A>> filles et <<B>> garçons. On forme le plus grand nombre possible d'équipes mixtes, toutes de même composition. Tout le monde joue.
     Combien y a-t-il de personnes dans une équipe ?
   right: $<<a + b>>$
   wrong:

@@ -170,7 +170,7 @@ questions:
     section: partage
     points: 2.5
     prompt: |
-      Un tournoi réunit 90 filles et 105 garçons. On forme le plus grand nombre possible d'équipes, ayant toutes le même nombre de filles et le même nombre de garçons. Tout le monde joue.
+      Un tournoi réunit 90 filles et 105 garçons. On forme le plus grand nombre possible d'équipes mixtes, toutes de même composition. Tout le monde joue.
       Combien y a-t-il de personnes dans une équipe ?
     right: $13$
     wrong:

@@ -201,12 +201,12 @@ chocolats-restants:
     j: T - t - i
   where: j > 1 && c > j + 1 && c < 20 && whole(100 * a / T) && whole(100 * (a - i) / T) && whole(100 * (a - i) / t) && whole(100 * a / t)
   prompt: |
-    Une boîte contenait <<a>> chocolats noirs, <<b>> au lait et <<c>> blancs. Gabin et ses amis ont mangé <<i>> noirs et <<j>> blancs. Sa sœur prend alors un chocolat au hasard. Quelle est la probabilité qu'il soit noir ?
+    Une boîte contenait <<a>> chocolats noirs, <<b>> au lait et <<c>> blancs. Avec ses amis, Gabin a mangé <<i>> chocolats noirs et <<j>> chocolats blancs. Sa sœur prend alors un chocolat au hasard. Quelle est la probabilité qu'il soit noir ?
   right: <<100 * (a - i) / t>> %
   wrong:
     - choice: <<100 * a / T>> %
       mistake: |
-        Tu as oublié les chocolats mangés. Recompte les noirs et le total après le passage de Gabin.
+        Tu as oublié les chocolats mangés. Recompte les chocolats noirs et le total après le passage de Gabin.
     - choice: <<100 * (a - i) / T>> %
       mistake: |
         Tu as divisé par <<T>>. Il reste bien <<a - i>> chocolats noirs, mais le total a lui aussi diminué.

@@ -134,7 +134,7 @@ questions:
     section: calculer
     points: 2
     prompt: |
-      Une boîte contenait 12 chocolats noirs, 10 au lait et 8 blancs. Gabin a mangé 3 noirs et 2 blancs. Sa sœur prend alors un chocolat au hasard. Quelle est la probabilité qu'il soit noir ?
+      Une boîte contenait 12 chocolats noirs, 10 au lait et 8 blancs. Gabin a mangé 3 chocolats noirs et 2 chocolats blancs. Sa sœur prend alors un chocolat au hasard. Quelle est la probabilité qu'il soit noir ?
     right: 36 %
     wrong:
       - choice: 30 %
@@ -142,7 +142,7 @@ questions:
           Tu as divisé par l'ancien total, 30. Il reste bien 9 chocolats noirs, mais le total a lui aussi diminué.
       - choice: 40 %
         mistake: |
-          Tu as oublié les chocolats mangés. Recompte les noirs et le total après le passage de Gabin.
+          Tu as oublié les chocolats mangés. Recompte les chocolats noirs et le total après le passage de Gabin.
       - choice: 48 %
         mistake: |
           Tu as gardé les 12 chocolats noirs du départ. Il n'en reste que 9 sur 25.

@@ -185,15 +185,15 @@ courbe-descend:
       La grandeur en ordonnée est la distance à la maison. Si la courbe descend, cette distance diminue.
   - prompt: |
       Un graphique donne le volume d'eau d'une citerne en fonction du temps. Que signifie une partie de la courbe qui monte, mais de moins en moins vite ?
-    right: Elle se remplit plus lentement.
+    right: La citerne se remplit plus lentement.
     wrong:
-      - choice: Elle se vide plus lentement.
+      - choice: La citerne se vide plus lentement.
         mistake: |
           Tu as compris que le volume baissait. Tant que la courbe monte, il augmente.
-      - choice: Elle se remplit plus rapidement.
+      - choice: La citerne se remplit plus rapidement.
         mistake: |
           Tu as regardé la hauteur de la courbe. La rapidité se lit sur sa pente.
-      - choice: Elle se vide plus rapidement.
+      - choice: La citerne se vide plus rapidement.
         mistake: |
           Tu as pris une montée qui faiblit pour une descente.
     explanation: |
