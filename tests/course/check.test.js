@@ -11,14 +11,16 @@ import { formatProblem } from '../../scripts/course/readChapter.js';
 import { readDraws, writeDraws } from '../../scripts/course/versions/draws.js';
 
 const ID = '6e-fractions';
+const FIRST_VERSION = () => 0;
+const LAST_VERSION = () => 0.99;
 
-async function problemsAfter(spoil) {
+async function problemsAfter(spoil, random) {
   const root = mkdtempSync(join(tmpdir(), 'chapter-'));
   const places = placesOf(ID, root);
   writeFileSync(join(root, 'package.json'), '{"type":"module"}');
   for (const [kind, folder] of Object.entries(placesOf(ID))) cpSync(folder, places[kind], { recursive: true });
   spoil(places);
-  const { problems } = await checkChapter(ID, { root });
+  const { problems } = await checkChapter(ID, { root, random });
   rmSync(root, { recursive: true });
   return problems.map((problem) => formatProblem(ID, problem)).join('\n');
 }
@@ -68,6 +70,7 @@ const FAULTS = [
     'a template with a wrong key',
     template('tirs-au-panier', (each) => (each.right = '997 tirs')),
     /test\.versions\.yaml: tirs-au-panier v\d+ \(.*\w+ = \d+.*\): the key "997 tirs" disagrees/,
+    LAST_VERSION,
   ],
   [
     'a check written from the key’s expression',
@@ -150,6 +153,6 @@ const FAULTS = [
   ],
 ];
 
-for (const [fault, spoil, expected] of FAULTS) {
-  test(`the check fails on ${fault}`, async () => assert.match(await problemsAfter(spoil), expected));
+for (const [fault, spoil, expected, random = FIRST_VERSION] of FAULTS) {
+  test(`the check fails on ${fault}`, async () => assert.match(await problemsAfter(spoil, random), expected));
 }

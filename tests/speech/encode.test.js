@@ -9,11 +9,11 @@ import { encodeClip, truePeakOf } from '../../scripts/voice/encode.js';
 const skip = spawnSync('ffmpeg', ['-version']).error && 'ffmpeg is not installed';
 const RATE = 24_000;
 
-/** A quiet vowel with a short hiss, whose crests all fall between two samples. */
+/** A quiet vowel with a short whistle, low enough for the MP3 to keep it, whose crests all fall between two samples. */
 const hissingSound = () => ({
   sampling_rate: RATE,
   audio: Float32Array.from({ length: 4 * RATE }, (_, index) =>
-    Math.abs(index - 2 * RATE) < 100 ? Math.sin((Math.PI / 2) * (index + 0.5)) : 0.05 * Math.sin(index / 20),
+    Math.abs(index - 2 * RATE) < 100 ? Math.sin((Math.PI / 3) * index) : 0.05 * Math.sin(index / 20),
   ),
 });
 

@@ -9,12 +9,14 @@ import { clipsOf, hashOf, writeManifest } from '../../scripts/voice/clips.js';
 function recordedChapter(context) {
   const voice = mkdtempSync(join(tmpdir(), 'voice-'));
   context.after(() => rmSync(voice, { recursive: true }));
-  const question = { id: 'somme', prompt: 'Calcule $2 + 3$.', explanation: 'On trouve 5.' };
-  const source = { grade: { hasAudio: true }, places: { voice }, practice: { questions: [question] } };
+  const question = { version: 1, label: 'somme', prompt: 'Calcule $2 + 3$.', explanation: 'On trouve 5.' };
+  const versions = [question, { ...question, version: 2, retired: true }];
+  const practice = { questions: [{ id: 'somme', versions }] };
+  const source = { grade: { hasAudio: true }, places: { voice }, practice, test: { questions: [] } };
   const clips = clipsOf(source);
   for (const { name } of clips) writeFileSync(join(voice, name), '');
   writeManifest(voice, Object.fromEntries(clips.map(({ name, speak }) => [name, { text: hashOf(speak()) }])));
-  return { source, question, voice };
+  return { source, question, versions, voice };
 }
 
 const CASES = [
@@ -27,6 +29,7 @@ const CASES = [
     ({ voice }) => writeFileSync(join(voice, 'old.prompt.mp3'), ''),
     [/old.prompt.mp3 .* no question/],
   ],
+  ['a version with no clips', ({ versions }) => (versions[1].retired = false), [/missing/, /missing/]],
   ['a missing voice.json', ({ voice }) => rmSync(join(voice, 'voice.json')), [/older/, /older/]],
   ['clips in a grade without audio', ({ source }) => (source.grade.hasAudio = false), [/no question/, /no question/]],
 ];
