@@ -36,6 +36,8 @@ const OUTCOMES = [
   [{ answer: '2 h 05', typical: [{ answer: '205 min', mistake: 'Non.' }] }, { '3h25': 'typical' }],
   [{ answer: '72', unit: 'km/h' }, { '20 m/s': 'right' }],
   [{ answer: '30 ; 150' }, { '30° ; 150°': 'right', '30 cm et 150 cm': 'right', '30 € ; 15 €': 'powerOfTen' }],
+  [{ answer: '27 ; 28' }, { '27<27,964<28': 'right' }],
+  [{ answer: '700', unit: 'années' }, { '700 ans': 'right' }],
   [{ answer: '20,4', round: 1 }, { 'environ 20,4': 'right', '√416': 'round', '20,396': 'round', '20,3': 'rounding' }],
   [{ answer: '−1,25', round: 1 }, { '-1,3': 'right' }],
   [{ answer: '6,4', within: 0.1 }, { '6,5': 'right', '6,6': undefined }],

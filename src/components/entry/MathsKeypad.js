@@ -41,7 +41,7 @@ const isLetter = (name) => /^[a-z]$/.test(name);
 const DIGIT_TINT = { ground: tints.grey.ground, ink: palette.ink };
 
 /** The digits, the comma and `signs`, for the fields of `entry`. Its last key submits, and is named `submitLabel`. */
-export function MathsKeypad({ entry, signs, submitLabel, canSubmit = true, onSubmit }) {
+export const MathsKeypad = memo(function MathsKeypad({ entry, signs, submitLabel, canSubmit = true, onSubmit }) {
   const { above, digits, beside } = layOutKeys(signs);
   const submit = (
     <Touch
@@ -80,7 +80,7 @@ export function MathsKeypad({ entry, signs, submitLabel, canSubmit = true, onSub
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rows: { gap: GAP },

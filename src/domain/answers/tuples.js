@@ -4,10 +4,11 @@ import { estimate } from './estimate.js';
 import { compareValues, unlabelled } from './values.js';
 import { isEqual, RIGHT, worstOf, wrong } from './verdicts.js';
 
-function itemsOf(tree) {
+function itemsOf(tree, count) {
   const node = unlabelled(tree);
-  // `3 < a < 3,1` gives two bounds, and `1 < 2 < 5` a ranking.
-  if (node.type === 'relation') return node.items.filter((item) => !variablesOf(item).length);
+  // `3 < π < 4` gives two bounds where two are asked for, and otherwise a ranking.
+  if (node.type === 'relation')
+    return count === 2 && node.items.length === 3 ? [node.items[0], node.items[2]] : node.items;
   if (!['tuple', 'list', 'set', 'interval'].includes(node.type)) return [node];
   const areAxes = node.items.every(({ label }) => /^[xyz]$/i.test(label));
   return (areAxes ? [...node.items].sort((a, b) => a.label.localeCompare(b.label)) : node.items).map(unlabelled);
@@ -31,7 +32,7 @@ export const FAMILIES = {
 };
 
 export function compareTuples(expected, typed, field) {
-  const [wanted, given] = [expected.items, itemsOf(typed)];
+  const [wanted, given] = [expected.items, itemsOf(typed, expected.items.length)];
   if (expected.type === 'tuple' && /set|interval|relation/.test(unlabelled(typed).type)) return wrong('kind');
   if (wanted.length !== given.length) return wrong('count');
   if (field.form in FAMILIES) return FAMILIES[field.form](wanted, given) ? RIGHT : wrong();

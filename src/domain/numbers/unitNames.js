@@ -11,7 +11,7 @@ const OTHERS = Object.entries({
   '€': /^(€|eur|euros?)$/, '$': /^\$$/, '£': /^£$/, '%': /^(%|pour ?cents?)$/, '°': /^(° ?c?|degres?)$/,
   j: /^(j|jours?)$/, h: /^(h|heures?)$/, min: /^(min|mn|minutes?)$/, s: /^(s|sec|secondes?)$/, ms: /^(ms|millisecondes?)$/,
   t: /^(t|tonnes?)$/, q: /^(q|quinta(l|ux))$/, kg: /^kilos?$/, ha: /^(ha|hectares?)$/, a: /^(a|ares?)$/,
-  ans: /^ans?$/, points: /^(pts?|points?)$/, 'km/h': /^kmh$/,
+  ans: /^an(nee)?s?$/, points: /^(pts?|points?)$/, 'km/h': /^kmh$/,
 });
 
 // Dropping one of these would change the number.

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Figure } from '../../components/maths/Figure';
 import { Markup } from '../../components/maths/Markup';
-import { ActionButton } from '../../components/ui/ActionButton';
 import { Panel } from '../../components/ui/Panel';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { Words } from '../../components/ui/Words';
@@ -20,10 +20,10 @@ import {
 } from '../../domain/answers/work';
 import { strings } from '../../strings';
 import { exerciseStrings as words } from '../../strings/exercise';
-import { palette, radius, tints, wrappingRow } from '../../styles/theme';
+import { palette, radius, tints } from '../../styles/theme';
 import { FavouriteStar } from '../course/FavouriteStar';
-import { SiteButton } from '../course/SiteButton';
 import { PartFoot } from './PartFoot';
+import { PartHelp } from './PartHelp';
 import { PartOptions } from './PartOptions';
 import { PartPicker } from './PartPicker';
 import { PartRemark } from './PartRemark';
@@ -53,28 +53,22 @@ export function ExerciseDesk({ exercise, title, hadHint, wayOn }) {
   );
 
   const onWork = (next) => setWork(index, next);
-  function openPart(next) {
+  const openPart = useLatestCallback((next) => {
     setTyping(false);
     setIndex(next);
-  }
+  });
 
   const open = [...parts.keys()].filter((at) => isDue[at] && !isClosed(works[at]));
   const following = open.find((at) => at > index) ?? open[0];
   const next = following === undefined ? wayOn : { label: words.nextPart, onPress: () => openPart(following) };
 
-  function ask(next) {
+  const ask = useLatestCallback((help) => {
     setTyping(false);
-    onWork(next);
-  }
-
-  function openMethod() {
-    onWork(helped(work));
-    navigation.push('Chapter', { chapterId, item: part.sectionId });
-  }
-
-  const help = (label, icon, onPress) => (
-    <ActionButton grows size="small" variant="soft" {...{ label, icon, onPress }} />
-  );
+    onWork({ nudge: nudged, method: helped, reveal: revealed }[help](work, outcomes[index]));
+    if (help === 'method') navigation.push('Chapter', { chapterId, item: part.sectionId });
+  });
+  // The verdict is drawn first.
+  const isOver = useDeferredValue(isClosed(work));
 
   return (
     <ScreenFrame
@@ -119,17 +113,8 @@ export function ExerciseDesk({ exercise, title, hadHint, wayOn }) {
             setTyping(true);
           }}
         />
-        <View style={wrappingRow}>
-          {!isClosed(work) && help(words.nudge, 'bulb-outline', () => ask(nudged(work)))}
-          {help(words.method, 'book-outline', openMethod)}
-          {!isClosed(work) &&
-            !part.criteria &&
-            help(words.reveal, 'eye-outline', () => ask(revealed(work, outcomes[index])))}
-        </View>
+        <PartHelp isOver={isOver} canReveal={!part.criteria} answerKeyUrl={exercise.answerKeyUrl} onAsk={ask} />
       </View>
-      {isClosed(work) && (
-        <SiteButton path={exercise.answerKeyUrl} icon="open-outline" label={strings.website.answerKey} />
-      )}
     </ScreenFrame>
   );
 }

@@ -8,19 +8,23 @@ import { TypedAnswer } from './TypedAnswer';
 
 /** Under the page: the way to hand in the part at hand, or `next` once it is closed. Other props go to `TypedAnswer`. */
 export function PartFoot({ part, work, onWork, next, ...typing }) {
-  if (isClosed(work)) return <ActionButton icon="arrow-forward" {...next} />;
+  const wayOn = isClosed(work) && <ActionButton icon="arrow-forward" {...next} />;
   if (part.expected) {
     const submit = () => onWork(judged(work, judge(part.expected, work.text)));
     return (
-      <TypedAnswer
-        {...typing}
-        part={part}
-        work={work}
-        onChange={(text) => onWork(withText(work, text))}
-        onSubmit={submit}
-      />
+      <>
+        <TypedAnswer
+          {...typing}
+          part={part}
+          work={work}
+          onChange={(text) => onWork(withText(work, text))}
+          onSubmit={submit}
+        />
+        {wayOn}
+      </>
     );
   }
+  if (wayOn) return wayOn;
   if (part.options) {
     const submit = () => onWork(judged(work, judgePicks(part, work.picked)));
     return <ActionButton icon="checkmark" label={words.check} disabled={!work.picked.length} onPress={submit} />;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Glyph } from '../../components/ui/Glyph';
 import { Touch } from '../../components/ui/Touch';
@@ -6,7 +7,7 @@ import { exerciseStrings as words } from '../../strings/exercise';
 import { palette, radius, row, tints, wrappingRow } from '../../styles/theme';
 import { STANDING_LOOKS } from './StandingPill';
 
-export function PartPicker({ parts, outcomes, current, onPick }) {
+export const PartPicker = memo(function PartPicker({ parts, outcomes, current, onPick }) {
   return (
     <View role="tablist" aria-label={words.parts} style={styles.parts}>
       {parts.map(({ id, letter }, index) => {
@@ -31,7 +32,7 @@ export function PartPicker({ parts, outcomes, current, onPick }) {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   parts: { ...wrappingRow, gap: 4 },

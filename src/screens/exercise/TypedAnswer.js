@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { MathsField } from '../../components/entry/MathsField';
 import { MathsKeypad } from '../../components/entry/MathsKeypad';
 import { TypedReading } from '../../components/entry/TypedReading';
@@ -8,6 +9,7 @@ import { ActionButton } from '../../components/ui/ActionButton';
 import { IconAction } from '../../components/ui/IconAction';
 import { Prepared } from '../../components/ui/Prepared';
 import { Words } from '../../components/ui/Words';
+import { isClosed } from '../../domain/answers/work';
 import { exerciseStrings as words } from '../../strings/exercise';
 
 /** The field of a part, with its unit. Its keypad shows while `isTyping`, and otherwise leaves the room to the page. */
@@ -27,14 +29,14 @@ export function TypedAnswer({ part, options, work, isTyping, onTyping, onChange,
   }
 
   const canSubmit = work.text.trim() !== '';
-  function submit() {
+  const submit = useLatestCallback(() => {
     if (!canSubmit) return;
     leave();
     onSubmit();
-  }
+  });
 
   return (
-    <View style={styles.stack}>
+    <View style={isClosed(work) ? styles.hidden : styles.stack}>
       <Prepared isShown={isTyping || work.judgement?.reason === 'brackets'}>
         <TypedReading text={work.text} options={options} />
       </Prepared>
@@ -70,5 +72,7 @@ export function TypedAnswer({ part, options, work, isTyping, onTyping, onChange,
 }
 
 const styles = StyleSheet.create({
+  // Unmounting the keypad would hold up the verdict.
+  hidden: { display: 'none' },
   stack: { gap: 4 },
 });
