@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHAPTER_QUIZ, chapterQuizId, practiceQuizId } from '../../src/config/course.js';
-import { typeset } from '../../src/domain/maths/typeset.js';
 import { setProse } from '../../src/domain/text/frenchSpacing.js';
 import { answerKeyPath, worksheetPath } from '../website/addresses.js';
+import { typesetOnce } from './typesetOnce.js';
 import { compileParts } from './parts/compile.js';
 import { figureUsesOf, formulasOf, textsOf } from './walk.js';
 
@@ -76,7 +76,7 @@ export function compileChapter(source) {
       compileQuiz(chapterId, practiceQuizId(chapterId), source.practice),
       compileQuiz(chapterId, chapterQuizId(chapterId), source.test),
     ],
-    formulas: Object.fromEntries([...formulas].map((latex) => [latex, typeset(latex)])),
+    formulas: Object.fromEntries([...formulas].map((latex) => [latex, typesetOnce(latex)])),
     figures: figuresOf(source)(figureUsesOf(taught).map(({ name }) => name)),
   };
 }

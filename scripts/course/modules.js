@@ -1,8 +1,7 @@
 // The two modules through which the app loads a chapter: its lesson and exercises, and the versions of its questions.
-import memoize from 'memoize';
-import { typeset } from '../../src/domain/maths/typeset.js';
 import { packVersions } from '../../src/domain/quiz/packedVersions.js';
 import { parseMarkup } from '../../src/domain/text/markup.js';
+import { typesetOnce } from './typesetOnce.js';
 import { formulasOf } from './walk.js';
 
 // Hermes and V8 keep an all-ASCII string at one byte a character.
@@ -23,7 +22,6 @@ export const lessonModule = (content) =>
 
 /** Each question with the `formulas` and the `figures` that its versions show. */
 export function withDrawings(questions, figures) {
-  const typesetOnce = memoize(typeset);
   return questions.map((question) => {
     const blocks = question.versions
       .flatMap(({ prompt, choices, mistakes, explanation }) => [prompt, ...choices, ...mistakes, explanation])

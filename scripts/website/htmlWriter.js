@@ -1,5 +1,6 @@
 import { escapeUTF8 as escape } from 'entities';
-import { shapes, typeset } from '../../src/domain/maths/typeset.js';
+import { shapes } from '../../src/domain/maths/typeset.js';
+import { typesetOnce } from '../course/typesetOnce.js';
 import { marksOfChunk } from '../../src/domain/maths/chunkPath.js';
 import { parseMarkup } from '../../src/domain/text/markup.js';
 
@@ -21,7 +22,7 @@ export function createHtmlWriter(figures) {
   function span({ kind, value, bold }) {
     if (kind === 'code') return `<code>${escape(value)}</code>`;
     if (kind === 'text') return bold ? `<b>${escape(value)}</b>` : escape(value);
-    const { chunks, spoken } = typeset(value);
+    const { chunks, spoken } = typesetOnce(value);
     return `<span role="img" aria-label="${escape(spoken)}">${chunks.map(chunk).join(' ')}</span>`;
   }
 

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import opentype from 'opentype.js';
-import { typeset } from '../../../src/domain/maths/typeset.js';
 import { ROOT } from '../paths.js';
+import { typesetOnce } from '../typesetOnce.js';
 import { formulasOf, isHeard, proseOf, textsOf } from '../walk.js';
 
 const font = opentype.parse(
@@ -54,14 +54,11 @@ export function* proseIsClean(source) {
 }
 
 export function* formulasAreDrawnAndSaid(source) {
-  const seen = new Set();
   for (const { file, item, blocks } of textsOf(source)) {
     for (const latex of formulasOf(blocks)) {
-      if (seen.has(latex)) continue;
-      seen.add(latex);
       for (const cause of faultsIn(latex, FORMULA_FAULTS)) yield { file, item, cause };
       try {
-        typeset(latex);
+        typesetOnce(latex);
       } catch (error) {
         yield { file, item, cause: `$${latex}$: ${error.message}` };
       }
