@@ -24,30 +24,12 @@ function syntaxProblems(document) {
 
 const describePath = (path = []) => path.map(({ key, value }) => value?.id ?? key).join(' › ');
 
-// Until every exercise has its parts, its single `answer` stands in as one criterion for each letter.
-function withStandInParts(path, data) {
-  if (!path.endsWith('exercises.yaml')) return data;
-  const [, section] = readFileSync(path.replace('exercises.yaml', 'lesson.yaml'), 'utf8').match(/id: (\S+)/);
-  return data.map(({ answer, ...exercise }) => {
-    if (exercise.parts) return answer ? { ...exercise, answer } : exercise;
-    const part = { section, nudge: exercise.hint };
-    const lettered = (exercise.statement.match(/^[a-h](?=\. )/gm) ?? []).map((id) => [
-      id,
-      { ...part, criteria: answer },
-    ]);
-    return {
-      ...exercise,
-      parts: { ...Object.fromEntries(lettered), q1: { ...part, right: answer, wrong: { Non: '' } } },
-    };
-  });
-}
-
 function readFile(path, schema) {
   if (!existsSync(path)) return { problems: [{ item: 'file', cause: 'is missing' }] };
   const document = parseDocument(readFileSync(path, 'utf8').normalize(), { schema: 'failsafe' });
   const problems = syntaxProblems(document);
   if (problems.length) return { problems };
-  const { output, issues = [] } = v.safeParse(schema, withStandInParts(path, document.toJS()));
+  const { output, issues = [] } = v.safeParse(schema, document.toJS());
   return { output, problems: issues.map((issue) => ({ item: describePath(issue.path), cause: issue.message })) };
 }
 
