@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { ROOT } from './course/paths.js';
 import { runExpo } from './runExpo.js';
 
-const BUDGET_MB = 60;
+const BUDGET_MB = 80;
 const folder = join(ROOT, '.cache/phones');
 const { site } = parseArgs({ options: { site: { type: 'string' } } }).values;
 
