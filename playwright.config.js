@@ -15,6 +15,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.APP_URL ?? `http://localhost:${PORT}`,
+    actionTimeout: 30_000,
     locale: 'en-GB',
     viewport: { width: 360, height: 720 },
     serviceWorkers: 'block',

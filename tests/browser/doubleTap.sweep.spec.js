@@ -30,7 +30,8 @@ async function settledState(page) {
   });
   for (let last; ; await page.waitForTimeout(300)) {
     const state = await read();
-    if (JSON.stringify(state) === last && !state.screen.includes('progressbar "Loading"')) return state;
+    if (JSON.stringify(state) === last && !/progressbar "Loading"|Saving on this device/.test(state.screen))
+      return state;
     last = JSON.stringify(state);
   }
 }

@@ -11,6 +11,15 @@ export async function jumpTo(page, rank) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
+/** Scrolls down until the lesson has mounted `target`, and taps it. */
+export async function tapFurtherDown(page, target) {
+  await expect(async () => {
+    if (!(await target.count())) await lessonList(page).evaluate((list) => (list.scrollTop += list.clientHeight));
+    await target.first().waitFor({ timeout: 50 });
+  }).toPass({ intervals: [0] });
+  await target.first().click();
+}
+
 /** Scrolls down the whole lesson, unfolding its examples, and calls `look()` on each screenful. */
 export async function readLesson(page, look) {
   const list = lessonList(page);

@@ -1,3 +1,4 @@
+import { tapFurtherDown } from './lesson.js';
 import {
   answerItems,
   button,
@@ -138,8 +139,9 @@ test('the robot still draws after thirty screens and back', async ({ page }) => 
   // A tool and its chapter link to each other, so the screens pile up.
   const toolThenChapter = [/^Pythagorean theorem/, /Pythagore.*Quatrième/];
   const links = ['Tools', ...Array.from({ length: 29 }, (_, step) => toolThenChapter[step % 2])];
-  for (const link of links) {
-    await button(page, link).click();
+  for (const [depth, link] of links.entries()) {
+    const isInLesson = depth > 1 && link === toolThenChapter[0];
+    await (isInLesson ? tapFurtherDown(page, button(page, link)) : button(page, link).click());
     await expect.poll(() => paintedPixels(page)).toBeGreaterThan(1000);
   }
   for (let depth = links.length; depth > 0; depth -= 1) await button(page, 'Back').click();

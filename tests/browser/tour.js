@@ -1,5 +1,5 @@
 import { TOOL_IDS } from '../../src/config/course.js';
-import { jumpTo } from './lesson.js';
+import { jumpTo, tapFurtherDown } from './lesson.js';
 import { button, choose, expect, generated, restoreProfile, startQuiz } from './support.js';
 
 /** Visits every screen and dialog in the states that matter, and calls `inspect(name)` on each. */
@@ -35,9 +35,7 @@ export async function tour(page, inspect) {
     await button(page, 'Close').click();
   }
   await jumpTo(page, generated('4e-statistiques').sections.findIndex(({ kind }) => kind === 'diagram') + 1);
-  await button(page, /Enlarge the figure/)
-    .first()
-    .click();
+  await tapFurtherDown(page, button(page, /Enlarge the figure/));
   await inspect('enlarged figure');
   await button(page, 'Close').click();
   await page.getByRole('tab', { name: 'Exercises' }).click();
