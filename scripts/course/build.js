@@ -1,13 +1,12 @@
 // Builds what the app bundles (src/content/generated) and serves (public). A chapter is redone only when it changed.
 import { cpSync, existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import Tinypool from 'tinypool';
 import { GRADES } from '../../src/config/course.js';
 import { gatherLicences } from '../licences.js';
 import { chapterFingerprint, codeFingerprint } from './fingerprint.js';
 import { findChapters, GENERATED, PUBLIC, ROOT } from './paths.js';
+import { poolOf } from './pool.js';
 
 const require = createRequire(import.meta.url);
 const { resolve } = require;
@@ -23,9 +22,7 @@ const STATIC_FILES = {
 };
 
 const compiler = codeFingerprint(COMPILER);
-// Each thread holds its own MathJax.
-const threads = Math.min(availableParallelism(), 8);
-const pool = new Tinypool({ filename: COMPILER, name: 'buildChapter', minThreads: 0, maxThreads: threads });
+const pool = poolOf(COMPILER);
 
 async function built(id) {
   const memo = join(GENERATED, `${id}.memo`);

@@ -1,42 +1,27 @@
 // Runs every rule on some chapters or on all. With --sample, keys and formulas are checked on one version a question.
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { seededRandom } from '../../src/domain/random.js';
-import { secondOpinions } from './answers/index.js';
-import { checkChapter } from './checkChapter.js';
-import { findChapters } from './paths.js';
-import { formatProblem } from './readChapter.js';
-import { mean } from './versions/arithmetic.js';
-import { questionChances, TACTICS } from './versions/guessing.js';
-import { drawableOf, questionsOf } from './walk.js';
+import { findChapters, ROOT } from './paths.js';
+import { poolOf } from './pool.js';
+import { mean, sum } from './versions/arithmetic.js';
 
-const { values: options, positionals } = parseArgs({
-  allowPositionals: true,
-  options: { sample: { type: 'boolean' } },
-});
-const ids = findChapters(positionals);
-const questions = [];
-let failed = 0;
+const { values, positionals } = parseArgs({ allowPositionals: true, options: { sample: { type: 'boolean' } } });
 
-/** A template's fault shows in most of its versions, and two of them are enough to read. */
-function withoutRepeats(problems) {
-  const kinds = problems.map(({ file, item, cause }) =>
-    [file, item.replace(/ v\d+( \(.*\))?/, ' v'), / v\d/.test(item) || cause].join(),
-  );
-  return problems.filter((_, index) => kinds.slice(0, index).filter((kind) => kind === kinds[index]).length < 2);
-}
+const pool = poolOf(join(ROOT, 'scripts/course/chapterReport.js'));
+const reports = await Promise.all(
+  findChapters(positionals).map((id, rank) => pool.run({ id, seed: values.sample && rank + 1 })),
+);
+await pool.destroy();
 
-for (const id of ids) {
-  const { source, problems } = await checkChapter(id, { random: options.sample && seededRandom(ids.indexOf(id)) });
-  for (const problem of withoutRepeats(problems)) console.error(formatProblem(id, problem));
-  if (problems.length) failed += 1;
-  if (source) questions.push(...questionsOf(source).map(({ question }) => question));
-}
+const total = (field) => sum(reports.map((report) => report[field]));
+const chances = reports.flatMap((report) => report.chances);
+const guessed = Object.keys(chances[0] ?? {}).map(
+  (tactic) => `${tactic} ${(100 * mean(chances.map((each) => each[tactic]))).toFixed(1)} %`,
+);
+const failed = reports.filter(({ faults }) => faults.length);
 
-const versions = questions.flatMap(drawableOf);
-const checked = versions.filter(({ check }) => check !== undefined);
-const chances = questions.map(questionChances);
-const guessed = (tactic) => `${tactic} ${(100 * mean(chances.map((each) => each[tactic]))).toFixed(1)} %`;
-console.log(`${questions.length} questions, ${versions.length} versions, ${checked.length} with a machine check`);
-console.log(`second opinions: ${secondOpinions.count}; guessing: ${Object.keys(TACTICS).map(guessed).join(', ')}`);
-console.log(`chapters: ${ids.length - failed} passed, ${failed} failed`);
-process.exit(failed ? 1 : 0);
+for (const { faults } of failed) console.error(faults.join('\n'));
+console.log(`${chances.length} questions, ${total('versions')} versions, ${total('checked')} with a machine check`);
+console.log(`second opinions: ${total('opinions')}; guessing: ${guessed.join(', ')}`);
+console.log(`chapters: ${reports.length - failed.length} passed, ${failed.length} failed`);
+process.exitCode = failed.length ? 1 : 0;
