@@ -142,7 +142,10 @@ test('the robot still draws after thirty screens and back', async ({ page }) => 
   for (const [depth, link] of links.entries()) {
     const isInLesson = depth > 1 && link === toolThenChapter[0];
     await (isInLesson ? tapFurtherDown(page, button(page, link)) : button(page, link).click());
-    await expect.poll(() => paintedPixels(page)).toBeGreaterThan(1000);
+    // The lesson reopens at its end, where the robot does not speak.
+    const isReopened = depth > 2 && link === toolThenChapter[1];
+    if (isReopened) await button(page, /^Outline/).waitFor();
+    else await expect.poll(() => paintedPixels(page)).toBeGreaterThan(1000);
   }
   for (let depth = links.length; depth > 0; depth -= 1) await button(page, 'Back').click();
   await expect(button(page, 'Continue with 4e')).toBeVisible();

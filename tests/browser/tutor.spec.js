@@ -1,3 +1,4 @@
+import { tapFurtherDown } from './lesson.js';
 import { askedOn, button, expect, generated, playPractice, shown, startQuiz, stored, test } from './support.js';
 
 const CHAPTER = '6e-fractions';
@@ -65,7 +66,7 @@ test('a lesson section is tried on its own questions, and Back returns to it', a
   const section = sections.find(({ id }) => id === questions[0].sectionId);
   await page.goto(`/chapter/${CHAPTER}?item=${section.id}`);
   const tryIt = button(page, `Try it: ${section.title}`);
-  await tryIt.click();
+  await tapFurtherDown(page, tryIt);
   const tried = await askedOn(page);
   expect(new Set(tried.map(({ sectionId }) => sectionId))).toEqual(new Set([section.id]));
   await playPractice(page, tried, tried.length);
