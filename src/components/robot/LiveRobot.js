@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BLINK_MS, blendPoses, blinking, POSES, talking, TRANSITION_MS } from '../../domain/robot/poses';
 import { drawRobot } from './drawRobot';
+import { afterPaint } from '../../services/frames';
 
 const FRAME_MS = 33;
 
@@ -37,8 +38,12 @@ export function LiveRobot({ SkiaPicture, isStill, mood, from = mood, isTalking, 
       timer = setTimeout(frame, isMoving ? FRAME_MS : blinkAt - now);
     }
 
-    timer = setTimeout(frame, FRAME_MS);
-    return () => clearTimeout(timer);
+    // The words that changed his mood are shown first: on a slow phone, a timer alone would fire before them.
+    const callOff = afterPaint(() => (timer = setTimeout(frame, FRAME_MS)));
+    return () => {
+      callOff();
+      clearTimeout(timer);
+    };
   }, [mood, isTalking, isStill, hasPainted]);
 
   const drawn = isStill ? POSES[mood] : pose;

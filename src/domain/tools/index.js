@@ -29,8 +29,9 @@ export function readInput(toolId, input) {
  * @property {boolean} [isFurther] It comes past the conclusion.
  */
 
+/** As `solve`, for what `readInput` has already given. */
+export const solveRead = ({ mode, readings, values, errors }) =>
+  errors ? { errors } : { ...mode.solve(values, readings), mode: mode.id, readings };
+
 /** From the text as typed to `{ errors }` or `{ values, steps }`. Values are exact: fractions, BigInts or surds. */
-export function solve(toolId, input) {
-  const { mode, readings, values, errors } = readInput(toolId, input);
-  return errors ? { errors } : { ...mode.solve(values, readings), mode: mode.id, readings };
-}
+export const solve = (toolId, input) => solveRead(readInput(toolId, input));

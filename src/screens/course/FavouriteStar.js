@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { IconAction } from '../../components/ui/IconAction';
 import { useProgress, useProgressActions } from '../../context/ProgressContext';
 import { isFavourite } from '../../domain/progress/selectors';
 import { strings } from '../../strings';
 import { palette } from '../../styles/theme';
 
-export function FavouriteStar({ targetType, targetId, name }) {
+export const FavouriteStar = memo(function FavouriteStar({ targetType, targetId, name }) {
   const { setFavourite } = useProgressActions();
   const isOn = useProgress(isFavourite, targetId);
   return (
@@ -17,4 +18,4 @@ export function FavouriteStar({ targetType, targetId, name }) {
       onPress={() => setFavourite(targetType, targetId, !isOn)}
     />
   );
-}
+});

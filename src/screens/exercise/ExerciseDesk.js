@@ -69,6 +69,7 @@ export function ExerciseDesk({ exercise, title, hadHint, wayOn }) {
   });
   // The verdict is drawn first.
   const isOver = useDeferredValue(isClosed(work));
+  const shownOutcomes = useDeferredValue(outcomes);
 
   return (
     <ScreenFrame
@@ -84,7 +85,7 @@ export function ExerciseDesk({ exercise, title, hadHint, wayOn }) {
         />
       }
     >
-      {parts.length > 1 && <PartPicker parts={parts} outcomes={outcomes} current={index} onPick={openPart} />}
+      {parts.length > 1 && <PartPicker parts={parts} outcomes={shownOutcomes} current={index} onPick={openPart} />}
       <Panel>
         <Words size="small" color={palette.muted}>
           {strings.calculator(exercise.calculator)}

@@ -1,5 +1,6 @@
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { RobotSays } from '../../components/robot/RobotSays';
 import { ScreenFrame } from '../../components/ui/ScreenFrame';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -29,7 +30,7 @@ export function Workbench({ toolId, preset }) {
   const formHeight = useRef(0);
   const form = useToolForm(toolId, preset);
   const focus = useFieldFocus(form, scrollRef);
-  useTypesetAhead(toolId, form.input);
+  useTypesetAhead(toolId, form.read);
   const { height } = useWindowDimensions();
   const isStill = useReducedMotion();
   const { answer } = form;
@@ -39,10 +40,10 @@ export function Workbench({ toolId, preset }) {
     if (answer) scrollRef.current?.scrollTo({ y: formHeight.current + GUTTER, animated: !isStill });
   }, [answer, isStill]);
 
-  const calculate = () => {
+  const calculate = useLatestCallback(() => {
     focus.leave();
     if (form.isValid) form.calculate();
-  };
+  });
 
   return (
     <ScreenFrame

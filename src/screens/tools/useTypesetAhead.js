@@ -1,7 +1,7 @@
 import { use, useEffect } from 'react';
 import { MathsSource } from '../../components/maths/MathsSource';
 import { parseMarkup, spansOf } from '../../domain/text/markup';
-import { exampleInput, findMode, solve } from '../../domain/tools';
+import { exampleInput, solve, solveRead } from '../../domain/tools';
 import { explain } from '../../domain/tools/wording';
 import { lineMarkup } from '../../domain/tools/wording/phrases';
 
@@ -11,9 +11,8 @@ const PAUSE_IN_WRITING = 900;
 const BETWEEN_FORMULAS = 20;
 const FIRST_STEPS = 2;
 
-function openingFormulas(toolId, input) {
-  const own = solve(toolId, input);
-  const solution = own.errors ? solve(toolId, exampleInput(findMode(toolId, input.mode), 0)) : own;
+function openingFormulas(toolId, read) {
+  const solution = read.errors ? solve(toolId, exampleInput(read.mode, 0)) : solveRead(read);
   const { results, idea, steps } = explain(toolId, solution);
   const opening = steps
     .slice(0, FIRST_STEPS)
@@ -26,7 +25,7 @@ function openingFormulas(toolId, input) {
  * In a pause of the typing, typesets what Calculate would show first, one formula at a time, and stops at the next key.
  * Until the input is complete it works on the example, since MathJax's first formulas are by far its slowest.
  */
-export function useTypesetAhead(toolId, input) {
+export function useTypesetAhead(toolId, read) {
   const maths = use(MathsSource);
   useEffect(() => {
     if (!maths) return undefined;
@@ -37,9 +36,9 @@ export function useTypesetAhead(toolId, input) {
       timer = setTimeout(() => typesetNext(rest), BETWEEN_FORMULAS);
     };
     timer = setTimeout(
-      () => typesetNext(openingFormulas(toolId, input)),
-      input.mode === 'written' ? PAUSE_IN_WRITING : PAUSE_IN_TYPING,
+      () => typesetNext(openingFormulas(toolId, read)),
+      read.mode.id === 'written' ? PAUSE_IN_WRITING : PAUSE_IN_TYPING,
     );
     return () => clearTimeout(timer);
-  }, [maths, toolId, input]);
+  }, [maths, toolId, read]);
 }

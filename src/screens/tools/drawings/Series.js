@@ -14,7 +14,8 @@ function groundOf(index, middle) {
 
 /** The values of a series. Those whose index is in `middle` stand out between the two halves. */
 export function Series({ values, middle }) {
-  const count = BATCH * useGradualCount(Math.ceil(values.length / BATCH));
+  // A long series lets the result show first.
+  const count = BATCH * useGradualCount(Math.ceil(values.length / BATCH), values.length > BATCH ? 0 : 1);
   return (
     <View style={styles.series}>
       {values.slice(0, count).map((value, index) => {

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { MathsKeypad } from '../../../components/entry/MathsKeypad';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Words } from '../../../components/ui/Words';
@@ -9,6 +10,7 @@ import { palette } from '../../../styles/theme';
 /** Calculate, or the keypad while a field is edited, under what still keeps it disabled. */
 export function ToolFooter({ form, focus, onCalculate }) {
   const { editing, entry } = focus;
+  const signs = useMemo(() => editing?.keys && keysFor(editing, form.gradeCode), [editing, form.gradeCode]);
   const reason = whyBlocked(form.fields, form.pending);
   return (
     <>
@@ -20,7 +22,7 @@ export function ToolFooter({ form, focus, onCalculate }) {
       {editing && editing.kind !== 'points' ? (
         <MathsKeypad
           entry={entry}
-          signs={keysFor(editing, form.gradeCode)}
+          signs={signs}
           submitLabel={toolStrings.calculate}
           canSubmit={form.isValid}
           onSubmit={onCalculate}

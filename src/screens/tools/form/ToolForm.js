@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TypedReading } from '../../../components/entry/TypedReading';
 import { ActionButton } from '../../../components/ui/ActionButton';
@@ -19,9 +20,23 @@ const optionOf = (toolId, id) => ({
   spoken: toolStrings.spokenModes[id],
 });
 
+const ModeChoice = memo(function ModeChoice({ toolId, modeId, onChange }) {
+  const modes = TOOL_MODES[toolId];
+  return (
+    modes.length > 1 && (
+      <Segments
+        label={toolStrings.modeChoice}
+        options={modes.map(({ id }) => optionOf(toolId, id))}
+        columns={MODE_COLUMNS[toolId]}
+        value={modeId}
+        onChange={onChange}
+      />
+    )
+  );
+});
+
 export function ToolForm({ toolId, form, focus, onSubmit }) {
   const { mode, input, fields } = form;
-  const modes = TOOL_MODES[toolId];
   const chosen = fields.filter(({ choices }) => choices);
   const typed = fields.filter(({ choices }) => !choices);
   const [{ kind, source, options }] = typed;
@@ -37,15 +52,7 @@ export function ToolForm({ toolId, form, focus, onSubmit }) {
 
   return (
     <Panel>
-      {modes.length > 1 && (
-        <Segments
-          label={toolStrings.modeChoice}
-          options={modes.map(({ id }) => optionOf(toolId, id))}
-          columns={MODE_COLUMNS[toolId]}
-          value={mode.id}
-          onChange={form.chooseMode}
-        />
-      )}
+      <ModeChoice toolId={toolId} modeId={mode.id} onChange={form.chooseMode} />
       {!isList && kind !== 'maths' && problem}
       <TypedFields fields={typed} form={form} focus={focus} onSubmit={onSubmit} />
       {isList && problem}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useSetting } from '../../../context/ProgressContext';
-import { exampleInput, findMode, readInput, solve } from '../../../domain/tools';
+import { exampleInput, findMode, readInput, solveRead } from '../../../domain/tools';
 import { DEFAULT_POINTS, nameSides } from '../../../domain/tools/solvers/pythagoras';
 import { changeInput, isUnfinished, startInput } from '../../../domain/tools/typing';
 import { explain, prompt, statement } from '../../../domain/tools/wording';
@@ -23,6 +24,10 @@ export function useToolForm(toolId, preset) {
   const typeset = useSettled(read, TYPESET_DELAY);
   const judged = useSettled(read, ERROR_DELAY);
   const { mode } = read;
+  const problem = useMemo(() => statement(toolId, typeset), [toolId, typeset]);
+  const chooseMode = useLatestCallback(
+    (modeId) => modeId !== mode.id && setInput(startInput(findMode(toolId, modeId), input)),
+  );
 
   const refusals = Object.entries(read.errors ?? {});
   const isPending = ([name, refusal]) =>
@@ -37,6 +42,7 @@ export function useToolForm(toolId, preset) {
   return {
     mode,
     input,
+    read,
     errors,
     gradeCode,
     points,
@@ -46,13 +52,13 @@ export function useToolForm(toolId, preset) {
     showsExample,
     isValid: !read.errors,
     isBlank: mode.fields.every(({ name, choices }) => choices || !input[name]),
-    problem: statement(toolId, typeset),
+    problem,
     prompt: prompt(toolId, { mode, readings: judged.readings }, errors),
     answer: outcome?.input === input ? outcome.answer : null,
     change: (changes) => setInput((now) => changeInput(mode, now, changes)),
-    chooseMode: (modeId) => modeId !== mode.id && setInput(startInput(findMode(toolId, modeId), input)),
+    chooseMode,
     clear: () => setInput(startInput(mode, {})),
-    calculate: () => setOutcome({ input, answer: explain(toolId, solve(toolId, input), gradeCode) }),
+    calculate: () => setOutcome({ input, answer: explain(toolId, solveRead(read), gradeCode) }),
     fillExample() {
       const index = showsExample ? example.index + 1 : 0;
       const filled = exampleInput(mode, index);
