@@ -9,6 +9,7 @@ const isWhole = process.env.npm_lifecycle_event === 'test:sweep';
 const seed = Number(process.env.SEED ?? 1);
 const DRAWN = shuffled(seededRandom(seed), Object.keys(SCENES)).slice(0, 2);
 const RISKIEST = {
+  home: /^Search/,
   lesson: /^Back/,
   'quiz tab': /Start the quiz/,
   'leaving a quiz': /^Keep going/,

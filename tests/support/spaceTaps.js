@@ -9,5 +9,7 @@ export function spaceTaps() {
     if (click.detail < 2 || click.pointerType === 'touch') time += globalThis.tapGap;
     Object.defineProperty(click, 'timeStamp', { value: time });
   };
+  const foredate = (press) => Object.defineProperty(press, 'timeStamp', { value: time + globalThis.tapGap });
+  globalThis.addEventListener('mousedown', foredate, true);
   globalThis.addEventListener('click', redate, true);
 }

@@ -4,13 +4,14 @@ import { strings } from '../../strings';
 import { column, GUTTER, palette } from '../../styles/theme';
 import { AboveKeyboard } from './AboveKeyboard';
 import { PageTitle } from './PageTitle';
+import { holdFocus } from './strayTaps';
 import { TopBar } from './TopBar';
 
 /** Every screen past Home: the top bar, an optional `pinned` strip under it, then `children` down to the keyboard. */
 export function ScreenChrome({ title, action, pinned, children }) {
   const { top } = useSafeAreaInsets();
   return (
-    <AboveKeyboard role="main" style={styles.screen}>
+    <AboveKeyboard role="main" style={styles.screen} onMouseDown={holdFocus}>
       <PageTitle title={`${title} · ${strings.appName}`} />
       <View style={[styles.head, { paddingTop: top }]}>
         <TopBar title={title} action={action} />

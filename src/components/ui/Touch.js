@@ -1,20 +1,6 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { isSecondHalf } from '../../domain/doubleTap';
 import { TARGET } from '../../styles/theme';
-
-// One for the whole app, since the second half of a double tap lands on whatever the first put under the finger.
-let lastTap;
-
-// The time is the event's own: a tap that waited for a slow screen to draw is still as early as it was.
-function counts(event, kind) {
-  const { pageX: x, pageY: y, timeStamp, timestamp: time = timeStamp } = event?.nativeEvent ?? {};
-  // A keyboard or a screen reader presses at no place.
-  if (!x && !y) return true;
-  const tap = { x, y, time, ...kind };
-  if (lastTap && isSecondHalf(lastTap, tap)) return false;
-  lastTap = tap;
-  return true;
-}
+import { counts } from './strayTaps';
 
 /**
  * Whatever can be tapped: large enough for a thumb, dimmed while pressed, and deaf to the second half of a double tap.
