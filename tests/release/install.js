@@ -33,8 +33,11 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
 
     assert.match(await textAt('/chapter/4e-pythagore'), /<title>Maths avec Théo/);
     assert.match(await textAt('/site/4e-pythagore/fiche.html'), /Théorème de Pythagore/);
-    const files = [...(await textAt('/sw.js')).matchAll(/url:"([^"]+)"/g)].map(([, path]) => path);
-    assert.ok(files.length > 1000);
+    const shell = [...(await textAt('/sw.js')).matchAll(/url:"([^"]+)"/g)].map(([, path]) => path);
+    const [, listing] = (await textAt('/')).match(/name="listing" content="([^"]+)"/);
+    const course = JSON.parse(await textAt(listing)).files.map(({ url }) => url);
+    assert.ok(shell.length > 10 && course.length > 1000);
+    const files = [...shell, ...course];
     for (const path of files) assert.equal((await fetch(new URL(path, origin), { method: 'HEAD' })).status, 200, path);
   });
 }
