@@ -42,10 +42,10 @@ test('no released chapter has disappeared', () => {
   );
 });
 
-test('only 6e and 4e practice questions have audio, and all of them do', () => {
+test('only 6e and 4e practice questions have audio, and all that can be drawn do', () => {
   for (const { chapter, versions } of chapters) {
-    for (const { id, quizId, audioPromptAsset, audioExplanationAsset } of versions) {
-      const isHeard = ['6e', '4e'].includes(chapter.gradeCode) && quizId.endsWith('.practice');
+    for (const { id, quizId, retired, audioPromptAsset, audioExplanationAsset } of versions) {
+      const isHeard = !retired && ['6e', '4e'].includes(chapter.gradeCode) && quizId.endsWith('.practice');
       assert.deepEqual([audioPromptAsset, audioExplanationAsset].map(Boolean), [isHeard, isHeard], id);
     }
   }
